@@ -1,0 +1,31 @@
+const FRACTION_CHARACTER = '[¼-¾⅐-⅞]';
+const SLASH_FRACTION = '\\d{1,3} ?[/⁄] ?\\d{1,3}';
+
+/** Source of a regular expression, without capture groups, that matches one written number. */
+export const NUMBER_PATTERN = `(?:${[
+  `\\d{1,7}[ -]?${FRACTION_CHARACTER}`,
+  `\\d{1,7}[ -]${SLASH_FRACTION}`,
+  FRACTION_CHARACTER,
+  SLASH_FRACTION,
+  '\\d{0,7}[.,]\\d{1,20}',
+  '\\d{1,7}',
+].join('|')})`;
+
+const MIXED_NUMBER = new RegExp(
+  `^(?:(\\d+)(?:[ -]|(?=${FRACTION_CHARACTER})))?(${FRACTION_CHARACTER}|${SLASH_FRACTION})$`,
+);
+const DECIMAL_NUMBER = /^\d*[.,]?\d+$/;
+
+/**
+ * Returns the value of `text`, a match of `NUMBER_PATTERN`, or null if it has none (as for "1/0").
+ * A comma or a point is read as the decimal separator.
+ */
+export function parseNumber(text: string): number | null {
+  if (DECIMAL_NUMBER.test(text)) return Number(text.replace(',', '.'));
+
+  const [, wholeText = '0', fractionText = ''] = MIXED_NUMBER.exec(text) ?? [];
+  // NFKD expands a fraction character such as "½" to "1⁄2".
+  const [numerator, denominator] = fractionText.normalize('NFKD').split(/[/⁄]/).map(Number);
+  if (numerator === undefined || !denominator) return null;
+  return Number(wholeText) + numerator / denominator;
+}

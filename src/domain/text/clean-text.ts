@@ -1,0 +1,25 @@
+/** Control characters other than tab, line feed and carriage return. iOS truncates SQLite text at U+0000. */
+const CONTROL_CHARACTER = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f]/g;
+
+/** Returns `text` trimmed, with LF line ends and without control characters. */
+export function cleanText(text: string): string {
+  return text.replace(/\r\n?/g, '\n').replace(CONTROL_CHARACTER, '').trim();
+}
+
+/** Returns `text` as one trimmed line with single spaces. */
+export function cleanLine(text: string): string {
+  return cleanText(text.replace(/\s+/g, ' '));
+}
+
+export function convertEmptyToNull(text: string): string | null {
+  return text === '' ? null : text;
+}
+
+/** Returns at most `maxLength` UTF-16 code units of `text`, without splitting a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  return text
+    .slice(0, maxLength)
+    .replace(/[\ud800-\udbff]$/, '')
+    .trimEnd();
+}
