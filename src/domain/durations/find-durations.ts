@@ -1,0 +1,83 @@
+import { isInRange, RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
+
+import { type DurationTerm, findDurationTerms, normalizeDurationText, RANGE_SEPARATOR_PATTERN } from './duration-terms';
+import { SECONDS_PER_DAY } from './time-units';
+
+export interface Duration {
+  /** Whole seconds. For a range, its lower bound. */
+  readonly seconds: number;
+  /** The seconds in the largest unit that the duration is written with. */
+  readonly unitSeconds: number;
+  readonly start: number;
+  /** The index after the last character. */
+  readonly end: number;
+}
+
+const COMPOUND_SEPARATOR = /^\.?,? ?(?:(?:and|&|und|et|y|e|en|och|og|i|и) )?$/;
+const RANGE_SEPARATOR = new RegExp(`^\\.?(?:${RANGE_SEPARATOR_PATTERN}|,? \\(?(?:(?:and|or) )?up to )$`);
+/** A point after an unabbreviated unit ends a sentence: "Bake for 1 hour. 10 minutes before the end…". */
+const SENTENCE_END = /[a-z]{4}\. $/;
+
+/** Metres ("1 m of string") and decades ("the 1980s"). */
+const NON_TIME_ABBREVIATION = /^(?:[^a-z]+ m|\d{4}s)$/;
+/** "2 hours ahead" and "keeps for 24 hours" say what is possible, not how long to wait. */
+const MAKE_AHEAD_SUFFIX = /^ (?:ahead|in advance|im voraus|à l'avance)/;
+const SHELF_LIFE_PREFIX = /\b(?:keeps|(?:will|can) (?:keep|last|be (?:kept|stored))|lasts)\b[^.;]*$/;
+const CONTEXT_LENGTH = 48;
+
+/** Adds up neighbouring terms of descending units, such as "1 hr" and "15 min". */
+function mergeCompounds(terms: readonly DurationTerm[], text: string): Duration[] {
+  const durations: Duration[] = [];
+  terms.forEach((term, index) => {
+    const previousTerm = terms[index - 1];
+    const isContinuation =
+      previousTerm !== undefined &&
+      term.unitSeconds < previousTerm.unitSeconds &&
+      term.seconds < previousTerm.unitSeconds &&
+      COMPOUND_SEPARATOR.test(text.slice(previousTerm.end, term.start)) &&
+      !SENTENCE_END.test(text.slice(previousTerm.start, term.start));
+    const head = isContinuation ? durations.pop() : undefined;
+    durations.push({ ...(head ?? term), seconds: Math.round((head?.seconds ?? 0) + term.seconds), end: term.end });
+  });
+  return durations;
+}
+
+/** Joins ranges whose bounds each have a unit, such as "45 minutes to 1 hour". */
+function mergeRanges(bounds: readonly Duration[], text: string): Duration[] {
+  const durations: Duration[] = [];
+  for (const bound of bounds) {
+    const previous = durations.at(-1);
+    if (previous && previous.seconds < bound.seconds && RANGE_SEPARATOR.test(text.slice(previous.end, bound.start))) {
+      durations[durations.length - 1] = { ...previous, end: bound.end };
+    } else {
+      durations.push(bound);
+    }
+  }
+  return durations;
+}
+
+function scanDurations(normalizedText: string): Duration[] {
+  return mergeRanges(mergeCompounds(findDurationTerms(normalizedText), normalizedText), normalizedText);
+}
+
+function isTimerDuration({ seconds, unitSeconds, start, end }: Duration, normalizedText: string): boolean {
+  return (
+    unitSeconds < SECONDS_PER_DAY &&
+    isInRange(seconds, RECIPE_LIMITS.timerSeconds) &&
+    !NON_TIME_ABBREVIATION.test(normalizedText.slice(start, end)) &&
+    !MAKE_AHEAD_SUFFIX.test(normalizedText.slice(end, end + CONTEXT_LENGTH)) &&
+    !SHELF_LIFE_PREFIX.test(normalizedText.slice(Math.max(0, start - CONTEXT_LENGTH), start))
+  );
+}
+
+/** Returns every duration that `text` writes with a unit, in order. "55", "1:30" and "PT20M" have none. */
+export function findDurations(text: string): Duration[] {
+  return scanDurations(normalizeDurationText(text));
+}
+
+/** Returns the distinct durations of `stepText` for which a timer can be offered, in seconds and in order. */
+export function findTimerDurations(stepText: string): number[] {
+  const normalizedText = normalizeDurationText(stepText);
+  const durations = scanDurations(normalizedText).filter((duration) => isTimerDuration(duration, normalizedText));
+  return [...new Set(durations.map(({ seconds }) => seconds))];
+}
