@@ -1,3 +1,5 @@
+import { CONTAINER_UNITS, MASS_UNITS, PORTION_UNITS, VOLUME_UNITS } from './unit-table';
+
 export type Dimension = 'mass' | 'volume';
 
 export interface Unit {
@@ -7,25 +9,84 @@ export interface Unit {
   readonly dimension: Dimension | null;
   /** Grams or millilitres in one unit; null when `dimension` is null. */
   readonly baseAmount: number | null;
+  /** True for a can, a jar and the like, whose size does not change when a recipe is scaled. */
+  readonly isContainer: boolean;
   readonly spellings: readonly string[];
 }
 
-const UNITS: readonly Unit[] = [
-  { key: 'g', dimension: 'mass', baseAmount: 1, spellings: ['g', 'gr', 'gram', 'grams'] },
-  { key: 'kg', dimension: 'mass', baseAmount: 1000, spellings: ['kg', 'kilo', 'kilos', 'kilogram', 'kilograms'] },
-  { key: 'oz', dimension: 'mass', baseAmount: 28.35, spellings: ['oz', 'ounce', 'ounces'] },
-  { key: 'lb', dimension: 'mass', baseAmount: 453.6, spellings: ['lb', 'lbs', 'pound', 'pounds'] },
-  { key: 'ml', dimension: 'volume', baseAmount: 1, spellings: ['ml', 'millilitre', 'millilitres'] },
-  { key: 'l', dimension: 'volume', baseAmount: 1000, spellings: ['l', 'litre', 'litres', 'liter', 'liters'] },
-  { key: 'tsp', dimension: 'volume', baseAmount: 5, spellings: ['tsp', 'teaspoon', 'teaspoons'] },
-  { key: 'tbsp', dimension: 'volume', baseAmount: 15, spellings: ['tbsp', 'tablespoon', 'tablespoons'] },
-  { key: 'cup', dimension: 'volume', baseAmount: 240, spellings: ['cup', 'cups'] },
-  { key: 'can', dimension: null, baseAmount: null, spellings: ['can', 'cans'] },
-];
+interface Spelling {
+  readonly unit: Unit;
+  readonly singular: string;
+  readonly plural: string;
+}
 
-const UNITS_BY_SPELLING = new Map(UNITS.flatMap((unit) => unit.spellings.map((spelling) => [spelling, unit])));
+/** The smallest quantity that is not shown as "1". */
+const MIN_PLURAL_QUANTITY = 1.005;
+
+function indexSpellings(): Map<string, Spelling> {
+  const spellingsByText = new Map<string, Spelling>();
+
+  function addUnit(entry: string, properties: Partial<Unit>): void {
+    const pairs = entry.split(', ').map((pair) => pair.split('/'));
+    const spellings = [...new Set(pairs.flat())];
+    const [key = ''] = spellings;
+    const unit: Unit = { key, dimension: null, baseAmount: null, isContainer: false, spellings, ...properties };
+    for (const [singular = '', plural = singular] of pairs) {
+      // The first mention of a spelling wins, so "lb, lb/lbs" turns "1 lbs" into "1 lb" and leaves "2 lb" alone.
+      if (!spellingsByText.has(singular)) spellingsByText.set(singular, { unit, singular, plural });
+      if (!spellingsByText.has(plural)) spellingsByText.set(plural, { unit, singular, plural });
+    }
+  }
+
+  for (const [baseAmount, entry] of MASS_UNITS) addUnit(entry, { dimension: 'mass', baseAmount });
+  for (const [baseAmount, entry] of VOLUME_UNITS) addUnit(entry, { dimension: 'volume', baseAmount });
+  for (const entry of CONTAINER_UNITS) addUnit(entry, { isContainer: true });
+  for (const entry of PORTION_UNITS) addUnit(entry, {});
+  return spellingsByText;
+}
+
+const SPELLINGS_BY_TEXT = indexSpellings();
+
+const MULTI_WORD_PREFIXES = new Set(
+  [...SPELLINGS_BY_TEXT.keys()].filter((text) => text.includes(' ')).map((text) => text.slice(0, text.indexOf(' '))),
+);
+
+function findSpelling(text: string): Spelling | undefined {
+  const bareText = (text.includes('.') ? text.replace(/\. ?/g, ' ') : text).trim();
+  // A capital T is a tablespoon and a small t a teaspoon. Letter case matters nowhere else.
+  return SPELLINGS_BY_TEXT.get(bareText === 'T' ? 'tb' : bareText.toLowerCase());
+}
 
 /** Returns the unit that `spelling` denotes, or null if it is not a known unit. */
 export function findUnit(spelling: string): Unit | null {
-  return UNITS_BY_SPELLING.get(spelling.trim().toLowerCase().replace(/\.$/, '')) ?? null;
+  return findSpelling(spelling)?.unit ?? null;
+}
+
+/** Returns whether `lowerCaseWord` is the first of several words in a spelling, as "fl" is in "fl oz". */
+export function isUnitPrefix(lowerCaseWord: string): boolean {
+  return MULTI_WORD_PREFIXES.has(lowerCaseWord);
+}
+
+export function isPluralQuantity(quantity: number): boolean {
+  return quantity > MIN_PLURAL_QUANTITY;
+}
+
+/** Returns `unitText` in the number that agrees with `quantity`. An unknown unit is returned unchanged. */
+export function inflectUnit(unitText: string, quantity: number): string {
+  const spelling = findSpelling(unitText);
+  if (spelling === undefined) {
+    // The unit may follow a modifier, as in "heaped teaspoon".
+    const nextWordIndex = unitText.indexOf(' ') + 1;
+    if (nextWordIndex === 0) return unitText;
+    return unitText.slice(0, nextWordIndex) + inflectUnit(unitText.slice(nextWordIndex), quantity);
+  }
+  if (spelling.singular === spelling.plural) return unitText;
+  return copyLetterCase(unitText, isPluralQuantity(quantity) ? spelling.plural : spelling.singular);
+}
+
+/** Returns `lowerCaseText` in upper case, capitalised or unchanged, whichever `sourceText` is. */
+export function copyLetterCase(sourceText: string, lowerCaseText: string): string {
+  if (sourceText === sourceText.toLowerCase()) return lowerCaseText;
+  if (sourceText === sourceText.toUpperCase()) return lowerCaseText.toUpperCase();
+  return sourceText.charAt(0) + lowerCaseText.slice(1);
 }

@@ -1,0 +1,38 @@
+import { formatQuantityRange } from '@domain/quantities/format-quantity';
+import { inflectUnit } from '@domain/quantities/units';
+
+import { inflectName } from './inflect-name';
+import type { IngredientContent } from './ingredient';
+import { findSecondAmounts } from './second-amounts';
+
+function scaleSecondAmounts(ingredient: IngredientContent, field: 'name' | 'note', scaleFactor: number): string {
+  const text = ingredient[field] ?? '';
+  let scaledText = '';
+  let index = 0;
+  for (const amount of findSecondAmounts(ingredient, field)) {
+    const quantity = amount.quantity * scaleFactor;
+    const quantityMax = amount.quantityMax === null ? null : amount.quantityMax * scaleFactor;
+    scaledText += text.slice(index, amount.start) + formatQuantityRange({ quantity, quantityMax });
+    if (amount.unit !== null) scaledText += ` ${inflectUnit(amount.unit, quantityMax ?? quantity)}`;
+    index = amount.end;
+  }
+  return scaledText + text.slice(index);
+}
+
+/**
+ * Returns `ingredient` with its quantity, its range and the second amounts in its name and note multiplied by
+ * `scaleFactor`. The size of a can or of one piece stays, and so does an ingredient without a quantity.
+ */
+export function scaleIngredient<T extends IngredientContent>(ingredient: T, scaleFactor: number): T {
+  if (scaleFactor === 1 || ingredient.quantity === null) return ingredient;
+  const quantity = ingredient.quantity * scaleFactor;
+  const quantityMax = ingredient.quantityMax === null ? null : ingredient.quantityMax * scaleFactor;
+  const name = scaleSecondAmounts(ingredient, 'name', scaleFactor);
+  return {
+    ...ingredient,
+    quantity,
+    quantityMax,
+    name: ingredient.unit === null ? inflectName(name, quantityMax ?? quantity) : name,
+    note: ingredient.note === null ? null : scaleSecondAmounts(ingredient, 'note', scaleFactor),
+  };
+}

@@ -1,0 +1,125 @@
+import { isInRange, RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
+
+import { NUMBER_PATTERN, parseNumber } from './parse-number';
+import { findUnit, isUnitPrefix, type Unit } from './units';
+import { createWordSet } from './word-set';
+
+/** A unit in a text. `start` and `end` are indexes into that text, and include modifiers such as "heaped". */
+export interface UnitMatch {
+  readonly unit: Unit;
+  readonly start: number;
+  /** The index of the unit's own spelling, after any modifier. */
+  readonly spellingStart: number;
+  readonly end: number;
+}
+
+/** A number or a range in a text, with its unit if it has one. */
+export interface AmountMatch {
+  readonly quantity: number;
+  readonly quantityMax: number | null;
+  readonly quantityEnd: number;
+  readonly unitMatch: UnitMatch | null;
+  readonly end: number;
+}
+
+const UNIT_MODIFIERS = createWordSet(`
+  small medium large big extra extra-large sm md med lg size sized medium-size medium-sized small-sized large-sized
+  thumb thumb-size thumb-sized very thin thick paper-thin tiny fat plump long whole
+  heaped heaping level rounded scant generous good healthy packed
+  gestr geh gestrichener gestrichene gehäufter gehäufte kleine kleiner große großer
+`);
+const MAX_MODIFIER_COUNT = 2;
+const MAX_UNIT_WORD_COUNT = 3;
+
+const WORD = /[^\s\d.,;:!?/()[\]+*×¼-¾⅐-⅞]+\.?/y;
+const QUANTITY = new RegExp(
+  `(${NUMBER_PATTERN})(?: (?:and|&) (\\d[/⁄]\\d|[¼-¾⅐-⅞]))?(?:(?: ?[-–—~] ?|-? (?:to|or|bis|à) )(${NUMBER_PATTERN}))?`,
+  'iy',
+);
+const GROUPED_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const ZERO_PADDED_NUMBER = /^0\d/;
+
+/** Returns the match of the sticky `pattern` that starts at `index`. */
+export function matchAt(pattern: RegExp, text: string, index: number): RegExpExecArray | null {
+  pattern.lastIndex = index;
+  return pattern.exec(text);
+}
+
+/** Returns the index after the match of the sticky `pattern` at `index`, or `index` if it does not match there. */
+export function skipPattern(pattern: RegExp, text: string, index: number): number {
+  pattern.lastIndex = index;
+  return pattern.test(text) ? pattern.lastIndex : index;
+}
+
+export function skipSpace(text: string, index: number): number {
+  return text[index] === ' ' ? index + 1 : index;
+}
+
+/** Returns the index after the size words and other unit modifiers that start at `index`. */
+export function skipUnitModifiers(text: string, index: number): number {
+  let wordStart = index;
+  for (let count = 0; count < MAX_MODIFIER_COUNT; count++) {
+    const wordEnd = text.indexOf(' ', wordStart);
+    if (wordEnd === -1) break;
+    const word = text.slice(wordStart, text[wordEnd - 1] === '.' ? wordEnd - 1 : wordEnd);
+    if (!UNIT_MODIFIERS.has(word.toLowerCase())) break;
+    wordStart = wordEnd + 1;
+  }
+  return wordStart;
+}
+
+function readSpelling(text: string, start: number, spellingStart: number): UnitMatch | null {
+  let end = skipPattern(WORD, text, spellingStart);
+  if (end === spellingStart) return null;
+  const firstWord = text.slice(spellingStart, text[end - 1] === '.' ? end - 1 : end);
+  let unit = findUnit(firstWord);
+
+  if (isUnitPrefix(firstWord.toLowerCase())) {
+    let phraseEnd = end;
+    for (let wordCount = 2; wordCount <= MAX_UNIT_WORD_COUNT; wordCount++) {
+      const wordStart = skipSpace(text, phraseEnd);
+      phraseEnd = skipPattern(WORD, text, wordStart);
+      if (phraseEnd === wordStart) break;
+      const phraseUnit = findUnit(text.slice(spellingStart, phraseEnd));
+      if (phraseUnit !== null) [unit, end] = [phraseUnit, phraseEnd];
+    }
+  }
+  return unit === null ? null : { unit, start, spellingStart, end };
+}
+
+/** Returns the unit that starts at `start`. Only whole words match, so "green" does not start with "g". */
+export function readUnit(text: string, start: number): UnitMatch | null {
+  const unitMatch = readSpelling(text, start, start);
+  if (unitMatch !== null) return unitMatch;
+  const spellingStart = skipUnitModifiers(text, start);
+  return spellingStart === start ? null : readSpelling(text, start, spellingStart);
+}
+
+/** "1,250" is 1250 of a small unit such as g, and 1.25 of a large one such as kg. */
+function parseQuantity(numberText: string, unit: Unit | undefined): number | null {
+  if (ZERO_PADDED_NUMBER.test(numberText)) return null;
+  const hasThousandsSeparator =
+    (unit?.baseAmount ?? 1) <= 1 &&
+    GROUPED_NUMBER.test(numberText) &&
+    (numberText.includes(',') || numberText.endsWith('0'));
+  const quantity = parseNumber(hasThousandsSeparator ? numberText.replace(/[.,]/, '') : numberText);
+  return quantity !== null && isInRange(quantity, RECIPE_LIMITS.quantity) ? quantity : null;
+}
+
+/**
+ * Returns the amount in digits that starts at `start`, or null if there is none.
+ * A number outside `RECIPE_LIMITS.quantity`, or a range that does not ascend, is not an amount.
+ */
+export function readAmount(text: string, start: number): AmountMatch | null {
+  const match = matchAt(QUANTITY, text, start);
+  if (match === null) return null;
+  const { 0: quantityText, 1: minText = '', 2: fractionText, 3: maxText } = match;
+  const quantityEnd = start + quantityText.length;
+  const unitMatch = readUnit(text, skipSpace(text, quantityEnd));
+
+  const quantity = parseQuantity(fractionText === undefined ? minText : `${minText} ${fractionText}`, unitMatch?.unit);
+  if (quantity === null) return null;
+  const quantityMax = maxText === undefined ? null : parseQuantity(maxText, unitMatch?.unit);
+  if (maxText !== undefined && (quantityMax === null || quantityMax <= quantity)) return null;
+  return { quantity, quantityMax, quantityEnd, unitMatch, end: unitMatch?.end ?? quantityEnd };
+}
