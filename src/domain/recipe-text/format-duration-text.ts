@@ -1,0 +1,11 @@
+import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '@domain/durations/time-units';
+
+/** Returns `totalSeconds` as text that `parseDurationField` reads back exactly, such as "1 hr 5 min". */
+export function formatDurationText(totalSeconds: number): string {
+  const parts = [
+    { count: Math.floor(totalSeconds / SECONDS_PER_HOUR), unit: 'hr' },
+    { count: Math.floor((totalSeconds % SECONDS_PER_HOUR) / SECONDS_PER_MINUTE), unit: 'min' },
+    { count: totalSeconds % SECONDS_PER_MINUTE, unit: 'sec' },
+  ].filter(({ count }) => count > 0);
+  return parts.length === 0 ? '0 min' : parts.map(({ count, unit }) => `${count} ${unit}`).join(' ');
+}

@@ -1,0 +1,57 @@
+import { foldText } from '@domain/text/fold-text';
+
+const LEADING_QUANTITY = /^[~(]?[.,]?[\d¼-¾⅐-⅞](?!(?:st|nd|rd|th)\b)/;
+const SENTENCE_END = /[.!?…。！][)"'”’*]{0,2}$/;
+const SENTENCE_BREAK = /\p{L}{3}[.!?] \p{Lu}/u;
+
+/** Returns the words of `text` in lower case and without accents. Numbers are not words. */
+export function listWords(text: string): string[] {
+  return foldText(text).match(/\p{L}+/gu) ?? [];
+}
+
+export function countWords(text: string): number {
+  return text.split(' ').length;
+}
+
+/** Returns the set of the words in `words`, which are separated by white space. */
+export function createWordSet(words: string): ReadonlySet<string> {
+  return new Set(words.trim().split(/\s+/));
+}
+
+export function startsWithQuantity(text: string): boolean {
+  return LEADING_QUANTITY.test(text);
+}
+
+export function startsWithLowerCase(text: string): boolean {
+  return /^\p{Ll}/u.test(text);
+}
+
+export function endsSentence(text: string): boolean {
+  return SENTENCE_END.test(text.slice(-3));
+}
+
+export function hasSeveralSentences(text: string): boolean {
+  return SENTENCE_BREAK.test(text);
+}
+
+export function isUpperCase(text: string): boolean {
+  return text === text.toUpperCase() && text !== text.toLowerCase();
+}
+
+/** Returns true when `text` starts with a capital, as does each of its words of five letters or more, and its last. */
+export function isTitleCase(text: string): boolean {
+  return /^\p{Lu}/u.test(text) && !/ \p{Ll}{5}| \p{Ll}+$/u.test(text);
+}
+
+export function removeTrailingColon(text: string): string {
+  return text.replace(/ ?[:：]$/, '');
+}
+
+export function removeParentheses(text: string): string {
+  return text.replace(/ ?\([^()]*\)/g, '');
+}
+
+/** Returns the fraction of `items` that satisfy `predicate`, or 0 when there are none. */
+export function getMatchRatio<Item>(items: readonly Item[], predicate: (item: Item) => boolean): number {
+  return items.length === 0 ? 0 : items.filter(predicate).length / items.length;
+}
