@@ -12,3 +12,7 @@ export interface Photo {
   readonly crc32: number;
   readonly createdAt: string;
 }
+
+export function listFileNames(photos: readonly Photo[]): string[] {
+  return photos.map((photo) => photo.fileName);
+}

@@ -32,6 +32,9 @@ export interface Recipe extends RecipeContent, CardStyle {
   readonly stepSections: readonly StepSection[];
 }
 
+/** The part of a recipe that the editor changes. */
+export type EditableRecipe = Omit<Recipe, keyof CardStyle | 'isFavourite' | 'createdAt' | 'updatedAt' | 'lastCookedAt'>;
+
 /** Returns `prepMinutes + cookMinutes`, or null when neither is set. */
 export function getTotalMinutes(recipe: Pick<RecipeContent, 'prepMinutes' | 'cookMinutes'>): number | null {
   if (recipe.prepMinutes === null && recipe.cookMinutes === null) return null;

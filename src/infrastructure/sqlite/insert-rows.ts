@@ -1,0 +1,24 @@
+import chunk from 'lodash/chunk';
+
+import type { SqlConnection, SqlValue } from './sql-connection';
+
+/** Well below SQLite's limit of 32,766 variables, so that binding one statement never blocks a frame for long. */
+const MAX_VARIABLE_COUNT = 8000;
+
+/** Inserts `rows` with multi-row statements, because each statement costs three native calls. */
+export async function insertRows(
+  connection: SqlConnection,
+  tableName: string,
+  columnNames: readonly string[],
+  rows: readonly (readonly SqlValue[])[],
+): Promise<void> {
+  const rowPlaceholder = `(${columnNames.map(() => '?').join(',')})`;
+  for (const batch of chunk(rows, Math.floor(MAX_VARIABLE_COUNT / columnNames.length))) {
+    const placeholders = batch.map(() => rowPlaceholder).join(',');
+    const parameters = ([] as SqlValue[]).concat(...batch);
+    await connection.runStatement(
+      `INSERT INTO ${tableName} (${columnNames.join(', ')}) VALUES ${placeholders}`,
+      parameters,
+    );
+  }
+}

@@ -1,0 +1,23 @@
+import { DatabaseSync } from 'node:sqlite';
+
+import type { SqlConnection, SqlValue } from '@infrastructure/sqlite/sql-connection';
+
+/** Opens `databasePath` without foreign keys, the default on a phone, so that a missing PRAGMA fails a test. */
+export function openNodeSqlConnection(databasePath: string): SqlConnection {
+  const database = new DatabaseSync(databasePath, { enableForeignKeyConstraints: false });
+
+  return {
+    runScript: async (sql) => database.exec(sql),
+
+    async runStatement(sql, parameters) {
+      database.prepare(sql).run(...parameters);
+    },
+
+    queryRows: async <Row>(sql: string, parameters: readonly SqlValue[] = []) =>
+      Array.from(database.prepare(sql).all(...parameters)) as Row[],
+
+    async close() {
+      if (database.isOpen) database.close();
+    },
+  };
+}
