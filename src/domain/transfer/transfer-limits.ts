@@ -1,0 +1,23 @@
+import { LimitExceededError } from '@domain/errors/errors';
+
+const MEBIBYTE = 2 ** 20;
+const GIBIBYTE = 2 ** 30;
+
+/** The limits on a file that the app reads. Sizes are after decompression. */
+export const TRANSFER_LIMITS = {
+  recipeCount: 50_000,
+  tagCount: 50_000,
+  entryCount: 500_000,
+  centralDirectoryByteCount: 64 * MEBIBYTE,
+  manifestByteCount: 160 * MEBIBYTE,
+  photoByteCount: 32 * MEBIBYTE,
+  /** One JSON, HTML or text document of another app, alone or in an archive, with its embedded images. */
+  documentByteCount: 64 * MEBIBYTE,
+  /** How much the total inflated size may exceed the archive's own size. A backup is stored, so any size passes. */
+  expansionByteCount: 2 * GIBIBYTE,
+} as const;
+
+export function assertWithinLimit(limitName: keyof typeof TRANSFER_LIMITS, value: number): void {
+  const limit = TRANSFER_LIMITS[limitName];
+  if (value > limit) throw new LimitExceededError(`${limitName} is ${value}, expected at most ${limit}`);
+}

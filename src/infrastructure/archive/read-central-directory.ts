@@ -1,0 +1,141 @@
+import type { FileReader } from '@domain/device/file-storage';
+import { UnreadableFileError } from '@domain/errors/errors';
+import { assertWithinLimit } from '@domain/transfer/transfer-limits';
+import type { YieldControl } from '@domain/transfer/transfer-task';
+
+import {
+  CENTRAL_HEADER,
+  createDataView,
+  END_RECORD,
+  MAX_UINT16,
+  MAX_UINT32,
+  ZIP64_END_RECORD,
+  ZIP64_EXTRA_FIELD_ID,
+  ZIP64_LOCATOR,
+} from './zip-format';
+
+export interface ZipEntry {
+  /** The path in the archive, with forward slashes. It is untrusted: never build a file path from it. */
+  readonly name: string;
+  /** The size after decompression, as the archive declares it. */
+  readonly byteCount: number;
+  readonly compressedByteCount: number;
+  readonly compressionMethod: number;
+  readonly crc32: number;
+  readonly localHeaderOffset: number;
+}
+
+interface DirectoryLocation {
+  readonly entryCount: number;
+  readonly byteCount: number;
+  readonly offset: number;
+}
+
+function getUint64(view: DataView, offset: number): number {
+  return view.getUint32(offset, true) + view.getUint32(offset + 4, true) * 2 ** 32;
+}
+
+/** Returns exactly `length` bytes from `offset`. */
+export async function readRange(reader: FileReader, offset: number, length: number): Promise<Uint8Array> {
+  if (offset + length > reader.byteCount) {
+    throw new UnreadableFileError(`${length} bytes at offset ${offset} exceed the file size of ${reader.byteCount}`);
+  }
+  return length === 0 ? new Uint8Array(0) : reader.readBytes(offset, length);
+}
+
+export function assertSignature(view: DataView, offset: number, expectedSignature: number): void {
+  const signature = view.getUint32(offset, true);
+  if (signature !== expectedSignature) {
+    throw new UnreadableFileError(`Signature is ${signature.toString(16)}, expected ${expectedSignature.toString(16)}`);
+  }
+}
+
+async function readZip64Location(reader: FileReader, recordOffset: number): Promise<DirectoryLocation> {
+  const view = createDataView(await readRange(reader, recordOffset, ZIP64_END_RECORD.length));
+  assertSignature(view, 0, ZIP64_END_RECORD.signature);
+  return { entryCount: getUint64(view, 32), byteCount: getUint64(view, 40), offset: getUint64(view, 48) };
+}
+
+/** The end record is followed by a comment of unknown length, so it is found by a backward search. */
+async function locateDirectory(reader: FileReader): Promise<DirectoryLocation> {
+  const tailLength = Math.min(reader.byteCount, ZIP64_LOCATOR.length + END_RECORD.length + MAX_UINT16);
+  const tail = createDataView(await readRange(reader, reader.byteCount - tailLength, tailLength));
+
+  let recordOffset = tailLength - END_RECORD.length;
+  while (recordOffset >= 0 && tail.getUint32(recordOffset, true) !== END_RECORD.signature) recordOffset -= 1;
+  if (recordOffset < 0) throw new UnreadableFileError('The file has no end of central directory record');
+
+  const locatorOffset = recordOffset - ZIP64_LOCATOR.length;
+  if (locatorOffset >= 0 && tail.getUint32(locatorOffset, true) === ZIP64_LOCATOR.signature) {
+    return readZip64Location(reader, getUint64(tail, locatorOffset + 8));
+  }
+  return {
+    entryCount: tail.getUint16(recordOffset + 10, true),
+    byteCount: tail.getUint32(recordOffset + 12, true),
+    offset: tail.getUint32(recordOffset + 16, true),
+  };
+}
+
+/** Returns the offset of the ZIP64 field's data among the extra fields from `startOffset` to `endOffset`. */
+function findZip64Field(view: DataView, startOffset: number, endOffset: number): number {
+  for (let offset = startOffset; offset < endOffset; offset += 4 + view.getUint16(offset + 2, true)) {
+    if (view.getUint16(offset, true) === ZIP64_EXTRA_FIELD_ID) return offset + 4;
+  }
+  throw new UnreadableFileError(`No ZIP64 extra field at central directory offset ${startOffset}`);
+}
+
+async function parseHeaders(bytes: Uint8Array, yieldControl: YieldControl): Promise<ZipEntry[]> {
+  const view = createDataView(bytes);
+  const nameDecoder = new TextDecoder();
+  const entries: ZipEntry[] = [];
+
+  for (let offset = 0; offset < bytes.length;) {
+    assertSignature(view, offset, CENTRAL_HEADER.signature);
+    const nameOffset = offset + CENTRAL_HEADER.length;
+    const extraOffset = nameOffset + view.getUint16(offset + 28, true);
+    const commentOffset = extraOffset + view.getUint16(offset + 30, true);
+
+    // The ZIP64 field holds only the values that overflow, in the order in which they are read below.
+    let overflowCount = 0;
+    const getExtendedValue = (fieldOffset: number): number => {
+      const value = view.getUint32(fieldOffset, true);
+      if (value !== MAX_UINT32) return value;
+      return getUint64(view, findZip64Field(view, extraOffset, commentOffset) + 8 * overflowCount++);
+    };
+
+    entries.push({
+      name: nameDecoder.decode(bytes.subarray(nameOffset, extraOffset)).replaceAll('\\', '/'),
+      compressionMethod: view.getUint16(offset + 10, true),
+      crc32: view.getUint32(offset + 16, true),
+      byteCount: getExtendedValue(offset + 24),
+      compressedByteCount: getExtendedValue(offset + 20),
+      localHeaderOffset: getExtendedValue(offset + 42),
+    });
+    assertWithinLimit('entryCount', entries.length);
+    offset = commentOffset + view.getUint16(offset + 32, true);
+    await yieldControl();
+  }
+  return entries;
+}
+
+/** Returns every entry of the central directory, in its order. */
+export async function readCentralDirectory(reader: FileReader, yieldControl: YieldControl): Promise<ZipEntry[]> {
+  const location = await locateDirectory(reader);
+  const { entryCount, byteCount, offset } = location;
+  // Checked before the limits, so that a corrupt file is not reported as a file that is too large.
+  if (offset + byteCount > reader.byteCount || entryCount * CENTRAL_HEADER.length > byteCount) {
+    throw new UnreadableFileError(`Invalid central directory location ${JSON.stringify(location)}`);
+  }
+  assertWithinLimit('entryCount', entryCount);
+  assertWithinLimit('centralDirectoryByteCount', byteCount);
+
+  const bytes = await readRange(reader, offset, byteCount);
+  try {
+    return await parseHeaders(bytes, yieldControl);
+  } catch (cause) {
+    // DataView throws RangeError for a header that extends past the end of the directory.
+    throw cause instanceof RangeError
+      ? new UnreadableFileError('The central directory is truncated', { cause })
+      : cause;
+  }
+}

@@ -1,0 +1,19 @@
+// Constants of PKWARE's APPNOTE.TXT. All integers in a ZIP file are little-endian.
+
+export const LOCAL_HEADER = { signature: 0x04034b50, length: 30 } as const;
+export const CENTRAL_HEADER = { signature: 0x02014b50, length: 46 } as const;
+export const END_RECORD = { signature: 0x06054b50, length: 22 } as const;
+export const ZIP64_END_RECORD = { signature: 0x06064b50, length: 56 } as const;
+export const ZIP64_LOCATOR = { signature: 0x07064b50, length: 20 } as const;
+
+export const ZIP64_EXTRA_FIELD_ID = 1;
+
+/** A 16-bit or 32-bit field that holds its maximum defers to the corresponding ZIP64 field. */
+export const MAX_UINT16 = 0xffff;
+export const MAX_UINT32 = 0xffffffff;
+
+export const COMPRESSION_METHODS = { stored: 0, deflated: 8 } as const;
+
+export function createDataView(bytes: Uint8Array): DataView {
+  return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+}
