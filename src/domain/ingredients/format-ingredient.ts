@@ -1,7 +1,9 @@
 import { formatQuantityRange } from '@domain/quantities/format-quantity';
+import { readUnit } from '@domain/quantities/read-amount';
 import { inflectUnit } from '@domain/quantities/units';
 
 import type { IngredientContent } from './ingredient';
+import { FRUIT_PART_PREFIX, STANDALONE_UNIT_KEYS } from './ingredient-words';
 
 export interface IngredientParts {
   /** Quantity and unit, or an empty string when there is neither. */
@@ -19,13 +21,32 @@ export function formatAmount(amount: Pick<IngredientContent, 'quantity' | 'quant
   return unit === null ? quantityText : `${quantityText} ${inflectUnit(unit, quantityMax ?? quantity)}`;
 }
 
-function formatNote(note: string | null): string {
+/** Returns `note` with the separator that joins it to the text before it. */
+export function formatNote(note: string | null): string {
   if (note === null || note === '') return '';
   return note.startsWith('(') ? ` ${note}` : `, ${note}`;
 }
 
+/** Returns whether `unit` reads as "pinch" does in "pinch of salt". Only a unit's key is known to be English. */
+function takesPartitive(unit: string): boolean {
+  const key = readUnit(unit, 0)?.unit.key ?? '';
+  return STANDALONE_UNIT_KEYS.has(key) && unit.toLowerCase().endsWith(key);
+}
+
+/** Returns the parts of `ingredient` for display. Shown in order, with a space after `amount`, they read as a line. */
 export function formatIngredientParts(ingredient: IngredientContent): IngredientParts {
-  return { amount: formatAmount(ingredient), name: ingredient.name, note: formatNote(ingredient.note) };
+  const { quantity, unit, name } = ingredient;
+  const amount = formatAmount(ingredient);
+  const note = formatNote(ingredient.note);
+
+  if (quantity !== null && unit === null) {
+    const [prefix = '', , preposition] = FRUIT_PART_PREFIX.exec(name) ?? [];
+    if (preposition !== undefined) return { amount: prefix + amount, name: name.slice(prefix.length), note };
+  }
+  if (quantity === null && unit !== null && takesPartitive(unit) && !/^of /i.test(name)) {
+    return { amount: `${amount} of`, name, note };
+  }
+  return { amount, name, note };
 }
 
 export function joinIngredientParts({ amount, name, note }: IngredientParts): string {

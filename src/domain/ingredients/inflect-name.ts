@@ -1,6 +1,7 @@
 import { copyLetterCase, isPluralQuantity } from '@domain/quantities/units';
 import { createWordSet } from '@domain/quantities/word-set';
 
+import { FRUIT_PART_PREFIX } from './ingredient-words';
 import { getSingularWord } from './item-key';
 
 /** Countable foods whose plural adds "s". Only listed words are inflected, so no form is ever invented. */
@@ -33,13 +34,21 @@ const IRREGULAR_PLURALS: ReadonlyMap<string, string> = new Map([
 /** In "lemon or lime" and "rack of ribs", the last word is not the only one that the quantity counts. */
 const COMPOUND_NAME = /,| (?:or|and|of|with|in|from|per|plus|\+|&) /i;
 
+function findPlural(singular: string): string | undefined {
+  return REGULAR_NOUNS.has(singular) ? `${singular}s` : IRREGULAR_PLURALS.get(singular);
+}
+
+export function isCountableNoun(lowerCaseWord: string): boolean {
+  return findPlural(getSingularWord(lowerCaseWord)) !== undefined;
+}
+
 /** Returns `name` in the number that agrees with `count` if it ends in a known countable food, else unchanged. */
 export function inflectName(name: string, count: number): string {
-  if (COMPOUND_NAME.test(name)) return name;
+  if (COMPOUND_NAME.test(name.replace(FRUIT_PART_PREFIX, ''))) return name;
   const nounStart = name.lastIndexOf(' ') + 1;
   const noun = name.slice(nounStart);
   const singular = getSingularWord(noun.toLowerCase());
-  const plural = REGULAR_NOUNS.has(singular) ? `${singular}s` : IRREGULAR_PLURALS.get(singular);
+  const plural = findPlural(singular);
   const isPlural = singular !== noun.toLowerCase();
   if (plural === undefined || isPlural === isPluralQuantity(count)) return name;
   return name.slice(0, nounStart) + copyLetterCase(noun, isPlural ? singular : plural);

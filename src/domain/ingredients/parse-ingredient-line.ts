@@ -1,30 +1,33 @@
-import { matchAt, readAmount, readUnit, skipSpace } from '@domain/quantities/read-amount';
+import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 import { cleanLine } from '@domain/text/clean-text';
 
+import { formatNote } from './format-ingredient';
 import type { IngredientContent } from './ingredient';
+import { splitLineAmount, splitTrailingUnit } from './line-amount';
 import { splitNote } from './split-note';
 
-const BRACKETED_SIZE = / ?(\(\d[^()]*\)) ?/y;
+/** Longer text cannot be an ingredient. The limit bounds the time that one line takes. */
+const MAX_LINE_LENGTH = RECIPE_LIMITS.ingredientNameLength + RECIPE_LIMITS.ingredientNoteLength;
 
-/** Splits `line` into quantity, unit, name and note. */
+/**
+ * Splits `line` into quantity, range, unit, name and note.
+ *
+ * Words keep their order, apart from the unit and its size. Only words that spell the amount are consumed, such as
+ * "two", the "to" of a range and the "of" after a unit. Text that is not a valid amount stays in the name, which is
+ * empty only for a blank line.
+ */
 export function parseIngredientLine(line: string): IngredientContent {
   const text = cleanLine(line);
-  const amount = readAmount(text, 0);
-  if (amount !== null && (amount.unitMatch !== null || text[amount.end] === ' ')) {
-    const size = amount.unitMatch === null ? matchAt(BRACKETED_SIZE, text, amount.end) : null;
-    const unitMatch = size === null ? amount.unitMatch : readUnit(text, amount.end + size[0].length);
-    const rest = text
-      .slice(skipSpace(text, unitMatch?.end ?? amount.end))
-      .replace(/^of /i, '')
-      .replace(/^\/ ?(\S+(?: oz)?)/, '($1)');
-    if (rest !== '') {
-      const { name, note } = splitNote(rest);
-      const { quantity, quantityMax } = amount;
-      const clove = unitMatch === null ? /^(garlic) (cloves?)$/i.exec(name) : null;
-      const unit = unitMatch === null ? (clove?.[2] ?? null) : text.slice(unitMatch.start, unitMatch.end);
-      const notes = [unitMatch === null ? null : size?.[1], note].filter(Boolean).join(', ');
-      return { quantity, quantityMax, unit, name: clove?.[1] ?? name, note: notes === '' ? null : notes };
-    }
-  }
-  return { quantity: null, quantityMax: null, unit: null, ...splitNote(text) };
+  if (text.length > MAX_LINE_LENGTH) return { quantity: null, quantityMax: null, unit: null, name: text, note: null };
+
+  const { quantity, quantityMax, unit, size, rest } = splitLineAmount(text);
+  const { name, note } = splitNote(rest);
+  const trailingUnit = quantity !== null && unit === null ? splitTrailingUnit(name) : null;
+  return {
+    quantity,
+    quantityMax,
+    unit: trailingUnit?.unit ?? unit,
+    name: trailingUnit?.name ?? name,
+    note: size === null ? note : size + formatNote(note),
+  };
 }

@@ -1,9 +1,12 @@
 import { formatQuantityRange } from '@domain/quantities/format-quantity';
+import { skipPattern } from '@domain/quantities/scan-text';
 import { inflectUnit } from '@domain/quantities/units';
 
 import { inflectName } from './inflect-name';
 import type { IngredientContent } from './ingredient';
 import { findSecondAmounts } from './second-amounts';
+
+const COUNTED_NAME = /(?: [a-z-]+)+/iy;
 
 function scaleSecondAmounts(ingredient: IngredientContent, field: 'name' | 'note', scaleFactor: number): string {
   const text = ingredient[field] ?? '';
@@ -13,8 +16,13 @@ function scaleSecondAmounts(ingredient: IngredientContent, field: 'name' | 'note
     const quantity = amount.quantity * scaleFactor;
     const quantityMax = amount.quantityMax === null ? null : amount.quantityMax * scaleFactor;
     scaledText += text.slice(index, amount.start) + formatQuantityRange({ quantity, quantityMax });
-    if (amount.unit !== null) scaledText += ` ${inflectUnit(amount.unit, quantityMax ?? quantity)}`;
-    index = amount.end;
+    if (amount.unit === null) {
+      index = skipPattern(COUNTED_NAME, text, amount.end);
+      scaledText += inflectName(text.slice(amount.end, index), quantityMax ?? quantity);
+    } else {
+      index = amount.end;
+      scaledText += ` ${inflectUnit(amount.unit, quantityMax ?? quantity)}`;
+    }
   }
   return scaledText + text.slice(index);
 }

@@ -1,41 +1,87 @@
-import { ADVERBS, LISTED_ADJECTIVES, NOTE_PHRASES, PREPARATION_WORDS, SIZE_WORDS } from './ingredient-words';
+import {
+  ADVERBS,
+  CONJUNCTIONS,
+  isVerbForm,
+  LISTED_ADJECTIVES,
+  NOTE_PHRASE_PATTERN,
+  NOTE_START_WORDS,
+  SIZE_WORDS,
+} from './ingredient-words';
 
-export interface NameAndNote {
+interface NameAndNote {
   readonly name: string;
   readonly note: string | null;
 }
 
-const BOUNDARY = new RegExp(`[(),;]| (?:[-–—] |(?=(?:or (?:more )?)?(?:${NOTE_PHRASES.join('|')})(?:[ ,.]|$)))`, 'gi');
+/** A bracket, or a position where a note may start. A comma or colon before a digit is part of a number. */
+const BOUNDARY = new RegExp(`[();]|[,:](?!\\d)| (?:(?:--?|[–—]) |(?=${NOTE_PHRASE_PATTERN}(?:[ ,.]|$)))`, 'gi');
+const BRACKETED_TEXT = /\([^()]*\)/g;
+const WORD_SEPARATOR = /[ ,]+/;
+const LIST_END = new RegExp(`[(;:]| ${NOTE_PHRASE_PATTERN}\\b`, 'i');
+const MAX_LIST_LENGTH = 6;
 
 function isModifier(word: string): boolean {
-  return LISTED_ADJECTIVES.has(word) || PREPARATION_WORDS.has(word) || SIZE_WORDS.has(word) || ADVERBS.has(word);
+  return (
+    LISTED_ADJECTIVES.has(word) ||
+    SIZE_WORDS.has(word) ||
+    ADVERBS.has(word) ||
+    CONJUNCTIONS.has(word) ||
+    word === 'optional' ||
+    isVerbForm(word)
+  );
 }
 
-/** Splits the text after an ingredient's amount at the first comma, closing remark in brackets or note phrase. */
+/** Returns false for text that only leads up to a product, such as "(200 g)" or "peeled, cored". */
+export function containsProduct(text: string): boolean {
+  const words = (text.includes('(') ? text.replace(BRACKETED_TEXT, '') : text).toLowerCase().split(WORD_SEPARATOR);
+  return words.some((word) => word !== '' && !isModifier(word));
+}
+
+/** Returns whether `text`, which follows a comma, continues a list of products: "corn, peanut or vegetable oil". */
+function continuesProductList(text: string): boolean {
+  const [listText = ''] = ` ${text.toLowerCase()}`.split(LIST_END, 1);
+  for (const listItem of listText.split(',', MAX_LIST_LENGTH)) {
+    const words = listItem.trim().split(' ');
+    const [firstWord = ''] = words;
+    const lastWord = words.at(-1) ?? '';
+    if (isVerbForm(firstWord) || isVerbForm(lastWord)) return false;
+    if (/[\d¼-¾]/.test(listItem) || words.some((word) => NOTE_START_WORDS.has(word))) return false;
+    if (words.some((word) => CONJUNCTIONS.has(word))) return !isModifier(lastWord);
+  }
+  return false;
+}
+
+function splitAt(text: string, nameEnd: number, noteStart: number): NameAndNote | null {
+  const name = text.slice(0, nameEnd).trimEnd();
+  const note = text.slice(noteStart).trimStart();
+  return note !== '' && containsProduct(name) ? { name, note } : null;
+}
+
+/**
+ * Splits the text after an ingredient's amount where its note starts: at punctuation, at a phrase such as
+ * "to taste", or at brackets that no more of the name follows. A note keeps its brackets.
+ */
 export function splitNote(text: string): NameAndNote {
   let depth = 0;
-  let bracketStart = 0;
-  let bracketEnd = -1;
+  let bracketsStart = 0;
+  let bracketsEnd = -Infinity;
   BOUNDARY.lastIndex = 0;
   for (let match = BOUNDARY.exec(text); match !== null; match = BOUNDARY.exec(text)) {
-    if (match[0] === '(') {
-      if (depth++ === 0 && match.index > bracketEnd + 1) bracketStart = match.index;
-    } else if (match[0] === ')') {
-      if (depth > 0 && --depth === 0) bracketEnd = match.index + 1;
+    const { 0: boundary, index } = match;
+    if (boundary === '(') {
+      if (depth === 0 && index > bracketsEnd + 1) bracketsStart = index;
+      depth++;
+    } else if (boundary === ')') {
+      if (depth === 1) bracketsEnd = index + 1;
+      depth = Math.max(depth - 1, 0);
     } else if (depth === 0) {
-      if (bracketEnd === match.index && bracketStart > 0) {
-        return { name: text.slice(0, bracketStart).trimEnd(), note: text.slice(bracketStart) };
-      }
-      const name = text.slice(0, match.index).trimEnd();
-      const note = text.slice(BOUNDARY.lastIndex).trimStart();
-      const isDecimalComma = /\d,\d/.test(text.slice(match.index - 1, match.index + 2));
-      if (name !== '' && note !== '' && !isDecimalComma && !name.toLowerCase().split(/,? /).every(isModifier)) {
-        return { name, note };
-      }
+      const noteStart = index + boundary.length;
+      if (boundary === ',' && continuesProductList(text.slice(noteStart).trimStart())) continue;
+      const parts =
+        bracketsEnd === index ? splitAt(text, bracketsStart, bracketsStart) : splitAt(text, index, noteStart);
+      if (parts !== null) return parts;
     }
   }
-  if (bracketEnd === text.length && bracketStart > 0) {
-    return { name: text.slice(0, bracketStart).trimEnd(), note: text.slice(bracketStart) };
-  }
-  return { name: text, note: null };
+  const parts = bracketsEnd === text.length ? splitAt(text, bracketsStart, bracketsStart) : null;
+  return parts ?? { name: text, note: null };
 }

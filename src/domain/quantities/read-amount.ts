@@ -1,6 +1,7 @@
 import { isInRange, RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 
 import { NUMBER_PATTERN, parseNumber } from './parse-number';
+import { matchAt, skipPattern, skipSpace } from './scan-text';
 import { findUnit, isUnitPrefix, type Unit } from './units';
 import { createWordSet } from './word-set';
 
@@ -31,29 +32,14 @@ const UNIT_MODIFIERS = createWordSet(`
 const MAX_MODIFIER_COUNT = 2;
 const MAX_UNIT_WORD_COUNT = 3;
 
-const WORD = /[^\s\d.,;:!?/()[\]+*×¼-¾⅐-⅞]+\.?/y;
+/** Latin or Cyrillic letters. Hyphens and apostrophes join, so that "T-bone" and "l'huile" are not units. */
+const WORD = /[A-Za-zÀ-ÖØ-ӿḀ-ỿ]+(?:[-'’&][A-Za-zÀ-ÖØ-ӿḀ-ỿ]+)*\.?/y;
 const QUANTITY = new RegExp(
-  `(${NUMBER_PATTERN})(?: (?:and|&) (\\d[/⁄]\\d|[¼-¾⅐-⅞]))?(?:(?: ?[-–—~] ?|-? (?:to|or|bis|à) )(${NUMBER_PATTERN}))?`,
+  `(${NUMBER_PATTERN})(?: (?:and|&) (\\d[/⁄]\\d|[¼-¾⅐-⅞]))?(?:(?: ?[-–—~] ?|-? (?:to|or|bis|à) |-to-)(${NUMBER_PATTERN}))?`,
   'iy',
 );
 const GROUPED_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const ZERO_PADDED_NUMBER = /^0\d/;
-
-/** Returns the match of the sticky `pattern` that starts at `index`. */
-export function matchAt(pattern: RegExp, text: string, index: number): RegExpExecArray | null {
-  pattern.lastIndex = index;
-  return pattern.exec(text);
-}
-
-/** Returns the index after the match of the sticky `pattern` at `index`, or `index` if it does not match there. */
-export function skipPattern(pattern: RegExp, text: string, index: number): number {
-  pattern.lastIndex = index;
-  return pattern.test(text) ? pattern.lastIndex : index;
-}
-
-export function skipSpace(text: string, index: number): number {
-  return text[index] === ' ' ? index + 1 : index;
-}
 
 /** Returns the index after the size words and other unit modifiers that start at `index`. */
 export function skipUnitModifiers(text: string, index: number): number {

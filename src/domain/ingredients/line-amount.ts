@@ -1,0 +1,48 @@
+import { readAmount, skipUnitModifiers } from '@domain/quantities/read-amount';
+import { findUnit } from '@domain/quantities/units';
+
+import { FRUIT_PART_PREFIX, NOTE_START_WORDS, TRAILING_UNIT } from './ingredient-words';
+import { type LineAmount, splitLeadingAmount } from './leading-amount';
+
+/** A short name, a separator, and text from a number to the end of the line. */
+const NAME_THEN_NUMBER = /^([^\d¼-¾(),:;]{1,60}?(?: 00?)?)(: ?| [-–—] |, | \(| )([1-9¼-¾][^()]*|0[.,][^()]*)\)?$/;
+const DIGIT = /[\d¼-¾]/;
+
+/** Reads "juice of 2 lemons" as 2 of "juice of lemons". `formatIngredientParts` puts the number back in place. */
+function splitFruitCount(text: string): LineAmount | null {
+  const [prefix, parts, preposition = 'of'] = FRUIT_PART_PREFIX.exec(text) ?? [];
+  const amount = prefix === undefined ? null : splitLeadingAmount(text.slice(prefix.length));
+  return amount?.unit === null ? { ...amount, rest: `${parts} ${preposition} ${amount.rest}` } : null;
+}
+
+/** Reads "flour 200 g", "flour (200 g)" and "eggs: 2". */
+function splitFinalAmount(text: string): LineAmount | null {
+  const [, name, separator = '', amountText = ''] = (DIGIT.test(text) ? NAME_THEN_NUMBER.exec(text) : null) ?? [];
+  if (name === undefined) return null;
+  const amount = readAmount(amountText, 0);
+  const words = name.toLowerCase().split(' ');
+  if (amount?.end !== amountText.length || words.some((word) => NOTE_START_WORDS.has(word))) return null;
+  // After a space alone, a bare number may belong to the name, as in "type 550".
+  if (amount.unitMatch === null && !/[-–—:]/.test(separator)) return null;
+
+  const unit = amount.unitMatch === null ? null : amountText.slice(amount.unitMatch.start);
+  return { quantity: amount.quantity, quantityMax: amount.quantityMax, unit, size: null, rest: name.trimEnd() };
+}
+
+/** Takes the amount out of `text`, one clean line, whether it starts the line, ends it or follows "juice of". */
+export function splitLineAmount(text: string): LineAmount {
+  return (
+    splitLeadingAmount(text) ??
+    splitFruitCount(text) ??
+    splitFinalAmount(text) ?? { quantity: null, quantityMax: null, unit: null, size: null, rest: text }
+  );
+}
+
+/** Splits "large garlic cloves" into the unit "large cloves" and the name "garlic". Returns null for other names. */
+export function splitTrailingUnit(name: string): { readonly unit: string; readonly name: string } | null {
+  const unitStart = name.lastIndexOf(' ') + 1;
+  if (findUnit(name.slice(unitStart)) === null || !TRAILING_UNIT.test(name) || DIGIT.test(name)) return null;
+  const nameStart = skipUnitModifiers(name, 0);
+  if (nameStart === unitStart) return null;
+  return { unit: name.slice(0, nameStart) + name.slice(unitStart), name: name.slice(nameStart, unitStart - 1) };
+}
