@@ -12,3 +12,5 @@ export interface ShoppingItem {
   readonly checkedAt: string | null;
   readonly sourceRecipeIds: readonly string[];
 }
+
+export type ShoppingItemEdit = Pick<ShoppingItem, 'quantity' | 'unit' | 'name' | 'note'>;

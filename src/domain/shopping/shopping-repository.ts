@@ -7,8 +7,8 @@ export interface ShoppingChanges {
 
 export interface ShoppingRepository {
   readonly listItems: () => Promise<ShoppingItem[]>;
-  /** Returns the title of each recipe that an item came from, by recipe id. */
-  readonly listSourceTitles: () => Promise<Map<string, string>>;
+  /** Returns the titles of those of `recipeIds` that exist, by recipe id. */
+  readonly findRecipeTitles: (recipeIds: readonly string[]) => Promise<Map<string, string>>;
   /** Applies `changes` in one transaction. Ids in `sourceRecipeIds` that no longer exist are ignored. */
   readonly saveChanges: (changes: ShoppingChanges) => Promise<void>;
 }

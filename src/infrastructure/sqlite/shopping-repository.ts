@@ -42,10 +42,11 @@ export function createShoppingRepository(database: Database): ShoppingRepository
   return {
     listItems: () => database.runQueries(readShoppingItems),
 
-    async listSourceTitles() {
+    async findRecipeTitles(recipeIds) {
       const rows = await database.runQueries((connection) =>
         connection.queryRows<{ id: string; title: string }>(
-          'SELECT id, title FROM recipes WHERE id IN (SELECT recipeId FROM shoppingItemSources)',
+          'SELECT id, title FROM recipes WHERE id IN (SELECT value FROM json_each(?))',
+          [JSON.stringify(recipeIds)],
         ),
       );
       return new Map(rows.map(({ id, title }) => [id, title]));

@@ -1,0 +1,21 @@
+import isEqual from 'lodash/isEqual';
+
+import type { ShoppingList } from './shopping-list';
+import type { ShoppingChanges } from './shopping-repository';
+
+/** Returns what to write to turn `previousList` into `list`. Items are compared by identity. */
+export function findChanges(previousList: ShoppingList, list: ShoppingList): ShoppingChanges {
+  const replacedItems = new Set(previousList);
+  const savedItems = list.filter((item) => !replacedItems.delete(item));
+  const savedIds = new Set(savedItems.map(({ id }) => id));
+  return { savedItems, deletedItemIds: [...replacedItems].map(({ id }) => id).filter((id) => !savedIds.has(id)) };
+}
+
+/** Returns `list` with the object from `previousList` for each item that is equal in both. */
+export function reuseEqualItems(previousList: ShoppingList, list: ShoppingList): ShoppingList {
+  const previousItemsById = new Map(previousList.map((item) => [item.id, item]));
+  return list.map((item) => {
+    const previousItem = previousItemsById.get(item.id);
+    return previousItem !== undefined && isEqual(previousItem, item) ? previousItem : item;
+  });
+}
