@@ -1,0 +1,79 @@
+import * as fs from 'node:fs';
+import * as path from 'node:path';
+
+import * as v from 'valibot';
+
+import appManifest from '../package.json';
+
+const OUTPUT_PATH = 'assets/licences.json';
+
+/** A release build leaves out the development client. */
+const DEVELOPMENT_PACKAGES = ['expo-dev-client'];
+
+const LICENCE_FILE_PATTERN = /^(licen[cs]e|notice|copying)/i;
+const PACKAGE_DIRECTORY_PATTERN = /(node_modules\/(@[^/]+\/)?[^/]+\/)+/;
+
+const FLAT_MAP_SCHEMA = v.object({ sources: v.array(v.string()) });
+const INDEX_MAP_SCHEMA = v.object({ sections: v.array(v.object({ map: FLAT_MAP_SCHEMA })) });
+const MANIFEST_SCHEMA = v.object({ name: v.string(), version: v.string(), license: v.string() });
+
+interface LicensedPackage {
+  readonly name: string;
+  readonly version: string;
+  readonly licence: string;
+  readonly text: string;
+}
+
+function readJsonFile<Output>(filePath: string, schema: v.GenericSchema<unknown, Output>): Output {
+  const result = v.safeParse(schema, JSON.parse(fs.readFileSync(filePath, 'utf8')));
+  if (!result.success) throw new Error(`Unexpected content in "${filePath}": ${v.summarize(result.issues)}`);
+  return result.output;
+}
+
+/** The dependency tree also holds Expo's build tools, so the source maps decide which indirect packages ship. */
+function listBundledDirectories(exportDirectory: string): string[] {
+  const sourceMapPaths = fs.globSync(`${exportDirectory}/**/*.map`);
+  if (sourceMapPaths.length === 0) throw new Error(`No source map in "${exportDirectory}". Run "npm run build" first.`);
+  return sourceMapPaths
+    .map((sourceMapPath) => readJsonFile(sourceMapPath, v.union([FLAT_MAP_SCHEMA, INDEX_MAP_SCHEMA])))
+    .flatMap((sourceMap) => ('sections' in sourceMap ? sourceMap.sections.map(({ map }) => map) : sourceMap))
+    .flatMap(({ sources }) => sources)
+    .flatMap((source) => PACKAGE_DIRECTORY_PATTERN.exec(source)?.[0] ?? []);
+}
+
+/** A direct dependency may ship only native code or fonts, which no source map lists. */
+function listDirectDirectories(): string[] {
+  return Object.keys(appManifest.dependencies)
+    .filter((name) => !DEVELOPMENT_PACKAGES.includes(name))
+    .map((name) => `node_modules/${name}/`);
+}
+
+/** Joins the lines of each paragraph, so that the text wraps to the screen and rewrapped copies compare equal. */
+function unwrapParagraphs(text: string): string {
+  return text
+    .trim()
+    .split(/\n\s*\n/)
+    .map((paragraph) => paragraph.trim().replace(/\s+/g, ' '))
+    .join('\n\n');
+}
+
+function readPackage(directory: string): LicensedPackage {
+  const { name, version, license } = readJsonFile(path.join(directory, 'package.json'), MANIFEST_SCHEMA);
+  const texts = fs
+    .readdirSync(directory)
+    .filter((fileName) => LICENCE_FILE_PATTERN.test(fileName))
+    .sort()
+    .map((fileName) => unwrapParagraphs(fs.readFileSync(path.join(directory, fileName), 'utf8')));
+  const text = texts.join('\n\n') || `The authors publish this package under the ${license} licence.`;
+  return { name, version, licence: license, text };
+}
+
+const directories = new Set([...listDirectDirectories(), ...listBundledDirectories(process.argv[2] ?? 'dist')]);
+const licensedPackages = [...directories]
+  .map(readPackage)
+  .sort((first, second) => first.name.localeCompare(second.name, 'en'));
+const texts = [...new Set(licensedPackages.map(({ text }) => text))];
+const packages = licensedPackages.map(({ text, ...fields }) => ({ ...fields, textIndex: texts.indexOf(text) }));
+
+fs.writeFileSync(OUTPUT_PATH, `${JSON.stringify({ packages, texts }, null, 2)}\n`);
+console.log(`Wrote ${OUTPUT_PATH} (${packages.length} packages, ${texts.length} texts)`);
