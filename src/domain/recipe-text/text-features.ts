@@ -2,6 +2,7 @@ import { foldText } from '@domain/text/fold-text';
 
 const LEADING_QUANTITY = /^[~(]?[.,]?[\d¼-¾⅐-⅞](?!(?:st|nd|rd|th)\b)/;
 const SENTENCE_END = /[.!?…。！][)"'”’*]{0,2}$/;
+const TRAILING_EMOJI = /(?: ?(?:[\u2300-\u27bf\u2b00-\u2bff\u{1f1e6}-\u{1faff}]|\ufe0f|\u200d)){1,16}$/u;
 const SENTENCE_BREAK = /\p{L}{3}[.!?] \p{Lu}/u;
 
 /** Returns the words of `text` in lower case and without accents. Numbers are not words. */
@@ -45,6 +46,10 @@ export function isTitleCase(text: string): boolean {
 
 export function removeTrailingColon(text: string): string {
   return text.replace(/ ?[:：]$/, '');
+}
+
+export function removeTrailingEmoji(text: string): string {
+  return text.replace(TRAILING_EMOJI, '');
 }
 
 export function removeParentheses(text: string): string {

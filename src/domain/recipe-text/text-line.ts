@@ -36,7 +36,7 @@ const BLOCK_QUOTE_MARKER = /^(?:>+(?: |$))+/;
 /** A horizontal rule, a heading's underline, a code fence or the rule under a table's header. */
 const DECORATION = /^[-–—_=*~`#|:⸻─━ ]*$/;
 
-export function createTextLine(text: string, fields: Partial<TextLine>): TextLine {
+export function createTextLine(text: string, fields: Partial<TextLine> = {}): TextLine {
   return { text, textWithMarker: text, marker: null, markerValue: 0, indentWidth: 0, isEmphasised: false, ...fields };
 }
 

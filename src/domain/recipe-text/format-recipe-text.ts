@@ -1,0 +1,79 @@
+import { formatIngredientLine } from '@domain/ingredients/format-ingredient';
+import type { RecipeContent, StepContent } from '@domain/recipes/recipe-content';
+import { SECONDS_PER_MINUTE } from '@domain/durations/time-units';
+
+import type { Section } from './build-sections';
+import { FIELD_LABELS, formatLabelledText } from './field-labels';
+import { formatDurationText } from './format-duration-text';
+import { SHARED_TEXT_LAYOUT } from './shared-text-layout';
+
+const { ingredientsHeading, stepsHeading, notesHeading, bullet, indent, timerPrefix, signature } = SHARED_TEXT_LAYOUT;
+
+function joinNonEmpty(parts: readonly (string | null)[], separator: string): string {
+  return parts.filter((part) => part !== null && part !== '').join(separator);
+}
+
+function formatField(label: string, value: string | null): string | null {
+  return value && formatLabelledText(label, value);
+}
+
+function formatMinutes(minutes: number | null): string | null {
+  return minutes === null ? null : formatDurationText(minutes * SECONDS_PER_MINUTE);
+}
+
+function formatFields(content: RecipeContent): string {
+  const lines = [
+    formatField(FIELD_LABELS.servings, content.hasServingCount ? String(content.servings) : null),
+    formatField(FIELD_LABELS.yieldText, content.yieldText),
+    formatField(FIELD_LABELS.prepTime, formatMinutes(content.prepMinutes)),
+    formatField(FIELD_LABELS.cookTime, formatMinutes(content.cookMinutes)),
+    formatField(FIELD_LABELS.source, content.source),
+  ];
+  return joinNonEmpty(lines, '\n');
+}
+
+function formatList(heading: string, sections: readonly Section<string>[]): string | null {
+  const paragraphs = sections
+    .filter(({ rows }) => rows.length > 0)
+    .map(({ title, rows }, index) => {
+      if (title !== null) return [`${title}:`, ...rows].join('\n');
+      return (index === 0 ? rows : [SHARED_TEXT_LAYOUT.sectionBreak, ...rows]).join('\n');
+    });
+  return paragraphs.length === 0 ? null : `${heading}\n${paragraphs.join('\n\n')}`;
+}
+
+function formatIngredients({ ingredientSections }: RecipeContent): string | null {
+  const sections = ingredientSections.map(({ title, ingredients }) => ({
+    title,
+    rows: ingredients.map((ingredient) => bullet + formatIngredientLine(ingredient)),
+  }));
+  return formatList(ingredientsHeading, sections);
+}
+
+function formatStep({ text, timerSeconds }: StepContent, stepNumber: number): string {
+  const timerText = timerSeconds === null ? '' : timerPrefix + formatDurationText(timerSeconds);
+  return `${stepNumber}. ${text.replace(/\n(?!\n)/g, `\n${indent}`)}${timerText}`;
+}
+
+function formatSteps({ stepSections }: RecipeContent): string | null {
+  let stepCount = 0;
+  const sections = stepSections.map(({ title, steps }) => ({
+    title,
+    rows: steps.map((step) => formatStep(step, ++stepCount)),
+  }));
+  return formatList(stepsHeading, sections);
+}
+
+/** Returns `content` as plain text for a message. `parseRecipeText` reads every field back. */
+export function formatRecipeText(content: RecipeContent): string {
+  const paragraphs = [
+    content.title,
+    content.description,
+    formatFields(content),
+    formatIngredients(content),
+    formatSteps(content),
+    content.notes && `${notesHeading}\n${content.notes}`,
+    signature,
+  ];
+  return joinNonEmpty(paragraphs, '\n\n');
+}

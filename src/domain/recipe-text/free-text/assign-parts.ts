@@ -1,0 +1,67 @@
+import maxBy from 'lodash/maxBy';
+
+import type { TextLine } from '../text-line';
+import { type LineScores, scoreLines } from './line-scores';
+import type { Block, Part } from './part-headings';
+
+export type LinesByPart = Readonly<Record<Part, readonly TextLine[]>>;
+
+/** The best assignment of the lines so far that ends in `part`, as a list linked from its last line. */
+interface Path {
+  readonly part: Part;
+  readonly score: number;
+  readonly previous: Path | null;
+}
+
+const LIST_PARTS = ['ingredients', 'steps'] as const;
+
+/** Some recipes list each component's ingredients above its steps. One measured line among steps is not such a list. */
+const RETURN_TO_INGREDIENTS_PENALTY = 14;
+
+function getTransitionPenalty(parts: readonly Part[], fromPart: Part, toPart: Part): number {
+  if (parts.indexOf(fromPart) <= parts.indexOf(toPart)) return 0;
+  return fromPart === 'steps' && toPart === 'ingredients' ? RETURN_TO_INGREDIENTS_PENALTY : Infinity;
+}
+
+function extendBestPath(paths: readonly Path[], parts: readonly Part[], part: Part, scores: LineScores): Path {
+  const lineScore = part === 'ingredients' || part === 'steps' ? scores[part] : scores.prose;
+  return paths
+    .map((previous) => ({
+      part,
+      score: previous.score - getTransitionPenalty(parts, previous.part, part) + lineScore,
+      previous,
+    }))
+    .reduce((bestPath, path) => (path.score > bestPath.score ? path : bestPath));
+}
+
+/** Returns the part of each line that maximises the total score, with `parts` in order (the Viterbi algorithm). */
+function findBestParts(lineScores: readonly LineScores[], parts: readonly Part[]): Part[] {
+  let paths = parts.map((part): Path => ({ part, score: 0, previous: null }));
+  for (const scores of lineScores) paths = parts.map((part) => extendBestPath(paths, parts, part, scores));
+
+  const bestParts: Part[] = [];
+  for (let path = maxBy(paths, 'score'); path?.previous; path = path.previous) bestParts.push(path.part);
+  return bestParts.reverse();
+}
+
+/**
+ * Assigns each line of `blocks` to a part of the recipe. A list without a heading is found by its wording, in the
+ * first block that can hold it. `hasTitle` says that the title is known, and so is not the first line.
+ */
+export function assignParts(blocks: readonly Block[], hasTitle: boolean): LinesByPart {
+  const linesByPart: Record<Part, TextLine[]> = { introduction: [], ingredients: [], steps: [], notes: [] };
+  const partsWithHeading = new Set(blocks.map((block) => block.part));
+
+  for (const { part, lines } of blocks) {
+    const missingParts = LIST_PARTS.filter((list) => !partsWithHeading.has(list) && linesByPart[list].length === 0);
+    const isBeforeIngredients =
+      partsWithHeading.has('ingredients') && part !== 'ingredients' && linesByPart.ingredients.length === 0;
+    const isAfterSteps = part === 'steps' || linesByPart.steps.length > 0;
+    const canHoldList = missingParts.length > 0 && !isBeforeIngredients && !isAfterSteps;
+
+    const isTextStart = !hasTitle && lines === blocks[0]?.lines;
+    const lineParts = canHoldList ? findBestParts(scoreLines(lines, isTextStart), [part, ...missingParts]) : [];
+    lines.forEach((line, index) => linesByPart[lineParts[index] ?? part].push(line));
+  }
+  return linesByPart;
+}

@@ -1,0 +1,29 @@
+import { countWords, hasSeveralSentences, isTitleCase, startsWithLowerCase } from '../text-features';
+import type { TextLine } from '../text-line';
+
+const MAX_TITLE_LENGTH = 300;
+const MAX_SHORT_TITLE_WORD_COUNT = 8;
+
+/** The opening of a message, as opposed to the name of a dish. */
+const GREETING =
+  /^(?:hi|hiya|hey|hello|dear|ok|okay|sure|sorry|thanks|here|hallo|liebe|lieber|salut|bonjour|coucou|hola|ciao)(?:$|[ ,!.'’])/i;
+
+function isTitle(line: TextLine, nextLine: TextLine | undefined, isFirstLine: boolean): boolean {
+  const { text } = line;
+  if (line.marker === 'heading') return true;
+  if (text === '' || text.length > MAX_TITLE_LENGTH || /[,?]$/.test(text)) return false;
+  // "Hello Dolly Bars" is a dish.
+  if (GREETING.test(text) && !(isTitleCase(text) && countWords(text) > 2 && !/[,!]/.test(text))) return false;
+  if (countWords(text) <= MAX_SHORT_TITLE_WORD_COUNT) return isFirstLine || line.isEmphasised || !/[.!:]$/.test(text);
+
+  const isWrappedSentence = !isTitleCase(text) && startsWithLowerCase(nextLine?.text ?? '');
+  return isFirstLine && !/[.!:]$/.test(text) && !hasSeveralSentences(text) && !isWrappedSentence;
+}
+
+/** Returns the line of a recipe's introduction that names the dish: its top-level heading, or else the first name. */
+export function findTitleLine(lines: readonly TextLine[]): TextLine | undefined {
+  return (
+    lines.find((line) => line.marker === 'heading' && line.markerValue === 1) ??
+    lines.find((line, index) => isTitle(line, lines[index + 1], index === 0))
+  );
+}

@@ -1,0 +1,32 @@
+import { joinLines } from '../join-lines';
+import { SHARED_TEXT_LAYOUT } from '../shared-text-layout';
+import type { TextLine } from '../text-line';
+import { isSplitField } from './field-lines';
+
+/** The captions of buttons and banners that are copied along with a recipe. */
+const PAGE_CONTROL_PATTERNS = [
+  '(?:jump|skip) to (?:recipe|video|(?:main )?content)',
+  '(?:print|pin|save|rate|share)(?: this)? recipe|print',
+  'cook mode|prevent your screen from going dark|keep screen awake',
+  'us customary|metric|(?:1/2|½|0\\.5|[1-4])x',
+  'add to shopping list|advertisement',
+  'forwarded message|begin forwarded message:',
+  SHARED_TEXT_LAYOUT.signature,
+];
+const PAGE_CONTROL_LINE = new RegExp(`^[ -]*(?:(?:${PAGE_CONTROL_PATTERNS.join('|')})[ ·|–-]*){1,8}$`, 'i');
+
+/** Recipe cards repeat each unit for screen readers, which is copied as "1 hour hr 10 minutes mins". */
+const REPEATED_TIME_UNIT = /\b(hours?|minutes?) (?:hrs?|mins?)\b/gi;
+
+/** Undoes what copying from a web page does to a recipe: drops its controls and joins each label to its value. */
+export function removePageLayout(lines: readonly TextLine[]): TextLine[] {
+  const contentLines = lines
+    .filter((line) => !PAGE_CONTROL_LINE.test(line.text))
+    .map((line) => ({ ...line, text: line.text.replace(REPEATED_TIME_UNIT, '$1') }));
+  return joinLines(
+    contentLines,
+    ' ',
+    (line, firstLine, index) =>
+      line.marker === null && contentLines[index - 1] === firstLine && isSplitField(firstLine.text, line.text),
+  );
+}

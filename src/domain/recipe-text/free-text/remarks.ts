@@ -1,0 +1,61 @@
+import partition from 'lodash/partition';
+
+import { joinWrappedSentences } from '../join-lines';
+import { countWords, endsSentence, getMatchRatio, removeParentheses, startsWithQuantity } from '../text-features';
+import { isListItem, type TextLine } from '../text-line';
+import type { LinesByPart } from './assign-parts';
+
+const MIN_SENTENCE_WORD_COUNT = 6;
+
+const REMARK_LABEL =
+  /^\(?(?:(?:side |pro |top )?(?:notes?|tips?)|nutrition|storage|variations?|tipps?|hinweis|astuce|conseil|nota) ?:|^(?:p\.?s|n\.?b)\b/i;
+const SIGN_OFF =
+  /^(?:(?:lots of |much )?love|cheers|thanks|(?:kind |best )?regards|best(?: wishes)?|x+|xoxo|(?:liebe|viele) grüße|lg|bises|bisous)(?:[,!].{0,30}| x+)?$|^(?:sent from my|let me know|hope you)\b/i;
+
+function isRemark(line: TextLine): boolean {
+  return line.marker !== 'number' && line.indentWidth === 0 && REMARK_LABEL.test(line.text);
+}
+
+/** Returns true for a sentence that stands outside the bullets of a list. */
+function isUnlistedSentence({ text, marker, indentWidth }: TextLine): boolean {
+  const isSentence = endsSentence(text) && countWords(removeParentheses(text)) >= MIN_SENTENCE_WORD_COUNT;
+  return marker === null && indentWidth === 0 && isSentence && !startsWithQuantity(text);
+}
+
+/** Returns the index after the last item of a list whose steps all have a marker, or else the length of `lines`. */
+function findListEnd(lines: readonly TextLine[]): number {
+  const startIndex = lines.findIndex(isListItem);
+  const lastItemIndex = lines.findLastIndex(isListItem);
+  const lastItem = lines[lastItemIndex];
+  if (lastItem === undefined || startIndex === lastItemIndex) return lines.length;
+
+  const hasUnmarkedSteps = lines.slice(startIndex, lastItemIndex).some(isUnlistedSentence);
+  if (hasUnmarkedSteps || lastItem.text === '' || lastItem.text.endsWith(':')) return lines.length;
+  // Bullets under an unmarked step are its details, and the steps go on after them.
+  if (lastItem.marker === 'bullet' && startIndex > 0) return lines.length;
+  const endIndex = lines.findIndex((line, index) => index > lastItemIndex && line.indentWidth <= lastItem.indentWidth);
+  return endIndex === -1 || lines[endIndex]?.marker === 'heading' ? lines.length : endIndex;
+}
+
+function findStepsEnd(lines: readonly TextLine[]): number {
+  const signOffIndex = lines.findIndex((line) => line.marker === null && SIGN_OFF.test(line.text));
+  const endIndex = Math.min(findListEnd(lines), signOffIndex === -1 ? lines.length : signOffIndex);
+  return lines.slice(0, endIndex).findLastIndex((line) => !isRemark(line)) + 1;
+}
+
+/** Moves to the notes the sentences among the ingredients, and the tips and greetings after the steps. */
+export function moveRemarksToNotes(linesByPart: LinesByPart): LinesByPart {
+  const hasBullets = getMatchRatio(linesByPart.ingredients, isListItem) >= 0.5;
+  const [ingredientRemarks, ingredients] = partition(
+    linesByPart.ingredients,
+    (line) => isRemark(line) || (hasBullets && isUnlistedSentence(line)),
+  );
+  const stepLines = joinWrappedSentences(linesByPart.steps);
+  const stepsEnd = findStepsEnd(stepLines);
+  return {
+    introduction: linesByPart.introduction,
+    ingredients,
+    steps: stepLines.slice(0, stepsEnd),
+    notes: [...ingredientRemarks, ...stepLines.slice(stepsEnd), ...linesByPart.notes],
+  };
+}
