@@ -1,0 +1,90 @@
+import partition from 'lodash/partition';
+import sumBy from 'lodash/sumBy';
+import uniqBy from 'lodash/uniqBy';
+
+import { LimitExceededError, UnreadableFileError } from '@domain/errors/errors';
+import { buildRecipeContent } from '@domain/recipe-text/build-recipe-content';
+import { FIELD_LABELS } from '@domain/recipe-text/field-labels';
+import type { RawRecipe } from '@domain/recipe-text/raw-recipe';
+import { MAX_RECIPE_TEXT_LENGTH } from '@domain/recipe-text/split-lines';
+import type { RecipeContent } from '@domain/recipes/recipe-content';
+import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
+import { getTagKey } from '@domain/tags/tag';
+import { cleanLine, truncateText } from '@domain/text/clean-text';
+import type { ForeignLibrary, ForeignRecipe, SkippedRecipe } from '@domain/transfer/foreign-recipe';
+
+/** What a format's reader extracts from one recipe. */
+export interface ForeignFields extends RawRecipe {
+  readonly isFavourite?: boolean;
+  readonly tagNames: readonly string[];
+  readonly createdAt?: string | null;
+  /** The cover first. Null stands for an image that is missing or damaged. */
+  readonly images: readonly (Uint8Array | null)[];
+}
+
+const UNTITLED_RECIPE = 'Untitled recipe';
+
+/** Refuses lists that cannot fit in a recipe before they are parsed, which is the slow part. */
+function assertListLength({ ingredientLines = [], stepLines = [] }: RawRecipe): void {
+  const length = sumBy([...ingredientLines, ...stepLines], (line) => (typeof line === 'string' ? line.length : 1));
+  if (length > MAX_RECIPE_TEXT_LENGTH) {
+    throw new LimitExceededError(`The lists have ${length} characters, expected at most ${MAX_RECIPE_TEXT_LENGTH}`);
+  }
+}
+
+function hasBody({ ingredientSections, stepSections, description, notes, source }: RecipeContent): boolean {
+  return ingredientSections.length > 0 || stepSections.length > 0 || (description ?? notes ?? source) !== null;
+}
+
+function buildForeignRecipe(fields: ForeignFields): ForeignRecipe {
+  assertListLength(fields);
+  const [tagNames, longTagNames] = partition(
+    uniqBy(fields.tagNames.map(cleanLine), getTagKey).filter((name) => name !== ''),
+    (name) => name.length <= RECIPE_LIMITS.tagNameLength,
+  );
+  const extraFields = [...(fields.extraFields ?? []), { label: FIELD_LABELS.tags, text: longTagNames.join(', ') }];
+  const images = fields.images.filter((image) => image !== null);
+  return {
+    kind: 'recipe',
+    content: buildRecipeContent({ ...fields, extraFields }),
+    isFavourite: fields.isFavourite ?? false,
+    tagNames,
+    createdAt: fields.createdAt ?? null,
+    images,
+    unreadableImageCount: fields.images.length - images.length,
+  };
+}
+
+/** Rethrows any error that is not a fault of the file, such as a cancellation. */
+export function getSkipReason(error: unknown): SkippedRecipe['reason'] {
+  if (error instanceof LimitExceededError) return 'tooLarge';
+  if (error instanceof UnreadableFileError) return 'unreadable';
+  throw error;
+}
+
+export function createSkippedRecipe(title: string, reason: SkippedRecipe['reason']): SkippedRecipe {
+  const shownTitle = truncateText(cleanLine(title), RECIPE_LIMITS.titleLength) || UNTITLED_RECIPE;
+  return { kind: 'skipped', title: shownTitle, reason };
+}
+
+/**
+ * Returns the lazy read of one recipe. A recipe that is damaged, too large or empty is reported as skipped, under
+ * `fallbackTitle` if its own title is unknown.
+ */
+export function createRecipeRead(
+  readFields: () => ForeignFields | Promise<ForeignFields>,
+  fallbackTitle = '',
+): ForeignLibrary[number] {
+  return async () => {
+    let title = '';
+    try {
+      const fields = await readFields();
+      title = cleanLine(fields.title ?? '');
+      const recipe = buildForeignRecipe(fields);
+      const isEmpty = title === '' && recipe.images.length === 0 && !hasBody(recipe.content);
+      return [isEmpty ? createSkippedRecipe(fallbackTitle, 'empty') : recipe];
+    } catch (error) {
+      return [createSkippedRecipe(title || fallbackTitle, getSkipReason(error))];
+    }
+  };
+}

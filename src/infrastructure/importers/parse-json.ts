@@ -1,0 +1,50 @@
+import { UnreadableFileError } from '@domain/errors/errors';
+import { TRANSFER_LIMITS } from '@domain/transfer/transfer-limits';
+import { gunzipBytes } from '@infrastructure/archive/decompress';
+
+/** A string, a comment or a trailing comma. Closing delimiters are optional, so that truncated input takes linear time. */
+const REPAIRABLE_TOKEN = /"[^"\\]*(?:\\[^][^"\\]*)*"?|\/\/.*|\/\*[^]*?(?:\*\/|$)|,(?=\s*[}\]])/g;
+const ESCAPE_OR_CONTROL_CHARACTER = /\\(?:["'\\/bfnrt]|u[\da-fA-F]{4})?|[\u0000-\u001f]/g;
+
+function repairToken(token: string): string {
+  if (!token.startsWith('"')) return '';
+  return token.replace(ESCAPE_OR_CONTROL_CHARACTER, (match) => {
+    if (match === "\\'") return "'";
+    return match.length === 1 ? JSON.stringify(match).slice(1, -1) : match;
+  });
+}
+
+function parseStrictJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}
+
+/**
+ * Returns the object or array in `text`, or null if there is none. Accepts the faults of templated JSON: raw control
+ * characters and invalid escapes in strings, comments and trailing commas.
+ */
+export function parseLenientJson(text: string): unknown {
+  if (!/^\s*[[{]/.test(text)) return null;
+  return parseStrictJson(text) ?? parseStrictJson(text.trim().replace(REPAIRABLE_TOKEN, repairToken));
+}
+
+export function isGzip(bytes: Uint8Array): boolean {
+  return bytes[0] === 0x1f && bytes[1] === 0x8b;
+}
+
+/**
+ * Returns the object or array in `bytes`, which may be gzipped, or null if there is none.
+ * Throws `LimitExceededError` if the decompressed size exceeds `documentByteCount`.
+ */
+export function parseJsonBytes(bytes: Uint8Array): unknown {
+  try {
+    const jsonBytes = isGzip(bytes) ? gunzipBytes(bytes, TRANSFER_LIMITS.documentByteCount) : bytes;
+    return parseLenientJson(new TextDecoder().decode(jsonBytes));
+  } catch (error) {
+    if (error instanceof UnreadableFileError) return null;
+    throw error;
+  }
+}

@@ -1,0 +1,43 @@
+import type { ForeignLibrary } from '@domain/transfer/foreign-recipe';
+import { assertWithinLimit } from '@domain/transfer/transfer-limits';
+import type { ZipArchive } from '@infrastructure/archive/zip-reader';
+
+import { isGzip, parseJsonBytes, parseLenientJson } from './parse-json';
+import { readJsonArchive } from './read-json-archive';
+import { readJsonDocument } from './read-json-document';
+import { readPlainText } from './read-plain-text';
+import { readRecipeKeeperArchive, readRecipeKeeperPage } from './read-recipe-keeper';
+import { readWebPage } from './read-web-page';
+
+/** Returns null unless `bytes` is valid UTF-8. A misread "½" would silently lose a quantity. */
+function decodeUtf8(bytes: Uint8Array): string | null {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  try {
+    return decoder.decode(bytes);
+  } catch {
+    return null;
+  }
+}
+
+/**
+ * Returns the recipes of another app's export, or null if `archive` is in no known format.
+ * `archive` must stay open until the last read of the library.
+ */
+export async function readForeignArchive(archive: ZipArchive): Promise<ForeignLibrary | null> {
+  return (await readJsonArchive(archive)) ?? readRecipeKeeperArchive(archive);
+}
+
+/**
+ * Returns the recipes of a file that is not a ZIP, or null if `bytes` is in no known format.
+ * Throws `LimitExceededError` if the document exceeds `documentByteCount`, before or after decompression.
+ */
+export function readForeignDocument(bytes: Uint8Array): ForeignLibrary | null {
+  assertWithinLimit('documentByteCount', bytes.length);
+  if (isGzip(bytes)) return readJsonDocument(parseJsonBytes(bytes));
+
+  const text = decodeUtf8(bytes);
+  if (text === null) return null;
+  const json = parseLenientJson(text);
+  if (json !== null) return readJsonDocument(json);
+  return readWebPage(text) ?? readRecipeKeeperPage(text) ?? readPlainText(text);
+}

@@ -1,0 +1,107 @@
+import type { HeadingLine } from '@domain/recipe-text/raw-recipe';
+import { listWords, removeTrailingColon } from '@domain/recipe-text/text-features';
+import { cleanLine } from '@domain/text/clean-text';
+
+import { convertHtmlToListLines } from '../html-text';
+import { isJsonObject, type JsonObject } from '../json-format';
+import { findLiteral, formatQuantity, hasType, listValues, readText } from './read-values';
+
+/** A step's lines, and its name where that says more than they do. */
+interface Step {
+  readonly caption: string;
+  readonly lines: readonly string[];
+}
+
+/** Bounds the recursion. A direction in a step, in a section, in a list is 4 levels deep. */
+const MAX_LIST_DEPTH = 8;
+
+/** A name that only numbers its step, in any language: "3", "Step 3", "3. Schritt" or "Step 3 of 5". */
+const STEP_NUMBER_NAME = /^(?!day)\p{L}{0,12}[ #_-]{0,3}\d+(?: ?(?:\/|of) ?\d+)?[.:)]?$|^\d+\. ?\p{L}+$/iu;
+
+/** A number such as "2." or "2)" after the end of a sentence. */
+const INLINE_STEP_NUMBER = /(?<=[^\d\s][.!?)],? ?|\d[.!?] )(\d{1,2})[.)](?!\d)/g;
+
+/** Returns the items of nested ItemLists and HowToSections in order, each list under a heading with its name. */
+function flattenList<Row>(property: unknown, readItem: (item: unknown) => Row[], depth = 0): (Row | HeadingLine)[] {
+  if (depth > MAX_LIST_DEPTH) return [];
+  return listValues(property).flatMap((value): (Row | HeadingLine)[] => {
+    const item = isJsonObject(value) && hasType(value, 'ListItem') ? (value.item ?? value) : value;
+    if (!isJsonObject(item) || hasType(item, 'HowToStep')) return readItem(item);
+    const isSectionName = hasType(item, 'HowToSection') && findLiteral(item.text, item.description) === '';
+    if (listValues(item.itemListElement).length === 0 && !isSectionName) return readItem(item);
+
+    const heading = readText(item.name);
+    const rows = flattenList(item.itemListElement, readItem, depth + 1);
+    return heading === '' ? rows : [{ heading }, ...rows];
+  });
+}
+
+function formatIngredient(item: unknown): string {
+  if (!isJsonObject(item)) return findLiteral(item);
+  return findLiteral(item.text) || `${formatQuantity(item.requiredQuantity ?? item)} ${findLiteral(item.name)}`;
+}
+
+/** `ingredients` is the superseded name of the property, and `recipeIngredients` a common misspelling. */
+function listIngredientValues({ recipeIngredient, ingredients, recipeIngredients }: JsonObject): unknown[] {
+  return [recipeIngredient, ingredients, recipeIngredients].map(listValues).find((values) => values.length > 0) ?? [];
+}
+
+/** Returns the number of top-level values in the ingredients and the instructions of `recipe`. */
+export function countListValues(recipe: JsonObject): number {
+  return listIngredientValues(recipe).length + listValues(recipe.recipeInstructions).length;
+}
+
+export function readIngredientLines(recipe: JsonObject): (string | HeadingLine)[] {
+  const values = listIngredientValues(recipe);
+  return flattenList(values, (item) => {
+    const html = formatIngredient(item);
+    // Line breaks separate ingredients only in a lone string. In a list's item they are a template's indentation.
+    return convertHtmlToListLines(values.length === 1 && item === values[0] ? html : cleanLine(html));
+  });
+}
+
+/** Many sites fill a step's name with its number, or with the start of its text. */
+function isCaption(name: string, lines: readonly string[]): boolean {
+  if (name === '' || name === lines[0] || STEP_NUMBER_NAME.test(name)) return false;
+  const nameKey = listWords(name).join('');
+  const textKey = listWords(lines.join(' ')).join('');
+  return /(?:\.{3}|…)$/.test(name) ? !textKey.includes(nameKey.slice(0, 20)) : !textKey.startsWith(nameKey);
+}
+
+function getStepHtml(item: unknown): string {
+  return isJsonObject(item) ? findLiteral(item.text, item.description, item['@value'], item.name) : findLiteral(item);
+}
+
+function readStep(item: unknown): Step[] {
+  // A step may consist of HowToDirections and HowToTips instead of a text.
+  const parts = isJsonObject(item) && findLiteral(item.text) === '' ? listValues(item.itemListElement) : [];
+  const lines = (parts.length > 0 ? parts : [item]).map(getStepHtml).flatMap(convertHtmlToListLines);
+  const name = isJsonObject(item) ? cleanLine(readText(item.name)) : '';
+  return lines.length === 0 ? [] : [{ caption: isCaption(name, lines) ? removeTrailingColon(name) : '', lines }];
+}
+
+/** Splits "1. Mix. 2. Bake." at each number that continues the sequence. */
+function splitNumberedSteps(line: string): string[] {
+  if (!/^1[.)](?!\d)/.test(line)) return [line];
+  const offsets = [0];
+  for (const match of line.matchAll(INLINE_STEP_NUMBER)) {
+    if (Number(match[1]) === offsets.length + 1) offsets.push(match.index);
+  }
+  return offsets.map((offset, index) => line.slice(offset, offsets[index + 1]));
+}
+
+export function readStepLines(recipe: JsonObject): (string | HeadingLine)[] {
+  const rows = flattenList(recipe.recipeInstructions, readStep);
+  const steps = rows.filter((row) => 'lines' in row);
+  const hasOneCaption = steps.length > 1 && steps.every(({ caption }) => caption === steps[0]?.caption);
+  // Sections do not nest, and a step without a caption would fall under the caption before it.
+  const areCaptionsHeadings = rows.every((row) => 'lines' in row && row.caption !== '');
+
+  return rows.flatMap((row): (string | HeadingLine)[] => {
+    if ('heading' in row) return [row];
+    const texts = steps.length === 1 ? row.lines.flatMap(splitNumberedSteps) : [row.lines.join('\n')];
+    if (row.caption === '' || hasOneCaption) return texts;
+    if (areCaptionsHeadings) return [{ heading: row.caption }, ...texts];
+    return texts.map((text, index) => (index === 0 ? `${row.caption}: ${text}` : text));
+  });
+}

@@ -1,0 +1,107 @@
+import lowerCase from 'lodash/lowerCase';
+import uniq from 'lodash/uniq';
+import upperFirst from 'lodash/upperFirst';
+
+import { parseDurationField } from '@domain/durations/parse-duration';
+import { formatDurationText } from '@domain/recipe-text/format-duration-text';
+
+import type { ForeignFields } from '../build-foreign-recipe';
+import { createRatingField, type ExtraField, NOTE_LABELS } from '../common-fields';
+import { decodeImage, isDataUri } from '../decode-image';
+import { isJsonObject, type JsonObject } from '../json-format';
+import { readIngredientLines, readStepLines } from './read-lists';
+import { findLiteral, listValues, readNames, readText, readTexts } from './read-values';
+
+/** Returns the URLs of `property`. They are not decoded as HTML, where "&copy=1" would contain an entity. */
+function listUrls(property: unknown): string[] {
+  return listValues(property)
+    .map((value) => (isJsonObject(value) ? findLiteral(value.url, value.contentUrl, value['@id']) : findLiteral(value)))
+    .map((url) => url.trim().replaceAll('&amp;', '&'));
+}
+
+/** Prefers an absolute URL. Apps let the cook type any text, such as a book's title, into `url`. */
+function readSource(node: JsonObject, pageUrls: readonly string[]): string {
+  const nodeIds = listUrls([node.mainEntityOfPage, node['@id']]).map((id) => id.split('#')[0] ?? '');
+  const urls = [...listUrls(node.url), ...pageUrls, ...nodeIds];
+  return urls.find((url) => /^https?:\/\//i.test(url)) ?? findLiteral(node.url);
+}
+
+/** Sites give a yield both as a bare number and in words, as in ["4", "4 servings"]. */
+function readYield(property: unknown): string {
+  const texts = uniq(readTexts(property));
+  const isBareNumber = (text: string): boolean => /^[\d.]+$/.test(text);
+  const describedNumbers = new Set(texts.flatMap((text) => (isBareNumber(text) ? [] : (text.match(/[\d.]+/g) ?? []))));
+  return texts.filter((text) => !describedNumbers.has(text)).join(', ');
+}
+
+/** Returns a time field as a cook reads it, or an empty string for no time. */
+function formatTime(text: string): string {
+  const seconds = text === '' ? 0 : parseDurationField(text);
+  if (seconds === null) return text;
+  return seconds === 0 ? '' : formatDurationText(seconds);
+}
+
+function readTime(property: unknown): string {
+  const bounds = isJsonObject(property) ? uniq(readTexts([property.minValue, property.maxValue])) : [];
+  const boundTexts = bounds.map(formatTime).filter((text) => text !== '');
+  return bounds.length > 0 ? boundTexts.join(' to ') : readText(property);
+}
+
+/** Returns a schema.org name, such as "saturatedFatContent" or "https://schema.org/VeganDiet", in words. */
+function formatTerm(term: string): string {
+  const name = term.replace(/^https?:\/\/schema\.org\/?/, '');
+  return /^[a-z]+$/i.test(name) ? upperFirst(lowerCase(name.replace(/(?:Content|Diet)$/, ''))) : name;
+}
+
+function formatNutrition(value: unknown): string {
+  if (!isJsonObject(value)) return readText(value);
+  return Object.entries(value)
+    .map(([key, amount]) => ({ key, text: readText(amount) }))
+    .filter(({ key, text }) => !key.startsWith('@') && text !== '')
+    .map(({ key, text }) => `${formatTerm(key)}: ${text}`)
+    .join('\n');
+}
+
+function readNumber(property: unknown): number {
+  return Number(readText(property).replace(',', '.'));
+}
+
+function readExtraFields(node: JsonObject): ExtraField[] {
+  const rating = listValues(node.aggregateRating).find(isJsonObject);
+  const performTime = readTime(node.performTime);
+  const isRepeatedTime = [node.prepTime, node.cookTime, node.totalTime].map(readTime).includes(performTime);
+  const diets = readNames(node.suitableForDiet).map(formatTerm);
+  return [
+    { label: NOTE_LABELS.additionalTime, text: isRepeatedTime ? '' : formatTime(performTime) },
+    { label: NOTE_LABELS.equipment, text: readTexts([node.tool, node.supply]).join(', ') },
+    { label: NOTE_LABELS.author, text: uniq(readTexts(node.author)).join(', ') },
+    createRatingField(readNumber(rating?.ratingValue), readNumber(rating?.bestRating)),
+    { label: NOTE_LABELS.cookingMethod, text: readNames(node.cookingMethod).join(', ') },
+    { label: NOTE_LABELS.diet, text: diets.filter((diet) => diet !== '').join(', ') },
+    { label: NOTE_LABELS.cost, text: readText(node.estimatedCost) },
+    { label: NOTE_LABELS.keywords, text: readNames(node.keywords).join(', ') },
+    { label: NOTE_LABELS.nutrition, text: listValues(node.nutrition).map(formatNutrition).join('\n') },
+  ];
+}
+
+/**
+ * Maps a schema.org Recipe to fields. `pageUrls` are the addresses of the page that holds it. Only images in data URIs
+ * are read. Keywords go to the notes, because sites write them for search engines and they would flood the tags.
+ */
+export function readRecipeNode(node: JsonObject, pageUrls: readonly string[] = []): ForeignFields {
+  return {
+    title: readText([node.name, node.headline]),
+    description: readTexts(node.description).join('\n'),
+    source: readSource(node, pageUrls),
+    notes: readTexts([node.notes, node.recipeNotes]).join('\n'),
+    yieldText: readYield(node.recipeYield ?? node.yield),
+    prepTime: readTime(node.prepTime),
+    cookTime: readTime(node.cookTime),
+    totalTime: readTime(node.totalTime),
+    ingredientLines: readIngredientLines(node),
+    stepLines: readStepLines(node),
+    extraFields: readExtraFields(node),
+    tagNames: readNames([node.recipeCategory, node.recipeCuisine]),
+    images: uniq(listUrls(node.image)).filter(isDataUri).map(decodeImage),
+  };
+}

@@ -1,0 +1,52 @@
+import uniq from 'lodash/uniq';
+
+import { convertHtmlToText } from '../html-text';
+import { isJsonObject, type JsonObject } from '../json-format';
+
+const MAX_ARRAY_DEPTH = 4;
+
+/** Returns the values of a property. In JSON-LD any property may hold one value or an array. */
+export function listValues(property: unknown): unknown[] {
+  return [property].flat(MAX_ARRAY_DEPTH).filter((value) => value !== undefined && value !== null && value !== '');
+}
+
+/** Accepts a type with a prefix, such as "schema:Recipe" or "https://schema.org/Recipe", in any letter case. */
+export function hasType(node: JsonObject, typeName: string): boolean {
+  return listValues(node['@type']).some(
+    (type) => typeof type === 'string' && type.split(/[:/]/).at(-1)?.trim().toLowerCase() === typeName.toLowerCase(),
+  );
+}
+
+/** Returns the first of `values` that is a non-blank string or a number, with its markup, or an empty string. */
+export function findLiteral(...values: unknown[]): string {
+  const literals = listValues(values).filter((value) => typeof value === 'string' || typeof value === 'number');
+  return literals.map(String).find((literal) => literal.trim() !== '') ?? '';
+}
+
+/** Returns a literal as it is, and a QuantitativeValue as text such as "4-6 servings". */
+export function formatQuantity(value: unknown): string {
+  if (!isJsonObject(value)) return findLiteral(value);
+  const bounds = uniq([findLiteral(value.minValue), findLiteral(value.maxValue)]).filter((bound) => bound !== '');
+  const amount = findLiteral(value.value, value['@value'], value.amount) || bounds.join('-');
+  return `${amount} ${findLiteral(value.unitText, value.unit, value.currency)}`.trim();
+}
+
+/** Returns each value of `property` as plain text. A node stands for its quantity, its name or its text. */
+export function readTexts(property: unknown): string[] {
+  return listValues(property)
+    .map((value) => formatQuantity(value) || (isJsonObject(value) ? findLiteral(value.name, value.text) : ''))
+    .map(convertHtmlToText)
+    .filter((text) => text !== '');
+}
+
+export function readText(property: unknown): string {
+  return readTexts(property)[0] ?? '';
+}
+
+/** Returns the names in `property`, whose values may be comma-separated lists. */
+export function readNames(property: unknown): string[] {
+  return readTexts(property)
+    .flatMap((text) => text.split(/[,;\n、，]/))
+    .map((name) => name.trim())
+    .filter((name) => name !== '');
+}
