@@ -1,6 +1,30 @@
+export type UnreadableFileReason =
+  /** The system did not hand over the file, for example because its read grant has expired. */
+  | 'inaccessible'
+  /** The file is not a Hobnote ZIP and holds no recipe in a known format. */
+  | 'unknownFormat'
+  /** The end of a ZIP file is missing, as after an interrupted download. */
+  | 'incomplete'
+  /** A ZIP file is protected by a password. */
+  | 'encrypted'
+  /** A ZIP file holds more than one manifest. */
+  | 'severalBackups'
+  /** The manifest is not JSON, or one of its records is invalid. */
+  | 'invalidManifest'
+  /** The manifest is valid, but photos are damaged or missing. */
+  | 'damagedPhotos'
+  /** Any other corruption. */
+  | 'damaged';
+
 /** A file is corrupt, or is in no format that the app reads. */
 export class UnreadableFileError extends Error {
   override readonly name = 'UnreadableFileError';
+  readonly reason: UnreadableFileReason;
+
+  constructor(message?: string, options?: ErrorOptions & { readonly reason?: UnreadableFileReason }) {
+    super(message, options);
+    this.reason = options?.reason ?? 'damaged';
+  }
 }
 
 /** A file's `formatVersion` is unknown to this version of the app. */
