@@ -1,4 +1,5 @@
 import { LimitExceededError } from '@domain/errors/errors';
+import { SHOPPING_LIMITS } from '@domain/shopping/shopping-limits';
 
 const MEBIBYTE = 2 ** 20;
 const GIBIBYTE = 2 ** 30;
@@ -7,6 +8,7 @@ const GIBIBYTE = 2 ** 30;
 export const TRANSFER_LIMITS = {
   recipeCount: 50_000,
   tagCount: 50_000,
+  shoppingItemCount: SHOPPING_LIMITS.itemCount,
   entryCount: 500_000,
   centralDirectoryByteCount: 64 * MEBIBYTE,
   manifestByteCount: 160 * MEBIBYTE,

@@ -5,3 +5,15 @@ export class TransferCancelledError extends Error {
 
 /** Lets the interface draw if a frame is due. Rejects with `TransferCancelledError` after a cancellation. */
 export type YieldControl = () => Promise<void>;
+
+/** Reports `progress`, from 0 to 1, and then acts as `YieldControl`. */
+export type ProgressReporter = (progress: number) => Promise<void>;
+
+/** Returns the reporter of a step that takes the whole operation from `startProgress` to `endProgress`. */
+export function scaleProgress(
+  reportProgress: ProgressReporter,
+  startProgress: number,
+  endProgress: number,
+): ProgressReporter {
+  return (progress) => reportProgress(startProgress + progress * (endProgress - startProgress));
+}

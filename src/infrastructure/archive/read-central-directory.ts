@@ -6,6 +6,7 @@ import type { YieldControl } from '@domain/transfer/transfer-task';
 import {
   CENTRAL_HEADER,
   createDataView,
+  ENCRYPTED_FLAG,
   END_RECORD,
   MAX_UINT16,
   MAX_UINT32,
@@ -21,6 +22,7 @@ export interface ZipEntry {
   readonly byteCount: number;
   readonly compressedByteCount: number;
   readonly compressionMethod: number;
+  readonly isEncrypted: boolean;
   readonly crc32: number;
   readonly localHeaderOffset: number;
 }
@@ -63,7 +65,9 @@ async function locateDirectory(reader: FileReader): Promise<DirectoryLocation> {
 
   let recordOffset = tailLength - END_RECORD.length;
   while (recordOffset >= 0 && tail.getUint32(recordOffset, true) !== END_RECORD.signature) recordOffset -= 1;
-  if (recordOffset < 0) throw new UnreadableFileError('The file has no end of central directory record');
+  if (recordOffset < 0) {
+    throw new UnreadableFileError('The file has no end of central directory record', { reason: 'incomplete' });
+  }
 
   const locatorOffset = recordOffset - ZIP64_LOCATOR.length;
   if (locatorOffset >= 0 && tail.getUint32(locatorOffset, true) === ZIP64_LOCATOR.signature) {
@@ -105,6 +109,7 @@ async function parseHeaders(bytes: Uint8Array, yieldControl: YieldControl): Prom
 
     entries.push({
       name: nameDecoder.decode(bytes.subarray(nameOffset, extraOffset)).replaceAll('\\', '/'),
+      isEncrypted: (view.getUint16(offset + 8, true) & ENCRYPTED_FLAG) !== 0,
       compressionMethod: view.getUint16(offset + 10, true),
       crc32: view.getUint32(offset + 16, true),
       byteCount: getExtendedValue(offset + 24),

@@ -7,6 +7,7 @@ export const ZIP64_END_RECORD = { signature: 0x06064b50, length: 56 } as const;
 export const ZIP64_LOCATOR = { signature: 0x07064b50, length: 20 } as const;
 
 export const ZIP64_EXTRA_FIELD_ID = 1;
+export const ENCRYPTED_FLAG = 1;
 
 /** A 16-bit or 32-bit field that holds its maximum defers to the corresponding ZIP64 field. */
 export const MAX_UINT16 = 0xffff;

@@ -32,6 +32,8 @@ function getMaxCompressedByteCount(byteCount: number): number {
 
 async function readEntryData(reader: FileReader, entry: ZipEntry, yieldControl: YieldControl): Promise<Uint8Array> {
   const { name, byteCount, compressedByteCount, compressionMethod, localHeaderOffset } = entry;
+  if (entry.isEncrypted) throw new UnreadableFileError(`Entry "${name}" is encrypted`, { reason: 'encrypted' });
+
   const isStored = compressionMethod === COMPRESSION_METHODS.stored && compressedByteCount === byteCount;
   const isDeflated =
     compressionMethod === COMPRESSION_METHODS.deflated && compressedByteCount <= getMaxCompressedByteCount(byteCount);

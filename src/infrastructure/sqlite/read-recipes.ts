@@ -17,7 +17,7 @@ interface SectionRow {
 const REQUESTED_IDS = '(SELECT value FROM json_each(?))';
 const REQUESTED_SECTION_IDS = `(SELECT id FROM sections WHERE recipeId IN ${REQUESTED_IDS})`;
 
-/** Reads the recipes with `recipeIds`, in no particular order. The caller holds the database mutex. */
+/** Reads the recipes with `recipeIds`, in the order in which they were added. The caller holds the database mutex. */
 export async function readRecipes(connection: SqlConnection, recipeIds: readonly string[]): Promise<Recipe[]> {
   const parameters = [JSON.stringify(recipeIds)];
 
@@ -36,7 +36,7 @@ export async function readRecipes(connection: SqlConnection, recipeIds: readonly
   const recipeRows = await connection.queryRows<RecipeRow>(
     `SELECT id, title, description, source, notes, prepMinutes, cookMinutes, servings, hasServingCount, yieldText,
        isFavourite, cardColor, cardPattern, createdAt, updatedAt, lastCookedAt
-     FROM recipes WHERE id IN ${REQUESTED_IDS}`,
+     FROM recipes WHERE id IN ${REQUESTED_IDS} ORDER BY rowid`,
     parameters,
   );
   const getSections = await queryChildRows<SectionRow>(

@@ -1,0 +1,53 @@
+import type { Clock } from '@domain/device/clock';
+import type { FileStorage, StoredFile } from '@domain/device/file-storage';
+import type { IdGenerator } from '@domain/ids/id-generator';
+
+/** The receiver of a shared file may read it long after the share sheet has closed. */
+const EXPORT_LIFETIME_MS = 24 * 60 * 60 * 1000;
+
+/** The files in the `imports` and `exports` directories. */
+export interface TemporaryFiles {
+  /** Returns an unused location for a file of the running import. */
+  readonly allocateImportFile: () => StoredFile;
+  /** Deletes the files at the locations that were allocated so far. */
+  readonly deleteImportFiles: () => Promise<void>;
+  /** Deletes the import files of earlier launches, and the exports that are older than a day. */
+  readonly deleteStaleFiles: () => Promise<void>;
+}
+
+interface Dependencies {
+  readonly fileStorage: FileStorage;
+  readonly clock: Clock;
+  readonly generateId: IdGenerator;
+}
+
+export function createTemporaryFiles({ fileStorage, clock, generateId }: Dependencies): TemporaryFiles {
+  const allocatedFileNames = new Set<string>();
+
+  return {
+    allocateImportFile() {
+      const fileName = generateId();
+      allocatedFileNames.add(fileName);
+      return { directory: 'imports', fileName };
+    },
+
+    async deleteImportFiles() {
+      for (const fileName of [...allocatedFileNames]) {
+        allocatedFileNames.delete(fileName);
+        await fileStorage.deleteFile({ directory: 'imports', fileName });
+      }
+    },
+
+    async deleteStaleFiles() {
+      for (const fileName of await fileStorage.listFileNames('imports')) {
+        if (!allocatedFileNames.has(fileName)) await fileStorage.deleteFile({ directory: 'imports', fileName });
+      }
+      for (const fileName of await fileStorage.listFileNames('exports')) {
+        const file: StoredFile = { directory: 'exports', fileName };
+        const modificationTime = await fileStorage.getModificationTime(file);
+        const isExpired = modificationTime !== null && clock.getNow() - modificationTime > EXPORT_LIFETIME_MS;
+        if (isExpired) await fileStorage.deleteFile(file);
+      }
+    },
+  };
+}

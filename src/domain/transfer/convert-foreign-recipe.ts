@@ -1,0 +1,48 @@
+import type { CardStyle } from '@domain/recipes/card-style';
+import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
+import { cleanLine, truncateText } from '@domain/text/clean-text';
+
+import type { ForeignRecipe } from './foreign-recipe';
+import type { PhotoReference, PortableRecipe } from './manifest';
+
+interface ConversionOptions {
+  readonly id: string;
+  readonly coverPhotos: readonly PhotoReference[];
+  readonly cardStyle: CardStyle;
+  readonly timestamp: string;
+}
+
+/** A date before 1970 or in the future is an error of the other app, and may not fit the manifest's date format. */
+function getCreationTimestamp(createdAt: string | null, currentTimestamp: string): string {
+  if (createdAt === null) return currentTimestamp;
+  const creationTime = Date.parse(createdAt);
+  return creationTime >= 0 && creationTime <= Date.parse(currentTimestamp) ? createdAt : currentTimestamp;
+}
+
+export function convertForeignRecipe(
+  { content, isFavourite, tagNames, createdAt }: ForeignRecipe,
+  { id, coverPhotos, cardStyle, timestamp }: ConversionOptions,
+): PortableRecipe {
+  const { ingredientSections, stepSections, ...fields } = content;
+  return {
+    ...fields,
+    ...cardStyle,
+    id,
+    isFavourite,
+    createdAt: getCreationTimestamp(createdAt, timestamp),
+    updatedAt: timestamp,
+    lastCookedAt: null,
+    tags: tagNames
+      .map((name) => truncateText(cleanLine(name), RECIPE_LIMITS.tagNameLength))
+      .filter((name) => name !== ''),
+    coverPhotos,
+    sections: [
+      ...ingredientSections.map((section) => ({ ...section, kind: 'ingredient' as const })),
+      ...stepSections.map(({ title, steps }) => ({
+        kind: 'step' as const,
+        title,
+        steps: steps.map((step) => ({ ...step, photos: [] })),
+      })),
+    ],
+  };
+}

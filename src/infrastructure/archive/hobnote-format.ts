@@ -1,0 +1,2 @@
+export const MANIFEST_NAME = 'manifest.json';
+export const PHOTO_DIRECTORY = 'photos/';
