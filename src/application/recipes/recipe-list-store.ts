@@ -2,10 +2,12 @@ import isEqual from 'lodash/isEqual';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { NotebookEvents } from '@application/notebook/notebook-events';
+import { reuseUnchangedItems } from '@application/notebook/reuse-unchanged-items';
 import type { SettingsStore } from '@application/settings/settings-store';
 import type { TagStore } from '@application/tags/tag-store';
 import type { RecipeRepository, RecipeSummary } from '@domain/recipes/recipe-repository';
-import { parseSearchTerms, type RecipeQuery } from '@domain/recipes/recipe-search';
+import { MAX_SEARCH_LENGTH, parseSearchTerms, type RecipeQuery } from '@domain/recipes/recipe-search';
+import { truncateText } from '@domain/text/clean-text';
 
 export const PAGE_SIZE = 40;
 
@@ -21,6 +23,7 @@ export interface RecipeListState {
   /** Reads all loaded pages again, so that the grid keeps its scroll position. */
   readonly reloadPages: () => Promise<void>;
   readonly loadNextPage: () => Promise<void>;
+  /** Uses the first `MAX_SEARCH_LENGTH` characters of `searchText`. */
   readonly setSearchText: (searchText: string) => Promise<void>;
   /** Selects `tagId`, or clears the filter if it is already selected. */
   readonly toggleTag: (tagId: string) => Promise<void>;
@@ -34,15 +37,6 @@ interface Dependencies {
   readonly settingsStore: SettingsStore;
   readonly tagStore: TagStore;
   readonly notebookEvents: NotebookEvents;
-}
-
-/** Keeps the object identity of unchanged summaries, so that their cards do not render again. */
-function reuseSummaries(summaries: readonly RecipeSummary[], previous: readonly RecipeSummary[]): RecipeSummary[] {
-  const previousById = new Map(previous.map((summary) => [summary.id, summary]));
-  return summaries.map((summary) => {
-    const previousSummary = previousById.get(summary.id);
-    return previousSummary !== undefined && isEqual(previousSummary, summary) ? previousSummary : summary;
-  });
 }
 
 export function createRecipeListStore(
@@ -66,11 +60,12 @@ export function createRecipeListStore(
       store.setState({
         status: 'ready',
         loadedQuery: query,
-        summaries: [...summaries.slice(0, offset), ...reuseSummaries(page, summaries.slice(offset))],
+        summaries: reuseUnchangedItems([...summaries.slice(0, offset), ...page], summaries, 'id'),
         hasNextPage: page.length === limit,
       });
     } catch {
-      if (requestId === latestRequestId) store.setState({ status: 'failed' });
+      // The summaries may belong to an older query, so no page is appended to them until a reload succeeds.
+      if (requestId === latestRequestId) store.setState({ status: 'failed', hasNextPage: false });
     } finally {
       if (requestId === latestRequestId) isRequestPending = false;
     }
@@ -96,7 +91,8 @@ export function createRecipeListStore(
       if (get().hasNextPage && !isRequestPending) await loadRange(get().summaries.length, PAGE_SIZE);
     },
 
-    setSearchText: (searchText) => changeQuery({ searchTerms: parseSearchTerms(searchText) }),
+    setSearchText: (searchText) =>
+      changeQuery({ searchTerms: parseSearchTerms(truncateText(searchText, MAX_SEARCH_LENGTH)) }),
 
     toggleTag: (tagId) => changeQuery({ tagId: get().query.tagId === tagId ? null : tagId }),
 

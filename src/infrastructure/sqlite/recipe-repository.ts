@@ -20,6 +20,12 @@ export function createRecipeRepository(database: Database): RecipeRepository {
           'SELECT DISTINCT value AS id FROM json_each(?) WHERE value IN (SELECT id FROM tags)',
           [JSON.stringify(recipe.tagIds)],
         );
+        // A scale factor is relative to the stored servings, so it is reset before an edit replaces them.
+        await connection.runStatement(
+          `UPDATE cookingProgress SET scaleFactor = 1
+           WHERE recipeId = (SELECT id FROM recipes WHERE id = ? AND servings <> ?)`,
+          [recipe.id, recipe.servings],
+        );
         await upsertRecipe(connection, { ...recipe, tagIds: tagRows.map(({ id }) => id) });
         await connection.runStatement('DELETE FROM drafts WHERE recipeId = ?', [recipe.id]);
       }),

@@ -1,0 +1,47 @@
+import type { StepTimer } from '@domain/timers/step-timer';
+import { createTimerRepository } from '@infrastructure/sqlite/timer-repository';
+import { createTestCoreServices, flushPromises } from '@test/support/test-core-services';
+import { createTestDevice } from '@test/support/test-device';
+
+import { createTimerStore } from '../timer-store';
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+
+function formatAlertText({ recipeTitle, stepNumber }: StepTimer) {
+  return { title: recipeTitle, body: `Step ${stepNumber}` };
+}
+
+/** Launches a timer store on `device`, and waits for its alerts to settle. */
+export async function launchTimers(device = createTestDevice()) {
+  const services = await createTestCoreServices(device);
+  const timerRepository = createTimerRepository(services.database);
+  const timerStore = createTimerStore({ ...services, timerRepository, formatAlertText });
+  const { timers, permissionStatus, alertProblem, ...actions } = timerStore.getState();
+  await actions.loadTimers();
+  await flushPromises();
+
+  const getTimers = () => timerStore.getState().timers;
+
+  /** Stores a recipe, and returns it with a request for its second step. */
+  async function addTimerRequest(durationSeconds = 360) {
+    const recipe = await services.addRecipe({ steps: [{ text: 'Chop.' }, { text: 'Simmer.' }] });
+    return { recipe, request: { recipeId: recipe.id, stepId: recipe.stepSections[0].steps[1].id, durationSeconds } };
+  }
+
+  async function addTimer(durationSeconds?: number) {
+    const { recipe, request } = await addTimerRequest(durationSeconds);
+    await actions.startTimer(request);
+    await flushPromises();
+    return { recipe, request, timerId: getTimers().find(({ recipeId }) => recipeId === recipe.id).id };
+  }
+
+  return { ...services, ...actions, timerStore, timerRepository, getTimers, addTimerRequest, addTimer };
+}
+
+/** Ends the process of `app`, lets `elapsedMs` pass, and launches again. */
+export function relaunchTimers(app: Awaited<ReturnType<typeof launchTimers>>, elapsedMs = 0) {
+  app.terminateProcess();
+  app.device.clock.skipTime(elapsedMs);
+  return launchTimers(app.device);
+}

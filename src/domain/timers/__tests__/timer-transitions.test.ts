@@ -1,0 +1,78 @@
+import { LimitExceededError } from '@domain/errors/errors';
+
+import { getEndTime, getRemainingSeconds, MAX_TIMER_COUNT } from '../step-timer';
+import { extendTimer, finishTimerIfDue, pauseTimer, resumeTimer, startTimer } from '../timer-transitions';
+
+const REQUEST = { recipeId: 'recipe', stepId: 'step', durationSeconds: 100 };
+const START_OPTIONS = { timers: [], now: 0, generateId: () => 'new' };
+
+const runningTimer = { ...startTimer(REQUEST, START_OPTIONS), id: 'existing' };
+const pausedTimer = pauseTimer(runningTimer, 30_000);
+const finishedTimer = finishTimerIfDue(runningTimer, 150_000);
+
+describe('getRemainingSeconds', () => {
+  it.each([
+    [0, 100],
+    [999, 100],
+    [1000, 99],
+    [99_999, 1],
+    [100_000, 0],
+    [500_000, 0],
+  ])('at %i ms is %i for a running timer', (now, expected) => {
+    expect(getRemainingSeconds(runningTimer, now)).toBe(expected);
+  });
+
+  it('is constant for a paused timer', () => {
+    expect(getRemainingSeconds(pausedTimer, 500_000)).toBe(70);
+  });
+});
+
+describe('startTimer', () => {
+  it.each([4, 86_401, NaN])('rejects a duration of %d seconds', (durationSeconds) => {
+    expect(() => startTimer({ ...REQUEST, durationSeconds }, START_OPTIONS)).toThrow(LimitExceededError);
+  });
+
+  it.each([5, 86_400])('accepts a duration of %d seconds', (durationSeconds) => {
+    expect(getEndTime(startTimer({ ...REQUEST, durationSeconds }, START_OPTIONS))).toBe(durationSeconds * 1000);
+  });
+
+  it.each([
+    ['keeps a running', runningTimer, 40_000, 100_000],
+    ['resumes a paused', pausedTimer, 200_000, 270_000],
+    ['restarts a finished', finishedTimer, 200_000, 300_000],
+  ])('%s timer of the same identity, even at the limit', (_name, existingTimer, now, expectedEndTime) => {
+    const otherTimers = Array(MAX_TIMER_COUNT - 1).fill({ ...runningTimer, id: 'other', stepId: 'other' });
+
+    const timer = startTimer(REQUEST, { ...START_OPTIONS, timers: [...otherTimers, existingTimer], now });
+
+    expect([timer.id, timer.state, getEndTime(timer)]).toEqual(['existing', 'running', expectedEndTime]);
+  });
+});
+
+describe('extendTimer', () => {
+  it('moves the end of a running timer by exactly one minute', () => {
+    expect(getEndTime(extendTimer(runningTimer, 12_345))).toBe(160_000);
+  });
+
+  it('leaves a paused timer paused', () => {
+    expect(extendTimer(pausedTimer, 500_000)).toEqual({ ...pausedTimer, remainingSeconds: 130 });
+  });
+
+  it('runs a finished timer for one minute from now', () => {
+    const timer = extendTimer(finishedTimer, 500_000);
+
+    expect([timer.state, getEndTime(timer), timer.durationSeconds]).toEqual(['running', 560_000, 100]);
+  });
+});
+
+it('keeps the end time of a finished timer', () => {
+  expect(finishedTimer).toEqual({ ...runningTimer, state: 'finished', remainingSeconds: 0 });
+});
+
+it('does not pause a timer that is due', () => {
+  expect(pauseTimer(runningTimer, 100_000)).toBe(runningTimer);
+});
+
+it.each([runningTimer, finishedTimer])('does not resume a $state timer', (timer) => {
+  expect(resumeTimer(timer, 50_000)).toBe(timer);
+});
