@@ -26,6 +26,9 @@ CREATE INDEX recipesByTitle ON recipes (titleKey);
 CREATE INDEX recipesByQuickest ON recipes (totalMinutes IS NULL, totalMinutes, titleKey);
 CREATE INDEX recipesByLastCooked ON recipes (lastCookedAt DESC, titleKey);
 CREATE INDEX favouritesByNewest ON recipes (createdAt DESC, titleKey) WHERE isFavourite = 1;
+CREATE INDEX favouritesByTitle ON recipes (titleKey) WHERE isFavourite = 1;
+CREATE INDEX favouritesByQuickest ON recipes (totalMinutes IS NULL, totalMinutes, titleKey) WHERE isFavourite = 1;
+CREATE INDEX favouritesByLastCooked ON recipes (lastCookedAt DESC, titleKey) WHERE isFavourite = 1;
 
 CREATE TABLE sections (
   id TEXT PRIMARY KEY NOT NULL,
