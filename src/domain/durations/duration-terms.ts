@@ -24,7 +24,7 @@ export const RANGE_SEPARATOR_PATTERN =
 
 /** Words that may stand between a number and its unit, as in "5 more minutes" and "un quart d'heure". */
 const FILLER_PATTERN =
-  "(?: (?:more|additional|extra|further|full|whole|good|final|or so|or more|weitere|bonnes?|petites?|d[ei]?))?[ '个個-]{0,3}";
+  "(?: ?\\+| (?:more|additional|extra|further|full|whole|good|final|total|or (?:so|more|less)|weitere|bonnes?|petites?|d[ei]?))?[ '个個-]{0,3}";
 
 /** Limits the search for a number before each unit, which keeps a scan linear. */
 const MAX_COUNT_LENGTH = 48;
@@ -41,7 +41,7 @@ const getCountExpressions = once(() => {
 });
 
 const TRAILING_RANGE_SEPARATOR = new RegExp(
-  `(?:${RANGE_SEPARATOR_PATTERN}| (?:and|und|et|y|e) (?<=(?:between|zwischen|entre|tra) .{1,12}))$`,
+  `(?:${RANGE_SEPARATOR_PATTERN}|,? (?:and|or) up to | (?:and|und|et|y|e) (?<=(?:between|zwischen|entre|tra) .{1,12}))$`,
 );
 /** A number after one of these labels a step or a setting, as in "gas mark 4 - 20 minutes". */
 const TRAILING_LABEL = /\b(?:gas|mark|step|speed|level|stufe|th\.?|thermostat) $/;

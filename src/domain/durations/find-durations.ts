@@ -20,9 +20,13 @@ const SENTENCE_END = /[a-z]{4}\. $/;
 
 /** Metres ("1 m of string") and decades ("the 1980s"). */
 const NON_TIME_ABBREVIATION = /^(?:[^a-z]+ m|\d{4}s)$/;
-/** "2 hours ahead" and "keeps for 24 hours" say what is possible, not how long to wait. */
-const MAKE_AHEAD_SUFFIX = /^ (?:ahead|in advance|im voraus|à l'avance)/;
-const SHELF_LIFE_PREFIX = /\b(?:keeps|(?:will|can) (?:keep|last|be (?:kept|stored))|lasts)\b[^.;]*$/;
+/** "2 hours ahead" and "2 minutes less than the packet says" are offsets from another time. */
+const OFFSET_SUFFIX = /^ (?:ahead|in advance|earlier|(?:less|shorter) than|(?:short|shy) of|im voraus|à l'avance)/;
+/** So is "30 minutes before baking" at the start of a sentence, but not in "rest for 30 minutes before baking". */
+const SENTENCE_START_PREFIX = /(?:^|[.!?] )(?:about |around |at least )?$/;
+/** "Keeps for 24 hours" and "serve within an hour" say what is possible, not how long to wait. */
+const SHELF_LIFE_PREFIX =
+  /\b(?:keeps|(?:will|can) (?:keep|last|be (?:kept|stored))|lasts)\b[^.;]*$|\b(?:(?:store|keep)\b[^.;]* up to|within) $/;
 const CONTEXT_LENGTH = 48;
 
 /** Adds up neighbouring terms of descending units, such as "1 hr" and "15 min". */
@@ -61,12 +65,17 @@ function scanDurations(normalizedText: string): Duration[] {
 }
 
 function isTimerDuration({ seconds, unitSeconds, start, end }: Duration, normalizedText: string): boolean {
+  const precedingText = normalizedText.slice(Math.max(0, start - CONTEXT_LENGTH), start);
+  const followingText = normalizedText.slice(end, end + CONTEXT_LENGTH);
+  const isOffset =
+    OFFSET_SUFFIX.test(followingText) ||
+    (followingText.startsWith(' before ') && SENTENCE_START_PREFIX.test(precedingText));
   return (
     unitSeconds < SECONDS_PER_DAY &&
     isInRange(seconds, RECIPE_LIMITS.timerSeconds) &&
     !NON_TIME_ABBREVIATION.test(normalizedText.slice(start, end)) &&
-    !MAKE_AHEAD_SUFFIX.test(normalizedText.slice(end, end + CONTEXT_LENGTH)) &&
-    !SHELF_LIFE_PREFIX.test(normalizedText.slice(Math.max(0, start - CONTEXT_LENGTH), start))
+    !isOffset &&
+    !SHELF_LIFE_PREFIX.test(precedingText)
   );
 }
 
