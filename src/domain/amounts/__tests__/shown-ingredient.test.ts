@@ -1,0 +1,151 @@
+import * as fc from 'fast-check';
+
+import { formatIngredientLine } from '@domain/ingredients/format-ingredient';
+import { parseIngredientLine } from '@domain/ingredients/parse-ingredient-line';
+import { findUnit } from '@domain/quantities/units';
+import { buildIngredient } from '@test/builders/recipe-builders';
+
+import { UNIT_SYSTEMS, type UnitSystem } from '../amount-view';
+import { getShownIngredient } from '../shown-ingredient';
+
+function showLine(line: string, unitSystem: UnitSystem, scaleFactor = 1) {
+  return formatIngredientLine(getShownIngredient(parseIngredientLine(line), { scaleFactor, unitSystem }));
+}
+
+describe('getShownIngredient', () => {
+  it('returns the stored ingredient as written at factor 1', () => {
+    const ingredient = buildIngredient({ quantity: 1, unit: 'cup' });
+    expect(getShownIngredient(ingredient, { scaleFactor: 1, unitSystem: 'asWritten' })).toBe(ingredient);
+  });
+
+  it('keeps the id and leaves the stored ingredient unchanged', () => {
+    const ingredient = Object.freeze(buildIngredient({ quantity: 1, unit: 'cup' }));
+    expect(getShownIngredient(ingredient, { scaleFactor: 2, unitSystem: 'metric' })).toEqual({
+      ...ingredient,
+      quantity: 480,
+      unit: 'ml',
+    });
+  });
+
+  it('scales without converting', () => {
+    expect(showLine('200 g flour', 'asWritten', 1.5)).toBe('300 g flour');
+  });
+
+  it('rounds after scaling', () => {
+    expect(showLine('1 oz butter', 'metric', 16)).toBe('450 g butter');
+  });
+
+  it.each([
+    ['1 cup flour', '240 ml flour'],
+    ['⅓ cup oil', '80 ml oil'],
+    ['5 cups stock', '1.2 l stock'],
+    ['1 lb beef', '450 g beef'],
+    ['2 lb beef', '900 g beef'],
+    ['3 lb beef', '1.35 kg beef'],
+    ['8 oz cheese', '225 g cheese'],
+    ['2 oz gin', '60 ml gin'],
+    ['14 oz condensed milk', '400 g condensed milk'],
+    ['1-2 cups milk', '240–480 ml milk'],
+    ['4-6 cups water', '1–1.4 l water'],
+    ['1 lb 2 oz flour', '510 g flour'],
+    ['1 cup plus 2 tbsp milk', '270 ml milk'],
+    ['1 packed cup sugar', '240 ml sugar, packed'],
+    ['1 cup milk (250 ml)', '250 ml milk (1 cup)'],
+    ['1 cup flour (120 g)', '240 ml flour (120 g)'],
+    ['1 cup cheese (4 oz)', '240 ml cheese (115 g)'],
+    ['2 tbsp butter (1 oz)', '2 tbsp butter (28 g)'],
+    ['1 4-pound chicken', '1 (1.8 kg) chicken'],
+    ['oil, about 2 cups', 'oil, about 480 ml'],
+  ])('shows "%s" in metric as "%s"', (line, expected) => {
+    expect(showLine(line, 'metric')).toBe(expected);
+  });
+
+  it.each([
+    ['450 g beef', '1 lb beef'],
+    ['500 g beef', '18 oz beef'],
+    ['1 kg beef', '2¼ lb beef'],
+    ['100 g flour', '3½ oz flour'],
+    ['7 g yeast', '¼ oz yeast'],
+    ['5 ml vanilla', '1 tsp vanilla'],
+    ['30 ml oil', '2 tbsp oil'],
+    ['150 ml milk', '⅔ cup milk'],
+    ['200 ml milk', '7 fl oz milk'],
+    ['250 ml milk', '1 cup milk'],
+    ['750 ml milk', '3 cups milk'],
+    ['400-500 g beef', '14–18 oz beef'],
+    ['249-251 ml milk', '1 cup milk'],
+    ['100 g butter, plus 50 g for the tin', '3½ oz butter, plus 1¾ oz for the tin'],
+  ])('shows "%s" in US units as "%s"', (line, expected) => {
+    expect(showLine(line, 'us')).toBe(expected);
+  });
+
+  it.each([
+    ['200g/7oz flour', 'us', 1, /^7 oz\b.*200 g/],
+    ['200g/7oz flour', 'us', 2, /^14 oz\b.*400 g/],
+    ['500g/1lb 2oz flour', 'us', 1, /^18 oz\b.*500 g/],
+    ['1lb 2oz/500g flour', 'metric', 1, /^500 g\b.*18 oz/],
+    ['1 pint/600ml milk', 'metric', 1, /^600 ml\b.*1 pint/],
+    ['4 oz (1 stick/113 g) butter', 'metric', 1, /^113 g\b.*1 stick.4 oz/],
+  ] as const)('puts the written equivalent of "%s" first for %s at factor %d', (line, system, factor, expected) => {
+    expect(showLine(line, system, factor)).toMatch(expected);
+  });
+
+  it.each([
+    ['2 tbsp oil', 'metric'],
+    ['1 tsp salt', 'us'],
+    ['1 tbsp oil (15 ml)', 'us'],
+    ['2 g saffron', 'us'],
+    ['123 g flour', 'metric'],
+    ['3 eggs', 'metric'],
+    ['1 can tomatoes (400g/14oz)', 'us'],
+    ['butter, for a 12-cup muffin tin', 'metric'],
+  ] as const)('leaves "%s" unchanged for %s', (line, unitSystem) => {
+    expect(showLine(line, unitSystem)).toBe(line);
+  });
+
+  it('converts the size of a can without scaling it', () => {
+    expect(showLine('1 can beans (15 oz)', 'metric', 2)).toBe('2 cans beans (425 g)');
+  });
+
+  it('keeps the dimension and the approximate size of any amount', () => {
+    fc.assert(
+      fc.property(
+        fc.integer({ min: -300, max: 400 }).map((exponent) => 10 ** (exponent / 100)),
+        fc.constantFrom(null, 1.01, 1.5, 4),
+        fc.constantFrom('g', 'kg', 'oz', 'lb', 'ml', 'dl', 'l', 'tsp', 'fl oz', 'cup', 'quart'),
+        fc.record({ scaleFactor: fc.constantFrom(1 / 99, 1 / 3, 1, 99), unitSystem: fc.constantFrom(...UNIT_SYSTEMS) }),
+        (quantity, rangeRatio, unit, view) => {
+          const quantityMax = rangeRatio && quantity * rangeRatio;
+          const shown = getShownIngredient(buildIngredient({ quantity, quantityMax, unit }), view);
+          const [storedUnit, shownUnit] = [findUnit(unit)!, findUnit(shown.unit!)!];
+          const ratio =
+            (shown.quantity! * shownUnit.baseAmount!) / (quantity * view.scaleFactor * storedUnit.baseAmount!);
+
+          expect(shownUnit.dimension).toBe(storedUnit.dimension);
+          expect(Math.abs(ratio - 1)).toBeLessThanOrEqual(0.251);
+          expect(shown.quantityMax ?? Infinity).toBeGreaterThan(shown.quantity!);
+        },
+      ),
+      { seed: 1, numRuns: 5000 },
+    );
+  });
+
+  it('shows a valid line for any name and note', () => {
+    const fragment = fc.constantFrom(...'1|0|250|½|/|.|,|-| | (|)|g|oz|lb| cup| plus |İ|milk'.split('|'));
+    const text = fc.oneof(fc.string({ unit: fragment }), fc.string({ unit: 'binary' }));
+    const fields = fc.record({
+      quantity: fc.constantFrom(null, 2),
+      unit: fc.constantFrom(null, 'g', 'lb', 'can'),
+      name: text,
+      note: text,
+    });
+    fc.assert(
+      fc.property(fields, fc.constantFrom(...UNIT_SYSTEMS), (ingredientFields, unitSystem) => {
+        const shown = getShownIngredient(buildIngredient(ingredientFields), { scaleFactor: 1.5, unitSystem });
+        expect(formatIngredientLine(shown)).not.toMatch(/NaN|Infinity|undefined/);
+        expect(shown.quantity === null).toBe(ingredientFields.quantity === null);
+      }),
+      { seed: 1, numRuns: 3000 },
+    );
+  });
+});

@@ -1,0 +1,73 @@
+import { formatAmount } from '@domain/ingredients/format-ingredient';
+
+import type { AmountView } from './amount-view';
+import { convertMeasure, isInSystem, type Measure } from './convert-measure';
+import { findMeasureGroups, type MeasureGroup } from './find-measures';
+import { resolveFluidOunces } from './fluid-ounces';
+import { getMeasureRole } from './measure-role';
+import { getSentenceContext } from './sentence-context';
+import { convertTemperatures } from './temperatures';
+
+export interface StepTextSegment {
+  readonly text: string;
+  /** True for text that the view adds, such as " (200 g)". */
+  readonly isAnnotation: boolean;
+}
+
+const PRODUCT_END = /[^a-z -]| (?:and|or|to|in|into|with|over|for|until)\b/;
+
+function scaleMeasure(measure: Measure, scaleFactor: number): Measure {
+  const quantityMax = measure.quantityMax === null ? null : measure.quantityMax * scaleFactor;
+  return { ...measure, quantity: measure.quantity * scaleFactor, quantityMax };
+}
+
+/** Returns the measures to show after `group`: none where the text already says what `view` asks for. */
+function getShownMeasures(text: string, group: MeasureGroup, view: AmountView): Measure[] {
+  const context = getSentenceContext(text, group);
+  const role = getMeasureRole(text.slice(group.start, group.end), context);
+  if (role === 'equipment') return [];
+
+  const scaleFactor = role === 'total' ? view.scaleFactor : 1;
+  const [productName = ''] = context.after.split(PRODUCT_END, 1);
+  const measures = resolveFluidOunces(group.measures, productName).map((measure) => scaleMeasure(measure, scaleFactor));
+  const { unitSystem } = view;
+  if (unitSystem === 'asWritten') return scaleFactor === 1 ? [] : measures;
+
+  const writtenMeasures = measures.filter((measure) => isInSystem(measure, unitSystem));
+  if (writtenMeasures.length > 0) return scaleFactor === 1 ? [] : writtenMeasures;
+  const [converted] = measures.flatMap((measure) => convertMeasure(measure, unitSystem) ?? []);
+  if (converted !== undefined) return [converted];
+  return scaleFactor === 1 ? [] : measures;
+}
+
+/**
+ * Splits `text` at each weight, volume and temperature that `view` changes, and inserts the changed value after it.
+ * The segments that are not annotations concatenate to `text`.
+ */
+export function getStepTextSegments(text: string, view: AmountView): StepTextSegment[] {
+  if (view.scaleFactor === 1 && view.unitSystem === 'asWritten') return [{ text, isAnnotation: false }];
+
+  // Web pages put no-break and thin spaces between a number and its unit. Every character keeps its index.
+  const plainText = text.replace(/[\t\u00a0\u2009\u202f]/g, ' ');
+  const annotations = [
+    ...findMeasureGroups(plainText).map((group) => ({
+      end: group.end,
+      text: getShownMeasures(plainText, group, view).map(formatAmount).join(' / '),
+    })),
+    ...(view.unitSystem === 'asWritten' ? [] : convertTemperatures(plainText, view.unitSystem)),
+  ]
+    .filter((annotation) => annotation.text !== '')
+    .sort((first, second) => first.end - second.end);
+
+  const segments: StepTextSegment[] = [];
+  let index = 0;
+  for (const annotation of annotations) {
+    segments.push(
+      { text: text.slice(index, annotation.end), isAnnotation: false },
+      { text: ` (${annotation.text})`, isAnnotation: true },
+    );
+    index = annotation.end;
+  }
+  if (index < text.length || segments.length === 0) segments.push({ text: text.slice(index), isAnnotation: false });
+  return segments;
+}
