@@ -33,7 +33,6 @@ const IMAGE_SPECS: readonly ImageSpec[] = [
   { name: 'adaptive-monochrome', size: 1024, layers: [{ sourceName: 'silhouette', scale: ADAPTIVE_SCALE }] },
   { name: 'notification-icon', size: 96, layers: [{ sourceName: 'notification', scale: 1 }] },
   { name: 'splash-light', size: 1024, layers: [BACKGROUND, MARK], cornerRatio: 0.5 },
-  { name: 'splash-dark', size: 1024, layers: [MARK] },
   { name: 'logo', size: 256, layers: [BACKGROUND, MARK], cornerRatio: 0.225 },
 ];
 
