@@ -9,8 +9,8 @@ function joinAlternatives(text: string): string {
 export const PREPARATION_WORDS = createWordSet(`
   beaten boiled boned broken bruised chilled chopped cleaned cooked cooled cored cracked crumbled crushed cubed cut
   defrosted deseeded de-seeded deveined diced dissolved divided drained grated halved hard-boiled hard-cooked heated
-  hulled juiced julienne julienned leveled levelled lukewarm mashed melted minced packed peeled picked pounded pressed
-  pureed puréed quartered rinsed room-temperature scalded scrubbed seeded separated shaved shelled shredded shucked
+  hulled juiced julienne julienned julienne-cut leveled levelled lukewarm mashed melted minced packed peeled picked pounded
+  pressed pureed puréed quartered rinsed room-temperature scalded scrubbed seeded separated shaved shelled shredded shucked
   sieved sifted skinned sliced slivered smashed snipped soaked soft-boiled softened spooned squeezed steamed stemmed
   strained thawed toasted torn trimmed uncooked unpeeled warmed washed whisked zested
 `);
@@ -26,7 +26,7 @@ export const ADVERBS = createWordSet(`
 export const SIZE_WORDS = createWordSet(`
   small medium large big extra-large jumbo sm md med lg size sized medium-size medium-sized small-sized large-sized
   medium-large medium-small small-to-medium medium-to-large good-size good-sized thumb-size thumb-sized bite-size
-  bite-sized smallish largish tiny thick-cut thin-cut heaped heaping level rounded scant generous
+  bite-sized smallish largish miniature tiny thick-cut thin-cut heaped heaping level rounded scant generous
 `);
 
 /** Adjectives that are listed with commas, as in "boneless, skinless chicken" and "peas, fresh or frozen". */
@@ -35,7 +35,7 @@ export const LISTED_ADJECTIVES = createWordSet(`
   cold warm hot whole thin thick fine coarse flaky crusty stale day-old sweet tart crisp creamy crunchy chunky smooth
   juicy mild spicy strong light dark plain natural organic free-range homemade store-bought shop-bought regular
   good good-quality high-quality full-fat low-fat fat-free nonfat low-sodium reduced-sodium
-  red green yellow white black brown
+  red green yellow white black brown canned tinned dried smoked granulated powdered flaked salted unsalted
 `);
 
 export const CONJUNCTIONS = createWordSet('and or & and/or');

@@ -15,6 +15,13 @@ const SINGULAR_EXCEPTIONS: ReadonlyMap<string, string> = new Map([
   ['quiches', 'quiche'],
   ['brioches', 'brioche'],
   ['ganaches', 'ganache'],
+  ['hoagies', 'hoagie'],
+  ['toasties', 'toastie'],
+  ['sweeties', 'sweetie'],
+  ['mousses', 'mousse'],
+  ['avocadoes', 'avocado'],
+  ['tiramisus', 'tiramisu'],
+  ['yuzus', 'yuzu'],
   ['molasses', 'molasses'],
 ]);
 

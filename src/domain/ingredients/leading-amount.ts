@@ -31,6 +31,7 @@ const SLASH = / ?[/|] ?/y;
 const PLURAL_MARKER = /\((?:e?s|e?n|e)\)|\/(?:e?n|e)(?= )/y;
 const CONNECTOR = /(?: of)?(?: an?(?= ))? /iy;
 const NOTE_START = /^(?:\([^()]*\) ?)*(?:$|[,;:]|(?:for|to|or|and) \D)/;
+const PLURAL_NOUN = /(?: [a-z-]+){1,3}s\b/iy;
 const PER_PIECE_WORD = /\b(?:each|total)\b/i;
 
 function createAmount(range: QuantityRange, unit: string | null, size: string | null, rest: string): LineAmount {
@@ -131,6 +132,12 @@ function isContainerSize({ rest }: LineAmount): boolean {
   return readUnit(rest, wordStart)?.unit.isContainer ?? false;
 }
 
+/** "1 x 5cm piece" and "4 x 20cm tortillas" start with a count, and "3 x 5cm strip" with the sides of one piece. */
+function isCountOfLengths(text: string, { quantity, quantityEnd }: AmountMatch): boolean {
+  if (skipPattern(MULTIPLIER, text, quantityEnd) === quantityEnd) return false;
+  return quantity === 1 || matchAt(PLURAL_NOUN, text, skipMeasures(text, 0)) !== null;
+}
+
 function splitNumericAmount(text: string): LineAmount | null {
   const firstAmount = readAmount(text, 0);
   if (firstAmount === null || NUMBERED_PRODUCT.test(text)) return null;
@@ -138,7 +145,8 @@ function splitNumericAmount(text: string): LineAmount | null {
   const { unitMatch, quantityEnd } = amount;
 
   if (unitMatch === null) {
-    return skipMeasures(text, 0) > 0 ? splitUncountedSize(text) : splitCount(text, amount, quantityEnd);
+    const isSize = skipMeasures(text, 0) > 0 && !isCountOfLengths(text, amount);
+    return isSize ? splitUncountedSize(text) : splitCount(text, amount, quantityEnd);
   }
   const result = splitAfterUnit(text, amount, unitMatch);
   if (unitMatch.unit.dimension === null) return result ?? splitCount(text, amount, quantityEnd);

@@ -3,21 +3,25 @@ import { findUnit } from '@domain/quantities/units';
 
 import { FRUIT_PART_PREFIX, NOTE_START_WORDS, TRAILING_UNIT } from './ingredient-words';
 import { type LineAmount, splitLeadingAmount } from './leading-amount';
+import { splitPlainAmount } from './plain-amount';
 
 /** A short name, a separator, and text from a number to the end of the line. */
 const NAME_THEN_NUMBER = /^([^\d¼-¾(),:;]{1,60}?(?: 00?)?)(: ?| [-–—] |, | \(| )([1-9¼-¾][^()]*|0[.,][^()]*)\)?$/;
 const DIGIT = /[\d¼-¾]/;
+const FINAL_MULTIPLIER = /^(.{0,60}[^\d ,]),? \(?(?:[x×] ?([1-9]\d{0,2})|([1-9]\d{0,2}) ?[x×])\)?$/i;
 
 /** Reads "juice of 2 lemons" as 2 of "juice of lemons". `formatIngredientParts` puts the number back in place. */
 function splitFruitCount(text: string): LineAmount | null {
-  const [prefix, parts, preposition = 'of'] = FRUIT_PART_PREFIX.exec(text) ?? [];
-  const amount = prefix === undefined ? null : splitLeadingAmount(text.slice(prefix.length));
+  const match = FRUIT_PART_PREFIX.exec(text);
+  if (match === null) return null;
+  const [prefix, parts, preposition = 'of'] = match;
+  const amount = splitLeadingAmount(text.slice(prefix.length));
   return amount?.unit === null ? { ...amount, rest: `${parts} ${preposition} ${amount.rest}` } : null;
 }
 
 /** Reads "flour 200 g", "flour (200 g)" and "eggs: 2". */
 function splitFinalAmount(text: string): LineAmount | null {
-  const [, name, separator = '', amountText = ''] = (DIGIT.test(text) ? NAME_THEN_NUMBER.exec(text) : null) ?? [];
+  const [, name, separator = '', amountText = ''] = NAME_THEN_NUMBER.exec(text) ?? [];
   if (name === undefined) return null;
   const amount = readAmount(amountText, 0);
   const words = name.toLowerCase().split(' ');
@@ -29,12 +33,25 @@ function splitFinalAmount(text: string): LineAmount | null {
   return { quantity: amount.quantity, quantityMax: amount.quantityMax, unit, size: null, rest: name.trimEnd() };
 }
 
+/** Reads "milk x3" and "milk 3x". */
+function splitFinalMultiplier(text: string): LineAmount | null {
+  const match = FINAL_MULTIPLIER.exec(text);
+  return match && splitLeadingAmount(`${match[2] ?? match[3]} x ${match[1]}`);
+}
+
 /** Takes the amount out of `text`, one clean line, whether it starts the line, ends it or follows "juice of". */
 export function splitLineAmount(text: string): LineAmount {
   return (
+    splitPlainAmount(text) ??
     splitLeadingAmount(text) ??
     splitFruitCount(text) ??
-    splitFinalAmount(text) ?? { quantity: null, quantityMax: null, unit: null, size: null, rest: text }
+    (DIGIT.test(text) ? (splitFinalMultiplier(text) ?? splitFinalAmount(text)) : null) ?? {
+      quantity: null,
+      quantityMax: null,
+      unit: null,
+      size: null,
+      rest: text,
+    }
   );
 }
 

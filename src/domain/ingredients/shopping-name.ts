@@ -1,6 +1,7 @@
 import { readUnit } from '@domain/quantities/read-amount';
 import { skipMeasures } from '@domain/quantities/skip-measures';
 import type { Unit } from '@domain/quantities/units';
+import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 import { cleanLine } from '@domain/text/clean-text';
 
 import type { IngredientContent } from './ingredient';
@@ -17,6 +18,12 @@ import {
 } from './ingredient-words';
 import { containsProduct, splitNote } from './split-note';
 
+type Packaging = Pick<Unit, 'dimension' | 'isContainer'>;
+
+/** "2 x 400g chopped tomatoes" implies a container. */
+const PACK_SIZE = /^[x×] ?\d/i;
+const IMPLIED_CONTAINER: Packaging = { dimension: null, isContainer: true };
+
 const BRACKETS_AND_FOOTNOTE_MARKS = / ?(?:\((?:[^()]|\([^()]*\))*\)|\[[^[\]]*\]|\*+)/g;
 const AMOUNT_CONNECTOR = /^(?:[x×+/] ?|(?:plus|and|or|minus) )/i;
 /** "Of" in English, French, Spanish, Portuguese and Italian. */
@@ -27,6 +34,9 @@ const TWO_WORD_SIZE = /^(?:extra|very|(?:small|medium) (?:to|or)) (?=small|mediu
 /** An alternative with its own amount, an addition, an example or a description: "butter or 2 tbsp oil". */
 const TRAILING_REMARK =
   /,? (?:(?:or|and|with|in|from|about|\+) (?:about )?(?:[\d¼-¾](?!\d*%)|half a)|(?:plus|like)\b|(?:in|with|from) (?:an?|the|its|their) )/i;
+
+/** What is left at the end of a name when its remark is cut off: "yolk mixed" from "yolk mixed with 1 tsp water". */
+const DANGLING_WORD = / (?:or|and|mixed|blended|combined|tossed|thinned|diluted)$/;
 
 /** Words after which a participle is an instruction: "raisins tossed in flour". */
 const INSTRUCTION_WORD = /^(?:in|into|with|on|to|and|until|lengthwise|lengthways|crosswise|fine|thin|overnight)$/;
@@ -50,14 +60,14 @@ function isPreparation(word: string, previousWord = ''): boolean {
 }
 
 /** Returns whether the product that `words` name is bought already prepared, as a tin of chopped tomatoes is. */
-function isSoldPrepared(words: readonly string[], unit: Unit | undefined): boolean {
+function isSoldPrepared(words: readonly string[], unit: Packaging | undefined): boolean {
   const text = words.join(' ');
   if (unit?.isContainer === true || PREPARED_PRODUCT.test(text)) return true;
   return unit?.dimension === 'mass' && /^(?:chopped|diced|peeled) (?:plum )?tomato/.test(text);
 }
 
 /** Returns the index of the first word that is neither a size nor preparation. */
-function findProductStart(words: readonly string[], unit: Unit | undefined): number {
+function findProductStart(words: readonly string[], unit: Packaging | undefined): number {
   let productStart = 0;
   for (const [index, word] of words.slice(0, -1).entries()) {
     if (isPreparation(word, words[index - 1])) {
@@ -94,6 +104,7 @@ function findProductEnd(words: readonly string[], productStart: number): number 
 
 /** Returns the product to buy for `ingredient`: its name without amounts, sizes, preparation and remarks. */
 export function getShoppingName(ingredient: IngredientContent): string {
+  if (ingredient.name.length > RECIPE_LIMITS.ingredientNameLength) return ingredient.name;
   // A name that was typed into the editor may still hold its note.
   let name = cleanLine(splitNote(ingredient.name).name.replace(BRACKETS_AND_FOOTNOTE_MARKS, ''));
   if (ingredient.unit !== null) name = name.replace(PARTITIVE, '');
@@ -101,9 +112,10 @@ export function getShoppingName(ingredient: IngredientContent): string {
   if (preposition !== undefined) name = name.slice(fruitPartPrefix.length);
   name = removeLeadingAmount(name.replace(OUTER_PUNCTUATION, '')).replace(TWO_WORD_SIZE, '');
 
-  const words = (name.split(TRAILING_REMARK, 1)[0] ?? name).split(' ');
+  const words = (name.split(TRAILING_REMARK, 1)[0] ?? name).replace(DANGLING_WORD, '').split(' ');
   const bareWords = words.map((word) => word.toLowerCase().replace(',', ''));
-  const productStart = findProductStart(bareWords, readUnit(ingredient.unit ?? '', 0)?.unit);
+  const unit = PACK_SIZE.test(ingredient.name) ? IMPLIED_CONTAINER : readUnit(ingredient.unit ?? '', 0)?.unit;
+  const productStart = findProductStart(bareWords, unit);
   const productWords = words.slice(productStart, findProductEnd(bareWords, productStart));
   return productWords.join(' ').replace(OUTER_PUNCTUATION, '') || ingredient.name;
 }

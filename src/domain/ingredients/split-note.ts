@@ -1,3 +1,5 @@
+import { skipPattern } from '@domain/quantities/scan-text';
+
 import {
   ADVERBS,
   CONJUNCTIONS,
@@ -5,6 +7,7 @@ import {
   LISTED_ADJECTIVES,
   NOTE_PHRASE_PATTERN,
   NOTE_START_WORDS,
+  PREPARATION_WORDS,
   SIZE_WORDS,
 } from './ingredient-words';
 
@@ -18,33 +21,40 @@ const BOUNDARY = new RegExp(`[();]|[,:](?!\\d)| (?:(?:--?|[–—]) |(?=${NOTE_P
 const BRACKETED_TEXT = /\([^()]*\)/g;
 const WORD_SEPARATOR = /[ ,]+/;
 const LIST_END = new RegExp(`[(;:]| ${NOTE_PHRASE_PATTERN}\\b`, 'i');
+const CONJUNCTION = /\b(?:or|and)\b|&/i;
+const LOWER_CASE_WORD = /^[a-z]+$/;
+const FIRST_WORD = /[^ ,]*/y;
 const MAX_LIST_LENGTH = 6;
 
+const MODIFIERS = new Set([...LISTED_ADJECTIVES, ...SIZE_WORDS, ...ADVERBS, ...CONJUNCTIONS, 'optional']);
+const REMARK_WORDS = new Set([...PREPARATION_WORDS, ...ADVERBS, ...NOTE_START_WORDS]);
+
 function isModifier(word: string): boolean {
-  return (
-    LISTED_ADJECTIVES.has(word) ||
-    SIZE_WORDS.has(word) ||
-    ADVERBS.has(word) ||
-    CONJUNCTIONS.has(word) ||
-    word === 'optional' ||
-    isVerbForm(word)
-  );
+  return MODIFIERS.has(word) || isVerbForm(word);
 }
 
 /** Returns false for text that only leads up to a product, such as "(200 g)" or "peeled, cored". */
 export function containsProduct(text: string): boolean {
-  const words = (text.includes('(') ? text.replace(BRACKETED_TEXT, '') : text).toLowerCase().split(WORD_SEPARATOR);
+  // The last word usually decides.
+  const lastWord = text.slice(text.lastIndexOf(' ') + 1);
+  if (LOWER_CASE_WORD.test(lastWord) && !isModifier(lastWord)) return true;
+  const words = text.replace(BRACKETED_TEXT, '').toLowerCase().split(WORD_SEPARATOR);
   return words.some((word) => word !== '' && !isModifier(word));
+}
+
+function startsRemark(text: string): boolean {
+  return REMARK_WORDS.has(text.slice(0, skipPattern(FIRST_WORD, text, 0)));
 }
 
 /** Returns whether `text`, which follows a comma, continues a list of products: "corn, peanut or vegetable oil". */
 function continuesProductList(text: string): boolean {
+  if (startsRemark(text) || !CONJUNCTION.test(text)) return false;
   const [listText = ''] = ` ${text.toLowerCase()}`.split(LIST_END, 1);
   for (const listItem of listText.split(',', MAX_LIST_LENGTH)) {
     const words = listItem.trim().split(' ');
     const [firstWord = ''] = words;
     const lastWord = words.at(-1) ?? '';
-    if (isVerbForm(firstWord) || isVerbForm(lastWord)) return false;
+    if ((isVerbForm(firstWord) && !LISTED_ADJECTIVES.has(firstWord)) || isVerbForm(lastWord)) return false;
     if (/[\d¼-¾]/.test(listItem) || words.some((word) => NOTE_START_WORDS.has(word))) return false;
     if (words.some((word) => CONJUNCTIONS.has(word))) return !isModifier(lastWord);
   }

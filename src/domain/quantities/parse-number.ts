@@ -16,11 +16,10 @@ const MIXED_NUMBER = new RegExp(
 );
 const DECIMAL_NUMBER = /^\d*[.,]?\d+$/;
 
-/**
- * Returns the value of `text`, a match of `NUMBER_PATTERN`, or null if it has none (as for "1/0").
- * A comma or a point is read as the decimal separator.
- */
-export function parseNumber(text: string): number | null {
+const MAX_CACHE_SIZE = 1000;
+const valuesByText = new Map<string, number | null>();
+
+function computeValue(text: string): number | null {
   if (DECIMAL_NUMBER.test(text)) return Number(text.replace(',', '.'));
 
   const [, wholeText = '0', fractionText = ''] = MIXED_NUMBER.exec(text) ?? [];
@@ -28,4 +27,18 @@ export function parseNumber(text: string): number | null {
   const [numerator, denominator] = fractionText.normalize('NFKD').split(/[/⁄]/).map(Number);
   if (numerator === undefined || !denominator) return null;
   return Number(wholeText) + numerator / denominator;
+}
+
+/**
+ * Returns the value of `text`, a match of `NUMBER_PATTERN`, or null if it has none (as for "1/0").
+ * A comma or a point is read as the decimal separator.
+ */
+export function parseNumber(text: string): number | null {
+  // Recipes use a few dozen numbers over and over.
+  let value = valuesByText.get(text);
+  if (value === undefined) {
+    value = computeValue(text);
+    if (valuesByText.size < MAX_CACHE_SIZE) valuesByText.set(text, value);
+  }
+  return value;
 }

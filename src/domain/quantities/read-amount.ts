@@ -2,7 +2,7 @@ import { isInRange, RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 
 import { NUMBER_PATTERN, parseNumber } from './parse-number';
 import { matchAt, skipPattern, skipSpace } from './scan-text';
-import { findUnit, isUnitPrefix, type Unit } from './units';
+import { findUnit, isUnitPrefix, type Unit, UNIT_WORDS } from './units';
 import { createWordSet } from './word-set';
 
 /** A unit in a text. `start` and `end` are indexes into that text, and include modifiers such as "heaped". */
@@ -23,9 +23,9 @@ export interface AmountMatch {
   readonly end: number;
 }
 
-const UNIT_MODIFIERS = createWordSet(`
+export const UNIT_MODIFIERS = createWordSet(`
   small medium large big extra extra-large sm md med lg size sized medium-size medium-sized small-sized large-sized
-  thumb thumb-size thumb-sized very thin thick paper-thin tiny fat plump long whole
+  thumb thumb-size thumb-sized very thin thick thickish paper-thin tiny fat plump long whole
   heaped heaping level rounded scant generous good healthy packed
   gestr geh gestrichener gestrichene gehäufter gehäufte kleine kleiner große großer
 `);
@@ -35,11 +35,14 @@ const MAX_UNIT_WORD_COUNT = 3;
 /** Latin or Cyrillic letters. Hyphens and apostrophes join, so that "T-bone" and "l'huile" are not units. */
 const WORD = /[A-Za-zÀ-ÖØ-ӿḀ-ỿ]+(?:[-'’&][A-Za-zÀ-ÖØ-ӿḀ-ỿ]+)*\.?/y;
 const QUANTITY = new RegExp(
-  `(${NUMBER_PATTERN})(?: (?:and|&) (\\d[/⁄]\\d|[¼-¾⅐-⅞]))?(?:(?: ?[-–—~] ?|-? (?:to|or|bis|à) |-to-)(${NUMBER_PATTERN}))?`,
+  `(\\d\\d? 0\\d\\d|${NUMBER_PATTERN})(?: (?:and|&) (\\d[/⁄]\\d|[¼-¾⅐-⅞]))?(?:(?: ?[-–—~] ?|-? (?:to|or|bis|à) |-to-)(${NUMBER_PATTERN}))?`,
   'iy',
 );
 const GROUPED_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const ZERO_PADDED_NUMBER = /^0\d/;
+/** Only a leading zero proves that a space groups thousands: "1 500 g" may be one pack of 500 g. */
+const SPACE_GROUPED_NUMBER = /^\d+ 0\d\d$/;
+const MIN_GROUPED_LENGTH = '1,000'.length;
 
 /** Returns the index after the size words and other unit modifiers that start at `index`. */
 export function skipUnitModifiers(text: string, index: number): number {
@@ -58,9 +61,11 @@ function readSpelling(text: string, start: number, spellingStart: number): UnitM
   let end = skipPattern(WORD, text, spellingStart);
   if (end === spellingStart) return null;
   const firstWord = text.slice(spellingStart, text[end - 1] === '.' ? end - 1 : end);
+  const lowerCaseWord = firstWord.toLowerCase();
+  if (!UNIT_WORDS.has(lowerCaseWord)) return null;
   let unit = findUnit(firstWord);
 
-  if (isUnitPrefix(firstWord.toLowerCase())) {
+  if (isUnitPrefix(lowerCaseWord)) {
     let phraseEnd = end;
     for (let wordCount = 2; wordCount <= MAX_UNIT_WORD_COUNT; wordCount++) {
       const wordStart = skipSpace(text, phraseEnd);
@@ -82,13 +87,15 @@ export function readUnit(text: string, start: number): UnitMatch | null {
 }
 
 /** "1,250" is 1250 of a small unit such as g, and 1.25 of a large one such as kg. */
+function hasThousandsSeparator(numberText: string, unit: Unit | undefined): boolean {
+  if (numberText.length < MIN_GROUPED_LENGTH) return false;
+  if (!GROUPED_NUMBER.test(numberText)) return SPACE_GROUPED_NUMBER.test(numberText);
+  return (unit?.baseAmount ?? 1) <= 1 && (numberText.includes(',') || numberText.endsWith('0'));
+}
+
 function parseQuantity(numberText: string, unit: Unit | undefined): number | null {
-  if (ZERO_PADDED_NUMBER.test(numberText)) return null;
-  const hasThousandsSeparator =
-    (unit?.baseAmount ?? 1) <= 1 &&
-    GROUPED_NUMBER.test(numberText) &&
-    (numberText.includes(',') || numberText.endsWith('0'));
-  const quantity = parseNumber(hasThousandsSeparator ? numberText.replace(/[.,]/, '') : numberText);
+  if (numberText[0] === '0' && ZERO_PADDED_NUMBER.test(numberText)) return null;
+  const quantity = parseNumber(hasThousandsSeparator(numberText, unit) ? numberText.replace(/[., ]/, '') : numberText);
   return quantity !== null && isInRange(quantity, RECIPE_LIMITS.quantity) ? quantity : null;
 }
 

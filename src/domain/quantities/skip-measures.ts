@@ -1,26 +1,39 @@
 import { NUMBER_PATTERN } from './parse-number';
 import { readUnit } from './read-amount';
 import { skipPattern } from './scan-text';
+import { createWordSet } from './word-set';
 
 /** A number, a range or the sides of a rectangle, with the space or hyphen before the unit: "13-by-17-". */
 const NUMBERS = new RegExp(`${NUMBER_PATTERN}(?:-? ?(?:[-–x×]|to|or|by)[- ]?${NUMBER_PATTERN}){0,2}(?:- ?| )?`, 'iy');
-const LENGTH_UNIT =
-  /(?:(?:inch(?:es)?|in|cm|mm|(?:centi|milli)met(?:er|re)s?)\b\.?|["”″])(?:[- ](?:thick|long|wide|round)\b)?/iy;
+export const LENGTH_WORDS = createWordSet(`
+  in inch inches cm centimetre centimetres centimeter centimeters mm millimetre millimetres millimeter millimeters
+`);
+const LENGTH_UNIT = new RegExp(
+  `(?:(?:${[...LENGTH_WORDS].join('|')})\\b\\.?|["”″])(?:[- ](?:thick|long|wide|round)\\b)?`,
+  'iy',
+);
 const MEASURE_SEPARATOR = / ?[-–/x×+] ?| (?:(?:plus|and|or|minus) )?/iy;
+const MULTIPLICATION_SIGN = /[x×]/i;
 const MAX_MEASURE_COUNT = 6;
+
+function skipLengthUnit(text: string, numberStart: number, unitStart: number): number {
+  const end = skipPattern(LENGTH_UNIT, text, unitStart);
+  return end > unitStart ? end : numberStart;
+}
 
 /** Returns the index after the length at `start`, such as "2-inch" or "3 x 5cm", or `start` if there is none. */
 export function skipLength(text: string, start: number): number {
   const unitStart = skipPattern(NUMBERS, text, start);
-  const end = skipPattern(LENGTH_UNIT, text, unitStart);
-  return unitStart > start && end > unitStart ? end : start;
+  return unitStart === start ? start : skipLengthUnit(text, start, unitStart);
 }
 
 function skipMeasure(text: string, start: number): number {
   const unitStart = skipPattern(NUMBERS, text, start);
   if (unitStart === start) return start;
   const unitMatch = readUnit(text, unitStart);
-  return unitMatch?.unit.dimension ? unitMatch.end : skipLength(text, start);
+  if (!unitMatch?.unit.dimension) return skipLengthUnit(text, start, unitStart);
+  // Only a length has sides. "2 x 400g" is a count and a weight.
+  return MULTIPLICATION_SIGN.test(text.slice(start, unitStart)) ? start : unitMatch.end;
 }
 
 /**

@@ -1,4 +1,5 @@
 import { CONTAINER_UNITS, MASS_UNITS, PORTION_UNITS, VOLUME_UNITS } from './unit-table';
+import { createWordSet } from './word-set';
 
 export type Dimension = 'mass' | 'volume';
 
@@ -51,7 +52,12 @@ const MULTI_WORD_PREFIXES = new Set(
   [...SPELLINGS_BY_TEXT.keys()].filter((text) => text.includes(' ')).map((text) => text.slice(0, text.indexOf(' '))),
 );
 
+/** Every word of every spelling, in lower case. */
+export const UNIT_WORDS = createWordSet([...SPELLINGS_BY_TEXT.keys()].join(' '));
+
 function findSpelling(text: string): Spelling | undefined {
+  const exactSpelling = SPELLINGS_BY_TEXT.get(text);
+  if (exactSpelling !== undefined) return exactSpelling;
   const bareText = (text.includes('.') ? text.replace(/\. ?/g, ' ') : text).trim();
   // A capital T is a tablespoon and a small t a teaspoon. Letter case matters nowhere else.
   return SPELLINGS_BY_TEXT.get(bareText === 'T' ? 'tb' : bareText.toLowerCase());

@@ -8,7 +8,7 @@ import { isPluralQuantity } from '@domain/quantities/units';
 import { addAmount, type ShoppingAmount } from './shopping-amount';
 import type { ShoppingEntry } from './shopping-entry';
 import type { ShoppingItem } from './shopping-item';
-import { assertItemLimits } from './shopping-limits';
+import { assertItemLimits, assertQuantityLimit } from './shopping-limits';
 import { serializeNote, splitExtraAmounts } from './shopping-note';
 
 const REMARK_SEPARATOR = '; ';
@@ -20,6 +20,7 @@ export function createItem(
 ): ShoppingItem {
   const { name, remark, checked, sourceRecipeIds } = entry;
   const [amount, ...extraAmounts] = entry.amounts.reduce(addAmount, []);
+  for (const { quantity } of extraAmounts) assertQuantityLimit(quantity);
   const item: ShoppingItem = {
     id,
     name,

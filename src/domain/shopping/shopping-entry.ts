@@ -3,7 +3,7 @@ import { findSecondAmounts } from '@domain/ingredients/second-amounts';
 import { getShoppingName } from '@domain/ingredients/shopping-name';
 import { readAmount, readUnit } from '@domain/quantities/read-amount';
 import { skipPattern } from '@domain/quantities/scan-text';
-import { skipMeasures } from '@domain/quantities/skip-measures';
+import { skipLength, skipMeasures } from '@domain/quantities/skip-measures';
 import { findUnit } from '@domain/quantities/units';
 
 import { createSizedUnit, type ShoppingAmount } from './shopping-amount';
@@ -23,16 +23,20 @@ export interface ShoppingEntry {
 
 const SIZE_START = /(?:[x×] ?)?\(?/iy;
 const SIZE_END = /(?: each)?\)?(?:,? |$)/iy;
+/** In a note, a size stands apart. In "2 tbsp liquid reserved" the amount belongs to the words after it. */
+const SIZE_NOTE = /^(?:\(|[\d.,]+ ?[a-z]+(?: each)?,)/i;
 const ADDITION_WORD = /(?:plus|and) |\+ ?/iy;
+const SAME_PRODUCT = /^(?:$|[,;)]| (?:more|extra|for|to)\b)/i;
 const LEADING_BRACKETS = /^\(([^()]*)\) /;
 
-/** Splits "(400 g), drained" and "x 400 g beans" after the size. Returns null if `text` does not start with one. */
+/** Splits "(400 g), drained" and "x 400 g beans" after the weight or volume. Returns null for other text. */
 function splitSize(text: string): { readonly size: string; readonly rest: string } | null {
   const sizeStart = skipPattern(SIZE_START, text, 0);
   const sizeEnd = skipMeasures(text, sizeStart);
   const restStart = skipPattern(SIZE_END, text, sizeEnd);
   const consumedText = text.slice(0, restStart);
-  if (sizeEnd === sizeStart || consumedText.includes('(') !== consumedText.includes(')')) return null;
+  if (sizeEnd === sizeStart || skipLength(text, sizeStart) > sizeStart) return null;
+  if (consumedText.includes('(') !== consumedText.includes(')')) return null;
   return { size: text.slice(sizeStart, sizeEnd), rest: text.slice(restStart) };
 }
 
@@ -45,8 +49,10 @@ function moveSizeToUnit(ingredient: IngredientContent): IngredientContent {
 
   const sizedIngredient = { ...ingredient, unit: createSizedUnit(parts.size, unit), [field]: parts.rest };
   if (sizedIngredient.name === '' || sizedIngredient.unit.length > SHOPPING_LIMITS.unitLength) return ingredient;
-  if (unit === null) return sizedIngredient;
+  // "4 (6 ounce) fillets" gives the size of each, and "8 (3 pounds) peaches" their total.
+  if (unit === null) return ingredient.name.startsWith('(') && parts.size.endsWith('s') ? ingredient : sizedIngredient;
 
+  if (!SIZE_NOTE.test(ingredient.note ?? '') && parts.rest !== '') return ingredient;
   // In "2 sticks butter (225 g)" the weight is the total.
   const [secondAmount] = findSecondAmounts(ingredient, 'note');
   const isTotal = secondAmount !== undefined && secondAmount.start < parts.size.length;
@@ -59,25 +65,53 @@ function getMainAmount({ quantity, quantityMax, unit }: IngredientContent): Shop
   return readUnit(unit ?? '', 0)?.unit.dimension === null ? { quantity: 1, unit } : { quantity: null, unit: null };
 }
 
+/** Reads the amount with a unit that starts `text`, after "plus" if that is there. */
+function splitAddition(text: string): { readonly amount: ShoppingAmount; readonly rest: string } | null {
+  const addition = readAmount(text, skipPattern(ADDITION_WORD, text, 0));
+  if (!addition?.unitMatch) return null;
+  const { quantity, quantityMax, unitMatch, end } = addition;
+  return {
+    amount: { quantity: quantityMax ?? quantity, unit: text.slice(unitMatch.start, end) },
+    rest: text.slice(end),
+  };
+}
+
 /** Returns both amounts of "1 cup plus 1 tbsp milk" or "1 lb 2 oz flour", and the name without the second. */
 function splitAmounts(ingredient: IngredientContent): Pick<ShoppingEntry, 'name' | 'amounts'> {
   const { name, unit } = ingredient;
   const amounts = [getMainAmount(ingredient)];
-  const additionStart = skipPattern(ADDITION_WORD, name, 0);
-  const addition = readAmount(name, additionStart);
-  if (unit === null || !addition?.unitMatch || name[addition.end] !== ' ') return { name, amounts };
+  const addition = splitAddition(name);
+  if (unit === null || !addition?.rest.startsWith(' ')) return { name, amounts };
 
-  const { quantity, quantityMax, unitMatch, end } = addition;
-  const isPoundsAndOunces = findUnit(unit)?.key === 'lb' && unitMatch.unit.key === 'oz';
-  if (additionStart === 0 && !isPoundsAndOunces) return { name, amounts };
-  amounts.push({ quantity: quantityMax ?? quantity, unit: name.slice(unitMatch.start, end) });
-  return { name: name.slice(end + 1), amounts };
+  const isPoundsAndOunces = findUnit(unit)?.key === 'lb' && findUnit(addition.amount.unit ?? '')?.key === 'oz';
+  if (!isPoundsAndOunces && skipPattern(ADDITION_WORD, name, 0) === 0) return { name, amounts };
+  return { name: addition.rest.replace(/^ (?:of )?/, ''), amounts: [...amounts, addition.amount] };
+}
+
+/** Returns the 20 g of "plus 20 g for the tin", and nothing for "plus 2 tbsp of their juice". */
+function findNoteAmounts(note: string): ShoppingAmount[] {
+  const additionStart = note.search(/\bplus /i);
+  const addition = additionStart === -1 ? null : splitAddition(note.slice(additionStart));
+  return addition !== null && SAME_PRODUCT.test(addition.rest) ? [addition.amount] : [];
+}
+
+/** Returns the "2-inch" of "(2-inch), peeled", without which a piece of ginger is no amount. */
+function findLength(note: string): string {
+  const lengthEnd = skipLength(note, 1);
+  return note.startsWith('(') && /[)/]/.test(note.charAt(lengthEnd)) ? note.slice(1, lengthEnd) : '';
 }
 
 /** Returns the entry for a recipe's ingredient. Preparation and the recipe's note are left out. */
 export function createRecipeEntry(ingredient: IngredientContent, recipeId: string): ShoppingEntry {
-  const { amounts } = splitAmounts(moveSizeToUnit(ingredient));
-  return { name: getShoppingName(ingredient), amounts, remark: '', checked: false, sourceRecipeIds: [recipeId] };
+  const note = ingredient.note ?? '';
+  const amounts = [...splitAmounts(moveSizeToUnit(ingredient)).amounts, ...findNoteAmounts(note)];
+  return {
+    name: getShoppingName(ingredient),
+    amounts,
+    remark: findLength(note),
+    checked: false,
+    sourceRecipeIds: [recipeId],
+  };
 }
 
 /** Returns the entry for a line that is written for the list. Every word stays: "sliced ham" is what to buy. */

@@ -19,9 +19,13 @@ export function assertWithinLimit(label: string, value: number, max: number, min
   if (!isInRange(value, { min, max })) throw new LimitExceededError(`${label} is ${value}, expected ${min} to ${max}`);
 }
 
-export function assertItemLimits({ name, quantity, unit, note, sourceRecipeIds }: ShoppingItem): void {
+export function assertQuantityLimit(quantity: number | null): void {
   const { min, max } = SHOPPING_LIMITS.quantity;
   if (quantity !== null) assertWithinLimit('Item quantity', quantity, max, min);
+}
+
+export function assertItemLimits({ name, quantity, unit, note, sourceRecipeIds }: ShoppingItem): void {
+  assertQuantityLimit(quantity);
   assertWithinLimit('Item name length', name.length, SHOPPING_LIMITS.nameLength, 1);
   assertWithinLimit('Item unit length', unit?.length ?? 0, SHOPPING_LIMITS.unitLength);
   assertWithinLimit('Item note length', note?.length ?? 0, SHOPPING_LIMITS.noteLength);

@@ -45,13 +45,13 @@ describe('parseQuantityField', () => {
     expect(parseQuantityField(text, '')).toEqual({ errorCode: 'outOfRange' });
   });
 
-  it('reads back exactly the quantity that formatQuantityField wrote', () => {
+  it('reads back exactly the quantity that formatQuantityField wrote', async () => {
     const quantities = fc.oneof(
       fc.double({ min: 0.0001, max: 1_000_000, noNaN: true }),
       fc.integer({ min: 1, max: 99_999 }).map((value) => value / 1000),
       fc.integer({ min: 1, max: 999 }).map((value) => value / 24),
     );
-    fc.assert(
+    await fc.assert(
       fc.property(quantities, fc.constantFrom('', 'g', 'kg'), (quantity, unit) => {
         const range = { quantity, quantityMax: null };
         expect(parseQuantityField(formatQuantityField(range), unit)).toEqual({ range });
