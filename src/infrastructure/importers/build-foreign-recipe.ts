@@ -1,12 +1,11 @@
 import partition from 'lodash/partition';
-import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
 
 import { LimitExceededError, UnreadableFileError } from '@domain/errors/errors';
 import { buildRecipeContent } from '@domain/recipe-text/build-recipe-content';
 import { FIELD_LABELS } from '@domain/recipe-text/field-labels';
 import type { RawRecipe } from '@domain/recipe-text/raw-recipe';
-import { MAX_RECIPE_TEXT_LENGTH } from '@domain/recipe-text/split-lines';
+import { assertTextSize } from '@domain/recipe-text/split-lines';
 import type { RecipeContent } from '@domain/recipes/recipe-content';
 import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 import { getTagKey } from '@domain/tags/tag';
@@ -25,11 +24,12 @@ export interface ForeignFields extends RawRecipe {
 const UNTITLED_RECIPE = 'Untitled recipe';
 
 /** Refuses lists that cannot fit in a recipe before they are parsed, which is the slow part. */
-function assertListLength({ ingredientLines = [], stepLines = [] }: RawRecipe): void {
-  const length = sumBy([...ingredientLines, ...stepLines], (line) => (typeof line === 'string' ? line.length : 1));
-  if (length > MAX_RECIPE_TEXT_LENGTH) {
-    throw new LimitExceededError(`The lists have ${length} characters, expected at most ${MAX_RECIPE_TEXT_LENGTH}`);
-  }
+function assertListSize({ ingredientLines = [], stepLines = [] }: RawRecipe): void {
+  const texts = [...ingredientLines, ...stepLines].map((line) => {
+    if (typeof line === 'string') return line;
+    return 'heading' in line ? line.heading : line.name;
+  });
+  assertTextSize(texts.join('\n'));
 }
 
 function hasBody({ ingredientSections, stepSections, description, notes, source }: RecipeContent): boolean {
@@ -37,7 +37,7 @@ function hasBody({ ingredientSections, stepSections, description, notes, source 
 }
 
 function buildForeignRecipe(fields: ForeignFields): ForeignRecipe {
-  assertListLength(fields);
+  assertListSize(fields);
   const [tagNames, longTagNames] = partition(
     uniqBy(fields.tagNames.map(cleanLine), getTagKey).filter((name) => name !== ''),
     (name) => name.length <= RECIPE_LIMITS.tagNameLength,

@@ -1,6 +1,6 @@
 import { Parser } from 'htmlparser2';
 
-import { assertTextLength, splitLines } from '@domain/recipe-text/split-lines';
+import { assertTextSize, splitLines } from '@domain/recipe-text/split-lines';
 import { cleanLine } from '@domain/text/clean-text';
 
 const BLOCK_TAG_NAMES =
@@ -18,6 +18,9 @@ const LITERAL_ANGLE_BRACKET = new RegExp(
   `<(?!(?:${BLOCK_TAG_NAMES}|${INLINE_TAG_NAMES})\\s*/?>|/[a-z][\\w:-]*\\s*>|[a-z][\\w:-]*\\s[^<>=]*=[^<>]*>|!--)`,
   'gi',
 );
+
+/** In a URL's query, "&region=" would otherwise be decoded as the entity "&reg". */
+const QUERY_SEPARATOR = /&(?=\w{1,40}=)/g;
 
 const MARKUP = /<[a-z/!]|&#?\w/i;
 
@@ -48,12 +51,12 @@ function removeMarkupOnce(html: string): string {
       if (BOLD_TAG_NAME.test(name)) text += BOLD_END;
       if (BLOCK_TAG_NAME.test(name)) text += '\n';
     },
-  }).end(html.replace(LITERAL_ANGLE_BRACKET, '&lt;'));
+  }).end(html.replace(QUERY_SEPARATOR, '&amp;').replace(LITERAL_ANGLE_BRACKET, '&lt;'));
   return text;
 }
 
 function parseHtmlLines(html: string): { text: string; isBold: boolean }[] {
-  assertTextLength(html);
+  assertTextSize(html);
   let text = html;
   for (let passCount = 0; passCount < MAX_PASS_COUNT && MARKUP.test(text); passCount++) text = removeMarkupOnce(text);
   return splitLines(text)
@@ -63,7 +66,7 @@ function parseHtmlLines(html: string): { text: string; isBold: boolean }[] {
 
 /**
  * Returns `html` without tags and entities, with one line for each block or line of the source.
- * Throws `LimitExceededError` if `html` is longer than `MAX_RECIPE_TEXT_LENGTH`.
+ * Throws `LimitExceededError` if `html` fails `assertTextSize`.
  */
 export function convertHtmlToText(html: string): string {
   return parseHtmlLines(html)

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { UnreadableFileError } from '@domain/errors/errors';
 import { removeInlineMarkup } from '@domain/recipe-text/inline-markup';
-import { assertTextLength, splitLines } from '@domain/recipe-text/split-lines';
+import { assertTextSize, splitLines } from '@domain/recipe-text/split-lines';
 
 import type { ForeignFields } from './build-foreign-recipe';
 
@@ -29,7 +29,7 @@ export function parseRecord<Schema extends v.GenericSchema>(schema: Schema, json
 
 /** Rewrites the links with which Paprika and Crouton refer to another recipe or to a photo. */
 function replaceAppLinks(text: string): string {
-  assertTextLength(text);
+  assertTextSize(text);
   return text.replace(/\[recipe:([^[\]]+)\]/g, '$1 (see recipe)').replace(/\[photo:([^[\]]+)\]/g, '(photo $1)');
 }
 

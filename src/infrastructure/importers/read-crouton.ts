@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import type { IngredientContent } from '@domain/ingredients/ingredient';
 import { parseIngredientLine } from '@domain/ingredients/parse-ingredient-line';
 import type { HeadingLine } from '@domain/recipe-text/raw-recipe';
-import { assertTextLength } from '@domain/recipe-text/split-lines';
+import { assertTextSize } from '@domain/recipe-text/split-lines';
 import { cleanLine } from '@domain/text/clean-text';
 
 import type { ForeignFields } from './build-foreign-recipe';
@@ -78,7 +78,7 @@ function convertIngredient(row: v.InferOutput<typeof ingredientSchema>): string 
 
 function readFields(json: unknown): ForeignFields {
   const recipe = parseRecord(recipeSchema, json);
-  assertTextLength(recipe.ingredients.map(({ ingredient }) => ingredient.name).join('\n'));
+  assertTextSize(recipe.ingredients.map(({ ingredient }) => ingredient.name).join('\n'));
   return {
     title: recipe.name,
     source: recipe.webLink || recipe.sourceName,

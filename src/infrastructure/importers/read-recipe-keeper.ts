@@ -2,7 +2,7 @@ import { DomUtils, parseDocument } from 'htmlparser2';
 import partition from 'lodash/partition';
 import uniq from 'lodash/uniq';
 
-import { assertTextLength } from '@domain/recipe-text/split-lines';
+import { assertTextSize } from '@domain/recipe-text/split-lines';
 import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 import { cleanLine } from '@domain/text/clean-text';
 import type { ForeignLibrary } from '@domain/transfer/foreign-recipe';
@@ -47,7 +47,7 @@ async function readImages(elements: readonly HtmlElement[], readImage: ImageRead
 }
 
 async function readFields(html: string, readImage: ImageReader): Promise<ForeignFields> {
-  assertTextLength(html);
+  assertTextSize(html);
   const elements = DomUtils.findAll(() => true, parseDocument(html).children);
   const findElements = (property: string): HtmlElement[] =>
     elements.filter(({ attribs }) => attribs.itemprop === property);

@@ -1,3 +1,6 @@
+import uniq from 'lodash/uniq';
+
+import { splitInlineSteps } from '@domain/recipe-text/free-text/inline-lists';
 import type { HeadingLine } from '@domain/recipe-text/raw-recipe';
 import { listWords, removeTrailingColon } from '@domain/recipe-text/text-features';
 import { cleanLine } from '@domain/text/clean-text';
@@ -17,9 +20,6 @@ const MAX_LIST_DEPTH = 8;
 
 /** A name that only numbers its step, in any language: "3", "Step 3", "3. Schritt" or "Step 3 of 5". */
 const STEP_NUMBER_NAME = /^(?!day)\p{L}{0,12}[ #_-]{0,3}\d+(?: ?(?:\/|of) ?\d+)?[.:)]?$|^\d+\. ?\p{L}+$/iu;
-
-/** A number such as "2." or "2)" after the end of a sentence. */
-const INLINE_STEP_NUMBER = /(?<=[^\d\s][.!?)],? ?|\d[.!?] )(\d{1,2})[.)](?!\d)/g;
 
 /** Returns the items of nested ItemLists and HowToSections in order, each list under a heading with its name. */
 function flattenList<Row>(property: unknown, readItem: (item: unknown) => Row[], depth = 0): (Row | HeadingLine)[] {
@@ -73,21 +73,16 @@ function getStepHtml(item: unknown): string {
 }
 
 function readStep(item: unknown): Step[] {
-  // A step may consist of HowToDirections and HowToTips instead of a text.
-  const parts = isJsonObject(item) && findLiteral(item.text) === '' ? listValues(item.itemListElement) : [];
-  const lines = (parts.length > 0 ? parts : [item]).map(getStepHtml).flatMap(convertHtmlToListLines);
+  // A step may have HowToDirections and HowToTips, which replace, repeat or extend its text.
+  const parts = isJsonObject(item) ? listValues([findLiteral(item.text), item.itemListElement]) : [];
+  const lines = uniq((parts.length > 0 ? parts : [item]).map(getStepHtml)).flatMap(convertHtmlToListLines);
   const name = isJsonObject(item) ? cleanLine(readText(item.name)) : '';
   return lines.length === 0 ? [] : [{ caption: isCaption(name, lines) ? removeTrailingColon(name) : '', lines }];
 }
 
-/** Splits "1. Mix. 2. Bake." at each number that continues the sequence. */
+/** Splits "1. Mix. 2. Bake." into its steps. */
 function splitNumberedSteps(line: string): string[] {
-  if (!/^1[.)](?!\d)/.test(line)) return [line];
-  const offsets = [0];
-  for (const match of line.matchAll(INLINE_STEP_NUMBER)) {
-    if (Number(match[1]) === offsets.length + 1) offsets.push(match.index);
-  }
-  return offsets.map((offset, index) => line.slice(offset, offsets[index + 1]));
+  return /^1[.)] /.test(line) ? splitInlineSteps(line).map(({ textWithMarker }) => textWithMarker) : [line];
 }
 
 export function readStepLines(recipe: JsonObject): (string | HeadingLine)[] {
