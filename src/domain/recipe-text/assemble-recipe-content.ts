@@ -8,7 +8,7 @@ import { parseYield } from './parse-yield';
 import type { RawRecipe } from './raw-recipe';
 
 export type RawFields = Omit<RawRecipe, 'ingredientLines' | 'stepLines'>;
-export type RecipeLists = Pick<RecipeContent, 'ingredientSections' | 'stepSections'>;
+type RecipeLists = Pick<RecipeContent, 'ingredientSections' | 'stepSections'>;
 
 const UNTITLED_RECIPE = 'Untitled recipe';
 const MAX_TITLE_INGREDIENT_LENGTH = 30;

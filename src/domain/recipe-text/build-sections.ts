@@ -5,6 +5,7 @@ import { markIngredientHeadings } from './ingredient-headings';
 import { joinLines, joinWrappedIngredients, joinWrappedSentences } from './join-lines';
 import { markStepHeadings } from './step-headings';
 import { markStepNumbers } from './step-numbers';
+import { parseStepText } from './step-text';
 import { endsSentence, removeTrailingColon } from './text-features';
 import { isListItem, type TextLine } from './text-line';
 
@@ -34,13 +35,12 @@ function splitAtHeadings(lines: readonly TextLine[]): Section<TextLine>[] {
   return sections;
 }
 
-/** Returns, for each line, the number of the next numbered step in its section, or null if there is none. */
+/** Returns, for each line, the number of the next numbered step, or null if there is none. */
 function listNextStepNumbers(lines: readonly TextLine[]): (number | null)[] {
   let nextNumber: number | null = null;
   return [...lines]
     .reverse()
     .map((line) => {
-      if (line.marker === 'heading') nextNumber = null;
       if (line.marker === 'number') nextNumber = line.markerValue;
       return nextNumber;
     })
@@ -73,6 +73,6 @@ export function buildStepSections(lines: readonly TextLine[]): StepSectionConten
   const markedLines = markStepHeadings(joinWrappedSentences(markStepNumbers(lines)));
   return splitAtHeadings(joinStepParagraphs(markedLines)).map(({ title, rows }) => ({
     title,
-    steps: rows.map((row) => ({ text: row.text, timerSeconds: null })),
+    steps: rows.map((row) => parseStepText(row.text)),
   }));
 }

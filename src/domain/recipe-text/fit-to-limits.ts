@@ -41,7 +41,7 @@ function hasValidQuantity({ quantity, quantityMax }: IngredientContent): boolean
 }
 
 /** Returns an ingredient that shows `line` as it is and does not scale. */
-export function createUnparsedIngredient(line: string): IngredientContent {
+function createUnparsedIngredient(line: string): IngredientContent {
   return { quantity: null, quantityMax: null, unit: null, name: line, note: null };
 }
 

@@ -1,3 +1,4 @@
+import { parseDurationField } from '@domain/durations/parse-duration';
 import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '@domain/durations/time-units';
 
 /** Returns `totalSeconds` as text that `parseDurationField` reads back exactly, such as "1 hr 5 min". */
@@ -8,4 +9,10 @@ export function formatDurationText(totalSeconds: number): string {
     { count: totalSeconds % SECONDS_PER_MINUTE, unit: 'sec' },
   ].filter(({ count }) => count > 0);
   return parts.length === 0 ? '0 min' : parts.map(({ count, unit }) => `${count} ${unit}`).join(' ');
+}
+
+/** Returns the seconds of a result of `formatDurationText`, in any letter case, and null for any other `text`. */
+export function parseDurationText(text: string): number | null {
+  const seconds = parseDurationField(text);
+  return seconds !== null && formatDurationText(seconds) === text.toLowerCase() ? seconds : null;
 }

@@ -1,13 +1,14 @@
+import { SECONDS_PER_MINUTE } from '@domain/durations/time-units';
 import { formatIngredientLine } from '@domain/ingredients/format-ingredient';
 import type { RecipeContent, StepContent } from '@domain/recipes/recipe-content';
-import { SECONDS_PER_MINUTE } from '@domain/durations/time-units';
 
 import type { Section } from './build-sections';
 import { FIELD_LABELS, formatLabelledText } from './field-labels';
 import { formatDurationText } from './format-duration-text';
-import { SHARED_TEXT_LAYOUT } from './shared-text-layout';
+import { SHARED_TEXT_LAYOUT, STEP_MARKER } from './shared-text-layout';
+import { formatStepText } from './step-text';
 
-const { ingredientsHeading, stepsHeading, notesHeading, bullet, indent, timerPrefix, signature } = SHARED_TEXT_LAYOUT;
+const { ingredientsHeading, stepsHeading, notesHeading, bullet, indent, sectionBreak, signature } = SHARED_TEXT_LAYOUT;
 
 function joinNonEmpty(parts: readonly (string | null)[], separator: string): string {
   return parts.filter((part) => part !== null && part !== '').join(separator);
@@ -32,13 +33,16 @@ function formatFields(content: RecipeContent): string {
   return joinNonEmpty(lines, '\n');
 }
 
+function formatSectionTitle(title: string | null, sectionIndex: number): string | null {
+  if (title === null) return sectionIndex === 0 ? null : sectionBreak;
+  const isAmbiguous = STEP_MARKER.test(title) || title.startsWith(bullet) || title.startsWith(sectionBreak);
+  return isAmbiguous ? `${sectionBreak} ${title}:` : `${title}:`;
+}
+
 function formatList(heading: string, sections: readonly Section<string>[]): string | null {
   const paragraphs = sections
     .filter(({ rows }) => rows.length > 0)
-    .map(({ title, rows }, index) => {
-      if (title !== null) return [`${title}:`, ...rows].join('\n');
-      return (index === 0 ? rows : [SHARED_TEXT_LAYOUT.sectionBreak, ...rows]).join('\n');
-    });
+    .map(({ title, rows }, index) => joinNonEmpty([formatSectionTitle(title, index), ...rows], '\n'));
   return paragraphs.length === 0 ? null : `${heading}\n${paragraphs.join('\n\n')}`;
 }
 
@@ -50,9 +54,8 @@ function formatIngredients({ ingredientSections }: RecipeContent): string | null
   return formatList(ingredientsHeading, sections);
 }
 
-function formatStep({ text, timerSeconds }: StepContent, stepNumber: number): string {
-  const timerText = timerSeconds === null ? '' : timerPrefix + formatDurationText(timerSeconds);
-  return `${stepNumber}. ${text.replace(/\n(?!\n)/g, `\n${indent}`)}${timerText}`;
+function formatStep(step: StepContent, stepNumber: number): string {
+  return `${stepNumber}. ${formatStepText(step).replace(/\n(?!\n)/g, `\n${indent}`)}`;
 }
 
 function formatSteps({ stepSections }: RecipeContent): string | null {

@@ -87,8 +87,21 @@ function isHeading(line: TextLine, nextLine: TextLine | undefined, style: ListSt
   return style.hasPartNames || words.at(-1) === 'ingredients' || (words.length === 1 && endsWithPartNoun(name));
 }
 
+/** Returns true for a name such as "Cheese filling", which is a product unless the list has other headings. */
+function isCompoundSectionName({ text, marker, ingredient }: TextLine): boolean {
+  const words = listWords(text);
+  const isName = marker === null && ingredient === undefined && /^\p{Lu}[\p{L} ]+$/u.test(text);
+  return isName && words.length === 2 && SECTION_NOUNS.has(words[1] ?? '') && words[1] !== 'optional';
+}
+
 /** Returns the lines of an ingredient list, with the `heading` marker on each line that names a section. */
 export function markIngredientHeadings(lines: readonly TextLine[]): TextLine[] {
   const style = getListStyle(lines);
-  return lines.map((line, index) => (isHeading(line, lines[index + 1], style) ? { ...line, marker: 'heading' } : line));
+  const headingFlags = lines.map((line, index) => isHeading(line, lines[index + 1], style));
+  const opensWithPlainHeading = headingFlags[0] === true && lines[0] !== undefined && isPartName(lines[0], lines[1]);
+  return lines.map((line, index) =>
+    headingFlags[index] || (opensWithPlainHeading && isCompoundSectionName(line))
+      ? { ...line, marker: 'heading' }
+      : line,
+  );
 }

@@ -1,5 +1,9 @@
-import { endsSentence, getMatchRatio, startsWithLowerCase, startsWithQuantity } from './text-features';
+import { readAmount } from '@domain/quantities/read-amount';
+import { findUnit } from '@domain/quantities/units';
+
+import { endsSentence, getMatchRatio, listWords, startsWithLowerCase, startsWithQuantity } from './text-features';
 import { isListItem, type TextLine } from './text-line';
+import { COOKING_VERBS } from './vocabulary';
 
 /** The range of line lengths at which editors and mail programs wrap text. */
 const MIN_WRAP_WIDTH = 40;
@@ -10,6 +14,11 @@ const OPEN_ENDING = /(?:[,(&]|\s(?:a|an|the|and|or|of|to|with|for|into|until|abo
 
 function hasOpenEnding(text: string): boolean {
   return OPEN_ENDING.test(text.slice(-8));
+}
+
+function opensInstruction(text: string): boolean {
+  const [firstWord = ''] = listWords(text);
+  return COOKING_VERBS.has(firstWord) || firstWord === 'then';
 }
 
 /** Returns `lines` in runs. `continuesRun` says whether `line`, which is at `index`, belongs to the run before it. */
@@ -40,28 +49,47 @@ export function joinLines(
   });
 }
 
-/** Joins the lines of hard-wrapped sentences. */
-export function joinWrappedSentences(lines: readonly TextLine[]): TextLine[] {
-  const hasFullStops = lines.some((line) => endsSentence(line.text));
-  return joinLines(lines, ' ', (line, firstLine, index) => {
-    const previousText = lines[index - 1]?.text ?? '';
-    if (line.marker !== null || line.isEmphasised || firstLine.isEmphasised || previousText.endsWith(':')) return false;
-    if (hasOpenEnding(previousText)) return true;
-    if (endsSentence(previousText)) return false;
-    if (!startsWithLowerCase(line.text) && !/^[\d(]/.test(line.text)) return false;
-    if (isListItem(firstLine) && startsWithLowerCase(line.text)) return !line.text.endsWith(':');
-    // A lower-case first letter means nothing from an author who types neither capitals nor full stops.
-    if (startsWithLowerCase(firstLine.text) && !hasFullStops) return false;
-    return previousText.length >= MIN_WRAP_WIDTH && previousText.length <= MAX_WRAP_WIDTH;
-  });
+function continuesSentence(line: TextLine, previousText: string, firstLine: TextLine): boolean {
+  if (line.marker !== null || line.isEmphasised || firstLine.isEmphasised) return false;
+  if (previousText.endsWith(':') || endsSentence(previousText)) return false;
+
+  const isLowerCase = startsWithLowerCase(line.text);
+  const isAtWrapWidth = previousText.length >= MIN_WRAP_WIDTH && previousText.length <= MAX_WRAP_WIDTH;
+  if (hasOpenEnding(previousText)) return isLowerCase || (isAtWrapWidth && !opensInstruction(line.text));
+  if (!isLowerCase && !/^[\d(]/.test(line.text)) return false;
+  if (isListItem(firstLine) && isLowerCase) return !line.text.endsWith(':');
+  // From an author who types no capitals, only a full stop shows that a line completes a sentence.
+  if (startsWithLowerCase(firstLine.text) && (!endsSentence(line.text) || opensInstruction(line.text))) return false;
+  return isAtWrapWidth;
 }
 
-/** Joins the lines of hard-wrapped ingredients. Only a list with bullets or numbers shows where an item starts. */
+/** Joins the lines of hard-wrapped sentences. */
+export function joinWrappedSentences(lines: readonly TextLine[]): TextLine[] {
+  return joinLines(lines, ' ', (line, firstLine, index) =>
+    continuesSentence(line, lines[index - 1]?.text ?? '', firstLine),
+  );
+}
+
+function isBareAmount(text: string): boolean {
+  return readAmount(text, 0)?.end === text.length;
+}
+
+/**
+ * Joins the lines of one ingredient: the cells of a copied table, such as "1", "pound" and "beef", and hard-wrapped
+ * text. Only a list with bullets or numbers shows where a wrapped item starts.
+ */
 export function joinWrappedIngredients(lines: readonly TextLine[]): TextLine[] {
   const hasMarkers = getMatchRatio(lines, isListItem) >= 0.5;
+  // One bare amount may be an ingredient, such as "4 cloves".
+  const hasAmountCells = lines.filter((line) => isBareAmount(line.text)).length > 1;
   return joinLines(lines, ' ', (line, firstLine, index) => {
-    if (!hasMarkers || !isListItem(firstLine) || line.marker !== null || line.text.endsWith(':')) return false;
+    if (line.marker !== null || line.ingredient !== undefined || line.text.endsWith(':')) return false;
+    const previousText = lines[index - 1]?.text ?? '';
+    if (hasAmountCells && isBareAmount(firstLine.text) && !startsWithQuantity(line.text)) {
+      return previousText === firstLine.text || findUnit(previousText) !== null;
+    }
+    if (!hasMarkers || !isListItem(firstLine)) return false;
     const isIndented = line.indentWidth > firstLine.indentWidth;
-    return hasOpenEnding(lines[index - 1]?.text ?? '') || (isIndented && !startsWithQuantity(line.text));
+    return hasOpenEnding(previousText) || (isIndented && !startsWithQuantity(line.text));
   });
 }

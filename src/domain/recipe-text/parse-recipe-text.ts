@@ -2,7 +2,7 @@ import type { RecipeContent } from '@domain/recipes/recipe-content';
 
 import { parseFreeText } from './free-text/parse-free-text';
 import { parseSharedText } from './parse-shared-text';
-import { assertTextLength, splitLines } from './split-lines';
+import { assertTextSize, splitLines } from './split-lines';
 
 export { MAX_RECIPE_TEXT_LENGTH } from './split-lines';
 
@@ -25,11 +25,11 @@ function isLinkMessage(lines: readonly string[]): boolean {
 
 /**
  * Parses one recipe from plain text or Markdown. `content` is valid for `RECIPE_LIMITS`: what has no field or exceeds
- * a limit goes to its notes. Throws `LimitExceededError` if `text` is longer than `MAX_RECIPE_TEXT_LENGTH`, or if the
+ * a limit goes to its notes. Throws `LimitExceededError` if `text` exceeds a limit of `assertTextSize`, or if the
  * notes exceed their own limit.
  */
 export function parseRecipeText(text: string): RecipeTextResult {
-  assertTextLength(text);
+  assertTextSize(text);
   const lines = splitLines(text).map((line) => line.replace(MESSAGE_PREFIX, ''));
 
   const sharedContent = parseSharedText(lines);

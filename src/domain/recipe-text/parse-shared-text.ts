@@ -1,20 +1,32 @@
-import { parseDurationField } from '@domain/durations/parse-duration';
 import { SECONDS_PER_MINUTE } from '@domain/durations/time-units';
 import { parseIngredientLine } from '@domain/ingredients/parse-ingredient-line';
-import type { RecipeContent, StepContent } from '@domain/recipes/recipe-content';
+import type { RecipeContent } from '@domain/recipes/recipe-content';
 import { isInRange, RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 import { cleanLine, cleanText, convertEmptyToNull } from '@domain/text/clean-text';
 
 import type { Section } from './build-sections';
 import { FIELD_LABELS } from './field-labels';
 import { fitToLimits } from './fit-to-limits';
-import { formatDurationText } from './format-duration-text';
-import { SHARED_TEXT_LAYOUT } from './shared-text-layout';
+import { parseDurationText } from './format-duration-text';
+import { isGreeting } from './free-text/find-title';
+import { SHARED_TEXT_LAYOUT, STEP_MARKER } from './shared-text-layout';
+import { parseStepText } from './step-text';
 
-const { ingredientsHeading, stepsHeading, notesHeading, bullet, indent, timerPrefix, signature } = SHARED_TEXT_LAYOUT;
+const { ingredientsHeading, stepsHeading, notesHeading, bullet, indent, sectionBreak, signature } = SHARED_TEXT_LAYOUT;
 
 const INGREDIENT_MARKER = new RegExp(`^${bullet}`);
-const STEP_MARKER = /^\d+\. /;
+const SECTION_TITLE = new RegExp(`^${sectionBreak}$|^(?:${sectionBreak} )?(.+):$`);
+/** A list under a heading whose letter case has changed. */
+const RETYPED_LIST_START = new RegExp(
+  `^(?:${ingredientsHeading}|${stepsHeading}):?\\n+(?:.*:\\n+)?(?:${bullet}|1\\. )`,
+  'im',
+);
+
+/** Returns `text` without the blank line that some apps add after every line. */
+function removeDoubleSpacing(text: string): string {
+  const isDoubleSpaced = text.includes('\n\n\n') && !/.\n./.test(text);
+  return isDoubleSpaced ? text.replaceAll('\n\n', '\n') : text;
+}
 
 function joinParagraphs(lines: readonly string[]): string {
   return cleanText(lines.join('\n')).replace(/\n{3,}/g, '\n\n');
@@ -26,14 +38,8 @@ function splitAtHeading(lines: readonly string[], heading: string): [readonly st
   return index === -1 ? [lines, []] : [lines.slice(0, index), lines.slice(index + 1)];
 }
 
-/** Returns the seconds of a result of `formatDurationText`, and null for any other `text`. */
-function parseSeconds(text: string): number | null {
-  const seconds = parseDurationField(text);
-  return seconds !== null && formatDurationText(seconds) === text.toLowerCase() ? seconds : null;
-}
-
 function parseMinutes(text: string): number | null {
-  const seconds = parseSeconds(text);
+  const seconds = parseDurationText(text);
   if (seconds === null) return null;
   const minutes = seconds / SECONDS_PER_MINUTE;
   return Number.isInteger(minutes) && isInRange(minutes, RECIPE_LIMITS.minutes) ? minutes : null;
@@ -44,7 +50,9 @@ function parseServings(text: string): number | null {
 }
 
 /** Reads the fields from the end of `lines`, in the reverse of their written order. The rest is the description. */
-function parseIntroduction(lines: readonly string[]) {
+function parseIntroduction(
+  lines: readonly string[],
+): Omit<RecipeContent, 'title' | 'notes' | 'ingredientSections' | 'stepSections'> {
   const remainingLines = [...lines];
 
   function popField<Value>(label: string, parseValue: (text: string) => Value | null): Value | null {
@@ -77,21 +85,14 @@ function parseList(lines: readonly string[], rowMarker: RegExp): Section<string>
   const sections: { title: string | null; rows: string[][] }[] = [{ title: null, rows: [] }];
   for (const line of lines) {
     const rows = sections.at(-1)?.rows ?? [];
+    const titleMatch = SECTION_TITLE.exec(line);
     const isContinuation = line === '' || (line.startsWith(indent) && rows.length > 0);
     if (isContinuation) rows.at(-1)?.push(line.slice(indent.length));
     else if (rowMarker.test(line)) rows.push([line.replace(rowMarker, '')]);
-    else if (line.endsWith(':')) sections.push({ title: convertEmptyToNull(cleanLine(line.slice(0, -1))), rows: [] });
-    else if (line === SHARED_TEXT_LAYOUT.sectionBreak) sections.push({ title: null, rows: [] });
+    else if (titleMatch) sections.push({ title: convertEmptyToNull(cleanLine(titleMatch[1] ?? '')), rows: [] });
     else return null;
   }
   return sections.flatMap(({ title, rows }) => (rows.length === 0 ? [] : { title, rows: rows.map(joinParagraphs) }));
-}
-
-function parseStep(text: string): StepContent {
-  const timerIndex = text.lastIndexOf(timerPrefix);
-  const timerSeconds = timerIndex === -1 ? null : parseSeconds(text.slice(timerIndex + timerPrefix.length));
-  const hasTimer = timerSeconds !== null && isInRange(timerSeconds, RECIPE_LIMITS.timerSeconds);
-  return hasTimer ? { text: text.slice(0, timerIndex), timerSeconds } : { text, timerSeconds: null };
 }
 
 /**
@@ -99,8 +100,8 @@ function parseStep(text: string): StepContent {
  * not taken for markup. Returns null for text without the signature, or that has been edited out of the layout.
  */
 export function parseSharedText(lines: readonly string[]): RecipeContent | null {
-  const [title = '', ...bodyLines] = cleanText(lines.join('\n')).split('\n');
-  if (bodyLines.pop() !== signature) return null;
+  const [title = '', ...bodyLines] = removeDoubleSpacing(cleanText(lines.join('\n'))).split('\n');
+  if (bodyLines.pop() !== signature || (isGreeting(title) && /[!:,.]$/.test(title))) return null;
 
   const [linesBeforeNotes, noteLines] = splitAtHeading(bodyLines, notesHeading);
   const [linesBeforeSteps, stepLines] = splitAtHeading(linesBeforeNotes, stepsHeading);
@@ -108,6 +109,7 @@ export function parseSharedText(lines: readonly string[]): RecipeContent | null 
   const ingredientSections = parseList(ingredientLines, INGREDIENT_MARKER);
   const stepSections = parseList(stepLines, STEP_MARKER);
   if (ingredientSections === null || stepSections === null) return null;
+  if (ingredientSections.length === 0 && RETYPED_LIST_START.test(introductionLines.join('\n'))) return null;
 
   return fitToLimits({
     title: cleanLine(title),
@@ -116,7 +118,7 @@ export function parseSharedText(lines: readonly string[]): RecipeContent | null 
       title: section.title,
       ingredients: section.rows.map(parseIngredientLine),
     })),
-    stepSections: stepSections.map((section) => ({ title: section.title, steps: section.rows.map(parseStep) })),
+    stepSections: stepSections.map((section) => ({ title: section.title, steps: section.rows.map(parseStepText) })),
     notes: joinParagraphs(noteLines),
   });
 }

@@ -17,7 +17,7 @@ interface RecipeTimes {
 }
 
 interface TimeField {
-  /** Null for a time that is missing, zero, unreadable or beyond the limit. */
+  /** Null for a time that is missing, unreadable or beyond the limit. */
   readonly minutes: number | null;
   /** The time as a cook reads it. */
   readonly text: string;
@@ -27,6 +27,8 @@ interface TimeField {
 
 const ISO_DURATION = /^P[\dYMWDTHS.,]*$/i;
 const UNITLESS_DURATION = /^[\d:.]+$/;
+/** Other apps store a missing time as "0" or "PT0S", whereas "0 min" says that there is nothing to cook. */
+const EXPLICIT_ZERO = /^0 ?min/i;
 const RANGE = /[-–—~]|\b(?:to|or|bis|a)\b| à /i;
 
 function isSingleDuration(text: string): boolean {
@@ -43,7 +45,7 @@ function parseTimeField(rawText = ''): TimeField {
   const minutes = Math.ceil(seconds / SECONDS_PER_MINUTE);
   const isWithinLimit = isInRange(minutes, RECIPE_LIMITS.minutes);
   return {
-    minutes: isWithinLimit && minutes > 0 ? minutes : null,
+    minutes: isWithinLimit && (minutes > 0 || EXPLICIT_ZERO.test(text)) ? minutes : null,
     text: ISO_DURATION.test(text) || /^\d+$/.test(text) ? formatDurationText(seconds) : text,
     isComplete: text === '' || (isWithinLimit && seconds % SECONDS_PER_MINUTE === 0 && isSingleDuration(text)),
   };
@@ -55,9 +57,10 @@ export function parseTimes(raw: RawRecipe): RecipeTimes {
   const cook = parseTimeField(raw.cookTime);
   const total = parseTimeField(raw.totalTime);
 
-  const prepMinutes = prep.minutes;
-  const cookMinutes = cook.minutes ?? (prepMinutes === null ? total.minutes : null);
-  const isTotalImplied = total.minutes === null || total.minutes === getTotalMinutes({ prepMinutes, cookMinutes });
+  const hasPartTime = Boolean(prep.minutes) || Boolean(cook.minutes);
+  const prepMinutes = hasPartTime ? prep.minutes : null;
+  const cookMinutes = hasPartTime ? cook.minutes : total.minutes || null;
+  const isTotalImplied = !total.minutes || total.minutes === getTotalMinutes({ prepMinutes, cookMinutes });
 
   const noteLines: string[] = [];
   if (!prep.isComplete) noteLines.push(formatLabelledText(FIELD_LABELS.prepTime, prep.text));

@@ -2,13 +2,14 @@ import once from 'lodash/once';
 
 import { parseUnitCount, UNIT_COUNT_PATTERN } from '@domain/durations/unit-count';
 import { findUnit } from '@domain/quantities/units';
+import { createWordSet } from '@domain/quantities/word-set';
 import type { RecipeContent } from '@domain/recipes/recipe-content';
 import { isInRange, RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 import { cleanLine } from '@domain/text/clean-text';
 
-import { createWordSet, listWords, removeParentheses } from './text-features';
+import { listWords, removeParentheses } from './text-features';
 
-export type RecipeYield = Pick<RecipeContent, 'servings' | 'hasServingCount' | 'yieldText'>;
+type RecipeYield = Pick<RecipeContent, 'servings' | 'hasServingCount' | 'yieldText'>;
 
 /** A number in a yield, with the words around it. For a range, `value` is the lower bound. */
 interface YieldCount {

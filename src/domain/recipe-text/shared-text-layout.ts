@@ -4,10 +4,11 @@ export const SHARED_TEXT_LAYOUT = {
   stepsHeading: 'METHOD',
   notesHeading: 'NOTES',
   bullet: '• ',
-  /** Starts a section that has no title and is not the first. */
+  /** Starts a later section that has no title, and precedes a title that starts like a row, such as "1. Dough". */
   sectionBreak: '—',
   /** Precedes each line of a step after the first. */
   indent: '   ',
-  timerPrefix: ' ⏱ ',
   signature: 'Shared from Hobnote',
 } as const;
+
+export const STEP_MARKER = /^\d+\. /;

@@ -1,7 +1,8 @@
+import { createWordSet } from '@domain/quantities/word-set';
+
 import { isPurposePhrase } from './ingredient-headings';
 import {
   countWords,
-  createWordSet,
   endsSentence,
   getMatchRatio,
   hasSeveralSentences,
@@ -20,7 +21,7 @@ const MAX_PLAIN_HEADING_WORD_COUNT = 6;
 
 /** Verbs that name a whole stage of the work, as in "Make the stock". */
 const STAGE_VERBS = createWordSet('make prepare assemble');
-const NUMBERED_STAGE = /^(?:day|part|stage|phase|option|method) #?\d[\d-]*$/i;
+export const NUMBERED_STAGE = /^(?:day|part|stage|phase|option|method) #?\d[\d-]*$/i;
 
 /** The end of an instruction that introduces a list, as in "Add the following:". */
 const LIST_INTRODUCTION = /\b(?:following|follows|this|these|below|either|with)(?: \w+)?:$/i;

@@ -2,8 +2,10 @@ import { foldText } from '@domain/text/fold-text';
 
 const LEADING_QUANTITY = /^[~(]?[.,]?[\d¼-¾⅐-⅞](?!(?:st|nd|rd|th)\b)/;
 const SENTENCE_END = /[.!?…。！][)"'”’*]{0,2}$/;
-const TRAILING_EMOJI = /(?: ?(?:[\u2300-\u27bf\u2b00-\u2bff\u{1f1e6}-\u{1faff}]|\ufe0f|\u200d)){1,16}$/u;
 const SENTENCE_BREAK = /\p{L}{3}[.!?] \p{Lu}/u;
+
+const DECORATION_PATTERN = '(?:[=~ \\u2300-\\u27bf\\u2b00-\\u2bff\\u{1f1e6}-\\u{1faff}]|\\ufe0f|\\u200d|-){1,24}';
+const OUTER_DECORATION = new RegExp(`^${DECORATION_PATTERN}|${DECORATION_PATTERN}$`, 'gu');
 
 /** Returns the words of `text` in lower case and without accents. Numbers are not words. */
 export function listWords(text: string): string[] {
@@ -12,11 +14,6 @@ export function listWords(text: string): string[] {
 
 export function countWords(text: string): number {
   return text.split(' ').length;
-}
-
-/** Returns the set of the words in `words`, which are separated by white space. */
-export function createWordSet(words: string): ReadonlySet<string> {
-  return new Set(words.trim().split(/\s+/));
 }
 
 export function startsWithQuantity(text: string): boolean {
@@ -48,8 +45,9 @@ export function removeTrailingColon(text: string): string {
   return text.replace(/ ?[:：]$/, '');
 }
 
-export function removeTrailingEmoji(text: string): string {
-  return text.replace(TRAILING_EMOJI, '');
+/** Removes the emoji and rules around a title or a heading, as in "== Method ==". */
+export function trimDecoration(text: string): string {
+  return text.replace(OUTER_DECORATION, '');
 }
 
 export function removeParentheses(text: string): string {

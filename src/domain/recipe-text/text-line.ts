@@ -78,6 +78,11 @@ export function parseTextLines(text: string): TextLine[] {
   return splitLines(text).flatMap((line) => (line === '' ? [] : (parseTextLine(line) ?? [])));
 }
 
+/** Returns true for a bullet that only lists use. An emoji also decorates titles and headings. */
+export function hasPlainBullet(line: TextLine): boolean {
+  return line.marker === 'bullet' && /^[-–*+•·▢]/.test(line.textWithMarker);
+}
+
 export function isListItem(line: TextLine | undefined): boolean {
   return line?.marker === 'bullet' || line?.marker === 'number';
 }

@@ -1,16 +1,16 @@
-import { createWordSet } from './text-features';
+import { createWordSet } from '@domain/quantities/word-set';
 
 // All words are folded as by `foldText`.
 
 /** Verbs that open an instruction, in English, French, Spanish, Italian, Portuguese, Dutch, Swedish and Polish. */
 export const COOKING_VERBS = createWordSet(`
-  add adjust allow apply arrange assemble bake baste beat begin blanch blend blitz boil break bring broil brush carve
+  add adjust allow apply arrange assemble bake baste beat begin blanch blend blitz boil break bring broil brew brush carve
   check chill chop chuck clean close coat combine continue cook cool cover crack crumble crush cut decorate deglaze dice
-  dip discard dissolve divide drain dredge drizzle drop dump dust eat enjoy fill finish flatten flip fold form freeze
+  dip discard dissolve divide drain dredge drizzle drop dump dust eat enjoy feed fill finish flatten flip fold form freeze
   fry garnish get give grab grate grease grill grind heat increase insert keep knead ladle lay layer leave let lift line
   lower make marinate mash massage measure melt microwave mince mix move open pat peel pick place poach pop pour preheat
-  prepare press prick pull pulse push put reduce refrigerate reheat remove repeat reserve rest return rinse roast roll
-  rub run saute scatter scoop scrape seal sear season separate serve set shake shape shred sieve sift simmer skim slice
+  prepare press prick pull pulse punch push put reduce refrigerate reheat remove repeat reserve rest return rinse roast roll
+  rub run saute scald scatter scoop scrape seal sear season separate serve set shake shape shred sieve sift simmer skim slice
   smash soak soften spoon spray spread sprinkle squeeze start steam steep stir store strain stuff take taste thaw throw
   tip toast top toss transfer trim turn uncover use wait warm wash whip whisk wipe wrap
   ajouter ajoutez battez battre chauffer coupez couper cuire enfourner enfournez eplucher epluchez faire faites
@@ -32,6 +32,16 @@ export const FINAL_COOKING_VERBS = createWordSet(`
 export const INSTRUCTION_OPENERS = createWordSet(`
   after afterwards as at before carefully finally first gently gradually if immediately in lastly meanwhile next now on
   once optionally pre quickly slowly then using when while with
+`);
+
+/** Definite articles and conjunctions, which sentences have and the names of ingredients lack. */
+export const CLAUSE_WORDS = createWordSet(`
+  the this until then into der die das den dem le la les el los las il gli het
+`);
+
+/** Words that qualify an ingredient, as in "Oil of your choice (optional)". */
+export const INGREDIENT_QUALIFIERS = createWordSet(`
+  optional choice desired enough chopped diced sliced minced grated crushed shredded dried ground fresh frozen tinned canned
 `);
 
 /** Words with which an author talks about a dish. */

@@ -2,7 +2,7 @@ import maxBy from 'lodash/maxBy';
 
 import type { TextLine } from '../text-line';
 import { type LineScores, scoreLines } from './line-scores';
-import type { Block, Part } from './part-headings';
+import { type Block, isListPart, type Part } from './part-headings';
 
 export type LinesByPart = Readonly<Record<Part, readonly TextLine[]>>;
 
@@ -16,15 +16,18 @@ interface Path {
 const LIST_PARTS = ['ingredients', 'steps'] as const;
 
 /** Some recipes list each component's ingredients above its steps. One measured line among steps is not such a list. */
-const RETURN_TO_INGREDIENTS_PENALTY = 14;
+const RETURN_TO_INGREDIENTS_PENALTY = 12;
+/** Few recipes have steps but no ingredients, whereas many descriptions have a line such as "Serve with rice." */
+const NO_INGREDIENTS_PENALTY = 2.5;
 
 function getTransitionPenalty(parts: readonly Part[], fromPart: Part, toPart: Part): number {
-  if (parts.indexOf(fromPart) <= parts.indexOf(toPart)) return 0;
+  const distance = parts.indexOf(toPart) - parts.indexOf(fromPart);
+  if (distance >= 0) return distance > 1 ? NO_INGREDIENTS_PENALTY : 0;
   return fromPart === 'steps' && toPart === 'ingredients' ? RETURN_TO_INGREDIENTS_PENALTY : Infinity;
 }
 
 function extendBestPath(paths: readonly Path[], parts: readonly Part[], part: Part, scores: LineScores): Path {
-  const lineScore = part === 'ingredients' || part === 'steps' ? scores[part] : scores.prose;
+  const lineScore = isListPart(part) ? scores[part] : scores.prose;
   return paths
     .map((previous) => ({
       part,

@@ -16,12 +16,17 @@ const NOTE_FIELD_NAMES = new Set<FieldName>([
 /** Among steps, "Cook 10 minutes" and "Bake: 1 hour" are instructions. */
 const TIMED_INSTRUCTION = /^(?:cook|bake|takes)\b(?! time)/i;
 
-function parseStepFields(line: TextLine): Field[] {
-  return TIMED_INSTRUCTION.test(line.text) ? [] : parseLineFields(line);
-}
-
 function parseLineFields(line: TextLine): Field[] {
   return line.marker === 'number' ? [] : parseFieldLine(line.text);
+}
+
+function parseListFields(line: TextLine): Field[] {
+  const fields = parseLineFields(line);
+  return fields.some(({ name }) => name === 'title') ? [] : fields;
+}
+
+function parseStepFields(line: TextLine): Field[] {
+  return TIMED_INSTRUCTION.test(line.text) ? [] : parseListFields(line);
 }
 
 /** Takes the lines that hold fields out of each part. `knownFields` precede them in the result. */
@@ -31,7 +36,10 @@ export function extractFields(
 ): { fields: Field[]; linesByPart: LinesByPart } {
   const fields = [...knownFields];
 
-  function removeFieldLines(lines: readonly TextLine[], parseLine: (line: TextLine, index: number) => Field[]) {
+  function removeFieldLines(
+    lines: readonly TextLine[],
+    parseLine: (line: TextLine, index: number) => Field[],
+  ): TextLine[] {
     return lines.filter((line, index) => {
       const lineFields = parseLine(line, index);
       fields.push(...lineFields);
@@ -53,7 +61,7 @@ export function extractFields(
   const lastStepIndex = linesByPart.steps.findLastIndex((line) => parseStepFields(line).length === 0);
   const remainingLines: LinesByPart = {
     introduction: removeFieldLines(linesByPart.introduction, parseLineFields),
-    ingredients: removeFieldLines(linesByPart.ingredients, parseLineFields),
+    ingredients: removeFieldLines(linesByPart.ingredients, parseListFields),
     steps: removeFieldLines(linesByPart.steps, (line, index) =>
       index < firstStepIndex || index > lastStepIndex ? parseStepFields(line) : [],
     ),

@@ -2,7 +2,7 @@ import { findDurations } from '@domain/durations/find-durations';
 import { parseDurationField } from '@domain/durations/parse-duration';
 
 import { SERVING_WORDS } from '../parse-yield';
-import { countWords, hasSeveralSentences, listWords } from '../text-features';
+import { countWords, hasSeveralSentences, listWords, removeTrailingColon } from '../text-features';
 import { type FieldName, NUMERIC_LABEL_PATTERNS, TEXT_LABEL_PATTERNS } from './field-patterns';
 
 export interface Field {
@@ -43,6 +43,11 @@ const SOURCE_LINE = /^(?:https?:\/\/|www\.)\S+$|^(?:recipe )?(?:adapted|taken) f
 const AUTHOR_LINE = /^(?:[Bb]y|Recipe (?:by|from))(?: \p{Lu}[\p{L}.'’-]*){1,4}$/u;
 const HASHTAG_LINE = /^#\p{L}[^\s#]*(?: ?#[^\s#]+)+$/u;
 
+/** Returns true for "4", "4 to 6" and "4 people". */
+function isServingCount(value: string): boolean {
+  return NUMBER_START.test(value) && listWords(value).every((word) => word === 'to' || SERVING_WORDS.has(word));
+}
+
 function isDuration(value: string): boolean {
   if (value.length > MAX_NUMERIC_LINE_LENGTH || !NUMBER_START.test(value)) return false;
   const [duration] = findDurations(value);
@@ -53,7 +58,7 @@ function isDuration(value: string): boolean {
 function isValidValue(name: FieldName, label: string, separator: string, value: string): boolean {
   if (name === 'servings' || name === 'yield') {
     // "Serving:" also heads serving suggestions and nutrition figures.
-    if (label.toLowerCase() === 'serving') return /^[\d –-]+$/.test(value) || COUNT_BEFORE_WORD.test(value);
+    if (label.toLowerCase() === 'serving') return isServingCount(value);
     const isCount = NUMBER_START.test(value) && countWords(value) <= MAX_YIELD_WORD_COUNT;
     return separator !== '' || (isCount && !hasSeveralSentences(value));
   }
@@ -92,5 +97,7 @@ export function parseFieldLine(text: string): Field[] {
 /** Returns true when a web page has put the label and the value of one field on separate lines. */
 export function isSplitField(label: string, value: string): boolean {
   if (!NUMERIC_LABEL.test(label) || !NUMBER_START.test(value)) return false;
-  return parseField(`${label.replace(/ ?:$/, '')} ${value}`) !== null;
+  const field = parseField(`${removeTrailingColon(label)} ${value}`);
+  // An empty "Servings:" may stand above "2 chicken breasts".
+  return field?.name === 'servings' ? isServingCount(value) : field !== null;
 }

@@ -6,18 +6,21 @@ const MAX_SHORT_TITLE_WORD_COUNT = 8;
 
 /** The opening of a message, as opposed to the name of a dish. */
 const GREETING =
-  /^(?:hi|hiya|hey|hello|dear|ok|okay|sure|sorry|thanks|here|hallo|liebe|lieber|salut|bonjour|coucou|hola|ciao)(?:$|[ ,!.'’])/i;
+  /^(?:hi|hiya|hey|hello|dear|ok|okay|sure|sorry|thanks|here|heres|hallo|liebe|lieber|salut|bonjour|coucou|hola|ciao)(?:$|[ ,!.'’])/i;
+
+/** Returns false for a dish whose name starts like a greeting, such as "Hello Dolly Bars". */
+export function isGreeting(text: string): boolean {
+  return GREETING.test(text) && (!isTitleCase(text) || countWords(text) <= 2 || /[,!]/.test(text));
+}
 
 function isTitle(line: TextLine, nextLine: TextLine | undefined, isFirstLine: boolean): boolean {
   const { text } = line;
   if (line.marker === 'heading') return true;
-  if (text === '' || text.length > MAX_TITLE_LENGTH || /[,?]$/.test(text)) return false;
-  // "Hello Dolly Bars" is a dish.
-  if (GREETING.test(text) && !(isTitleCase(text) && countWords(text) > 2 && !/[,!]/.test(text))) return false;
+  if (text === '' || text.length > MAX_TITLE_LENGTH || /[,?]$/.test(text) || isGreeting(text)) return false;
   if (countWords(text) <= MAX_SHORT_TITLE_WORD_COUNT) return isFirstLine || line.isEmphasised || !/[.!:]$/.test(text);
 
-  const isWrappedSentence = !isTitleCase(text) && startsWithLowerCase(nextLine?.text ?? '');
-  return isFirstLine && !/[.!:]$/.test(text) && !hasSeveralSentences(text) && !isWrappedSentence;
+  const isSentence = /[.!:]$/.test(text) || hasSeveralSentences(text) || startsWithLowerCase(nextLine?.text ?? '');
+  return isFirstLine && (!isSentence || (isTitleCase(text) && !text.endsWith('.')));
 }
 
 /** Returns the line of a recipe's introduction that names the dish: its top-level heading, or else the first name. */

@@ -5,18 +5,22 @@ import { findDurations } from '@domain/durations/find-durations';
 import { parseIngredientLine } from '@domain/ingredients/parse-ingredient-line';
 
 import { isPurposePhrase } from '../ingredient-headings';
+import { isInstruction } from '../is-instruction';
+import { NUMBERED_STAGE } from '../step-headings';
 import {
   endsSentence,
   hasSeveralSentences,
   isTitleCase,
   listWords,
   removeParentheses,
+  removeTrailingColon,
   startsWithLowerCase,
   startsWithQuantity,
 } from '../text-features';
-import { isListItem, type TextLine } from '../text-line';
-import { COOKING_VERBS, FINAL_COOKING_VERBS, INSTRUCTION_OPENERS, NARRATIVE_WORDS } from '../vocabulary';
+import { hasPlainBullet, isListItem, type TextLine } from '../text-line';
+import { CLAUSE_WORDS, COOKING_VERBS, INGREDIENT_QUALIFIERS, NARRATIVE_WORDS } from '../vocabulary';
 import { parseFieldLine } from './field-lines';
+import { isGreeting } from './find-title';
 
 /** The evidence that a line is running text, an ingredient or a step. Only the differences matter. */
 export interface LineScores {
@@ -31,9 +35,11 @@ const FEATURE_SCORES = {
   sectionHeading: { prose: 0, ingredients: 1, steps: 1.5 },
   bullet: { prose: -2, ingredients: 2, steps: 0 },
   number: { prose: -2, ingredients: 0, steps: 4 },
-  amount: { prose: -2, ingredients: 4, steps: -2 },
+  amount: { prose: -3, ingredients: 5, steps: -2 },
   instruction: { prose: 0, ingredients: -2, steps: 4 },
   cookingVerb: { prose: 0, ingredients: 0, steps: 1 },
+  nounPhrase: { prose: 0, ingredients: 1, steps: -2 },
+  qualifiedNounPhrase: { prose: 0, ingredients: 2.5, steps: 0 },
   narrative: { prose: 2, ingredients: -1, steps: 0 },
   fewWords: { prose: 0, ingredients: 2, steps: 0 },
   manyWords: { prose: 1, ingredients: -1, steps: 1 },
@@ -46,31 +52,27 @@ type Feature = keyof typeof FEATURE_SCORES;
 
 const MAX_FEW_WORD_COUNT = 5;
 const MIN_MANY_WORD_COUNT = 9;
+const MAX_NOUN_PHRASE_WORD_COUNT = 20;
 const MIN_WRAPPED_LINE_LENGTH = 60;
 
-/** Returns true for a sentence in the imperative, such as "Chop the onion" or "Meanwhile, boil the rice". */
-export function isInstruction(text: string): boolean {
-  if (startsWithQuantity(text)) return FINAL_COOKING_VERBS.has(listWords(text).at(-1) ?? '') && endsSentence(text);
-  const words = listWords(text);
-  const [firstWord = ''] = words;
-  if (COOKING_VERBS.has(firstWord)) return true;
-  // "Öl zum Braten" is an ingredient.
-  if (FINAL_COOKING_VERBS.has(words.at(-1) ?? '')) return words.at(-2) !== 'zum';
-  return INSTRUCTION_OPENERS.has(firstWord) && words.some((word) => COOKING_VERBS.has(word));
-}
+const ACTIVITY_CAPTION = /^[a-z]+ing the [a-z ]+$/i;
+const BARE_STEP_NUMBER = /^\d{1,2}(?: ?[-–:])? (\p{Lu}.*)$/u;
+const SENTENCE_BOUNDARY = /(?<=[\p{L})]{4}[.!]) (?=\p{Lu})/u;
+const CLAUSE_BOUNDARY = /[,;:] | (?:and|you|can|should) /;
 
 /** Returns true when `text` has an ingredient's quantity or unit. */
-export function hasAmount(text: string): boolean {
+function hasAmount(text: string): boolean {
   if (startsWithQuantity(text)) return true;
-  if (endsSentence(text) || listWords(text).length >= MIN_MANY_WORD_COUNT || isInstruction(text)) return false;
+  if (listWords(text).length >= MIN_MANY_WORD_COUNT || isInstruction(text)) return false;
   const { quantity, unit } = parseIngredientLine(text);
   return quantity !== null || unit !== null;
 }
 
 /** Returns false when the first line of a text already belongs to a list. "3 Bean Salad" is a title. */
-function canBeTitle({ text, textWithMarker, marker, isEmphasised }: TextLine): boolean {
+function canBeTitle(line: TextLine): boolean {
+  const { text, marker, isEmphasised } = line;
   if (marker === 'heading' || isEmphasised) return true;
-  if (marker === 'number' || /^[-*+•]/.test(textWithMarker) || isPurposePhrase(text.replace(/:$/, ''))) return false;
+  if (marker === 'number' || hasPlainBullet(line) || isPurposePhrase(removeTrailingColon(text))) return false;
   if (!startsWithQuantity(text)) return !(isInstruction(text) && endsSentence(text));
   return parseIngredientLine(text).unit === null && (findDurations(text).length > 0 || isTitleAfterNumber(text));
 }
@@ -80,40 +82,75 @@ function isTitleAfterNumber(text: string): boolean {
   return name.includes(' ') && (isTitleCase(name) || /^ingredient/i.test(name));
 }
 
-function continuesSentence(line: TextLine, previousLine: TextLine | undefined): boolean {
+function isWrappedSentence(line: TextLine, previousLine: TextLine | undefined): boolean {
   if (previousLine === undefined || isListItem(line) || previousLine.marker === 'bullet') return false;
   const { text } = previousLine;
   const isOpenSentence = text.length >= MIN_WRAPPED_LINE_LENGTH && /[\p{L},]$/u.test(text) && !startsWithQuantity(text);
   return isOpenSentence && (startsWithLowerCase(line.text) || endsSentence(line.text));
 }
 
-function listFeatures(line: TextLine, previousLine: TextLine | undefined): Feature[] {
-  if (line.marker !== 'number' && parseFieldLine(line.text).length > 0) return ['field'];
-  const text = removeParentheses(line.text);
+/** Returns true when `text` has no finite verb. The verbs of "warm water" and "to garnish" do not open a clause. */
+function isNounPhrase(text: string): boolean {
   const words = listWords(text);
-  const hasManyWords = words.length >= MIN_MANY_WORD_COUNT;
-  const isCaption = line.marker === null && !hasManyWords && (text.endsWith(':') || isPurposePhrase(text));
-  if (line.marker === 'heading' || isCaption) return ['sectionHeading'];
+  if (words.length > MAX_NOUN_PHRASE_WORD_COUNT || words.some((word) => CLAUSE_WORDS.has(word))) return false;
+  return !text.split(CLAUSE_BOUNDARY).some(isInstruction);
+}
+
+/** Returns true for wording that only ingredients have, such as "chopped nuts" or "nuts (optional)". */
+function hasIngredientQualifier(text: string): boolean {
+  return listWords(text).some((word) => INGREDIENT_QUALIFIERS.has(word));
+}
+
+function isCaption({ text, marker }: TextLine): boolean {
+  const name = removeParentheses(text);
+  if (marker !== null || listWords(name).length >= MIN_MANY_WORD_COUNT) return false;
+  return name.endsWith(':') || isPurposePhrase(name) || NUMBERED_STAGE.test(name) || ACTIVITY_CAPTION.test(name);
+}
+
+/** Returns true for "1 Whisk the eggs", whose number is not a quantity. "1 Sheet pastry" has no sentence. */
+function hasBareStepNumber(text: string): boolean {
+  const [, sentence] = BARE_STEP_NUMBER.exec(text) ?? [];
+  return sentence !== undefined && isInstruction(sentence) && (endsSentence(sentence) || / the /.test(sentence));
+}
+
+function listFeatures(line: TextLine, previousLine: TextLine | undefined, hasKnownVerbs: boolean): Feature[] {
+  if (line.marker !== 'number' && parseFieldLine(line.text).length > 0) return ['field'];
+  if (line.marker === 'heading' || isCaption(line)) return ['sectionHeading'];
+  if (line.marker === null && hasBareStepNumber(line.text)) return ['number', 'instruction'];
+
+  const fullText = removeParentheses(line.text).trim();
+  const [firstSentence = ''] = fullText.split(SENTENCE_BOUNDARY, 1);
+  const startsWithNoun = isNounPhrase(firstSentence);
+  const isMeasured = hasAmount(firstSentence);
+  const isQualified = startsWithNoun && hasIngredientQualifier(line.text);
+  // Sentences after an ingredient are advice on buying it.
+  const text = startsWithNoun && (isMeasured || isQualified) ? firstSentence : fullText;
+  const words = listWords(text);
 
   return compact<Feature>([
     line.marker,
-    hasAmount(line.text) && 'amount',
+    isMeasured && 'amount',
+    // In a language that the vocabulary lacks, every sentence seems to have no verb.
+    startsWithNoun && (hasKnownVerbs || !endsSentence(text)) && 'nounPhrase',
+    isQualified && 'qualifiedNounPhrase',
     isInstruction(text) && 'instruction',
-    words.some((word) => COOKING_VERBS.has(word)) && 'cookingVerb',
+    !startsWithNoun && words.some((word) => COOKING_VERBS.has(word)) && 'cookingVerb',
     words.some((word) => NARRATIVE_WORDS.has(word)) && 'narrative',
-    words.length <= MAX_FEW_WORD_COUNT && 'fewWords',
-    hasManyWords && 'manyWords',
+    words.length <= MAX_FEW_WORD_COUNT && !(isInstruction(text) && endsSentence(text)) && 'fewWords',
+    words.length >= MIN_MANY_WORD_COUNT && 'manyWords',
     endsSentence(text) && 'sentenceEnd',
     hasSeveralSentences(text) && 'severalSentences',
-    continuesSentence(line, previousLine) && 'wrappedSentence',
+    isWrappedSentence(line, previousLine) && 'wrappedSentence',
   ]);
 }
 
-/** Scores each of `lines`. `isTextStart` says that the first of them may be the recipe's title. */
+/** Scores each of `lines`. `isTextStart` says that they may open with a greeting and the recipe's title. */
 export function scoreLines(lines: readonly TextLine[], isTextStart: boolean): LineScores[] {
+  const hasKnownVerbs = lines.some(({ text }) => isInstruction(text));
+  const titleIndex = isTextStart ? lines.findIndex(({ text }) => !isGreeting(text)) : -1;
   return lines.map((line, index) => {
-    if (isTextStart && index === 0 && canBeTitle(line)) return FEATURE_SCORES.title;
-    const scores = listFeatures(line, lines[index - 1]).map((feature) => FEATURE_SCORES[feature]);
+    if (index < titleIndex || (index === titleIndex && canBeTitle(line))) return FEATURE_SCORES.title;
+    const scores = listFeatures(line, lines[index - 1], hasKnownVerbs).map((feature) => FEATURE_SCORES[feature]);
     return { prose: sumBy(scores, 'prose'), ingredients: sumBy(scores, 'ingredients'), steps: sumBy(scores, 'steps') };
   });
 }

@@ -7,9 +7,11 @@ import { isSplitField } from './field-lines';
 const PAGE_CONTROL_PATTERNS = [
   '(?:jump|skip) to (?:recipe|video|(?:main )?content)',
   '(?:print|pin|save|rate|share)(?: this)? recipe|print',
+  'home(?: ?[»›>/] ?.{1,120})?|recipes|menu|search',
   'cook mode|prevent your screen from going dark|keep screen awake',
   'us customary|metric|(?:1/2|½|0\\.5|[1-4])x',
-  'add to shopping list|advertisement',
+  'add to shopping list|advertisement|original recipe \\(1x\\) yields \\d+ servings',
+  '(?:ingredient|instructions) checklist',
   'forwarded message|begin forwarded message:',
   SHARED_TEXT_LAYOUT.signature,
 ];
@@ -17,12 +19,21 @@ const PAGE_CONTROL_LINE = new RegExp(`^[ -]*(?:(?:${PAGE_CONTROL_PATTERNS.join('
 
 /** Recipe cards repeat each unit for screen readers, which is copied as "1 hour hr 10 minutes mins". */
 const REPEATED_TIME_UNIT = /\b(hours?|minutes?) (?:hrs?|mins?)\b/gi;
+const TRAILING_SCALE_BUTTONS = / ?(?:(?:1\/2|½|0\.5)x ?)?1x ?2x ?[34]x$/i;
+
+function removeInlineControls(text: string): string {
+  return text.replace(REPEATED_TIME_UNIT, '$1').replace(TRAILING_SCALE_BUTTONS, '');
+}
 
 /** Undoes what copying from a web page does to a recipe: drops its controls and joins each label to its value. */
 export function removePageLayout(lines: readonly TextLine[]): TextLine[] {
   const contentLines = lines
     .filter((line) => !PAGE_CONTROL_LINE.test(line.text))
-    .map((line) => ({ ...line, text: line.text.replace(REPEATED_TIME_UNIT, '$1') }));
+    .map((line) => ({
+      ...line,
+      text: removeInlineControls(line.text),
+      textWithMarker: removeInlineControls(line.textWithMarker),
+    }));
   return joinLines(
     contentLines,
     ' ',

@@ -3,30 +3,18 @@ import type { RecipeContent } from '@domain/recipes/recipe-content';
 import { assembleRecipeContent } from '../assemble-recipe-content';
 import { buildIngredientSections, buildStepSections } from '../build-sections';
 import { joinWrappedSentences } from '../join-lines';
-import { removeTrailingColon, removeTrailingEmoji } from '../text-features';
+import { removeTrailingColon, trimDecoration } from '../text-features';
 import { parseTextLine, type TextLine } from '../text-line';
-import { assignParts, type LinesByPart } from './assign-parts';
+import { assignParts } from './assign-parts';
 import { extractFields } from './extract-fields';
 import { findTitleLine } from './find-title';
 import { splitFrontMatter } from './front-matter';
-import { hasAmount, isInstruction } from './line-scores';
+import { isRecipe } from './is-recipe';
 import { removePageLayout } from './page-layout';
-import { type Block, splitIntoBlocks } from './part-headings';
 import { moveRemarksToNotes } from './remarks';
+import { splitRunOnLines } from './run-on-lines';
 import { selectFields } from './select-fields';
-
-/** One measured line or one imperative sentence occurs in any message. */
-const MIN_EVIDENCE_COUNT = 2;
-
-function isRecipe(blocks: readonly Block[], { ingredients, steps }: LinesByPart): boolean {
-  if (ingredients.length + steps.length === 0) return false;
-  const evidenceCount =
-    blocks.filter(({ part }) => part === 'ingredients' || part === 'steps').length +
-    ingredients.filter(({ text }) => hasAmount(text)).length +
-    steps.filter(({ text }) => isInstruction(text)).length;
-  const hasList = ingredients.length > 2 || steps.some(({ marker }) => marker === 'number');
-  return evidenceCount + Number(hasList) >= MIN_EVIDENCE_COUNT;
-}
+import { splitIntoBlocks } from './split-into-blocks';
 
 function formatProse(lines: readonly TextLine[]): string {
   return joinWrappedSentences(lines)
@@ -38,7 +26,8 @@ function formatProse(lines: readonly TextLine[]): string {
 export function parseFreeText(rawLines: readonly string[]): { content: RecipeContent; tagNames: string[] } | null {
   const frontMatter = splitFrontMatter(rawLines);
   const hasTitle = frontMatter.fields.some(({ name }) => name === 'title');
-  const blocks = splitIntoBlocks(removePageLayout(frontMatter.bodyLines.flatMap((line) => parseTextLine(line) ?? [])));
+  const lines = frontMatter.bodyLines.flatMap((line) => parseTextLine(line) ?? []);
+  const blocks = splitIntoBlocks(splitRunOnLines(removePageLayout(lines)));
   const { fields, linesByPart } = extractFields(assignParts(blocks, hasTitle), frontMatter.fields);
   if (!isRecipe(blocks, linesByPart)) return null;
 
@@ -49,7 +38,7 @@ export function parseFreeText(rawLines: readonly string[]): { content: RecipeCon
     : findTitleLine(introduction);
   const { rawFields, tagNames } = selectFields(
     fields,
-    titleLine && removeTrailingColon(removeTrailingEmoji(titleLine.text)),
+    titleLine && removeTrailingColon(trimDecoration(titleLine.text)),
   );
   const description = `${rawFields.description ?? ''}\n${formatProse(introduction.filter((line) => line !== titleLine))}`;
 

@@ -25,15 +25,19 @@ function isUnlistedSentence({ text, marker, indentWidth }: TextLine): boolean {
 /** Returns the index after the last item of a list whose steps all have a marker, or else the length of `lines`. */
 function findListEnd(lines: readonly TextLine[]): number {
   const startIndex = lines.findIndex(isListItem);
-  const lastItemIndex = lines.findLastIndex(isListItem);
+  const lastItemIndex = lines.findLastIndex((line) => isListItem(line) && line.marker === lines[startIndex]?.marker);
   const lastItem = lines[lastItemIndex];
   if (lastItem === undefined || startIndex === lastItemIndex) return lines.length;
 
-  const hasUnmarkedSteps = lines.slice(startIndex, lastItemIndex).some(isUnlistedSentence);
+  const hasUnmarkedSteps = lines
+    .slice(startIndex, lastItemIndex)
+    .some((line) => line.marker === null && line.indentWidth === 0 && endsSentence(line.text));
   if (hasUnmarkedSteps || lastItem.text === '' || lastItem.text.endsWith(':')) return lines.length;
   // Bullets under an unmarked step are its details, and the steps go on after them.
   if (lastItem.marker === 'bullet' && startIndex > 0) return lines.length;
-  const endIndex = lines.findIndex((line, index) => index > lastItemIndex && line.indentWidth <= lastItem.indentWidth);
+  const endIndex = lines.findIndex(
+    (line, index) => index > lastItemIndex && !isListItem(line) && line.indentWidth <= lastItem.indentWidth,
+  );
   return endIndex === -1 || lines[endIndex]?.marker === 'heading' ? lines.length : endIndex;
 }
 

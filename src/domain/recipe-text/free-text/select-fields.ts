@@ -8,7 +8,7 @@ import { cleanLine } from '@domain/text/clean-text';
 
 import type { RawFields } from '../assemble-recipe-content';
 import { FIELD_LABELS } from '../field-labels';
-import type { Field } from './field-lines';
+import { type Field, parseField } from './field-lines';
 import type { FieldName } from './field-patterns';
 
 const YIELD_VERB = /^(?:serves|feeds|makes)\b/i;
@@ -21,6 +21,12 @@ function formatYield({ name, value, text }: Field): string {
   const [verb] = YIELD_VERB.exec(text) ?? [];
   if (verb !== undefined) return `${capitalize(verb)} ${yieldValue}`;
   return name === 'servings' && BARE_COUNT.test(yieldValue) ? `Serves ${yieldValue}` : yieldValue;
+}
+
+/** Returns the yield of a title such as "Mousse (serves 6)". */
+function findTitleYield(title: string): Field | undefined {
+  const field = parseField(/\(([^()]+)\)$/.exec(title)?.[1] ?? '');
+  return field?.name === 'servings' || field?.name === 'yield' ? field : undefined;
 }
 
 function listTagNames(fields: readonly Field[]): string[] {
@@ -48,7 +54,7 @@ export function selectFields(
     return index === -1 ? undefined : unusedFields.splice(index, 1)[0];
   }
 
-  const yieldField = takeField('servings') ?? takeField('yield');
+  const yieldField = takeField('servings') ?? takeField('yield') ?? findTitleYield(titleLineText ?? '');
   const selectedFields: RawFields = {
     title: takeField('title')?.value ?? titleLineText ?? takeField('subject')?.value.replace(REPLY_PREFIX, ''),
     description: takeField('description')?.value,
