@@ -30,6 +30,15 @@ it('escapes the characters that java.net.URI rejects', () => {
   expect(file.uri).toBe('file:///mock/cache/exports/Pie%20%5Bv2%5D%20a%7Cb.zip');
 });
 
+it('copies from a content URI without changing its escapes or its query', async () => {
+  const sourceUri = 'content://com.android.providers.downloads.documents/document/raw%3A%2FDownload%2FA%20B.zip?part=1';
+  const copyFile = jest.spyOn(File.prototype, 'copy').mockResolvedValue();
+
+  await expoFileStorage.copyFromUri(sourceUri, EXPORT_FILE);
+
+  expect(copyFile.mock.contexts).toMatchObject([{ uri: sourceUri }]);
+});
+
 it('writes after the system has cleared the cache', async () => {
   await expoFileStorage.writeFile(EXPORT_FILE, Uint8Array.of(1));
   Paths.cache.delete();
