@@ -6,9 +6,10 @@ import { getShoppingName } from '@domain/ingredients/shopping-name';
 import { readUnit } from '@domain/quantities/read-amount';
 
 import { areEquivalent, convertMeasure, isInSystem, type Measure, type TargetSystem } from './convert-measure';
-import { findMeasureGroups, type WrittenMeasure } from './find-measures';
+import { findMeasureGroups } from './find-measures';
 import { resolveFluidOunces } from './fluid-ounces';
 import { isEquipmentSize } from './measure-role';
+import type { WrittenMeasure } from './read-measure';
 import { getSentenceContext, type TextSpan } from './sentence-context';
 
 interface Replacement {
@@ -16,9 +17,12 @@ interface Replacement {
   readonly measure: Measure;
 }
 
+const DIGIT = /[\d¼-¾⅐-⅞]/;
+
 /** Returns the amount without the rounding of `formatAmount`, followed by a space, or "" if there is no quantity. */
 function formatExactAmount({ quantity, quantityMax, unit }: IngredientContent): string {
   if (quantity === null) return '';
+  // A count in digits would join the size that follows it, as in "2 1/2-pound steaks".
   if (unit === null) return 'x ';
   return `${quantity.toFixed(8)}${quantityMax === null ? '' : `-${quantityMax.toFixed(8)}`} ${unit} `;
 }
@@ -35,8 +39,11 @@ function convertGroup(measures: readonly WrittenMeasure[], system: TargetSystem)
   const mainConversion = conversions.find(({ span }) => span.start === 0);
   if (mainConversion === undefined) return [];
   const mainMeasure = mainConversion.span;
-  const equivalent = targetMeasures.find((measure) => areEquivalent(measure, mainMeasure));
+  const { dimension } = mainMeasure.unitDefinition;
+  const equivalent = targetMeasures.find(({ unitDefinition }) => unitDefinition.dimension === dimension);
   if (equivalent === undefined) return [mainConversion];
+  // A pair that disagrees, such as "20 g/2 oz", stays as written.
+  if (!areEquivalent(equivalent, mainMeasure)) return [];
   return [
     { span: mainMeasure, measure: equivalent },
     { span: equivalent, measure: mainMeasure },
@@ -71,6 +78,9 @@ function addUnitModifier(note: string | null, unit: string): string | null {
 
 /** Returns `ingredient` with its amount, and the weights and volumes in its name and note, in `system`. */
 export function convertIngredient<T extends IngredientContent>(ingredient: T, system: TargetSystem): T {
+  const isCount = !readUnit(ingredient.unit ?? '', 0)?.unit.dimension;
+  if (isCount && !DIGIT.test(ingredient.name + (ingredient.note ?? ''))) return ingredient;
+
   // The fields are read as one line, because a sum or an equivalent of the main amount continues in the next field.
   const amountText = formatExactAmount(ingredient);
   const line = amountText + ingredient.name + formatNote(ingredient.note);

@@ -65,8 +65,8 @@ const PREFERRED_RELATIVE_ERROR = 0.07;
 /** Where no rule is that accurate, accepts 1 ml as ¼ tsp. */
 const MAX_RELATIVE_ERROR = 0.25;
 
-/** Wide enough for the equivalents that authors round most, such as "600 ml/1 pint". */
-const MAX_EQUIVALENT_RATIO = 1.3;
+/** Wide enough for the equivalents that authors round most, such as "10 g/½ oz". */
+const MAX_EQUIVALENT_RATIO = 1.45;
 
 const METRIC_UNIT_KEYS = createWordSet('mg g dag hg kg ml cl dl l');
 const US_UNIT_KEYS = new Set(['oz', 'lb', 'fl oz', 'cup', 'pint', 'quart', 'gallon']);

@@ -1,13 +1,8 @@
-import once from 'lodash/once';
-
-import { parseUnitCount, UNIT_COUNT_PATTERN } from '@domain/durations/unit-count';
-import { readAmount, readUnit, type UnitMatch } from '@domain/quantities/read-amount';
 import { matchAt, skipPattern } from '@domain/quantities/scan-text';
 
 import { areEquivalent, getBaseAmount, isInSystem, type Measure } from './convert-measure';
+import { addLowerBound, readMeasureInDigits, readMeasureInWords, type WrittenMeasure } from './read-measure';
 import type { TextSpan } from './sentence-context';
-
-export interface WrittenMeasure extends Measure, TextSpan {}
 
 /** One amount in each of the units that the text gives for it, such as "2 cups (8½ oz, 240 g)". */
 export interface MeasureGroup extends TextSpan {
@@ -18,15 +13,6 @@ export interface MeasureGroup extends TextSpan {
 const MEASURE_ANCHOR =
   /\.?[\d¼-¾⅐-⅞]| (cup|t(?:able|ea)spoon|tb?sp|pound|ounce|pint|quart|gallon|lit(?:re|er)|kilo|gram)s?\b/gi;
 const NUMBER_REST = /[\d.,/⁄]*/y;
-const MAX_COUNT_LENGTH = 32;
-const getTrailingCountExpression = once(
-  () => new RegExp(`(?<![^ (])(${UNIT_COUNT_PATTERN})(?: more| additional| extra| further)?$`),
-);
-
-/** The point of "tbsp. oil" belongs to the unit, and the point of "200 g. Stir" to the sentence. */
-const SENTENCE_CONTINUATION = / [a-z(\d]|[,;/)]/y;
-const HALF_SUFFIX = / and a half\b(?! (?:an?|cup|tea|table))/iy;
-const MAX_ONE_LETTER_CUPS = 12;
 
 const SUM_SEPARATOR = /^(?: | ?\+ ?|,? plus )$/i;
 /** Accepts "1 lb 15 oz" as a sum, and rejects "1 lb 16 oz". */
@@ -35,61 +21,19 @@ const RANGE_SEPARATOR = /^(?: ?[-–] ?| to )$/;
 const APPROXIMATION = '(?:(?:about|approx\\.?|approximately|around|roughly|or) |[~≈] ?)?';
 const EQUIVALENT_SEPARATOR = new RegExp(`^(?: ?[(/[|=;] ?| or )${APPROXIMATION}$`, 'i');
 /** Precedes an equivalent only if the values agree and no other food follows: "1 cup of milk (240 ml)". */
-const LOOSE_SEPARATOR = new RegExp(`^(?!.* (?:and|with|plus|to|in|into) )[^.,;]{0,50}(?:, ${APPROXIMATION})?$`, 'i');
+const LOOSE_SEPARATOR = new RegExp(
+  `^(?!.* (?:and|with|plus|to|in|into) )[^.,;]{0,50}(?:, (?:[a-z ]{1,30}\\()?${APPROXIMATION})?$`,
+  'i',
+);
 const PHRASE_END = / ?[),;/]|$/y;
 const MAX_GROUP_SIZE = 4;
 
-function createMeasure(
-  text: string,
-  start: number,
-  { quantity, quantityMax }: Pick<Measure, 'quantity' | 'quantityMax'>,
-  unitMatch: UnitMatch | null,
-): WrittenMeasure | null {
-  if (!unitMatch?.unit.dimension || quantity <= 0) return null;
-  const endsSentence = text[unitMatch.end - 1] === '.' && matchAt(SENTENCE_CONTINUATION, text, unitMatch.end) === null;
-  const unitEnd = endsSentence ? unitMatch.end - 1 : unitMatch.end;
-  const end = quantityMax === null ? skipPattern(HALF_SUFFIX, text, unitEnd) : unitEnd;
-  const unit = text.slice(unitMatch.start, unitEnd);
-  return {
-    quantity: quantity + (end > unitEnd ? 0.5 : 0),
-    quantityMax,
-    unit,
-    unitDefinition: unitMatch.unit,
-    start,
-    end,
-  };
-}
-
-/** "2 C flour" is cups, and "180 C", "at 4 C overnight" and "around 10 C." are degrees. */
-function isCelsius(text: string, { unit, quantity, start, end }: WrittenMeasure): boolean {
-  if (!/^c\.?$/i.test(unit)) return false;
+/** Returns whether the two measures share their dimension and their unit system. */
+function areCommensurable(first: Measure, second: Measure): boolean {
   return (
-    quantity > MAX_ONE_LETTER_CUPS ||
-    text[end] === '.' ||
-    /\b(?:at|to|below|above) -?$/.test(text.slice(Math.max(0, start - 8), start))
+    first.unitDefinition.dimension === second.unitDefinition.dimension &&
+    isInSystem(first, 'us') === isInSystem(second, 'us')
   );
-}
-
-function readMeasureInDigits(text: string, start: number): WrittenMeasure | null {
-  const amount = /[a-wyz]/i.test(text.charAt(start - 1)) ? null : readAmount(text, start);
-  if (amount === null) return null;
-  const unitMatch = amount.unitMatch ?? (text[amount.end] === '-' ? readUnit(text, amount.end + 1) : null);
-  const measure = createMeasure(text, start, amount, unitMatch);
-  return measure === null || isCelsius(text, measure) ? null : measure;
-}
-
-/** Reads "two cups" or "half a pint" from the space before the unit, looking back no further than `minStart`. */
-function readMeasureInWords(text: string, spaceIndex: number, minStart: number): WrittenMeasure | null {
-  const precedingText = text.slice(Math.max(minStart, spaceIndex - MAX_COUNT_LENGTH), spaceIndex).toLowerCase();
-  const [matchedText, countText] = getTrailingCountExpression().exec(precedingText) ?? [];
-  const unitMatch = readUnit(text, spaceIndex + 1);
-  if (matchedText === undefined || countText === undefined || unitMatch === null) return null;
-  const range = { quantity: parseUnitCount(countText), quantityMax: null };
-  const measure = createMeasure(text, spaceIndex - matchedText.length, range, unitMatch);
-  // Without "of", "a cup" and "a teaspoon" are utensils.
-  return measure === null || (/^(?:an?|another)$/.test(countText) && !text.startsWith(' of ', measure.end))
-    ? null
-    : measure;
 }
 
 /** Returns the sum of "1 lb" and "2 oz", or null if `second` is not a remainder of `first` in a smaller unit. */
@@ -98,9 +42,8 @@ function addRemainder(first: Measure, second: Measure): Measure | null {
   const isRemainder =
     first.quantityMax === null &&
     second.quantityMax === null &&
-    dimension === second.unitDefinition.dimension &&
+    areCommensurable(first, second) &&
     (second.unitDefinition.baseAmount ?? 0) < (baseAmount ?? 0) &&
-    isInSystem(first, 'us') === isInSystem(second, 'us') &&
     getBaseAmount(second) < getBaseAmount(first) * MAX_REMAINDER_RATIO;
   if (!isRemainder) return null;
   const sum = getBaseAmount(first) + getBaseAmount(second);
@@ -115,11 +58,10 @@ function addRemainder(first: Measure, second: Measure): Measure | null {
 function joinMeasures(text: string, first: WrittenMeasure, second: WrittenMeasure): Measure | null {
   const separator = text.slice(first.end, second.start);
   if (SUM_SEPARATOR.test(separator)) return addRemainder(first, second);
-  const isRange =
-    first.unitDefinition === second.unitDefinition &&
-    first.quantity < second.quantity &&
-    RANGE_SEPARATOR.test(separator);
-  return isRange ? { ...first, quantityMax: second.quantityMax ?? second.quantity } : null;
+  if (!RANGE_SEPARATOR.test(separator) || !areCommensurable(first, second)) return null;
+  const unitRatio = (second.unitDefinition.baseAmount ?? 1) / (first.unitDefinition.baseAmount ?? 1);
+  const quantityMax = (second.quantityMax ?? second.quantity) * unitRatio;
+  return quantityMax > first.quantity ? { ...first, quantityMax } : null;
 }
 
 function findMeasures(text: string): WrittenMeasure[] {
@@ -136,7 +78,7 @@ function findMeasures(text: string): WrittenMeasure[] {
 
     const joined = previous && joinMeasures(text, previous, measure);
     if (joined) measures[measures.length - 1] = { ...joined, start: previous.start, end: measure.end };
-    else measures.push(measure);
+    else measures.push(addLowerBound(text, measure, previous?.end ?? 0));
   }
   return measures;
 }

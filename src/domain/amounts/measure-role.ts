@@ -6,7 +6,7 @@ import type { SentenceContext } from './sentence-context';
  * What a weight or volume in a step describes. A `total` grows with the recipe. A `fixed` amount, such as that of one
  * piece or one can, is only converted. The nominal size of `equipment` is neither scaled nor converted.
  */
-export type MeasureRole = 'total' | 'fixed' | 'equipment';
+type MeasureRole = 'total' | 'fixed' | 'equipment';
 
 function joinWords(words: string): string {
   return `(?:${words.trim().split(/\s+/).join('|')})`;
@@ -52,12 +52,13 @@ const CLAUSE_END = new RegExp(
 );
 /** A larger batch has more pancakes or dumplings, not larger ones: "pour ¼ cup batter into the pan". */
 const PORTIONED_FOOD_AFTER = /^(?: \([^()]*\))?(?: of)?(?: the)?(?: \w+)? (?:batter|filling|dough|mixture)\b/;
+const MAX_PORTION_BASE_AMOUNT = 250;
 const PORTIONING_VERB = /\b(?:scoop|take|drop|roll|shape|form|spoon|ladle)\b/;
-const PORTION_BEFORE = /\b(?:(?:divide|portion|cut|shape|form|roll)\b.* into|(?:minutes?|hours?) for) $/;
+const PORTION_BEFORE = /\b(?:(?:divide|portion|shape|form|roll)\b.* into|(?:minutes?|hours?) for) $/;
 
-function isPortion({ before, after }: SentenceContext): boolean {
+function isPortion(baseAmount: number, { before, after }: SentenceContext): boolean {
   const [food] = PORTIONED_FOOD_AFTER.exec(after) ?? [];
-  if (food === undefined) return PORTION_BEFORE.test(before);
+  if (food === undefined || baseAmount > MAX_PORTION_BASE_AMOUNT) return PORTION_BEFORE.test(before);
   return (
     PORTIONING_VERB.test(before) || !(food.endsWith('mixture') || /\b(?:reserve|aside|have|remaining)\b/.test(before))
   );
@@ -82,10 +83,11 @@ export function isEquipmentSize({ before, after }: SentenceContext): boolean {
   return EQUIPMENT_AFTER.test(after) || EQUIPMENT_BEFORE.test(before);
 }
 
-export function getMeasureRole(measureText: string, context: SentenceContext): MeasureRole {
+/** `baseAmount` is the value of `measureText` in grams or millilitres. */
+export function getMeasureRole(measureText: string, baseAmount: number, context: SentenceContext): MeasureRole {
   const { before, after } = context;
   if (isEquipmentSize(context)) return 'equipment';
-  if (isPieceSize(measureText, context) || isPortion(context)) return 'fixed';
+  if (isPieceSize(measureText, context) || isPortion(baseAmount, context)) return 'fixed';
   if (EACH_INGREDIENT.test(after)) return 'total';
   const [clauseAfter = ''] = after.split(CLAUSE_END, 1);
   const clauseBefore = before.replace(/\([^()]*\)|(?:spoons?|sp\.?|cups?) each\b/g, '');

@@ -1,7 +1,7 @@
 import { formatAmount } from '@domain/ingredients/format-ingredient';
 
 import type { AmountView } from './amount-view';
-import { convertMeasure, isInSystem, type Measure } from './convert-measure';
+import { convertMeasure, getBaseAmount, isInSystem, type Measure } from './convert-measure';
 import { findMeasureGroups, type MeasureGroup } from './find-measures';
 import { resolveFluidOunces } from './fluid-ounces';
 import { getMeasureRole } from './measure-role';
@@ -24,7 +24,7 @@ function scaleMeasure(measure: Measure, scaleFactor: number): Measure {
 /** Returns the measures to show after `group`: none where the text already says what `view` asks for. */
 function getShownMeasures(text: string, group: MeasureGroup, view: AmountView): Measure[] {
   const context = getSentenceContext(text, group);
-  const role = getMeasureRole(text.slice(group.start, group.end), context);
+  const role = getMeasureRole(text.slice(group.start, group.end), getBaseAmount(group.measures[0]), context);
   if (role === 'equipment') return [];
 
   const scaleFactor = role === 'total' ? view.scaleFactor : 1;

@@ -11,7 +11,7 @@ interface Temperature extends TextSpan {
   readonly isOvenSetting: boolean;
 }
 
-export interface ConvertedTemperature {
+interface ConvertedTemperature {
   /** The index after the written temperature. */
   readonly end: number;
   readonly text: string;

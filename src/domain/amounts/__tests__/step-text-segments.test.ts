@@ -46,6 +46,11 @@ describe('getStepTextSegments', () => {
     'Add 3 cups{6 cups} of flour, 1 cup at a time.',
     'Pour 2 cups{4 cups} water into a 3-quart pan.',
     'Sift 2 C{4 C} flour.',
+    'Add one or two cups{2–4 cups} of milk.',
+    'Add between 1 and 2 cups{2–4 cups} of milk.',
+    'Add 14 oz-1 lb{28–32 oz} of beef.',
+    'Cut the butter into 200 g{400 g} flour.',
+    'Thaw 500 g{1000 g} pizza dough.',
   ])('doubles "%s"', (expected) => {
     expect(annotateText(expected, 'asWritten', 2)).toBe(expected);
   });
