@@ -7,13 +7,13 @@ import { KEYWORD_RANKS, listProductNames, type ProductName } from './product-nam
 import type { StepWords } from './split-words';
 import { hasOtherMeaning, type WordRun } from './word-sense';
 
-export interface Product extends ProductName {
+interface Product extends ProductName {
   readonly ingredient: Ingredient;
   readonly section: IngredientSection;
 }
 
 /** The products of a recipe, by each of their keywords and by their last word. */
-export type ProductIndex = ReadonlyMap<string, readonly Product[]>;
+type ProductIndex = ReadonlyMap<string, readonly Product[]>;
 
 /** A run of words in a step that fits a product. */
 export interface Mention extends WordRun {
@@ -58,6 +58,20 @@ function isModifier(key: string, { words, keywordRanks }: Product): boolean {
   return words.includes(key) && !keywordRanks.has(key);
 }
 
+/** Returns `step` with "bread crumbs" as one word where an ingredient spells it so. */
+function joinSplitNouns(step: StepWords, productIndex: ProductIndex): StepWords {
+  const words: string[] = [];
+  const keys: string[] = [];
+  step.keys.forEach((key, index) => {
+    const joinedKey = (keys[keys.length - 1] ?? '.') + key;
+    const isSplitNoun = productIndex.get(joinedKey)?.[0]?.words.includes(joinedKey) === true;
+    const targetIndex = isSplitNoun ? keys.length - 1 : keys.length;
+    words[targetIndex] = step.words[index] ?? key;
+    keys[targetIndex] = isSplitNoun ? joinedKey : key;
+  });
+  return { words, keys };
+}
+
 function findMentions({ words, keys }: StepWords, productIndex: ProductIndex): Mention[] {
   const mentions: Mention[] = [];
   const occurrenceCounts = new Map<string, number>();
@@ -81,10 +95,11 @@ function findMentions({ words, keys }: StepWords, productIndex: ProductIndex): M
 }
 
 /**
- * Returns the mentions in `step` in order, grouped by the words that they compete for.
+ * Returns the mentions in `stepWords` in order, grouped by the words that they compete for.
  * A mention within a longer one is dropped: "brown sugar" does not also mention "sugar".
  */
-export function findMentionGroups(step: StepWords, productIndex: ProductIndex): Mention[][] {
+export function findMentionGroups(stepWords: StepWords, productIndex: ProductIndex): Mention[][] {
+  const step = joinSplitNouns(stepWords, productIndex);
   const groups: Mention[][] = [];
   for (const mention of findMentions(step, productIndex)) {
     const group = groups.at(-1) ?? [];

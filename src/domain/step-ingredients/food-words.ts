@@ -19,7 +19,7 @@ function createPairSet(text: string): ReadonlySet<string> {
 export const SYNONYMS = indexGroups(`
   chilli chili chile chily chilly, yogurt yoghurt yoghourt, stock broth, fillet filet, mayonnaise mayo, whisky whiskey,
   aubergine eggplant, courgette zucchini, prawn shrimp, parmesan parmigiano, pita pitta, cornstarch cornflour,
-  vegetable veggie veg
+  vegetable veggie veg, beetroot beet
 `);
 
 /** The general word by which a step may refer to a food: "the pasta" for spaghetti. */

@@ -2,7 +2,9 @@ import { formatNote } from '@domain/ingredients/format-ingredient';
 import type { Ingredient } from '@domain/ingredients/ingredient';
 import {
   ADVERBS,
+  isVerbForm,
   LISTED_ADJECTIVES,
+  NOTE_START_WORDS,
   PREPARATION_WORDS,
   SIZE_WORDS,
   STANDALONE_UNIT_KEYS,
@@ -38,6 +40,7 @@ export interface ProductName {
 
 const PRODUCT_SEPARATOR = /^(?:or|and|und|oder|et|ou|[,/&+])$/;
 const REMARK_START = /^[(;:.]$/;
+const SHORT_ITEM_LIST = /^\w+(?: \w+)?(?:, | and )/;
 const LETTER = /^[a-z\u0250-\u1fff\u3040-\ud7ff]/;
 /** In these scripts a word is one character, and only a whole name identifies a product. */
 const UNSPACED_SCRIPT = /^[\u0700-\ud7ff]/;
@@ -48,20 +51,21 @@ const ROMANCE_PARTITIVE = /^d[ei]?$/;
 const MAX_PRODUCT_COUNT = 8;
 const MAX_WORD_COUNT = 10;
 
+const NON_NOUN_WORDS = new Set([
+  ...DESCRIPTIVE_WORDS,
+  ...LISTED_ADJECTIVES,
+  ...PREPARATION_WORDS,
+  ...SIZE_WORDS,
+  ...ADVERBS,
+]);
+
 function isAmountWord(word: string): boolean {
   const unit = findUnit(word);
   return unit !== null && (unit.dimension !== null || STANDALONE_UNIT_KEYS.has(unit.key));
 }
 
 function isDescriptive(word: string): boolean {
-  return (
-    DESCRIPTIVE_WORDS.has(word) ||
-    LISTED_ADJECTIVES.has(word) ||
-    PREPARATION_WORDS.has(word) ||
-    SIZE_WORDS.has(word) ||
-    ADVERBS.has(word) ||
-    isAmountWord(word)
-  );
+  return NON_NOUN_WORDS.has(word) || isAmountWord(word);
 }
 
 /** Returns `words` up to the noun: without the "fresh" of "basil fresh". */
@@ -129,6 +133,8 @@ function rankKeywords(
   const shortNameRank = PLANT_PART_WORDS.has(noun) ? KEYWORD_RANKS.noun : KEYWORD_RANKS.shortName;
   const ranks = new Map<string, number>(listShortNames(words).map((word) => [word, shortNameRank]));
   if (nounRank !== null) ranks.set(noun, nounRank);
+  // A step may write "bread crumbs" as one word.
+  if (words.length > 1) ranks.set(words.slice(-2).join(''), KEYWORD_RANKS.noun);
 
   // If no step says "seaweed", the steps call "wakame seaweed" by its other word.
   const usesOtherWord = !DERIVED_WORDS.has(noun) && ![...ranks.keys()].some((word) => stepKeys.has(word));
@@ -142,12 +148,20 @@ function rankKeywords(
   return ranks;
 }
 
+/** Returns whether the note continues a list of products, as in "dill, parsley, chives". */
+function hasListedProducts({ quantity, note }: Ingredient): boolean {
+  if (quantity !== null || note === null || !SHORT_ITEM_LIST.test(note)) return false;
+  return !splitWords(note).some((word) => NOTE_START_WORDS.has(word) || isVerbForm(word));
+}
+
 /** Returns the products that `ingredient` lists. `stepKeys` holds the key of every word in the recipe's steps. */
 export function listProductNames(ingredient: Ingredient, stepKeys: ReadonlySet<string>): ProductName[] {
   const namedProducts = splitProducts(getShoppingName(ingredient));
   // A comma between adjectives can leave the product in the note.
   const products =
-    namedProducts.length > 0 ? namedProducts : splitProducts(ingredient.name + formatNote(ingredient.note));
+    namedProducts.length > 0 && !hasListedProducts(ingredient)
+      ? namedProducts
+      : splitProducts(ingredient.name + formatNote(ingredient.note));
   return products.map((words) => ({
     words,
     keywordRanks: rankKeywords(words, getNounRank(words, products.at(-1) ?? []), stepKeys),

@@ -46,6 +46,8 @@ describe('createStepIngredientMatcher', () => {
     ['Remove the bay leaves.', 'bay leaf'],
     ['Add the jalapenos.', 'jalapeño'],
     ['Add the chiles.', 'red chillies'],
+    ['Add the bread crumbs.', 'breadcrumbs'],
+    ['Add the breadcrumbs.', 'bread crumbs'],
     ['Brown the chicken.', 'boneless chicken thighs'],
     ['Whisk the whites.', 'egg whites'],
     ['Add the balsamic.', 'balsamic vinegar'],
@@ -107,6 +109,14 @@ describe('createStepIngredientMatcher', () => {
       ['For the icing: icing sugar', null],
       ['Sponge: eggs', null],
     ]);
+  });
+
+  it('finds a product that the note lists', () => {
+    const recipe = buildRecipe({
+      ingredients: [{ name: 'sage', note: 'thyme, mint' }],
+      steps: [{ id: 'step', text: 'Add mint.' }],
+    });
+    expect(createStepIngredientMatcher(recipe)('step')).toMatchObject([{ ingredient: { name: 'sage' } }]);
   });
 
   it('returns nothing for an unknown step', () => {
