@@ -7,6 +7,8 @@ export interface IngredientRow {
   readonly name: string;
   /** Null while the row shows no note field. */
   readonly note: string | null;
+  /** True until the name is first entered. Only then may it be a whole line, which is split into the fields. */
+  readonly isNew: boolean;
 }
 
 export interface StepRow {

@@ -1,0 +1,17 @@
+import type { IncomingItem, IncomingItems } from '@domain/device/file-exchange';
+
+export interface BrowserIncomingItems extends IncomingItems {
+  readonly deliverItem: (item: IncomingItem) => void;
+}
+
+export function createBrowserIncomingItems(): BrowserIncomingItems {
+  const listeners = new Set<(item: IncomingItem) => void>();
+  return {
+    getLaunchItem: async () => null,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    deliverItem: (item) => listeners.forEach((listener) => listener(item)),
+  };
+}

@@ -1,0 +1,25 @@
+import type { ComponentType } from 'react';
+
+import type { AppServices } from '@application/app-services';
+import { AppRoot } from '@presentation/app/app-root';
+
+import { createAppServices } from './create-app-services';
+import type { DeviceServices } from './device-services';
+
+/** The composition root. Returns the root component of the app on `device`. */
+export function createApp(device: DeviceServices): ComponentType {
+  // Android can mount the root again in the same process, which must not open a second database connection.
+  let pendingServices: Promise<AppServices> | null = null;
+
+  function loadServices(): Promise<AppServices> {
+    pendingServices ??= createAppServices(device).catch((error: unknown) => {
+      pendingServices = null;
+      throw error;
+    });
+    return pendingServices;
+  }
+
+  return function App() {
+    return <AppRoot loadServices={loadServices} system={device.system} />;
+  };
+}

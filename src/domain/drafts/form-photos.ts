@@ -1,0 +1,21 @@
+import type { Photo } from '@domain/photos/photo';
+
+import { findRow, replaceRow } from './form-sections';
+import type { PhotoTarget, RecipeForm } from './recipe-draft';
+
+export function getTargetPhotos(form: RecipeForm, { stepId }: PhotoTarget): readonly Photo[] {
+  return stepId === null ? form.coverPhotos : (findRow(form.stepSections, stepId)?.photos ?? []);
+}
+
+/** Replaces the photos of `target`. Does nothing if the target's step no longer exists. */
+export function updateTargetPhotos(
+  form: RecipeForm,
+  { stepId }: PhotoTarget,
+  update: (photos: readonly Photo[]) => readonly Photo[],
+): RecipeForm {
+  if (stepId === null) return { ...form, coverPhotos: update(form.coverPhotos) };
+  return {
+    ...form,
+    stepSections: replaceRow(form.stepSections, stepId, (row) => [{ ...row, photos: update(row.photos) }]),
+  };
+}

@@ -1,0 +1,74 @@
+import { SECONDS_PER_MINUTE } from '@domain/durations/time-units';
+import type { IdGenerator } from '@domain/ids/id-generator';
+import type { IngredientContent } from '@domain/ingredients/ingredient';
+import { parseIngredientLine } from '@domain/ingredients/parse-ingredient-line';
+import type { Photo } from '@domain/photos/photo';
+import { formatQuantityField } from '@domain/quantities/format-quantity';
+import type { StepContent } from '@domain/recipes/recipe-content';
+import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
+import { cleanText } from '@domain/text/clean-text';
+
+import type { IngredientRow, StepRow } from './recipe-draft';
+
+export function isBlank(text: string | null): boolean {
+  return text === null || cleanText(text) === '';
+}
+
+export function createIngredientRow(id: string): IngredientRow {
+  return { id, quantity: '', unit: '', name: '', note: null, isNew: true };
+}
+
+export function createStepRow(id: string): StepRow {
+  return { id, text: '', timer: null, photos: [] };
+}
+
+export function convertIngredientToRow(ingredient: IngredientContent, id: string): IngredientRow {
+  const { unit, name, note } = ingredient;
+  return { id, quantity: formatQuantityField(ingredient), unit: unit ?? '', name, note, isNew: false };
+}
+
+export function convertStepToRow(
+  { text, timerSeconds }: StepContent,
+  id: string,
+  photos: readonly Photo[] = [],
+): StepRow {
+  if (timerSeconds === null) return { id, text, timer: null, photos };
+  const minutes = String(Math.floor(timerSeconds / SECONDS_PER_MINUTE));
+  const seconds = String(timerSeconds % SECONDS_PER_MINUTE).padStart(2, '0');
+  return { id, text, timer: { minutes, seconds }, photos };
+}
+
+/** Returns the whole number in `text`, null if it is blank, and NaN for anything else. */
+export function parseWholeNumber(text: string): number | null {
+  const digits = cleanText(text.normalize('NFKC'));
+  if (digits === '') return null;
+  return /^\d+$/.test(digits) ? Number(digits) : NaN;
+}
+
+/** Returns the duration of `timer`, null if it is absent or blank, and NaN if a field is no whole number. */
+export function parseTimerSeconds(timer: StepRow['timer']): number | null {
+  const minutes = parseWholeNumber(timer?.minutes ?? '');
+  const seconds = parseWholeNumber(timer?.seconds ?? '');
+  return minutes === null && seconds === null ? null : (minutes ?? 0) * SECONDS_PER_MINUTE + (seconds ?? 0);
+}
+
+export function isIngredientRowEmpty({ quantity, unit, name, note }: IngredientRow): boolean {
+  return [name, quantity, unit, note].every(isBlank);
+}
+
+export function isStepRowEmpty({ text, timer, photos }: StepRow): boolean {
+  return isBlank(text) && parseTimerSeconds(timer) === null && photos.length === 0;
+}
+
+/** Splits the text typed into the name of an otherwise empty row into its fields. Each further line becomes a row. */
+export function splitTypedLines(row: IngredientRow, generateId: IdGenerator): IngredientRow[] {
+  if (!row.isNew || isBlank(row.name) || row.name.length > RECIPE_LIMITS.ingredientNameLength) return [row];
+  if (![row.quantity, row.unit, row.note].every(isBlank)) return [{ ...row, isNew: false }];
+
+  const lines = row.name.split(/[\r\n]+/).filter((line) => !isBlank(line));
+  return lines.map((line, index) => {
+    const ingredient = parseIngredientLine(line);
+    if (index > 0) return convertIngredientToRow(ingredient, generateId());
+    return convertIngredientToRow({ ...ingredient, note: ingredient.note ?? row.note }, row.id);
+  });
+}

@@ -1,0 +1,24 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { useServices } from '@presentation/hooks/use-services';
+import { strings } from '@presentation/i18n/strings';
+import { formatTimerName } from '@presentation/i18n/timer-text';
+
+/** Tells a screen reader when a timer finishes. */
+export function useTimerAnnouncements(): void {
+  const { timerStore } = useServices();
+
+  useEffect(
+    () =>
+      timerStore.subscribe(({ timers }, { timers: previousTimers }) => {
+        for (const timer of timers) {
+          const previousState = previousTimers.find(({ id }) => id === timer.id)?.state;
+          if (timer.state === 'finished' && previousState === 'running') {
+            AccessibilityInfo.announceForAccessibility(strings.timers.formatFinished(formatTimerName(timer)));
+          }
+        }
+      }),
+    [timerStore],
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Selection } from '@presentation/hooks/use-selection';
+import { strings } from '@presentation/i18n/strings';
+
+import { AppText } from '../base/app-text';
+import { TextButton } from './text-button';
+
+export function SelectionHeader<Key>({ selection }: { readonly selection: Selection<Key> }): ReactNode {
+  const { selectedKeys, totalCount, toggleAll } = selection;
+  const isAllSelected = selectedKeys.size === totalCount;
+
+  return (
+    <View style={styles.header}>
+      <AppText variant="caption" color="mutedText">
+        {strings.common.formatSelectedCount(selectedKeys.size, totalCount)}
+      </AppText>
+      <TextButton label={isAllSelected ? strings.common.selectNone : strings.common.selectAll} onPress={toggleAll} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+});

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { IngredientParts } from '@domain/ingredients/format-ingredient';
+import { FONT_FAMILIES } from '@presentation/theme/typography';
+
+import { AppText } from '../base/app-text';
+
+interface Props {
+  readonly parts: IngredientParts;
+  readonly isStruckThrough?: boolean;
+}
+
+export function IngredientText({ parts: { amount, name, note }, isStruckThrough = false }: Props): ReactNode {
+  return (
+    <AppText color={isStruckThrough ? 'mutedText' : 'text'} style={isStruckThrough && styles.struckThrough}>
+      {amount !== '' && (
+        <AppText color={isStruckThrough ? 'mutedText' : 'primary'} style={styles.amount}>{`${amount} `}</AppText>
+      )}
+      {name}
+      {note !== '' && <AppText color="mutedText">{note}</AppText>}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  amount: { fontFamily: FONT_FAMILIES.bold },
+  struckThrough: { textDecorationLine: 'line-through' },
+});

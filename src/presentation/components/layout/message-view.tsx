@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
+
+import { strings } from '@presentation/i18n/strings';
+import { createStylesHook, useColors } from '@presentation/theme/theme-context';
+import { RADII, SPACING } from '@presentation/theme/tokens';
+
+import { AppText } from '../base/app-text';
+import { Icon, type IconName } from '../base/icon';
+import { Button } from '../controls/button';
+
+interface MessageProps {
+  readonly icon: IconName;
+  readonly title: string;
+  readonly help?: string | null;
+  /** Buttons below the text. */
+  readonly children?: ReactNode;
+}
+
+export function Message({ icon, title, help = null, children }: MessageProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.message}>
+      <View style={styles.disc}>
+        <Icon name={icon} color="primary" size="hero" />
+      </View>
+      <AppText role="heading" variant="heading" style={styles.text}>
+        {title}
+      </AppText>
+      {help !== null && (
+        <AppText color="mutedText" style={styles.text}>
+          {help}
+        </AppText>
+      )}
+      {children !== undefined && <View style={styles.actions}>{children}</View>}
+    </View>
+  );
+}
+
+/** An empty or error state that fills the space of the content that it replaces. */
+export function MessageView(props: MessageProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.centred}
+    >
+      <Message {...props} />
+    </ScrollView>
+  );
+}
+
+interface RetryViewProps {
+  readonly title: string;
+  readonly help?: string | null;
+  readonly onRetry: () => void;
+}
+
+export function RetryView({ title, help = strings.errors.unknownHelp, onRetry }: RetryViewProps): ReactNode {
+  return (
+    <MessageView icon="alert-circle-outline" title={title} help={help}>
+      <Button label={strings.common.retry} onPress={onRetry} />
+    </MessageView>
+  );
+}
+
+export function LoadingView(): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  return <ActivityIndicator aria-label={strings.common.loading} color={colors.primary} style={styles.centred} />;
+}
+
+const useStyles = createStylesHook((colors) => ({
+  centred: { flexGrow: 1, justifyContent: 'center', paddingBottom: SPACING.xxl },
+  message: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    width: '100%',
+    maxWidth: 360,
+    padding: SPACING.xl,
+  },
+  disc: {
+    marginBottom: SPACING.sm,
+    padding: SPACING.xl,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.primaryTint,
+  },
+  text: { textAlign: 'center' },
+  actions: { alignSelf: 'stretch', gap: SPACING.sm, marginTop: SPACING.lg },
+}));

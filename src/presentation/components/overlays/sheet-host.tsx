@@ -1,0 +1,68 @@
+import { Fragment, type ReactNode, useEffect, useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAndroidBack } from '@presentation/hooks/use-android-back';
+import { FIXED_COLORS } from '@presentation/theme/colors';
+import { MOTION, SPACING } from '@presentation/theme/tokens';
+
+import { useOverlays, useOverlayState } from './overlay-store';
+import { Toast } from './toast';
+
+/**
+ * Draws the open sheet above the navigator. It is a view and not a native modal, because iOS drops a picker or a
+ * share sheet that opens while a modal closes.
+ */
+export function SheetHost(): ReactNode {
+  const { closeSheet } = useOverlays();
+  const sheet = useOverlayState((state) => state.sheet);
+  const isOpen = useOverlayState((state) => state.isSheetOpen);
+  const insets = useSafeAreaInsets();
+  const [unmountedSheet, setUnmountedSheet] = useState(sheet);
+  const openFraction = useSharedValue(0);
+
+  useAndroidBack(isOpen, closeSheet);
+
+  useEffect(() => {
+    const duration = isOpen ? MOTION.sheetInMs : MOTION.sheetOutMs;
+    openFraction.set(withTiming(isOpen ? 1 : 0, { duration, easing: Easing.out(Easing.cubic) }));
+  }, [isOpen, openFraction]);
+
+  useEffect(() => {
+    if (isOpen || sheet === null) return undefined;
+    const timeout = setTimeout(() => setUnmountedSheet(sheet), MOTION.sheetOutMs);
+    return () => clearTimeout(timeout);
+  }, [isOpen, sheet]);
+
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: openFraction.get() }));
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: `${(1 - openFraction.get()) * 100}%` }] }));
+
+  if (sheet === null || sheet === unmountedSheet) return null;
+
+  return (
+    <View aria-hidden={!isOpen} style={StyleSheet.absoluteFill}>
+      <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
+        <Pressable testID="sheet-backdrop" aria-hidden focusable={false} onPress={closeSheet} style={styles.backdrop} />
+      </Animated.View>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}
+      >
+        <Animated.View style={[styles.slider, !isOpen && styles.closing, slideStyle]}>
+          <Toast layer="sheet" />
+          <Fragment key={sheet.key}>{sheet.content}</Fragment>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: FIXED_COLORS.scrim },
+  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  slider: { alignSelf: 'center', flexShrink: 1, width: '100%', maxWidth: 560 },
+  closing: { pointerEvents: 'none' },
+});

@@ -1,0 +1,33 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useServices } from '@presentation/hooks/use-services';
+import { MOTION } from '@presentation/theme/tokens';
+
+interface Props {
+  readonly fileName: string;
+  /** Shows the whole photo and keeps all of its pixels, instead of cropping it and decoding it at the view's size. */
+  readonly isZoomable?: boolean;
+}
+
+/** Fills its parent, which carries the accessible name. */
+export function PhotoImage({ fileName, isZoomable = false }: Props): ReactNode {
+  const { photoStorage } = useServices();
+  return (
+    <Image
+      testID="photo-image"
+      source={{ uri: photoStorage.getPhotoUri(fileName) }}
+      recyclingKey={fileName}
+      cachePolicy="memory"
+      contentFit={isZoomable ? 'contain' : 'cover'}
+      allowDownscaling={!isZoomable}
+      enforceEarlyResizing={!isZoomable}
+      transition={MOTION.imageFadeMs}
+      accessibilityLabel=""
+      style={[StyleSheet.absoluteFill, styles.image]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ image: { pointerEvents: 'none' } });

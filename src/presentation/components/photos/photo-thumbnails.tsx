@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+
+import type { Photo } from '@domain/photos/photo';
+import { strings } from '@presentation/i18n/strings';
+import { createStylesHook } from '@presentation/theme/theme-context';
+import { COVER_ASPECT_RATIO, RADII, SIZES } from '@presentation/theme/tokens';
+
+import { Touchable } from '../controls/touchable';
+import { ScrollingRow } from '../layout/rows';
+import { PhotoImage } from './photo-image';
+
+interface Props {
+  readonly photos: readonly Photo[];
+  /** Starts each accessible name, such as "Step 2". */
+  readonly ownerName: string;
+  readonly height?: number;
+  readonly onPress: (index: number) => void;
+  /** Content after the last photo. */
+  readonly children?: ReactNode;
+}
+
+export function PhotoThumbnails({ photos, ownerName, height = SIZES.thumbnail, onPress, children }: Props): ReactNode {
+  const styles = useStyles();
+  if (photos.length === 0) return null;
+
+  return (
+    <ScrollingRow>
+      {photos.map((photo, index) => (
+        <Touchable
+          key={photo.id}
+          aria-label={strings.photos.formatLabel(ownerName, index, photos.length)}
+          onPress={() => onPress(index)}
+          style={[styles.thumbnail, { height, width: height * COVER_ASPECT_RATIO }]}
+        >
+          <PhotoImage fileName={photo.fileName} />
+        </Touchable>
+      ))}
+      {children}
+    </ScrollingRow>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  thumbnail: { borderRadius: RADII.control, backgroundColor: colors.primaryTint, overflow: 'hidden' },
+}));

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import type { RecipeSummary } from '@domain/recipes/recipe-repository';
+import { formatMinutes } from '@presentation/i18n/format-time';
+import { createStylesHook, getSurfaceStyle } from '@presentation/theme/theme-context';
+import { COVER_ASPECT_RATIO, RADII, SHADOWS, SIZES, SPACING } from '@presentation/theme/tokens';
+import { TEXT_STYLES } from '@presentation/theme/typography';
+
+import { AppText } from '../base/app-text';
+import { Icon } from '../base/icon';
+import { PhotoImage } from '../photos/photo-image';
+import { CardPatternView } from './card-pattern-view';
+
+const TITLE_LINE_COUNT = 2;
+
+/** The face of a card. Its bottom right corner stays free for the favourite button. */
+export function RecipeCard({ summary }: { readonly summary: RecipeSummary }): ReactNode {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const titleHeight = TITLE_LINE_COUNT * TEXT_STYLES.bodyBold.lineHeight * fontScale;
+
+  return (
+    <View style={styles.card}>
+      <View style={styles.cover}>
+        {summary.coverFileName === null ? (
+          <CardPatternView cardColor={summary.cardColor} cardPattern={summary.cardPattern} />
+        ) : (
+          <PhotoImage fileName={summary.coverFileName} />
+        )}
+      </View>
+      <AppText variant="bodyBold" numberOfLines={TITLE_LINE_COUNT} style={[styles.title, { minHeight: titleHeight }]}>
+        {summary.title}
+      </AppText>
+      <View style={styles.footer}>
+        {summary.totalMinutes !== null && (
+          <>
+            <Icon name="time-outline" color="mutedText" size="small" />
+            <AppText variant="caption" color="mutedText" style={styles.time}>
+              {formatMinutes(summary.totalMinutes)}
+            </AppText>
+          </>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  card: { ...getSurfaceStyle(colors, RADII.card), flexGrow: 1, boxShadow: SHADOWS.card, overflow: 'hidden' },
+  cover: { aspectRatio: COVER_ASPECT_RATIO, backgroundColor: colors.primaryTint },
+  title: { marginTop: SPACING.md, marginHorizontal: SPACING.md, marginBottom: -SPACING.xs },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    minHeight: SIZES.touchTarget,
+    marginTop: 'auto',
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.xxl,
+  },
+  time: { flexShrink: 1 },
+}));

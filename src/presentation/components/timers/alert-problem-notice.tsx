@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '@presentation/hooks/use-services';
+import { strings } from '@presentation/i18n/strings';
+
+import { Notice } from '../base/notice';
+import { TextButton } from '../controls/text-button';
+
+export function AlertProblemNotice(): ReactNode {
+  const { timerStore, reportError } = useServices();
+  const alertProblem = useStore(timerStore, (state) => state.alertProblem);
+  if (alertProblem === null) return null;
+  const { message, action } = strings.timers.problems[alertProblem];
+
+  return (
+    <Notice icon="notifications-off-outline" message={message}>
+      <TextButton
+        label={action}
+        color="warningText"
+        onPress={() => void timerStore.getState().allowAlerts().catch(reportError)}
+      />
+    </Notice>
+  );
+}

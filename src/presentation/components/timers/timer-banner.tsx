@@ -1,0 +1,108 @@
+import { useRoute } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { StepTimer } from '@domain/timers/step-timer';
+import { useServices } from '@presentation/hooks/use-services';
+import { strings } from '@presentation/i18n/strings';
+import { formatTimerName } from '@presentation/i18n/timer-text';
+import { isShowingRecipe, useStackNavigation } from '@presentation/navigation/routes';
+import { createStylesHook } from '@presentation/theme/theme-context';
+import { CONTENT_COLUMN, RADII, SPACING } from '@presentation/theme/tokens';
+
+import { AppText } from '../base/app-text';
+import { Icon } from '../base/icon';
+import { IconButton } from '../controls/icon-button';
+import { Touchable } from '../controls/touchable';
+import { useOverlays } from '../overlays/overlay-store';
+import { AlertProblemNotice } from './alert-problem-notice';
+import { CountdownText, TimerStatusText } from './countdown-text';
+import { TimersSheet } from './timers-sheet';
+
+function TimerBar({ timer, otherCount }: { readonly timer: StepTimer; readonly otherCount: number }): ReactNode {
+  const styles = useStyles();
+  const { timerStore, reportError } = useServices();
+  const { openSheet } = useOverlays();
+  const navigation = useStackNavigation();
+  const route = useRoute();
+  const isFinished = timer.state === 'finished';
+  const color = isFinished ? 'warningFill' : 'onPrimary';
+
+  function openRecipe(recipeId: string): void {
+    if (!isShowingRecipe(route, recipeId)) navigation.push('RecipeDetail', { recipeId });
+  }
+
+  return (
+    <View style={[styles.bar, isFinished && styles.finishedBar]}>
+      <Touchable
+        accessibilityHint={strings.timers.open}
+        onPress={() => openSheet(<TimersSheet onOpenRecipe={openRecipe} />)}
+        style={styles.target}
+      >
+        <Icon name={isFinished ? 'alarm' : 'timer-outline'} color={color} />
+        <View style={styles.name}>
+          <AppText variant="bodyBold" color={color} numberOfLines={1} ellipsizeMode="middle">
+            {formatTimerName(timer)}
+          </AppText>
+          <TimerStatusText timer={timer} color={color} />
+        </View>
+        <CountdownText timer={timer} variant="heading" color={color} />
+        {otherCount > 0 && <AppText color={color}>{strings.timers.formatMoreCount(otherCount)}</AppText>}
+        <Icon name="chevron-up" color={color} />
+      </Touchable>
+      {isFinished && (
+        <IconButton
+          variant="plain"
+          icon="close"
+          color={color}
+          label={strings.timers.dismiss}
+          onPress={() => void timerStore.getState().cancelTimer(timer.id).catch(reportError)}
+        />
+      )}
+    </View>
+  );
+}
+
+interface Props {
+  /** Returns true for a timer that the screen already shows. */
+  readonly isShownElsewhere?: (timer: StepTimer) => boolean;
+}
+
+/** Shows the timer that ends first and how many more there are. It takes up no space while there is none. */
+export function TimerBanner({ isShownElsewhere }: Props): ReactNode {
+  const styles = useStyles();
+  const timers = useStore(useServices().timerStore, (state) => state.timers);
+  if (timers.length === 0) return null;
+  const [firstTimer, ...otherTimers] = timers.filter((timer) => isShownElsewhere?.(timer) !== true);
+
+  return (
+    <View testID="timer-banner" style={styles.banner}>
+      <AlertProblemNotice />
+      {firstTimer !== undefined && <TimerBar timer={firstTimer} otherCount={otherTimers.length} />}
+    </View>
+  );
+}
+
+/** For screens that have no room for a countdown, so that a ringing timer can still be dismissed there. */
+export function FinishedTimerBanner(): ReactNode {
+  const hasFinishedTimer = useStore(useServices().timerStore, ({ timers }) =>
+    timers.some((timer) => timer.state === 'finished'),
+  );
+  return hasFinishedTimer && <TimerBanner />;
+}
+
+const useStyles = createStylesHook((colors) => ({
+  banner: { ...CONTENT_COLUMN, gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+  bar: { flexDirection: 'row', borderRadius: RADII.control, backgroundColor: colors.primary },
+  finishedBar: { backgroundColor: colors.warningText },
+  target: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+  },
+  name: { flex: 1 },
+}));

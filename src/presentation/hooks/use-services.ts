@@ -1,0 +1,11 @@
+import { createContext } from 'react';
+
+import type { AppServices } from '@application/app-services';
+
+import { useRequiredContext } from './use-required-context';
+
+export const ServicesContext = createContext<AppServices | null>(null);
+
+export function useServices(): AppServices {
+  return useRequiredContext(ServicesContext, 'ServicesContext');
+}

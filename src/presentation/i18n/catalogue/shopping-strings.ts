@@ -1,0 +1,26 @@
+import { formatCount } from '../format-count';
+
+export const shoppingStrings = {
+  addToList: 'Add to shopping list',
+  addField: 'Add an item',
+  addPlaceholder: 'Add an item, like 2 lemons',
+  add: 'Add to list',
+  share: 'Share list',
+  toBuy: 'To buy',
+  checked: 'Checked',
+  clearChecked: 'Clear checked',
+  clearAll: 'Clear all',
+  clearAllTitle: 'Clear the whole list?',
+  empty: 'Your list is empty.',
+  emptyHelp: 'Type an item above, or add a recipe’s ingredients from its page.',
+  editItem: 'Edit item',
+  name: 'Item',
+  quantity: 'Quantity',
+  unit: 'Unit',
+  note: 'Note',
+  formatEdit: (name: string): string => `Edit ${name}`,
+  formatItemCount: (count: number): string => formatCount(count, 'item'),
+  formatAddItems: (count: number): string => `Add ${formatCount(count, 'item')}`,
+  formatAdded: (count: number): string => `Added ${formatCount(count, 'item')} to your list`,
+  formatClearAllHelp: (count: number): string => `${formatCount(count, 'item')} will be removed, checked or not.`,
+} as const;

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+
+import licences from '@assets/licences.json';
+import { AppText } from '@presentation/components/base/app-text';
+import { ListRow } from '@presentation/components/controls/list-row';
+import { RowGroup } from '@presentation/components/layout/row-group';
+import { RowList } from '@presentation/components/layout/row-list';
+import { Screen } from '@presentation/components/layout/screen';
+import { StackHeader } from '@presentation/components/layout/screen-header';
+import { useOverlays } from '@presentation/components/overlays/overlay-store';
+import { Sheet } from '@presentation/components/overlays/sheet';
+import { FinishedTimerBanner } from '@presentation/components/timers/timer-banner';
+import { strings } from '@presentation/i18n/strings';
+
+export function LicencesScreen(): ReactNode {
+  const { openSheet } = useOverlays();
+
+  function showLicence(packageName: string, textIndex: number): void {
+    openSheet(
+      <Sheet title={packageName}>
+        <AppText variant="caption" selectable>
+          {licences.texts[textIndex]}
+        </AppText>
+      </Sheet>,
+    );
+  }
+
+  return (
+    <Screen footer={<FinishedTimerBanner />}>
+      <StackHeader title={strings.about.licencesTitle} />
+      <RowList
+        groups={[{ title: strings.about.libraries, rows: licences.packages }]}
+        getRowKey={({ name, version }) => `${name}@${version}`}
+        renderRow={({ name, version, licence, textIndex }) => (
+          <RowGroup>
+            <ListRow
+              label={name}
+              help={`${version} · ${licence}`}
+              hasChevron
+              onPress={() => showLicence(name, textIndex)}
+            />
+          </RowGroup>
+        )}
+      />
+    </Screen>
+  );
+}

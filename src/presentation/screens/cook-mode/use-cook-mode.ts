@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useStore } from 'zustand';
+
+import type { CookingProgress } from '@domain/cooking/cooking-progress';
+import { listSteps, type Recipe, type Step } from '@domain/recipes/recipe';
+import { useOverlays } from '@presentation/components/overlays/overlay-store';
+import { useServices } from '@presentation/hooks/use-services';
+import { strings } from '@presentation/i18n/strings';
+import type { StackScreenProps } from '@presentation/navigation/routes';
+
+interface CookModeModel {
+  /** Undefined only if an edit has removed every step. */
+  readonly step: Step | undefined;
+  readonly stepIndex: number;
+  readonly stepCount: number;
+  /** The recipes that have been opened in cook mode and not finished. */
+  readonly activeRecipes: readonly CookingProgress[];
+  readonly moveStep: (offset: number) => void;
+  readonly switchRecipe: (recipeId: string) => void;
+  readonly finishRecipe: () => void;
+  readonly stopRecipe: () => void;
+}
+
+export function useCookMode(recipe: Recipe): CookModeModel {
+  const { cookingStore, system, reportError } = useServices();
+  const { progressList, setCurrentStep, finishCooking, clearProgress } = useStore(cookingStore);
+  const navigation = useNavigation<StackScreenProps<'CookMode'>['navigation']>();
+  const { showToast } = useOverlays();
+  const activeRecipes = progressList.filter((progress) => progress.stepId !== null);
+  const steps = listSteps(recipe);
+
+  // The step stays on screen after its progress is cleared, until the screen has left.
+  const storedStepId = activeRecipes.find(({ recipeId }) => recipeId === recipe.id)?.stepId;
+  const [stepId, setStepId] = useState(storedStepId);
+  if (storedStepId !== undefined && storedStepId !== stepId) setStepId(storedStepId);
+  const stepIndex = Math.max(
+    0,
+    steps.findIndex((step) => step.id === stepId),
+  );
+
+  function storeStep(index: number): void {
+    const step = steps[index];
+    if (step !== undefined) setCurrentStep(recipe, step.id).catch(reportError);
+  }
+
+  const startRecipe = useEffectEvent(() => storeStep(stepIndex));
+  useEffect(() => startRecipe(), [recipe.id]);
+
+  function switchRecipe(recipeId: string): void {
+    navigation.setParams({ recipeId });
+  }
+
+  function leaveRecipe(): void {
+    const nextRecipe = activeRecipes.find(({ recipeId }) => recipeId !== recipe.id);
+    if (nextRecipe !== undefined) switchRecipe(nextRecipe.recipeId);
+    else if (navigation.isFocused()) navigation.goBack();
+  }
+
+  async function finishRecipe(): Promise<void> {
+    await finishCooking(recipe.id);
+    showToast(strings.cooking.formatFinished(recipe.title));
+    leaveRecipe();
+  }
+
+  return {
+    step: steps[stepIndex],
+    stepIndex,
+    stepCount: steps.length,
+    activeRecipes,
+    moveStep(offset) {
+      if (offset === 0) return;
+      system.playSelectionHaptic();
+      storeStep(stepIndex + offset);
+    },
+    switchRecipe,
+    finishRecipe: () => void finishRecipe().catch(reportError),
+    stopRecipe: () => void clearProgress(recipe.id).then(leaveRecipe, reportError),
+  };
+}

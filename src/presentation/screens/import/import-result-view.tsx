@@ -1,0 +1,93 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useEffect } from 'react';
+import { View } from 'react-native';
+
+import type { ImportResult } from '@domain/transfer/import-preview';
+import { AppText } from '@presentation/components/base/app-text';
+import { Button } from '@presentation/components/controls/button';
+import { ActionBar } from '@presentation/components/layout/action-bar';
+import { Message } from '@presentation/components/layout/message-view';
+import { RowList } from '@presentation/components/layout/row-list';
+import { Screen } from '@presentation/components/layout/screen';
+import { StackHeader } from '@presentation/components/layout/screen-header';
+import { useOverlays } from '@presentation/components/overlays/overlay-store';
+import { strings } from '@presentation/i18n/strings';
+import { useStackNavigation } from '@presentation/navigation/routes';
+import { createStylesHook, getSurfaceStyle } from '@presentation/theme/theme-context';
+import { RADII, SPACING } from '@presentation/theme/tokens';
+
+function listOmissions({ skippedRecipes, lostPhotos }: ImportResult): { key: string; title: string; reason: string }[] {
+  return [
+    ...skippedRecipes.map(({ title, reason }) => ({ title, reason: strings.import.skipReasons[reason] })),
+    ...lostPhotos.map(({ recipeTitle, photoCount }) => ({
+      title: recipeTitle,
+      reason: strings.import.formatLostPhotos(photoCount),
+    })),
+  ].map((omission, index) => ({ ...omission, key: String(index) }));
+}
+
+function formatResultTitle({ mode, recipeIds }: ImportResult): string {
+  if (mode === 'replace') return strings.import.formatRestored(recipeIds.length);
+  return recipeIds.length === 0 ? strings.import.nothingImported : strings.import.formatImported(recipeIds.length);
+}
+
+/** Says what was imported and what was left out. One recipe that arrived whole opens at once instead. */
+export function ImportResultView({ result }: { readonly result: ImportResult }): ReactNode {
+  const styles = useStyles();
+  const navigation = useStackNavigation();
+  const isFocused = useIsFocused();
+  const { showToast } = useOverlays();
+  const omissions = listOmissions(result);
+  const isSingleRecipe = result.kind !== 'full' && result.recipeIds.length === 1;
+  const singleRecipeId = isSingleRecipe ? result.recipeIds[0] : undefined;
+  const isComplete = omissions.length === 0;
+
+  useEffect(() => {
+    if (singleRecipeId === undefined || !isComplete || !isFocused) return;
+    navigation.replace('RecipeDetail', { recipeId: singleRecipeId });
+    showToast(strings.import.recipeAdded);
+  }, [singleRecipeId, isComplete, isFocused, navigation, showToast]);
+
+  function leaveScreen(): void {
+    const isEditorOpen = navigation.getState().routes.some((route) => route.name === 'RecipeEditor');
+    if (singleRecipeId !== undefined) navigation.replace('RecipeDetail', { recipeId: singleRecipeId });
+    else if (isEditorOpen) navigation.goBack();
+    else navigation.popTo('Tabs', { screen: 'Recipes' });
+  }
+
+  return (
+    <Screen
+      unpaddedEdges={['bottom']}
+      footer={
+        <ActionBar>
+          <Button label={strings.common.done} onPress={leaveScreen} />
+        </ActionBar>
+      }
+    >
+      <StackHeader title={strings.import.title} closeLabel={strings.common.close} />
+      <RowList
+        header={
+          <Message
+            icon="checkmark"
+            title={formatResultTitle(result)}
+            help={isComplete && result.recipeIds.length > 0 ? strings.import.resultHelp : null}
+          />
+        }
+        groups={[{ title: strings.import.leftOut, rows: omissions }]}
+        getRowKey={({ key }) => key}
+        renderRow={({ title, reason }) => (
+          <View accessible style={styles.omission}>
+            <AppText>{title}</AppText>
+            <AppText variant="caption" color="mutedText">
+              {reason}
+            </AppText>
+          </View>
+        )}
+      />
+    </Screen>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  omission: { ...getSurfaceStyle(colors, RADII.control), padding: SPACING.md },
+}));

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Recipe } from '@domain/recipes/recipe';
+import { AppText } from '@presentation/components/base/app-text';
+import { IconButton } from '@presentation/components/controls/icon-button';
+import { FavouriteButton } from '@presentation/components/recipes/favourite-button';
+import { strings } from '@presentation/i18n/strings';
+import { createStylesHook } from '@presentation/theme/theme-context';
+import { SPACING } from '@presentation/theme/tokens';
+import { BAR_MAX_FONT_SCALE } from '@presentation/theme/typography';
+
+import { useRecipeMenu } from './actions/use-recipe-menu';
+
+interface Props {
+  readonly recipe: Recipe;
+  /** True once the cover has scrolled away: the bar then has a background and the title. */
+  readonly isOpaque: boolean;
+}
+
+export function DetailTopBar({ recipe, isOpaque }: Props): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const openMenu = useRecipeMenu(recipe);
+
+  return (
+    <View collapsable={false} style={[styles.bar, isOpaque && styles.opaqueBar]}>
+      <View style={[styles.statusBarBackdrop, { height: insets.top }]} />
+      <View style={styles.buttons}>
+        <IconButton icon="chevron-back" label={strings.common.back} onPress={() => navigation.goBack()} />
+        <View style={styles.title}>
+          {isOpaque && (
+            <AppText variant="heading" numberOfLines={1} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+              {recipe.title}
+            </AppText>
+          )}
+        </View>
+        <FavouriteButton recipe={recipe} variant="outlined" />
+        <IconButton icon="ellipsis-horizontal" label={strings.detail.menu} onPress={openMenu} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  bar: { position: 'absolute', top: 0, right: 0, left: 0, zIndex: 1, pointerEvents: 'box-none' },
+  opaqueBar: {
+    borderBottomWidth: 1,
+    borderColor: colors.cardOutline,
+    backgroundColor: colors.background,
+    pointerEvents: 'auto',
+  },
+  // Keeps the status bar's icons legible over any photo.
+  statusBarBackdrop: { backgroundColor: colors.background, opacity: 0.6 },
+  buttons: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  title: { flex: 1, pointerEvents: 'none' },
+}));

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Photo } from '@domain/photos/photo';
+import { Button } from '@presentation/components/controls/button';
+import { PhotoThumbnails } from '@presentation/components/photos/photo-thumbnails';
+import { strings } from '@presentation/i18n/strings';
+import { SIZES } from '@presentation/theme/tokens';
+
+import { usePhotoMenus } from './use-photo-menus';
+
+export function CoverPhotosEditor({ photos }: { readonly photos: readonly Photo[] }): ReactNode {
+  const { openSourceMenu, openPhotoMenu } = usePhotoMenus({ stepId: null }, strings.photos.cover);
+  const addButton = (
+    <Button
+      variant="dashed"
+      icon="camera-outline"
+      label={photos.length === 0 ? strings.editor.addCoverPhotos : strings.common.add}
+      aria-label={strings.editor.addCoverPhotos}
+      onPress={openSourceMenu}
+      style={styles.addButton}
+    />
+  );
+  if (photos.length === 0) return addButton;
+
+  return (
+    <PhotoThumbnails photos={photos} ownerName={strings.photos.cover} onPress={openPhotoMenu}>
+      {addButton}
+    </PhotoThumbnails>
+  );
+}
+
+const styles = StyleSheet.create({ addButton: { minHeight: SIZES.thumbnail } });

@@ -1,0 +1,102 @@
+import without from 'lodash/without';
+
+import type { PhotoSource } from '@application/drafts/editor-session';
+import { getTargetPhotos, updateTargetPhotos } from '@domain/drafts/form-photos';
+import { insertItem, moveItem } from '@domain/drafts/form-sections';
+import type { PhotoTarget } from '@domain/drafts/recipe-draft';
+import { PermissionDeniedError } from '@domain/errors/errors';
+import type { Photo } from '@domain/photos/photo';
+import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
+import { ConfirmSheet } from '@presentation/components/overlays/confirm-sheet';
+import { MenuItem, MenuSheet } from '@presentation/components/overlays/menu-sheet';
+import { useOverlays } from '@presentation/components/overlays/overlay-store';
+import { useServices } from '@presentation/hooks/use-services';
+import { strings } from '@presentation/i18n/strings';
+
+import { useEditor } from '../form/editor-context';
+
+interface PhotoMenus {
+  /** Offers the camera and the library. */
+  readonly openSourceMenu: () => void;
+  /** Offers to move or remove the photo at `index`. */
+  readonly openPhotoMenu: (index: number) => void;
+}
+
+export function usePhotoMenus(target: PhotoTarget, ownerName: string): PhotoMenus {
+  const { system, reportError } = useServices();
+  const { session, setIsAddingPhotos } = useEditor();
+  const { openSheet, showToast, showUndoToast } = useOverlays();
+
+  function showPickError(error: unknown): void {
+    if (!(error instanceof PermissionDeniedError)) return reportError(error);
+    const { title, help } = strings.editor.permissions[error.permission];
+    openSheet(
+      <ConfirmSheet
+        title={title}
+        message={help}
+        confirmVariant="primary"
+        confirmLabel={strings.common.openSettings}
+        onConfirm={() => void system.openSettings().catch(reportError)}
+      />,
+    );
+  }
+
+  async function pickPhotos(source: PhotoSource): Promise<void> {
+    setIsAddingPhotos(true);
+    await session.pickPhotos(source, target).catch(showPickError);
+    setIsAddingPhotos(false);
+  }
+
+  function openSourceMenu(): void {
+    if (getTargetPhotos(session.getForm(), target).length >= RECIPE_LIMITS.photoCount) {
+      showToast(strings.editor.formatPhotoLimit(RECIPE_LIMITS.photoCount));
+      return;
+    }
+    openSheet(
+      <MenuSheet title={strings.editor.addPhotos}>
+        <MenuItem icon="camera-outline" label={strings.editor.takePhoto} onPress={() => pickPhotos('camera')} />
+        <MenuItem
+          icon="images-outline"
+          label={strings.editor.chooseFromLibrary}
+          onPress={() => pickPhotos('library')}
+        />
+      </MenuSheet>,
+    );
+  }
+
+  function updatePhotos(update: (photos: readonly Photo[]) => readonly Photo[]): void {
+    session.updateForm((form) => updateTargetPhotos(form, target, update));
+  }
+
+  function removePhoto(photo: Photo, index: number): void {
+    updatePhotos((photos) => without(photos, photo));
+    showUndoToast(strings.editor.photoRemoved, () => updatePhotos((photos) => insertItem(photos, index, photo)));
+  }
+
+  function openPhotoMenu(index: number): void {
+    const photos = getTargetPhotos(session.getForm(), target);
+    const photo = photos[index];
+    if (photo === undefined) return;
+    const moveBy = (offset: number): void => updatePhotos((currentPhotos) => moveItem(currentPhotos, photo.id, offset));
+
+    openSheet(
+      <MenuSheet title={strings.photos.formatLabel(ownerName, index, photos.length)}>
+        {index > 1 && (
+          <MenuItem icon="play-skip-back-outline" label={strings.editor.moveFirst} onPress={() => moveBy(-index)} />
+        )}
+        {index > 0 && <MenuItem icon="arrow-back" label={strings.editor.moveEarlier} onPress={() => moveBy(-1)} />}
+        {index < photos.length - 1 && (
+          <MenuItem icon="arrow-forward" label={strings.editor.moveLater} onPress={() => moveBy(1)} />
+        )}
+        <MenuItem
+          icon="trash-outline"
+          label={strings.editor.removePhoto}
+          isDestructive
+          onPress={() => removePhoto(photo, index)}
+        />
+      </MenuSheet>,
+    );
+  }
+
+  return { openSourceMenu, openPhotoMenu };
+}

@@ -1,0 +1,147 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { isIngredientRowEmpty, splitTypedLines } from '@domain/drafts/form-rows';
+import { replaceRow } from '@domain/drafts/form-sections';
+import type { IngredientRow } from '@domain/drafts/recipe-draft';
+import { suggestUnits } from '@domain/quantities/suggest-units';
+import { Chip } from '@presentation/components/controls/chip';
+import { FieldError } from '@presentation/components/fields/field-error';
+import { QUANTITY_INPUT_PROPS } from '@presentation/components/fields/quantity-input';
+import { ScrollingRow } from '@presentation/components/layout/rows';
+import { MenuItem } from '@presentation/components/overlays/menu-sheet';
+import { useServices } from '@presentation/hooks/use-services';
+import { strings } from '@presentation/i18n/strings';
+import { SPACING } from '@presentation/theme/tokens';
+
+import { useEditor } from '../form/editor-context';
+import { FormField } from '../form/form-field';
+import { getQuantityError } from '../form/recipe-form-schema';
+import { INGREDIENT_LIST } from './list-kinds';
+import { RowLayout } from './row-layout';
+import { type RowEditorProps, useRowActions } from './use-row-actions';
+import { useSections } from './use-sections';
+
+/** Widths at the default text size. */
+const FIELD_WIDTHS = { quantity: 58, unit: 64, minName: 100 };
+
+export const IngredientRowEditor = memo(function IngredientRowEditor({
+  row,
+  rowNumber,
+  errors,
+}: RowEditorProps<IngredientRow>): ReactNode {
+  const { generateId } = useServices();
+  const { focusStore, focusField } = useEditor();
+  const { updateSections } = useSections(INGREDIENT_LIST);
+  const { changeRow, leaveRow, openMenu } = useRowActions(INGREDIENT_LIST, row.id);
+  const { fontScale } = useWindowDimensions();
+  const activeFieldName = useStore(focusStore, ({ activeField }) =>
+    activeField?.ownerId === row.id ? activeField.name : null,
+  );
+  const rowName = INGREDIENT_LIST.labels.formatRow(rowNumber);
+  // Whether a quantity is ambiguous depends on its unit, so the check waits until the cook has left both fields.
+  const isTypingAmount = activeFieldName === 'quantity' || activeFieldName === 'unit';
+  const quantityError = isTypingAmount && errors?.quantity === undefined ? undefined : getQuantityError(row);
+
+  function splitName(): void {
+    updateSections((sections) => replaceRow(sections, row.id, (currentRow) => splitTypedLines(currentRow, generateId)));
+  }
+
+  function submitName(): void {
+    splitName();
+    // `row` is from before the split, so the focus skips a note that came from the typed line.
+    if (row.note === null) leaveRow();
+    else focusField({ ownerId: row.id, name: 'note' });
+  }
+
+  function chooseUnit(unit: string): void {
+    changeRow({ unit });
+    focusField({ ownerId: row.id, name: 'name' });
+  }
+
+  function addNote(): void {
+    // Opening the menu blurs the name, which may have filled the note since the menu was built.
+    updateSections((sections) =>
+      replaceRow(sections, row.id, (currentRow) => [{ ...currentRow, note: currentRow.note ?? '' }]),
+    );
+    focusField({ ownerId: row.id, name: 'note' });
+  }
+
+  const noteItem = row.note === null && (
+    <MenuItem icon="document-text-outline" label={strings.editor.addNote} onPress={addNote} />
+  );
+
+  return (
+    <RowLayout rowName={rowName} onMenuPress={() => openMenu(rowName, noteItem)}>
+      <View style={styles.fields}>
+        <FormField
+          {...QUANTITY_INPUT_PROPS}
+          ownerId={row.id}
+          name="quantity"
+          label={strings.editor.formatQuantityLabel(rowName)}
+          placeholder={strings.editor.quantity}
+          value={row.quantity}
+          isInvalid={quantityError !== undefined}
+          onChangeText={(quantity) => changeRow({ quantity })}
+          style={[styles.input, { width: FIELD_WIDTHS.quantity * fontScale }]}
+        />
+        <FormField
+          ownerId={row.id}
+          name="unit"
+          label={strings.editor.formatUnitLabel(rowName)}
+          placeholder={strings.editor.unit}
+          value={row.unit}
+          isInvalid={errors?.unit !== undefined}
+          autoCapitalize="none"
+          autoCorrect={false}
+          onChangeText={(unit) => changeRow({ unit })}
+          style={[styles.input, { width: FIELD_WIDTHS.unit * fontScale }]}
+        />
+        <FormField
+          ownerId={row.id}
+          name="name"
+          label={strings.editor.formatNameLabel(rowName)}
+          placeholder={strings.editor.ingredient}
+          value={row.name}
+          isInvalid={errors?.name !== undefined}
+          multiline
+          autoCapitalize="none"
+          onChangeText={(name) => changeRow({ name, isNew: row.isNew || isIngredientRowEmpty(row) })}
+          onBlur={splitName}
+          onSubmitEditing={submitName}
+          containerStyle={{ flex: 1, minWidth: FIELD_WIDTHS.minName * fontScale }}
+          style={styles.input}
+        />
+      </View>
+      <FieldError message={quantityError ?? errors?.unit ?? errors?.name} />
+      {activeFieldName === 'unit' && (
+        <ScrollingRow>
+          {suggestUnits(row.unit).map((unit) => (
+            <Chip key={unit} label={unit} onPress={() => chooseUnit(unit)} />
+          ))}
+        </ScrollingRow>
+      )}
+      {row.note !== null && (
+        <FormField
+          ownerId={row.id}
+          name="note"
+          label={strings.editor.formatNoteLabel(rowName)}
+          placeholder={strings.editor.notePlaceholder}
+          value={row.note}
+          error={errors?.note}
+          multiline
+          autoCapitalize="none"
+          onChangeText={(note) => changeRow({ note })}
+          onSubmitEditing={leaveRow}
+          style={styles.input}
+        />
+      )}
+    </RowLayout>
+  );
+});
+
+const styles = StyleSheet.create({
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  input: { paddingHorizontal: SPACING.sm },
+});

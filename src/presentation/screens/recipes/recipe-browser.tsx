@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { RecipeListState, RecipeListStore } from '@application/recipes/recipe-list-store';
+import { MAX_SEARCH_LENGTH } from '@domain/recipes/recipe-search';
+import { Button } from '@presentation/components/controls/button';
+import { IconButton } from '@presentation/components/controls/icon-button';
+import { SearchField } from '@presentation/components/fields/search-field';
+import { LoadingView, MessageView, RetryView } from '@presentation/components/layout/message-view';
+import { TabHeader } from '@presentation/components/layout/screen-header';
+import { useSettingSheet } from '@presentation/components/overlays/choice-sheet';
+import { strings } from '@presentation/i18n/strings';
+import { SPACING } from '@presentation/theme/tokens';
+
+import { RecipeGrid } from './recipe-grid';
+import { TagFilter } from './tag-filter';
+import { useSearchText } from './use-search-text';
+
+/** Returns whether the list has no recipe even without a search or a tag filter. */
+export function isListEmpty({ status, summaries, loadedQuery }: RecipeListState): boolean {
+  const isFiltered = loadedQuery.searchTerms.length > 0 || loadedQuery.tagId !== null;
+  return status === 'ready' && summaries.length === 0 && !isFiltered;
+}
+
+function getContentKind(state: RecipeListState): 'loading' | 'failed' | 'empty' | 'noMatches' | 'grid' {
+  if (state.status !== 'ready') return state.status;
+  if (state.summaries.length > 0) return 'grid';
+  return isListEmpty(state) ? 'empty' : 'noMatches';
+}
+
+interface Props {
+  readonly store: RecipeListStore;
+  readonly title: string;
+  readonly searchLabel: string;
+  readonly notice?: ReactNode;
+  readonly emptyView: ReactNode;
+}
+
+/** The title, search field, tag filter and grid that Recipes and Favourites share. */
+export function RecipeBrowser({ store, title, searchLabel, notice, emptyView }: Props): ReactNode {
+  const contentKind = useStore(store, getContentKind);
+  const [searchText, setSearchText] = useSearchText(store);
+  const sortSetting = useSettingSheet('sortOrder');
+
+  function clearFilters(): void {
+    void store.getState().clearFilters();
+    setSearchText('');
+  }
+
+  return (
+    <>
+      <TabHeader title={title}>
+        <IconButton
+          icon="swap-vertical"
+          label={strings.grid.sort}
+          accessibilityHint={sortSetting.valueLabel}
+          onPress={sortSetting.openChoices}
+        />
+      </TabHeader>
+      {notice}
+      <View style={styles.search}>
+        <SearchField
+          label={searchLabel}
+          value={searchText}
+          maxLength={MAX_SEARCH_LENGTH}
+          onChangeText={setSearchText}
+        />
+      </View>
+      <TagFilter store={store} />
+      {contentKind === 'grid' && <RecipeGrid store={store} />}
+      {contentKind === 'loading' && <LoadingView />}
+      {contentKind === 'empty' && emptyView}
+      {contentKind === 'failed' && (
+        <RetryView title={strings.grid.loadFailed} onRetry={() => void store.getState().reloadPages()} />
+      )}
+      {contentKind === 'noMatches' && (
+        <MessageView icon="search-outline" title={strings.grid.noMatches} help={strings.grid.noMatchesHelp}>
+          <Button variant="secondary" label={strings.grid.clearFilters} onPress={clearFilters} />
+        </MessageView>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ search: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs } });

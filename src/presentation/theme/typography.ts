@@ -1,0 +1,39 @@
+import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
+import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
+import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold';
+import { StyleSheet } from 'react-native';
+
+export const FONT_FAMILIES = {
+  medium: 'PlusJakartaSans-Medium',
+  bold: 'PlusJakartaSans-Bold',
+  extraBold: 'PlusJakartaSans-ExtraBold',
+} as const;
+
+export const FONT_ASSETS = {
+  [FONT_FAMILIES.medium]: PlusJakartaSans_500Medium,
+  [FONT_FAMILIES.bold]: PlusJakartaSans_700Bold,
+  [FONT_FAMILIES.extraBold]: PlusJakartaSans_800ExtraBold,
+};
+
+/** The largest text scale in bars, whose width is fixed. Content scales without a limit. */
+export const BAR_MAX_FONT_SCALE = 1.3;
+
+export const TEXT_STYLES = StyleSheet.create({
+  title: { fontFamily: FONT_FAMILIES.extraBold, fontSize: 26, lineHeight: 34 },
+  heading: { fontFamily: FONT_FAMILIES.bold, fontSize: 18, lineHeight: 24 },
+  body: { fontFamily: FONT_FAMILIES.medium, fontSize: 15, lineHeight: 22 },
+  bodyBold: { fontFamily: FONT_FAMILIES.bold, fontSize: 15, lineHeight: 20 },
+  caption: { fontFamily: FONT_FAMILIES.medium, fontSize: 13, lineHeight: 18 },
+  captionBold: { fontFamily: FONT_FAMILIES.bold, fontSize: 13, lineHeight: 18 },
+  label: {
+    fontFamily: FONT_FAMILIES.bold,
+    fontSize: 13,
+    lineHeight: 18,
+    letterSpacing: 0.4,
+    textTransform: 'uppercase',
+  },
+  cookStep: { fontFamily: FONT_FAMILIES.medium, fontSize: 24, lineHeight: 36 },
+  countdown: { fontFamily: FONT_FAMILIES.extraBold, fontSize: 30, lineHeight: 38 },
+});
+
+export type TextVariant = keyof typeof TEXT_STYLES;
