@@ -28,7 +28,7 @@ import type { ShoppingRepository } from '@domain/shopping/shopping-repository';
  * An action changes `items` at once and resolves when the change is stored. If the write fails, or the result is past
  * `SHOPPING_LIMITS`, the action rejects and its change alone is undone.
  */
-export interface ShoppingState {
+interface ShoppingState {
   /** In display order. An item that does not change keeps its identity. */
   readonly items: readonly ShoppingItem[];
   /** The title of each existing recipe that an item came from, by recipe id. */

@@ -1,5 +1,5 @@
 import { readAmount, skipUnitModifiers } from '@domain/quantities/read-amount';
-import { findUnit } from '@domain/quantities/units';
+import { UNIT_WORDS } from '@domain/quantities/units';
 
 import { FRUIT_PART_PREFIX, NOTE_START_WORDS, TRAILING_UNIT } from './ingredient-words';
 import { type LineAmount, splitLeadingAmount } from './leading-amount';
@@ -58,7 +58,8 @@ export function splitLineAmount(text: string): LineAmount {
 /** Splits "large garlic cloves" into the unit "large cloves" and the name "garlic". Returns null for other names. */
 export function splitTrailingUnit(name: string): { readonly unit: string; readonly name: string } | null {
   const unitStart = name.lastIndexOf(' ') + 1;
-  if (findUnit(name.slice(unitStart)) === null || !TRAILING_UNIT.test(name) || DIGIT.test(name)) return null;
+  if (!UNIT_WORDS.has(name.slice(unitStart).toLowerCase())) return null;
+  if (!TRAILING_UNIT.test(name) || DIGIT.test(name)) return null;
   const nameStart = skipUnitModifiers(name, 0);
   if (nameStart === unitStart) return null;
   return { unit: name.slice(0, nameStart) + name.slice(unitStart), name: name.slice(nameStart, unitStart - 1) };

@@ -10,9 +10,11 @@ import type { LineAmount } from './leading-amount';
 
 const NUMBER = '[1-9]\\d{0,3}(?: ?[¼-¾⅓⅔⅛]| [1-7]/[2-8]|\\.\\d\\d?)?|[1-7]/[2-8]|[¼-¾⅓⅔⅛]|0\\.[1-9]\\d?';
 const RANGE_END = '(?:(?:-|–| to )([1-9]\\d{0,2}))?';
-const SIZE = '(?:(\\([\\d.]{0,4}\\d [a-z]{1,10}\\)) )?';
+const SIZE = '(?:(?:\\(([\\d.]{0,4}\\d[ -][a-z]{1,10})\\)|(?<= )(?:x )?([1-9]\\d{0,2}(?:g|ml|-ounce))) )?';
 const SECOND_AMOUNT = `(?:/((?:${NUMBER})(?: ?oz| ?fl oz| pints?|lb(?: \\d\\d?oz)?))|( \\([^()]*\\)))?`;
 const NEXT_WORD = '(?: ([A-Za-z]+(?:-[a-z]+)*)(?= |,|$)|(?=,|$))';
+
+/** Groups: 1 the quantity, 2 and 3 its ends, 4 or 5 a size, 6 a word, 7 "7oz", 8 brackets, 9 the next word. */
 const PLAIN_START = new RegExp(`^((${NUMBER})${RANGE_END} ?)${SIZE}([A-Za-z]+)${SECOND_AMOUNT}${NEXT_WORD}`);
 
 /** Words that continue an amount, or make its number a size. */
@@ -33,8 +35,9 @@ function isUnitPartOfName(text: string, unitStart: number): boolean {
 export function splitPlainAmount(text: string): LineAmount | null {
   const match = PLAIN_START.exec(text);
   if (match === null) return null;
-  const { 1: quantityText = '', 2: minText = '', 3: maxText, 4: size = null, 5: word = '' } = match;
-  const { 6: secondAmount, 7: brackets = '', 8: nextWord = '' } = match;
+  const { 1: quantityText = '', 2: minText = '', 3: maxText, 4: sizeText = match[5], 6: word = '' } = match;
+  const { 7: secondAmount, 8: brackets = '', 9: nextWord = '' } = match;
+  const size = sizeText === undefined ? null : `(${sizeText})`;
   const quantity = parseNumber(minText) ?? 0;
   const quantityMax = maxText === undefined ? null : Number(maxText);
   if (quantityMax !== null && quantityMax <= quantity) return null;

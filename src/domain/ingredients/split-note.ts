@@ -26,6 +26,9 @@ const LOWER_CASE_WORD = /^[a-z]+$/;
 const FIRST_WORD = /[^ ,]*/y;
 const MAX_LIST_LENGTH = 6;
 
+/** Each boundary rescans the text before it, so their number is limited. */
+const MAX_BOUNDARY_COUNT = 20;
+
 const MODIFIERS = new Set([...LISTED_ADJECTIVES, ...SIZE_WORDS, ...ADVERBS, ...CONJUNCTIONS, 'optional']);
 const REMARK_WORDS = new Set([...PREPARATION_WORDS, ...ADVERBS, ...NOTE_START_WORDS]);
 
@@ -76,7 +79,9 @@ export function splitNote(text: string): NameAndNote {
   let bracketsStart = 0;
   let bracketsEnd = -Infinity;
   BOUNDARY.lastIndex = 0;
-  for (let match = BOUNDARY.exec(text); match !== null; match = BOUNDARY.exec(text)) {
+  for (let count = 0; count < MAX_BOUNDARY_COUNT; count++) {
+    const match = BOUNDARY.exec(text);
+    if (match === null) break;
     const { 0: boundary, index } = match;
     if (boundary === '(') {
       if (depth === 0 && index > bracketsEnd + 1) bracketsStart = index;

@@ -1,12 +1,13 @@
 import type { IngredientContent } from '@domain/ingredients/ingredient';
-import { findSecondAmounts } from '@domain/ingredients/second-amounts';
+import { splitTrailingUnit } from '@domain/ingredients/line-amount';
 import { getShoppingName } from '@domain/ingredients/shopping-name';
 import { readAmount, readUnit } from '@domain/quantities/read-amount';
 import { skipPattern } from '@domain/quantities/scan-text';
-import { skipLength, skipMeasures } from '@domain/quantities/skip-measures';
+import { skipLength } from '@domain/quantities/skip-measures';
 import { findUnit } from '@domain/quantities/units';
 
-import { createSizedUnit, type ShoppingAmount } from './shopping-amount';
+import { moveSizeToUnit } from './pack-size';
+import type { ShoppingAmount } from './shopping-amount';
 import { SHOPPING_LIMITS } from './shopping-limits';
 import { removeOuterBrackets } from './shopping-note';
 
@@ -21,43 +22,9 @@ export interface ShoppingEntry {
   readonly sourceRecipeIds: readonly string[];
 }
 
-const SIZE_START = /(?:[x×] ?)?\(?/iy;
-const SIZE_END = /(?: each)?\)?(?:,? |$)/iy;
-/** In a note, a size stands apart. In "2 tbsp liquid reserved" the amount belongs to the words after it. */
-const SIZE_NOTE = /^(?:\(|[\d.,]+ ?[a-z]+(?: each)?,)/i;
 const ADDITION_WORD = /(?:plus|and) |\+ ?/iy;
 const SAME_PRODUCT = /^(?:$|[,;)]| (?:more|extra|for|to)\b)/i;
 const LEADING_BRACKETS = /^\(([^()]*)\) /;
-
-/** Splits "(400 g), drained" and "x 400 g beans" after the weight or volume. Returns null for other text. */
-function splitSize(text: string): { readonly size: string; readonly rest: string } | null {
-  const sizeStart = skipPattern(SIZE_START, text, 0);
-  const sizeEnd = skipMeasures(text, sizeStart);
-  const restStart = skipPattern(SIZE_END, text, sizeEnd);
-  const consumedText = text.slice(0, restStart);
-  if (sizeEnd === sizeStart || skipLength(text, sizeStart) > sizeStart) return null;
-  if (consumedText.includes('(') !== consumedText.includes(')')) return null;
-  return { size: text.slice(sizeStart, sizeEnd), rest: text.slice(restStart) };
-}
-
-/** Moves the size of one pack or piece into the unit, because it decides what to buy and which amounts can be summed. */
-function moveSizeToUnit(ingredient: IngredientContent): IngredientContent {
-  const { quantity, unit } = ingredient;
-  const field = unit === null ? 'name' : 'note';
-  const parts = quantity === null ? null : splitSize(ingredient[field] ?? '');
-  if (parts === null) return ingredient;
-
-  const sizedIngredient = { ...ingredient, unit: createSizedUnit(parts.size, unit), [field]: parts.rest };
-  if (sizedIngredient.name === '' || sizedIngredient.unit.length > SHOPPING_LIMITS.unitLength) return ingredient;
-  // "4 (6 ounce) fillets" gives the size of each, and "8 (3 pounds) peaches" their total.
-  if (unit === null) return ingredient.name.startsWith('(') && parts.size.endsWith('s') ? ingredient : sizedIngredient;
-
-  if (!SIZE_NOTE.test(ingredient.note ?? '') && parts.rest !== '') return ingredient;
-  // In "2 sticks butter (225 g)" the weight is the total.
-  const [secondAmount] = findSecondAmounts(ingredient, 'note');
-  const isTotal = secondAmount !== undefined && secondAmount.start < parts.size.length;
-  return isTotal || readUnit(unit, 0)?.unit.dimension !== null ? ingredient : sizedIngredient;
-}
 
 /** A range counts as its upper end, and "pinch of salt" as one pinch. */
 function getMainAmount({ quantity, quantityMax, unit }: IngredientContent): ShoppingAmount {
@@ -102,7 +69,10 @@ function findLength(note: string): string {
 }
 
 /** Returns the entry for a recipe's ingredient. Preparation and the recipe's note are left out. */
-export function createRecipeEntry(ingredient: IngredientContent, recipeId: string): ShoppingEntry {
+export function createRecipeEntry(fields: IngredientContent, recipeId: string): ShoppingEntry {
+  // A row that was typed field by field may have "garlic cloves" as its name.
+  const isCount = fields.quantity !== null && fields.unit === null;
+  const ingredient = isCount ? { ...fields, ...splitTrailingUnit(fields.name) } : fields;
   const note = ingredient.note ?? '';
   const amounts = [...splitAmounts(moveSizeToUnit(ingredient)).amounts, ...findNoteAmounts(note)];
   return {

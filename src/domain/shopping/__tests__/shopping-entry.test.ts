@@ -22,6 +22,11 @@ describe('createRecipeEntry', () => {
     expect(formatRows(addRecipeLines([], [line]))).toEqual([expected]);
   });
 
+  it('finds the unit in a name that was typed into its own field', () => {
+    const entry = createRecipeEntry(buildIngredient({ quantity: 2, name: 'garlic cloves' }), 'soup');
+    expect(entry).toMatchObject({ name: 'garlic', amounts: [{ quantity: 2, unit: 'cloves' }] });
+  });
+
   it('raises a quantity that is scaled below the limit', () => {
     const { min } = SHOPPING_LIMITS.quantity;
     const entry = createRecipeEntry(buildIngredient({ quantity: min / 99, unit: 'g' }), 'soup');
