@@ -28,7 +28,7 @@ const ingredientLikeLines = fc
   .tuple(fc.tuple(fc.oneof(numbers, token), separators), fc.array(fc.tuple(token, separators), { maxLength: 7 }))
   .map(([start, rest]) => joinTokens([start, ...rest]).trim());
 
-const listWords = (text: string): string[] => text.toLowerCase().match(/\p{L}+/gu) ?? [];
+const listWords = (text: string): string[] => text.toLowerCase().match(/\p{Script=Latin}+|\p{Script=Han}/gu) ?? [];
 
 function expectValidResult(line: string) {
   const ingredient = parseIngredientLine(line);
