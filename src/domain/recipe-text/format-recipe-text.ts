@@ -5,7 +5,7 @@ import type { RecipeContent, StepContent } from '@domain/recipes/recipe-content'
 import type { Section } from './build-sections';
 import { FIELD_LABELS, formatLabelledText } from './field-labels';
 import { formatDurationText } from './format-duration-text';
-import { SHARED_TEXT_LAYOUT, STEP_MARKER } from './shared-text-layout';
+import { escapeHeadings, SHARED_TEXT_LAYOUT, STEP_MARKER } from './shared-text-layout';
 import { formatStepText } from './step-text';
 
 const { ingredientsHeading, stepsHeading, notesHeading, bullet, indent, sectionBreak, signature } = SHARED_TEXT_LAYOUT;
@@ -71,7 +71,7 @@ function formatSteps({ stepSections }: RecipeContent): string | null {
 export function formatRecipeText(content: RecipeContent): string {
   const paragraphs = [
     content.title,
-    content.description,
+    content.description && escapeHeadings(content.description),
     formatFields(content),
     formatIngredients(content),
     formatSteps(content),

@@ -12,6 +12,9 @@ const MAX_WRAP_WIDTH = 130;
 /** A comma, or a word that cannot end a sentence. */
 const OPEN_ENDING = /(?:[,(&]|\s(?:a|an|the|and|or|of|to|with|for|into|until|about|at|your))$/;
 
+/** A number, or brackets other than those that open a sentence, as in "(Optional) Add an egg". */
+const CASELESS_CONTINUATION = /^\d|^\((?![^()]*\) \p{Lu})/u;
+
 function hasOpenEnding(text: string): boolean {
   return OPEN_ENDING.test(text.slice(-8));
 }
@@ -56,7 +59,7 @@ function continuesSentence(line: TextLine, previousText: string, firstLine: Text
   const isLowerCase = startsWithLowerCase(line.text);
   const isAtWrapWidth = previousText.length >= MIN_WRAP_WIDTH && previousText.length <= MAX_WRAP_WIDTH;
   if (hasOpenEnding(previousText)) return isLowerCase || (isAtWrapWidth && !opensInstruction(line.text));
-  if (!isLowerCase && !/^[\d(]/.test(line.text)) return false;
+  if (!isLowerCase && !CASELESS_CONTINUATION.test(line.text)) return false;
   if (isListItem(firstLine) && isLowerCase) return !line.text.endsWith(':');
   // From an author who types no capitals, only a full stop shows that a line completes a sentence.
   if (startsWithLowerCase(firstLine.text) && (!endsSentence(line.text) || opensInstruction(line.text))) return false;

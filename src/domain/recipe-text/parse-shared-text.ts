@@ -9,7 +9,7 @@ import { FIELD_LABELS } from './field-labels';
 import { fitToLimits } from './fit-to-limits';
 import { parseDurationText } from './format-duration-text';
 import { isGreeting } from './free-text/find-title';
-import { SHARED_TEXT_LAYOUT, STEP_MARKER } from './shared-text-layout';
+import { SHARED_TEXT_LAYOUT, STEP_MARKER, unescapeHeadings } from './shared-text-layout';
 import { parseStepText } from './step-text';
 
 const { ingredientsHeading, stepsHeading, notesHeading, bullet, indent, sectionBreak, signature } = SHARED_TEXT_LAYOUT;
@@ -70,7 +70,7 @@ function parseIntroduction(
   const yieldText = popField(FIELD_LABELS.yieldText, cleanLine);
   const servingCount = popField(FIELD_LABELS.servings, parseServings);
   return {
-    description: convertEmptyToNull(joinParagraphs(remainingLines)),
+    description: convertEmptyToNull(unescapeHeadings(joinParagraphs(remainingLines))),
     source,
     prepMinutes,
     cookMinutes,

@@ -12,3 +12,15 @@ export const SHARED_TEXT_LAYOUT = {
 } as const;
 
 export const STEP_MARKER = /^\d+\. /;
+
+const { ingredientsHeading, stepsHeading, notesHeading } = SHARED_TEXT_LAYOUT;
+const HEADING_LINE = new RegExp(`^ *(?:${ingredientsHeading}|${stepsHeading}|${notesHeading}):? *$`, 'gim');
+
+/** Indents by one space each line of `description` that would be read as a heading. */
+export function escapeHeadings(description: string): string {
+  return description.replace(HEADING_LINE, ' $&');
+}
+
+export function unescapeHeadings(description: string): string {
+  return description.replace(HEADING_LINE, (line) => line.replace(/^ /, ''));
+}

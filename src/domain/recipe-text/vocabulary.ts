@@ -4,15 +4,16 @@ import { createWordSet } from '@domain/quantities/word-set';
 
 /** Verbs that open an instruction, in English, French, Spanish, Italian, Portuguese, Dutch, Swedish and Polish. */
 export const COOKING_VERBS = createWordSet(`
-  add adjust allow apply arrange assemble bake baste beat begin blanch blend blitz boil break bring broil brew brush carve
-  check chill chop chuck clean close coat combine continue cook cool cover crack crumble crush cut decorate deglaze dice
-  dip discard dissolve divide drain dredge drizzle drop dump dust eat enjoy feed fill finish flatten flip fold form freeze
-  fry garnish get give grab grate grease grill grind heat increase insert keep knead ladle lay layer leave let lift line
-  lower make marinate mash massage measure melt microwave mince mix move open pat peel pick place poach pop pour preheat
-  prepare press prick pull pulse punch push put reduce refrigerate reheat remove repeat reserve rest return rinse roast roll
-  rub run saute scald scatter scoop scrape seal sear season separate serve set shake shape shred sieve sift simmer skim slice
-  smash soak soften spoon spray spread sprinkle squeeze start steam steep stir store strain stuff take taste thaw throw
-  tip toast top toss transfer trim turn uncover use wait warm wash whip whisk wipe wrap
+  add adjust allow apply arrange assemble bake baste beat begin blanch blend blitz boil break brew bring broil brush
+  carve check chill chop chuck clean close coat combine continue cook cool cover crack crumble crush cut decorate
+  deglaze dice dip discard dissolve divide drain dredge drizzle drop dump dust eat enjoy feed fill finish flatten flip
+  fold form freeze fry garnish get give grab grate grease grill grind heat increase insert keep knead ladle lay layer
+  leave let lift line lower make marinate mash massage measure melt microwave mince mix move open pat peel pick place
+  poach pop pour preheat prepare press prick pull pulse punch push put reduce refrigerate reheat remove repeat reserve
+  rest return rinse roast roll rub run saute scald scatter scoop scrape seal sear season separate serve set shake
+  shape shred sieve sift simmer skim slice smash soak soften spoon spray spread sprinkle squeeze start steam steep
+  stew stir store strain stuff take taste thaw throw tip toast top toss transfer trim turn uncover use wait warm wash
+  whip whisk wipe wrap
   ajouter ajoutez battez battre chauffer coupez couper cuire enfourner enfournez eplucher epluchez faire faites
   incorporer laisser laissez melanger melangez mettez mettre prechauffer prechauffez servez servir verser versez
   agrega agregar anade anadir bate batir calentar calienta cocer cocina cocinar corta cortar deja dejar freir hornea

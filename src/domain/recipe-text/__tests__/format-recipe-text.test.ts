@@ -83,7 +83,7 @@ describe('pasting the text back', () => {
 
   it('gives the same recipe even where its text looks like markup, labels or headings', () => {
     const word = fc.constantFrom(
-      ...'Stir the sauce. crème 麻婆 🍅 1. 2 - • # *hot* _a_ [b](c) Ingredients Method: Notes Serves Tip: min ⏱'.split(
+      ...'Stir the sauce. crème 麻婆 🍅 1. 2 - • # *hot* _a_ [b](c) Ingredients METHOD NOTES Serves Tip: min ⏱'.split(
         ' ',
       ),
     );

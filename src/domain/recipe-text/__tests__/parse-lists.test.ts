@@ -73,6 +73,7 @@ describe('parseStepList', () => {
 
   it.each([
     ['warm the milk in a small pan over a very low heat', 'pour it over the oats.'],
+    ['Cook the courgettes over a low heat until soft', '(Optional) Add an egg'],
     ['Season the lamb with cumin, salt and a little oil,', 'Fry it in batches'],
   ])('does not join the instruction after %j', (...steps) => {
     expect(listStepLines(parseStepList(steps.join('\n')))).toEqual(steps);

@@ -1,7 +1,7 @@
 import maxBy from 'lodash/maxBy';
 
 import type { TextLine } from '../text-line';
-import { type LineScores, scoreLines } from './line-scores';
+import { isCaption, type ScoredLine, scoreLines } from './line-scores';
 import { type Block, isListPart, type Part } from './part-headings';
 
 export type LinesByPart = Readonly<Record<Part, readonly TextLine[]>>;
@@ -16,31 +16,34 @@ interface Path {
 const LIST_PARTS = ['ingredients', 'steps'] as const;
 
 /** Some recipes list each component's ingredients above its steps. One measured line among steps is not such a list. */
-const RETURN_TO_INGREDIENTS_PENALTY = 12;
+const RETURN_TO_INGREDIENTS_PENALTY = { atCaption: 7, elsewhere: 14 } as const;
+
 /** Few recipes have steps but no ingredients, whereas many descriptions have a line such as "Serve with rice." */
 const NO_INGREDIENTS_PENALTY = 2.5;
 
-function getTransitionPenalty(parts: readonly Part[], fromPart: Part, toPart: Part): number {
+/** Returns the cost of going from `fromPart` to `toPart` at `line`. */
+function getTransitionPenalty(parts: readonly Part[], fromPart: Part, toPart: Part, line: TextLine): number {
   const distance = parts.indexOf(toPart) - parts.indexOf(fromPart);
   if (distance >= 0) return distance > 1 ? NO_INGREDIENTS_PENALTY : 0;
-  return fromPart === 'steps' && toPart === 'ingredients' ? RETURN_TO_INGREDIENTS_PENALTY : Infinity;
+  if (fromPart !== 'steps' || toPart !== 'ingredients') return Infinity;
+  return isCaption(line) ? RETURN_TO_INGREDIENTS_PENALTY.atCaption : RETURN_TO_INGREDIENTS_PENALTY.elsewhere;
 }
 
-function extendBestPath(paths: readonly Path[], parts: readonly Part[], part: Part, scores: LineScores): Path {
-  const lineScore = isListPart(part) ? scores[part] : scores.prose;
+function extendBestPath(paths: readonly Path[], parts: readonly Part[], part: Part, line: ScoredLine): Path {
+  const lineScore = line.scores[isListPart(part) ? part : 'prose'];
   return paths
     .map((previous) => ({
       part,
-      score: previous.score - getTransitionPenalty(parts, previous.part, part) + lineScore,
+      score: previous.score - getTransitionPenalty(parts, previous.part, part, line) + lineScore,
       previous,
     }))
     .reduce((bestPath, path) => (path.score > bestPath.score ? path : bestPath));
 }
 
 /** Returns the part of each line that maximises the total score, with `parts` in order (the Viterbi algorithm). */
-function findBestParts(lineScores: readonly LineScores[], parts: readonly Part[]): Part[] {
+function findBestParts(lines: readonly ScoredLine[], parts: readonly Part[]): Part[] {
   let paths = parts.map((part): Path => ({ part, score: 0, previous: null }));
-  for (const scores of lineScores) paths = parts.map((part) => extendBestPath(paths, parts, part, scores));
+  for (const line of lines) paths = parts.map((part) => extendBestPath(paths, parts, part, line));
 
   const bestParts: Part[] = [];
   for (let path = maxBy(paths, 'score'); path?.previous; path = path.previous) bestParts.push(path.part);

@@ -8,6 +8,7 @@ import { isPurposePhrase } from '../ingredient-headings';
 import { isInstruction } from '../is-instruction';
 import { NUMBERED_STAGE } from '../step-headings';
 import {
+  countWords,
   endsSentence,
   hasSeveralSentences,
   isTitleCase,
@@ -23,12 +24,17 @@ import { parseFieldLine } from './field-lines';
 import { isGreeting } from './find-title';
 
 /** The evidence that a line is running text, an ingredient or a step. Only the differences matter. */
-export interface LineScores {
+interface LineScores {
   readonly prose: number;
   readonly ingredients: number;
   readonly steps: number;
 }
 
+export interface ScoredLine extends TextLine {
+  readonly scores: LineScores;
+}
+
+/** A line's scores are the sums over its features. The weights are tuned on real recipes without their headings. */
 const FEATURE_SCORES = {
   title: { prose: 8, ingredients: 0, steps: 0 },
   field: { prose: 2, ingredients: 0, steps: 0 },
@@ -63,9 +69,11 @@ const CLAUSE_BOUNDARY = /[,;:] | (?:and|you|can|should) /;
 /** Returns true when `text` has an ingredient's quantity or unit. */
 function hasAmount(text: string): boolean {
   if (startsWithQuantity(text)) return true;
-  if (listWords(text).length >= MIN_MANY_WORD_COUNT || isInstruction(text)) return false;
+  const wordCount = countWords(text);
+  if (wordCount > MAX_NOUN_PHRASE_WORD_COUNT || isInstruction(text)) return false;
   const { quantity, unit } = parseIngredientLine(text);
-  return quantity !== null || unit !== null;
+  // Sentences also start with a number word, as in "One of my favourite dishes".
+  return unit !== null || (quantity !== null && wordCount < MIN_MANY_WORD_COUNT);
 }
 
 /** Returns false when the first line of a text already belongs to a list. "3 Bean Salad" is a title. */
@@ -101,9 +109,11 @@ function hasIngredientQualifier(text: string): boolean {
   return listWords(text).some((word) => INGREDIENT_QUALIFIERS.has(word));
 }
 
-function isCaption({ text, marker }: TextLine): boolean {
+/** Returns true for a line that names a section of either list. */
+export function isCaption({ text, marker }: TextLine): boolean {
+  if (marker !== null) return marker === 'heading';
   const name = removeParentheses(text);
-  if (marker !== null || listWords(name).length >= MIN_MANY_WORD_COUNT) return false;
+  if (listWords(name).length >= MIN_MANY_WORD_COUNT) return false;
   return name.endsWith(':') || isPurposePhrase(name) || NUMBERED_STAGE.test(name) || ACTIVITY_CAPTION.test(name);
 }
 
@@ -115,7 +125,7 @@ function hasBareStepNumber(text: string): boolean {
 
 function listFeatures(line: TextLine, previousLine: TextLine | undefined, hasKnownVerbs: boolean): Feature[] {
   if (line.marker !== 'number' && parseFieldLine(line.text).length > 0) return ['field'];
-  if (line.marker === 'heading' || isCaption(line)) return ['sectionHeading'];
+  if (isCaption(line)) return ['sectionHeading'];
   if (line.marker === null && hasBareStepNumber(line.text)) return ['number', 'instruction'];
 
   const fullText = removeParentheses(line.text).trim();
@@ -128,7 +138,8 @@ function listFeatures(line: TextLine, previousLine: TextLine | undefined, hasKno
   const words = listWords(text);
 
   return compact<Feature>([
-    line.marker,
+    line.marker === 'bullet' && 'bullet',
+    line.marker === 'number' && 'number',
     isMeasured && 'amount',
     // In a language that the vocabulary lacks, every sentence seems to have no verb.
     startsWithNoun && (hasKnownVerbs || !endsSentence(text)) && 'nounPhrase',
@@ -145,12 +156,16 @@ function listFeatures(line: TextLine, previousLine: TextLine | undefined, hasKno
 }
 
 /** Scores each of `lines`. `isTextStart` says that they may open with a greeting and the recipe's title. */
-export function scoreLines(lines: readonly TextLine[], isTextStart: boolean): LineScores[] {
+export function scoreLines(lines: readonly TextLine[], isTextStart: boolean): ScoredLine[] {
   const hasKnownVerbs = lines.some(({ text }) => isInstruction(text));
   const titleIndex = isTextStart ? lines.findIndex(({ text }) => !isGreeting(text)) : -1;
   return lines.map((line, index) => {
-    if (index < titleIndex || (index === titleIndex && canBeTitle(line))) return FEATURE_SCORES.title;
-    const scores = listFeatures(line, lines[index - 1], hasKnownVerbs).map((feature) => FEATURE_SCORES[feature]);
-    return { prose: sumBy(scores, 'prose'), ingredients: sumBy(scores, 'ingredients'), steps: sumBy(scores, 'steps') };
+    const isOpening = index < titleIndex || (index === titleIndex && canBeTitle(line));
+    const features: Feature[] = isOpening ? ['title'] : listFeatures(line, lines[index - 1], hasKnownVerbs);
+    const sumScores = (key: keyof LineScores): number => sumBy(features, (feature) => FEATURE_SCORES[feature][key]);
+    return {
+      ...line,
+      scores: { prose: sumScores('prose'), ingredients: sumScores('ingredients'), steps: sumScores('steps') },
+    };
   });
 }
