@@ -5,6 +5,9 @@ import { NewerDatabaseVersionError } from '@domain/errors/errors';
 import { MIGRATIONS } from './migrations';
 import type { SqlConnection } from './sql-connection';
 
+/** Holds the search text of 5,000 recipes, all of which a search with few matches reads. The default is 2,000 KiB. */
+const MAX_CACHE_KIB = 16_384;
+
 type Operation<Result> = (connection: SqlConnection) => Promise<Result>;
 
 /**
@@ -39,7 +42,9 @@ async function prepareConnection(connection: SqlConnection): Promise<void> {
     throw new NewerDatabaseVersionError(`user_version is ${storedVersion}, expected at most ${MIGRATIONS.length}`);
   }
 
-  await connection.runScript('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+  await connection.runScript(
+    `PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA cache_size = -${MAX_CACHE_KIB}`,
+  );
   for (const [index, migration] of MIGRATIONS.entries()) {
     if (index < storedVersion) continue;
     await runInTransaction(connection, () => connection.runScript(`${migration} PRAGMA user_version = ${index + 1}`));

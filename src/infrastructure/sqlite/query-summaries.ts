@@ -11,6 +11,9 @@ const ORDER_CLAUSES: Record<SortOrder, string> = {
   lastCooked: 'lastCookedAt DESC, titleKey, rowid',
 };
 
+/** The recipe count up to which reading all of a tag's recipes is faster than scanning the sort index for them. */
+const RARE_TAG_MAX_RECIPE_COUNT = 200;
+
 interface SqlFragment {
   readonly sql: string;
   readonly parameters: readonly (string | number)[];
@@ -34,28 +37,50 @@ function buildRankConditions(searchTerms: readonly string[]): SqlFragment[][] {
   ];
 }
 
-function buildRankQuery(query: RecipeQuery, rankConditions: readonly SqlFragment[], rowLimit: number): SqlFragment {
-  const conditions = [...rankConditions];
-  if (query.isFavouritesOnly) conditions.unshift({ sql: 'isFavourite = 1', parameters: [] });
-  if (query.tagId !== null) {
-    conditions.unshift({ sql: 'id IN (SELECT recipeId FROM recipeTags WHERE tagId = ?)', parameters: [query.tagId] });
-  }
+/**
+ * SQLite has no statistics by tag, so the form of the condition selects the query plan. `IN` reads and sorts all of
+ * the tag's recipes, whereas `EXISTS` scans the sort index and stops at the page limit.
+ */
+async function buildTagCondition(connection: SqlConnection, tagId: string): Promise<SqlFragment> {
+  const excessRows = await connection.queryRows('SELECT 1 FROM recipeTags WHERE tagId = ? LIMIT 1 OFFSET ?', [
+    tagId,
+    RARE_TAG_MAX_RECIPE_COUNT,
+  ]);
+  const sql =
+    excessRows.length === 0
+      ? 'id IN (SELECT recipeId FROM recipeTags WHERE tagId = ?)'
+      : 'EXISTS (SELECT 1 FROM recipeTags WHERE recipeId = recipes.id AND tagId = ?)';
+  return { sql, parameters: [tagId] };
+}
+
+function buildRankQuery(conditions: readonly SqlFragment[], sortOrder: SortOrder, rowLimit: number): SqlFragment {
   return {
     sql: `SELECT * FROM (
       SELECT id, title, totalMinutes, isFavourite, cardColor, cardPattern FROM recipes
       WHERE ${conditions.map(({ sql }) => sql).join(' AND ') || 'TRUE'}
-      ORDER BY ${ORDER_CLAUSES[query.sortOrder]} LIMIT ?)`,
+      ORDER BY ${ORDER_CLAUSES[sortOrder]} LIMIT ?)`,
     parameters: [...conditions.flatMap(({ parameters }) => parameters), rowLimit],
   };
 }
 
+/** Returns one page of matches. Unless `candidateIds` is null, only the recipes with those ids are read. */
 export async function querySummaries(
   connection: SqlConnection,
   query: RecipeQuery,
   { offset, limit }: PageRange,
+  candidateIds: readonly string[] | null,
 ): Promise<RecipeSummary[]> {
-  const rankQueries = buildRankConditions(query.searchTerms).map((conditions) =>
-    buildRankQuery(query, conditions, offset + limit),
+  const filterConditions: SqlFragment[] = [];
+  if (candidateIds !== null) {
+    filterConditions.push({
+      sql: 'id IN (SELECT value FROM json_each(?))',
+      parameters: [JSON.stringify(candidateIds)],
+    });
+  }
+  if (query.isFavouritesOnly) filterConditions.push({ sql: 'isFavourite = 1', parameters: [] });
+  if (query.tagId !== null) filterConditions.push(await buildTagCondition(connection, query.tagId));
+  const rankQueries = buildRankConditions(query.searchTerms).map((rankConditions) =>
+    buildRankQuery([...filterConditions, ...rankConditions], query.sortOrder, offset + limit),
   );
   const rows = await connection.queryRows<Omit<RecipeSummary, 'isFavourite'> & { isFavourite: number }>(
     `SELECT page.*,

@@ -1,18 +1,20 @@
 import type { RecipeRepository } from '@domain/recipes/recipe-repository';
 
 import type { Database } from './database';
-import { querySummaries } from './query-summaries';
+import { createIncrementalSearch } from './incremental-search';
 import { readRecipes } from './read-recipes';
 import { upsertRecipe } from './write-recipes';
 
 export function createRecipeRepository(database: Database): RecipeRepository {
+  const searchSummaries = createIncrementalSearch();
+
   return {
     async findRecipe(recipeId) {
       const [recipe] = await database.runQueries((connection) => readRecipes(connection, [recipeId]));
       return recipe ?? null;
     },
 
-    listSummaries: (query, page) => database.runQueries((connection) => querySummaries(connection, query, page)),
+    listSummaries: (query, page) => database.runQueries((connection) => searchSummaries(connection, query, page)),
 
     saveRecipe: (recipe) =>
       database.runTransaction(async (connection) => {
