@@ -1,0 +1,33 @@
+import { DEFAULT_SETTINGS } from '@domain/settings/settings';
+import { createTestCoreServices, flushPromises } from '@test/support/test-core-services';
+
+it('stores the latest settings although an earlier write is slow', async () => {
+  const { settingsStore, device } = await createTestCoreServices();
+  const { updateSettings } = settingsStore.getState();
+  const { setItem } = device.keyValueStorage;
+  const slowWrite = Promise.withResolvers<void>();
+  jest.spyOn(device.keyValueStorage, 'setItem').mockImplementationOnce(async (key, value) => {
+    await slowWrite.promise;
+    await setItem(key, value);
+  });
+
+  const firstUpdate = updateSettings({ appearance: 'dark' });
+  await flushPromises();
+  const secondUpdate = updateSettings({ sortOrder: 'title' });
+  await flushPromises();
+  slowWrite.resolve();
+  await Promise.all([firstUpdate, secondUpdate]);
+
+  const { settings } = (await createTestCoreServices(device)).settingsStore.getState();
+  expect(settings).toEqual({ ...DEFAULT_SETTINGS, hasSeededTags: true, appearance: 'dark', sortOrder: 'title' });
+});
+
+it('applies a change at once and rejects if it cannot be stored', async () => {
+  const { settingsStore, device } = await createTestCoreServices();
+  jest.spyOn(device.keyValueStorage, 'setItem').mockRejectedValue(new Error('Injected write failure'));
+
+  const update = settingsStore.getState().updateSettings({ appearance: 'dark' });
+
+  expect(settingsStore.getState().settings.appearance).toBe('dark');
+  await expect(update).rejects.toThrow('Injected write failure');
+});
