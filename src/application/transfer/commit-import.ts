@@ -1,3 +1,5 @@
+import chunk from 'lodash/chunk';
+
 import type { ErrorReporter } from '@application/errors/error-store';
 import type { NotebookEvents } from '@application/notebook/notebook-events';
 import type { PhotoStorage } from '@application/photos/photo-storage';
@@ -37,6 +39,9 @@ type StoredPhotos = Map<PhotoReference, Photo>;
 
 const PHOTOS_END_PROGRESS = 0.75;
 const RECORDS_END_PROGRESS = 0.8;
+
+/** A phone deletes files synchronously. The interface draws during the queries that start each batch. */
+const BATCH_FILE_COUNT = 100;
 
 function applyChoice(source: ImportSource, { mode, recipeIndexes }: ImportChoice): ImportSource {
   if (mode === 'merge') {
@@ -147,6 +152,7 @@ export async function commitImport(
     await notebookEvents.publish('notebookImported');
     return { isCommitted: true, result };
   } finally {
-    await photoStorage.deleteUnreferencedFiles(replacedFileNames ?? listFileNames([...storedPhotos.values()]));
+    const unusedFileNames = replacedFileNames ?? listFileNames([...storedPhotos.values()]);
+    for (const batch of chunk(unusedFileNames, BATCH_FILE_COUNT)) await photoStorage.deleteUnreferencedFiles(batch);
   }
 }

@@ -33,7 +33,7 @@ export interface ImportSession {
   /** Leaves the phase idle if `redeliveryCheck` recognises the file. */
   readonly readFile: (uri: string, redeliveryCheck?: RedeliveryCheck) => Promise<void>;
   readonly confirmImport: (choice: ImportChoice) => Promise<void>;
-  /** Cancels running work and deletes the temporary files. The session reports no phase after this call. */
+  /** Cancels running work and deletes the temporary files. After this call, only `done` can be reported. */
   readonly close: () => Promise<void>;
 }
 
@@ -53,11 +53,22 @@ export function createImportSession(
   let runningWork = Promise.resolve();
 
   function setPhase(phase: ImportPhase): void {
-    if (!task.isCancelled()) onPhase(phase);
+    // A cancellation cannot undo a commit that has started, and the user must learn that the notebook has changed.
+    if (!task.isCancelled() || phase.status === 'done') onPhase(phase);
+  }
+
+  const releaseFiles = once(async () => {
+    await reader?.close().catch(reportError);
+    await temporaryFiles.deleteImportFiles().catch(reportError);
+  });
+
+  async function finishWork(phase: ImportPhase): Promise<void> {
+    if (phase.status !== 'preview') await releaseFiles();
+    setPhase(phase);
   }
 
   function runWork(operation: () => Promise<ImportPhase>): Promise<void> {
-    runningWork = operation().then(setPhase, (error: unknown) => setPhase({ status: 'failed', error }));
+    runningWork = operation().then(finishWork, (error: unknown) => finishWork({ status: 'failed', error }));
     return runningWork;
   }
 
@@ -127,11 +138,10 @@ export function createImportSession(
 
     confirmImport: (choice) => runWork(() => importRecipes(choice)),
 
-    close: once(async () => {
+    async close() {
       task.cancel();
       await runningWork;
-      await reader?.close().catch(reportError);
-      await temporaryFiles.deleteImportFiles().catch(reportError);
-    }),
+      await releaseFiles();
+    },
   };
 }

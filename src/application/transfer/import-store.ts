@@ -25,7 +25,10 @@ interface ImportState {
   readonly openFile: (uri: string, redeliveryCheck?: RedeliveryCheck) => Promise<void>;
   /** Does nothing outside the phase `preview`. Returns to that phase if it finds more damaged photos in a Hobnote ZIP. */
   readonly confirmImport: (choice: ImportChoice) => Promise<void>;
-  /** Returns to idle at once, cancels uncommitted work, deletes the temporary files and opens the next queued file. */
+  /**
+   * Returns to idle at once, cancels running work, deletes the temporary files and opens the next queued file.
+   * If the commit had already started, the phase becomes `done` and stays so until the next call.
+   */
   readonly closeImport: () => Promise<void>;
 }
 
@@ -49,6 +52,7 @@ export function createImportStore(dependencies: ImportDependencies & { documentP
 
     async function closeSession(closedSession: ImportSession | null): Promise<void> {
       await closedSession?.close();
+      if (get().phase.status === 'done') return;
       if (session === closedSession) session = null;
       await openNextFile();
     }

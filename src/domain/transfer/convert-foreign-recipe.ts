@@ -1,6 +1,4 @@
 import type { CardStyle } from '@domain/recipes/card-style';
-import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
-import { cleanLine, truncateText } from '@domain/text/clean-text';
 
 import type { ForeignRecipe } from './foreign-recipe';
 import type { PhotoReference, PortableRecipe } from './manifest';
@@ -32,9 +30,7 @@ export function convertForeignRecipe(
     createdAt: getCreationTimestamp(createdAt, timestamp),
     updatedAt: timestamp,
     lastCookedAt: null,
-    tags: tagNames
-      .map((name) => truncateText(cleanLine(name), RECIPE_LIMITS.tagNameLength))
-      .filter((name) => name !== ''),
+    tags: tagNames,
     coverPhotos,
     sections: [
       ...ingredientSections.map((section) => ({ ...section, kind: 'ingredient' as const })),

@@ -1,6 +1,6 @@
 import type { RecipeContent } from '@domain/recipes/recipe-content';
 
-/** A recipe from another app's file. `content` is within `RECIPE_LIMITS`. */
+/** A recipe from another app's file. `content` and `tagNames` are within `RECIPE_LIMITS`. */
 export interface ForeignRecipe {
   readonly kind: 'recipe';
   readonly content: RecipeContent;

@@ -49,13 +49,19 @@ const PHOTOS = v.pipe(
   v.maxLength(RECIPE_LIMITS.photoCount),
 );
 
-const INGREDIENT = v.object({
-  quantity: allowNull(createNumberSchema(RECIPE_LIMITS.quantity)),
-  quantityMax: allowNull(createNumberSchema(RECIPE_LIMITS.quantity)),
-  unit: allowNull(createTextSchema(RECIPE_LIMITS.unitLength)),
-  name: createTextSchema(RECIPE_LIMITS.ingredientNameLength),
-  note: allowNull(createTextSchema(RECIPE_LIMITS.ingredientNoteLength)),
-});
+const INGREDIENT = v.pipe(
+  v.object({
+    quantity: allowNull(createNumberSchema(RECIPE_LIMITS.quantity)),
+    quantityMax: allowNull(createNumberSchema(RECIPE_LIMITS.quantity)),
+    unit: allowNull(createTextSchema(RECIPE_LIMITS.unitLength)),
+    name: createTextSchema(RECIPE_LIMITS.ingredientNameLength),
+    note: allowNull(createTextSchema(RECIPE_LIMITS.ingredientNoteLength)),
+  }),
+  v.check(
+    ({ quantity, quantityMax }) => quantityMax === null || (quantity !== null && quantityMax > quantity),
+    'Expected quantityMax to be null or above quantity',
+  ),
+);
 
 const STEP = v.object({
   text: createTextSchema(RECIPE_LIMITS.stepTextLength),

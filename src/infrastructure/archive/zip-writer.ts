@@ -1,10 +1,9 @@
-import { buf as computeSignedCrc32 } from 'crc-32';
 import { Zip, type ZipInputFile } from 'fflate/browser';
 import clamp from 'lodash/clamp';
 
 import type { FileWriter } from '@domain/device/file-storage';
 
-import { concatenateBytes } from './concatenate-bytes';
+import { updateCrc32 } from './compute-crc32';
 import { COMPRESSION_METHODS } from './zip-format';
 
 interface EntryWriter {
@@ -31,7 +30,7 @@ export function createZipWriter(fileWriter: FileWriter, modificationTime: number
   const pendingChunks: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
     if (error !== null) throw error;
-    pendingChunks.push(chunk);
+    if (chunk.length > 0) pendingChunks.push(chunk);
   });
 
   function addEntry(filename: string, size: number, crc: number): ZipInputFile {
@@ -40,9 +39,8 @@ export function createZipWriter(fileWriter: FileWriter, modificationTime: number
     return entry;
   }
 
-  /** Joins the header, data and descriptor of an entry, because each write is a native call. */
-  function flushChunks(): Promise<void> {
-    return fileWriter.writeBytes(concatenateBytes(pendingChunks.splice(0)));
+  async function flushChunks(): Promise<void> {
+    for (const chunk of pendingChunks.splice(0)) await fileWriter.writeBytes(chunk);
   }
 
   function writeData(entry: ZipInputFile, bytes: Uint8Array, isFinal: boolean): Promise<void> {
@@ -58,7 +56,7 @@ export function createZipWriter(fileWriter: FileWriter, modificationTime: number
       return {
         writeBytes(bytes) {
           entry.size += bytes.length;
-          entry.crc = computeSignedCrc32(bytes, entry.crc);
+          entry.crc = updateCrc32(entry.crc, bytes);
           return writeData(entry, bytes, false);
         },
         finishEntry: () => writeData(entry, new Uint8Array(0), true),

@@ -1,77 +1,80 @@
-import type { Ingredient } from '@domain/ingredients/ingredient';
-import type { Photo } from '@domain/photos/photo';
-import type { Recipe, Step } from '@domain/recipes/recipe';
+import type { Recipe } from '@domain/recipes/recipe';
 
 import type { SqlConnection } from './sql-connection';
 
-type ChildFieldName = 'tagIds' | 'coverPhotos' | 'ingredientSections' | 'stepSections';
-type BooleanFieldName = 'hasServingCount' | 'isFavourite';
-type RecipeRow = Omit<Recipe, ChildFieldName | BooleanFieldName> & Record<BooleanFieldName, number>;
-
-interface SectionRow {
-  readonly id: string;
-  readonly kind: 'ingredient' | 'step';
-  readonly title: string | null;
+/** Returns the SQL of a JSON object that has a member for each of `columnNames` and each of `expressions`. */
+function selectObject(columnNames: readonly string[], expressions: Record<string, string> = {}): string {
+  const members = [...columnNames.map((name) => [name, name]), ...Object.entries(expressions)];
+  return `json_object(${members.map(([name, expression]) => `'${name}', ${expression}`).join(', ')})`;
 }
 
-const REQUESTED_IDS = '(SELECT value FROM json_each(?))';
-const REQUESTED_SECTION_IDS = `(SELECT id FROM sections WHERE recipeId IN ${REQUESTED_IDS})`;
+/** Returns the SQL of a JSON array that has `element` for each of `rows`, by position. */
+function selectArray(element: string, rows: string): string {
+  return `json((SELECT json_group_array(${element} ORDER BY position) FROM ${rows}))`;
+}
 
-/** Reads the recipes with `recipeIds`, in the order in which they were added. The caller holds the database mutex. */
+function selectBoolean(columnName: string): string {
+  return `json(iif(${columnName}, 'true', 'false'))`;
+}
+
+/** SQLite's JSON functions round a REAL to 15 digits, whereas `quote` prints as many as it takes to read it back. */
+function selectReal(columnName: string): string {
+  return `json(nullif(quote(${columnName}), 'NULL'))`;
+}
+
+const PHOTO = selectObject(['id', 'fileName', 'width', 'height', 'byteCount', 'crc32', 'createdAt']);
+
+const INGREDIENT = selectObject(['id', 'unit', 'name', 'note'], {
+  quantity: selectReal('quantity'),
+  quantityMax: selectReal('quantityMax'),
+});
+
+const STEP = selectObject(['id', 'text', 'timerSeconds'], {
+  photos: selectArray(PHOTO, 'photos WHERE stepId = steps.id'),
+});
+
+const INGREDIENT_SECTION = selectObject(['id', 'title'], {
+  ingredients: selectArray(INGREDIENT, 'ingredients WHERE sectionId = sections.id'),
+});
+
+const STEP_SECTION = selectObject(['id', 'title'], {
+  steps: selectArray(STEP, 'steps WHERE sectionId = sections.id'),
+});
+
+const RECIPE_COLUMNS = [
+  'id',
+  'title',
+  'description',
+  'source',
+  'notes',
+  'prepMinutes',
+  'cookMinutes',
+  'servings',
+  'yieldText',
+  'cardColor',
+  'cardPattern',
+  'createdAt',
+  'updatedAt',
+  'lastCookedAt',
+];
+
+const RECIPE = selectObject(RECIPE_COLUMNS, {
+  hasServingCount: selectBoolean('hasServingCount'),
+  isFavourite: selectBoolean('isFavourite'),
+  tagIds: selectArray('tagId', 'recipeTags WHERE recipeId = recipes.id'),
+  coverPhotos: selectArray(PHOTO, 'photos WHERE recipeId = recipes.id AND stepId IS NULL'),
+  ingredientSections: selectArray(INGREDIENT_SECTION, "sections WHERE recipeId = recipes.id AND kind = 'ingredient'"),
+  stepSections: selectArray(STEP_SECTION, "sections WHERE recipeId = recipes.id AND kind = 'step'"),
+});
+
+/**
+ * Reads the recipes with `recipeIds`, in the order in which they were added. The caller holds the database mutex.
+ * SQLite assembles each recipe as JSON, so one value crosses from native code instead of one for each column and row.
+ */
 export async function readRecipes(connection: SqlConnection, recipeIds: readonly string[]): Promise<Recipe[]> {
-  const parameters = [JSON.stringify(recipeIds)];
-
-  /** Runs `sql`, which selects a `parentId` column, and returns a function that looks up the rows of one parent. */
-  async function queryChildRows<Row>(sql: string): Promise<(parentId: string) => Row[]> {
-    const rowsByParentId = new Map<string, Row[]>();
-    const rows = await connection.queryRows<{ parentId: string }>(`${sql} ORDER BY parentId, position`, parameters);
-    for (const { parentId, ...row } of rows) {
-      const siblingRows = rowsByParentId.get(parentId) ?? [];
-      siblingRows.push(row as Row);
-      rowsByParentId.set(parentId, siblingRows);
-    }
-    return (parentId) => rowsByParentId.get(parentId) ?? [];
-  }
-
-  const recipeRows = await connection.queryRows<RecipeRow>(
-    `SELECT id, title, description, source, notes, prepMinutes, cookMinutes, servings, hasServingCount, yieldText,
-       isFavourite, cardColor, cardPattern, createdAt, updatedAt, lastCookedAt
-     FROM recipes WHERE id IN ${REQUESTED_IDS} ORDER BY rowid`,
-    parameters,
+  const rows = await connection.queryRows<{ json: string }>(
+    `SELECT ${RECIPE} AS json FROM recipes WHERE id IN (SELECT value FROM json_each(?)) ORDER BY rowid`,
+    [JSON.stringify(recipeIds)],
   );
-  const getSections = await queryChildRows<SectionRow>(
-    `SELECT recipeId AS parentId, id, kind, title FROM sections WHERE recipeId IN ${REQUESTED_IDS}`,
-  );
-  const getIngredients = await queryChildRows<Ingredient>(
-    `SELECT sectionId AS parentId, id, quantity, quantityMax, unit, name, note
-     FROM ingredients WHERE sectionId IN ${REQUESTED_SECTION_IDS}`,
-  );
-  const getSteps = await queryChildRows<Omit<Step, 'photos'>>(
-    `SELECT sectionId AS parentId, id, text, timerSeconds FROM steps WHERE sectionId IN ${REQUESTED_SECTION_IDS}`,
-  );
-  const getPhotos = await queryChildRows<Photo>(
-    `SELECT COALESCE(stepId, recipeId) AS parentId, id, fileName, width, height, byteCount, crc32, createdAt
-     FROM photos WHERE recipeId IN ${REQUESTED_IDS}`,
-  );
-  const getTags = await queryChildRows<{ tagId: string }>(
-    `SELECT recipeId AS parentId, tagId FROM recipeTags WHERE recipeId IN ${REQUESTED_IDS}`,
-  );
-
-  return recipeRows.map((row) => ({
-    ...row,
-    hasServingCount: row.hasServingCount === 1,
-    isFavourite: row.isFavourite === 1,
-    tagIds: getTags(row.id).map(({ tagId }) => tagId),
-    coverPhotos: getPhotos(row.id),
-    ingredientSections: getSections(row.id)
-      .filter(({ kind }) => kind === 'ingredient')
-      .map(({ id, title }) => ({ id, title, ingredients: getIngredients(id) })),
-    stepSections: getSections(row.id)
-      .filter(({ kind }) => kind === 'step')
-      .map(({ id, title }) => ({
-        id,
-        title,
-        steps: getSteps(id).map((step) => ({ ...step, photos: getPhotos(step.id) })),
-      })),
-  }));
+  return rows.map(({ json }) => JSON.parse(json) as Recipe);
 }

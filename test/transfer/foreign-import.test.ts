@@ -1,0 +1,116 @@
+import { gzipSync } from 'node:zlib';
+
+import { UnreadableFileError } from '@domain/errors/errors';
+import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
+import { buildZip, readExternalFile, writeExternalFile, type ZipFiles } from '@test/builders/archive-builders';
+import { createImageFile } from '@test/builders/image-builders';
+
+import {
+  confirmAllRecipes,
+  createTransferApp,
+  getPhase,
+  importFile,
+  listTitles,
+  readNotebook,
+  shareBackup,
+} from './transfer-app';
+
+function buildMelaRecipe(title: string, fields: object = {}) {
+  return JSON.stringify({ id: title, title, ingredients: '2 eggs', instructions: 'Whisk the eggs.', ...fields });
+}
+
+async function encodeImage(size?: { width: number; height: number }) {
+  return readExternalFile(await createImageFile(size)).toString('base64');
+}
+
+async function writeLibrary(files: ZipFiles) {
+  return writeExternalFile(await buildZip(files, 'DEFLATE'));
+}
+
+it('imports the content, tags, favourite mark and resized photo, and leaves no temporary file', async () => {
+  const app = await createTransferApp();
+  const images = [await encodeImage({ width: 4096, height: 64 })];
+  const recipe = buildMelaRecipe('Omelette', { categories: ['Breakfast', 'Eggs'], favorite: true, images });
+
+  const result = await importFile(app, await writeLibrary({ 'a.melarecipe': recipe }), 'merge');
+
+  expect(result).toMatchObject({ kind: 'foreign', skippedRecipes: [], lostPhotos: [] });
+  expect((await readNotebook(app)).recipes).toMatchObject([
+    {
+      title: 'Omelette',
+      isFavourite: true,
+      tagNames: ['breakfast', 'Eggs'],
+      coverPhotos: [{ width: 2048, height: 32 }],
+      ingredientSections: [{ ingredients: [{ quantity: 2, name: 'eggs' }] }],
+      stepSections: [{ steps: [{ text: 'Whisk the eggs.' }] }],
+    },
+  ]);
+  expect(await app.fileStorage.listFileNames('imports')).toEqual([]);
+});
+
+it('continues after a damaged recipe and an undecodable image, and reports both', async () => {
+  const app = await createTransferApp();
+  const image = await encodeImage();
+  const uri = await writeLibrary({
+    'Broken.melarecipe': '{"title": "Bro',
+    'Omelette.melarecipe': buildMelaRecipe('Omelette', { images: [image.slice(0, 40), image] }),
+    'Custard.melarecipe': buildMelaRecipe('Custard'),
+  });
+
+  const result = await importFile(app, uri, 'merge');
+
+  expect(result.skippedRecipes).toEqual([{ title: 'Broken', reason: 'unreadable' }]);
+  expect(result.lostPhotos).toEqual([{ recipeTitle: 'Omelette', photoCount: 1 }]);
+  expect(await listTitles(app)).toEqual(['Omelette', 'Custard']);
+  expect(await app.fileStorage.listFileNames('photos')).toHaveLength(1);
+});
+
+it('marks the recipes of a file that is imported again as identical', async () => {
+  const app = await createTransferApp();
+  const uri = await writeLibrary({
+    'a.melarecipe': buildMelaRecipe('Omelette', { images: [await encodeImage()] }),
+    'b.melarecipe': buildMelaRecipe('Custard'),
+  });
+  await app.openFile(uri);
+  await app.confirmImport({ mode: 'merge', recipeIndexes: [0] });
+  await app.closeImport();
+
+  await app.openFile(uri);
+
+  expect(getPhase(app, 'preview').preview.recipes).toEqual([
+    { title: 'Omelette', isIdentical: true },
+    { title: 'Custard', isIdentical: false },
+  ]);
+});
+
+it('previews a document that is not a ZIP', async () => {
+  const app = await createTransferApp();
+  const recipe = { uid: '1', name: 'Toast', ingredients: '1 slice bread', directions: 'Toast it.' };
+
+  await app.openFile(writeExternalFile(gzipSync(JSON.stringify(recipe))));
+  await confirmAllRecipes(app, 'merge');
+
+  expect(await listTitles(app)).toEqual(['Toast']);
+});
+
+it('refuses a file in which every recipe is skipped', async () => {
+  const app = await createTransferApp();
+
+  await app.openFile(
+    await writeLibrary({ 'a.melarecipe': buildMelaRecipe('', { ingredients: '', instructions: '' }) }),
+  );
+
+  expect(getPhase(app, 'failed').error).toBeInstanceOf(UnreadableFileError);
+});
+
+it('stores a recipe with too many images and a distant date so that its backup restores', async () => {
+  const app = await createTransferApp();
+  const images = Array(RECIPE_LIMITS.photoCount + 2).fill(await encodeImage());
+  const uri = writeExternalFile(buildMelaRecipe('Omelette', { images, date: 8e11 }));
+  expect((await importFile(app, uri, 'merge')).lostPhotos).toEqual([{ recipeTitle: 'Omelette', photoCount: 2 }]);
+
+  const target = await createTransferApp();
+  await importFile(target, await shareBackup(app), 'replace');
+
+  expect(await readNotebook(target)).toEqual(await readNotebook(app));
+});
