@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { UnreadableFileError } from '@domain/errors/errors';
+import { LimitExceededError, UnreadableFileError } from '@domain/errors/errors';
 import { removeInlineMarkup } from '@domain/recipe-text/inline-markup';
 import { assertTextSize, splitLines } from '@domain/recipe-text/split-lines';
 
@@ -17,8 +17,23 @@ export interface JsonFormat {
 
 export type JsonObject = Readonly<Record<string, unknown>>;
 
+const MAX_ARRAY_DEPTH = 4;
+const MAX_VALUE_COUNT = 5_000;
+
 export function isJsonObject(value: unknown): value is JsonObject {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+/**
+ * Returns the non-empty values of a property, which may hold one value or an array.
+ * Throws `LimitExceededError` if there are more than `MAX_VALUE_COUNT`.
+ */
+export function listValues(property: unknown): unknown[] {
+  const values = [property].flat(MAX_ARRAY_DEPTH);
+  if (values.length > MAX_VALUE_COUNT) {
+    throw new LimitExceededError(`The property has ${values.length} values, expected at most ${MAX_VALUE_COUNT}`);
+  }
+  return values.filter((value) => value !== undefined && value !== null && value !== '');
 }
 
 export function parseRecord<Schema extends v.GenericSchema>(schema: Schema, json: unknown): v.InferOutput<Schema> {
@@ -35,8 +50,7 @@ function replaceAppLinks(text: string): string {
 
 /** A list of `itemSchema`. A missing list is empty, and a lone item is a list of one. */
 export function createListSchema<Item>(itemSchema: v.GenericSchema<unknown, Item>): v.GenericSchema<unknown, Item[]> {
-  const wrapItem = (value: unknown): unknown[] => (value === '' ? [] : [value].flat());
-  return v.nullish(v.pipe(v.unknown(), v.transform(wrapItem), v.array(itemSchema)), []);
+  return v.nullish(v.pipe(v.unknown(), v.transform(listValues), v.array(itemSchema)), []);
 }
 
 /** A secondary field. A value of another type is ignored, so that it does not cost the whole recipe. */

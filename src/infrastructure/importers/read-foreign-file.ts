@@ -21,6 +21,7 @@ function decodeUtf8(bytes: Uint8Array): string | null {
 
 /**
  * Returns the recipes of another app's export, or null if `archive` is in no known format.
+ * Rejects with `UnreadableFileError` or `LimitExceededError` if the export as a whole is damaged, encrypted or too large.
  * `archive` must stay open until the last read of the library.
  */
 export async function readForeignArchive(archive: ZipArchive): Promise<ForeignLibrary | null> {

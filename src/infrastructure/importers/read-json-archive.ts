@@ -75,6 +75,9 @@ export async function readJsonArchive(archive: ZipArchive): Promise<ForeignLibra
   const entries = archive.entries.filter(({ name }) => !NON_JSON_ENTRY_NAME.test(name));
   const [namedEntries, otherEntries] = partition(entries, hasRecipeFileName);
   assertWithinLimit('recipeCount', namedEntries.length);
+  if (namedEntries.length > 0 && namedEntries.every(({ isEncrypted }) => isEncrypted)) {
+    throw new UnreadableFileError(`All ${namedEntries.length} recipe entries are encrypted`, { reason: 'encrypted' });
+  }
   const images = createArchiveImages(archive);
 
   for (const sampleEntry of [...namedEntries, ...sampleEntries(otherEntries)]) {

@@ -8,7 +8,7 @@ import type { RecipeContent } from '@domain/recipes/recipe-content';
 import type { ForeignLibrary, ForeignRecipe } from '@domain/transfer/foreign-recipe';
 
 /** Binary data, HTML, XML, RTF, PDF or damaged JSON. Their syntax would be read as ingredients and steps. */
-const OTHER_FORMAT = /\u0000|<(?:!doctype|html|body|\?xml)\b|^\s*(?:\[\s*)?\{\s*["\\]|^%PDF/i;
+const OTHER_FORMAT = /\u0000{2}|<(?:!doctype|html|body|\?xml)\b|^\s*(?:\[\s*)?\{\s*["\\]|^%PDF/i;
 
 const STAPLE_NAME = /\b(?:salt|pepper|oil|butter|sugar|flour|water|milk|eggs?|garlic|onions?|cheese|bread)\b/i;
 const MIN_PLAUSIBLE_INGREDIENT_RATIO = 0.25;

@@ -1,4 +1,4 @@
-import { DomUtils, parseDocument } from 'htmlparser2';
+import { DomUtils, ElementType, parseDocument } from 'htmlparser2';
 import partition from 'lodash/partition';
 import uniq from 'lodash/uniq';
 
@@ -32,8 +32,8 @@ function formatNutrition(elements: readonly HtmlElement[]): string {
   return elements
     .filter(({ attribs }) => attribs.itemprop?.startsWith('recipeNut') && attribs.content)
     .map(({ attribs: { itemprop = '', content = '' }, prev }) => {
-      const caption = prev === null ? '' : cleanLine(DomUtils.textContent(prev));
-      return /\d/.test(caption) && prev?.nodeType === 3 ? caption : `${itemprop.replace('recipeNut', '')}: ${content}`;
+      const caption = prev?.type === ElementType.Text ? cleanLine(prev.data) : '';
+      return /\d/.test(caption) ? caption : `${itemprop.replace('recipeNut', '')}: ${content}`;
     })
     .join('\n');
 }

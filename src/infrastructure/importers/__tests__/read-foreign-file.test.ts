@@ -27,6 +27,7 @@ describe('readForeignDocument', () => {
   it.each([
     ['Markdown', RECIPE_TEXT],
     ['a byte-order mark and CRLF', `\ufeff${RECIPE_TEXT.replaceAll('\n', '\r\n')}`],
+    ['a stray NUL', RECIPE_TEXT.replace('Slice', 'Sli\u0000ce')],
     ['text without headings', 'Leek soup\nServes 4\n2 leeks\n½ l stock\nSlice.\nSimmer.'],
   ])('reads %s', async (_name, text) => {
     expect(await readRecipe(text)).toMatchObject({
@@ -37,8 +38,13 @@ describe('readForeignDocument', () => {
     });
   });
 
-  it('reads JSON after a byte-order mark', async () => {
-    expect(await readTitles(`\ufeff${SCHEMA_JSON}`)).toEqual(['Leek soup']);
+  it.each([
+    ['a byte-order mark', `\ufeff${SCHEMA_JSON}`],
+    ['a leading comment', `// Exported\n${SCHEMA_JSON}`],
+    ['a code fence', ['```json', SCHEMA_JSON, '```'].join('\n')],
+    ['NaN', SCHEMA_JSON.replace('{', '{"recipeYield":NaN,')],
+  ])('reads JSON with %s', async (_name, text) => {
+    expect(await readTitles(text)).toEqual(['Leek soup']);
   });
 
   it.each([
@@ -49,6 +55,7 @@ describe('readForeignDocument', () => {
     ['a link', 'https://example.com/soup'],
     ['unrelated JSON', '{"name":"build","title":"Build","steps":[{"run":"make"}],"instructions":"Run it."}'],
     ['truncated JSON', buildMelaFile().slice(0, -10)],
+    ['a truncated image with escapes', `{"images":["${'abc\\/'.repeat(5_000_000)}`],
     ['deeply nested JSON', `${'['.repeat(5000)}${']'.repeat(5000)}`],
     ['a page without a Recipe', buildWebPage([{ '@type': 'Article' }], RECIPE_TEXT)],
     ['a truncated gzip file', buildPaprikaFile().slice(0, 30)],
@@ -130,6 +137,7 @@ describe('readForeignArchive', () => {
       'Wrong type.paprikarecipe': buildPaprikaFile({ ingredients: { leeks: 2 } }),
       'Pie/recipe.json': '{"@type":',
       'Long.melarecipe': buildMelaFile({ instructions: 'Stir. '.repeat(50_000) }),
+      'Many.crumb': buildCroutonFile({ tags: Array(5001).fill('Soup') }),
       'Blank.paprikarecipe': buildPaprikaFile({ name: '', ingredients: '', directions: null }),
       'Idea.melarecipe': '{"title":"Only a title"}',
       'Leek soup.paprikarecipe': buildPaprikaFile(),
@@ -140,10 +148,18 @@ describe('readForeignArchive', () => {
       'Wrong type (unreadable)',
       'Pie (unreadable)',
       'Long (tooLarge)',
+      'Many (tooLarge)',
       'Blank (empty)',
       'Only a title',
       'Leek soup',
     ]);
+  });
+
+  it('names encryption as the cause', async () => {
+    const archive = await openArchive(buildForeignZip({ 'a.crumb': buildCroutonFile() }));
+    const entries = archive.entries.map((entry) => ({ ...entry, isEncrypted: true }));
+
+    await expect(readForeignArchive({ ...archive, entries })).rejects.toMatchObject({ reason: 'encrypted' });
   });
 
   describe('with photos in separate entries', () => {

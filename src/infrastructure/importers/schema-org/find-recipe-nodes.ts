@@ -8,6 +8,10 @@ import { hasType } from './read-values';
 /** Bounds the recursion. A recipe in a list, in a page, in a graph is about 10 levels deep. */
 const MAX_DEPTH = 32;
 
+function isReference(node: JsonObject): boolean {
+  return Object.keys(node).every((key) => key.startsWith('@'));
+}
+
 function isRecipeNode(node: JsonObject): boolean {
   return hasType(node, 'Recipe') || ('recipeIngredient' in node && 'recipeInstructions' in node);
 }
@@ -24,20 +28,24 @@ export function findRecipeNodes(json: unknown): JsonObject[] {
     if (typeof value !== 'object' || value === null || depth > MAX_DEPTH) return;
     const isRecipe = !isInRecipe && isJsonObject(value) && isRecipeNode(value);
     if (isRecipe) recipeNodes.push(value);
-    if (isJsonObject(value) && value['@id'] && Object.keys(value).some((key) => !key.startsWith('@'))) {
+    if (isJsonObject(value) && value['@id'] && !isReference(value)) {
       nodesById.set(value['@id'], value);
     }
     for (const child of Object.values(value)) visitValue(child, depth + 1, isInRecipe || isRecipe);
   }
 
-  function resolveReference(value: unknown): unknown {
-    const isReference = isJsonObject(value) && Object.keys(value).every((key) => key.startsWith('@'));
-    return isReference ? (nodesById.get(value['@id']) ?? value) : value;
+  /** Resolves each id once, so that repeated references cannot multiply a long text. */
+  function resolveReferences(property: unknown): unknown {
+    const resolvedIds = new Set<unknown>();
+    const resolveValue = (value: unknown): unknown => {
+      if (!isJsonObject(value) || !isReference(value) || resolvedIds.has(value['@id'])) return value;
+      resolvedIds.add(value['@id']);
+      return nodesById.get(value['@id']) ?? value;
+    };
+    return Array.isArray(property) ? property.map(resolveValue) : resolveValue(property);
   }
 
   visitValue(json, 0, false);
   assertWithinLimit('recipeCount', recipeNodes.length);
-  return recipeNodes.map((node) =>
-    mapValues(node, (value) => (Array.isArray(value) ? value.map(resolveReference) : resolveReference(value))),
-  );
+  return recipeNodes.map((node) => mapValues(node, resolveReferences));
 }

@@ -6,8 +6,8 @@ import { listWords, removeTrailingColon } from '@domain/recipe-text/text-feature
 import { cleanLine } from '@domain/text/clean-text';
 
 import { convertHtmlToListLines } from '../html-text';
-import { isJsonObject, type JsonObject } from '../json-format';
-import { findLiteral, formatQuantity, hasType, listValues, readText } from './read-values';
+import { isJsonObject, type JsonObject, listValues } from '../json-format';
+import { findLiteral, formatQuantity, hasType, readText } from './read-values';
 
 /** A step's lines, and its name where that says more than they do. */
 interface Step {

@@ -8,9 +8,9 @@ import { formatDurationText } from '@domain/recipe-text/format-duration-text';
 import type { ForeignFields } from '../build-foreign-recipe';
 import { createRatingField, type ExtraField, NOTE_LABELS } from '../common-fields';
 import { decodeImage, isDataUri } from '../decode-image';
-import { isJsonObject, type JsonObject } from '../json-format';
+import { isJsonObject, type JsonObject, listValues } from '../json-format';
 import { readIngredientLines, readStepLines } from './read-lists';
-import { findLiteral, listValues, readNames, readText, readTexts } from './read-values';
+import { findLiteral, readNames, readText, readTexts } from './read-values';
 
 /** Returns the URLs of `property`. They are not decoded as HTML, where "&copy=1" would contain an entity. */
 function listUrls(property: unknown): string[] {

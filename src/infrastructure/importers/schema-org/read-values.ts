@@ -1,14 +1,7 @@
 import uniq from 'lodash/uniq';
 
 import { convertHtmlToText } from '../html-text';
-import { isJsonObject, type JsonObject } from '../json-format';
-
-const MAX_ARRAY_DEPTH = 4;
-
-/** Returns the values of a property. In JSON-LD any property may hold one value or an array. */
-export function listValues(property: unknown): unknown[] {
-  return [property].flat(MAX_ARRAY_DEPTH).filter((value) => value !== undefined && value !== null && value !== '');
-}
+import { isJsonObject, type JsonObject, listValues } from '../json-format';
 
 /** Accepts a type with a prefix, such as "schema:Recipe" or "https://schema.org/Recipe", in any letter case. */
 export function hasType(node: JsonObject, typeName: string): boolean {
