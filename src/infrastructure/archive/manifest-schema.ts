@@ -2,7 +2,7 @@ import sumBy from 'lodash/sumBy';
 import * as v from 'valibot';
 
 import { CARD_PATTERNS } from '@domain/recipes/card-style';
-import { type NumberRange, RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
+import { isInRange, type NumberRange, RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 import { SHOPPING_LIMITS } from '@domain/shopping/shopping-limits';
 import { cleanLine } from '@domain/text/clean-text';
 import type { ManifestHeader, ManifestRecipe } from '@domain/transfer/manifest';
@@ -14,21 +14,20 @@ function allowNull<Output>(schema: Schema<Output>): v.NullishSchema<Schema<Outpu
   return v.nullish(schema, null);
 }
 
-/** Removes U+0000, at which iOS truncates SQLite text. */
+// These schemas run for every row of every recipe. Interpreted, one predicate is much faster than a pipe.
+
 function createTextSchema(maxLength: number): Schema<string> {
-  return v.pipe(
-    v.string(),
-    v.maxLength(maxLength),
-    v.transform((text) => text.replaceAll('\0', '')),
-  );
+  const message = `Expected a string of at most ${maxLength} characters`;
+  return v.custom<string>((value) => typeof value === 'string' && value.length <= maxLength, message);
 }
 
-function createNumberSchema({ min, max }: NumberRange): Schema<number> {
-  return v.pipe(v.number(), v.minValue(min), v.maxValue(max));
+function createNumberSchema(range: NumberRange): Schema<number> {
+  const message = `Expected a number from ${range.min} to ${range.max}`;
+  return v.custom<number>((value) => typeof value === 'number' && isInRange(value, range), message);
 }
 
-function createIntegerSchema({ min, max }: NumberRange): Schema<number> {
-  return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
+function createIntegerSchema(range: NumberRange): Schema<number> {
+  return v.pipe(createNumberSchema(range), v.integer());
 }
 
 /** The database sorts timestamps as text, so each is converted to UTC with milliseconds. */

@@ -9,10 +9,16 @@ import { MANIFEST_SCHEMA, RECIPE_SCHEMA } from './manifest-schema';
 
 const VERSIONED_DOCUMENT = v.looseObject({ formatVersion: v.unknown() });
 
+/** iOS truncates SQLite text at U+0000. */
+function removeNullCharacters(_key: string, value: unknown): unknown {
+  return typeof value === 'string' ? value.replaceAll('\0', '') : value;
+}
+
 function parseJson(bytes: Uint8Array): unknown {
   try {
     // TextDecoder drops a byte-order mark. `fatal` refuses another encoding instead of garbling its accents.
-    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+    const text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    return JSON.parse(text, text.includes('\\u0000') ? removeNullCharacters : undefined);
   } catch (cause) {
     throw new UnreadableFileError('The manifest is not JSON in UTF-8', { cause, reason: 'invalidManifest' });
   }

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { createOverlayStore, OverlayContext, useOverlayState } from '@presentation/components/overlays/overlay-store';
 import { SheetHost } from '@presentation/components/overlays/sheet-host';
+import { useToastTimeout } from '@presentation/components/overlays/toast';
 import { useServices } from '@presentation/hooks/use-services';
 import { useSetting } from '@presentation/hooks/use-setting';
 import { RootNavigator } from '@presentation/navigation/root-navigator';
@@ -20,6 +21,7 @@ function AppLayers(): ReactNode {
   const isExporting = useStore(exportStore, (state) => state.progress !== null);
 
   useErrorToasts();
+  useToastTimeout();
   useTimerAnnouncements();
 
   useEffect(() => {

@@ -23,7 +23,7 @@ export const TEXT_STYLES = StyleSheet.create({
   heading: { fontFamily: FONT_FAMILIES.bold, fontSize: 18, lineHeight: 24 },
   body: { fontFamily: FONT_FAMILIES.medium, fontSize: 15, lineHeight: 22 },
   bodyBold: { fontFamily: FONT_FAMILIES.bold, fontSize: 15, lineHeight: 20 },
-  caption: { fontFamily: FONT_FAMILIES.medium, fontSize: 13, lineHeight: 18 },
+  caption: { fontFamily: FONT_FAMILIES.medium, fontSize: 13, lineHeight: 18, letterSpacing: 0.2 },
   captionBold: { fontFamily: FONT_FAMILIES.bold, fontSize: 13, lineHeight: 18 },
   label: {
     fontFamily: FONT_FAMILIES.bold,

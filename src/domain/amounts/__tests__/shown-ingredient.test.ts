@@ -110,8 +110,8 @@ describe('getShownIngredient', () => {
     expect(showLine('1 can beans (15 oz)', 'metric', 2)).toBe('2 cans beans (425 g)');
   });
 
-  it('keeps the dimension and the approximate size of any amount', () => {
-    fc.assert(
+  it('keeps the dimension and the approximate size of any amount', async () => {
+    await fc.assert(
       fc.property(
         fc.integer({ min: -300, max: 400 }).map((exponent) => 10 ** (exponent / 100)),
         fc.constantFrom(null, 1.01, 1.5, 4),
@@ -133,7 +133,7 @@ describe('getShownIngredient', () => {
     );
   });
 
-  it('shows a valid line for any name and note', () => {
+  it('shows a valid line for any name and note', async () => {
     const fragment = fc.constantFrom(...'1|0|250|½|/|.|,|-| | (|)|g|oz|lb| cup| plus |İ|milk'.split('|'));
     const text = fc.oneof(fc.string({ unit: fragment }), fc.string({ unit: 'binary' }));
     const fields = fc.record({
@@ -142,7 +142,7 @@ describe('getShownIngredient', () => {
       name: text,
       note: text,
     });
-    fc.assert(
+    await fc.assert(
       fc.property(fields, fc.constantFrom(...UNIT_SYSTEMS), (ingredientFields, unitSystem) => {
         const shown = getShownIngredient(buildIngredient(ingredientFields), { scaleFactor: 1.5, unitSystem });
         expect(formatIngredientLine(shown)).not.toMatch(/NaN|Infinity|undefined/);

@@ -115,9 +115,9 @@ describe('getStepTextSegments', () => {
     expect(annotateText(expected, 'metric', 2)).toBe(expected);
   });
 
-  it('keeps any text intact and adds only valid annotations', () => {
+  it('keeps any text intact and adds only valid annotations', async () => {
     const fragment = fc.constantFrom(...'1|0|350|½|/|.|,|-| | (|)|g|oz|lb| cup|°|C|F| to |half a| of|İ|\n'.split('|'));
-    fc.assert(
+    await fc.assert(
       fc.property(
         fc.oneof(fc.string({ unit: fragment, size: 'medium' }), fc.string({ unit: 'binary' })),
         fc.record({ scaleFactor: fc.constantFrom(1 / 99, 1, 2, 99), unitSystem: fc.constantFrom(...UNIT_SYSTEMS) }),

@@ -72,9 +72,9 @@ describe('findTimerDurations', () => {
     expect(findMinutes(text)).toEqual(expected);
   });
 
-  it('returns only valid timer lengths for any text', () => {
+  it('returns only valid timer lengths for any text', async () => {
     const fragment = fc.constantFrom(...'1|0|25|½|/|.|,|-| | to | and |half|an |min|hours|s|h|分|İ'.split('|'));
-    fc.assert(
+    await fc.assert(
       fc.property(fc.oneof(fc.string({ unit: fragment }), fc.string({ unit: 'binary' })), (text) => {
         const invalidDurations = findTimerDurations(text).filter(
           (seconds) => !Number.isInteger(seconds) || !isInRange(seconds, RECIPE_LIMITS.timerSeconds),

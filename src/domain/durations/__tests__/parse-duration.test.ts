@@ -33,10 +33,10 @@ describe('parseDurationField', () => {
     expect(parseDurationField(text)).toBeNull();
   });
 
-  it('returns null or whole seconds for any text', () => {
+  it('returns null or whole seconds for any text', async () => {
     const fragment = fc.constantFrom(...'P|PT|T|H|M|S|D|W|Y|0|1|30|9999|.|,|:|-|/| '.split('|'));
     const isoText = fc.string({ unit: fragment, maxLength: 6 }).map((text) => `P${text}`);
-    fc.assert(
+    await fc.assert(
       fc.property(fc.oneof(isoText, fc.string({ unit: fragment }), fc.string({ unit: 'binary' })), (text) => {
         expect(String(parseDurationField(text))).toMatch(/^(?:null|\d+)$/);
       }),

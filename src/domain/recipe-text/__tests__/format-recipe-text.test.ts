@@ -81,7 +81,7 @@ describe('pasting the text back', () => {
     expect(parseRecipe(`Here you go!\n\n${text}`).title).toBe(SOUP.title);
   });
 
-  it('gives the same recipe even where its text looks like markup, labels or headings', () => {
+  it('gives the same recipe even where its text looks like markup, labels or headings', async () => {
     const word = fc.constantFrom(
       ...'Stir the sauce. crème 麻婆 🍅 1. 2 - • # *hot* _a_ [b](c) Ingredients METHOD NOTES Serves Tip: min ⏱'.split(
         ' ',
@@ -126,6 +126,6 @@ describe('pasting the text back', () => {
         expect(actual).toMatchObject({ ...expected, ingredients: listIngredientLines(ingredientSections) });
       },
     );
-    fc.assert(property, { seed: 7, numRuns: 500 });
+    await fc.assert(property, { seed: 7, numRuns: 500 });
   });
 });

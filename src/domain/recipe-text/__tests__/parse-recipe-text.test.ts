@@ -171,7 +171,7 @@ describe('other text', () => {
   });
 });
 
-it('keeps every word and leaves no row empty, in any order of lines', () => {
+it('keeps every word and leaves no row empty, in any order of lines', async () => {
   const template = fc.constantFrom(
     ...['Ingredients', '## Method', 'Notes', 'Tips', '---', '', 'Step 2', '1', 'Serves 4', 'Shared from Hobnote'],
     ...['@', '# @', '## @', '**@**', '@:', '- @', '  @', '1. @', '2 g @', 'Stir the @.', 'Hi @,', 'Note: @'],
@@ -189,5 +189,5 @@ it('keeps every word and leaves no row empty, in any order of lines', () => {
     expect([recipe.title, ...recipe.ingredients, ...recipe.steps]).not.toContain('');
     expect(recipe.title.length).toBeLessThanOrEqual(RECIPE_LIMITS.titleLength);
   });
-  fc.assert(property, { seed: 7, numRuns: 500 });
+  await fc.assert(property, { seed: 7, numRuns: 500 });
 });

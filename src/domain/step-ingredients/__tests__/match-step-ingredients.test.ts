@@ -123,12 +123,12 @@ describe('createStepIngredientMatcher', () => {
     expect(createStepIngredientMatcher(buildRecipe())('missing')).toEqual([]);
   });
 
-  it('returns distinct ingredients for any text', () => {
+  it('returns distinct ingredients for any text', async () => {
     const fragment = fc.constantFrom(
       ...'oil |olive |and |or |of |pepper |white |egg |(|, |1 |constructor |玉'.split('|'),
     );
     const text = fc.oneof(fc.string({ unit: fragment }), fc.string({ unit: 'binary' }));
-    fc.assert(
+    await fc.assert(
       fc.property(text, fc.uniqueArray(text), (stepText, names) => {
         const matchedNames = matchNames(stepText, names);
         expect(matchedNames).toEqual([...new Set(matchedNames)]);

@@ -1,12 +1,12 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CONTENT_COLUMN, SPACING } from '@presentation/theme/tokens';
 
 import { Section } from './section';
 
-export interface RowListGroup<Row> {
+interface RowListGroup<Row> {
   /** Null for rows without a label. A group without rows is not shown. */
   readonly title: string | null;
   readonly rows: readonly Row[];
@@ -16,11 +16,14 @@ type Entry<Row> =
   | { readonly kind: 'label'; readonly title: string; readonly count: number }
   | { readonly kind: 'row'; readonly row: Row };
 
+export type RowListRef<Row> = FlashListRef<Entry<Row>>;
+
 interface Props<Row> {
   readonly groups: readonly RowListGroup<Row>[];
   readonly getRowKey: (row: Row) => string;
   readonly renderRow: (row: Row) => ReactNode;
   readonly header?: ReactNode;
+  readonly ref?: Ref<RowListRef<Row>>;
 }
 
 function listEntries<Row>({ title, rows }: RowListGroup<Row>): Entry<Row>[] {
@@ -34,9 +37,10 @@ function listEntries<Row>({ title, rows }: RowListGroup<Row>): Entry<Row>[] {
 export const FIXED_SCROLL_OFFSET: FlashListProps<unknown>['maintainVisibleContentPosition'] = { disabled: true };
 
 /** A virtualised column of rows in labelled groups. */
-export function RowList<Row>({ groups, getRowKey, renderRow, header }: Props<Row>): ReactNode {
+export function RowList<Row>({ groups, getRowKey, renderRow, header, ref }: Props<Row>): ReactNode {
   return (
     <FlashList
+      ref={ref}
       data={groups.flatMap(listEntries)}
       keyExtractor={(entry) => (entry.kind === 'row' ? getRowKey(entry.row) : entry.title)}
       getItemType={(entry) => entry.kind}

@@ -8,23 +8,29 @@ import { AppText } from '../base/app-text';
 import { TextButton } from '../controls/text-button';
 import { useOverlays, useOverlayState } from './overlay-store';
 
-/** Shows the current toast if `layer` is the topmost one. */
-export function Toast({ layer }: { readonly layer: 'screen' | 'sheet' }): ReactNode {
-  const styles = useStyles();
+/** Hides each toast after its time. It is called once, so that a change of screen does not restart the time. */
+export function useToastTimeout(): void {
   const { hideToast } = useOverlays();
-  const toast = useOverlayState((state) => (state.isSheetOpen === (layer === 'sheet') ? state.toast : null));
+  const toast = useOverlayState((state) => state.toast);
 
   useEffect(() => {
     if (toast === null) return undefined;
     const timeout = setTimeout(hideToast, toast.action === undefined ? MOTION.toastMs : MOTION.actionToastMs);
     return () => clearTimeout(timeout);
   }, [toast, hideToast]);
+}
+
+/** Shows the current toast if `layer` is the topmost one. */
+export function Toast({ layer }: { readonly layer: 'screen' | 'sheet' }): ReactNode {
+  const styles = useStyles();
+  const { hideToast } = useOverlays();
+  const toast = useOverlayState((state) => (state.isSheetOpen === (layer === 'sheet') ? state.toast : null));
 
   if (toast === null) return null;
   const { message, action } = toast;
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, action === undefined && styles.untouchable]}>
       <View style={styles.toast}>
         <AppText color="background" numberOfLines={4} style={styles.message}>
           {message}
@@ -46,6 +52,7 @@ export function Toast({ layer }: { readonly layer: 'screen' | 'sheet' }): ReactN
 
 const useStyles = createStylesHook((colors) => ({
   container: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  untouchable: { pointerEvents: 'none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

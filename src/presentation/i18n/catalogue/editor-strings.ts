@@ -104,7 +104,7 @@ export const validationStrings = {
   timer: 'Use whole minutes and seconds, from 5 seconds to 24 hours.',
   singleQuantity: 'Use one number, like 2 or 1½.',
   quantity: {
-    invalid: 'Write the quantity like 2, 1.5, 1 1/2 or 2-3.',
+    invalid: 'Write the quantity like 2, 1.5, 3/4, 1½ or 2-3.',
     ambiguous: 'That could mean two amounts. Write it like 1.25 or 1250.',
     outOfRange: 'Use a quantity above 0 and up to 1,000,000.',
   },

@@ -5,7 +5,7 @@ import { useServices } from '@presentation/hooks/use-services';
 import { formatErrorMessage } from '@presentation/i18n/error-messages';
 import { strings } from '@presentation/i18n/strings';
 
-export function AddItemField(): ReactNode {
+export function AddItemField({ onAdd }: { readonly onAdd: () => void }): ReactNode {
   const { shoppingStore } = useServices();
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
@@ -15,6 +15,7 @@ export function AddItemField(): ReactNode {
     // The field clears at once, so that the next item can be typed while this one is stored.
     setText('');
     setError(undefined);
+    onAdd();
     shoppingStore
       .getState()
       .addText(text)

@@ -1,13 +1,14 @@
 import partition from 'lodash/partition';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { formatShoppingList } from '@domain/shopping/format-shopping-item';
+import type { ShoppingItem } from '@domain/shopping/shopping-item';
 import { Chip } from '@presentation/components/controls/chip';
 import { IconButton } from '@presentation/components/controls/icon-button';
 import { MessageView } from '@presentation/components/layout/message-view';
-import { RowList } from '@presentation/components/layout/row-list';
+import { RowList, type RowListRef } from '@presentation/components/layout/row-list';
 import { Screen } from '@presentation/components/layout/screen';
 import { TabHeader } from '@presentation/components/layout/screen-header';
 import { ConfirmSheet } from '@presentation/components/overlays/confirm-sheet';
@@ -25,6 +26,7 @@ export function ShoppingScreen(): ReactNode {
   const items = useStore(shoppingStore, (state) => state.items);
   const { openSheet } = useOverlays();
   const removeItems = useRemoveItems();
+  const listRef = useRef<RowListRef<ShoppingItem>>(null);
   const [checkedItems, uncheckedItems] = partition(items, (item) => item.checked);
 
   function confirmClearAll(): void {
@@ -51,7 +53,7 @@ export function ShoppingScreen(): ReactNode {
           )}
         </TabHeader>
         <View style={styles.controls}>
-          <AddItemField />
+          <AddItemField onAdd={() => listRef.current?.scrollToOffset({ offset: 0 })} />
           {items.length > 0 && (
             <View style={styles.clearButtons}>
               {checkedItems.length > 0 && (
@@ -66,6 +68,7 @@ export function ShoppingScreen(): ReactNode {
         <MessageView icon="cart-outline" title={strings.shopping.empty} help={strings.shopping.emptyHelp} />
       ) : (
         <RowList
+          ref={listRef}
           groups={[
             { title: strings.shopping.toBuy, rows: uncheckedItems },
             { title: strings.shopping.checked, rows: checkedItems },
