@@ -23,7 +23,10 @@ function checkBundle(platform: 'android' | 'ios'): void {
   console.log(`${platform}: ${byteCount} bytes, ${sources.length} modules`);
 
   assert.ok(sources.includes('/index.ts'), `The ${platform} source map does not list /index.ts`);
-  assert.deepEqual(sources.filter((source) => NON_SHIPPING_SOURCE.test(source)), []);
+  assert.deepEqual(
+    sources.filter((source) => NON_SHIPPING_SOURCE.test(source)),
+    [],
+  );
   assert.ok(byteCount < MAX_BUNDLE_BYTE_COUNT, `byteCount is ${byteCount}, expected below ${MAX_BUNDLE_BYTE_COUNT}`);
 }
 

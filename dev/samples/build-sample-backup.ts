@@ -52,5 +52,5 @@ export async function buildSampleBackup(): Promise<Blob> {
   for (const [index, { dish }] of SAMPLE_RECIPES.entries()) {
     if (dish !== undefined) entries[`photos/${index}.jpg`] = await drawDish(dish);
   }
-  return new Blob([zipSync(entries, { level: 0 }) as Uint8Array<ArrayBuffer>]);
+  return new Blob([zipSync(entries, { level: 0 })]);
 }

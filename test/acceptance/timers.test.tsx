@@ -14,7 +14,9 @@ it('check 9: a 10-second timer delivers a notification after 10 seconds on a loc
   expect(device.timerAlerts.getDeliveredAlerts()).toEqual([]);
 
   device.clock.skipTime(1_000);
-  expect(device.timerAlerts.getDeliveredAlerts()).toMatchObject([{ title: 'Spinach · step 1', body: 'Your timer is done. Blanch.' }]);
+  expect(device.timerAlerts.getDeliveredAlerts()).toMatchObject([
+    { title: 'Spinach · step 1', body: 'Your timer is done. Blanch.' },
+  ]);
 });
 
 it('check 9: with permission denied, the timer runs in the app and the banner explains', async () => {

@@ -4,11 +4,21 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildZip, writeExternalFile } from '@test/builders/archive-builders';
 import { launchApp, launchWithRecipes } from '@test/support/render-app';
-import { listCardTitles, listCheckboxLabels, listShownPhotoPaths, openTab, pressButtons, runAndFlush } from '@test/support/screen-actions';
+import {
+  listCardTitles,
+  listCheckboxLabels,
+  listShownPhotoPaths,
+  openTab,
+  pressButtons,
+  runAndFlush,
+} from '@test/support/screen-actions';
 import { createTestDevice } from '@test/support/test-device';
 
 it('check 11: Replace brings back every recipe, photo, tag and shopping item of a backup', async () => {
-  const { device } = await launchWithRecipes({ title: 'Dal', tags: ['weeknight'], lines: ['200 g lentils'], photoCount: 1 }, { title: 'Toast' });
+  const { device } = await launchWithRecipes(
+    { title: 'Dal', tags: ['weeknight'], lines: ['200 g lentils'], photoCount: 1 },
+    { title: 'Toast' },
+  );
   const expectedPhoto = fs.readFileSync(listShownPhotoPaths()[0]);
   await pressButtons('Dal', 'Add to shopping list', 'Add 1 item', 'Back');
   await openTab('Settings');

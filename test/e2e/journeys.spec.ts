@@ -1,7 +1,16 @@
 import { expect, test } from '@playwright/test';
 import sharp from 'sharp';
 
-import { downloadFile, dragElement, findControl, findText, openApp, openAppWithSamples, pickFile, pressButtons } from './page-actions';
+import {
+  downloadFile,
+  dragElement,
+  findControl,
+  findText,
+  openApp,
+  openAppWithSamples,
+  pickFile,
+  pressButtons,
+} from './page-actions';
 
 test('a recipe with a photo survives a reload, is found by search and scales', async ({ page }, testInfo) => {
   const photoPath = testInfo.outputPath('photo.jpg');

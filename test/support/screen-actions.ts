@@ -54,9 +54,19 @@ export async function pickLibraryPhoto(device: TestDevice, buttonName = 'Add cov
 
 /** Sends a whole gesture whose last update and end carry `event`. */
 export function performGesture(testId: string, event: Record<string, number>): Promise<void> {
-  const events = [{ state: State.BEGAN }, { state: State.ACTIVE }, { state: State.ACTIVE, ...event }, { state: State.END, ...event }];
+  const events = [
+    { state: State.BEGAN },
+    { state: State.ACTIVE },
+    { state: State.ACTIVE, ...event },
+    { state: State.END, ...event },
+  ];
   const origin = { translationX: 0, translationY: 0, velocityX: 0, velocityY: 0, scale: 1 };
-  return runAndFlush(() => fireGestureHandler(getByGestureTestId(testId), events.map((fields) => ({ ...origin, ...fields }))));
+  return runAndFlush(() =>
+    fireGestureHandler(
+      getByGestureTestId(testId),
+      events.map((fields) => ({ ...origin, ...fields })),
+    ),
+  );
 }
 
 function getLabel(element: { props: Record<string, string> }): string {

@@ -4,9 +4,9 @@ import type { ColorName } from '@presentation/theme/colors';
 import { createStylesHook } from '@presentation/theme/theme-context';
 import { RADII, SIZES, SPACING } from '@presentation/theme/tokens';
 
+import { Touchable, type TouchableProps } from './touchable';
 import { AppText } from '../base/app-text';
 import { Icon, type IconName } from '../base/icon';
-import { Touchable, type TouchableProps } from './touchable';
 
 const TEXT_COLORS = {
   primary: 'onPrimary',

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { createStylesHook, getSurfaceStyle } from '@presentation/theme/theme-context';
 import { RADII, SIZES, SPACING } from '@presentation/theme/tokens';
 
-import { Icon } from '../base/icon';
 import { Touchable, type TouchableProps } from './touchable';
+import { Icon } from '../base/icon';
 
 interface Props extends Omit<TouchableProps, 'style'> {
   readonly label: string;

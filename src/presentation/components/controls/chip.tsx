@@ -4,9 +4,9 @@ import type { ColorName } from '@presentation/theme/colors';
 import { createStylesHook, getSurfaceStyle } from '@presentation/theme/theme-context';
 import { RADII, SPACING } from '@presentation/theme/tokens';
 
+import { Touchable, type TouchableProps } from './touchable';
 import { AppText } from '../base/app-text';
 import { Icon, type IconName } from '../base/icon';
-import { Touchable, type TouchableProps } from './touchable';
 
 interface Props extends TouchableProps {
   readonly label: string;

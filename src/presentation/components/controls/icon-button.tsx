@@ -4,8 +4,8 @@ import type { ColorName } from '@presentation/theme/colors';
 import { createStylesHook, getSurfaceStyle } from '@presentation/theme/theme-context';
 import { RADII } from '@presentation/theme/tokens';
 
-import { Icon, type IconName } from '../base/icon';
 import { Touchable, type TouchableProps } from './touchable';
+import { Icon, type IconName } from '../base/icon';
 
 interface Props extends TouchableProps {
   readonly label: string;

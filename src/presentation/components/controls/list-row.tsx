@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '@presentation/theme/tokens';
 
+import { Touchable, type TouchableProps } from './touchable';
 import { AppText } from '../base/app-text';
 import { Icon, type IconName } from '../base/icon';
-import { Touchable, type TouchableProps } from './touchable';
 
 interface Props extends Omit<TouchableProps, 'style'> {
   readonly label: string;

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import type { Selection } from '@presentation/hooks/use-selection';
 import { strings } from '@presentation/i18n/strings';
 
-import { AppText } from '../base/app-text';
 import { TextButton } from './text-button';
+import { AppText } from '../base/app-text';
 
 export function SelectionHeader<Key>({ selection }: { readonly selection: Selection<Key> }): ReactNode {
   const { selectedKeys, totalCount, toggleAll } = selection;

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import type { ColorName } from '@presentation/theme/colors';
 import { SPACING } from '@presentation/theme/tokens';
 
-import { AppText } from '../base/app-text';
 import { Touchable, type TouchableProps } from './touchable';
+import { AppText } from '../base/app-text';
 
 interface Props extends Omit<TouchableProps, 'style'> {
   readonly label: string;

@@ -7,10 +7,10 @@ import type { Ingredient } from '@domain/ingredients/ingredient';
 import type { Recipe } from '@domain/recipes/recipe';
 import { useServices } from '@presentation/hooks/use-services';
 
-import { CheckRow } from '../controls/check-row';
 import { IngredientText } from './ingredient-text';
 import { SubsectionTitle } from './subsection-title';
 import { useAmountView, useCookingProgress } from './use-amount-view';
+import { CheckRow } from '../controls/check-row';
 
 interface RowProps {
   readonly recipe: Recipe;

@@ -5,9 +5,9 @@ import type { Recipe } from '@domain/recipes/recipe';
 import { useServices } from '@presentation/hooks/use-services';
 import { strings } from '@presentation/i18n/strings';
 
+import { useAmountView } from './use-amount-view';
 import { Notice } from '../base/notice';
 import { TextButton } from '../controls/text-button';
-import { useAmountView } from './use-amount-view';
 
 /** Marks a scaled recipe, and resets it with one tap. */
 export function ScaleNotice({ recipe }: { readonly recipe: Recipe }): ReactNode {

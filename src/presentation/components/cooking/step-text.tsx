@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { getStepTextSegments } from '@domain/amounts/step-text-segments';
 import { FONT_FAMILIES, type TextVariant } from '@presentation/theme/typography';
 
-import { AppText } from '../base/app-text';
 import { useAmountView } from './use-amount-view';
+import { AppText } from '../base/app-text';
 
 interface Props {
   readonly recipeId: string;

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '@presentation/theme/tokens';
 
-import { IconButton } from '../controls/icon-button';
 import { FieldError } from './field-error';
 import { TextField, type TextFieldProps } from './text-field';
+import { IconButton } from '../controls/icon-button';
 
 interface Props extends TextFieldProps {
   readonly buttonLabel: string;

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { strings } from '@presentation/i18n/strings';
 import { RADII, SIZES, SPACING } from '@presentation/theme/tokens';
 
+import { TextField } from './text-field';
 import { Icon } from '../base/icon';
 import { IconButton } from '../controls/icon-button';
-import { TextField } from './text-field';
 
 interface Props {
   readonly label: string;

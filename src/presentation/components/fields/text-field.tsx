@@ -12,8 +12,8 @@ import { createStylesHook, useColors } from '@presentation/theme/theme-context';
 import { RADII, SIZES, SPACING } from '@presentation/theme/tokens';
 import { TEXT_STYLES } from '@presentation/theme/typography';
 
-import { AppText } from '../base/app-text';
 import { FieldError } from './field-error';
+import { AppText } from '../base/app-text';
 
 export interface TextFieldProps extends TextInputProps {
   readonly label: string;

@@ -6,9 +6,9 @@ import { APPEARANCES, type Settings } from '@domain/settings/settings';
 import { useSetting } from '@presentation/hooks/use-setting';
 import { strings } from '@presentation/i18n/strings';
 
-import { ListRow } from '../controls/list-row';
 import { MenuSheet } from './menu-sheet';
 import { useOverlays } from './overlay-store';
+import { ListRow } from '../controls/list-row';
 
 type ChoiceKey = 'sortOrder' | 'appearance' | 'unitSystem';
 

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 
 import { strings } from '@presentation/i18n/strings';
 
+import { useOverlays } from './overlay-store';
+import { Sheet } from './sheet';
 import { AppText } from '../base/app-text';
 import { Button } from '../controls/button';
 import { ButtonRow } from '../controls/button-row';
-import { useOverlays } from './overlay-store';
-import { Sheet } from './sheet';
 
 interface Props {
   readonly title: string;

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 
 import { useServices } from '@presentation/hooks/use-services';
 
+import { useOverlays } from './overlay-store';
+import { Sheet } from './sheet';
 import type { IconName } from '../base/icon';
 import { ListRow } from '../controls/list-row';
 import { RowGroup } from '../layout/row-group';
-import { useOverlays } from './overlay-store';
-import { Sheet } from './sheet';
 
 interface MenuSheetProps {
   readonly title: string;

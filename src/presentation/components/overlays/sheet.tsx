@@ -9,10 +9,10 @@ import { strings } from '@presentation/i18n/strings';
 import { createStylesHook } from '@presentation/theme/theme-context';
 import { RADII, SPACING } from '@presentation/theme/tokens';
 
+import { useOverlays } from './overlay-store';
 import { AppText } from '../base/app-text';
 import { getSwipeDirection } from '../base/swipe-direction';
 import { IconButton } from '../controls/icon-button';
-import { useOverlays } from './overlay-store';
 
 interface Props {
   readonly title: string;

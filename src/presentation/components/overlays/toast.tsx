@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { createStylesHook } from '@presentation/theme/theme-context';
 import { CONTENT_COLUMN, MOTION, RADII, SHADOWS, SIZES, SPACING } from '@presentation/theme/tokens';
 
+import { useOverlays, useOverlayState } from './overlay-store';
 import { AppText } from '../base/app-text';
 import { TextButton } from '../controls/text-button';
-import { useOverlays, useOverlayState } from './overlay-store';
 
 /** Hides each toast after its time. It is called once, so that a change of screen does not restart the time. */
 export function useToastTimeout(): void {

@@ -5,9 +5,9 @@ import { strings } from '@presentation/i18n/strings';
 import { createStylesHook } from '@presentation/theme/theme-context';
 import { COVER_ASPECT_RATIO, RADII, SIZES } from '@presentation/theme/tokens';
 
+import { PhotoImage } from './photo-image';
 import { Touchable } from '../controls/touchable';
 import { ScrollingRow } from '../layout/rows';
-import { PhotoImage } from './photo-image';
 
 interface Props {
   readonly photos: readonly Photo[];

@@ -7,10 +7,10 @@ import { createStylesHook, getSurfaceStyle } from '@presentation/theme/theme-con
 import { COVER_ASPECT_RATIO, RADII, SHADOWS, SIZES, SPACING } from '@presentation/theme/tokens';
 import { TEXT_STYLES } from '@presentation/theme/typography';
 
+import { CardPatternView } from './card-pattern-view';
 import { AppText } from '../base/app-text';
 import { Icon } from '../base/icon';
 import { PhotoImage } from '../photos/photo-image';
-import { CardPatternView } from './card-pattern-view';
 
 const TITLE_LINE_COUNT = 2;
 

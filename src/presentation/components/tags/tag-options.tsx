@@ -4,10 +4,10 @@ import type { Tag } from '@domain/tags/tag';
 import { foldText } from '@domain/text/fold-text';
 import { strings } from '@presentation/i18n/strings';
 
+import { useTagCounts } from './use-tag-counts';
 import { AppText } from '../base/app-text';
 import { ListRow } from '../controls/list-row';
 import { RowGroup } from '../layout/row-group';
-import { useTagCounts } from './use-tag-counts';
 
 /** The list is not virtualised. The search field reaches the tags past this count. */
 const MAX_OPTION_COUNT = 200;

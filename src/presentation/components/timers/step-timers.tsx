@@ -11,8 +11,8 @@ import { formatDuration } from '@presentation/i18n/format-time';
 import { strings } from '@presentation/i18n/strings';
 import { RADII, SIZES, SPACING } from '@presentation/theme/tokens';
 
-import { Button } from '../controls/button';
 import { TimerPill } from './timer-pill';
+import { Button } from '../controls/button';
 
 interface Props {
   readonly recipeId: string;

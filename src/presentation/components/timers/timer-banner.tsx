@@ -11,14 +11,14 @@ import { isShowingRecipe, useStackNavigation } from '@presentation/navigation/ro
 import { createStylesHook } from '@presentation/theme/theme-context';
 import { CONTENT_COLUMN, RADII, SPACING } from '@presentation/theme/tokens';
 
+import { AlertProblemNotice } from './alert-problem-notice';
+import { CountdownText, TimerStatusText } from './countdown-text';
+import { TimersSheet } from './timers-sheet';
 import { AppText } from '../base/app-text';
 import { Icon } from '../base/icon';
 import { IconButton } from '../controls/icon-button';
 import { Touchable } from '../controls/touchable';
 import { useOverlays } from '../overlays/overlay-store';
-import { AlertProblemNotice } from './alert-problem-notice';
-import { CountdownText, TimerStatusText } from './countdown-text';
-import { TimersSheet } from './timers-sheet';
 
 function TimerBar({ timer, otherCount }: { readonly timer: StepTimer; readonly otherCount: number }): ReactNode {
   const styles = useStyles();

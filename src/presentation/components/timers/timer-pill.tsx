@@ -7,10 +7,10 @@ import { strings } from '@presentation/i18n/strings';
 import { createStylesHook, getSurfaceStyle } from '@presentation/theme/theme-context';
 import { SPACING } from '@presentation/theme/tokens';
 
+import { CountdownText, TimerStatusText } from './countdown-text';
 import { Chip } from '../controls/chip';
 import { IconButton } from '../controls/icon-button';
 import { WrappingRow } from '../layout/rows';
-import { CountdownText, TimerStatusText } from './countdown-text';
 
 /** A started timer: large digits with its controls. */
 export function TimerPill({ timer }: { readonly timer: StepTimer }): ReactNode {

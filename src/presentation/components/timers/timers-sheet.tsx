@@ -7,13 +7,13 @@ import { strings } from '@presentation/i18n/strings';
 import { formatTimerName } from '@presentation/i18n/timer-text';
 import { SPACING } from '@presentation/theme/tokens';
 
+import { AlertProblemNotice } from './alert-problem-notice';
+import { TimerPill } from './timer-pill';
 import { AppText } from '../base/app-text';
 import { Icon } from '../base/icon';
 import { Touchable } from '../controls/touchable';
 import { useOverlays } from '../overlays/overlay-store';
 import { Sheet } from '../overlays/sheet';
-import { AlertProblemNotice } from './alert-problem-notice';
-import { TimerPill } from './timer-pill';
 
 export function TimersSheet({ onOpenRecipe }: { readonly onOpenRecipe: (recipeId: string) => void }): ReactNode {
   const timers = useStore(useServices().timerStore, (state) => state.timers);

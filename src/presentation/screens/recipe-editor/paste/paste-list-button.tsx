@@ -5,10 +5,10 @@ import { useOverlays } from '@presentation/components/overlays/overlay-store';
 import { useServices } from '@presentation/hooks/use-services';
 import { strings } from '@presentation/i18n/strings';
 
-import { useEditor } from '../form/editor-context';
-import type { ListKind } from '../sections/list-kinds';
 import { getRowCountError, getTextLengthError } from './paste-limits';
 import { PasteSheet } from './paste-sheet';
+import { useEditor } from '../form/editor-context';
+import type { ListKind } from '../sections/list-kinds';
 
 export function PasteListButton<Row>({ kind }: { readonly kind: ListKind<Row> }): ReactNode {
   const { generateId } = useServices();

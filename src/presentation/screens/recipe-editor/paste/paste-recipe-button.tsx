@@ -10,10 +10,10 @@ import { useServices } from '@presentation/hooks/use-services';
 import { strings } from '@presentation/i18n/strings';
 import { SIZES } from '@presentation/theme/tokens';
 
-import { useEditor } from '../form/editor-context';
-import { RECIPE_OWNER_ID } from '../form/recipe-form-schema';
 import { getRowCountError, getTextLengthError } from './paste-limits';
 import { PasteSheet } from './paste-sheet';
+import { useEditor } from '../form/editor-context';
+import { RECIPE_OWNER_ID } from '../form/recipe-form-schema';
 
 /** Fills the form from pasted text, or at once from `sharedText`, which another app has sent. */
 export function PasteRecipeButton({ sharedText }: { readonly sharedText: string | undefined }): ReactNode {

@@ -15,13 +15,13 @@ import { useServices } from '@presentation/hooks/use-services';
 import { strings } from '@presentation/i18n/strings';
 import { SPACING } from '@presentation/theme/tokens';
 
-import { useEditor } from '../form/editor-context';
-import { FormField } from '../form/form-field';
-import { getQuantityError } from '../form/recipe-form-schema';
 import { INGREDIENT_LIST } from './list-kinds';
 import { RowLayout } from './row-layout';
 import { type RowEditorProps, useRowActions } from './use-row-actions';
 import { useSections } from './use-sections';
+import { useEditor } from '../form/editor-context';
+import { FormField } from '../form/form-field';
+import { getQuantityError } from '../form/recipe-form-schema';
 
 /** Widths at the default text size. */
 const FIELD_WIDTHS = { quantity: 58, unit: 64, minName: 100 };

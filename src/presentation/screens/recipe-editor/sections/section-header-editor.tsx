@@ -8,10 +8,10 @@ import { strings } from '@presentation/i18n/strings';
 import { SPACING } from '@presentation/theme/tokens';
 import { FONT_FAMILIES } from '@presentation/theme/typography';
 
-import { useEditor } from '../form/editor-context';
-import { FormField } from '../form/form-field';
 import type { ListKind } from './list-kinds';
 import { useSections } from './use-sections';
+import { useEditor } from '../form/editor-context';
+import { FormField } from '../form/form-field';
 
 interface Props<Row> {
   readonly kind: ListKind<Row>;

@@ -10,12 +10,12 @@ import { strings } from '@presentation/i18n/strings';
 import { createStylesHook, getSurfaceStyle } from '@presentation/theme/theme-context';
 import { RADII, SPACING } from '@presentation/theme/tokens';
 
-import type { FormErrors } from '../form/recipe-form-schema';
-import { PasteListButton } from '../paste/paste-list-button';
 import type { ListKind } from './list-kinds';
 import { SectionHeaderEditor } from './section-header-editor';
 import type { RowEditorProps } from './use-row-actions';
 import { useSections } from './use-sections';
+import type { FormErrors } from '../form/recipe-form-schema';
+import { PasteListButton } from '../paste/paste-list-button';
 
 interface Props<Row> {
   readonly kind: ListKind<Row>;

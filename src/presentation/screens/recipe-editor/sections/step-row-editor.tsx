@@ -10,13 +10,13 @@ import { PhotoThumbnails } from '@presentation/components/photos/photo-thumbnail
 import { strings } from '@presentation/i18n/strings';
 import { SPACING } from '@presentation/theme/tokens';
 
-import { useEditor } from '../form/editor-context';
-import { FormField } from '../form/form-field';
-import { usePhotoMenus } from '../photos/use-photo-menus';
 import { STEP_LIST } from './list-kinds';
 import { RowLayout } from './row-layout';
 import { TimerFields } from './timer-fields';
 import { type RowEditorProps, useRowActions } from './use-row-actions';
+import { useEditor } from '../form/editor-context';
+import { FormField } from '../form/form-field';
+import { usePhotoMenus } from '../photos/use-photo-menus';
 
 export const StepRowEditor = memo(function StepRowEditor({
   row,

@@ -13,11 +13,11 @@ import { MenuItem, MenuSheet } from '@presentation/components/overlays/menu-shee
 import { useOverlays } from '@presentation/components/overlays/overlay-store';
 import { strings } from '@presentation/i18n/strings';
 
+import type { ListKind } from './list-kinds';
+import { useSections } from './use-sections';
 import { useEditor } from '../form/editor-context';
 import { listFormFields } from '../form/field-order';
 import type { FieldErrors } from '../form/recipe-form-schema';
-import type { ListKind } from './list-kinds';
-import { useSections } from './use-sections';
 
 export interface RowEditorProps<Row> {
   readonly row: Row;

@@ -4,8 +4,8 @@ import { useOverlays } from '@presentation/components/overlays/overlay-store';
 import { useServices } from '@presentation/hooks/use-services';
 import { strings } from '@presentation/i18n/strings';
 
-import { useEditor } from '../form/editor-context';
 import type { ListKind } from './list-kinds';
+import { useEditor } from '../form/editor-context';
 
 interface SectionsAccess<Row> {
   readonly getSections: () => Sections<Row>;
