@@ -21,7 +21,7 @@ interface LicensedPackage {
   readonly name: string;
   readonly version: string;
   readonly licence: string;
-  readonly text: string;
+  readonly paragraphs: readonly string[];
 }
 
 function readJsonFile<Output>(filePath: string, schema: v.GenericSchema<unknown, Output>): Output {
@@ -49,31 +49,34 @@ function listDirectDirectories(): string[] {
 }
 
 /** Joins the lines of each paragraph, so that the text wraps to the screen and rewrapped copies compare equal. */
-function unwrapParagraphs(text: string): string {
+function splitParagraphs(text: string): string[] {
   return text
     .trim()
     .split(/\n\s*\n/)
-    .map((paragraph) => paragraph.trim().replace(/\s+/g, ' '))
-    .join('\n\n');
+    .map((paragraph) => paragraph.trim().replace(/\s+/g, ' '));
 }
 
 function readPackage(directory: string): LicensedPackage {
   const { name, version, license } = readJsonFile(path.join(directory, 'package.json'), MANIFEST_SCHEMA);
-  const texts = fs
+  const paragraphs = fs
     .readdirSync(directory)
     .filter((fileName) => LICENCE_FILE_PATTERN.test(fileName))
     .sort()
-    .map((fileName) => unwrapParagraphs(fs.readFileSync(path.join(directory, fileName), 'utf8')));
-  const text = texts.join('\n\n') || `The authors publish this package under the ${license} licence.`;
-  return { name, version, licence: license, text };
+    .flatMap((fileName) => splitParagraphs(fs.readFileSync(path.join(directory, fileName), 'utf8')));
+  if (paragraphs.length === 0) paragraphs.push(`The authors publish this package under the ${license} licence.`);
+  return { name, version, licence: license, paragraphs };
 }
 
 const directories = new Set([...listDirectDirectories(), ...listBundledDirectories(process.argv[2] ?? 'dist')]);
 const licensedPackages = [...directories]
   .map(readPackage)
   .sort((first, second) => first.name.localeCompare(second.name, 'en'));
-const texts = [...new Set(licensedPackages.map(({ text }) => text))];
-const packages = licensedPackages.map(({ text, ...fields }) => ({ ...fields, textIndex: texts.indexOf(text) }));
+// Most licences differ only in their copyright line, so each paragraph is stored once.
+const uniqueParagraphs = [...new Set(licensedPackages.flatMap(({ paragraphs }) => paragraphs))];
+const packages = licensedPackages.map(({ paragraphs, ...fields }) => ({
+  ...fields,
+  paragraphIndexes: paragraphs.map((paragraph) => uniqueParagraphs.indexOf(paragraph)),
+}));
 
-fs.writeFileSync(OUTPUT_PATH, `${JSON.stringify({ packages, texts }, null, 2)}\n`);
-console.log(`Wrote ${OUTPUT_PATH} (${packages.length} packages, ${texts.length} texts)`);
+fs.writeFileSync(OUTPUT_PATH, `${JSON.stringify({ packages, paragraphs: uniqueParagraphs }, null, 2)}\n`);
+console.log(`Wrote ${OUTPUT_PATH} (${packages.length} packages, ${uniqueParagraphs.length} paragraphs)`);

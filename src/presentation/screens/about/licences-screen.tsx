@@ -15,11 +15,11 @@ import { strings } from '@presentation/i18n/strings';
 export function LicencesScreen(): ReactNode {
   const { openSheet } = useOverlays();
 
-  function showLicence(packageName: string, textIndex: number): void {
+  function showLicence(packageName: string, paragraphIndexes: readonly number[]): void {
     openSheet(
       <Sheet title={packageName}>
         <AppText variant="caption" selectable>
-          {licences.texts[textIndex]}
+          {paragraphIndexes.map((index) => licences.paragraphs[index]).join('\n\n')}
         </AppText>
       </Sheet>,
     );
@@ -31,13 +31,13 @@ export function LicencesScreen(): ReactNode {
       <RowList
         groups={[{ title: strings.about.libraries, rows: licences.packages }]}
         getRowKey={({ name, version }) => `${name}@${version}`}
-        renderRow={({ name, version, licence, textIndex }) => (
+        renderRow={({ name, version, licence, paragraphIndexes }) => (
           <RowGroup>
             <ListRow
               label={name}
               help={`${version} · ${licence}`}
               hasChevron
-              onPress={() => showLicence(name, textIndex)}
+              onPress={() => showLicence(name, paragraphIndexes)}
             />
           </RowGroup>
         )}

@@ -1,0 +1,82 @@
+import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
+
+import { launchWithRecipes } from '@test/support/render-app';
+import { addShoppingText, openTab, pressButtons } from '@test/support/screen-actions';
+
+const RECIPE = {
+  title: 'Dal',
+  isFavourite: true,
+  tags: ['weeknight'],
+  photoCount: 2,
+  lines: ['200 g lentils, rinsed'],
+  steps: [{ text: 'Simmer the lentils.', timerSeconds: 60 }],
+};
+
+type Element = ReturnType<typeof screen.getByRole>;
+
+function listControls() {
+  const isControl = ({ type, props }: Element) => type === 'TextInput' || props.onClick !== undefined;
+  return screen.root!.queryAll((element) => isControl(element) && !isHiddenFromAccessibility(element));
+}
+
+function expectNamedControls() {
+  const roles = /^(button|checkbox|radio|tab|menuitem)$/;
+  const namedControls = [
+    ...screen.queryAllByRole(roles, { name: /[\p{L}\d½]/u }),
+    ...screen.queryAllByLabelText(/\p{L}/u).filter(({ type }) => type === 'TextInput'),
+  ];
+  const controls = listControls();
+
+  expect(controls.length).toBeGreaterThan(0);
+  expect(controls.filter((control) => !namedControls.includes(control)).map((control) => control.toJSON())).toEqual([]);
+}
+
+it.each([
+  ['Recipes', []],
+  ['Recipes', ['Sort recipes']],
+  ['Recipes', ['All tags']],
+  ['Recipes', ['Add recipe']],
+  ['Recipes', ['Add recipe', 'Paste a recipe']],
+  ['Recipes', ['Add recipe', 'Add cover photos']],
+  ['Recipes', ['Dal', 'More servings', 'Start 1 min timer']],
+  ['Recipes', ['Dal', 'Start 1 min timer', /Dal · step 1/]],
+  ['Recipes', ['Dal', 'Add to shopping list']],
+  ['Recipes', ['Dal', 'Cover photo 1 of 2']],
+  ['Recipes', ['Dal', 'Cook']],
+  ['Recipes', ['Dal', 'Cook', 'All ingredients']],
+  ['Recipes', ['Dal', 'Recipe menu']],
+  ['Recipes', ['Dal', 'Recipe menu', 'Edit']],
+  ['Recipes', ['Dal', 'Recipe menu', 'Edit', 'Ingredient 1 menu']],
+  ['Recipes', ['Dal', 'Recipe menu', 'Card style']],
+  ['Recipes', ['Dal', 'Recipe menu', 'Delete']],
+  ['Favourites', []],
+  ['Shopping', []],
+  ['Shopping', ['Edit milk']],
+  ['Settings', []],
+  ['Settings', ['Tags']],
+  ['Settings', ['Tags', 'Rename weeknight']],
+  ['Settings', ['About']],
+  ['Settings', ['About', 'Open-source licences']],
+])('gives every control a role and a name in %s after %p', async (tabName, buttonNames) => {
+  await launchWithRecipes(RECIPE);
+  await openTab('Shopping');
+  await addShoppingText('milk');
+  await openTab(tabName);
+
+  await pressButtons(...buttonNames);
+
+  expectNamedControls();
+});
+
+it('gives every control a role and a name in the Import preview', async () => {
+  const { device } = await launchWithRecipes(RECIPE);
+  await openTab('Settings');
+  await pressButtons('Back up to ZIP');
+  await screen.findByText('Backup prepared');
+  device.documentPicker.pickedUri = device.sharing.sharedFileUris[0];
+
+  await pressButtons('Restore from ZIP');
+  await screen.findByRole('button', { name: 'Merge' });
+
+  expectNamedControls();
+});
