@@ -1,4 +1,5 @@
 import minBy from 'lodash/minBy';
+import round from 'lodash/round';
 
 import { type Dimension, findUnit, type Unit } from '@domain/quantities/units';
 import { createWordSet } from '@domain/quantities/word-set';
@@ -74,6 +75,11 @@ const US_UNIT_KEYS = new Set(['oz', 'lb', 'fl oz', 'cup', 'pint', 'quart', 'gall
 /** Returns the lower bound of `measure` in grams or millilitres. */
 export function getBaseAmount({ quantity, unitDefinition }: Measure): number {
   return quantity * (unitDefinition.baseAmount ?? 1);
+}
+
+/** Returns `quantity` of `unit` as a quantity of `targetUnit`. Rounding removes floating-point error. */
+export function getQuantityInUnit(quantity: number, unit: Unit, targetUnit: Unit): number {
+  return round((quantity * (unit.baseAmount ?? 1)) / (targetUnit.baseAmount ?? 1), 6);
 }
 
 /** Returns null for a spoon, which both systems use. */

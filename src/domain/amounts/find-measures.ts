@@ -1,6 +1,6 @@
 import { matchAt, skipPattern } from '@domain/quantities/scan-text';
 
-import { areEquivalent, getBaseAmount, isInSystem, type Measure } from './convert-measure';
+import { areEquivalent, getBaseAmount, getQuantityInUnit, isInSystem, type Measure } from './convert-measure';
 import { addLowerBound, readMeasureInDigits, readMeasureInWords, type WrittenMeasure } from './read-measure';
 import type { TextSpan } from './sentence-context';
 
@@ -36,51 +36,67 @@ function areCommensurable(first: Measure, second: Measure): boolean {
   );
 }
 
-/** Returns the sum of "1 lb" and "2 oz", or null if `second` is not a remainder of `first` in a smaller unit. */
-function addRemainder(first: Measure, second: Measure): Measure | null {
-  const { dimension, baseAmount } = first.unitDefinition;
+function hasSmallerUnit(measure: Measure, other: Measure): boolean {
+  return (measure.unitDefinition.baseAmount ?? 1) < (other.unitDefinition.baseAmount ?? 1);
+}
+
+/** Returns "1 lb" and "2 oz" as one measure, or null if `second` is not a remainder of `first` in a smaller unit. */
+function joinSum(first: WrittenMeasure, second: WrittenMeasure): WrittenMeasure | null {
   const isRemainder =
     first.quantityMax === null &&
     second.quantityMax === null &&
-    areCommensurable(first, second) &&
-    (second.unitDefinition.baseAmount ?? 0) < (baseAmount ?? 0) &&
+    hasSmallerUnit(second, first) &&
     getBaseAmount(second) < getBaseAmount(first) * MAX_REMAINDER_RATIO;
   if (!isRemainder) return null;
-  const sum = getBaseAmount(first) + getBaseAmount(second);
+  const sum = first.quantity + getQuantityInUnit(second.quantity, second.unitDefinition, first.unitDefinition);
   // 1¼ lb reads better than 20 oz, and 21 oz better than 1.31 lb.
-  const isWholeQuarters = Number.isInteger(Number(((4 * sum) / (baseAmount ?? 1)).toFixed(6)));
-  const { unit, unitDefinition } = dimension === 'mass' && !isWholeQuarters ? second : first;
-  const quantity = sum / (unitDefinition.baseAmount ?? 1);
-  return { quantity: Number(quantity.toFixed(6)), quantityMax: null, unit, unitDefinition };
+  const { unit, unitDefinition } =
+    first.unitDefinition.dimension === 'mass' && !Number.isInteger(4 * sum) ? second : first;
+  const quantity = getQuantityInUnit(sum, first.unitDefinition, unitDefinition);
+  return { ...first, quantity, unit, unitDefinition, end: second.end, terms: [first, second] };
 }
 
-/** Joins the two parts of "1 lb 2 oz" or of "170 g to 180 g". */
-function joinMeasures(text: string, first: WrittenMeasure, second: WrittenMeasure): Measure | null {
-  const separator = text.slice(first.end, second.start);
-  if (SUM_SEPARATOR.test(separator)) return addRemainder(first, second);
-  if (!RANGE_SEPARATOR.test(separator) || !areCommensurable(first, second)) return null;
-  const unitRatio = (second.unitDefinition.baseAmount ?? 1) / (first.unitDefinition.baseAmount ?? 1);
-  const quantityMax = (second.quantityMax ?? second.quantity) * unitRatio;
-  return quantityMax > first.quantity ? { ...first, quantityMax } : null;
+/** Returns "750 g" and "1 kg" as a range in the smaller unit, or null if they do not ascend. */
+function joinRange(first: WrittenMeasure, second: WrittenMeasure): WrittenMeasure | null {
+  const { unit, unitDefinition } = hasSmallerUnit(second, first) ? second : first;
+  const quantity = getQuantityInUnit(first.quantity, first.unitDefinition, unitDefinition);
+  const quantityMax = getQuantityInUnit(second.quantityMax ?? second.quantity, second.unitDefinition, unitDefinition);
+  if (quantityMax <= quantity) return null;
+  return { quantity, quantityMax, unit, unitDefinition, start: first.start, end: second.end, hasUnitPerBound: true };
 }
 
-function findMeasures(text: string): WrittenMeasure[] {
+/** Applies `joinPair` to each two commensurable neighbours in `measures` that `separator` separates in `text`. */
+function joinNeighbours(
+  text: string,
+  measures: readonly WrittenMeasure[],
+  separator: RegExp,
+  joinPair: (first: WrittenMeasure, second: WrittenMeasure) => WrittenMeasure | null,
+): WrittenMeasure[] {
+  const joinedMeasures: WrittenMeasure[] = [];
+  for (const measure of measures) {
+    const previous = joinedMeasures.at(-1);
+    const isPair =
+      previous && areCommensurable(previous, measure) && separator.test(text.slice(previous.end, measure.start));
+    const joined = isPair ? joinPair(previous, measure) : null;
+    if (joined === null) joinedMeasures.push(measure);
+    else joinedMeasures[joinedMeasures.length - 1] = joined;
+  }
+  return joinedMeasures;
+}
+
+/** Returns the weights and volumes of `text` in order. A sum or a range is one measure. */
+export function findMeasures(text: string): WrittenMeasure[] {
   const measures: WrittenMeasure[] = [];
   MEASURE_ANCHOR.lastIndex = 0;
   for (let match = MEASURE_ANCHOR.exec(text); match !== null; match = MEASURE_ANCHOR.exec(text)) {
-    const previous = measures.at(-1);
+    const minStart = measures.at(-1)?.end ?? 0;
     const measure =
-      match[1] === undefined
-        ? readMeasureInDigits(text, match.index)
-        : readMeasureInWords(text, match.index, previous?.end ?? 0);
+      match[1] === undefined ? readMeasureInDigits(text, match.index) : readMeasureInWords(text, match.index, minStart);
     MEASURE_ANCHOR.lastIndex = measure?.end ?? skipPattern(NUMBER_REST, text, MEASURE_ANCHOR.lastIndex);
-    if (measure === null) continue;
-
-    const joined = previous && joinMeasures(text, previous, measure);
-    if (joined) measures[measures.length - 1] = { ...joined, start: previous.start, end: measure.end };
-    else measures.push(addLowerBound(text, measure, previous?.end ?? 0));
+    if (measure !== null) measures.push(addLowerBound(text, measure, minStart));
   }
-  return measures;
+  // Sums are joined first, because one may be the bound of a range: "2 lb-2 lb 4 oz".
+  return joinNeighbours(text, joinNeighbours(text, measures, SUM_SEPARATOR, joinSum), RANGE_SEPARATOR, joinRange);
 }
 
 function isRestatement(text: string, { measures, end }: MeasureGroup, measure: WrittenMeasure): boolean {
@@ -95,7 +111,7 @@ function isRestatement(text: string, { measures, end }: MeasureGroup, measure: W
   );
 }
 
-/** Returns the weights and volumes of `text` in order. A group includes the bracket that closes its last measure. */
+/** Returns the measures of `text`, grouped by equivalence. A group includes the bracket that closes its last measure. */
 export function findMeasureGroups(text: string): MeasureGroup[] {
   const groups: MeasureGroup[] = [];
   for (const measure of findMeasures(text)) {

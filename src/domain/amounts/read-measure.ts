@@ -7,7 +7,12 @@ import { matchAt, skipPattern } from '@domain/quantities/scan-text';
 import type { Measure } from './convert-measure';
 import type { TextSpan } from './sentence-context';
 
-export interface WrittenMeasure extends Measure, TextSpan {}
+export interface WrittenMeasure extends Measure, TextSpan {
+  /** The parts of a sum, such as "1 lb 2 oz". */
+  readonly terms?: readonly [WrittenMeasure, WrittenMeasure];
+  /** True for a range such as "750 g-1 kg". */
+  readonly hasUnitPerBound?: boolean;
+}
 
 const MAX_COUNT_LENGTH = 32;
 const getTrailingCountExpression = once(

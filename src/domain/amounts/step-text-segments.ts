@@ -1,10 +1,12 @@
 import { formatAmount } from '@domain/ingredients/format-ingredient';
 
 import type { AmountView } from './amount-view';
+import { normalizeSum } from './compound-measures';
 import { convertMeasure, getBaseAmount, isInSystem, type Measure } from './convert-measure';
 import { findMeasureGroups, type MeasureGroup } from './find-measures';
 import { resolveFluidOunces } from './fluid-ounces';
 import { getMeasureRole } from './measure-role';
+import type { WrittenMeasure } from './read-measure';
 import { getSentenceContext } from './sentence-context';
 import { convertTemperatures } from './temperatures';
 
@@ -21,23 +23,35 @@ function scaleMeasure(measure: Measure, scaleFactor: number): Measure {
   return { ...measure, quantity: measure.quantity * scaleFactor, quantityMax };
 }
 
-/** Returns the measures to show after `group`: none where the text already says what `view` asks for. */
-function getShownMeasures(text: string, group: MeasureGroup, view: AmountView): Measure[] {
+/** Returns `measure` multiplied by `scaleFactor`, in its written units. */
+function formatScaledMeasure(measure: WrittenMeasure, scaleFactor: number): string {
+  if (measure.terms === undefined) return formatAmount(scaleMeasure(measure, scaleFactor));
+  const [first, remainder] = measure.terms;
+  return normalizeSum(scaleMeasure(first, scaleFactor), scaleMeasure(remainder, scaleFactor))
+    .map(formatAmount)
+    .join(measure.unitDefinition.dimension === 'mass' ? ' ' : ' + ');
+}
+
+/** Returns the amounts to show after `group`: none where the text already says what `view` asks for. */
+function listShownAmounts(text: string, group: MeasureGroup, view: AmountView): string[] {
   const context = getSentenceContext(text, group);
   const role = getMeasureRole(text.slice(group.start, group.end), getBaseAmount(group.measures[0]), context);
   if (role === 'equipment') return [];
 
   const scaleFactor = role === 'total' ? view.scaleFactor : 1;
   const [productName = ''] = context.after.split(PRODUCT_END, 1);
-  const measures = resolveFluidOunces(group.measures, productName).map((measure) => scaleMeasure(measure, scaleFactor));
+  const measures = resolveFluidOunces(group.measures, productName);
+  const listScaledAmounts = (writtenMeasures: readonly WrittenMeasure[]): string[] =>
+    scaleFactor === 1 ? [] : writtenMeasures.map((measure) => formatScaledMeasure(measure, scaleFactor));
   const { unitSystem } = view;
-  if (unitSystem === 'asWritten') return scaleFactor === 1 ? [] : measures;
+  if (unitSystem === 'asWritten') return listScaledAmounts(measures);
 
-  const writtenMeasures = measures.filter((measure) => isInSystem(measure, unitSystem));
-  if (writtenMeasures.length > 0) return scaleFactor === 1 ? [] : writtenMeasures;
-  const [converted] = measures.flatMap((measure) => convertMeasure(measure, unitSystem) ?? []);
-  if (converted !== undefined) return [converted];
-  return scaleFactor === 1 ? [] : measures;
+  const targetMeasures = measures.filter((measure) => isInSystem(measure, unitSystem));
+  if (targetMeasures.length > 0) return listScaledAmounts(targetMeasures);
+  const [converted] = measures.flatMap(
+    (measure) => convertMeasure(scaleMeasure(measure, scaleFactor), unitSystem) ?? [],
+  );
+  return converted === undefined ? listScaledAmounts(measures) : [formatAmount(converted)];
 }
 
 /**
@@ -52,7 +66,7 @@ export function getStepTextSegments(text: string, view: AmountView): StepTextSeg
   const annotations = [
     ...findMeasureGroups(plainText).map((group) => ({
       end: group.end,
-      text: getShownMeasures(plainText, group, view).map(formatAmount).join(' / '),
+      text: listShownAmounts(plainText, group, view).join(' / '),
     })),
     ...(view.unitSystem === 'asWritten' ? [] : convertTemperatures(plainText, view.unitSystem)),
   ]

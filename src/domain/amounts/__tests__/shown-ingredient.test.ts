@@ -31,6 +31,40 @@ describe('getShownIngredient', () => {
     expect(showLine('200 g flour', 'asWritten', 1.5)).toBe('300 g flour');
   });
 
+  it.each([
+    ['400-450g/14oz-1lb beef', '1200–1350 g (42–48 oz) beef'],
+    ['200-225g/7oz-8oz beef', '600–675 g (21–24 oz) beef'],
+    ['750g-1kg beef', '2250–3000 g beef'],
+    ['900g-1kg/2lb-2lb 4oz beef', '2700–3000 g (6–6¾ lb) beef'],
+    ['2 leeks (about 400g-450g)', '6 leeks (about 1200–1350 g)'],
+  ])('triples both bounds of each range in "%s"', (line, expected) => {
+    expect(showLine(line, 'asWritten', 3)).toBe(expected);
+  });
+
+  it.each([
+    ['1 lb 12 oz potatoes', 3, '5 lb 4 oz potatoes'],
+    ['1 lb 12 oz potatoes', 4, '7 lb potatoes'],
+    ['1 lb 12 oz potatoes', 1 / 2, '14 oz potatoes'],
+    ['800g/1lb 12oz potatoes', 3, '2400 g (5 lb 4 oz) potatoes'],
+    ['600 g (1 lb 2 oz) flour', 4 / 3, '800 g (1 lb 8 oz) flour'],
+    ['1 kg 200 g flour', 1 / 2, '600 g flour'],
+    ['1 cup plus 2 tbsp milk', 3, '3 cups plus 6 tbsp milk'],
+  ])('shows the sum in "%s" at factor %d as "%s"', (line, scaleFactor, expected) => {
+    expect(showLine(line, 'asWritten', scaleFactor)).toBe(expected);
+  });
+
+  it.each([
+    ['2 x 150g steaks', '6 x 150g steaks'],
+    ['2 x 150g-175g steaks', '6 x 150–175 g steaks'],
+    ['1 x 1 lb 2 oz steak', '3 x 1 lb 2 oz steaks'],
+  ])('triples the count and not the size in "%s"', (line, expected) => {
+    expect(showLine(line, 'asWritten', 3)).toBe(expected);
+  });
+
+  it('keeps a sum whole when another measure of the line is converted', () => {
+    expect(showLine('1 lb 2 oz flour, plus 50 g for dusting', 'us')).toBe('1 lb 2 oz flour, plus 1¾ oz for dusting');
+  });
+
   it('rounds after scaling', () => {
     expect(showLine('1 oz butter', 'metric', 16)).toBe('450 g butter');
   });

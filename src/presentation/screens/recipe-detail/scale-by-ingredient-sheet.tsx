@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
+import { getRemainderQuantity } from '@domain/amounts/ingredient-measures';
 import { getShownIngredient } from '@domain/amounts/shown-ingredient';
 import { formatIngredientLine } from '@domain/ingredients/format-ingredient';
 import type { Ingredient } from '@domain/ingredients/ingredient';
@@ -33,7 +34,7 @@ function AvailableAmountSheet({ ingredient, onScale }: AmountSheetProps): ReactN
     const result = parseSingleQuantity(text, ingredient.unit ?? '');
     if (result.quantity === null) return setError(result.error ?? strings.validation.singleQuantity);
 
-    const scaleFactor = result.quantity / ingredient.quantity;
+    const scaleFactor = result.quantity / (ingredient.quantity + getRemainderQuantity(ingredient));
     if (!isInRange(scaleFactor, SCALE_FACTOR_RANGE)) return setError(strings.scaling.scaleOutOfRange);
     closeSheet();
     onScale(scaleFactor);
