@@ -33,6 +33,8 @@ export interface CookingState {
   /** Clears the progress and sets the recipe's `lastCookedAt`. */
   readonly finishCooking: (recipeId: string) => Promise<void>;
   readonly clearProgress: (recipeId: string) => Promise<void>;
+  /** Stores `progress` again after it has been cleared. */
+  readonly restoreProgress: (progress: CookingProgress) => Promise<void>;
 }
 
 export type CookingStore = StoreApi<CookingState>;
@@ -117,6 +119,9 @@ export function createCookingStore(dependencies: Dependencies): CookingStore {
     },
 
     clearProgress,
+
+    restoreProgress: (progress) =>
+      changeProgress({ id: progress.recipeId, title: progress.recipeTitle }, () => progress),
   }));
 
   notebookEvents.subscribe(['recipeSaved', 'recipeDeleted', 'notebookImported'], loadProgress);

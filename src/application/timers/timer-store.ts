@@ -8,7 +8,14 @@ import type { IdGenerator } from '@domain/ids/id-generator';
 import { getEndTime, sortTimers, type StepTimer, type StoredTimer, type TimerRequest } from '@domain/timers/step-timer';
 import type { AlertPermissionStatus } from '@domain/timers/timer-ports';
 import type { TimerRepository } from '@domain/timers/timer-repository';
-import { extendTimer, finishTimerIfDue, pauseTimer, resumeTimer, startTimer } from '@domain/timers/timer-transitions';
+import {
+  extendTimer,
+  finishTimerIfDue,
+  pauseTimer,
+  restoreTimer,
+  resumeTimer,
+  startTimer,
+} from '@domain/timers/timer-transitions';
 
 import { type AlarmControllerDependencies, createAlarmController } from './alarm-controller';
 import { type AlertPermissionDependencies, type AlertProblem, createAlertPermission } from './alert-permission';
@@ -33,6 +40,8 @@ export interface TimerState {
   readonly extendTimer: (timerId: string) => Promise<void>;
   /** Also dismisses a finished timer. */
   readonly cancelTimer: (timerId: string) => Promise<void>;
+  /** Undoes `cancelTimer`. A running timer keeps its `endsAt`. */
+  readonly restoreTimer: (cancelledTimer: StoredTimer) => Promise<void>;
   /** Opens the system prompt while undetermined, the exact-alarm setting when inexact, and otherwise the settings. */
   readonly allowAlerts: () => Promise<void>;
 }
@@ -151,6 +160,12 @@ export function createTimerStore(dependencies: Dependencies): TimerStore {
     cancelTimer: (timerId) =>
       mutex.runExclusive(async () => {
         await timerRepository.deleteTimer(timerId);
+        await readTimers();
+      }),
+
+    restoreTimer: (cancelledTimer) =>
+      mutex.runExclusive(async () => {
+        await timerRepository.saveTimer(restoreTimer(cancelledTimer, getTimers()));
         await readTimers();
       }),
 

@@ -41,6 +41,26 @@ export function extendTimer(timer: StoredTimer, now: number): StoredTimer {
   return { ...timer, ...createCountdown(unroundedSeconds + EXTENSION_SECONDS, now) };
 }
 
+function findTimer(timers: readonly StoredTimer[], { stepId, durationSeconds }: TimerRequest): StoredTimer | undefined {
+  return timers.find((timer) => timer.stepId === stepId && timer.durationSeconds === durationSeconds);
+}
+
+function assertBelowLimit(timers: readonly StoredTimer[]): void {
+  if (timers.length >= MAX_TIMER_COUNT) {
+    throw new TimerLimitError(`Timer count is ${timers.length}, expected less than ${MAX_TIMER_COUNT}`);
+  }
+}
+
+/**
+ * Returns the timer that undoes the cancellation of `cancelledTimer`. It takes the id of one that has been started
+ * with the same identity since. Throws `TimerLimitError` if it would exceed the limit.
+ */
+export function restoreTimer(cancelledTimer: StoredTimer, timers: readonly StoredTimer[]): StoredTimer {
+  const existingTimer = findTimer(timers, cancelledTimer);
+  if (existingTimer === undefined) assertBelowLimit(timers);
+  return { ...cancelledTimer, id: existingTimer?.id ?? cancelledTimer.id, notificationId: null };
+}
+
 interface StartOptions {
   readonly timers: readonly StoredTimer[];
   readonly now: number;
@@ -59,13 +79,11 @@ export function startTimer(request: TimerRequest, { timers, now, generateId }: S
   }
 
   const countdown = createCountdown(durationSeconds, now);
-  const existingTimer = timers.find((timer) => timer.stepId === stepId && timer.durationSeconds === durationSeconds);
+  const existingTimer = findTimer(timers, request);
   if (existingTimer !== undefined) {
     const hasEnded = getRemainingSeconds(existingTimer, now) === 0;
     return hasEnded ? { ...existingTimer, ...countdown } : resumeTimer(existingTimer, now);
   }
-  if (timers.length >= MAX_TIMER_COUNT) {
-    throw new TimerLimitError(`Timer count is ${timers.length}, expected less than ${MAX_TIMER_COUNT}`);
-  }
+  assertBelowLimit(timers);
   return { id: generateId(), recipeId, stepId, durationSeconds, notificationId: null, ...countdown };
 }

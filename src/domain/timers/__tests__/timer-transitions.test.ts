@@ -1,7 +1,7 @@
-import { LimitExceededError } from '@domain/errors/errors';
+import { LimitExceededError, TimerLimitError } from '@domain/errors/errors';
 
 import { getEndTime, getRemainingSeconds, MAX_TIMER_COUNT } from '../step-timer';
-import { extendTimer, finishTimerIfDue, pauseTimer, resumeTimer, startTimer } from '../timer-transitions';
+import { extendTimer, finishTimerIfDue, pauseTimer, restoreTimer, resumeTimer, startTimer } from '../timer-transitions';
 
 const REQUEST = { recipeId: 'recipe', stepId: 'step', durationSeconds: 100 };
 const START_OPTIONS = { timers: [], now: 0, generateId: () => 'new' };
@@ -24,6 +24,20 @@ describe('getRemainingSeconds', () => {
 
   it('is constant for a paused timer', () => {
     expect(getRemainingSeconds(pausedTimer, 500_000)).toBe(70);
+  });
+});
+
+describe('restoreTimer', () => {
+  it('replaces a timer of the same identity', () => {
+    const restartedTimer = startTimer(REQUEST, { ...START_OPTIONS, now: 5000 });
+
+    expect(restoreTimer(runningTimer, [restartedTimer])).toEqual({ ...runningTimer, id: restartedTimer.id });
+  });
+
+  it('rejects a timer above the limit', () => {
+    const otherTimers = Array(MAX_TIMER_COUNT).fill({ ...runningTimer, id: 'other', stepId: 'other' });
+
+    expect(() => restoreTimer(runningTimer, otherTimers)).toThrow(TimerLimitError);
   });
 });
 

@@ -1,6 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { StepTimer } from '@domain/timers/step-timer';
@@ -65,19 +65,24 @@ function TimerBar({ timer, otherCount }: { readonly timer: StepTimer; readonly o
 }
 
 interface Props {
-  /** Returns true for a timer that the screen already shows. */
-  readonly isShownElsewhere?: (timer: StepTimer) => boolean;
+  /** The step whose timers the screen already shows. The banner omits them until they finish. */
+  readonly shownStepId?: string;
+  readonly style?: StyleProp<ViewStyle>;
 }
 
 /** Shows the timer that ends first and how many more there are. It takes up no space while there is none. */
-export function TimerBanner({ isShownElsewhere }: Props): ReactNode {
+export function TimerBanner({ shownStepId, style }: Props): ReactNode {
   const styles = useStyles();
-  const timers = useStore(useServices().timerStore, (state) => state.timers);
-  if (timers.length === 0) return null;
-  const [firstTimer, ...otherTimers] = timers.filter((timer) => isShownElsewhere?.(timer) !== true);
+  const { timerStore } = useServices();
+  const timers = useStore(timerStore, (state) => state.timers);
+  const hasAlertProblem = useStore(timerStore, (state) => state.alertProblem !== null);
+  const [firstTimer, ...otherTimers] = timers.filter(
+    ({ stepId, state }) => stepId !== shownStepId || state === 'finished',
+  );
+  if (firstTimer === undefined && !hasAlertProblem) return null;
 
   return (
-    <View testID="timer-banner" style={styles.banner}>
+    <View testID="timer-banner" style={[styles.banner, style]}>
       <AlertProblemNotice />
       {firstTimer !== undefined && <TimerBar timer={firstTimer} otherCount={otherTimers.length} />}
     </View>

@@ -11,16 +11,23 @@ import { CountdownText, TimerStatusText } from './countdown-text';
 import { Chip } from '../controls/chip';
 import { IconButton } from '../controls/icon-button';
 import { WrappingRow } from '../layout/rows';
+import { useOverlays } from '../overlays/overlay-store';
 
 /** A started timer: large digits with its controls. */
 export function TimerPill({ timer }: { readonly timer: StepTimer }): ReactNode {
   const styles = useStyles();
   const { timerStore, reportError } = useServices();
-  const { extendTimer, pauseTimer, resumeTimer, cancelTimer } = timerStore.getState();
+  const { showUndoToast } = useOverlays();
+  const { extendTimer, pauseTimer, resumeTimer, cancelTimer, restoreTimer } = timerStore.getState();
   const isFinished = timer.state === 'finished';
 
   function runAction(action: (timerId: string) => Promise<unknown>): void {
     action(timer.id).catch(reportError);
+  }
+
+  async function cancelWithUndo(timerId: string): Promise<void> {
+    await cancelTimer(timerId);
+    showUndoToast(strings.timers.cancelled, () => void restoreTimer(timer).catch(reportError));
   }
 
   return (
@@ -49,7 +56,7 @@ export function TimerPill({ timer }: { readonly timer: StepTimer }): ReactNode {
             onPress={() => runAction(cancelTimer)}
           />
         ) : (
-          <IconButton icon="close" label={strings.timers.cancel} onPress={() => runAction(cancelTimer)} />
+          <IconButton icon="close" label={strings.timers.cancel} onPress={() => runAction(cancelWithUndo)} />
         )}
       </WrappingRow>
     </View>

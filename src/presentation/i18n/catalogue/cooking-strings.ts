@@ -29,6 +29,8 @@ export const cookingStrings = {
   finish: 'Finish',
   stop: 'Stop cooking',
   stopHelp: 'Clears the ticks, the step and the scaling',
+  keepCooking: 'Keep cooking',
+  formatStopped: (title: string): string => `Stopped cooking ${title}`,
   appendSection: (text: string, sectionTitle: string | null): string =>
     sectionTitle === null ? text : `${text} · ${sectionTitle}`,
   formatStepPosition: (stepNumber: number, stepCount: number): string => `Step ${stepNumber} of ${stepCount}`,
@@ -45,6 +47,7 @@ export const timerStrings = {
   pause: 'Pause timer',
   resume: 'Resume timer',
   cancel: 'Cancel timer',
+  cancelled: 'Timer cancelled',
   dismiss: 'Dismiss timer',
   alertBody: 'Your timer is done.',
   problems: {
@@ -54,6 +57,8 @@ export const timerStrings = {
   formatStart: (duration: string): string => `Start ${duration} timer`,
   formatName: (recipeTitle: string, stepNumber: number | null): string =>
     stepNumber === null ? recipeTitle : `${recipeTitle} · step ${stepNumber}`,
+  formatDetail: (duration: string, stepText: string | null): string =>
+    stepText === null ? duration : `${duration} · ${stepText}`,
   formatMoreCount: (count: number): string => `+${count}`,
   formatFinished: (name: string): string => `Timer done: ${name}`,
 } as const;

@@ -3,12 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
 import type { Recipe } from '@domain/recipes/recipe';
-import type { StepTimer } from '@domain/timers/step-timer';
 import { ProgressBar } from '@presentation/components/base/progress-bar';
 import { getSwipeDirection } from '@presentation/components/base/swipe-direction';
-import { IconButton } from '@presentation/components/controls/icon-button';
 import { Screen } from '@presentation/components/layout/screen';
-import { StackHeader } from '@presentation/components/layout/screen-header';
 import { useOverlays } from '@presentation/components/overlays/overlay-store';
 import { RecipeLoader } from '@presentation/components/recipes/recipe-loader';
 import { TimerBanner } from '@presentation/components/timers/timer-banner';
@@ -17,16 +14,18 @@ import { strings } from '@presentation/i18n/strings';
 import type { StackScreenProps } from '@presentation/navigation/routes';
 import { SPACING } from '@presentation/theme/tokens';
 
+import { CookHeader } from './cook-header';
 import { CookStep } from './cook-step';
 import { IngredientsSheet } from './ingredients-sheet';
-import { RecipeChips } from './recipe-chips';
 import { StepButtons } from './step-buttons';
+import { useCookLayout } from './use-cook-layout';
 import { useCookMode } from './use-cook-mode';
 
 function CookMode({ recipe }: { readonly recipe: Recipe }): ReactNode {
   const { step, stepIndex, stepCount, activeRecipes, moveStep, switchRecipe, finishRecipe, stopRecipe } =
     useCookMode(recipe);
   const { openSheet } = useOverlays();
+  const { isCompact } = useCookLayout();
 
   useKeepScreenOn();
 
@@ -35,31 +34,28 @@ function CookMode({ recipe }: { readonly recipe: Recipe }): ReactNode {
     runOnJS: true,
     activeOffsetX: [-SPACING.xl, SPACING.xl],
     failOffsetY: [-SPACING.xl, SPACING.xl],
-    onDeactivate: (event) => moveStep(-getSwipeDirection(event.translationX, event.velocityX)),
+    onDeactivate: ({ canceled, translationX, velocityX }) => {
+      if (!canceled) moveStep(-getSwipeDirection(translationX, velocityX));
+    },
   });
-
-  function isTimerShown(timer: StepTimer): boolean {
-    const hasChip = timer.recipeId !== recipe.id && activeRecipes.some(({ recipeId }) => recipeId === timer.recipeId);
-    return timer.stepId === step?.id || (hasChip && timer.state !== 'finished');
-  }
 
   return (
     <Screen
       footer={
-        <>
-          <TimerBanner isShownElsewhere={isTimerShown} />
-          <StepButtons stepIndex={stepIndex} stepCount={stepCount} onMove={moveStep} onFinish={finishRecipe} />
-        </>
+        <View style={isCompact && styles.compactFooter}>
+          <TimerBanner shownStepId={step?.id} style={[styles.banner, isCompact && styles.compactBanner]} />
+          <View style={isCompact && styles.compactButtons}>
+            <StepButtons stepIndex={stepIndex} stepCount={stepCount} onMove={moveStep} onFinish={finishRecipe} />
+          </View>
+        </View>
       }
     >
-      <StackHeader title={recipe.title} closeLabel={strings.cooking.close}>
-        <IconButton
-          icon="list"
-          label={strings.cooking.allIngredients}
-          onPress={() => openSheet(<IngredientsSheet recipe={recipe} onStop={stopRecipe} />)}
-        />
-      </StackHeader>
-      <RecipeChips activeRecipes={activeRecipes} currentRecipeId={recipe.id} onSelect={switchRecipe} />
+      <CookHeader
+        recipe={recipe}
+        activeRecipes={activeRecipes}
+        onSwitchRecipe={switchRecipe}
+        onOpenIngredients={() => openSheet(<IngredientsSheet recipe={recipe} onStop={stopRecipe} />)}
+      />
       {step !== undefined && (
         <GestureDetector gesture={swipeGesture} touchAction="pan-y">
           <View collapsable={false} style={styles.stepArea}>
@@ -82,6 +78,10 @@ export function CookModeScreen({ route }: StackScreenProps<'CookMode'>): ReactNo
 }
 
 const styles = StyleSheet.create({
+  banner: { maxWidth: '100%', paddingHorizontal: SPACING.lg },
+  compactFooter: { flexDirection: 'row', alignItems: 'flex-end' },
+  compactBanner: { width: '50%', paddingRight: 0, paddingBottom: SPACING.lg },
+  compactButtons: { flex: 1 },
   stepArea: { flex: 1 },
   progress: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
 });

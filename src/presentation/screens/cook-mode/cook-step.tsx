@@ -1,5 +1,5 @@
-import { type ReactNode, useMemo } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactNode, useEffect, useMemo } from 'react';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 
 import { getShownIngredient } from '@domain/amounts/shown-ingredient';
 import { formatIngredientLine } from '@domain/ingredients/format-ingredient';
@@ -16,7 +16,9 @@ import { StepTimers } from '@presentation/components/timers/step-timers';
 import { strings } from '@presentation/i18n/strings';
 import { SPACING } from '@presentation/theme/tokens';
 
-const PHOTO_HEIGHT = 180;
+import { useCookLayout } from './use-cook-layout';
+
+const PHOTO_HEIGHTS = { phone: 180, tablet: 320 };
 
 function StepIngredients({ recipe, stepId }: { readonly recipe: Recipe; readonly stepId: string }): ReactNode {
   const amountView = useAmountView(recipe.id);
@@ -43,23 +45,30 @@ interface Props {
 
 /** One step in large type. In landscape, its ingredients, timers and photos sit beside the text. */
 export function CookStep({ recipe, step, stepNumber, stepCount }: Props): ReactNode {
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const { isLandscape, isTablet } = useCookLayout();
   const columnStyle = [styles.column, isLandscape && styles.landscapeColumn];
   const sectionTitle = recipe.stepSections.find((section) => section.steps.includes(step))?.title ?? null;
   const position = strings.cooking.formatStepPosition(stepNumber, stepCount);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(position);
+  }, [position]);
 
   return (
     <ScrollView key={step.id} contentContainerStyle={[styles.content, isLandscape && styles.landscapeContent]}>
       <View style={columnStyle}>
         <Section title={strings.cooking.appendSection(position, sectionTitle)}>
-          <StepText recipeId={recipe.id} text={step.text} variant="cookStep" />
+          <StepText recipeId={recipe.id} text={step.text} variant="cookStep" style={isTablet && styles.tabletText} />
         </Section>
       </View>
       <View style={columnStyle}>
         <StepIngredients recipe={recipe} stepId={step.id} />
         <StepTimers recipeId={recipe.id} step={step} isLarge />
-        <StepPhotos photos={step.photos} stepNumber={stepNumber} height={PHOTO_HEIGHT} />
+        <StepPhotos
+          photos={step.photos}
+          stepNumber={stepNumber}
+          height={isTablet ? PHOTO_HEIGHTS.tablet : PHOTO_HEIGHTS.phone}
+        />
         <ScaleNotice recipe={recipe} />
       </View>
     </ScrollView>
@@ -71,4 +80,5 @@ const styles = StyleSheet.create({
   landscapeContent: { flexDirection: 'row', gap: SPACING.xl },
   column: { gap: SPACING.lg },
   landscapeColumn: { flex: 1 },
+  tabletText: { fontSize: 36, lineHeight: 52 },
 });

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type LayoutChangeEvent, type ScrollViewInstance, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { CookingProgress } from '@domain/cooking/cooking-progress';
@@ -15,19 +16,41 @@ interface Props {
   readonly onSelect: (recipeId: string) => void;
 }
 
-/** Switches between the recipes in progress, and shows each one's next timer. */
+/**
+ * Switches between the recipes in progress, and shows each one's next timer. The selected chip scrolls into the middle
+ * half of the window, so that both its neighbours stay within reach.
+ */
 export function RecipeChips({ activeRecipes, currentRecipeId, onSelect }: Props): ReactNode {
   const timers = useStore(useServices().timerStore, (state) => state.timers);
-  if (activeRecipes.length < 2) return null;
+  const { width } = useWindowDimensions();
+  const rowRef = useRef<ScrollViewInstance>(null);
+  const [offsetsByRecipeId, setOffsetsByRecipeId] = useState<Record<string, number>>({});
+  const scrollOffset = Math.max(0, (offsetsByRecipeId[currentRecipeId] ?? 0) - width / 4);
+
+  useEffect(() => {
+    rowRef.current?.scrollTo({ x: scrollOffset });
+  }, [scrollOffset]);
+
+  function storeOffset(recipeId: string, { nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setOffsetsByRecipeId((offsets) => ({ ...offsets, [recipeId]: layout.x }));
+  }
 
   return (
-    <ScrollingRow gutter={SPACING.lg}>
+    <ScrollingRow ref={rowRef} gutter={SPACING.lg}>
       {activeRecipes.map(({ recipeId, recipeTitle }) => {
         const nextTimer = timers.find((timer) => timer.recipeId === recipeId);
         const isSelected = recipeId === currentRecipeId;
         const color = isSelected ? 'onPrimary' : 'primary';
         return (
-          <Chip key={recipeId} label={recipeTitle} isSelected={isSelected} onPress={() => onSelect(recipeId)}>
+          <Chip
+            key={recipeId}
+            testID="recipe-chip"
+            label={recipeTitle}
+            isSelected={isSelected}
+            onPress={() => onSelect(recipeId)}
+            onLayout={(event) => storeOffset(recipeId, event)}
+            style={{ maxWidth: width / 2 }}
+          >
             {nextTimer !== undefined && (
               <>
                 <AppText color={color}>·</AppText>

@@ -24,14 +24,15 @@ interface CookModeModel {
 
 export function useCookMode(recipe: Recipe): CookModeModel {
   const { cookingStore, system, reportError } = useServices();
-  const { progressList, setCurrentStep, finishCooking, clearProgress } = useStore(cookingStore);
+  const { progressList, setCurrentStep, finishCooking, clearProgress, restoreProgress } = useStore(cookingStore);
   const navigation = useNavigation<StackScreenProps<'CookMode'>['navigation']>();
-  const { showToast } = useOverlays();
-  const activeRecipes = progressList.filter((progress) => progress.stepId !== null);
+  const { showToast, showUndoToast } = useOverlays();
+  const activeRecipes = progressList.filter(({ stepId }) => stepId !== null);
+  const progress = activeRecipes.find(({ recipeId }) => recipeId === recipe.id);
   const steps = listSteps(recipe);
 
   // The step stays on screen after its progress is cleared, until the screen has left.
-  const storedStepId = activeRecipes.find(({ recipeId }) => recipeId === recipe.id)?.stepId;
+  const storedStepId = progress?.stepId;
   const [stepId, setStepId] = useState(storedStepId);
   if (storedStepId !== undefined && storedStepId !== stepId) setStepId(storedStepId);
   const stepIndex = Math.max(
@@ -57,9 +58,25 @@ export function useCookMode(recipe: Recipe): CookModeModel {
     else if (navigation.isFocused()) navigation.goBack();
   }
 
+  /** Returns to `recipe` with the `progress` that it had when it was finished or stopped. */
+  function reopenRecipe(): void {
+    if (progress !== undefined) restoreProgress(progress).catch(reportError);
+    navigation.navigate('CookMode', { recipeId: recipe.id });
+  }
+
   async function finishRecipe(): Promise<void> {
     await finishCooking(recipe.id);
-    showToast(strings.cooking.formatFinished(recipe.title));
+    // "Finish" takes the position of "Next step", so a double tap can finish a recipe by accident.
+    showToast(strings.cooking.formatFinished(recipe.title), {
+      label: strings.cooking.keepCooking,
+      onPress: reopenRecipe,
+    });
+    leaveRecipe();
+  }
+
+  async function stopRecipe(): Promise<void> {
+    await clearProgress(recipe.id);
+    showUndoToast(strings.cooking.formatStopped(recipe.title), reopenRecipe);
     leaveRecipe();
   }
 
@@ -69,12 +86,12 @@ export function useCookMode(recipe: Recipe): CookModeModel {
     stepCount: steps.length,
     activeRecipes,
     moveStep(offset) {
-      if (offset === 0) return;
+      if (offset === 0 || steps[stepIndex + offset] === undefined) return;
       system.playSelectionHaptic();
       storeStep(stepIndex + offset);
     },
     switchRecipe,
     finishRecipe: () => void finishRecipe().catch(reportError),
-    stopRecipe: () => void clearProgress(recipe.id).then(leaveRecipe, reportError),
+    stopRecipe: () => void stopRecipe().catch(reportError),
   };
 }

@@ -1,3 +1,4 @@
+import type { CookingProgress } from '@domain/cooking/cooking-progress';
 import { formatRecipeText } from '@domain/recipe-text/format-recipe-text';
 import type { Recipe } from '@domain/recipes/recipe';
 import { getShownRecipe } from '@domain/recipes/shown-recipe';
@@ -15,13 +16,11 @@ import { buildPrintHtml } from './build-print-html';
 /** Returns a function that opens the menu of `recipe`. */
 export function useRecipeMenu(recipe: Recipe): () => void {
   const { recipeService, exportStore, cookingStore, photoStorage, sharing, reportError } = useServices();
-  const { openSheet, showToast } = useOverlays();
+  const { openSheet, showToast, showUndoToast } = useOverlays();
   const navigation = useStackNavigation();
   const amountView = useAmountView(recipe.id);
-  const hasProgress = useCookingProgress(
-    recipe.id,
-    (progress) => progress !== undefined && (progress.stepId !== null || progress.checkedIngredientIds.length > 0),
-  );
+  const progress = useCookingProgress(recipe.id, (currentProgress) => currentProgress);
+  const hasProgress = progress !== undefined && (progress.stepId !== null || progress.checkedIngredientIds.length > 0);
   const reportMissingPhotos = useMissingPhotosReport();
   const recipeId = recipe.id;
 
@@ -42,6 +41,15 @@ export function useRecipeMenu(recipe: Recipe): () => void {
     const [coverPhoto] = recipe.coverPhotos;
     const coverJpeg = coverPhoto === undefined ? null : await photoStorage.readPhoto(coverPhoto.fileName);
     await sharing.printHtml(buildPrintHtml(getShownRecipe(recipe, amountView), coverJpeg));
+  }
+
+  async function stopCooking(clearedProgress: CookingProgress): Promise<void> {
+    const { clearProgress, restoreProgress } = cookingStore.getState();
+    await clearProgress(recipeId);
+    showUndoToast(
+      strings.cooking.formatStopped(recipe.title),
+      () => void restoreProgress(clearedProgress).catch(reportError),
+    );
   }
 
   async function deleteRecipe(): Promise<void> {
@@ -92,7 +100,7 @@ export function useRecipeMenu(recipe: Recipe): () => void {
             icon="stop-circle-outline"
             label={strings.cooking.stop}
             help={strings.cooking.stopHelp}
-            onPress={() => cookingStore.getState().clearProgress(recipeId)}
+            onPress={() => stopCooking(progress)}
           />
         )}
         <MenuItem icon="trash-outline" label={strings.common.delete} isDestructive onPress={confirmDeletion} />
