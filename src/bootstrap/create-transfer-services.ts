@@ -22,7 +22,7 @@ export function createTransferServices(core: CoreServices): TransferServices {
   const importStore = createImportStore({ ...core, notebookRepository, temporaryFiles, readImportFile });
 
   return {
-    exportStore: createExportStore({ ...core, notebookRepository, createArchiveWriter }),
+    exportStore: createExportStore({ ...core, notebookRepository, temporaryFiles, createArchiveWriter }),
     importStore,
     startIncomingItems: createIncomingItemsStarter({ ...core, importStore }),
 

@@ -11,6 +11,7 @@ import { getBackupFileName, getRecipeFileName } from '@domain/transfer/export-fi
 import type { NotebookRepository } from '@domain/transfer/notebook-repository';
 import { type ProgressReporter, scaleProgress, TransferCancelledError } from '@domain/transfer/transfer-task';
 
+import type { TemporaryFiles } from './temporary-files';
 import { createTransferTask, type TransferTask, type TransferTaskDependencies } from './transfer-task';
 import { writeArchive, type WriteArchiveDependencies } from './write-archive';
 
@@ -19,7 +20,7 @@ export type ExportDestination = 'share' | 'directory';
 export interface ExportResult {
   /** `prepared` follows the share sheet, which does not report whether it was cancelled. */
   readonly outcome: 'saved' | 'prepared' | 'cancelled';
-  /** The recipes that have a photo whose file is missing. The archive has them without that photo. */
+  /** The recipes that have a missing or unreadable photo file. The archive has them without that photo. */
   readonly missingPhotoRecipeTitles: readonly string[];
 }
 
@@ -39,6 +40,7 @@ interface Dependencies extends WriteArchiveDependencies, TransferTaskDependencie
   readonly notebookRepository: NotebookRepository;
   readonly settingsStore: SettingsStore;
   readonly tagStore: TagStore;
+  readonly temporaryFiles: TemporaryFiles;
   readonly sharing: Sharing;
   readonly reportError: ErrorReporter;
 }
@@ -51,7 +53,8 @@ const CANCELLED_RESULT: ExportResult = { outcome: 'cancelled', missingPhotoRecip
 const SNAPSHOT_END_PROGRESS = 0.2;
 
 export function createExportStore(dependencies: Dependencies): ExportStore {
-  const { notebookRepository, settingsStore, tagStore, sharing, fileStorage, clock, reportError } = dependencies;
+  const { notebookRepository, settingsStore, tagStore, temporaryFiles, sharing, fileStorage, clock, reportError } =
+    dependencies;
   let runningTask: TransferTask | null = null;
 
   async function deliverFile(file: StoredFile, destination: ExportDestination): Promise<ExportResult['outcome']> {
@@ -67,11 +70,12 @@ export function createExportStore(dependencies: Dependencies): ExportStore {
   ): Promise<ExportResult> {
     if (runningTask !== null) return CANCELLED_RESULT;
     const task = createTransferTask(dependencies);
-    const file: StoredFile = { directory: 'exports', fileName };
+    let file: StoredFile | undefined;
     let result = CANCELLED_RESULT;
     runningTask = task;
     try {
       result = await task.runStage(setProgress, async () => {
+        file = await temporaryFiles.allocateExportFile(fileName);
         const missingPhotoRecipeTitles = await produceFile(file, task.reportProgress);
         await task.reportProgress(1);
         setProgress(null);
@@ -82,7 +86,7 @@ export function createExportStore(dependencies: Dependencies): ExportStore {
       if (!(error instanceof TransferCancelledError)) throw error;
     } finally {
       // The receiver of a shared file may read it after the share sheet has closed.
-      if (result.outcome !== 'prepared') await fileStorage.deleteFile(file).catch(reportError);
+      if (file !== undefined && result.outcome !== 'prepared') await fileStorage.deleteFile(file).catch(reportError);
       runningTask = null;
       setProgress(null);
     }

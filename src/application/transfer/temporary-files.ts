@@ -1,6 +1,7 @@
 import type { Clock } from '@domain/device/clock';
 import type { FileStorage, StoredFile } from '@domain/device/file-storage';
 import type { IdGenerator } from '@domain/ids/id-generator';
+import { getSecondCopyFileName } from '@domain/transfer/export-file-name';
 
 /** The receiver of a shared file may read it long after the share sheet has closed. */
 const EXPORT_LIFETIME_MS = 24 * 60 * 60 * 1000;
@@ -9,7 +10,12 @@ const EXPORT_LIFETIME_MS = 24 * 60 * 60 * 1000;
 export interface TemporaryFiles {
   /** Returns an unused location for a file of the running import. */
   readonly allocateImportFile: () => StoredFile;
-  /** Deletes the files at the locations that were allocated so far. */
+  /**
+   * Returns the location for an export named `fileName`. It never replaces the last shared file of that name, which a
+   * receiver may still read. It alternates between two names, so that repeated backups do not fill the disk.
+   */
+  readonly allocateExportFile: (fileName: string) => Promise<StoredFile>;
+  /** Deletes the files at the locations that `allocateImportFile` has returned so far. */
   readonly deleteImportFiles: () => Promise<void>;
   /** Deletes the import files of earlier launches, and the exports that are older than a day. */
   readonly deleteStaleFiles: () => Promise<void>;
@@ -29,6 +35,14 @@ export function createTemporaryFiles({ fileStorage, clock, generateId }: Depende
       const fileName = generateId();
       allocatedFileNames.add(fileName);
       return { directory: 'imports', fileName };
+    },
+
+    async allocateExportFile(fileName) {
+      const firstFile: StoredFile = { directory: 'exports', fileName };
+      const secondFile: StoredFile = { directory: 'exports', fileName: getSecondCopyFileName(fileName) };
+      const firstTime = (await fileStorage.getModificationTime(firstFile)) ?? -Infinity;
+      const secondTime = (await fileStorage.getModificationTime(secondFile)) ?? -Infinity;
+      return firstTime <= secondTime ? firstFile : secondFile;
     },
 
     async deleteImportFiles() {

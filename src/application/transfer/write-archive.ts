@@ -23,7 +23,7 @@ export interface WriteArchiveDependencies {
 const PHOTOS_END_PROGRESS = 0.8;
 
 /**
- * Writes `content` to `file`, and returns the titles of the recipes that have a photo whose file is missing.
+ * Writes `content` to `file`, and returns the titles of the recipes that have a missing or unreadable photo file.
  * The caller deletes `file` after a failure.
  */
 export async function writeArchive(
@@ -41,7 +41,8 @@ export async function writeArchive(
     const missingPhotos: Photo[] = [];
     for (const [photoIndex, photo] of photos.entries()) {
       await reportRecipeProgress(photoIndex / photos.length);
-      const bytes = await photoStorage.readPhoto(photo.fileName);
+      // One unreadable file must not prevent every backup. It is reported like a missing one.
+      const bytes = await photoStorage.readPhoto(photo.fileName).catch(() => null);
       // A file of another size is no longer the photo whose CRC-32 is recorded.
       if (bytes?.length === photo.byteCount) await writer.writePhoto(photo, bytes);
       else missingPhotos.push(photo);

@@ -17,6 +17,10 @@ export function getBackupFileName(time: number): string {
   return `Hobnote backup ${dateParts.map((part) => String(part).padStart(2, '0')).join('-')}.zip`;
 }
 
+export function getSecondCopyFileName(fileName: string): string {
+  return fileName.replace(/\.zip$/, ' (2).zip');
+}
+
 export function getRecipeFileName(title: string): string {
   const safeTitle = cleanLine(title.replace(UNSAFE_CHARACTER, ' '));
   // A leading dot hides a file, and Windows drops a trailing one.
