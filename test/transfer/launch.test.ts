@@ -3,6 +3,7 @@ import * as path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import type { IncomingItem } from '@domain/device/file-exchange';
+import { DiskFullError } from '@domain/errors/errors';
 import {
   buildHobnoteZip,
   buildPhotoBytes,
@@ -10,6 +11,7 @@ import {
   writeExternalFile,
 } from '@test/builders/archive-builders';
 import { createTemporaryDirectory } from '@test/node/temporary-directory';
+import { failSql, resetHooks } from '@test/support/storage-hooks';
 import { flushPromises } from '@test/support/test-core-services';
 
 import {
@@ -105,6 +107,47 @@ describe('startIncomingItems', () => {
     const secondApp = await launchApp(item, firstApp);
 
     expect([getStatus(firstApp), ...secondApp.shownStatuses]).toEqual(['failed']);
+  });
+
+  it('opens a launch file again after its preview was cancelled', async () => {
+    const item = { kind: 'file', uri: writeExternalFile(await buildHobnoteZip()) } as const;
+    const firstApp = await launchApp(item);
+    await firstApp.closeImport();
+
+    expect(getStatus(await launchApp(item, firstApp))).toBe('preview');
+  });
+
+  it('shows no error when a launch file that was only previewed has expired', async () => {
+    const item = { kind: 'file', uri: writeExternalFile(await buildHobnoteZip()) } as const;
+    const firstApp = await launchApp(item);
+    fs.rmSync(fileURLToPath(item.uri));
+
+    expect([...(await launchApp(item, firstApp)).shownStatuses]).toEqual([]);
+  });
+
+  it('ignores a redelivered backup after it was restored', async () => {
+    const item = { kind: 'file', uri: writeExternalFile(await buildHobnoteZip()) } as const;
+    const firstApp = await launchApp(item);
+    await firstApp.confirmImport({ mode: 'replace', recipeIndexes: [] });
+
+    expect([...(await launchApp(item, firstApp)).shownStatuses]).toEqual([]);
+  });
+
+  it('imports a launch file whose first import failed on a full disk', async () => {
+    const item = await createFileItem();
+    const installedApp = await createTransferApp();
+    failSql(installedApp.device.hooks, /INSERT INTO recipes/, new DiskFullError());
+    const failedApp = await launchApp(item, installedApp);
+    expect(getStatus(failedApp)).toBe('failed');
+    resetHooks(failedApp.device.hooks);
+
+    expect(await listTitles(await launchApp(item, failedApp))).toEqual(['Stew']);
+  });
+
+  it('reads a launch file of a newer version again, because the app may have been updated', async () => {
+    const item = { kind: 'file', uri: writeExternalFile(await buildHobnoteZip({ formatVersion: 2 })) } as const;
+
+    expect(getStatus(await launchApp(item, await launchApp(item)))).toBe('failed');
   });
 
   it('imports a new launch item when the app is mounted again in the same process', async () => {

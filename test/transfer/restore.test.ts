@@ -1,5 +1,7 @@
+import { createAppServices } from '@bootstrap/create-app-services';
 import type { RecipeForm } from '@domain/drafts/recipe-draft';
 import { buildHobnoteZip, buildRecipeRecord, writeExternalFile } from '@test/builders/archive-builders';
+import { flushPromises } from '@test/support/test-core-services';
 
 import {
   addTags,
@@ -44,6 +46,7 @@ describe('preview', () => {
 
     expect(getPhase(app, 'preview').preview).toEqual({
       kind: 'full',
+      exportedAt: '2027-01-07T12:00:00.000Z',
       recipes: [
         { title: 'Leek soup', isIdentical: false },
         { title: 'Leek pie', isIdentical: false },
@@ -111,6 +114,23 @@ describe('Replace', () => {
     await importFile(app, await shareBackup(source), 'replace');
 
     expect(notebooks).toEqual([await readNotebook(source)]);
+  });
+
+  it("cancels the old recipes' timer alerts", async () => {
+    const app = await createFilledApp('Bean');
+    const uri = await shareBackup(app);
+    app.terminateProcess();
+    const { timerStore, importStore } = await createAppServices(app.device);
+    const stepId = app.soup.stepSections[0]!.steps[0]!.id;
+    await timerStore.getState().startTimer({ recipeId: app.soup.id, stepId, durationSeconds: 600 });
+    await flushPromises();
+    expect(app.device.timerAlerts.getScheduledAlerts()).toHaveLength(1);
+
+    await importStore.getState().openFile(uri);
+    await importStore.getState().confirmImport({ mode: 'replace', recipeIndexes: [] });
+    await flushPromises();
+
+    expect(app.device.timerAlerts.getScheduledAlerts()).toEqual([]);
   });
 
   it('keeps a draft with its photos and restored tags, as a new recipe', async () => {

@@ -65,6 +65,7 @@ export async function buildPreview(
 
   return {
     kind: source.kind,
+    exportedAt: source.exportedAt,
     recipes,
     skippedRecipes: source.skippedRecipes,
     damagedPhotoCount,

@@ -1,7 +1,7 @@
 import once from 'lodash/once';
 
 import type { FileReader } from '@domain/device/file-storage';
-import { DiskFullError, UnreadableFileError } from '@domain/errors/errors';
+import { DiskFullError, LimitExceededError, UnreadableFileError } from '@domain/errors/errors';
 import type { ImportChoice, ImportPreview, ImportResult } from '@domain/transfer/import-preview';
 import { scaleProgress } from '@domain/transfer/transfer-task';
 
@@ -26,12 +26,19 @@ export interface RedeliveryCheck {
   readonly isRedeliveryPossible: boolean;
   /** `reader` is null if the file cannot be copied. */
   readonly isRedelivery: (reader: FileReader | null) => Promise<boolean>;
+  /** Makes later deliveries of this file count as redeliveries. It never rejects. */
+  readonly recordFile: () => Promise<void>;
+}
+
+export interface ImportRequest {
+  readonly uri: string;
+  readonly redeliveryCheck?: RedeliveryCheck;
 }
 
 /** The import of one file. No method rejects: a failure becomes the phase `failed`. */
 export interface ImportSession {
-  /** Leaves the phase idle if `redeliveryCheck` recognises the file. */
-  readonly readFile: (uri: string, redeliveryCheck?: RedeliveryCheck) => Promise<void>;
+  /** Leaves the phase idle if the request's `redeliveryCheck` recognises the file. */
+  readonly readFile: () => Promise<void>;
   readonly confirmImport: (choice: ImportChoice) => Promise<void>;
   /** Cancels running work and deletes the temporary files. After this call, only `done` can be reported. */
   readonly close: () => Promise<void>;
@@ -42,8 +49,15 @@ export type ImportDependencies = ReadSourceDependencies & CommitDependencies & T
 const COPY_END_PROGRESS = 0.1;
 const SOURCE_END_PROGRESS = 0.8;
 
+/** Whether opening the file again could only duplicate its recipes or repeat its error. */
+function isFinalOutcome(phase: ImportPhase): boolean {
+  if (phase.status !== 'failed') return phase.status === 'done';
+  return phase.error instanceof UnreadableFileError || phase.error instanceof LimitExceededError;
+}
+
 export function createImportSession(
   dependencies: ImportDependencies,
+  { uri, redeliveryCheck }: ImportRequest,
   onPhase: (phase: ImportPhase) => void,
 ): ImportSession {
   const { fileStorage, temporaryFiles, notebookRepository, reportError } = dependencies;
@@ -63,6 +77,7 @@ export function createImportSession(
   });
 
   async function finishWork(phase: ImportPhase): Promise<void> {
+    if (isFinalOutcome(phase)) await redeliveryCheck?.recordFile();
     if (phase.status !== 'preview') await releaseFiles();
     setPhase(phase);
   }
@@ -73,7 +88,7 @@ export function createImportSession(
   }
 
   /** The copy allows random access, and outlives the read grant of `uri`. */
-  async function openCopy(uri: string): Promise<FileReader> {
+  async function openCopy(): Promise<FileReader> {
     const copy = temporaryFiles.allocateImportFile();
     try {
       await fileStorage.copyFromUri(uri, copy);
@@ -86,7 +101,7 @@ export function createImportSession(
   }
 
   /** Returns null for a redelivered file. */
-  function readPreview(uri: string, redeliveryCheck?: RedeliveryCheck): Promise<ImportPreview | null> {
+  function readPreview(): Promise<ImportPreview | null> {
     let isVisible = !redeliveryCheck?.isRedeliveryPossible;
     const showProgress = (progress: number): void => {
       if (isVisible) setPhase({ status: 'reading', progress });
@@ -94,7 +109,7 @@ export function createImportSession(
 
     return task.runStage(showProgress, async () => {
       try {
-        reader = await openCopy(uri);
+        reader = await openCopy();
       } catch (error) {
         if (await redeliveryCheck?.isRedelivery(null)) return null;
         throw error;
@@ -127,9 +142,9 @@ export function createImportSession(
   }
 
   return {
-    readFile: (uri, redeliveryCheck) =>
+    readFile: () =>
       runWork(async () => {
-        const preview = await readPreview(uri, redeliveryCheck);
+        const preview = await readPreview();
         if (preview === null) return { status: 'idle' };
         const isAutomatic =
           preview.kind === 'recipe' && preview.recipes.length === 1 && preview.damagedPhotoCount === 0;

@@ -12,6 +12,7 @@ export interface SourcePhoto {
 /** The content of a file of any format, in the form that the preview and the commit take. */
 export interface ImportSource {
   readonly kind: ImportKind;
+  readonly exportedAt: string | null;
   readonly recipes: readonly PortableRecipe[];
   readonly skippedRecipes: readonly SkippedRecipeSummary[];
   readonly tags: readonly ManifestTag[];

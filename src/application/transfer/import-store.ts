@@ -7,6 +7,7 @@ import {
   createImportSession,
   type ImportDependencies,
   type ImportPhase,
+  type ImportRequest,
   type ImportSession,
   type RedeliveryCheck,
 } from './import-session';
@@ -16,6 +17,8 @@ export type { ImportPhase };
 /** No action rejects: a failure becomes the phase `failed`. */
 interface ImportState {
   readonly phase: ImportPhase;
+  /** Changes with each file, so that a screen can reset the state that it holds for the previous one. */
+  readonly sessionId: number;
   /** Opens the file that the user picks. */
   readonly pickFile: () => Promise<void>;
   /**
@@ -35,17 +38,18 @@ interface ImportState {
 export type ImportStore = StoreApi<ImportState>;
 
 export function createImportStore(dependencies: ImportDependencies & { documentPicker: DocumentPicker }): ImportStore {
-  const queuedFiles: { uri: string; redeliveryCheck?: RedeliveryCheck }[] = [];
+  const queuedRequests: ImportRequest[] = [];
   let session: ImportSession | null = null;
   let isPickerOpen = false;
 
   return createStore<ImportState>((set, get) => {
     async function openNextFile(): Promise<void> {
-      const file = session === null ? queuedFiles.shift() : undefined;
-      if (file === undefined) return;
-      const newSession = createImportSession(dependencies, (phase) => set({ phase }));
+      const request = session === null ? queuedRequests.shift() : undefined;
+      if (request === undefined) return;
+      const sessionId = get().sessionId + 1;
+      const newSession = createImportSession(dependencies, request, (phase) => set({ phase, sessionId }));
       session = newSession;
-      await newSession.readFile(file.uri, file.redeliveryCheck);
+      await newSession.readFile();
       // A redelivered file shows no screen from which the user could close it.
       if (get().phase.status === 'idle') await closeSession(newSession);
     }
@@ -59,6 +63,7 @@ export function createImportStore(dependencies: ImportDependencies & { documentP
 
     return {
       phase: { status: 'idle' },
+      sessionId: 0,
 
       async pickFile() {
         if (isPickerOpen) return;
@@ -69,7 +74,7 @@ export function createImportStore(dependencies: ImportDependencies & { documentP
       },
 
       openFile(uri, redeliveryCheck) {
-        queuedFiles.push({ uri, redeliveryCheck });
+        queuedRequests.push({ uri, redeliveryCheck });
         return get().phase.status === 'failed' ? closeSession(session) : openNextFile();
       },
 

@@ -6,6 +6,7 @@ import type { SettingsStore } from '@application/settings/settings-store';
 import type { IncomingItem, IncomingItems } from '@domain/device/file-exchange';
 import type { FileReader } from '@domain/device/file-storage';
 
+import type { RedeliveryCheck } from './import-session';
 import type { ImportStore } from './import-store';
 
 type TextListener = (text: string) => void;
@@ -27,7 +28,7 @@ const CHECKSUM_TAIL_LENGTH = 256 * 1024;
 const IOS_INBOX_URI = /^file:.*[/-]Inbox\//;
 
 const KEY_SEPARATOR = ' ';
-const MAX_KEY_COUNT = 20;
+const MAX_KEY_COUNT = 100;
 
 async function readContentKey(reader: FileReader): Promise<string> {
   const length = Math.min(reader.byteCount, CHECKSUM_TAIL_LENGTH);
@@ -38,37 +39,52 @@ function getLaunchKeys(settingsStore: SettingsStore): string[] {
   return settingsStore.getState().settings.lastLaunchItemKey?.split(KEY_SEPARATOR) ?? [];
 }
 
+/** Returns whether `key` is new. */
+async function recordLaunchKey({ settingsStore, reportError }: Dependencies, key: string): Promise<boolean> {
+  const keys = getLaunchKeys(settingsStore);
+  if (keys.includes(key)) return false;
+  const lastLaunchItemKey = [...keys, key].slice(-MAX_KEY_COUNT).join(KEY_SEPARATOR);
+  await settingsStore.getState().updateSettings({ lastLaunchItemKey }).catch(reportError);
+  return true;
+}
+
+/**
+ * A redelivery is indistinguishable from the user opening the file again. So the content is recorded only after a final
+ * outcome, and the file opens again after a cancellation, a full disk, an app update or the end of the process.
+ */
+function createRedeliveryCheck(dependencies: Dependencies, uri: string): RedeliveryCheck {
+  const { settingsStore } = dependencies;
+  const uriKey = `file:${computeTextCrc32(uri)}`;
+  let fileKey = uriKey;
+
+  return {
+    isRedeliveryPossible: getLaunchKeys(settingsStore).includes(uriKey),
+
+    async isRedelivery(reader) {
+      const isNewUri = await recordLaunchKey(dependencies, uriKey);
+      // The read grant of a redelivered URI may have expired.
+      if (reader === null) return !isNewUri;
+      fileKey = `${uriKey}:${await readContentKey(reader)}`;
+      return getLaunchKeys(settingsStore).includes(fileKey);
+    },
+
+    async recordFile() {
+      await recordLaunchKey(dependencies, fileKey);
+    },
+  };
+}
+
 /**
  * When the app is reopened from Recents, Android delivers the item that first started its task, even if other items
  * have started it since. So `lastLaunchItemKey` lists the items since the last launch without one, which are ignored.
  */
 async function deliverLaunchItem(dependencies: Dependencies, item: IncomingItem, onText: TextListener): Promise<void> {
-  const { importStore, settingsStore, reportError } = dependencies;
-
-  /** Returns whether `key` is new. */
-  async function recordKey(key: string): Promise<boolean> {
-    const keys = getLaunchKeys(settingsStore);
-    if (keys.includes(key)) return false;
-    const lastLaunchItemKey = [...keys, key].slice(-MAX_KEY_COUNT).join(KEY_SEPARATOR);
-    await settingsStore.getState().updateSettings({ lastLaunchItemKey }).catch(reportError);
-    return true;
-  }
-
   if (item.kind === 'text') {
-    if (await recordKey(`text:${item.text.length}:${computeTextCrc32(item.text)}`)) onText(item.text);
-  } else if (IOS_INBOX_URI.test(item.uri)) {
-    await importStore.getState().openFile(item.uri);
+    const textKey = `text:${item.text.length}:${computeTextCrc32(item.text)}`;
+    if (await recordLaunchKey(dependencies, textKey)) onText(item.text);
   } else {
-    const uriKey = `file:${computeTextCrc32(item.uri)}:`;
-    const isKnownUri = getLaunchKeys(settingsStore).some((key) => key.startsWith(uriKey));
-    await importStore.getState().openFile(item.uri, {
-      isRedeliveryPossible: isKnownUri,
-      async isRedelivery(reader) {
-        // The read grant of a redelivered URI may have expired.
-        if (reader === null && isKnownUri) return true;
-        return !(await recordKey(reader === null ? uriKey : uriKey + (await readContentKey(reader))));
-      },
-    });
+    const redeliveryCheck = IOS_INBOX_URI.test(item.uri) ? undefined : createRedeliveryCheck(dependencies, item.uri);
+    await dependencies.importStore.getState().openFile(item.uri, redeliveryCheck);
   }
 }
 

@@ -93,7 +93,7 @@ async function readForeignSource(
     }
   }
   if (recipes.length === 0) throw createNoRecipesError(skippedRecipes);
-  return { kind: 'foreign', recipes, skippedRecipes, tags: [], shoppingItems: [], photosByFileName };
+  return { kind: 'foreign', exportedAt: null, recipes, skippedRecipes, tags: [], shoppingItems: [], photosByFileName };
 }
 
 /** Reads the recipes of a file in any known format. The result's photos read from `reader` until it is closed. */

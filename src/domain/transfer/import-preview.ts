@@ -9,6 +9,8 @@ export type SkippedRecipeSummary = Pick<SkippedRecipe, 'title' | 'reason'>;
 
 export interface ImportPreview {
   readonly kind: ImportKind;
+  /** Null for another app's file. */
+  readonly exportedAt: string | null;
   /** `isIdentical` is true if the notebook has a recipe with the same text, numbers and photos. */
   readonly recipes: readonly { readonly title: string; readonly isIdentical: boolean }[];
   readonly skippedRecipes: readonly SkippedRecipeSummary[];

@@ -2,10 +2,12 @@ import { formatCount } from '../format-count';
 
 export const exportStrings = {
   working: 'Making the ZIP…',
+  saving: 'Saving the backup… Keep Hobnote open.',
+  preparedHelp: 'Check that it arrived where you sent it, or save one to a folder.',
   outcomes: { saved: 'Backup saved', prepared: 'Backup prepared' },
   missingPhotos: 'Some photos were left out',
   formatMissingPhotos: (recipeTitles: readonly string[]): string =>
-    `Their files are missing from this phone. Everything else is in the ZIP. They belonged to:\n\n${recipeTitles.join('\n')}`,
+    `Their files on this phone are missing or damaged. Everything else is in the ZIP. They belonged to:\n\n${recipeTitles.join('\n')}`,
 } as const;
 
 export const importStrings = {
@@ -18,7 +20,8 @@ export const importStrings = {
   alreadyInNotebook: 'Already in your notebook',
   merge: 'Merge',
   replace: 'Replace',
-  backupHelp: 'Merge adds the ticked recipes to your notebook. Replace wipes it first, then loads the whole backup.',
+  backupHelp:
+    'Merge adds the ticked recipes to your notebook. Replace wipes it first, then loads the whole backup with its shopping list.',
   selectHelp: 'Untick any that you don’t want.',
   replaceTitle: 'Replace your whole notebook?',
   replaceConfirm: 'Replace everything',
@@ -29,12 +32,13 @@ export const importStrings = {
   resultHelp: 'Everything you chose is in your notebook.',
   recipeAdded: 'Added to your notebook',
   failed: "Couldn't finish the import.",
-  failedHelp: 'Your notebook is as it was before. Please try again.',
-  leftOut: 'Left out',
+  notebookUnchanged: 'Your notebook is as it was before.',
+  skippedRecipes: 'Left out',
+  recipesWithLostPhotos: 'Missing photos',
   skipReasons: { unreadable: "Couldn't be read", tooLarge: 'Too large', empty: 'Has nothing in it' },
   formatFound: (count: number): string => `${formatCount(count, 'recipe')} found`,
-  formatBackupContents: (recipeCount: number, itemCount: number): string =>
-    `${formatCount(recipeCount, 'recipe')} and ${formatCount(itemCount, 'shopping item')}`,
+  formatBackupContents: (date: string, recipeCount: number, itemCount: number): string =>
+    `Made on ${date}, with ${formatCount(recipeCount, 'recipe')} and ${formatCount(itemCount, 'shopping item')}.`,
   formatImport: (count: number): string => `Import ${formatCount(count, 'recipe')}`,
   formatImported: (count: number): string => `Imported ${formatCount(count, 'recipe')}`,
   formatRestored: (count: number): string => `Restored ${formatCount(count, 'recipe')}`,
@@ -44,6 +48,9 @@ export const importStrings = {
   formatSkippedCount: (count: number): string => `${formatCount(count, 'other recipe')} in it can't be imported.`,
   formatLostPhotos: (count: number): string => `${formatCount(count, 'photo')} couldn't be read`,
   formatReplaceHelp: (existingCount: number, newCount: number): string =>
-    `This deletes the ${formatCount(existingCount, 'recipe')} on this phone, with photos, tags, timers and the shopping list, and loads ${formatCount(newCount, 'recipe')} from the backup. It can't be undone.`,
-  formatReplaceLoss: (count: number): string => `${formatCount(count, 'damaged photo')} in the backup will be lost.`,
+    existingCount === 0
+      ? `There are no recipes on this phone. This loads ${formatCount(newCount, 'recipe')} from the backup, and replaces your tags and shopping list. It can't be undone.`
+      : `This deletes the ${formatCount(existingCount, 'recipe')} on this phone, with photos, tags, timers and the shopping list, and loads ${formatCount(newCount, 'recipe')} from the backup. It can't be undone.`,
+  formatReplaceLoss: (count: number): string =>
+    `${formatCount(count, 'damaged photo')} in the backup will be lost, along with any good copy on this phone.`,
 } as const;

@@ -11,19 +11,28 @@ import { RowList } from '@presentation/components/layout/row-list';
 import { Screen } from '@presentation/components/layout/screen';
 import { StackHeader } from '@presentation/components/layout/screen-header';
 import type { Selection } from '@presentation/hooks/use-selection';
+import { formatDate } from '@presentation/i18n/format-time';
 import { strings } from '@presentation/i18n/strings';
 
 import { useImportChoice } from './use-import-choice';
 
 function PreviewSummary({ preview }: { readonly preview: ImportPreview }): ReactNode {
-  const { kind, recipes, shoppingItemCount, damagedPhotoCount, skippedRecipes } = preview;
+  const { kind, exportedAt, recipes, shoppingItemCount, damagedPhotoCount, skippedRecipes } = preview;
+  const isBackup = kind === 'full' && exportedAt !== null;
   return (
     <>
       <AppText role="heading" variant="title">
-        {kind === 'full' ? strings.import.backup : strings.import.formatFound(recipes.length)}
+        {isBackup ? strings.import.backup : strings.import.formatFound(recipes.length)}
       </AppText>
-      {kind === 'full' && <AppText>{strings.import.formatBackupContents(recipes.length, shoppingItemCount)}</AppText>}
-      <AppText color="mutedText">{kind === 'full' ? strings.import.backupHelp : strings.import.selectHelp}</AppText>
+      {isBackup && (
+        <>
+          <AppText>
+            {strings.import.formatBackupContents(formatDate(exportedAt), recipes.length, shoppingItemCount)}
+          </AppText>
+          <AppText color="mutedText">{strings.import.backupHelp}</AppText>
+        </>
+      )}
+      {!isBackup && recipes.length > 1 && <AppText color="mutedText">{strings.import.selectHelp}</AppText>}
       {damagedPhotoCount > 0 && (
         <Notice
           icon="image-outline"
@@ -57,7 +66,7 @@ export function ImportPreviewView({ preview, selection }: Props): ReactNode {
           {isBackup && <Button variant="dangerOutline" label={strings.import.replace} onPress={confirmReplace} />}
           <Button
             label={isBackup ? strings.import.merge : strings.import.formatImport(selectedIndexes.size)}
-            disabled={!isBackup && selectedIndexes.size === 0}
+            disabled={preview.recipes.length > 0 && selectedIndexes.size === 0}
             onPress={mergeRecipes}
           />
         </ActionBar>

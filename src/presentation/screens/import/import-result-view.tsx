@@ -16,14 +16,27 @@ import { useStackNavigation } from '@presentation/navigation/routes';
 import { createStylesHook, getSurfaceStyle } from '@presentation/theme/theme-context';
 import { RADII, SPACING } from '@presentation/theme/tokens';
 
-function listOmissions({ skippedRecipes, lostPhotos }: ImportResult): { key: string; title: string; reason: string }[] {
+interface Omission {
+  readonly key: string;
+  readonly title: string;
+  readonly reason: string;
+}
+
+function groupOmissions({ skippedRecipes, lostPhotos }: ImportResult): { title: string; rows: Omission[] }[] {
+  const recipeRows = skippedRecipes.map(({ title, reason }, index) => ({
+    key: `recipe ${index}`,
+    title,
+    reason: strings.import.skipReasons[reason],
+  }));
+  const photoRows = lostPhotos.map(({ recipeTitle, photoCount }, index) => ({
+    key: `photos ${index}`,
+    title: recipeTitle,
+    reason: strings.import.formatLostPhotos(photoCount),
+  }));
   return [
-    ...skippedRecipes.map(({ title, reason }) => ({ title, reason: strings.import.skipReasons[reason] })),
-    ...lostPhotos.map(({ recipeTitle, photoCount }) => ({
-      title: recipeTitle,
-      reason: strings.import.formatLostPhotos(photoCount),
-    })),
-  ].map((omission, index) => ({ ...omission, key: String(index) }));
+    { title: strings.import.skippedRecipes, rows: recipeRows },
+    { title: strings.import.recipesWithLostPhotos, rows: photoRows },
+  ];
 }
 
 function formatResultTitle({ mode, recipeIds }: ImportResult): string {
@@ -37,10 +50,9 @@ export function ImportResultView({ result }: { readonly result: ImportResult }):
   const navigation = useStackNavigation();
   const isFocused = useIsFocused();
   const { showToast } = useOverlays();
-  const omissions = listOmissions(result);
   const isSingleRecipe = result.kind !== 'full' && result.recipeIds.length === 1;
   const singleRecipeId = isSingleRecipe ? result.recipeIds[0] : undefined;
-  const isComplete = omissions.length === 0;
+  const isComplete = result.skippedRecipes.length === 0 && result.lostPhotos.length === 0;
 
   useEffect(() => {
     if (singleRecipeId === undefined || !isComplete || !isFocused) return;
@@ -73,7 +85,7 @@ export function ImportResultView({ result }: { readonly result: ImportResult }):
             help={isComplete && result.recipeIds.length > 0 ? strings.import.resultHelp : null}
           />
         }
-        groups={[{ title: strings.import.leftOut, rows: omissions }]}
+        groups={groupOmissions(result)}
         getRowKey={({ key }) => key}
         renderRow={({ title, reason }) => (
           <View accessible style={styles.omission}>

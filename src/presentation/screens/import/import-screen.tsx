@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -19,7 +20,7 @@ import { SPACING } from '@presentation/theme/tokens';
 import { ImportPreviewView } from './import-preview-view';
 import { ImportResultView } from './import-result-view';
 
-const DEFAULT_ERROR_MESSAGE = { title: strings.import.failed, detail: strings.import.failedHelp };
+const DEFAULT_ERROR_MESSAGE = { title: strings.import.failed, detail: strings.errors.unknownHelp };
 
 function ImportStatus({ phase }: { readonly phase: Exclude<ImportPhase, { status: 'preview' | 'done' }> }): ReactNode {
   const { importStore } = useServices();
@@ -28,8 +29,9 @@ function ImportStatus({ phase }: { readonly phase: Exclude<ImportPhase, { status
 
   if (phase.status === 'failed') {
     const { title, detail } = getErrorMessage(phase.error, DEFAULT_ERROR_MESSAGE);
+    const help = compact([detail, strings.import.notebookUnchanged]).join(' ');
     return (
-      <MessageView icon="alert-circle-outline" title={title} help={detail}>
+      <MessageView icon="alert-circle-outline" title={title} help={help}>
         <Button label={strings.import.chooseAnother} onPress={() => void importStore.getState().pickFile()} />
       </MessageView>
     );
@@ -49,14 +51,9 @@ function ImportStatus({ phase }: { readonly phase: Exclude<ImportPhase, { status
   );
 }
 
-/** Shows the import store's phase. Leaving the screen ends the import, and cancels it if it is not committed. */
-export function ImportScreen(): ReactNode {
-  const { phase, closeImport } = useStore(useServices().importStore);
-
+function ImportPhaseView({ phase }: { readonly phase: ImportPhase }): ReactNode {
   // Held here, so that the ticks survive when damaged photos send an import back to its preview.
   const selection = useSelection(phase.status === 'preview' ? [...phase.preview.recipes.keys()] : []);
-
-  useEffect(() => () => void closeImport(), [closeImport]);
 
   if (phase.status === 'preview') return <ImportPreviewView preview={phase.preview} selection={selection} />;
   if (phase.status === 'done') return <ImportResultView result={phase.result} />;
@@ -67,6 +64,15 @@ export function ImportScreen(): ReactNode {
       <ImportStatus phase={phase} />
     </Screen>
   );
+}
+
+/** Shows the import store's phase. Leaving the screen ends the import, and cancels it if it is not committed. */
+export function ImportScreen(): ReactNode {
+  const { phase, sessionId, closeImport } = useStore(useServices().importStore);
+
+  useEffect(() => () => void closeImport(), [closeImport]);
+
+  return <ImportPhaseView key={sessionId} phase={phase} />;
 }
 
 const styles = StyleSheet.create({ cancelButton: { marginTop: SPACING.lg } });

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
+import type { ExportDestination } from '@application/transfer/export-store';
 import type { LastBackup } from '@domain/settings/settings';
 import { AppText } from '@presentation/components/base/app-text';
 import { ListRow } from '@presentation/components/controls/list-row';
@@ -17,7 +18,7 @@ function formatLastBackup(lastBackup: LastBackup | null): string {
   const date = formatDate(lastBackup.createdAt);
   return lastBackup.outcome === 'saved'
     ? strings.settings.formatBackupSaved(date)
-    : strings.settings.formatBackupPrepared(date);
+    : `${strings.settings.formatBackupPrepared(date)} ${strings.export.preparedHelp}`;
 }
 
 export function BackupSection(): ReactNode {
@@ -25,11 +26,19 @@ export function BackupSection(): ReactNode {
   const { showToast } = useOverlays();
   const reportMissingPhotos = useMissingPhotosReport();
   const [lastBackup] = useSetting('lastBackup');
+  const [isSaving, setIsSaving] = useState(false);
 
-  async function exportBackup(destination: 'share' | 'directory'): Promise<void> {
+  async function exportBackup(destination: ExportDestination): Promise<void> {
     const result = await exportStore.getState().exportBackup(destination);
     reportMissingPhotos(result);
     if (result.outcome !== 'cancelled') showToast(strings.export.outcomes[result.outcome]);
+  }
+
+  /** The copy to the picked directory continues after the progress dialog has closed. */
+  async function saveBackup(): Promise<void> {
+    setIsSaving(true);
+    await exportBackup('directory').catch(reportError);
+    setIsSaving(false);
   }
 
   return (
@@ -39,13 +48,15 @@ export function BackupSection(): ReactNode {
           icon="share-outline"
           label={strings.settings.shareBackup}
           hasChevron
+          disabled={isSaving}
           onPress={() => void exportBackup('share').catch(reportError)}
         />
         <ListRow
           icon="save-outline"
           label={strings.settings.saveBackup}
           hasChevron
-          onPress={() => void exportBackup('directory').catch(reportError)}
+          disabled={isSaving}
+          onPress={() => void saveBackup()}
         />
         <ListRow
           icon="refresh-outline"
@@ -55,7 +66,7 @@ export function BackupSection(): ReactNode {
         />
       </RowGroup>
       <AppText variant="caption" color="mutedText">
-        {formatLastBackup(lastBackup)}
+        {isSaving ? strings.export.saving : formatLastBackup(lastBackup)}
       </AppText>
     </Section>
   );

@@ -1,0 +1,281 @@
+import * as fs from 'node:fs';
+import { fileURLToPath } from 'node:url';
+
+import { screen } from '@testing-library/react-native';
+
+import { DiskFullError } from '@domain/errors/errors';
+import {
+  buildHobnoteZip,
+  buildPhotoBytes,
+  buildPhotoRecord,
+  buildRecipeRecord,
+  buildZip,
+  flipByte,
+  writeExternalFile,
+} from '@test/builders/archive-builders';
+import { buildMelaFile } from '@test/builders/foreign-file-builders';
+import { launchApp, launchWithRecipes } from '@test/support/render-app';
+import {
+  listCardTitles,
+  listCheckboxLabels,
+  listShownPhotoPaths,
+  openTab,
+  pressButtons,
+  pressControl,
+  runAndFlush,
+  typeText,
+} from '@test/support/screen-actions';
+import { failSql, resetHooks } from '@test/support/storage-hooks';
+import { createTestDevice, type TestDevice } from '@test/support/test-device';
+
+function buildArchive(kind: 'full' | 'recipe', ...titles: string[]) {
+  return buildHobnoteZip({ kind, recipes: titles.map((title) => buildRecipeRecord({ title })) });
+}
+
+/** Returns an archive of the recipe "Dal", whose one photo does not match its CRC-32. */
+async function buildDamagedArchive(kind: 'full' | 'recipe') {
+  const photoBytes = buildPhotoBytes('Dal');
+  const recipes = [buildRecipeRecord({ title: 'Dal', coverPhotos: [buildPhotoRecord('a.jpg')] })];
+  const zip = await buildHobnoteZip({ kind, recipes }, { 'photos/a.jpg': photoBytes });
+  return flipByte(zip, zip.indexOf(photoBytes));
+}
+
+function deliverFile(device: TestDevice, content: Uint8Array) {
+  return runAndFlush(() => device.incomingItems.deliverItem({ kind: 'file', uri: writeExternalFile(content) }));
+}
+
+/** Suspends every file write until the returned function is called. */
+function suspendFileWrites(device: TestDevice) {
+  const { promise, resolve } = Promise.withResolvers<void>();
+  device.hooks.beforeFileWrite = () => promise;
+  return () => runAndFlush(resolve);
+}
+
+async function launchInSettings() {
+  const app = await launchWithRecipes({ title: 'Toast' });
+  await openTab('Settings');
+  return app;
+}
+
+describe('a backup', () => {
+  it.each([
+    ['saved', 'Save to a folder'],
+    ['prepared', 'Back up to ZIP'],
+  ])('is called "%s" after "%s"', async (outcome, buttonName) => {
+    await launchInSettings();
+
+    await pressButtons(buttonName);
+
+    expect(screen.getByText(`Backup ${outcome}`)).toBeOnTheScreen();
+    expect(screen.getByText(new RegExp(`^Last backup ${outcome} on [78] Jan 2027`))).toBeOnTheScreen();
+  });
+
+  it('is not recorded when the directory picker is cancelled', async () => {
+    const { device } = await launchInSettings();
+    device.sharing.isDirectoryPickerCancelled = true;
+
+    await pressButtons('Save to a folder');
+
+    expect(screen.getByText(/^No backup yet/)).toBeOnTheScreen();
+  });
+
+  it('is shown as being saved during the copy to the directory', async () => {
+    const { device } = await launchInSettings();
+    jest.spyOn(device.sharing, 'saveZipFileToDirectory').mockReturnValue(new Promise(() => {}));
+
+    await pressButtons('Save to a folder');
+
+    expect(screen.getByText(/^Saving the backup/)).toBeOnTheScreen();
+  });
+
+  it('names the recipe whose photo file is missing', async () => {
+    await launchWithRecipes({ title: 'Dal', photoCount: 1 }, { title: 'Toast' });
+    fs.rmSync(listShownPhotoPaths()[0]);
+    await openTab('Settings');
+
+    await pressButtons('Save to a folder');
+
+    expect(screen.getByText(/They belonged to:\s+Dal$/)).toBeOnTheScreen();
+  });
+
+  it('can be cancelled from its progress dialog', async () => {
+    const { device } = await launchInSettings();
+    const resumeFileWrites = suspendFileWrites(device);
+
+    await pressButtons('Back up to ZIP', 'Cancel');
+    await resumeFileWrites();
+
+    expect(screen.getByText(/^No backup yet/)).toBeOnTheScreen();
+    expect(device.sharing.sharedFileUris).toEqual([]);
+  });
+
+  it('reports a full disk', async () => {
+    const { device } = await launchInSettings();
+    device.hooks.beforeFileWrite = () => Promise.reject(new DiskFullError());
+
+    await pressButtons('Save to a folder');
+
+    expect(screen.getByText(/^Your phone is out of space/)).toBeOnTheScreen();
+    expect(screen.getByText(/^No backup yet/)).toBeOnTheScreen();
+  });
+});
+
+describe('a restore', () => {
+  it('shows the date and the titles of the backup first', async () => {
+    await deliverFile((await launchApp()).device, await buildArchive('full', 'Dal', 'Flan'));
+
+    expect(screen.getByText(/^Made on [78] Jan 2027, with 2 recipes/)).toBeOnTheScreen();
+    expect(listCheckboxLabels({ checked: true })).toEqual(['Dal', 'Flan']);
+  });
+
+  it.each([
+    ['Skip them', ['Dal', 'Flan']],
+    ['Add copies', ['Dal', 'Dal (imported)', 'Flan']],
+  ])('merges identical recipes after "%s" as %j', async (answer, expectedTitles) => {
+    const { device } = await launchWithRecipes({ title: 'Dal' });
+    await deliverFile(device, await buildArchive('full', 'Dal', 'Flan'));
+
+    await pressButtons('Merge', answer, 'Done');
+
+    expect(listCardTitles()).toEqual(expectedTitles);
+  });
+
+  it('changes nothing when it is cancelled in progress', async () => {
+    const { device } = await launchWithRecipes({ title: 'Toast' });
+    const recipes = [buildRecipeRecord({ coverPhotos: [buildPhotoRecord('a.jpg')] })];
+    await deliverFile(device, await buildHobnoteZip({ recipes }, { 'photos/a.jpg': 'bytes' }));
+    const resumeFileWrites = suspendFileWrites(device);
+    await pressButtons('Replace', 'Replace everything');
+    expect(screen.getByText('Importing…')).toBeOnTheScreen();
+
+    await pressButtons('Cancel');
+    await resumeFileWrites();
+
+    expect(listCardTitles()).toEqual(['Toast']);
+    expect(await device.fileStorage.listFileNames('photos')).toEqual([]);
+  });
+
+  it('reports a full disk and keeps the notebook', async () => {
+    const { device } = await launchWithRecipes({ title: 'Toast' });
+    await deliverFile(device, await buildArchive('full', 'Dal'));
+    failSql(device.hooks, /INSERT INTO recipes/, new DiskFullError());
+
+    await pressButtons('Replace', 'Replace everything');
+
+    expect(screen.getByText('Your phone is out of space.')).toBeOnTheScreen();
+    await pressButtons('Close');
+    expect(listCardTitles()).toEqual(['Toast']);
+  });
+
+  it('ticks every recipe of the file that follows a failed one', async () => {
+    const { device } = await launchApp();
+    await deliverFile(device, await buildArchive('full', 'Dal', 'Flan'));
+    await pressControl('checkbox', 'Dal');
+    failSql(device.hooks, /INSERT INTO recipes/);
+    await pressButtons('Merge');
+    resetHooks(device.hooks);
+    device.documentPicker.pickedUri = writeExternalFile(await buildArchive('full', 'Stew', 'Tart'));
+
+    await pressButtons('Choose another file');
+
+    expect(listCheckboxLabels({ checked: true })).toEqual(['Stew', 'Tart']);
+  });
+
+  it('refuses a newer version', async () => {
+    await deliverFile((await launchApp()).device, await buildHobnoteZip({ formatVersion: 2 }));
+
+    expect(screen.getByText('This file was made by a newer version.')).toBeOnTheScreen();
+  });
+});
+
+describe('damaged photos', () => {
+  it('are left out once the cook has seen the message and merges again', async () => {
+    await deliverFile((await launchApp()).device, await buildDamagedArchive('full'));
+    await pressButtons('Merge');
+    expect(screen.getByText("Couldn't read this file.")).toBeOnTheScreen();
+
+    await pressButtons('Merge');
+
+    expect(screen.getByText("1 photo couldn't be read")).toBeOnTheScreen();
+    await pressButtons('Done');
+    expect(listCardTitles()).toEqual(['Dal']);
+  });
+
+  it('stop Replace, whose next confirmation counts them', async () => {
+    await deliverFile((await launchApp()).device, await buildDamagedArchive('full'));
+
+    await pressButtons('Replace', 'Replace everything', 'Replace');
+
+    expect(screen.getByText(/1 damaged photo in the backup will be lost/)).toBeOnTheScreen();
+  });
+
+  it('show a single recipe in a preview that has no Replace', async () => {
+    await deliverFile((await launchApp()).device, await buildDamagedArchive('recipe'));
+
+    expect(screen.getByRole('button', { name: 'Import 1 recipe' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Replace' })).toBeNull();
+  });
+});
+
+describe('unsaved work in the editor', () => {
+  async function launchWithEdit() {
+    const app = await launchWithRecipes({ title: 'Toast', photoCount: 1 });
+    await pressButtons('Toast', 'Recipe menu', 'Edit');
+    await typeText('Title', 'French toast');
+    return app;
+  }
+
+  it.each([
+    ['recipe', ['Back']],
+    ['full', ['Replace', 'Replace everything', 'Done']],
+  ] as const)('can be saved with its photo after a file of kind "%s" arrives', async (kind, buttonNames) => {
+    const { device } = await launchWithEdit();
+
+    await deliverFile(device, await buildArchive(kind, 'Dal'));
+    await pressButtons(...buttonNames, 'Save');
+
+    expect(screen.getByRole('heading', { name: 'French toast' })).toBeOnTheScreen();
+    expect(listShownPhotoPaths()).toHaveLength(1);
+  });
+
+  it('survives Replace as a draft, and becomes a new recipe with its photo', async () => {
+    const { device, relaunchApp } = await launchWithEdit();
+    await runAndFlush(() => device.appLifecycle.setInForeground(false));
+    await runAndFlush(() => device.appLifecycle.setInForeground(true));
+    await relaunchApp();
+
+    await deliverFile(device, await buildArchive('full', 'Dal'));
+    await pressButtons('Replace', 'Replace everything', 'Done', 'Continue', 'Save', 'Back');
+
+    expect(listCardTitles()).toEqual(['French toast', 'Dal']);
+    expect(listShownPhotoPaths()).toHaveLength(1);
+  });
+});
+
+it.each(['readable', 'expired'])('reopens from Recents on the grid when the launch file is %s', async (grant) => {
+  const device = createTestDevice();
+  const uri = writeExternalFile(await buildArchive('recipe', 'Dal'));
+  device.incomingItems.launchItem = { kind: 'file', uri };
+  const { relaunchApp } = await launchApp(device);
+  await screen.findByRole('heading', { name: 'Dal' });
+  if (grant === 'expired') fs.rmSync(fileURLToPath(uri));
+
+  await relaunchApp();
+
+  expect(listCardTitles()).toEqual(['Dal']);
+  expect(screen.queryByText("Couldn't read this file.")).toBeNull();
+});
+
+it("imports the ticked titles of another app's file, and says what was skipped", async () => {
+  const files = Object.fromEntries(
+    ['Dal', 'Flan', 'Stew'].map((title) => [`${title}.melarecipe`, buildMelaFile({ title })]),
+  );
+  await deliverFile((await launchApp()).device, await buildZip({ ...files, 'Broken.melarecipe': '{"title": "Bro' }));
+
+  await pressControl('checkbox', 'Flan');
+  await pressButtons('Import 2 recipes');
+
+  expect(screen.getByText('Broken').parent).toHaveTextContent(/Couldn't be read/);
+  await pressButtons('Done');
+  expect(listCardTitles()).toEqual(['Dal', 'Stew']);
+});
