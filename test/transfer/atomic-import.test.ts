@@ -111,8 +111,8 @@ it.each<[string, 'old' | 'new', (calls: string[]) => number]>([
 
   const scriptPath = path.join(__dirname, 'restore-until-killed.ts');
   const scriptArguments = [app.device.rootDirectory, app.device.databasePath, uri, String(callIndex)];
-  const { status } = spawnSync(process.execPath, ['--import', 'tsx', scriptPath, ...scriptArguments]);
-  expect(status).not.toBe(0);
+  const { signal } = spawnSync(process.execPath, ['--import', 'tsx', scriptPath, ...scriptArguments]);
+  expect(signal).toBe('SIGKILL');
   expect((await app.fileStorage.listFileNames('photos')).length).toBeGreaterThan(3);
 
   const reopenedApp = await createTransferApp(app.device);

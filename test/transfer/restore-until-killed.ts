@@ -16,10 +16,11 @@ async function restoreUntilKilled([rootDirectory = '', databasePath = '', uri = 
   // Only the device's fakes are used, and a killed process cannot delete its temporary directory later.
   await runCleanups();
   const connection = interceptSqlConnection(openNodeSqlConnection(databasePath), device.hooks);
+  const database = await openDatabase(connection);
   // A small cache makes SQLite write uncommitted pages to disk, as it does during a large restore.
   await connection.runScript('PRAGMA cache_size = 1');
   const fileStorage = interceptFileStorage(createNodeFileStorage(rootDirectory), device.hooks);
-  const core = await createCoreServices({ ...device, fileStorage }, await openDatabase(connection));
+  const core = await createCoreServices({ ...device, fileStorage }, database);
   const { openFile, confirmImport } = createTransferServices(core).importStore.getState();
 
   interruptStorageCall(device.hooks, Number(callIndex), () => process.kill(process.pid, 'SIGKILL'));
