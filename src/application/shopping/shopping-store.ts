@@ -4,11 +4,12 @@ import memoize from 'lodash/memoize';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { NotebookEvents } from '@application/notebook/notebook-events';
+import { reuseUnchangedItems } from '@application/notebook/reuse-unchanged-items';
 import type { Clock } from '@domain/device/clock';
 import { LimitExceededError } from '@domain/errors/errors';
 import type { IdGenerator } from '@domain/ids/id-generator';
 import type { IngredientContent } from '@domain/ingredients/ingredient';
-import { findChanges, reuseEqualItems } from '@domain/shopping/compare-lists';
+import { findChanges } from '@domain/shopping/compare-lists';
 import { parseShoppingText } from '@domain/shopping/parse-shopping-text';
 import { createRecipeEntry, type ShoppingEntry } from '@domain/shopping/shopping-entry';
 import type { ShoppingItem, ShoppingItemEdit } from '@domain/shopping/shopping-item';
@@ -96,7 +97,7 @@ export function createShoppingStore({
     isLoaded = false;
     const list = sortItems(await shoppingRepository.listItems());
     await readSourceTitles(list);
-    storedList = reuseEqualItems(storedList, list);
+    storedList = reuseUnchangedItems(list, storedList, 'id');
     isLoaded = true;
     recomputeItems();
   }

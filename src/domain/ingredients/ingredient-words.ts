@@ -60,7 +60,10 @@ export const STANDALONE_UNIT_KEYS = createWordSet(`
 
 /** Products whose name starts with a number. */
 export const NUMBERED_PRODUCT = new RegExp(
-  `^${joinAlternatives('[57] spice, 7 up, (?:[579]|12) grain, 1000 island, 10x, (?:4|6|8|12|18|24) pack')}\\b`,
+  `^${joinAlternatives(`
+    [57] spice, 7 up, (?:[579]|12) grain, 1000 island, 10x (?:powdered |icing |confectioner\\S* )?sugar,
+    (?:[4-9]|[1-4]\\d) pack, 1st class, 5 a day
+  `)}\\b`,
   'i',
 );
 

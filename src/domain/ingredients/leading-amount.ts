@@ -107,7 +107,7 @@ function splitCount(text: string, range: QuantityRange, quantityEnd: number): Li
   const restStart = skipPattern(CONNECTOR, text, multiplierEnd);
   if (restStart === text.length || (restStart === quantityEnd && text[restStart] !== '(')) return null;
 
-  if (skipSize(text, restStart) > restStart) {
+  if (skipSize(text, restStart) > restStart || NUMBERED_PRODUCT.test(text.slice(restStart))) {
     // Without a unit the size stays in the name, where an "x" keeps it apart from the count.
     const nameStart = multiplierEnd > quantityEnd ? skipSpace(text, quantityEnd) : restStart;
     return splitSizedUnit(text, restStart, range) ?? createAmount(range, null, null, text.slice(nameStart));

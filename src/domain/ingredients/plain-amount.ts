@@ -19,7 +19,7 @@ const PLAIN_START = new RegExp(`^((${NUMBER})${RANGE_END} ?)${SIZE}([A-Za-z]+)${
 
 /** Words that continue an amount, or make its number a size. */
 const CONNECTING_WORDS = new Set([
-  ...createWordSet('a an and bis by dozen for minus of or plus to x'),
+  ...createWordSet('a an and bis by doz dozen for minus of or plus to x'),
   ...LENGTH_WORDS,
 ]);
 const AMOUNT_WORDS = new Set([...CONNECTING_WORDS, ...UNIT_WORDS, ...UNIT_MODIFIERS]);

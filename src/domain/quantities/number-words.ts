@@ -4,7 +4,7 @@ const DOZEN = 12;
 const WHOLE_NUMBER = new RegExp(`^(${NUMBER_WORDS.join('|')})(?: (or|to) (${NUMBER_WORDS.join('|')}))? `, 'i');
 const FRACTION = /^(?:(?:a|one)[ -])?(half|quarter)(?: of)?(?: an?)? (?!(?:and|&|n|fat|cream|pounders?) )/i;
 const AND_A_HALF = /^(\d+) and a half /i;
-const DOZENS = /^(?:(a|\d{1,3}|1\/2|½) )?dozen /i;
+const DOZENS = /^(?:(a|\d{1,3}|1\/2|½) )?doz(?:en|\.)? /i;
 
 /** Rejects most lines in one step. */
 const NUMBER_WORD_START = new RegExp(`^(?:[\\d/½]+ (?:doz|and)|a |half|quarter|dozen|${NUMBER_WORDS.join('|')})`, 'i');

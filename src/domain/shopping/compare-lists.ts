@@ -1,5 +1,3 @@
-import isEqual from 'lodash/isEqual';
-
 import type { ShoppingList } from './shopping-list';
 import type { ShoppingChanges } from './shopping-repository';
 
@@ -9,13 +7,4 @@ export function findChanges(previousList: ShoppingList, list: ShoppingList): Sho
   const savedItems = list.filter((item) => !replacedItems.delete(item));
   const savedIds = new Set(savedItems.map(({ id }) => id));
   return { savedItems, deletedItemIds: [...replacedItems].map(({ id }) => id).filter((id) => !savedIds.has(id)) };
-}
-
-/** Returns `list` with the object from `previousList` for each item that is equal in both. */
-export function reuseEqualItems(previousList: ShoppingList, list: ShoppingList): ShoppingList {
-  const previousItemsById = new Map(previousList.map((item) => [item.id, item]));
-  return list.map((item) => {
-    const previousItem = previousItemsById.get(item.id);
-    return previousItem !== undefined && isEqual(previousItem, item) ? previousItem : item;
-  });
 }

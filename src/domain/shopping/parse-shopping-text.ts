@@ -1,3 +1,6 @@
+import compact from 'lodash/compact';
+
+import { endsInGrocery, isGrocery } from '@domain/ingredients/groceries';
 import { isVerbForm, NOTE_START_WORDS } from '@domain/ingredients/ingredient-words';
 import { parseIngredientLine } from '@domain/ingredients/parse-ingredient-line';
 import { containsProduct } from '@domain/ingredients/split-note';
@@ -13,8 +16,8 @@ import { splitExtraAmounts } from './shopping-note';
 const CHECK_MARK = /\[x\]|[☑☒✓✔✅]/i;
 const EMOJI = /[\u{1f300}-\u{1faff}].*/u;
 
-/** With one comma, "rice, basmati" is as likely as "rice, bread". */
-const MIN_COMMA_LIST_LENGTH = 3;
+/** A comma between two digits is a decimal separator. */
+const LIST_SEPARATOR = /; ?|, |(?<!\d),|,(?!\d)/;
 
 /** `parseTextLine` takes an emoji for a bullet. On a line with no other text, it is the product. */
 function parseListLine(rawLine: string): TextLine | null {
@@ -37,11 +40,19 @@ function isProduct(text: string): boolean {
   return !isRemark && !/[()]|\bor\b/.test(text) && !isAmountOnly(text) && containsProduct(text);
 }
 
-/** Splits "milk, eggs, bread" into its products, and leaves "onions, peeled, finely chopped" whole. */
+/** Splits "eggs and bread", and leaves "cheese and onion crisps" whole. */
+function splitGroceryPair(text: string): string[] {
+  const names = text.split(/ (?:and|&) /i);
+  return names.every(isGrocery) ? names : [text];
+}
+
+/** Splits "milk, eggs and bread" into its products, and leaves "onions, peeled, finely chopped" whole. */
 function splitCommaList(line: TextLine): TextLine[] {
-  const parts = line.text.split(', ');
-  const isList = line.marker === null && parts.length >= MIN_COMMA_LIST_LENGTH && parts.every(isProduct);
-  return isList ? parts.map((part) => createTextLine(part, {})) : [line];
+  const parts = compact(line.text.split(LIST_SEPARATOR).map(cleanLine));
+  if (line.marker !== null || parts.length < 2 || !parts.every(isProduct)) return [line];
+  // With one comma, only a known grocery tells "rice, bread" from "rice, basmati".
+  if (parts.length === 2 && !endsInGrocery(parts[1] ?? '')) return [line];
+  return parts.flatMap(splitGroceryPair).map((part) => createTextLine(part, {}));
 }
 
 function parseEntry({ text, textWithMarker }: TextLine): ShoppingEntry {

@@ -35,6 +35,14 @@ describe('parseIngredientLine', () => {
     ['pinch of salt', null, 'pinch', 'salt', null],
     ['half a cucumber', 0.5, null, 'cucumber', null],
     ['a dozen eggs', 12, null, 'eggs', null],
+    ['1 doz eggs', 12, null, 'eggs', null],
+    ['eggs 6', 6, null, 'eggs', null],
+    ['eggs, 6', 6, null, 'eggs', null],
+    ['Eggs (6)', 6, null, 'Eggs', null],
+    ['cucumber 1/2', 0.5, null, 'cucumber', null],
+    ['red onions 3 (for the curry)', 3, null, 'red onions', '(for the curry)'],
+    ['mince 500g, lean', 500, 'g', 'mince', 'lean'],
+    ['10x bread rolls', 10, null, 'bread rolls', null],
     ['a little oil', null, null, 'a little oil', null],
     ['flour: 200 g', 200, 'g', 'flour', null],
     [' 2\u00a0tbsp\t oil ', 2, 'tbsp', 'oil', null],
@@ -65,9 +73,24 @@ describe('parseIngredientLine', () => {
     expect(parseIngredientLine(`${amount} sugar`)).toEqual(expected);
   });
 
-  it.each(['3x milk', '3 × milk', 'milk x3', 'milk x 3', 'milk 3x'])('reads "%s" as a count', (line) => {
-    expect(parseIngredientLine(line)).toMatchObject({ quantity: 3, unit: null, name: 'milk' });
+  it.each([
+    'omega 3',
+    'nappies size 4',
+    'flour 405',
+    'beer 6 pack',
+    '9 pack toilet roll',
+    '1st class stamps',
+    '10x sugar',
+  ])('leaves the number of "%s" in the name', (line) => {
+    expect(parseIngredientLine(line)).toMatchObject({ quantity: null, unit: null, name: line });
   });
+
+  it.each(['3x milk', '3 × milk', 'x3 milk', 'X 3 milk', 'milk 3', 'milk x3', 'milk x 3', 'milk 3x'])(
+    'reads "%s" as a count',
+    (line) => {
+      expect(parseIngredientLine(line)).toMatchObject({ quantity: 3, unit: null, name: 'milk' });
+    },
+  );
 });
 
 describe('formatIngredientLine', () => {

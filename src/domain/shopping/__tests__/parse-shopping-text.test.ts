@@ -19,6 +19,14 @@ describe('parseShoppingText', () => {
     ['1 cup + 1 tbsp milk', '1 cup', 'milk', '+ 1 tbsp'],
     ['salt + vinegar crisps', '', 'salt + vinegar crisps', ''],
     ['🥛', '', '🥛', ''],
+    ['eggs 6', '6', 'eggs', ''],
+    ['milk x2, semi skimmed', '2', 'milk', '(semi skimmed)'],
+    ['2 x 6 pack cola', '2', 'x 6 pack cola', ''],
+    ['salt and pepper', '', 'salt and pepper', ''],
+    ['bread, white', '', 'bread', '(white)'],
+    ['chicken, thighs', '', 'chicken', '(thighs)'],
+    ['juice, orange', '', 'juice', '(orange)'],
+    ['crisps, cheese and onion', '', 'crisps, cheese and onion', ''],
   ])('reads "%s" as one item', (text, amount, name, note) => {
     expect(addTexts([], text).map(formatShoppingItemParts)).toEqual([{ amount, name, note }]);
   });
@@ -30,9 +38,22 @@ describe('parseShoppingText', () => {
     ['numbering', '1. milk\n2) 2 eggs\n3. 1.5 kg rice'],
     ['headings', '# Saturday\nDairy:\nmilk\n2 eggs\nCupboard:\n1.5 kg rice'],
     ['commas', 'milk, 2 eggs, 1,5 kg rice'],
+    ['commas and no spaces', 'milk,2 eggs,1,5 kg rice,'],
+    ['semicolons', 'milk; 2 eggs; 1,5 kg rice'],
+    ['amounts after the names', 'milk\neggs 2\nrice 1.5kg'],
     ['invisible characters', '\ufeffmilk\u200b\n2\u00a0eggs\u20281.5\tkg rice'],
   ])('reads a list with %s in order', (_label, text) => {
     expect(formatRows(addTexts([], text))).toEqual(['milk', '2 eggs', '1½ kg rice']);
+  });
+
+  it.each([
+    ['milk, eggs', ['milk', 'eggs']],
+    ['Rice, Bread', ['Rice', 'Bread']],
+    ['2 onions, 3 carrots', ['2 onions', '3 carrots']],
+    ['milk, eggs and bread', ['milk', 'eggs', 'bread']],
+    ['milk, tea, cheese and onion crisps', ['milk', 'tea', 'cheese and onion crisps']],
+  ])('splits "%s" into its products', (text, expectedRows) => {
+    expect(formatRows(addTexts([], text))).toEqual(expectedRows);
   });
 
   it('adds a ticked line as checked, without changing what is still to buy', () => {
