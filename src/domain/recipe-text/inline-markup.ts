@@ -1,8 +1,11 @@
-const MARKUP_CHARACTER = /[*_`[<\\]/;
+import unescapeHtml from 'lodash/unescape';
+
+const MARKUP_CHARACTER = /[*_`[<&\\]/;
 
 // Every repetition is bounded or stops at the next opening delimiter, so that unclosed markup takes linear time.
-const IMAGE = /!\[[^[\]]*\]\([^()]*\)/g;
+const IMAGE = /!\[[^[\]]*\]\([^()]*\)|!\[\[[^[\]]*\]\]/g;
 const LINK = /\[([^[\]]+)\]\(((?:[^\s()]|\([^\s()]*\)){1,2000})(?: "[^"()]*")?\)/g;
+const WIKI_LINK = /\[\[(?:[^[\]|]+\|)?([^[\]|]+)\]\]/g;
 const AUTOLINK = /<(https?:\/\/[^\s<>]+)>/g;
 const INLINE_TAG = /<\/?(?:b|i|u|em|strong|sub|sup|br) ?\/?>/gi;
 const CODE_SPAN = /`([^`]+)`/g;
@@ -18,9 +21,10 @@ function formatLink(_match: string, label: string, url: string): string {
 /** Returns `line` without Markdown emphasis and images. A link keeps its label and, if absolute, its URL. */
 export function removeInlineMarkup(line: string): string {
   if (!MARKUP_CHARACTER.test(line)) return line;
-  return line
+  return unescapeHtml(line)
     .replace(IMAGE, '')
     .replace(LINK, formatLink)
+    .replace(WIKI_LINK, '$1')
     .replace(AUTOLINK, '$1')
     .replace(INLINE_TAG, '')
     .replace(CODE_SPAN, '$1')

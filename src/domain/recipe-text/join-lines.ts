@@ -12,6 +12,9 @@ const MAX_WRAP_WIDTH = 130;
 /** A comma, or a word that cannot end a sentence. */
 const OPEN_ENDING = /(?:[,(&]|\s(?:a|an|the|and|or|of|to|with|for|into|until|about|at|your))$/;
 
+/** A word after which an ingredient goes on, as in "1 onion, peeled and finely". */
+const OPEN_PREPARATION = /(?: and| into|(?:,| and) (?:finely|roughly|thinly|coarsely|freshly))$/;
+
 /** A number, or brackets other than those that open a sentence, as in "(Optional) Add an egg". */
 const CASELESS_CONTINUATION = /^\d|^\((?![^()]*\) \p{Lu})/u;
 
@@ -79,7 +82,7 @@ function isBareAmount(text: string): boolean {
 
 /**
  * Joins the lines of one ingredient: the cells of a copied table, such as "1", "pound" and "beef", and hard-wrapped
- * text. Only a list with bullets or numbers shows where a wrapped item starts.
+ * text. Without bullets or numbers, only an unfinished preparation shows that an item is wrapped.
  */
 export function joinWrappedIngredients(lines: readonly TextLine[]): TextLine[] {
   const hasMarkers = getMatchRatio(lines, isListItem) >= 0.5;
@@ -91,6 +94,7 @@ export function joinWrappedIngredients(lines: readonly TextLine[]): TextLine[] {
     if (hasAmountCells && isBareAmount(firstLine.text) && !startsWithQuantity(line.text)) {
       return previousText === firstLine.text || findUnit(previousText) !== null;
     }
+    if (OPEN_PREPARATION.test(previousText) && startsWithLowerCase(line.text)) return true;
     if (!hasMarkers || !isListItem(firstLine)) return false;
     const isIndented = line.indentWidth > firstLine.indentWidth;
     return hasOpenEnding(previousText) || (isIndented && !startsWithQuantity(line.text));

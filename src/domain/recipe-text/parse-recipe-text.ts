@@ -15,8 +15,16 @@ export type RecipeTextResult =
 const MAX_LINK_LINE_COUNT = 5;
 const LINK = /\bhttps?:\/\/\S|\bwww\.\S|^[a-z\d.-]{1,100}\.[a-z]{2,10}\/\S*$/i;
 
-/** The time and sender that a messenger puts before each copied message, such as "[18:02, 07/01/2027] Anna: ". */
-const MESSAGE_PREFIX = /^\[\d[\d/.:, -]{8,24}(?:[ap]\.?m\.?[\d/., -]{0,14})?\] [^:]{1,40}: /i;
+/** The time and sender that a messenger puts before each copied message. */
+const MESSAGE_PREFIX_PATTERNS = [
+  // "[18:02, 07/01/2027] Anna: "
+  '\\[\\d[\\d/.:, -]{8,24}(?:[ap]\\.?m\\.?[\\d/., -]{0,14})?\\] [^:]{1,40}: ',
+  // "07/01/2027, 18:02 - Anna: "
+  '\\d[\\d/.]{5,9}, \\d\\d?:\\d\\d(?: [ap]m)? - [^:]{1,40}: ',
+  // "Anna, [07.01.2027 18:02]"
+  '[^,]{1,40}, \\[\\d[\\d/.:, -]{8,24}(?:[ap]m)?\\]:?$',
+];
+const MESSAGE_PREFIX = new RegExp(`^(?:${MESSAGE_PREFIX_PATTERNS.join('|')})`, 'i');
 
 function isLinkMessage(lines: readonly string[]): boolean {
   const textLines = lines.filter((line) => line !== '');

@@ -8,7 +8,7 @@ import type { Section } from './build-sections';
 import { FIELD_LABELS } from './field-labels';
 import { fitToLimits } from './fit-to-limits';
 import { parseDurationText } from './format-duration-text';
-import { isGreeting } from './free-text/find-title';
+import { isGreeting } from './free-text/message-phrases';
 import { SHARED_TEXT_LAYOUT, STEP_MARKER, unescapeHeadings } from './shared-text-layout';
 import { parseStepText } from './step-text';
 

@@ -21,7 +21,9 @@ const MAX_PLAIN_HEADING_WORD_COUNT = 6;
 
 /** Verbs that name a whole stage of the work, as in "Make the stock". */
 const STAGE_VERBS = createWordSet('make prepare assemble');
-export const NUMBERED_STAGE = /^(?:day|part|stage|phase|option|method) #?\d[\d-]*$/i;
+
+/** "Day 2", "Part 1" or "How to make soda bread". */
+export const STAGE_CAPTION = /^(?:day|part|stage|phase|option|method) #?\d[\d-]*$|^how to [^.,!]+$/i;
 
 /** The end of an instruction that introduces a list, as in "Add the following:". */
 const LIST_INTRODUCTION = /\b(?:following|follows|this|these|below|either|with)(?: \w+)?:$/i;
@@ -52,7 +54,7 @@ function isHeading(line: TextLine, nextLine: TextLine | undefined, style: ListSt
   if (line.isEmphasised || (isUpperCase(name) && !style.isUpperCase && !/\d\d/.test(name))) return true;
   if (name === '' || countWords(name) > MAX_HEADING_WORD_COUNT) return false;
   if (name.endsWith(':')) return !LIST_INTRODUCTION.test(name);
-  if (isPurposePhrase(name) || NUMBERED_STAGE.test(name)) return true;
+  if (isPurposePhrase(name) || STAGE_CAPTION.test(name)) return true;
   if (nextLine.marker === 'number' && nextLine.markerValue === 1) return true;
   if (line.indentWidth > nextLine.indentWidth) return false;
   const isAboveStep = style.hasMarkers ? isListItem(nextLine) : style.hasFullStops && endsSentence(nextLine.text);

@@ -30,6 +30,9 @@ const BULLET_MARKER =
 const NUMBER_MARKER =
   /^(?:(\d{1,3})(?:\.?\)|\.-|\.(?!\d)|\ufe0f?\u20e3)|(?:step|schritt|[ée]tape|paso|passo|stap|steg|krok) ?#?(\d{1,3})(?:$| ?[.:)–—-]| (?!(?:and|is|of|to) ))) ?/i;
 
+/** "a)", and the letter "o" before a tab or several spaces, which is how word processors copy a hollow bullet. */
+const LETTER_MARKER = /^\s*([a-z]\)(?=\s)|o(?=\t| {2}))/;
+
 const EMPHASISED_TEXT = /^[*_]{1,3}[^*_]+[*_]{1,3}:?$/;
 const BLOCK_QUOTE_MARKER = /^(?:>+(?: |$))+/;
 
@@ -58,7 +61,8 @@ export function parseTextLine(rawLine: string): TextLine | null {
     return createHeadingLine(line.slice(headingMarker.length).replace(/ #{1,6}$/, ''), headingMarker.length);
   }
 
-  const bulletMarker = BULLET_MARKER.exec(line)?.[0] ?? '';
+  const letterMarker = LETTER_MARKER.exec(rawLine)?.[1];
+  const bulletMarker = letterMarker ? `${letterMarker} ` : (BULLET_MARKER.exec(line)?.[0] ?? '');
   const content = line.slice(bulletMarker.length);
   const plainContent = removeInlineMarkup(content);
   if (plainContent === '') return null;

@@ -1,6 +1,6 @@
 import type { TextLine } from '../text-line';
 import type { LinesByPart } from './assign-parts';
-import { type Field, parseFieldLine } from './field-lines';
+import { type Field, isDuration, parseFieldLine } from './field-lines';
 import type { FieldName } from './field-patterns';
 
 const NOTE_FIELD_NAMES = new Set<FieldName>([
@@ -18,6 +18,12 @@ const TIMED_INSTRUCTION = /^(?:cook|bake|takes)\b(?! time)/i;
 
 function parseLineFields(line: TextLine): Field[] {
   return line.marker === 'number' ? [] : parseFieldLine(line.text);
+}
+
+/** Above the lists, a line such as "25 minutes" is the total time. */
+function parseIntroductionFields(line: TextLine): Field[] {
+  const { text } = line;
+  return /\p{L}$/u.test(text) && isDuration(text) ? [{ name: 'totalTime', value: text, text }] : parseLineFields(line);
 }
 
 function parseListFields(line: TextLine): Field[] {
@@ -60,7 +66,7 @@ export function extractFields(
   const firstStepIndex = linesByPart.steps.findIndex((line) => parseStepFields(line).length === 0);
   const lastStepIndex = linesByPart.steps.findLastIndex((line) => parseStepFields(line).length === 0);
   const remainingLines: LinesByPart = {
-    introduction: removeFieldLines(linesByPart.introduction, parseLineFields),
+    introduction: removeFieldLines(linesByPart.introduction, parseIntroductionFields),
     ingredients: removeFieldLines(linesByPart.ingredients, parseListFields),
     steps: removeFieldLines(linesByPart.steps, (line, index) =>
       index < firstStepIndex || index > lastStepIndex ? parseStepFields(line) : [],

@@ -21,7 +21,8 @@ const LABELLED_VALUES = [...NUMERIC_LABEL_PATTERNS, ...TEXT_LABEL_PATTERNS].map(
 }));
 
 const NUMERIC_LABEL_PATTERN = NUMERIC_LABEL_PATTERNS.flatMap(([, patterns]) => patterns).join('|');
-const QUALIFIER_PATTERN = '(?:[~≈] ?|(?:about|around|approx(?:imately|\\.)?|roughly|up to|ca\\.|etwa|environ) )?';
+const QUALIFIER_PATTERN =
+  '(?:[~≈] ?|(?:about|around|approx(?:imately|\\.)?|roughly|up to|less than|under|over|ca\\.|etwa|environ) )?';
 const NUMBER_START_PATTERN = `${QUALIFIER_PATTERN}(?:[\\d¼-¾]|(?:one|two|three|four|five|six|eight|ten|twelve)\\b)`;
 
 const NUMERIC_LABEL = new RegExp(`^(?:${NUMERIC_LABEL_PATTERN}) ?:?$`, 'i');
@@ -31,6 +32,7 @@ const NEXT_NUMERIC_LABEL = new RegExp(
   `(?:^|[ ,;/–—-]+)(${NUMERIC_LABEL_PATTERN})(?=[ :]*${NUMBER_START_PATTERN})(?![^(]*\\))`,
   'gi',
 );
+const NEXT_TEXT_LABEL = / (?=(?:author|category|course|cuisine|diet|difficulty|keywords?|method|calories): )/gi;
 const FIELD_SEPARATOR = /[|·•\u2300-\u27bf\u{1f300}-\u{1faff}]\ufe0f?/u;
 
 /** What may follow the duration in a time field, as in "10 min, plus chilling". */
@@ -38,6 +40,9 @@ const DURATION_SUFFIX = /^\.?$|^,? ?(?:[(+]|plus |mins?$|hrs?$)/i;
 const TIME_WORD = /time|zeit|temps|tiempo|tempo|tijd/i;
 const TIME_BEFORE_LABEL = /^(\d.{1,20}) (prep|cook(?:ing)?|total)(?: time)?$/i;
 const COUNT_BEFORE_WORD = /^(?:(?:for|für|pour|para|per|voor) )?\d+(?: ?(?:[-–]|to|bis|à) ?\d+)? (\p{L}+)[.:]?$/iu;
+
+const CARD_LABEL = /^(?:course|cuisine|calories)$/i;
+const CARD_VALUE = /^\p{Lu}\p{Ll}+(?:,? \p{Lu}\p{Ll}+){0,5}$|^\d+ ?kcal$/u;
 
 const SOURCE_LINE = /^(?:https?:\/\/|www\.)\S+$|^(?:recipe )?(?:adapted|taken) from .{1,200}$/i;
 const AUTHOR_LINE = /^(?:[Bb]y|Recipe (?:by|from))(?: \p{Lu}[\p{L}.'’-]*){1,4}$/u;
@@ -48,7 +53,7 @@ function isServingCount(value: string): boolean {
   return NUMBER_START.test(value) && listWords(value).every((word) => word === 'to' || SERVING_WORDS.has(word));
 }
 
-function isDuration(value: string): boolean {
+export function isDuration(value: string): boolean {
   if (value.length > MAX_NUMERIC_LINE_LENGTH || !NUMBER_START.test(value)) return false;
   const [duration] = findDurations(value);
   return duration ? DURATION_SUFFIX.test(value.slice(duration.end)) : parseDurationField(value) !== null;
@@ -63,6 +68,8 @@ function isValidValue(name: FieldName, label: string, separator: string, value: 
     return separator !== '' || (isCount && !hasSeveralSentences(value));
   }
   if (name.endsWith('Time')) return (separator !== '' && TIME_WORD.test(label)) || isDuration(value);
+  // Recipe cards copy as "Cuisine Italian" and "Calories 210 kcal".
+  if (CARD_LABEL.test(label) && CARD_VALUE.test(value)) return true;
   return /[:：=]/.test(separator) && value !== '';
 }
 
@@ -86,6 +93,7 @@ export function parseFieldLine(text: string): Field[] {
   if (line.length <= MAX_NUMERIC_LINE_LENGTH) {
     const fields = line
       .replace(NEXT_NUMERIC_LABEL, '|$1')
+      .replace(NEXT_TEXT_LABEL, '|')
       .split(FIELD_SEPARATOR)
       .flatMap((segment) => (segment.trim() === '' ? [] : [parseField(segment.trim())]));
     if (fields.every((field) => field !== null)) return fields;
@@ -94,9 +102,13 @@ export function parseFieldLine(text: string): Field[] {
   return field === null ? [] : [field];
 }
 
+export function isNumericLabel(text: string): boolean {
+  return NUMERIC_LABEL.test(text);
+}
+
 /** Returns true when a web page has put the label and the value of one field on separate lines. */
 export function isSplitField(label: string, value: string): boolean {
-  if (!NUMERIC_LABEL.test(label) || !NUMBER_START.test(value)) return false;
+  if (!isNumericLabel(label) || !NUMBER_START.test(value)) return false;
   const field = parseField(`${removeTrailingColon(label)} ${value}`);
   // An empty "Servings:" may stand above "2 chicken breasts".
   return field?.name === 'servings' ? isServingCount(value) : field !== null;

@@ -25,19 +25,19 @@ export const NUMERIC_LABEL_PATTERNS: LabelPatterns = [
       'porciones|raciones|comensales|porzioni|dosi(?: per)?|porções|porties',
     ],
   ],
-  ['yield', ['yields?|makes|ergibt|rendement|rinde|rendimento']],
+  ['yield', ['yields?|makes|cuts into|ergibt|rendement|rinde|rendimento']],
   [
     'prepTime',
     [
       '(?:temps de )?préparation|(?:tiempo de )?preparación|(?:tempo di )?preparazione|tempo de preparo',
-      'prep(?:aration|\\.)?(?: ?time)?|(?:active|hands[- ]on) time',
+      'prep(?:aration|\\.)?(?: ?time)?|(?:active|hands[- ]on)(?: time)?',
       '(?:arbeits|vorbereitungs|zubereitungs)zeit|vorbereitung|zubereitung|(?:voor)?bereidingstijd',
     ],
   ],
   [
     'cookTime',
     [
-      '(?:cook(?:ing)?|bak(?:e|ing))(?: ?time)?|(?:koch-?/back|koch|back|gar)zeit|(?:kook|oven|bak)tijd',
+      '(?:cook(?:ing)?|bak(?:e|ing))(?: ?time)?|oven time|(?:koch-?/back|koch|back|gar)zeit|(?:kook|oven|bak)tijd',
       '(?:temps de )?cuisson|(?:tiempo de )?cocción|(?:tempo di )?cottura',
     ],
   ],
@@ -57,13 +57,15 @@ export const TEXT_LABEL_PATTERNS: LabelPatterns = [
   ['subject', ['subject|betreff|objet|asunto']],
   ['description', ['description|summary|beschreibung']],
   ['source', ['source(?: url)?|url|link|original(?: recipe)?|quelle|fuente|fonte|bron']],
-  ['author', ['author|(?:recipe )?by|credits?|autor|auteur']],
+  ['author', ['author|from the kitchen of|(?:recipe )?by|credits?|autor|auteur']],
   ['tags', ['tags?|categor(?:y|ies)|course|cuisine|kategorien?|catégories?']],
   [
     'other',
     [
       'from|to|cc|date|sent|published|updated|keywords?|rating|difficulty|(?:skill )?level|cost|diet|calories',
-      'serving size|schwierigkeit(?:sgrad)?|difficulté|dificultad',
+      'serving size|schwierigkeit(?:sgrad)?|difficulté|dificultad|oven(?: temp(?:erature)?)?(?=: ?\\d[^.]{0,30}$)',
+      // A recipe card's "Method: Stovetop" names a technique and does not head the steps.
+      'method(?=: (?:\\w+(?:ing|ed)|stove ?top|oven|no[- ]\\w+|slow cooker|instant pot|air fryer|blender)$)',
     ],
   ],
 ];

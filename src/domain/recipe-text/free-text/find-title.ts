@@ -1,17 +1,9 @@
 import { countWords, hasSeveralSentences, isTitleCase, startsWithLowerCase } from '../text-features';
 import type { TextLine } from '../text-line';
+import { isGreeting } from './message-phrases';
 
 const MAX_TITLE_LENGTH = 300;
 const MAX_SHORT_TITLE_WORD_COUNT = 8;
-
-/** The opening of a message, as opposed to the name of a dish. */
-const GREETING =
-  /^(?:hi|hiya|hey|hello|dear|ok|okay|sure|sorry|thanks|here|heres|hallo|liebe|lieber|salut|bonjour|coucou|hola|ciao)(?:$|[ ,!.'’])/i;
-
-/** Returns false for a dish whose name starts like a greeting, such as "Hello Dolly Bars". */
-export function isGreeting(text: string): boolean {
-  return GREETING.test(text) && (!isTitleCase(text) || countWords(text) <= 2 || /[,!]/.test(text));
-}
 
 function isTitle(line: TextLine, nextLine: TextLine | undefined, isFirstLine: boolean): boolean {
   const { text } = line;

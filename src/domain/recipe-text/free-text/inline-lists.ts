@@ -5,7 +5,7 @@ import { parseTextLines, type TextLine } from '../text-line';
 
 /** A comma or semicolon outside brackets and numbers, or "and" before a quantity. */
 const INGREDIENT_SEPARATOR = /[,;] (?:and )?(?![^()]{0,100}\))| and (?=\d+ ?[a-z])/i;
-const SPACE_BEFORE_STEP_NUMBER = / (?=\d{1,2}[.)] \p{L})/u;
+const SPACE_BEFORE_STEP_NUMBER = /(?<=[.!]) (?=Step \d{1,2}[.:]? \p{L})|(?<!Step) (?=\d{1,2}[.)] \p{L})/u;
 
 /** Splits "2 eggs, 1 onion, chopped, salt" into three lines. */
 export function splitInlineIngredients(text: string): TextLine[] {
@@ -21,7 +21,7 @@ export function splitInlineIngredients(text: string): TextLine[] {
 export function splitInlineSteps(text: string): TextLine[] {
   let stepCount = 0;
   const items = text.split(SPACE_BEFORE_STEP_NUMBER).map((item) => {
-    if (parseInt(item, 10) !== stepCount + 1) return ` ${item}`;
+    if (parseInt(item.replace(/^Step /, ''), 10) !== stepCount + 1) return ` ${item}`;
     stepCount++;
     return `\n${item}`;
   });

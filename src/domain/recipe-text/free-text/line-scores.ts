@@ -6,7 +6,7 @@ import { parseIngredientLine } from '@domain/ingredients/parse-ingredient-line';
 
 import { isPurposePhrase } from '../ingredient-headings';
 import { isInstruction } from '../is-instruction';
-import { NUMBERED_STAGE } from '../step-headings';
+import { STAGE_CAPTION } from '../step-headings';
 import {
   countWords,
   endsSentence,
@@ -21,7 +21,7 @@ import {
 import { hasPlainBullet, isListItem, type TextLine } from '../text-line';
 import { CLAUSE_WORDS, COOKING_VERBS, INGREDIENT_QUALIFIERS, NARRATIVE_WORDS } from '../vocabulary';
 import { parseFieldLine } from './field-lines';
-import { isGreeting } from './find-title';
+import { isGreeting, isSignOff } from './message-phrases';
 
 /** The evidence that a line is running text, an ingredient or a step. Only the differences matter. */
 interface LineScores {
@@ -42,6 +42,7 @@ const FEATURE_SCORES = {
   bullet: { prose: -2, ingredients: 2, steps: 0 },
   number: { prose: -2, ingredients: 0, steps: 4 },
   amount: { prose: -3, ingredients: 5, steps: -2 },
+  timing: { prose: 1, ingredients: -3, steps: 2 },
   instruction: { prose: 0, ingredients: -2, steps: 4 },
   cookingVerb: { prose: 0, ingredients: 0, steps: 1 },
   nounPhrase: { prose: 0, ingredients: 1, steps: -2 },
@@ -62,9 +63,16 @@ const MAX_NOUN_PHRASE_WORD_COUNT = 20;
 const MIN_WRAPPED_LINE_LENGTH = 60;
 
 const ACTIVITY_CAPTION = /^[a-z]+ing the [a-z ]+$/i;
+const MAIL_HEADER = /^(?:from|to|cc|date|sent|subject):/i;
+const LEADING_TEMPERATURE = /^\d{3} ?(?:°|degrees|[cf]\b|fan\b)/i;
 const BARE_STEP_NUMBER = /^\d{1,2}(?: ?[-–:])? (\p{Lu}.*)$/u;
 const SENTENCE_BOUNDARY = /(?<=[\p{L})]{4}[.!]) (?=\p{Lu})/u;
 const CLAUSE_BOUNDARY = /[,;:] | (?:and|you|can|should) /;
+
+/** Returns true for "20 mins at 180" and "180°C until brown", whose numbers are not quantities. */
+function startsWithTiming(text: string): boolean {
+  return startsWithQuantity(text) && (LEADING_TEMPERATURE.test(text) || findDurations(text)[0]?.start === 0);
+}
 
 /** Returns true when `text` has an ingredient's quantity or unit. */
 function hasAmount(text: string): boolean {
@@ -114,7 +122,7 @@ export function isCaption({ text, marker }: TextLine): boolean {
   if (marker !== null) return marker === 'heading';
   const name = removeParentheses(text);
   if (listWords(name).length >= MIN_MANY_WORD_COUNT) return false;
-  return name.endsWith(':') || isPurposePhrase(name) || NUMBERED_STAGE.test(name) || ACTIVITY_CAPTION.test(name);
+  return name.endsWith(':') || isPurposePhrase(name) || STAGE_CAPTION.test(name) || ACTIVITY_CAPTION.test(name);
 }
 
 /** Returns true for "1 Whisk the eggs", whose number is not a quantity. "1 Sheet pastry" has no sentence. */
@@ -127,6 +135,7 @@ function listFeatures(line: TextLine, previousLine: TextLine | undefined, hasKno
   if (line.marker !== 'number' && parseFieldLine(line.text).length > 0) return ['field'];
   if (isCaption(line)) return ['sectionHeading'];
   if (line.marker === null && hasBareStepNumber(line.text)) return ['number', 'instruction'];
+  if (line.marker !== 'number' && startsWithTiming(line.text)) return ['timing'];
 
   const fullText = removeParentheses(line.text).trim();
   const [firstSentence = ''] = fullText.split(SENTENCE_BOUNDARY, 1);
@@ -155,13 +164,24 @@ function listFeatures(line: TextLine, previousLine: TextLine | undefined, hasKno
   ]);
 }
 
-/** Scores each of `lines`. `isTextStart` says that they may open with a greeting and the recipe's title. */
+/** Scores each of `lines`. `isTextStart` says that they may open with mail headers, a greeting and the recipe's title. */
 export function scoreLines(lines: readonly TextLine[], isTextStart: boolean): ScoredLine[] {
-  const hasKnownVerbs = lines.some(({ text }) => isInstruction(text));
-  const titleIndex = isTextStart ? lines.findIndex(({ text }) => !isGreeting(text)) : -1;
+  const lastInstructionIndex = lines.findLastIndex((line) => isInstruction(line.text) && !isSignOff(line));
+  const hasKnownVerbs = lastInstructionIndex !== -1;
+  const titleIndex = isTextStart ? lines.findIndex(({ text }) => !isGreeting(text) && !MAIL_HEADER.test(text)) : -1;
+  const signOffIndex = lines.findIndex(
+    (line, index) => hasKnownVerbs && index > lastInstructionIndex && isSignOff(line),
+  );
+
+  function listLineFeatures(line: TextLine, index: number): Feature[] {
+    if (index < titleIndex || (index === titleIndex && canBeTitle(line))) return ['title'];
+    // The name, address and telephone number of a signature would score as ingredients.
+    if (signOffIndex !== -1 && index >= signOffIndex) return [];
+    return listFeatures(line, lines[index - 1], hasKnownVerbs);
+  }
+
   return lines.map((line, index) => {
-    const isOpening = index < titleIndex || (index === titleIndex && canBeTitle(line));
-    const features: Feature[] = isOpening ? ['title'] : listFeatures(line, lines[index - 1], hasKnownVerbs);
+    const features = listLineFeatures(line, index);
     const sumScores = (key: keyof LineScores): number => sumBy(features, (feature) => FEATURE_SCORES[feature][key]);
     return {
       ...line,

@@ -9,7 +9,7 @@ const PAGE_CONTROL_PATTERNS = [
   '(?:print|pin|save|rate|share)(?: this)? recipe|print',
   'home(?: ?[»›>/] ?.{1,120})?|recipes|menu|search',
   'cook mode|prevent your screen from going dark|keep screen awake',
-  'us customary|metric|(?:1/2|½|0\\.5|[1-4])x',
+  'us customary|metric|units ?(?:us ?m)?|scale|i made it|video|(?:1/2|½|0\\.5|[1-4])x',
   'add to shopping list|advertisement|original recipe \\(1x\\) yields \\d+ servings',
   '(?:ingredient|instructions) checklist',
   'forwarded message|begin forwarded message:',
@@ -19,16 +19,21 @@ const PAGE_CONTROL_LINE = new RegExp(`^[ -]*(?:(?:${PAGE_CONTROL_PATTERNS.join('
 
 /** Recipe cards repeat each unit for screen readers, which is copied as "1 hour hr 10 minutes mins". */
 const REPEATED_TIME_UNIT = /\b(hours?|minutes?) (?:hrs?|mins?)\b/gi;
-const TRAILING_SCALE_BUTTONS = / ?(?:(?:1\/2|½|0\.5)x ?)?1x ?2x ?[34]x$/i;
+const SCALE_BUTTONS = / ?(?:(?:1\/2|½|0\.5)x ?)?1x ?2x ?[34]x$| 1x(?=$| \w+:)/i;
 
 function removeInlineControls(text: string): string {
-  return text.replace(REPEATED_TIME_UNIT, '$1').replace(TRAILING_SCALE_BUTTONS, '');
+  return text.replace(REPEATED_TIME_UNIT, '$1').replace(SCALE_BUTTONS, '');
+}
+
+/** Returns true for "Serves" above "Serves 4". */
+function isRepeatedLabel({ text }: TextLine, nextLine: TextLine | undefined): boolean {
+  return nextLine?.text.startsWith(`${text} `) === true && isSplitField(text, nextLine.text.slice(text.length + 1));
 }
 
 /** Undoes what copying from a web page does to a recipe: drops its controls and joins each label to its value. */
 export function removePageLayout(lines: readonly TextLine[]): TextLine[] {
   const contentLines = lines
-    .filter((line) => !PAGE_CONTROL_LINE.test(line.text))
+    .filter((line, index) => !PAGE_CONTROL_LINE.test(line.text) && !isRepeatedLabel(line, lines[index + 1]))
     .map((line) => ({
       ...line,
       text: removeInlineControls(line.text),

@@ -10,9 +10,11 @@ import { extractFields } from './extract-fields';
 import { findTitleLine } from './find-title';
 import { splitFrontMatter } from './front-matter';
 import { isRecipe } from './is-recipe';
+import { removeTableHeaders } from './markdown-tables';
+import { findMentionedDish } from './message-phrases';
 import { removePageLayout } from './page-layout';
 import { moveRemarksToNotes } from './remarks';
-import { splitRunOnLines } from './run-on-lines';
+import { splitInlineBullets, splitRunOnLines } from './run-on-lines';
 import { selectFields } from './select-fields';
 import { splitIntoBlocks } from './split-into-blocks';
 
@@ -26,8 +28,8 @@ function formatProse(lines: readonly TextLine[]): string {
 export function parseFreeText(rawLines: readonly string[]): { content: RecipeContent; tagNames: string[] } | null {
   const frontMatter = splitFrontMatter(rawLines);
   const hasTitle = frontMatter.fields.some(({ name }) => name === 'title');
-  const lines = frontMatter.bodyLines.flatMap((line) => parseTextLine(line) ?? []);
-  const blocks = splitIntoBlocks(splitRunOnLines(removePageLayout(lines)));
+  const lines = removeTableHeaders(frontMatter.bodyLines).flatMap((line) => parseTextLine(line) ?? []);
+  const blocks = splitIntoBlocks(splitRunOnLines(removePageLayout(lines).flatMap(splitInlineBullets)));
   const { fields, linesByPart } = extractFields(assignParts(blocks, hasTitle), frontMatter.fields);
   if (!isRecipe(blocks, linesByPart)) return null;
 
@@ -43,7 +45,7 @@ export function parseFreeText(rawLines: readonly string[]): { content: RecipeCon
   const description = `${rawFields.description ?? ''}\n${formatProse(introduction.filter((line) => line !== titleLine))}`;
 
   const content = assembleRecipeContent(
-    { ...rawFields, description, notes: formatProse(notes) },
+    { ...rawFields, title: rawFields.title ?? findMentionedDish(introduction), description, notes: formatProse(notes) },
     { ingredientSections: buildIngredientSections(ingredients), stepSections: buildStepSections(steps) },
   );
   return { content, tagNames };

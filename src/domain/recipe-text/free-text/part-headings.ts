@@ -26,15 +26,16 @@ const HEADING_RULES: readonly HeadingRule[] = [
   {
     part: 'ingredients',
     patterns: [
-      "ingr[eé]di[ea]nts?(?: list| needed)?|(?:what )?you(?:['’]?ll| will)? need|shopping list",
+      "ingr[eé]di[ea]nts?(?: list| needed| required| used)?|(?:what |things |all )?you(?:['’]?ll| will)? need|shopping list",
       'zutaten|ingredientes|ingredienti|ingredi[eë]nten|ingredienser|składniki|ингредиенты|材料',
     ],
   },
   {
     part: 'steps',
     patterns: [
-      '(?:cooking |preparation )?(?:directions?|instructions?|method|steps)|procedure|process(?=:)|pr[eé]paration',
-      'how to(?: (?:make|cook|prepare)(?: it| them)?)?|what (?:to|you) do|steps to make it|step[- ]by[- ]step',
+      '(?:cooking |preparation |recipe |step[- ]by[- ]step )?(?:directions?|instructions?|method|steps)',
+      'method of (?:preparation|cooking)|steps to follow|procedure|process(?=:)|pr[eé]paration',
+      'how to(?: (?:make|cook|prepare|do)(?: it| them)?)?|to make|what (?:to|you) do|steps to make it|step[- ]by[- ]step',
       'zubereitung|anleitung|[eé]tapes|réalisation|preparaci[oó]n|elaboraci[oó]n|instrucciones|pasos|preparazione',
       'procedimento|modo de preparo|preparação|bereiding(?:swijze)?|gör så här|przygotowanie|приготовление|作り方',
     ],
@@ -46,7 +47,8 @@ const HEADING_RULES: readonly HeadingRule[] = [
     patterns: [
       '(?:recipe |top |pro )?tips?(?: (?:and|&) tricks)?|variations?|substitutions?|storage|make[- ]ahead',
       'serving suggestions?|nutrition(?:al)?(?: facts| info(?:rmation)?)?|(?:special )?equipment|tools|utensils',
-      'contribut(?:ions?|ors?)|comments|reviews|tipps?|hinweise?|nährwerte|astuces?|conseils?|consejos?|consigli',
+      'contribut(?:ions?|ors?)|comments|reviews|you (?:might|may) also like|related recipes',
+      'tipps?|hinweise?|nährwerte|astuces?|conseils?|consejos?|consigli',
     ],
   },
 ];
@@ -55,7 +57,7 @@ const HEADING_RULES: readonly HeadingRule[] = [
 const HEADING_EXPRESSIONS = HEADING_RULES.map((rule) => ({
   ...rule,
   expression: new RegExp(
-    `^(?:the )?(?:${rule.patterns.join('|')})` +
+    `^(?:the |here(?:['’]s| is) )?(?:${rule.patterns.join('|')})` +
       '(?: ?[(（]([^()]{1,60})[)）]| ((?:for|für|pour|para|per|voor) [^:.,]{1,40}?))?(?:\\.*|(?: ?[:：]-?| [-–—]) ?(.*))$',
     'i',
   ),

@@ -1,16 +1,19 @@
+import countBy from 'lodash/countBy';
 import partition from 'lodash/partition';
+import uniqBy from 'lodash/uniqBy';
 
+import { isInstruction } from '../is-instruction';
 import { joinWrappedSentences } from '../join-lines';
 import { countWords, endsSentence, getMatchRatio, removeParentheses, startsWithQuantity } from '../text-features';
 import { isListItem, type TextLine } from '../text-line';
 import type { LinesByPart } from './assign-parts';
+import { isSignOff } from './message-phrases';
 
 const MIN_SENTENCE_WORD_COUNT = 6;
 
 const REMARK_LABEL =
   /^\(?(?:(?:side |pro |top )?(?:notes?|tips?)|nutrition|storage|variations?|tipps?|hinweis|astuce|conseil|nota) ?:|^(?:p\.?s|n\.?b)\b/i;
-const SIGN_OFF =
-  /^(?:(?:lots of |much )?love|cheers|thanks|(?:kind |best )?regards|best(?: wishes)?|x+|xoxo|(?:liebe|viele) grüße|lg|bises|bisous)(?:[,!].{0,30}| x+)?$|^(?:sent from my|let me know|hope you)\b/i;
+const PROPER_NAME = /^\p{Lu}\p{L}+(?: (?:\/ )?\p{Lu}\p{L}+){1,7}$/u;
 
 function isRemark(line: TextLine): boolean {
   return line.marker !== 'number' && line.indentWidth === 0 && REMARK_LABEL.test(line.text);
@@ -42,24 +45,34 @@ function findListEnd(lines: readonly TextLine[]): number {
 }
 
 function findStepsEnd(lines: readonly TextLine[]): number {
-  const signOffIndex = lines.findIndex((line) => line.marker === null && SIGN_OFF.test(line.text));
+  const signOffIndex = lines.findIndex(isSignOff);
   const endIndex = Math.min(findListEnd(lines), signOffIndex === -1 ? lines.length : signOffIndex);
   return lines.slice(0, endIndex).findLastIndex((line) => !isRemark(line)) + 1;
 }
 
-/** Moves to the notes the sentences among the ingredients, and the tips and greetings after the steps. */
+/** Returns the photographer's name that a web page repeats under its steps, and the other lines. */
+function partitionPhotoCredits(lines: readonly TextLine[]): [TextLine[], TextLine[]] {
+  const countsByText = countBy(lines, 'text');
+  return partition(lines, ({ text, marker }) => {
+    const isRepeated = marker === null && (countsByText[text] ?? 0) > 1;
+    return isRepeated && PROPER_NAME.test(text) && !isInstruction(text);
+  });
+}
+
+/** Moves to the notes the sentences among the ingredients, photo credits, and the tips and greetings after the steps. */
 export function moveRemarksToNotes(linesByPart: LinesByPart): LinesByPart {
   const hasBullets = getMatchRatio(linesByPart.ingredients, isListItem) >= 0.5;
   const [ingredientRemarks, ingredients] = partition(
     linesByPart.ingredients,
     (line) => isRemark(line) || (hasBullets && isUnlistedSentence(line)),
   );
-  const stepLines = joinWrappedSentences(linesByPart.steps);
+  const [photoCredits, uncreditedLines] = partitionPhotoCredits(linesByPart.steps);
+  const stepLines = joinWrappedSentences(uncreditedLines);
   const stepsEnd = findStepsEnd(stepLines);
   return {
     introduction: linesByPart.introduction,
     ingredients,
     steps: stepLines.slice(0, stepsEnd),
-    notes: [...ingredientRemarks, ...stepLines.slice(stepsEnd), ...linesByPart.notes],
+    notes: [...ingredientRemarks, ...stepLines.slice(stepsEnd), ...linesByPart.notes, ...uniqBy(photoCredits, 'text')],
   };
 }

@@ -1,3 +1,4 @@
+import { assertTextSize } from '../split-lines';
 import { startsWithQuantity } from '../text-features';
 import { parseTextLines, type TextLine } from '../text-line';
 import { splitInlineIngredients, splitInlineSteps } from './inline-lists';
@@ -20,6 +21,15 @@ function splitRunOnRecipe(line: TextLine): TextLine[] {
   const quantityCount = ingredients.filter(({ text }) => startsWithQuantity(text)).length;
   if (quantityCount < MIN_INLINE_QUANTITY_COUNT) return [line];
   return [...parseTextLines(name), ...ingredients, ...splitInlineSteps(stepText)];
+}
+
+/** Splits "• 2 eggs • salt", a list whose line breaks were lost in copying. */
+export function splitInlineBullets(line: TextLine): TextLine[] {
+  const isInlineList = line.textWithMarker.startsWith('•') && line.text.includes('•');
+  if (!isInlineList) return [line];
+  const listText = line.textWithMarker.replaceAll('•', '\n•');
+  assertTextSize(listText);
+  return parseTextLines(listText);
 }
 
 /** Splits lines such as "Pancakes: 100 g flour, 2 eggs. Whisk and fry.", unless `lines` hold a list of ingredients. */

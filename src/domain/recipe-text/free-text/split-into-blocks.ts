@@ -11,14 +11,24 @@ function closesSteps(line: TextLine, nextLine: TextLine | undefined, stepsHeadin
   return line.markerValue <= stepsHeading.markerValue && !introducesSteps;
 }
 
+function isMarkedName({ text, marker, isEmphasised }: TextLine): boolean {
+  return marker === 'heading' || isEmphasised || isPurposePhrase(removeTrailingColon(text));
+}
+
+/** Returns true for a few words that are no step, such as "Cheese sauce". */
+function isPlainName({ text, marker }: TextLine): boolean {
+  return marker === null && /^\p{Lu}\S*(?: \S+){0,4}$/u.test(text) && !endsSentence(text) && !isInstruction(text);
+}
+
 /** Returns the names above each "Ingredients" of a recipe that has one for every component, such as "Pastry". */
 function findComponentNames(lines: readonly TextLine[], openedBlocks: readonly (Block | null)[]): Set<TextLine> {
+  const firstStepsIndex = openedBlocks.findIndex((block) => block?.part === 'steps');
   const names = lines.filter(
     (line, index) =>
       index > 0 &&
       openedBlocks[index] === null &&
       openedBlocks[index + 1]?.part === 'ingredients' &&
-      (line.marker === 'heading' || line.isEmphasised || isPurposePhrase(removeTrailingColon(line.text))),
+      (isMarkedName(line) || (index > firstStepsIndex && firstStepsIndex !== -1 && isPlainName(line))),
   );
   const hasComponents = openedBlocks.filter((block) => block?.part === 'ingredients').length > 1;
   return new Set(hasComponents ? names : []);

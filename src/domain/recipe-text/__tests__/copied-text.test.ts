@@ -1,0 +1,104 @@
+import { parseRecipe } from './recipe-text-support';
+
+const LISTS = '250 g oats\n125 g butter\nMelt the butter.\nStir in the oats.';
+const EXPECTED_LISTS = {
+  ingredients: ['250 g oats', '125 g butter'],
+  steps: ['Melt the butter.', 'Stir in the oats.'],
+};
+
+describe('a message', () => {
+  it.each([
+    '07/01/2027, 18:02 - Priya: Flapjacks',
+    'Priya, [07.01.2027 18:02]\nFlapjacks',
+    'On 3 Jan 2027, at 10:12, Ruth wrote:\nDear Tom,\nFlapjacks',
+    'From: Alex\nSubject: RE: those bars\nMorning!\nFlapjacks',
+    "Hi Kate! Here's the recipe for the flapjacks:",
+    'hey, this is my flapjacks recipe',
+    'ok so for the flapjacks you need',
+  ])('has its title in %j', (opening) => {
+    expect(parseRecipe(`${opening}\n${LISTS}`)).toMatchObject({ title: 'Flapjacks', ...EXPECTED_LISTS });
+  });
+
+  it.each(['Morning Rolls', 'How to make flapjacks', '10 minute flapjacks'])('keeps the title %j', (title) => {
+    expect(parseRecipe(`${title}\n${LISTS}`)).toMatchObject({ title, ...EXPECTED_LISTS });
+  });
+
+  it.each(['See you soon\nJo x', 'All the best,\nAlex Reed\n14 High Street\n0113 496 0000\n07700 900000'])(
+    'has the closing %j moved to the notes',
+    (notes) => {
+      expect(parseRecipe(`Flapjacks\n${LISTS}\n${notes}`)).toMatchObject({ notes, ...EXPECTED_LISTS });
+    },
+  );
+
+  it.each(['20 mins at 180', '180C until golden'])('has %j read as a step', (step) => {
+    expect(parseRecipe(`Flapjacks\n250 g oats\n125 g butter\n${step}\nCut while warm`).steps).toEqual([
+      step,
+      'Cut while warm',
+    ]);
+  });
+});
+
+describe('a recipe card', () => {
+  it.each([
+    ['Yield: 4 1x Category: Snack Method: Baking', { servings: 4, tagNames: ['Snack'], notes: 'Method: Baking' }],
+    ['Method: Stovetop', { notes: 'Method: Stovetop' }],
+    ['Course Breakfast, Snack\nCuisine British', { tagNames: ['Breakfast', 'Snack', 'British'] }],
+    ['Active: 5 mins, oven time 25 mins', { prepMinutes: 5, cookMinutes: 25 }],
+    ['Serves\nServes 4', { servings: 4 }],
+    ['Cuts into 10 bars', { servings: 10, yieldText: '10 bars' }],
+    ['25 minutes', { cookMinutes: 25 }],
+    ['Oven: 180°C', { notes: 'Oven: 180°C' }],
+    ['| Prep | Serves |\n|---|---|\n| 20 min | 8 |', { prepMinutes: 20, servings: 8 }],
+  ])('has fields in %j', (header, expectedFields) => {
+    expect(parseRecipe(`Flapjacks\n${header}\n${LISTS}`)).toMatchObject({
+      description: null,
+      ...EXPECTED_LISTS,
+      ...expectedFields,
+    });
+  });
+
+  it.each([
+    ['Things you need', 'To make'],
+    ['Ingredients required :-', 'Method of preparation :-'],
+    ['Ingredients\nUnits USM\nScale', 'Step-by-step instructions'],
+    ['Ingredients', "Here's how to make it:"],
+  ])('has lists under %j and %j', (ingredientsHeading, stepsHeading) => {
+    const { ingredients, steps } = EXPECTED_LISTS;
+    const text = ['Flapjacks', ingredientsHeading, ...ingredients, stepsHeading, ...steps].join('\n');
+
+    expect(parseRecipe(text)).toMatchObject(EXPECTED_LISTS);
+  });
+
+  it('has its steps under a caption that names the dish', () => {
+    expect(parseRecipe(`Flapjacks\n${LISTS.replace('Melt', 'How to make flapjacks\nMelt')}`)).toMatchObject({
+      ingredients: EXPECTED_LISTS.ingredients,
+      steps: ['# How to make flapjacks', ...EXPECTED_LISTS.steps],
+    });
+  });
+
+  it('has a repeated photo credit moved to the notes', () => {
+    expect(parseRecipe(`Flapjacks\n${LISTS.replaceAll('.', '.\nAcme Food Studios')}`)).toMatchObject({
+      ...EXPECTED_LISTS,
+      notes: 'Acme Food Studios',
+    });
+  });
+});
+
+describe('a list of ingredients', () => {
+  it.each([
+    ['bullets on one line', '• 250 g oats • 125 g butter'],
+    ["a word processor's hollow bullets", 'o\t250 g oats\no\t125 g butter'],
+    ['letters', 'a) 250 g oats\nb) 125 g butter'],
+    ['wiki links', '- 250 g [[oats]]\n- 125 g [[Dairy|butter]]'],
+    ['a table header', '| Amount | Ingredient |\n|--|--|\n| 250 g | oats |\n| 125 g | butter |'],
+  ])('is read with %s', (_name, list) => {
+    expect(parseRecipe(`Flapjacks\n${list}\nMelt the butter.`).ingredients).toEqual(EXPECTED_LISTS.ingredients);
+  });
+
+  it.each([
+    ['1 onion, peeled and finely\nchopped', ['1 onion, peeled and finely chopped']],
+    ['1 onion, chopped finely\nsalt', ['1 onion, chopped finely', 'salt']],
+  ])('has the lines of %j joined only within a preparation', (list, expectedIngredients) => {
+    expect(parseRecipe(`Soup\nIngredients\n${list}\nMethod\nSimmer.`).ingredients).toEqual(expectedIngredients);
+  });
+});
