@@ -9,6 +9,7 @@ const INLINE_TAG_NAMES =
   'a|b|i|u|s|em|strong|span|sub|sup|small|big|font|mark|code|label|nobr|wbr|center|img|td|th|tbody|thead|script|style|o:p';
 
 const BLOCK_TAG_NAME = new RegExp(`^(?:${BLOCK_TAG_NAMES})$`);
+const TEXT_TAG_NAME = new RegExp(`^(?:${BLOCK_TAG_NAMES}|${INLINE_TAG_NAMES})$`);
 const BOLD_TAG_NAME = /^(?:b|strong|h[1-6])$/;
 const CELL_TAG_NAME = /^t[dh]$/;
 const HIDDEN_TAG_NAME = /^(?:script|style)$/;
@@ -32,6 +33,11 @@ const BOLD_START = '\ufdd0';
 const BOLD_END = '\ufdd1';
 const BOLD_DELIMITER = /[\ufdd0\ufdd1]/g;
 const BOLD_LINE = /^[\s\ufdd1]*\ufdd0[^\ufdd1*]{1,200}(?:\ufdd1[\s\ufdd1:]*)?$/;
+
+/** Returns true for a tag that `convertHtmlToText` reads as markup even without attributes. */
+export function isTextTag(tagName: string): boolean {
+  return TEXT_TAG_NAME.test(tagName);
+}
 
 function removeMarkupOnce(html: string): string {
   let text = '';

@@ -8,6 +8,7 @@ import type { JsonObject } from './json-format';
 import { parseLenientJson } from './parse-json';
 import { findRecipeNodes } from './schema-org/find-recipe-nodes';
 import { countListValues } from './schema-org/read-lists';
+import { readMicrodata } from './schema-org/read-microdata';
 import { readRecipeNode } from './schema-org/read-recipe-node';
 import { readText } from './schema-org/read-values';
 
@@ -18,6 +19,7 @@ interface PageMetadata {
 }
 
 const JSON_LD_TYPE = /ld(?:\+|&#?\w+;)json/i;
+const MICRODATA_RECIPE = /itemtype=[^<>=]{0,200}recipe/i;
 
 function readPageMetadata(html: string): PageMetadata {
   const jsonLdScripts: string[] = [];
@@ -65,11 +67,12 @@ function selectPageRecipes(nodes: readonly JsonObject[]): JsonObject[] {
   return [...recipesByName.values()].filter(({ valueCount }) => valueCount > 0).map(({ node }) => node);
 }
 
-/** Reads the schema.org Recipes in the JSON-LD of a saved page, or returns null if `html` has none. */
+/** Reads the schema.org Recipes in a saved page's JSON-LD, or else its microdata. Returns null if `html` has none. */
 export function readWebPage(html: string): ForeignLibrary | null {
-  if (!JSON_LD_TYPE.test(html)) return null;
+  if (!JSON_LD_TYPE.test(html) && !MICRODATA_RECIPE.test(html)) return null;
   const { jsonLdScripts, urls } = readPageMetadata(html);
-  const nodes = selectPageRecipes(findRecipeNodes(jsonLdScripts.map(parseScript)));
+  const jsonLdNodes = selectPageRecipes(findRecipeNodes(jsonLdScripts.map(parseScript)));
+  const nodes = jsonLdNodes.length > 0 ? jsonLdNodes : selectPageRecipes(findRecipeNodes(readMicrodata(html)));
   if (nodes.length === 0) return null;
   return nodes.map((node) => createRecipeRead(() => readRecipeNode(node, urls), readText(node.name)));
 }

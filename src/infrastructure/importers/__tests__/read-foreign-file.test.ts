@@ -38,6 +38,27 @@ describe('readForeignDocument', () => {
     });
   });
 
+  it('reads text without headings, units or staples by the wording of its steps', async () => {
+    expect(await readTitles('Roasties\npotatoes\ngoose fat\nBoil the potatoes.\nRoast in the oven.')).toEqual([
+      'Roasties',
+    ]);
+  });
+
+  it.each([
+    ['top-level headings', `${RECIPE_TEXT}# Rolls`],
+    ['a rule', `${RECIPE_TEXT}\r\n-----\r\nRolls`],
+  ])('reads each recipe of a collection that is divided by %s', async (_name, text) => {
+    expect(await readTitles(`${text}\n500 g flour\n7 g yeast\nKnead and bake.`)).toEqual(['Leek soup', 'Rolls']);
+  });
+
+  it.each([
+    ['rules between its parts', RECIPE_TEXT.replaceAll('## ', '---\n')],
+    ['top-level headings for its parts', RECIPE_TEXT.replaceAll('##', '#')],
+    ['a rule above a component', `${RECIPE_TEXT}---\n## Croutons\n100 g bread\n2 tbsp oil\nFry the bread.`],
+  ])('does not split a recipe with %s', async (_name, text) => {
+    expect(await readTitles(text)).toEqual(['Leek soup']);
+  });
+
   it.each([
     ['a byte-order mark', `\ufeff${SCHEMA_JSON}`],
     ['a leading comment', `// Exported\n${SCHEMA_JSON}`],

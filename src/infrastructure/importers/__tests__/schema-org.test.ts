@@ -134,3 +134,25 @@ describe('other schema.org fields', () => {
     expect(recipe).toMatchObject({ images: [Uint8Array.of(1, 2)], unreadableImageCount: 0 });
   });
 });
+
+describe('lists in unofficial shapes', () => {
+  const steps = [{ text: 'Mix.' }, { text: 'Bake.' }];
+
+  it.each([
+    ['a HowTo', { '@type': 'HowTo', step: steps }],
+    ['a section with the key "steps"', [{ '@type': 'HowToSection', steps }]],
+    ['one string with step labels', 'Step 1 Mix. Step 2 Bake.'],
+  ])('reads the steps of %s', async (_name, recipeInstructions) => {
+    const recipe = await readRecipe(JSON.stringify(buildSchemaRecipe({ recipeInstructions })));
+
+    expect(recipe.steps).toEqual(['Mix.', 'Bake.']);
+  });
+
+  it('reads an ingredient with the keys "quantity" and "ingredient"', async () => {
+    const recipeIngredient = [{ quantity: '1 cup', ingredient: 'milk' }];
+
+    const recipe = await readRecipe(JSON.stringify(buildSchemaRecipe({ recipeIngredient })));
+
+    expect(recipe.ingredients).toEqual(['1 cup milk']);
+  });
+});

@@ -21,24 +21,28 @@ const MAX_LIST_DEPTH = 8;
 /** A name that only numbers its step, in any language: "3", "Step 3", "3. Schritt" or "Step 3 of 5". */
 const STEP_NUMBER_NAME = /^(?!day)\p{L}{0,12}[ #_-]{0,3}\d+(?: ?(?:\/|of) ?\d+)?[.:)]?$|^\d+\. ?\p{L}+$/iu;
 
-/** Returns the items of nested ItemLists and HowToSections in order, each list under a heading with its name. */
+/** Returns the items of nested ItemLists, HowTos and HowToSections in order, each list under a heading with its name. */
 function flattenList<Row>(property: unknown, readItem: (item: unknown) => Row[], depth = 0): (Row | HeadingLine)[] {
   if (depth > MAX_LIST_DEPTH) return [];
   return listValues(property).flatMap((value): (Row | HeadingLine)[] => {
     const item = isJsonObject(value) && hasType(value, 'ListItem') ? (value.item ?? value) : value;
     if (!isJsonObject(item) || hasType(item, 'HowToStep')) return readItem(item);
     const isSectionName = hasType(item, 'HowToSection') && findLiteral(item.text, item.description) === '';
-    if (listValues(item.itemListElement).length === 0 && !isSectionName) return readItem(item);
+    const children = listValues(item.itemListElement ?? [item.step, item.steps].find(Array.isArray));
+    if (children.length === 0 && !isSectionName) return readItem(item);
 
     const heading = readText(item.name);
-    const rows = flattenList(item.itemListElement, readItem, depth + 1);
+    const rows = flattenList(children, readItem, depth + 1);
     return heading === '' ? rows : [{ heading }, ...rows];
   });
 }
 
 function formatIngredient(item: unknown): string {
   if (!isJsonObject(item)) return findLiteral(item);
-  return findLiteral(item.text) || `${formatQuantity(item.requiredQuantity ?? item)} ${findLiteral(item.name)}`;
+  return (
+    findLiteral(item.text) ||
+    `${formatQuantity(item.requiredQuantity ?? item)} ${findLiteral(item.name, item.ingredient)}`
+  );
 }
 
 /** `ingredients` is the superseded name of the property, and `recipeIngredients` a common misspelling. */
@@ -56,7 +60,8 @@ export function readIngredientLines(recipe: JsonObject): (string | HeadingLine)[
   return flattenList(values, (item) => {
     const html = formatIngredient(item);
     // Line breaks separate ingredients only in a lone string. In a list's item they are a template's indentation.
-    return convertHtmlToListLines(values.length === 1 && item === values[0] ? html : cleanLine(html));
+    const isLoneString = values.length === 1 && item === values[0];
+    return convertHtmlToListLines(isLoneString ? html : cleanLine(html));
   });
 }
 
@@ -82,7 +87,9 @@ function readStep(item: unknown): Step[] {
 
 /** Splits "1. Mix. 2. Bake." into its steps. */
 function splitNumberedSteps(line: string): string[] {
-  return /^1[.)] /.test(line) ? splitInlineSteps(line).map(({ textWithMarker }) => textWithMarker) : [line];
+  return /^(?:1[.)]|step 1[.:]?) /i.test(line)
+    ? splitInlineSteps(line).map(({ textWithMarker }) => textWithMarker)
+    : [line];
 }
 
 export function readStepLines(recipe: JsonObject): (string | HeadingLine)[] {

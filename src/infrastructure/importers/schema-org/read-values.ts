@@ -20,7 +20,7 @@ export function findLiteral(...values: unknown[]): string {
 export function formatQuantity(value: unknown): string {
   if (!isJsonObject(value)) return findLiteral(value);
   const bounds = uniq([findLiteral(value.minValue), findLiteral(value.maxValue)]).filter((bound) => bound !== '');
-  const amount = findLiteral(value.value, value['@value'], value.amount) || bounds.join('-');
+  const amount = findLiteral(value.value, value['@value'], value.amount, value.quantity) || bounds.join('-');
   return `${amount} ${findLiteral(value.unitText, value.unit, value.currency)}`.trim();
 }
 
