@@ -15,9 +15,8 @@ const STYLE_SHEET = `
   @page { margin: 16mm; }
   body { margin: 0; font: 11pt/1.5 -apple-system, Roboto, Helvetica, sans-serif; color: ${textColor};
     overflow-wrap: anywhere; counter-reset: step; }
-  header { display: flex; align-items: flex-start; gap: 8mm; }
-  header div { flex: 1; }
-  img { width: 64mm; height: 48mm; object-fit: cover; border-radius: 3mm; }
+  header { display: flow-root; }
+  img { float: right; margin: 0 0 2mm 8mm; width: 64mm; height: 48mm; object-fit: cover; border-radius: 3mm; }
   h1 { margin: 0 0 2mm; font-size: 24pt; line-height: 1.15; }
   h2 { margin: 7mm 0 2mm; padding-bottom: 1mm; border-bottom: 1px solid ${cardOutline}; color: ${mutedText};
     font-size: 9.5pt; letter-spacing: 0.06em; text-transform: uppercase; }
@@ -29,7 +28,7 @@ const STYLE_SHEET = `
   li { break-inside: avoid; }
   ol li { position: relative; margin-bottom: 2.5mm; padding-left: 8mm; counter-increment: step; }
   ol li::before { content: counter(step); position: absolute; left: 0; color: ${primary}; font-weight: bold; }
-  .fact { display: inline-block; margin: 2mm 6mm 0 0; }
+  .fact { display: inline-block; margin: 1mm 6mm 3mm 0; }
   small { display: block; color: ${mutedText}; }
 `;
 
@@ -92,8 +91,8 @@ ${renderText('title', recipe.title)}
 </head>
 <body>
 <header>
-<div>${renderText('h1', recipe.title)}${renderText('p', recipe.description)}${renderFacts(recipe)}</div>
 ${renderCover(coverJpeg)}
+${renderText('h1', recipe.title)}${renderFacts(recipe)}${renderText('p', recipe.description)}
 </header>
 ${renderSection(strings.detail.ingredients, ingredientLists.join(''))}
 ${renderSection(strings.detail.steps, stepLists.join(''))}

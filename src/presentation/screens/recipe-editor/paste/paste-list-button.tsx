@@ -5,7 +5,7 @@ import { useOverlays } from '@presentation/components/overlays/overlay-store';
 import { useServices } from '@presentation/hooks/use-services';
 import { strings } from '@presentation/i18n/strings';
 
-import { getRowCountError, getTextLengthError } from './paste-limits';
+import { getRowCountError } from './paste-limits';
 import { PasteSheet } from './paste-sheet';
 import { useEditor } from '../form/editor-context';
 import type { ListKind } from '../sections/list-kinds';
@@ -17,9 +17,6 @@ export function PasteListButton<Row>({ kind }: { readonly kind: ListKind<Row> })
   const [unsubmittedText, setUnsubmittedText] = useState('');
 
   function appendText(text: string): string | undefined {
-    const lengthError = getTextLengthError(text);
-    if (lengthError !== undefined) return lengthError;
-
     const form = kind.appendText(session.getForm(), text, generateId);
     const rowCountError = getRowCountError(form);
     if (rowCountError === undefined) session.updateForm(() => form);

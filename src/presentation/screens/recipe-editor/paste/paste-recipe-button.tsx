@@ -10,7 +10,7 @@ import { useServices } from '@presentation/hooks/use-services';
 import { strings } from '@presentation/i18n/strings';
 import { SIZES } from '@presentation/theme/tokens';
 
-import { getRowCountError, getTextLengthError } from './paste-limits';
+import { getRowCountError, submitWithinLimits } from './paste-limits';
 import { PasteSheet } from './paste-sheet';
 import { useEditor } from '../form/editor-context';
 import { RECIPE_OWNER_ID } from '../form/recipe-form-schema';
@@ -29,9 +29,6 @@ export function PasteRecipeButton({ sharedText }: { readonly sharedText: string 
   }
 
   function fillFromText(text: string): string | undefined {
-    const lengthError = getTextLengthError(text);
-    if (lengthError !== undefined) return lengthError;
-
     const result = parseRecipeText(text);
     if (result.kind !== 'recipe') return result.kind === 'link' ? strings.editor.linkOnly : strings.editor.notRecipe;
 
@@ -62,8 +59,10 @@ export function PasteRecipeButton({ sharedText }: { readonly sharedText: string 
   }
 
   const receiveText = useEffectEvent((text: string) => {
-    const error = fillFromText(text);
-    if (error !== undefined) openPasteSheet(text, error);
+    const error = submitWithinLimits(text, fillFromText);
+    if (error === undefined) return;
+    setUnsubmittedText(text);
+    openPasteSheet(text, error);
   });
 
   useEffect(() => {

@@ -11,6 +11,8 @@ import { Sheet } from '@presentation/components/overlays/sheet';
 import { useServices } from '@presentation/hooks/use-services';
 import { strings } from '@presentation/i18n/strings';
 
+import { submitWithinLimits, type TextHandler } from './paste-limits';
+
 interface Props {
   readonly title: string;
   readonly help: string;
@@ -19,8 +21,7 @@ interface Props {
   readonly initialError?: string;
   /** Lets the owner keep the text, so that closing the sheet by accident loses nothing. */
   readonly onChangeText: (text: string) => void;
-  /** Returns the message that says why `text` was refused, or undefined on success. */
-  readonly onSubmit: (text: string) => string | undefined;
+  readonly onSubmit: TextHandler;
 }
 
 export function PasteSheet({
@@ -50,7 +51,7 @@ export function PasteSheet({
   }
 
   function submitText(): void {
-    const message = text.trim() === '' ? strings.editor.nothingToAdd : onSubmit(text);
+    const message = text.trim() === '' ? strings.editor.nothingToAdd : submitWithinLimits(text, onSubmit);
     setError(message);
     if (message !== undefined) return;
     onChangeText('');
