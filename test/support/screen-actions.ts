@@ -52,21 +52,20 @@ export async function pickLibraryPhoto(device: TestDevice, buttonName = 'Add cov
   await screen.findByRole('button', { name: 'Save', disabled: false });
 }
 
-/** Sends a whole gesture whose last update and end carry `event`. */
-export function performGesture(testId: string, event: Record<string, number>): Promise<void> {
-  const events = [
-    { state: State.BEGAN },
-    { state: State.ACTIVE },
-    { state: State.ACTIVE, ...event },
-    { state: State.END, ...event },
-  ];
+/** Sends a whole gesture, which starts with no translation and a scale of 1, and ends with the values of `event`. */
+export function performGesture(
+  testId: string,
+  event: Record<string, number>,
+  endState: State = State.END,
+): Promise<void> {
   const origin = { translationX: 0, translationY: 0, velocityX: 0, velocityY: 0, scale: 1 };
-  return runAndFlush(() =>
-    fireGestureHandler(
-      getByGestureTestId(testId),
-      events.map((fields) => ({ ...origin, ...fields })),
-    ),
-  );
+  const events = [
+    { ...event, ...origin, state: State.BEGAN },
+    { ...event, ...origin, state: State.ACTIVE },
+    { ...origin, ...event, state: State.ACTIVE },
+    { ...origin, ...event, state: endState },
+  ];
+  return runAndFlush(() => fireGestureHandler(getByGestureTestId(testId), events));
 }
 
 function getLabel(element: { props: Record<string, string> }): string {

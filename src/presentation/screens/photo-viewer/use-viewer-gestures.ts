@@ -22,6 +22,12 @@ import {
 
 const MAX_TAP_DISTANCE = 24;
 
+/** A drag reports its translation from where it activated, so the first few points do not show its direction. */
+const MIN_DIRECTION_DISTANCE = 8;
+
+/** A smaller scale looks like 1×, yet a swipe would pan instead of turning the page. */
+const MIN_ZOOMED_SCALE = 1.1;
+
 interface Options {
   readonly layout: ViewerLayout;
   readonly index: number;
@@ -64,6 +70,9 @@ export function useViewerGestures({ layout, index, photoCount, onIndexChange, on
     onUpdate: ({ scaleChange, focalX, focalY }) => {
       zoom.set(zoomAtPoint(zoom.get(), zoom.get().scale * scaleChange, { x: focalX, y: focalY }, layout));
     },
+    onDeactivate: () => {
+      if (zoom.get().scale < MIN_ZOOMED_SCALE) zoom.set(IDENTITY_TRANSFORM);
+    },
   });
 
   const doubleTap = useTapGesture({
@@ -83,7 +92,7 @@ export function useViewerGestures({ layout, index, photoCount, onIndexChange, on
       dragMode.set(zoom.get().scale > ZOOM.min ? 'pan' : 'undecided');
     },
     onUpdate: ({ translationX, translationY, changeX, changeY }) => {
-      if (dragMode.get() === 'undecided' && translationX !== translationY) {
+      if (dragMode.get() === 'undecided' && Math.hypot(translationX, translationY) >= MIN_DIRECTION_DISTANCE) {
         dragMode.set(Math.abs(translationX) > Math.abs(translationY) ? 'page' : 'close');
       }
       const { scale, x, y } = zoom.get();
@@ -91,10 +100,12 @@ export function useViewerGestures({ layout, index, photoCount, onIndexChange, on
       if (dragMode.get() === 'page') pagePosition.set(index - translationX / layout.viewport.width);
       if (dragMode.get() === 'close') closeOffset.set(Math.max(0, translationY));
     },
-    onDeactivate: ({ translationX, translationY, velocityX, velocityY }) => {
-      if (dragMode.get() === 'page') scheduleOnRN(showPhoto, index - getSwipeDirection(translationX, velocityX));
+    onDeactivate: ({ translationX, translationY, velocityX, velocityY, canceled }) => {
+      const directionX = canceled ? 0 : getSwipeDirection(translationX, velocityX);
+      const directionY = canceled ? 0 : getSwipeDirection(translationY, velocityY);
+      if (dragMode.get() === 'page') scheduleOnRN(showPhoto, index - directionX);
       if (dragMode.get() !== 'close') return;
-      if (getSwipeDirection(translationY, velocityY) > 0) scheduleOnRN(onClose);
+      if (directionY > 0) scheduleOnRN(onClose);
       else closeOffset.set(withTiming(0));
     },
   });
