@@ -28,7 +28,10 @@ export interface EditorSession {
   readonly storedForm: RecipeForm;
   readonly getForm: () => RecipeForm;
   readonly updateForm: (update: (form: RecipeForm) => RecipeForm) => void;
-  /** Reports the form and each change to `listener` and protects the photo files, until the returned function is called. */
+  /**
+   * Reports the form and each change to `listener`, and protects the photo files. The returned function ends that,
+   * and deletes the files that neither a recipe nor a draft refers to.
+   */
   readonly attachEditor: (listener: (form: RecipeForm) => void) => () => void;
   readonly pickPhotos: (source: PhotoSource, target: PhotoTarget) => Promise<void>;
   /** The form must be valid. After a failure, the form and its draft remain. */
@@ -62,7 +65,6 @@ export async function openEditorSession(dependencies: Dependencies, recipeId: st
   let form = (await draftStore.getState().claimDraft(recipeId))?.form ?? storedForm;
   let formListener: ((form: RecipeForm) => void) | null = null;
   let pendingPhotoTarget: PhotoTarget | null = null;
-  let releasePhotos: (() => void) | null = null;
   let isEnding = false;
   /** Every photo that the form has held. A removed one can come back through Undo. */
   const sessionPhotos = [...listFormPhotos(storedForm), ...listFormPhotos(form)];
@@ -92,7 +94,24 @@ export async function openEditorSession(dependencies: Dependencies, recipeId: st
     );
   }
 
-  /** Runs `commit`, which deletes the draft, and then deletes the photo files that nothing refers to any more. */
+  function deleteUnusedPhotos(): Promise<void> {
+    return photoStorage.deleteUnreferencedFiles(listFileNames(sessionPhotos));
+  }
+
+  /** The draft names `target` while the picker is open, because Android may end the process behind the camera. */
+  async function pickImageUris(source: PhotoSource, target: PhotoTarget): Promise<string[]> {
+    const maxCount = RECIPE_LIMITS.photoCount - getTargetPhotos(form, target).length;
+    pendingPhotoTarget = target;
+    try {
+      await storeDraft();
+      return await (source === 'camera' ? photoPicker.takePhoto() : photoPicker.pickFromLibrary(maxCount));
+    } finally {
+      pendingPhotoTarget = null;
+      await storeDraft().catch(reportDraftError);
+    }
+  }
+
+  /** Runs `commit`, which deletes the draft. No draft is stored after it, unless it fails. */
   async function endSession(commit: () => Promise<void>): Promise<void> {
     isEnding = true;
     try {
@@ -102,8 +121,6 @@ export async function openEditorSession(dependencies: Dependencies, recipeId: st
       scheduleDraft();
       throw error;
     }
-    releasePhotos?.();
-    await photoStorage.deleteUnreferencedFiles(listFileNames(sessionPhotos));
   }
 
   return {
@@ -116,27 +133,22 @@ export async function openEditorSession(dependencies: Dependencies, recipeId: st
     attachEditor(listener) {
       formListener = listener;
       listener(form);
-      releasePhotos = photoStorage.retainPhotos(sessionPhotos);
+      const releasePhotos = photoStorage.retainPhotos(sessionPhotos);
       const unsubscribe = appLifecycle.subscribe(() => scheduleDraft.flush());
       return () => {
         formListener = null;
-        scheduleDraft.flush();
-        releasePhotos?.();
         unsubscribe();
+        releasePhotos();
+        scheduleDraft.cancel();
+        storeDraft().then(deleteUnusedPhotos, reportDraftError);
       };
     },
 
     async pickPhotos(source, target) {
-      const maxCount = RECIPE_LIMITS.photoCount - getTargetPhotos(form, target).length;
-      pendingPhotoTarget = target;
-      try {
-        await storeDraft();
-        const uris = await (source === 'camera' ? photoPicker.takePhoto() : photoPicker.pickFromLibrary(maxCount));
-        await addPickedImages(dependencies, uris, (photo) => appendPhoto(target, photo));
-      } finally {
-        pendingPhotoTarget = null;
-        await storeDraft().catch(reportDraftError);
-      }
+      await addPickedImages(dependencies, await pickImageUris(source, target), (photo) => appendPhoto(target, photo));
+      await storeDraft().catch(reportDraftError);
+      // The editor can close while the images are converted.
+      if (formListener === null) await deleteUnusedPhotos();
     },
 
     saveRecipe: () => endSession(() => recipeService.saveRecipe(convertFormToRecipe(form, recipeId))),

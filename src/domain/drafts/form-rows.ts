@@ -1,11 +1,8 @@
 import { SECONDS_PER_MINUTE } from '@domain/durations/time-units';
-import type { IdGenerator } from '@domain/ids/id-generator';
 import type { IngredientContent } from '@domain/ingredients/ingredient';
-import { parseIngredientLine } from '@domain/ingredients/parse-ingredient-line';
 import type { Photo } from '@domain/photos/photo';
 import { formatQuantityField } from '@domain/quantities/format-quantity';
 import type { StepContent } from '@domain/recipes/recipe-content';
-import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 import { cleanText } from '@domain/text/clean-text';
 
 import type { IngredientRow, StepRow } from './recipe-draft';
@@ -58,17 +55,4 @@ export function isIngredientRowEmpty({ quantity, unit, name, note }: IngredientR
 
 export function isStepRowEmpty({ text, timer, photos }: StepRow): boolean {
   return isBlank(text) && parseTimerSeconds(timer) === null && photos.length === 0;
-}
-
-/** Splits the text typed into the name of an otherwise empty row into its fields. Each further line becomes a row. */
-export function splitTypedLines(row: IngredientRow, generateId: IdGenerator): IngredientRow[] {
-  if (!row.isNew || isBlank(row.name) || row.name.length > RECIPE_LIMITS.ingredientNameLength) return [row];
-  if (![row.quantity, row.unit, row.note].every(isBlank)) return [{ ...row, isNew: false }];
-
-  const lines = row.name.split(/[\r\n]+/).filter((line) => !isBlank(line));
-  return lines.map((line, index) => {
-    const ingredient = parseIngredientLine(line);
-    if (index > 0) return convertIngredientToRow(ingredient, generateId());
-    return convertIngredientToRow({ ...ingredient, note: ingredient.note ?? row.note }, row.id);
-  });
 }

@@ -15,11 +15,9 @@ interface Props {
   readonly ownerName: string;
   readonly height?: number;
   readonly onPress: (index: number) => void;
-  /** Content after the last photo. */
-  readonly children?: ReactNode;
 }
 
-export function PhotoThumbnails({ photos, ownerName, height = SIZES.thumbnail, onPress, children }: Props): ReactNode {
+export function PhotoThumbnails({ photos, ownerName, height = SIZES.thumbnail, onPress }: Props): ReactNode {
   const styles = useStyles();
   if (photos.length === 0) return null;
 
@@ -35,7 +33,6 @@ export function PhotoThumbnails({ photos, ownerName, height = SIZES.thumbnail, o
           <PhotoImage fileName={photo.fileName} />
         </Touchable>
       ))}
-      {children}
     </ScrollingRow>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { RecipeForm } from '@domain/drafts/recipe-draft';
@@ -21,12 +21,17 @@ interface Props {
   readonly errors: FieldErrors | undefined;
 }
 
-function RecipeField({
-  form,
-  errors,
-  name,
-  ...fieldProps
-}: Props & TextFieldProps & { name: keyof TextFields }): ReactNode {
+interface FieldState {
+  readonly name: keyof TextFields;
+  readonly value: string;
+  readonly error: string | undefined;
+}
+
+function selectField({ form, errors }: Props, name: keyof TextFields): FieldState {
+  return { name, value: form[name], error: errors?.[name] };
+}
+
+const RecipeField = memo(function RecipeField({ name, ...fieldProps }: FieldState & TextFieldProps): ReactNode {
   const { session, clearErrors } = useEditor();
 
   function changeText(text: string): void {
@@ -38,21 +43,18 @@ function RecipeField({
     <FormField
       ownerId={RECIPE_OWNER_ID}
       name={name}
-      value={form[name]}
-      error={errors?.[name]}
       isLabelVisible={fieldProps.isBorderless !== true}
       onChangeText={changeText}
       {...fieldProps}
     />
   );
-}
+});
 
 /** Everything above the ingredients. */
 export function MainFields({ sharedText, ...props }: Props & { readonly sharedText: string | undefined }): ReactNode {
   const { session } = useEditor();
   const { fontScale } = useWindowDimensions();
   const numberProps = {
-    ...props,
     inputMode: 'numeric',
     selectTextOnFocus: true,
     containerStyle: { flex: 1, minWidth: 80 * fontScale },
@@ -64,8 +66,7 @@ export function MainFields({ sharedText, ...props }: Props & { readonly sharedTe
       <CoverPhotosEditor photos={props.form.coverPhotos} />
       <View>
         <RecipeField
-          {...props}
-          name="title"
+          {...selectField(props, 'title')}
           label={strings.editor.title}
           placeholder={strings.editor.titlePlaceholder}
           isBorderless
@@ -74,8 +75,7 @@ export function MainFields({ sharedText, ...props }: Props & { readonly sharedTe
           style={styles.title}
         />
         <RecipeField
-          {...props}
-          name="description"
+          {...selectField(props, 'description')}
           label={strings.editor.description}
           placeholder={strings.editor.descriptionPlaceholder}
           isBorderless
@@ -83,9 +83,9 @@ export function MainFields({ sharedText, ...props }: Props & { readonly sharedTe
         />
       </View>
       <View style={styles.numbers}>
-        <RecipeField {...numberProps} name="prepMinutes" label={strings.editor.prepMinutes} />
-        <RecipeField {...numberProps} name="cookMinutes" label={strings.editor.cookMinutes} />
-        <RecipeField {...numberProps} name="servings" label={strings.detail.servings} />
+        <RecipeField {...selectField(props, 'prepMinutes')} {...numberProps} label={strings.editor.prepMinutes} />
+        <RecipeField {...selectField(props, 'cookMinutes')} {...numberProps} label={strings.editor.cookMinutes} />
+        <RecipeField {...selectField(props, 'servings')} {...numberProps} label={strings.detail.servings} />
       </View>
       <TagsEditor tagIds={props.form.tagIds} />
     </View>
@@ -96,21 +96,18 @@ export function MoreFields(props: Props): ReactNode {
   return (
     <Section title={strings.editor.more}>
       <RecipeField
-        {...props}
-        name="yieldText"
+        {...selectField(props, 'yieldText')}
         label={strings.detail.yield}
         placeholder={strings.editor.yieldPlaceholder}
       />
       <RecipeField
-        {...props}
-        name="source"
+        {...selectField(props, 'source')}
         label={strings.detail.source}
         placeholder={strings.editor.sourcePlaceholder}
         multiline
       />
       <RecipeField
-        {...props}
-        name="notes"
+        {...selectField(props, 'notes')}
         label={strings.detail.notes}
         placeholder={strings.editor.notesPlaceholder}
         multiline

@@ -12,7 +12,7 @@ import { SearchField } from '@presentation/components/fields/search-field';
 import { WrappingRow } from '@presentation/components/layout/rows';
 import { useOverlays } from '@presentation/components/overlays/overlay-store';
 import { Sheet } from '@presentation/components/overlays/sheet';
-import { TagOptions } from '@presentation/components/tags/tag-options';
+import { filterTags, TagOptions } from '@presentation/components/tags/tag-options';
 import { useServices } from '@presentation/hooks/use-services';
 import { strings } from '@presentation/i18n/strings';
 
@@ -39,18 +39,18 @@ function ChooseTagsSheet({ initialTagIds, onChange }: SheetProps): ReactNode {
   }
 
   async function addTypedTag(): Promise<void> {
-    if (typedName === '') return;
-    const typedTags = await findOrCreateTags([typedName]);
-    changeTagIds(
-      union(
-        tagIds,
-        typedTags.map((tag) => tag.id),
-      ),
-    );
+    const typedTagIds = (await findOrCreateTags([typedName])).map((tag) => tag.id);
+    changeTagIds(union(tagIds, typedTagIds));
     setSearchText('');
   }
 
   const submitTypedTag = (): void => void addTypedTag().catch(reportError);
+
+  function submitSearch(): void {
+    // Return after "pas", with "pasta" on show, ends a search and must not create a tag.
+    const isPartialName = canCreate && filterTags(options, typedName).length > 0;
+    if (typedName !== '' && !isPartialName) submitTypedTag();
+  }
 
   return (
     <Sheet
@@ -61,7 +61,7 @@ function ChooseTagsSheet({ initialTagIds, onChange }: SheetProps): ReactNode {
           value={searchText}
           maxLength={RECIPE_LIMITS.tagNameLength}
           onChangeText={setSearchText}
-          onSubmitEditing={submitTypedTag}
+          onSubmitEditing={submitSearch}
         />
       }
       footer={<Button label={strings.common.done} onPress={closeSheet} />}

@@ -13,7 +13,8 @@ export interface Editor {
   readonly focusField: (field: FieldAddress) => void;
   readonly focusNextField: (field: FieldAddress) => void;
   readonly clearErrors: (ownerId: string, fieldNames: readonly string[]) => void;
-  readonly setIsAddingPhotos: (isAddingPhotos: boolean) => void;
+  /** Calls `session.pickPhotos`, and disables Save until it has finished. */
+  readonly pickPhotos: EditorSession['pickPhotos'];
 }
 
 export const EditorContext = createContext<Editor | null>(null);

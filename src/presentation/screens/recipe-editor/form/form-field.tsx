@@ -18,6 +18,8 @@ export function FormField({ ownerId, name, ...fieldProps }: FieldAddress & TextF
 
   useEffect(() => {
     if (!isFocusRequested) return;
+    // focus() does nothing to an input that has the focus, which may have been scrolled out of view.
+    inputRef.current?.blur();
     inputRef.current?.focus();
     focusStore.setState({ requestedField: null });
   }, [isFocusRequested, focusStore]);

@@ -4,9 +4,8 @@ import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import type { EditorSession } from '@application/drafts/editor-session';
-import { splitTypedLines } from '@domain/drafts/form-rows';
 import type { RecipeForm } from '@domain/drafts/recipe-draft';
-import type { IdGenerator } from '@domain/ids/id-generator';
+import { splitTypedLines } from '@domain/drafts/split-typed-lines';
 import { useServices } from '@presentation/hooks/use-services';
 
 import type { Editor } from './editor-context';
@@ -23,21 +22,12 @@ interface RecipeFormModel {
   readonly submitForm: () => void;
 }
 
-/** Save can be tapped while a name field still has the focus, before its blur has split the line. */
-function splitAllTypedLines(form: RecipeForm, generateId: IdGenerator): RecipeForm {
-  const ingredientSections = form.ingredientSections.map((section) => ({
-    ...section,
-    rows: section.rows.flatMap((row) => splitTypedLines(row, generateId)),
-  }));
-  return { ...form, ingredientSections };
-}
-
 /** Changes go through `session`, which applies them in order and stores the draft. Formik renders and validates them. */
 export function useRecipeForm(session: EditorSession, onSaved: () => void): RecipeFormModel {
   const { generateId, reportError } = useServices();
   const [initialValues] = useState(session.getForm);
   const [focusStore] = useState(createFocusStore);
-  const [isAddingPhotos, setIsAddingPhotos] = useState(false);
+  const [pendingPickCount, setPendingPickCount] = useState(0);
 
   function validateOnSubmit(): FormErrors {
     const form = session.getForm();
@@ -56,7 +46,10 @@ export function useRecipeForm(session: EditorSession, onSaved: () => void): Reci
     validateOnChange: false,
     validateOnBlur: false,
     validate: validateOnSubmit,
-    onSubmit: () => session.saveRecipe().then(onSaved),
+    onSubmit: () => {
+      Keyboard.dismiss();
+      return session.saveRecipe().then(onSaved);
+    },
   });
 
   useEffect(() => session.attachEditor((form) => void setValues(form)), [session, setValues]);
@@ -64,7 +57,10 @@ export function useRecipeForm(session: EditorSession, onSaved: () => void): Reci
   const [editor] = useState<Editor>({
     session,
     focusStore,
-    setIsAddingPhotos,
+    pickPhotos: (source, target) => {
+      setPendingPickCount((count) => count + 1);
+      return session.pickPhotos(source, target).finally(() => setPendingPickCount((count) => count - 1));
+    },
     focusField: (field) => focusStore.setState({ requestedField: field }),
     focusNextField: (field) => focusStore.setState({ requestedField: findNextField(session.getForm(), field) ?? null }),
     clearErrors: (ownerId, fieldNames) =>
@@ -79,11 +75,11 @@ export function useRecipeForm(session: EditorSession, onSaved: () => void): Reci
     editor,
     form: values,
     errors: errors as FormErrors,
-    isAddingPhotos,
+    isAddingPhotos: pendingPickCount > 0,
     isSaving: isSubmitting,
     submitForm() {
-      Keyboard.dismiss();
-      session.updateForm((form) => splitAllTypedLines(form, generateId));
+      // Save can be tapped while a name field still has the focus, before its blur has split the line.
+      session.updateForm((form) => splitTypedLines(form, generateId));
       submitForm().catch(reportError);
     },
   };

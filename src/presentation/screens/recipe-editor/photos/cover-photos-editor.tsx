@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Photo } from '@domain/photos/photo';
 import { Button } from '@presentation/components/controls/button';
 import { PhotoThumbnails } from '@presentation/components/photos/photo-thumbnails';
 import { strings } from '@presentation/i18n/strings';
-import { SIZES } from '@presentation/theme/tokens';
+import { SIZES, SPACING } from '@presentation/theme/tokens';
 
 import { usePhotoMenus } from './use-photo-menus';
 
@@ -24,10 +24,17 @@ export function CoverPhotosEditor({ photos }: { readonly photos: readonly Photo[
   if (photos.length === 0) return addButton;
 
   return (
-    <PhotoThumbnails photos={photos} ownerName={strings.photos.cover} onPress={openPhotoMenu}>
+    <View style={styles.row}>
+      <View style={styles.thumbnails}>
+        <PhotoThumbnails photos={photos} ownerName={strings.photos.cover} onPress={openPhotoMenu} />
+      </View>
       {addButton}
-    </PhotoThumbnails>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ addButton: { minHeight: SIZES.thumbnail } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  thumbnails: { flexShrink: 1 },
+  addButton: { minHeight: SIZES.thumbnail },
+});

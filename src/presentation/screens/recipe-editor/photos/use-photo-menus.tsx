@@ -24,7 +24,7 @@ interface PhotoMenus {
 
 export function usePhotoMenus(target: PhotoTarget, ownerName: string): PhotoMenus {
   const { system, reportError } = useServices();
-  const { session, setIsAddingPhotos } = useEditor();
+  const { session, pickPhotos } = useEditor();
   const { openSheet, showToast, showUndoToast } = useOverlays();
 
   function showPickError(error: unknown): void {
@@ -41,10 +41,8 @@ export function usePhotoMenus(target: PhotoTarget, ownerName: string): PhotoMenu
     );
   }
 
-  async function pickPhotos(source: PhotoSource): Promise<void> {
-    setIsAddingPhotos(true);
-    await session.pickPhotos(source, target).catch(showPickError);
-    setIsAddingPhotos(false);
+  function addPhotos(source: PhotoSource): Promise<void> {
+    return pickPhotos(source, target).catch(showPickError);
   }
 
   function openSourceMenu(): void {
@@ -54,12 +52,8 @@ export function usePhotoMenus(target: PhotoTarget, ownerName: string): PhotoMenu
     }
     openSheet(
       <MenuSheet title={strings.editor.addPhotos}>
-        <MenuItem icon="camera-outline" label={strings.editor.takePhoto} onPress={() => pickPhotos('camera')} />
-        <MenuItem
-          icon="images-outline"
-          label={strings.editor.chooseFromLibrary}
-          onPress={() => pickPhotos('library')}
-        />
+        <MenuItem icon="camera-outline" label={strings.editor.takePhoto} onPress={() => addPhotos('camera')} />
+        <MenuItem icon="images-outline" label={strings.editor.chooseFromLibrary} onPress={() => addPhotos('library')} />
       </MenuSheet>,
     );
   }

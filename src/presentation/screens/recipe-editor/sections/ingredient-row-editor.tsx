@@ -1,10 +1,12 @@
+import clamp from 'lodash/clamp';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { isIngredientRowEmpty, splitTypedLines } from '@domain/drafts/form-rows';
+import { isIngredientRowEmpty } from '@domain/drafts/form-rows';
 import { replaceRow } from '@domain/drafts/form-sections';
 import type { IngredientRow } from '@domain/drafts/recipe-draft';
+import { splitTypedLines } from '@domain/drafts/split-typed-lines';
 import { suggestUnits } from '@domain/quantities/suggest-units';
 import { Chip } from '@presentation/components/controls/chip';
 import { FieldError } from '@presentation/components/fields/field-error';
@@ -24,7 +26,12 @@ import { FormField } from '../form/form-field';
 import { getQuantityError } from '../form/recipe-form-schema';
 
 /** Widths at the default text size. */
-const FIELD_WIDTHS = { quantity: 58, unit: 64, minName: 100 };
+const FIELD_WIDTHS = { minQuantity: 58, minUnit: 64, minName: 100, maxAmount: 140, character: 8.5, padding: 20 };
+
+/** Returns the width of a quantity or unit field. It grows with `text`, so that "tablespoons" is not cut off. */
+function getAmountFieldWidth(text: string, minWidth: number): number {
+  return clamp(text.length * FIELD_WIDTHS.character + FIELD_WIDTHS.padding, minWidth, FIELD_WIDTHS.maxAmount);
+}
 
 export const IngredientRowEditor = memo(function IngredientRowEditor({
   row,
@@ -32,7 +39,7 @@ export const IngredientRowEditor = memo(function IngredientRowEditor({
   errors,
 }: RowEditorProps<IngredientRow>): ReactNode {
   const { generateId } = useServices();
-  const { focusStore, focusField } = useEditor();
+  const { session, focusStore, focusField } = useEditor();
   const { updateSections } = useSections(INGREDIENT_LIST);
   const { changeRow, leaveRow, openMenu } = useRowActions(INGREDIENT_LIST, row.id);
   const { fontScale } = useWindowDimensions();
@@ -45,7 +52,7 @@ export const IngredientRowEditor = memo(function IngredientRowEditor({
   const quantityError = isTypingAmount && errors?.quantity === undefined ? undefined : getQuantityError(row);
 
   function splitName(): void {
-    updateSections((sections) => replaceRow(sections, row.id, (currentRow) => splitTypedLines(currentRow, generateId)));
+    session.updateForm((form) => splitTypedLines(form, generateId));
   }
 
   function submitName(): void {
@@ -84,7 +91,7 @@ export const IngredientRowEditor = memo(function IngredientRowEditor({
           value={row.quantity}
           isInvalid={quantityError !== undefined}
           onChangeText={(quantity) => changeRow({ quantity })}
-          style={[styles.input, { width: FIELD_WIDTHS.quantity * fontScale }]}
+          style={[styles.input, { width: getAmountFieldWidth(row.quantity, FIELD_WIDTHS.minQuantity) * fontScale }]}
         />
         <FormField
           ownerId={row.id}
@@ -96,7 +103,7 @@ export const IngredientRowEditor = memo(function IngredientRowEditor({
           autoCapitalize="none"
           autoCorrect={false}
           onChangeText={(unit) => changeRow({ unit })}
-          style={[styles.input, { width: FIELD_WIDTHS.unit * fontScale }]}
+          style={[styles.input, { width: getAmountFieldWidth(row.unit, FIELD_WIDTHS.minUnit) * fontScale }]}
         />
         <FormField
           ownerId={row.id}
