@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { AddField } from '@presentation/components/fields/add-field';
 import { useServices } from '@presentation/hooks/use-services';
@@ -11,7 +12,8 @@ export function AddItemField({ onAdd }: { readonly onAdd: () => void }): ReactNo
   const [error, setError] = useState<string>();
 
   function addItems(): void {
-    if (text.trim() === '') return;
+    // The keyboard covers the tab bar, and an iPhone has no other key that closes it.
+    if (text.trim() === '') return Keyboard.dismiss();
     // The field clears at once, so that the next item can be typed while this one is stored.
     setText('');
     setError(undefined);

@@ -1,18 +1,20 @@
 import { type FormikErrors, useFormik } from 'formik';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatQuantityField } from '@domain/quantities/format-quantity';
 import type { ShoppingItem } from '@domain/shopping/shopping-item';
 import { SHOPPING_LIMITS } from '@domain/shopping/shopping-limits';
-import { cleanLine, convertEmptyToNull } from '@domain/text/clean-text';
+import { cleanLine } from '@domain/text/clean-text';
 import { Button } from '@presentation/components/controls/button';
 import { ButtonRow } from '@presentation/components/controls/button-row';
+import { FieldError } from '@presentation/components/fields/field-error';
 import { parseSingleQuantity, QUANTITY_INPUT_PROPS } from '@presentation/components/fields/quantity-input';
 import { TextField, type TextFieldProps } from '@presentation/components/fields/text-field';
 import { useOverlays } from '@presentation/components/overlays/overlay-store';
 import { Sheet } from '@presentation/components/overlays/sheet';
 import { useServices } from '@presentation/hooks/use-services';
+import { formatErrorMessage } from '@presentation/i18n/error-messages';
 import { strings } from '@presentation/i18n/strings';
 import { SPACING } from '@presentation/theme/tokens';
 
@@ -32,20 +34,17 @@ interface Props {
 }
 
 export function EditItemSheet({ item, onDelete }: Props): ReactNode {
-  const { shoppingStore, reportError } = useServices();
+  const { shoppingStore } = useServices();
   const { closeSheet } = useOverlays();
+  const [saveError, setSaveError] = useState<string>();
 
-  async function saveItem({ name, quantity, unit, note }: ItemForm): Promise<void> {
-    await shoppingStore.getState().editItem(item.id, {
-      name: cleanLine(name),
-      quantity: parseSingleQuantity(quantity, unit).quantity,
-      unit: convertEmptyToNull(cleanLine(unit)),
-      note: convertEmptyToNull(cleanLine(note)),
-    });
+  async function saveItem(form: ItemForm): Promise<void> {
+    const { quantity } = parseSingleQuantity(form.quantity, form.unit);
+    await shoppingStore.getState().editItem(item.id, { ...form, quantity });
     closeSheet();
   }
 
-  const { values, errors, setFieldValue, submitForm } = useFormik<ItemForm>({
+  const { values, errors, setFieldValue, setFieldError, submitForm } = useFormik<ItemForm>({
     initialValues: {
       name: item.name,
       quantity: formatQuantityField({ quantity: item.quantity, quantityMax: null }),
@@ -56,7 +55,11 @@ export function EditItemSheet({ item, onDelete }: Props): ReactNode {
     validate: validateItemForm,
     onSubmit: saveItem,
   });
-  const submitItem = (): void => void submitForm().catch(reportError);
+
+  function submitItem(): void {
+    setSaveError(undefined);
+    submitForm().catch((error: unknown) => setSaveError(formatErrorMessage(error)));
+  }
 
   function getFieldProps(name: keyof ItemForm): TextFieldProps {
     return {
@@ -65,7 +68,10 @@ export function EditItemSheet({ item, onDelete }: Props): ReactNode {
       error: errors[name],
       enterKeyHint: 'done',
       autoCapitalize: 'none',
-      onChangeText: (text) => void setFieldValue(name, text),
+      onChangeText: (text) => {
+        setFieldError(name, undefined);
+        void setFieldValue(name, text);
+      },
       onSubmitEditing: submitItem,
     };
   }
@@ -79,10 +85,13 @@ export function EditItemSheet({ item, onDelete }: Props): ReactNode {
     <Sheet
       title={strings.shopping.editItem}
       footer={
-        <ButtonRow>
-          <Button variant="dangerOutline" label={strings.common.delete} onPress={deleteItem} />
-          <Button label={strings.common.save} onPress={submitItem} />
-        </ButtonRow>
+        <>
+          <FieldError message={saveError} />
+          <ButtonRow>
+            <Button variant="dangerOutline" label={strings.common.delete} onPress={deleteItem} />
+            <Button label={strings.common.save} onPress={submitItem} />
+          </ButtonRow>
+        </>
       }
     >
       <TextField {...getFieldProps('name')} maxLength={SHOPPING_LIMITS.nameLength} />

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { AppText } from '@presentation/components/base/app-text';
+import { Button } from '@presentation/components/controls/button';
 import { AddField } from '@presentation/components/fields/add-field';
 import { RowList } from '@presentation/components/layout/row-list';
 import { Screen } from '@presentation/components/layout/screen';
@@ -21,7 +23,8 @@ export function TagManagerScreen(): ReactNode {
   const { tags, visibleTags, createTag } = useStore(useServices().tagStore);
   const counts = useTagCounts();
   const { fieldProps, submitName } = useTagNameField('', createTag);
-  const [builtInTags, customTags] = partition(filterTags(tags, fieldProps.value), (tag) => tag.builtIn);
+  const matchingTags = filterTags(tags, fieldProps.value);
+  const [builtInTags, customTags] = partition(matchingTags, (tag) => tag.builtIn);
 
   return (
     <Screen footer={<FinishedTimerBanner />}>
@@ -34,6 +37,17 @@ export function TagManagerScreen(): ReactNode {
           buttonLabel={strings.tags.add}
           onAdd={submitName}
         />
+        {matchingTags.length === 0 && (
+          <>
+            <AppText color="mutedText">{strings.tags.noMatches}</AppText>
+            <Button
+              variant="dashed"
+              icon="add"
+              label={strings.tags.formatCreate(fieldProps.value.trim())}
+              onPress={submitName}
+            />
+          </>
+        )}
       </View>
       <RowList
         groups={[
@@ -54,5 +68,5 @@ export function TagManagerScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  field: { ...CONTENT_COLUMN, gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  field: { ...CONTENT_COLUMN, gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 });

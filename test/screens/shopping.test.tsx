@@ -1,0 +1,224 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+
+import { DiskFullError } from '@domain/errors/errors';
+import { readShoppingItems } from '@infrastructure/sqlite/shopping-repository';
+import { launchApp, launchWithRecipes } from '@test/support/render-app';
+import {
+  addShoppingText,
+  listCheckboxLabels,
+  openTab,
+  performGesture,
+  pressButtons,
+  pressControl,
+  pressReturn,
+  runAndFlush,
+  typeText,
+} from '@test/support/screen-actions';
+import { failSql } from '@test/support/storage-hooks';
+import type { TestDevice } from '@test/support/test-device';
+
+const ROWS = ['milk', '6 eggs', '2 kg potatoes'];
+
+async function launchWithList() {
+  const app = await launchApp();
+  await openTab('Shopping');
+  await addShoppingText(ROWS.join('\n'));
+  return app;
+}
+
+async function swipeItem(device: TestDevice, name: string, translationX: number, endState?: State) {
+  const items = await readShoppingItems(await device.openSqlConnection());
+  await performGesture(`swipe-${items.find((item) => item.name === name)?.id}`, { translationX }, endState);
+}
+
+const spyOnKeyboardDismissal = () => jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+describe('adding', () => {
+  it('adds the selected ingredients at the shown servings, and names their recipe', async () => {
+    await launchWithRecipes({ title: 'Pilaf', servings: 2, lines: ['150 g rice', '1-2 onions, sliced', 'salt'] });
+    await pressButtons('Pilaf', ...Array(4).fill('More servings'), 'Add to shopping list');
+    await pressControl('checkbox', 'salt');
+
+    await pressButtons('Add 2 items', 'Back');
+
+    await openTab('Shopping');
+    expect(listCheckboxLabels()).toEqual(['450 g rice', '6 onions']);
+    expect(screen.getAllByText('Pilaf')).toHaveLength(2);
+  });
+
+  it('merges a pasted list into the list, which survives a relaunch', async () => {
+    const { relaunchApp } = await launchWithList();
+
+    await addShoppingText('Saturday:\n- bread\n- eggs 2\n- [x] tea');
+    expect(screen.getByLabelText('Add an item')).toHaveDisplayValue('');
+
+    await relaunchApp();
+    await openTab('Shopping');
+    expect(listCheckboxLabels({ checked: false })).toEqual(['bread', '8 eggs', 'milk', '2 kg potatoes']);
+    expect(listCheckboxLabels({ checked: true })).toEqual(['tea']);
+  });
+
+  it('keeps the keyboard open after an item, and closes it on Return in the empty field', async () => {
+    await launchWithList();
+    const dismissKeyboard = spyOnKeyboardDismissal();
+
+    await addShoppingText('tea');
+    expect(screen.getByLabelText('Add an item')).toHaveProp('submitBehavior', 'submit');
+    expect(dismissKeyboard).not.toHaveBeenCalled();
+
+    await pressReturn('Add an item');
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+});
+
+describe('rows', () => {
+  it('shows a tick before it is stored', async () => {
+    const { device } = await launchWithList();
+    device.hooks.beforeSql = () => new Promise(() => {});
+
+    await pressControl('checkbox', 'milk');
+
+    expect(listCheckboxLabels({ checked: true })).toEqual(['milk']);
+    expect(listCheckboxLabels()).toEqual(['6 eggs', '2 kg potatoes', 'milk']);
+  });
+
+  it('edits a row without moving it', async () => {
+    await launchWithList();
+    await pressButtons('Edit eggs');
+    await typeText('Item', ' duck eggs ');
+    await typeText('Quantity', '2');
+    await typeText('Unit', 'box');
+    await typeText('Note', 'large');
+
+    await pressButtons('Save');
+
+    expect(listCheckboxLabels()).toEqual(['milk', '2 boxes duck eggs (large)', '2 kg potatoes']);
+  });
+
+  it('shows the errors of an edit at their fields until those change', async () => {
+    await launchWithList();
+    await pressButtons('Edit eggs');
+    await typeText('Item', '');
+    await typeText('Quantity', '2-3');
+    await pressButtons('Save');
+    expect(screen.getByText('Type a name.')).toBeOnTheScreen();
+
+    await typeText('Item', 'eggs');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Use one number, like 2 or 1½.');
+  });
+
+  it('shares the list as text', async () => {
+    const { device } = await launchWithList();
+    await pressControl('checkbox', 'milk');
+
+    await pressButtons('Share list');
+
+    expect(device.sharing.sharedTexts).toEqual(['☐ 6 eggs\n☐ 2 kg potatoes\n☑ milk']);
+  });
+});
+
+describe('removing', () => {
+  it.each([-150, 150])(
+    'deletes a row after a swipe of %d points, with Undo clear of the keyboard',
+    async (distance) => {
+      const { device } = await launchWithList();
+      const dismissKeyboard = spyOnKeyboardDismissal();
+
+      await swipeItem(device, 'eggs', distance);
+      expect(listCheckboxLabels()).toEqual(['milk', '2 kg potatoes']);
+      expect(dismissKeyboard).toHaveBeenCalled();
+
+      await pressButtons('Undo');
+      expect(listCheckboxLabels()).toEqual(ROWS);
+    },
+  );
+
+  it('keeps a row after a short drag and after a cancelled swipe', async () => {
+    const { device } = await launchWithList();
+
+    await swipeItem(device, 'eggs', -30);
+    await swipeItem(device, 'eggs', -150, State.CANCELLED);
+
+    expect(listCheckboxLabels()).toEqual(ROWS);
+  });
+
+  it('deletes a row through its accessibility action', async () => {
+    await launchWithList();
+    const row = screen.getByRole('checkbox', { name: 'milk' });
+    expect(row).toHaveProp('accessibilityActions', [{ name: 'delete', label: 'Delete' }]);
+
+    await runAndFlush(() => fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } }));
+
+    expect(listCheckboxLabels()).toEqual(['6 eggs', '2 kg potatoes']);
+    expect(screen.getByText('Removed milk')).toBeOnTheScreen();
+  });
+
+  it('clears the checked rows, and Undo restores them as checked', async () => {
+    await launchWithList();
+    await pressControl('checkbox', 'milk');
+    await pressControl('checkbox', '6 eggs');
+
+    await pressButtons('Clear checked');
+    expect(listCheckboxLabels()).toEqual(['2 kg potatoes']);
+
+    await pressButtons('Undo');
+    expect(listCheckboxLabels({ checked: true })).toEqual(['6 eggs', 'milk']);
+  });
+
+  it('clears all rows only after a confirmation', async () => {
+    await launchWithList();
+    await pressButtons('Clear all');
+    expect(screen.getByText('3 items will be removed, checked or not.')).toBeOnTheScreen();
+    await pressButtons('Cancel');
+    expect(listCheckboxLabels()).toEqual(ROWS);
+
+    await pressButtons('Clear all', 'Clear all');
+
+    expect(screen.getByText('Your list is empty.')).toBeOnTheScreen();
+  });
+});
+
+describe('a failed write', () => {
+  const getDiskFullMessage = () => screen.getByText(/^Your phone is out of space/);
+
+  beforeEach(async () => {
+    const { device } = await launchWithList();
+    failSql(device.hooks, /DELETE FROM shoppingItems/, new DiskFullError('Injected full disk'));
+  });
+
+  it('returns the typed text to the add field', async () => {
+    await addShoppingText('2 lemons');
+
+    expect(getDiskFullMessage()).toBeOnTheScreen();
+    expect(screen.getByLabelText('Add an item')).toHaveDisplayValue('2 lemons');
+    expect(listCheckboxLabels()).toEqual(ROWS);
+  });
+
+  it('reverts a tick', async () => {
+    await pressControl('checkbox', 'milk');
+
+    expect(getDiskFullMessage()).toBeOnTheScreen();
+    expect(listCheckboxLabels({ checked: false })).toEqual(ROWS);
+  });
+
+  it('keeps an edit in its sheet', async () => {
+    await pressButtons('Edit milk');
+    await typeText('Item', 'oat milk');
+
+    await pressButtons('Save');
+
+    expect(getDiskFullMessage()).toBeOnTheScreen();
+    expect(screen.getByLabelText('Item')).toHaveDisplayValue('oat milk');
+  });
+
+  it('restores a deleted row and offers no Undo', async () => {
+    await pressButtons('Edit milk', 'Delete');
+
+    expect(getDiskFullMessage()).toBeOnTheScreen();
+    expect(listCheckboxLabels()).toEqual(ROWS);
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+});
