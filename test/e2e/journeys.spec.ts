@@ -58,6 +58,16 @@ test('a swipe deletes a shopping item, and Undo brings it back unchecked', async
   await expect(findControl(page, 'checkbox', '2 lemons')).not.toBeChecked();
 });
 
+test('a click outside a sheet closes it', async ({ page }) => {
+  await openApp(page);
+  await pressButtons(page, 'Sort recipes');
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await page.mouse.click(200, 10);
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('a backup restores on a second device', async ({ page, browser }) => {
   await openAppWithSamples(page);
   await findControl(page, 'tab', 'Settings').click();

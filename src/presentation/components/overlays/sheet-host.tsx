@@ -43,14 +43,19 @@ export function SheetHost(): ReactNode {
 
   return (
     <View aria-hidden={!isOpen} style={StyleSheet.absoluteFill}>
-      <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
-        <Pressable testID="sheet-backdrop" aria-hidden focusable={false} onPress={closeSheet} style={styles.backdrop} />
-      </Animated.View>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, fadeStyle]} />
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}
       >
+        <Pressable
+          testID="sheet-backdrop"
+          aria-hidden
+          focusable={false}
+          onPress={closeSheet}
+          style={StyleSheet.absoluteFill}
+        />
         <Animated.View style={[styles.slider, !isOpen && styles.closing, slideStyle]}>
           <Toast layer="sheet" />
           <Fragment key={sheet.key}>{sheet.content}</Fragment>
@@ -61,8 +66,8 @@ export function SheetHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, backgroundColor: FIXED_COLORS.scrim },
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  scrim: { backgroundColor: FIXED_COLORS.scrim },
+  container: { flex: 1, justifyContent: 'flex-end' },
   slider: { alignSelf: 'center', flexShrink: 1, width: '100%', maxWidth: 560 },
   closing: { pointerEvents: 'none' },
 });
