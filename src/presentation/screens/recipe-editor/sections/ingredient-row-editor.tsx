@@ -26,11 +26,18 @@ import { FormField } from '../form/form-field';
 import { getQuantityError } from '../form/recipe-form-schema';
 
 /** Widths at the default text size. */
-const FIELD_WIDTHS = { minQuantity: 58, minUnit: 64, minName: 100, maxAmount: 140, character: 8.5, padding: 20 };
+const FIELD_WIDTHS = {
+  quantity: { min: 58, perCharacter: 11 },
+  unit: { min: 64, perCharacter: 8.5 },
+  maxAmount: 140,
+  padding: 20,
+  minName: 94,
+};
 
-/** Returns the width of a quantity or unit field. It grows with `text`, so that "tablespoons" is not cut off. */
-function getAmountFieldWidth(text: string, minWidth: number): number {
-  return clamp(text.length * FIELD_WIDTHS.character + FIELD_WIDTHS.padding, minWidth, FIELD_WIDTHS.maxAmount);
+/** Returns a width that grows with the field's text, so that "400–500" and "tablespoons" are not cut off. */
+function getAmountFieldWidth(row: IngredientRow, fieldName: 'quantity' | 'unit'): number {
+  const { min, perCharacter } = FIELD_WIDTHS[fieldName];
+  return clamp(row[fieldName].length * perCharacter + FIELD_WIDTHS.padding, min, FIELD_WIDTHS.maxAmount);
 }
 
 export const IngredientRowEditor = memo(function IngredientRowEditor({
@@ -91,7 +98,7 @@ export const IngredientRowEditor = memo(function IngredientRowEditor({
           value={row.quantity}
           isInvalid={quantityError !== undefined}
           onChangeText={(quantity) => changeRow({ quantity })}
-          style={[styles.input, { width: getAmountFieldWidth(row.quantity, FIELD_WIDTHS.minQuantity) * fontScale }]}
+          style={[styles.input, { width: getAmountFieldWidth(row, 'quantity') * fontScale }]}
         />
         <FormField
           ownerId={row.id}
@@ -103,7 +110,7 @@ export const IngredientRowEditor = memo(function IngredientRowEditor({
           autoCapitalize="none"
           autoCorrect={false}
           onChangeText={(unit) => changeRow({ unit })}
-          style={[styles.input, { width: getAmountFieldWidth(row.unit, FIELD_WIDTHS.minUnit) * fontScale }]}
+          style={[styles.input, { width: getAmountFieldWidth(row, 'unit') * fontScale }]}
         />
         <FormField
           ownerId={row.id}
