@@ -79,13 +79,16 @@ describe('a backup', () => {
     expect(screen.getByText(/^No backup yet/)).toBeOnTheScreen();
   });
 
-  it('is shown as being saved during the copy to the directory', async () => {
+  it('shows its progress during the copy to the directory', async () => {
     const { device } = await launchInSettings();
-    jest.spyOn(device.sharing, 'saveZipFileToDirectory').mockReturnValue(new Promise(() => {}));
+    jest.spyOn(device.sharing, 'saveZipFileToDirectory').mockImplementation(async (_file, reportProgress) => {
+      await reportProgress(0.5);
+      return new Promise(() => {});
+    });
 
     await pressButtons('Save to a folder');
 
-    expect(screen.getByText(/^Saving the backup/)).toBeOnTheScreen();
+    expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 75 });
   });
 
   it('names the recipe whose photo file is missing', async () => {

@@ -26,7 +26,7 @@ export interface ExportResult {
 
 /** One export runs at a time. A call during another export resolves as `cancelled`. */
 interface ExportState {
-  /** From 0 to 1 while an archive is written. It is null before the share sheet or the directory picker opens. */
+  /** From 0 to 1 while an archive is written or copied. It is null while the share sheet is open. */
   readonly progress: number | null;
   readonly exportBackup: (destination: ExportDestination) => Promise<ExportResult>;
   /** Opens the share sheet with a ZIP of one recipe. */
@@ -51,14 +51,23 @@ type FileProducer = (file: StoredFile, reportProgress: ProgressReporter) => Prom
 const CANCELLED_RESULT: ExportResult = { outcome: 'cancelled', missingPhotoRecipeTitles: [] };
 
 const SNAPSHOT_END_PROGRESS = 0.2;
+const COPY_START_PROGRESS = 0.5;
 
 export function createExportStore(dependencies: Dependencies): ExportStore {
   const { notebookRepository, settingsStore, tagStore, temporaryFiles, sharing, fileStorage, clock, reportError } =
     dependencies;
   let runningTask: TransferTask | null = null;
 
-  async function deliverFile(file: StoredFile, destination: ExportDestination): Promise<ExportResult['outcome']> {
-    if (destination === 'directory') return (await sharing.saveZipFileToDirectory(file)) ? 'saved' : 'cancelled';
+  async function deliverFile(
+    file: StoredFile,
+    destination: ExportDestination,
+    reportProgress: ProgressReporter,
+  ): Promise<ExportResult['outcome']> {
+    if (destination === 'directory') {
+      const isSaved = await sharing.saveZipFileToDirectory(file, scaleProgress(reportProgress, COPY_START_PROGRESS, 1));
+      return isSaved ? 'saved' : 'cancelled';
+    }
+    setProgress(null);
     await sharing.shareZipFile(file);
     return 'prepared';
   }
@@ -76,10 +85,11 @@ export function createExportStore(dependencies: Dependencies): ExportStore {
     try {
       result = await task.runStage(setProgress, async () => {
         file = await temporaryFiles.allocateExportFile(fileName);
-        const missingPhotoRecipeTitles = await produceFile(file, task.reportProgress);
-        await task.reportProgress(1);
-        setProgress(null);
-        const outcome = await deliverFile(file, destination);
+        const writeEndProgress = destination === 'directory' ? COPY_START_PROGRESS : 1;
+        const reportWriteProgress = scaleProgress(task.reportProgress, 0, writeEndProgress);
+        const missingPhotoRecipeTitles = await produceFile(file, reportWriteProgress);
+        await reportWriteProgress(1);
+        const outcome = await deliverFile(file, destination, task.reportProgress);
         return outcome === 'cancelled' ? CANCELLED_RESULT : { outcome, missingPhotoRecipeTitles };
       });
     } catch (error) {

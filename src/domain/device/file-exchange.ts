@@ -1,11 +1,16 @@
+import type { ProgressReporter } from '@domain/transfer/transfer-task';
+
 import type { StoredFile } from './file-storage';
 
 export interface Sharing {
   /** Opens the share sheet. Resolves alike for success and cancellation, and the receiver may read `file` later. */
   readonly shareZipFile: (file: StoredFile) => Promise<void>;
   readonly shareText: (text: string) => Promise<void>;
-  /** Copies `file` to a directory that the user picks, replacing no file there. Returns false on cancellation. */
-  readonly saveZipFileToDirectory: (file: StoredFile) => Promise<boolean>;
+  /**
+   * Copies `file` to a directory that the user picks, replacing no file there. Returns false if the picker is
+   * cancelled. If `reportProgress` rejects, the partial copy is deleted.
+   */
+  readonly saveZipFileToDirectory: (file: StoredFile, reportProgress: ProgressReporter) => Promise<boolean>;
   /** Opens the print dialog, which can also save a PDF. Cancellation is not an error. */
   readonly printHtml: (html: string) => Promise<void>;
 }

@@ -21,7 +21,7 @@ export const expoSharing: Sharing = {
     await Share.share({ message: text });
   },
 
-  saveZipFileToDirectory: (file) => saveToDirectory(file, ZIP_MIME_TYPE),
+  saveZipFileToDirectory: (file, reportProgress) => saveToDirectory(file, ZIP_MIME_TYPE, reportProgress),
 
   async printHtml(html) {
     try {

@@ -1,6 +1,7 @@
 import { Directory, type File, Paths } from 'expo-file-system';
 
 import type { FileReader, FileWriter, StoredFile } from '@domain/device/file-storage';
+import type { ProgressReporter } from '@domain/transfer/transfer-task';
 
 import { mapDiskFullError } from './disk-full';
 import { hasErrorCode } from './error-code';
@@ -34,9 +35,10 @@ function createUniqueFile(directory: Directory, fileName: string, mimeType: stri
 }
 
 /** `File.copy` cannot fill an existing Android document: it deletes the document before it writes. */
-async function copyContent(reader: FileReader, writer: FileWriter): Promise<void> {
+async function copyContent(reader: FileReader, writer: FileWriter, reportProgress: ProgressReporter): Promise<void> {
   try {
     for (let offset = 0; offset < reader.byteCount; offset += CHUNK_BYTE_COUNT) {
+      await reportProgress(offset / reader.byteCount);
       await writer.writeBytes(await reader.readBytes(offset, CHUNK_BYTE_COUNT));
     }
   } finally {
@@ -44,12 +46,17 @@ async function copyContent(reader: FileReader, writer: FileWriter): Promise<void
   }
 }
 
-async function copyToDirectory(source: StoredFile, directory: Directory, mimeType: string): Promise<void> {
+async function copyToDirectory(
+  source: StoredFile,
+  directory: Directory,
+  mimeType: string,
+  reportProgress: ProgressReporter,
+): Promise<void> {
   const reader = await expoFileStorage.openReader(source);
   let target: File | undefined;
   try {
     target = createUniqueFile(directory, source.fileName, mimeType);
-    await copyContent(reader, openFileWriter(target));
+    await copyContent(reader, openFileWriter(target), reportProgress);
   } catch (error) {
     // A partial file would look like a usable backup.
     if (target?.exists) target.delete();
@@ -60,9 +67,13 @@ async function copyToDirectory(source: StoredFile, directory: Directory, mimeTyp
 }
 
 /** Copies `source` to a new file in a directory that the user picks. Returns false on cancellation. */
-export async function saveToDirectory(source: StoredFile, mimeType: string): Promise<boolean> {
+export async function saveToDirectory(
+  source: StoredFile,
+  mimeType: string,
+  reportProgress: ProgressReporter,
+): Promise<boolean> {
   const directory = await pickDirectory();
   if (directory === null) return false;
-  await mapDiskFullError(() => copyToDirectory(source, directory, mimeType));
+  await mapDiskFullError(() => copyToDirectory(source, directory, mimeType, reportProgress));
   return true;
 }

@@ -62,11 +62,13 @@ describe('printHtml', () => {
 });
 
 describe('saveZipFileToDirectory', () => {
+  const saveZipFile = (reportProgress = async () => {}) => expoSharing.saveZipFileToDirectory(ZIP_FILE, reportProgress);
+
   it('copies a file of several chunks byte for byte', async () => {
     const bytes = new Uint8Array(Buffer.alloc(2_500_000, 'hobnote'));
     await expoFileStorage.writeFile(ZIP_FILE, bytes);
 
-    expect(await expoSharing.saveZipFileToDirectory(ZIP_FILE)).toBe(true);
+    expect(await saveZipFile()).toBe(true);
 
     const [savedFile] = EXTERNAL_DIRECTORY.list();
     expect(savedFile?.name).toBe('Tomato Soup.zip');
@@ -77,7 +79,7 @@ describe('saveZipFileToDirectory', () => {
     createFile(Paths.join(EXTERNAL_DIRECTORY, 'Tomato Soup.zip'));
     createFile(Paths.join(EXTERNAL_DIRECTORY, 'Tomato Soup (2).zip'));
 
-    await expoSharing.saveZipFileToDirectory(ZIP_FILE);
+    await saveZipFile();
 
     expect(listSavedFileNames()).toEqual(['Tomato Soup.zip', 'Tomato Soup (2).zip', 'Tomato Soup (3).zip']);
   });
@@ -85,19 +87,25 @@ describe('saveZipFileToDirectory', () => {
   it.each(['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'])('returns false for %s', async (code) => {
     jest.spyOn(Directory, 'pickDirectoryAsync').mockRejectedValue(createCodedError(code));
 
-    expect(await expoSharing.saveZipFileToDirectory(ZIP_FILE)).toBe(false);
+    expect(await saveZipFile()).toBe(false);
   });
 
   it('rejects when the picker fails', async () => {
     jest.spyOn(Directory, 'pickDirectoryAsync').mockRejectedValue(createCodedError('ERR_MISSING_VIEW_CONTROLLER'));
 
-    await expect(expoSharing.saveZipFileToDirectory(ZIP_FILE)).rejects.toThrow('ERR_MISSING_VIEW_CONTROLLER');
+    await expect(saveZipFile()).rejects.toThrow('ERR_MISSING_VIEW_CONTROLLER');
+  });
+
+  it('leaves no partial file when reportProgress rejects', async () => {
+    await expect(saveZipFile(() => Promise.reject(new Error('Cancelled')))).rejects.toThrow('Cancelled');
+
+    expect(listSavedFileNames()).toEqual([]);
   });
 
   it('leaves no partial file on a full disk', async () => {
     failHandleWrites('No space left on device');
 
-    await expect(expoSharing.saveZipFileToDirectory(ZIP_FILE)).rejects.toThrow(DiskFullError);
+    await expect(saveZipFile()).rejects.toThrow(DiskFullError);
 
     expect(listSavedFileNames()).toEqual([]);
   });

@@ -41,6 +41,7 @@ const useStyles = createStylesHook((colors) => ({
   notice: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'flex-end',
     columnGap: SPACING.sm,

@@ -2,7 +2,6 @@ import { formatCount } from '../format-count';
 
 export const exportStrings = {
   working: 'Making the ZIP…',
-  saving: 'Saving the backup… Keep Hobnote open.',
   preparedHelp: 'Check that it arrived where you sent it, or save one to a folder.',
   outcomes: { saved: 'Backup saved', prepared: 'Backup prepared' },
   missingPhotos: 'Some photos were left out',

@@ -1,5 +1,10 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { type LayoutChangeEvent, type ScrollViewInstance, useWindowDimensions } from 'react-native';
+import {
+  type LayoutChangeEvent,
+  type LayoutRectangle,
+  type ScrollViewInstance,
+  useWindowDimensions,
+} from 'react-native';
 import { useStore } from 'zustand';
 
 import type { CookingProgress } from '@domain/cooking/cooking-progress';
@@ -24,15 +29,15 @@ export function RecipeChips({ activeRecipes, currentRecipeId, onSelect }: Props)
   const timers = useStore(useServices().timerStore, (state) => state.timers);
   const { width } = useWindowDimensions();
   const rowRef = useRef<ScrollViewInstance>(null);
-  const [offsetsByRecipeId, setOffsetsByRecipeId] = useState<Record<string, number>>({});
-  const scrollOffset = Math.max(0, (offsetsByRecipeId[currentRecipeId] ?? 0) - width / 4);
+  const [layoutsByRecipeId, setLayoutsByRecipeId] = useState<Record<string, LayoutRectangle>>({});
+  const selectedLayout = layoutsByRecipeId[currentRecipeId];
 
   useEffect(() => {
-    rowRef.current?.scrollTo({ x: scrollOffset });
-  }, [scrollOffset]);
+    if (selectedLayout !== undefined) rowRef.current?.scrollTo({ x: Math.max(0, selectedLayout.x - width / 4) });
+  }, [selectedLayout, width]);
 
-  function storeOffset(recipeId: string, { nativeEvent: { layout } }: LayoutChangeEvent): void {
-    setOffsetsByRecipeId((offsets) => ({ ...offsets, [recipeId]: layout.x }));
+  function storeLayout(recipeId: string, { nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setLayoutsByRecipeId((layouts) => ({ ...layouts, [recipeId]: layout }));
   }
 
   return (
@@ -48,7 +53,7 @@ export function RecipeChips({ activeRecipes, currentRecipeId, onSelect }: Props)
             label={recipeTitle}
             isSelected={isSelected}
             onPress={() => onSelect(recipeId)}
-            onLayout={(event) => storeOffset(recipeId, event)}
+            onLayout={(event) => storeLayout(recipeId, event)}
             style={{ maxWidth: width / 2 }}
           >
             {nextTimer !== undefined && (

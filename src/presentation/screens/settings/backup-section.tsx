@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import type { ExportDestination } from '@application/transfer/export-store';
 import type { LastBackup } from '@domain/settings/settings';
@@ -26,19 +26,11 @@ export function BackupSection(): ReactNode {
   const { showToast } = useOverlays();
   const reportMissingPhotos = useMissingPhotosReport();
   const [lastBackup] = useSetting('lastBackup');
-  const [isSaving, setIsSaving] = useState(false);
 
   async function exportBackup(destination: ExportDestination): Promise<void> {
     const result = await exportStore.getState().exportBackup(destination);
     reportMissingPhotos(result);
     if (result.outcome !== 'cancelled') showToast(strings.export.outcomes[result.outcome]);
-  }
-
-  /** The copy to the picked directory continues after the progress dialog has closed. */
-  async function saveBackup(): Promise<void> {
-    setIsSaving(true);
-    await exportBackup('directory').catch(reportError);
-    setIsSaving(false);
   }
 
   return (
@@ -48,15 +40,13 @@ export function BackupSection(): ReactNode {
           icon="share-outline"
           label={strings.settings.shareBackup}
           hasChevron
-          disabled={isSaving}
           onPress={() => void exportBackup('share').catch(reportError)}
         />
         <ListRow
           icon="save-outline"
           label={strings.settings.saveBackup}
           hasChevron
-          disabled={isSaving}
-          onPress={() => void saveBackup()}
+          onPress={() => void exportBackup('directory').catch(reportError)}
         />
         <ListRow
           icon="refresh-outline"
@@ -66,7 +56,7 @@ export function BackupSection(): ReactNode {
         />
       </RowGroup>
       <AppText variant="caption" color="mutedText">
-        {isSaving ? strings.export.saving : formatLastBackup(lastBackup)}
+        {formatLastBackup(lastBackup)}
       </AppText>
     </Section>
   );

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { listIngredients, listSteps, type Recipe } from '@domain/recipes/recipe';
 import { Button } from '@presentation/components/controls/button';
@@ -11,12 +12,16 @@ import { useStackNavigation } from '@presentation/navigation/routes';
 
 import { AddToListSheet } from './add-to-list-sheet';
 
+/** In a narrower window, the two buttons fit on one row only without their icons. */
+const MIN_WIDTH_WITH_ICONS = 360;
+
 export function DetailActions({ recipe }: { readonly recipe: Recipe }): ReactNode {
   const navigation = useStackNavigation();
   const { openSheet } = useOverlays();
   const isCooking = useCookingProgress(recipe.id, (progress) => progress !== undefined && progress.stepId !== null);
   const hasIngredients = listIngredients(recipe).length > 0;
   const hasSteps = listSteps(recipe).length > 0;
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_WITH_ICONS;
 
   return (
     <>
@@ -25,14 +30,14 @@ export function DetailActions({ recipe }: { readonly recipe: Recipe }): ReactNod
         {hasIngredients && (
           <Button
             variant="secondary"
-            icon="cart-outline"
+            icon={hasIcons ? 'cart-outline' : undefined}
             label={strings.shopping.addToList}
             onPress={() => openSheet(<AddToListSheet recipe={recipe} />)}
           />
         )}
         {hasSteps && (
           <Button
-            icon="play"
+            icon={hasIcons ? 'play' : undefined}
             label={isCooking ? strings.cooking.resume : strings.cooking.start}
             onPress={() => navigation.navigate('CookMode', { recipeId: recipe.id })}
           />
