@@ -1,6 +1,7 @@
 import { createWordSet } from '@domain/quantities/word-set';
 
 import { isPurposePhrase } from './ingredient-headings';
+import { isInstruction } from './is-instruction';
 import {
   countWords,
   endsSentence,
@@ -22,8 +23,10 @@ const MAX_PLAIN_HEADING_WORD_COUNT = 6;
 /** Verbs that name a whole stage of the work, as in "Make the stock". */
 const STAGE_VERBS = createWordSet('make prepare assemble');
 
-/** "Day 2", "Part 1" or "How to make soda bread". */
-export const STAGE_CAPTION = /^(?:day|part|stage|phase|option|method) #?\d[\d-]*$|^how to [^.,!]+$/i;
+/** "Day 2", "How to make soda bread" or "Slow cooker method". */
+const STAGE_CAPTION =
+  /^(?:day|part|stage|phase|option|method) #?\d[\d-]*$|^how to [^.,!]+$|^[a-z ]+ (?:instructions|directions|method)$/i;
+const PACKET_REFERENCE = /\b(?:pack(?:et|age)?|box|per|follow|see)\b/i;
 
 /** The end of an instruction that introduces a list, as in "Add the following:". */
 const LIST_INTRODUCTION = /\b(?:following|follows|this|these|below|either|with)(?: \w+)?:$/i;
@@ -33,6 +36,11 @@ interface ListStyle {
   readonly isUpperCase: boolean;
   readonly hasMarkers: boolean;
   readonly hasFullStops: boolean;
+}
+
+/** Returns false for a step that ends like a caption, such as "Cook according to packet instructions". */
+export function isStageCaption(name: string): boolean {
+  return STAGE_CAPTION.test(name) && !PACKET_REFERENCE.test(name) && !isInstruction(name);
 }
 
 /** Returns true when the wording of `name` suits a heading better than a terse instruction. */
@@ -54,7 +62,7 @@ function isHeading(line: TextLine, nextLine: TextLine | undefined, style: ListSt
   if (line.isEmphasised || (isUpperCase(name) && !style.isUpperCase && !/\d\d/.test(name))) return true;
   if (name === '' || countWords(name) > MAX_HEADING_WORD_COUNT) return false;
   if (name.endsWith(':')) return !LIST_INTRODUCTION.test(name);
-  if (isPurposePhrase(name) || STAGE_CAPTION.test(name)) return true;
+  if (isPurposePhrase(name) || isStageCaption(name)) return true;
   if (nextLine.marker === 'number' && nextLine.markerValue === 1) return true;
   if (line.indentWidth > nextLine.indentWidth) return false;
   const isAboveStep = style.hasMarkers ? isListItem(nextLine) : style.hasFullStops && endsSentence(nextLine.text);

@@ -10,7 +10,8 @@ function convertNumberHeading(line: TextLine): TextLine {
   return content?.marker === 'number' && content.text === '' ? content : line;
 }
 
-function markNumberSequence(lines: readonly TextLine[]): readonly TextLine[] {
+/** Marks each ambiguous number that is part of a sequence from 1. */
+export function markNumberSequence(lines: readonly TextLine[]): readonly TextLine[] {
   let previousNumber = 0;
   const markedLines = lines.map((line): TextLine => {
     if (line.marker === 'number') previousNumber = line.markerValue;

@@ -30,7 +30,22 @@ describe('a message', () => {
     },
   );
 
-  it.each(['20 mins at 180', '180C until golden'])('has %j read as a step', (step) => {
+  it('has a step after its numbered list', () => {
+    const text = 'Flapjacks\n250 g oats\n1. Mix.\n2. Bake.\nCut into bars.\nLet me know how it goes';
+
+    expect(parseRecipe(text)).toMatchObject({
+      steps: ['Mix.', 'Bake.', 'Cut into bars.'],
+      notes: 'Let me know how it goes',
+    });
+  });
+
+  it('has long steps with bare numbers and no full stops', () => {
+    const steps = ['Melt the butter with the syrup over a very low heat', 'Stir in the oats'];
+
+    expect(parseRecipe(`Flapjacks\n250 g oats\n125 g butter\n1 ${steps[0]}\n2 ${steps[1]}`).steps).toEqual(steps);
+  });
+
+  it.each(['20 mins at 180', '180C until golden', 'Lightly grease a tin'])('has %j read as a step', (step) => {
     expect(parseRecipe(`Flapjacks\n250 g oats\n125 g butter\n${step}\nCut while warm`).steps).toEqual([
       step,
       'Cut while warm',
@@ -47,6 +62,7 @@ describe('a recipe card', () => {
     ['Serves\nServes 4', { servings: 4 }],
     ['Cuts into 10 bars', { servings: 10, yieldText: '10 bars' }],
     ['25 minutes', { cookMinutes: 25 }],
+    ['4.8 from 12 votes', { notes: '4.8 from 12 votes' }],
     ['Oven: 180°C', { notes: 'Oven: 180°C' }],
     ['| Prep | Serves |\n|---|---|\n| 20 min | 8 |', { prepMinutes: 20, servings: 8 }],
   ])('has fields in %j', (header, expectedFields) => {
@@ -69,11 +85,29 @@ describe('a recipe card', () => {
     expect(parseRecipe(text)).toMatchObject(EXPECTED_LISTS);
   });
 
-  it('has its steps under a caption that names the dish', () => {
-    expect(parseRecipe(`Flapjacks\n${LISTS.replace('Melt', 'How to make flapjacks\nMelt')}`)).toMatchObject({
+  it.each(['How to make flapjacks', 'Stovetop method'])('has its steps under the caption %j', (caption) => {
+    expect(parseRecipe(`Flapjacks\n${LISTS.replace('Melt', `${caption}\nMelt`)}`)).toMatchObject({
       ingredients: EXPECTED_LISTS.ingredients,
-      steps: ['# How to make flapjacks', ...EXPECTED_LISTS.steps],
+      steps: [`# ${caption}`, ...EXPECTED_LISTS.steps],
     });
+  });
+
+  it('keeps a step that ends like a caption', () => {
+    const steps = ['Follow packet instructions', 'Drain'];
+
+    expect(parseRecipe(['Rice', '200 g rice', 'Method', ...steps].join('\n')).steps).toEqual(steps);
+  });
+
+  it('has its steps after a list of equipment under the same heading', () => {
+    const text = `Flapjacks\n${LISTS.replace('Melt', 'Method\nEquipment\nSquare tin\nMelt')}`;
+
+    expect(parseRecipe(text)).toMatchObject({ ...EXPECTED_LISTS, notes: 'Equipment\nSquare tin' });
+  });
+
+  it('has the nutrition above its lists moved to the notes', () => {
+    const notes = 'Nutrition: per serving\nkcal\n399';
+
+    expect(parseRecipe(`Flapjacks\n${notes}\nIngredients\n${LISTS}`)).toMatchObject({ notes, ...EXPECTED_LISTS });
   });
 
   it('has a repeated photo credit moved to the notes', () => {

@@ -56,7 +56,7 @@ function findBestParts(lines: readonly ScoredLine[], parts: readonly Part[]): Pa
  */
 export function assignParts(blocks: readonly Block[], hasTitle: boolean): LinesByPart {
   const linesByPart: Record<Part, TextLine[]> = { introduction: [], ingredients: [], steps: [], notes: [] };
-  const partsWithHeading = new Set(blocks.map((block) => block.part));
+  const partsWithHeading = new Set(blocks.flatMap(({ part, lines }) => (lines.length > 0 ? part : [])));
 
   for (const { part, lines } of blocks) {
     const missingParts = LIST_PARTS.filter((list) => !partsWithHeading.has(list) && linesByPart[list].length === 0);

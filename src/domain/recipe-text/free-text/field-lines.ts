@@ -46,6 +46,7 @@ const CARD_VALUE = /^\p{Lu}\p{Ll}+(?:,? \p{Lu}\p{Ll}+){0,5}$|^\d+ ?kcal$/u;
 
 const SOURCE_LINE = /^(?:https?:\/\/|www\.)\S+$|^(?:recipe )?(?:adapted|taken) from .{1,200}$/i;
 const AUTHOR_LINE = /^(?:[Bb]y|Recipe (?:by|from))(?: \p{Lu}[\p{L}.'’-]*){1,4}$/u;
+const RATING_LINE = /^(?:rated )?[0-5](?:\.\d+)? (?:out of 5\b.{0,40}|from [\d,]+ (?:vote|review|rating)s?)$/i;
 const HASHTAG_LINE = /^#\p{L}[^\s#]*(?: ?#[^\s#]+)+$/u;
 
 /** Returns true for "4", "4 to 6" and "4 people". */
@@ -84,6 +85,7 @@ export function parseField(text: string): Field | null {
   if (SERVING_WORDS.has(countedWord)) return { name: 'servings', value: text.replace(/[.:]$/, ''), text };
   if (SOURCE_LINE.test(text)) return { name: 'source', value: text, text };
   if (AUTHOR_LINE.test(text)) return { name: 'author', value: text, text };
+  if (RATING_LINE.test(text)) return { name: 'other', value: text, text };
   return HASHTAG_LINE.test(text) ? { name: 'tags', value: text, text } : null;
 }
 

@@ -6,7 +6,7 @@ import { parseIngredientLine } from '@domain/ingredients/parse-ingredient-line';
 
 import { isPurposePhrase } from '../ingredient-headings';
 import { isInstruction } from '../is-instruction';
-import { STAGE_CAPTION } from '../step-headings';
+import { isStageCaption } from '../step-headings';
 import {
   countWords,
   endsSentence,
@@ -122,7 +122,7 @@ export function isCaption({ text, marker }: TextLine): boolean {
   if (marker !== null) return marker === 'heading';
   const name = removeParentheses(text);
   if (listWords(name).length >= MIN_MANY_WORD_COUNT) return false;
-  return name.endsWith(':') || isPurposePhrase(name) || STAGE_CAPTION.test(name) || ACTIVITY_CAPTION.test(name);
+  return name.endsWith(':') || isPurposePhrase(name) || isStageCaption(name) || ACTIVITY_CAPTION.test(name);
 }
 
 /** Returns true for "1 Whisk the eggs", whose number is not a quantity. "1 Sheet pastry" has no sentence. */

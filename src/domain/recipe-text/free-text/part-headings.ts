@@ -46,7 +46,8 @@ const HEADING_RULES: readonly HeadingRule[] = [
     isKept: true,
     patterns: [
       '(?:recipe |top |pro )?tips?(?: (?:and|&) tricks)?|variations?|substitutions?|storage|make[- ]ahead',
-      'serving suggestions?|nutrition(?:al)?(?: facts| info(?:rmation)?)?|(?:special )?equipment|tools|utensils',
+      'serving suggestions?|(?:special )?equipment|tools|utensils',
+      'nutrition(?:al)?(?: facts| info(?:rmation)?)?(?::? per serving)?',
       'contribut(?:ions?|ors?)|comments|reviews|you (?:might|may) also like|related recipes',
       'tipps?|hinweise?|nährwerte|astuces?|conseils?|consejos?|consigli',
     ],

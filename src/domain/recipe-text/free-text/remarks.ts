@@ -4,6 +4,7 @@ import uniqBy from 'lodash/uniqBy';
 
 import { isInstruction } from '../is-instruction';
 import { joinWrappedSentences } from '../join-lines';
+import { markNumberSequence } from '../step-numbers';
 import { countWords, endsSentence, getMatchRatio, removeParentheses, startsWithQuantity } from '../text-features';
 import { isListItem, type TextLine } from '../text-line';
 import type { LinesByPart } from './assign-parts';
@@ -25,6 +26,11 @@ function isUnlistedSentence({ text, marker, indentWidth }: TextLine): boolean {
   return marker === null && indentWidth === 0 && isSentence && !startsWithQuantity(text);
 }
 
+/** Returns true for a line after the last number that is a heading or one more step, such as "Serve with rice". */
+function continuesSteps({ text, marker }: TextLine): boolean {
+  return marker === 'heading' || (isInstruction(text) && !/^enjoy\b/i.test(text));
+}
+
 /** Returns the index after the last item of a list whose steps all have a marker, or else the length of `lines`. */
 function findListEnd(lines: readonly TextLine[]): number {
   const startIndex = lines.findIndex(isListItem);
@@ -41,7 +47,8 @@ function findListEnd(lines: readonly TextLine[]): number {
   const endIndex = lines.findIndex(
     (line, index) => index > lastItemIndex && !isListItem(line) && line.indentWidth <= lastItem.indentWidth,
   );
-  return endIndex === -1 || lines[endIndex]?.marker === 'heading' ? lines.length : endIndex;
+  const nextLine = lines[endIndex];
+  return nextLine === undefined || continuesSteps(nextLine) ? lines.length : endIndex;
 }
 
 function findStepsEnd(lines: readonly TextLine[]): number {
@@ -67,7 +74,7 @@ export function moveRemarksToNotes(linesByPart: LinesByPart): LinesByPart {
     (line) => isRemark(line) || (hasBullets && isUnlistedSentence(line)),
   );
   const [photoCredits, uncreditedLines] = partitionPhotoCredits(linesByPart.steps);
-  const stepLines = joinWrappedSentences(uncreditedLines);
+  const stepLines = joinWrappedSentences(markNumberSequence(uncreditedLines));
   const stepsEnd = findStepsEnd(stepLines);
   return {
     introduction: linesByPart.introduction,
