@@ -24,7 +24,7 @@ const STYLE_SHEET = `
   h2, h3 { break-after: avoid; }
   p, li { margin: 0 0 1.5mm; white-space: pre-line; }
   ul, ol { margin: 0; padding: 0; list-style: none; }
-  ul { columns: 2; column-gap: 8mm; }
+  ul { columns: 2; column-gap: 8mm; break-inside: avoid; }
   li { break-inside: avoid; }
   ol li { position: relative; margin-bottom: 2.5mm; padding-left: 8mm; counter-increment: step; }
   ol li::before { content: counter(step); position: absolute; left: 0; color: ${primary}; font-weight: bold; }
