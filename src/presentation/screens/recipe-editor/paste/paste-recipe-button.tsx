@@ -60,9 +60,7 @@ export function PasteRecipeButton({ sharedText }: { readonly sharedText: string 
 
   const receiveText = useEffectEvent((text: string) => {
     const error = submitWithinLimits(text, fillFromText);
-    if (error === undefined) return;
-    setUnsubmittedText(text);
-    openPasteSheet(text, error);
+    if (error !== undefined) openPasteSheet(text, error);
   });
 
   useEffect(() => {
