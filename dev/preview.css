@@ -11,3 +11,9 @@ textarea:focus {
 * {
   scrollbar-width: none;
 }
+
+/* React Navigation hides a covered screen with `display: none`, which would reset its lists' scroll offsets. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

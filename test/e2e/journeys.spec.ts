@@ -58,6 +58,17 @@ test('a swipe deletes a shopping item, and Undo brings it back unchecked', async
   await expect(findControl(page, 'checkbox', '2 lemons')).not.toBeChecked();
 });
 
+test('the grid keeps its scroll position on return from a recipe', async ({ page }) => {
+  await openAppWithSamples(page);
+  const card = findControl(page, 'button', 'Flatbread');
+  await card.evaluate((element) => element.scrollIntoView());
+  const expectedBox = await card.boundingBox();
+
+  await pressButtons(page, 'Flatbread', 'Back');
+
+  await expect.poll(() => card.boundingBox()).toEqual(expectedBox);
+});
+
 test('a click outside a sheet closes it', async ({ page }) => {
   await openApp(page);
   await pressButtons(page, 'Sort recipes');

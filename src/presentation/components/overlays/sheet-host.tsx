@@ -56,7 +56,12 @@ export function SheetHost(): ReactNode {
           onPress={closeSheet}
           style={StyleSheet.absoluteFill}
         />
-        <Animated.View style={[styles.slider, !isOpen && styles.closing, slideStyle]}>
+        <Animated.View
+          role="dialog"
+          aria-modal
+          onAccessibilityEscape={closeSheet}
+          style={[styles.slider, !isOpen && styles.closing, slideStyle]}
+        >
           <Toast layer="sheet" />
           <Fragment key={sheet.key}>{sheet.content}</Fragment>
         </Animated.View>

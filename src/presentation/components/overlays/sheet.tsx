@@ -46,12 +46,7 @@ export function Sheet({ title, header, children, footer }: Props): ReactNode {
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
 
   return (
-    <Animated.View
-      role="dialog"
-      aria-modal
-      onAccessibilityEscape={closeSheet}
-      style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.sm }, dragStyle]}
-    >
+    <Animated.View style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.sm }, dragStyle]}>
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false}>
           <View style={styles.grabber} />
