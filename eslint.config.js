@@ -111,6 +111,10 @@ module.exports = defineConfig([
         'error',
         { selector: 'Literal[regex.flags=/v/]', message: HERMES_MESSAGE },
         { selector: 'NewExpression[callee.name="RegExp"][arguments.1.value=/v/]', message: HERMES_MESSAGE },
+        {
+          selector: String.raw`Literal[regex.pattern=/\\p\{/i]`,
+          message: 'Use new RegExp in a constant: in a literal, each Unicode property adds about 5 KB of bytecode.',
+        },
         { selector: 'BinaryExpression[left.property.name="OS"][right.value="web"]', message: DOM_MESSAGE },
         {
           selector: 'JSXAttribute[name.name="accessibilityRole"]',

@@ -2,7 +2,7 @@ const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven tw
 const DOZEN = 12;
 
 const WHOLE_NUMBER = new RegExp(`^(${NUMBER_WORDS.join('|')})(?: (or|to) (${NUMBER_WORDS.join('|')}))? `, 'i');
-const FRACTION = /^(?:(?:a|one)[ -])?(half|quarter)(?: of)?(?: an?)? (?!(?:and|&|n|fat|cream|pounders?) )/i;
+const FRACTION = /^(?:(?:a|one)[ -])?(half|quarter)(?: of)?(?: an?| one)? (?!(?:and|&|n|fat|cream|pounders?) )/i;
 const AND_A_HALF = /^(\d+) and a half /i;
 const DOZENS = /^(?:(a|\d{1,3}|1\/2|½) )?doz(?:en|\.)? /i;
 

@@ -20,6 +20,7 @@ const MAX_PART_NAME_WORD_COUNT = 4;
 const MIN_UPPER_CASE_HEADING_LENGTH = 4;
 
 const PURPOSE_PHRASE = /^(?:for|to(?! taste)|f[üu]r|pour l[aes']s?|para|per (?:il|la|lo|le|i)|voor)\b[^,:.]*$/i;
+const CAPITALISED_WORDS = new RegExp(String.raw`^\p{Lu}[\p{L} ]+$`, 'u');
 
 /** A style marks a heading only where the rest of the list does not share it. */
 interface ListStyle {
@@ -90,7 +91,7 @@ function isHeading(line: TextLine, nextLine: TextLine | undefined, style: ListSt
 /** Returns true for a name such as "Cheese filling", which is a product unless the list has other headings. */
 function isCompoundSectionName({ text, marker, ingredient }: TextLine): boolean {
   const words = listWords(text);
-  const isName = marker === null && ingredient === undefined && /^\p{Lu}[\p{L} ]+$/u.test(text);
+  const isName = marker === null && ingredient === undefined && CAPITALISED_WORDS.test(text);
   return isName && words.length === 2 && SECTION_NOUNS.has(words[1] ?? '') && words[1] !== 'optional';
 }
 

@@ -16,7 +16,7 @@ const OPEN_ENDING = /(?:[,(&]|\s(?:a|an|the|and|or|of|to|with|for|into|until|abo
 const OPEN_PREPARATION = /(?: and| into|(?:,| and) (?:finely|roughly|thinly|coarsely|freshly))$/;
 
 /** A number, or brackets other than those that open a sentence, as in "(Optional) Add an egg". */
-const CASELESS_CONTINUATION = /^\d|^\((?![^()]*\) \p{Lu})/u;
+const CASELESS_CONTINUATION = new RegExp(String.raw`^\d|^\((?![^()]*\) \p{Lu})`, 'u');
 
 function hasOpenEnding(text: string): boolean {
   return OPEN_ENDING.test(text.slice(-8));

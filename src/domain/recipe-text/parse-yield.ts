@@ -11,6 +11,9 @@ import { listWords, removeParentheses } from './text-features';
 
 type RecipeYield = Pick<RecipeContent, 'servings' | 'hasServingCount' | 'yieldText'>;
 
+const LEADING_UNIT = new RegExp(String.raw`^[ -]?(\p{L}+|["”])`, 'u');
+const LEADING_WORDS = new RegExp(String.raw`^[\p{L} ]*`, 'u');
+
 /** A number in a yield, with the words around it. For a range, `value` is the lower bound. */
 interface YieldCount {
   readonly value: number;
@@ -51,13 +54,13 @@ function listCounts(text: string): YieldCount[] {
 }
 
 function isMeasure({ followingText }: YieldCount): boolean {
-  const [, unit = ''] = /^[ -]?(\p{L}+|["”])/u.exec(followingText) ?? [];
+  const [, unit = ''] = LEADING_UNIT.exec(followingText) ?? [];
   return /["”]/.test(unit) || OTHER_MEASURE_WORDS.has(unit) || (findUnit(unit)?.dimension ?? null) !== null;
 }
 
 /** Returns true for "serves 4" and for "4 generous servings". */
 function countsServings(count: YieldCount): boolean {
-  const nextWords = listWords(/^[\p{L} ]*/u.exec(count.followingText)?.[0] ?? '').slice(0, 2);
+  const nextWords = listWords(LEADING_WORDS.exec(count.followingText)?.[0] ?? '').slice(0, 2);
   return !isMeasure(count) && [count.previousWord, ...nextWords].some((word) => SERVING_WORDS.has(word));
 }
 

@@ -2,7 +2,7 @@ import { joinLines } from './join-lines';
 import { parseTextLine, type TextLine } from './text-line';
 
 /** "2", "2 Add", "2 - add", "2: add" or "(2) add": a step number only in a sequence, since it may be a quantity. */
-const AMBIGUOUS_NUMBER = /^\(?(\d{1,3})(?:$|\) | ?[-–—:/] ?(?=\p{L})| ?(?=\p{Lu}[\p{L} ]))/u;
+const AMBIGUOUS_NUMBER = new RegExp(String.raw`^\(?(\d{1,3})(?:$|\) | ?[-–—:/] ?(?=\p{L})| ?(?=\p{Lu}[\p{L} ]))`, 'u');
 
 /** Turns a heading that is only a step number, such as "### Step 2", into a number. */
 function convertNumberHeading(line: TextLine): TextLine {

@@ -2,14 +2,18 @@ import { foldText } from '@domain/text/fold-text';
 
 const LEADING_QUANTITY = /^[~(]?[.,]?[\d¼-¾⅐-⅞](?!(?:st|nd|rd|th)\b)/;
 const SENTENCE_END = /[.!?…。！][)"'”’*]{0,2}$/;
-const SENTENCE_BREAK = /\p{L}{3}[.!?] \p{Lu}/u;
+const SENTENCE_BREAK = new RegExp(String.raw`\p{L}{3}[.!?] \p{Lu}`, 'u');
 
 const DECORATION_PATTERN = '(?:[=~ \\u2300-\\u27bf\\u2b00-\\u2bff\\u{1f1e6}-\\u{1faff}]|\\ufe0f|\\u200d|-){1,24}';
 const OUTER_DECORATION = new RegExp(`^${DECORATION_PATTERN}|${DECORATION_PATTERN}$`, 'gu');
+const WORD = new RegExp(String.raw`\p{L}+`, 'gu');
+const LOWER_CASE_START = new RegExp(String.raw`^\p{Ll}`, 'u');
+const UPPER_CASE_START = new RegExp(String.raw`^\p{Lu}`, 'u');
+const LONG_OR_LAST_LOWER_CASE_WORD = new RegExp(String.raw` \p{Ll}{5}| \p{Ll}+$`, 'u');
 
 /** Returns the words of `text` in lower case and without accents. Numbers are not words. */
 export function listWords(text: string): string[] {
-  return foldText(text).match(/\p{L}+/gu) ?? [];
+  return foldText(text).match(WORD) ?? [];
 }
 
 export function countWords(text: string): number {
@@ -21,7 +25,7 @@ export function startsWithQuantity(text: string): boolean {
 }
 
 export function startsWithLowerCase(text: string): boolean {
-  return /^\p{Ll}/u.test(text);
+  return LOWER_CASE_START.test(text);
 }
 
 export function endsSentence(text: string): boolean {
@@ -38,7 +42,7 @@ export function isUpperCase(text: string): boolean {
 
 /** Returns true when `text` starts with a capital, as does each of its words of five letters or more, and its last. */
 export function isTitleCase(text: string): boolean {
-  return /^\p{Lu}/u.test(text) && !/ \p{Ll}{5}| \p{Ll}+$/u.test(text);
+  return UPPER_CASE_START.test(text) && !LONG_OR_LAST_LOWER_CASE_WORD.test(text);
 }
 
 export function removeTrailingColon(text: string): string {

@@ -20,7 +20,7 @@ export interface TextLine {
   readonly ingredient?: IngredientContent;
 }
 
-const HEADING_MARKER = /^(#{1,6}) |^(#{2,6})(?=[^#])|^(#)(?=\p{L}[^#]*$)/u;
+const HEADING_MARKER = new RegExp(String.raw`^(#{1,6}) |^(#{2,6})(?=[^#])|^(#)(?=\p{L}[^#]*$)`, 'u');
 
 /** Dashes, dots, arrows, boxes, dingbats and emoji, then a task-list box. A minus sign, as in "-18°C", is no bullet. */
 const BULLET_MARKER =

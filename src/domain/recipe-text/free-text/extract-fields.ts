@@ -15,6 +15,7 @@ const NOTE_FIELD_NAMES = new Set<FieldName>([
 
 /** Among steps, "Cook 10 minutes" and "Bake: 1 hour" are instructions. */
 const TIMED_INSTRUCTION = /^(?:cook|bake|takes)\b(?! time)/i;
+const TRAILING_LETTER = new RegExp(String.raw`\p{L}$`, 'u');
 
 function parseLineFields(line: TextLine): Field[] {
   return line.marker === 'number' ? [] : parseFieldLine(line.text);
@@ -23,7 +24,9 @@ function parseLineFields(line: TextLine): Field[] {
 /** Above the lists, a line such as "25 minutes" is the total time. */
 function parseIntroductionFields(line: TextLine): Field[] {
   const { text } = line;
-  return /\p{L}$/u.test(text) && isDuration(text) ? [{ name: 'totalTime', value: text, text }] : parseLineFields(line);
+  return TRAILING_LETTER.test(text) && isDuration(text)
+    ? [{ name: 'totalTime', value: text, text }]
+    : parseLineFields(line);
 }
 
 function parseListFields(line: TextLine): Field[] {

@@ -39,15 +39,18 @@ const FIELD_SEPARATOR = /[|·•\u2300-\u27bf\u{1f300}-\u{1faff}]\ufe0f?/u;
 const DURATION_SUFFIX = /^\.?$|^,? ?(?:[(+]|plus |mins?$|hrs?$)/i;
 const TIME_WORD = /time|zeit|temps|tiempo|tempo|tijd/i;
 const TIME_BEFORE_LABEL = /^(\d.{1,20}) (prep|cook(?:ing)?|total)(?: time)?$/i;
-const COUNT_BEFORE_WORD = /^(?:(?:for|für|pour|para|per|voor) )?\d+(?: ?(?:[-–]|to|bis|à) ?\d+)? (\p{L}+)[.:]?$/iu;
+const COUNT_BEFORE_WORD = new RegExp(
+  String.raw`^(?:(?:for|für|pour|para|per|voor) )?\d+(?: ?(?:[-–]|to|bis|à) ?\d+)? (\p{L}+)[.:]?$`,
+  'iu',
+);
 
 const CARD_LABEL = /^(?:course|cuisine|calories)$/i;
-const CARD_VALUE = /^\p{Lu}\p{Ll}+(?:,? \p{Lu}\p{Ll}+){0,5}$|^\d+ ?kcal$/u;
+const CARD_VALUE = new RegExp(String.raw`^\p{Lu}\p{Ll}+(?:,? \p{Lu}\p{Ll}+){0,5}$|^\d+ ?kcal$`, 'u');
 
 const SOURCE_LINE = /^(?:https?:\/\/|www\.)\S+$|^(?:recipe )?(?:adapted|taken) from .{1,200}$/i;
-const AUTHOR_LINE = /^(?:[Bb]y|Recipe (?:by|from))(?: \p{Lu}[\p{L}.'’-]*){1,4}$/u;
+const AUTHOR_LINE = new RegExp(String.raw`^(?:[Bb]y|Recipe (?:by|from))(?: \p{Lu}[\p{L}.'’-]*){1,4}$`, 'u');
 const RATING_LINE = /^(?:rated )?[0-5](?:\.\d+)? (?:out of 5\b.{0,40}|from [\d,]+ (?:vote|review|rating)s?)$/i;
-const HASHTAG_LINE = /^#\p{L}[^\s#]*(?: ?#[^\s#]+)+$/u;
+const HASHTAG_LINE = new RegExp(String.raw`^#\p{L}[^\s#]*(?: ?#[^\s#]+)+$`, 'u');
 
 /** Returns true for "4", "4 to 6" and "4 people". */
 function isServingCount(value: string): boolean {

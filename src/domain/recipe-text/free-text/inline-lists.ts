@@ -5,7 +5,10 @@ import { parseTextLines, type TextLine } from '../text-line';
 
 /** A comma or semicolon outside brackets and numbers, or "and" before a quantity. */
 const INGREDIENT_SEPARATOR = /[,;] (?:and )?(?![^()]{0,100}\))| and (?=\d+ ?[a-z])/i;
-const SPACE_BEFORE_STEP_NUMBER = /(?<=[.!]) (?=Step \d{1,2}[.:]? \p{L})|(?<!Step) (?=\d{1,2}[.)] \p{L})/u;
+const SPACE_BEFORE_STEP_NUMBER = new RegExp(
+  String.raw`(?<=[.!]) (?=Step \d{1,2}[.:]? \p{L})|(?<!Step) (?=\d{1,2}[.)] \p{L})`,
+  'u',
+);
 
 /** Splits "2 eggs, 1 onion, chopped, salt" into three lines. */
 export function splitInlineIngredients(text: string): TextLine[] {

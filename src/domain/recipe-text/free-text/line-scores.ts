@@ -65,8 +65,9 @@ const MIN_WRAPPED_LINE_LENGTH = 60;
 const ACTIVITY_CAPTION = /^[a-z]+ing the [a-z ]+$/i;
 const MAIL_HEADER = /^(?:from|to|cc|date|sent|subject):/i;
 const LEADING_TEMPERATURE = /^\d{3} ?(?:°|degrees|[cf]\b|fan\b)/i;
-const BARE_STEP_NUMBER = /^\d{1,2}(?: ?[-–:])? (\p{Lu}.*)$/u;
-const SENTENCE_BOUNDARY = /(?<=[\p{L})]{4}[.!]) (?=\p{Lu})/u;
+const BARE_STEP_NUMBER = new RegExp(String.raw`^\d{1,2}(?: ?[-–:])? (\p{Lu}.*)$`, 'u');
+const SENTENCE_BOUNDARY = new RegExp(String.raw`(?<=[\p{L})]{4}[.!]) (?=\p{Lu})`, 'u');
+const TRAILING_LETTER_OR_COMMA = new RegExp(String.raw`[\p{L},]$`, 'u');
 const CLAUSE_BOUNDARY = /[,;:] | (?:and|you|can|should) /;
 
 /** Returns true for "20 mins at 180" and "180°C until brown", whose numbers are not quantities. */
@@ -101,7 +102,8 @@ function isTitleAfterNumber(text: string): boolean {
 function isWrappedSentence(line: TextLine, previousLine: TextLine | undefined): boolean {
   if (previousLine === undefined || isListItem(line) || previousLine.marker === 'bullet') return false;
   const { text } = previousLine;
-  const isOpenSentence = text.length >= MIN_WRAPPED_LINE_LENGTH && /[\p{L},]$/u.test(text) && !startsWithQuantity(text);
+  const isOpenSentence =
+    text.length >= MIN_WRAPPED_LINE_LENGTH && TRAILING_LETTER_OR_COMMA.test(text) && !startsWithQuantity(text);
   return isOpenSentence && (startsWithLowerCase(line.text) || endsSentence(line.text));
 }
 

@@ -9,7 +9,7 @@ const MIN_INLINE_QUANTITY_COUNT = 2;
 const SPACE_BEFORE_HEADING = /(?<=[.!–-]) (?=(?:ingredients|method|directions|instructions):)/i;
 
 /** An optional name with a colon, a sentence that starts with a quantity, and any further sentences. */
-const RUN_ON_RECIPE = /^(?:([^:.]{1,80}:) )?([\d¼-¾].*?)(?:\. (\p{Lu}.*))?$/u;
+const RUN_ON_RECIPE = new RegExp(String.raw`^(?:([^:.]{1,80}:) )?([\d¼-¾].*?)(?:\. (\p{Lu}.*))?$`, 'u');
 
 function opensIngredients(line: TextLine): boolean {
   return parsePartHeading(line)?.part === 'ingredients';

@@ -4,6 +4,8 @@ import { endsSentence, removeTrailingColon, startsWithQuantity } from '../text-f
 import { createHeadingLine, type TextLine } from '../text-line';
 import { type Block, isListPart, parsePartHeading } from './part-headings';
 
+const SHORT_CAPITALISED_LINE = new RegExp(String.raw`^\p{Lu}\S*(?: \S+){0,4}$`, 'u');
+
 /** Returns true for a Markdown heading that closes the steps, because it is not below their own heading. */
 function closesSteps(line: TextLine, nextLine: TextLine | undefined, stepsHeading: TextLine | null): boolean {
   if (line.marker !== 'heading' || stepsHeading?.marker !== 'heading' || nextLine === undefined) return false;
@@ -17,7 +19,7 @@ function isMarkedName({ text, marker, isEmphasised }: TextLine): boolean {
 
 /** Returns true for a few words that are no step, such as "Cheese sauce". */
 function isPlainName({ text, marker }: TextLine): boolean {
-  return marker === null && /^\p{Lu}\S*(?: \S+){0,4}$/u.test(text) && !endsSentence(text) && !isInstruction(text);
+  return marker === null && SHORT_CAPITALISED_LINE.test(text) && !endsSentence(text) && !isInstruction(text);
 }
 
 /** Returns the names above each "Ingredients" of a recipe that has one for every component, such as "Pastry". */

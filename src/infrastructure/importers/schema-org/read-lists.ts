@@ -19,7 +19,10 @@ interface Step {
 const MAX_LIST_DEPTH = 8;
 
 /** A name that only numbers its step, in any language: "3", "Step 3", "3. Schritt" or "Step 3 of 5". */
-const STEP_NUMBER_NAME = /^(?!day)\p{L}{0,12}[ #_-]{0,3}\d+(?: ?(?:\/|of) ?\d+)?[.:)]?$|^\d+\. ?\p{L}+$/iu;
+const STEP_NUMBER_NAME = new RegExp(
+  String.raw`^(?!day)\p{L}{0,12}[ #_-]{0,3}\d+(?: ?(?:\/|of) ?\d+)?[.:)]?$|^\d+\. ?\p{L}+$`,
+  'iu',
+);
 
 /** Returns the items of nested ItemLists, HowTos and HowToSections in order, each list under a heading with its name. */
 function flattenList<Row>(property: unknown, readItem: (item: unknown) => Row[], depth = 0): (Row | HeadingLine)[] {

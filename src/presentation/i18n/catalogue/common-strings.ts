@@ -24,7 +24,8 @@ export const errorStrings = {
   unreadableFile: "Couldn't read this file.",
   unreadableFileReasons: {
     inaccessible: "The other app didn't hand it over. Save it to your phone, then open it from Settings.",
-    unknownFormat: "It isn't a Hobnote backup, and there is no recipe in it that Hobnote knows how to read.",
+    unknownFormat:
+      "It isn't a Hobnote backup, and there is no recipe in it that Hobnote knows how to read. If it is a text file, save it as UTF-8 and try again.",
     incomplete: 'Its end is missing. Download or copy it again.',
     encrypted: 'It has a password. Unzip it and zip it again without one.',
     severalBackups: 'It holds more than one backup. Zip each one on its own.',
