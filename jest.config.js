@@ -8,6 +8,7 @@ const SOURCE_PATTERN = '\\.[jt]sx?$';
 const TRANSFORMED_PACKAGES = [
   '@?react-native',
   '@?expo',
+  '@badrap/valita',
   '@react-navigation',
   '@shopify/flash-list',
   'standard-navigation',

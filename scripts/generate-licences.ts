@@ -1,7 +1,7 @@
 import * as fs from 'node:fs';
 import * as path from 'node:path';
 
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import appManifest from '../package.json';
 
@@ -24,10 +24,10 @@ interface LicensedPackage {
   readonly paragraphs: readonly string[];
 }
 
-function readJsonFile<Output>(filePath: string, schema: v.GenericSchema<unknown, Output>): Output {
-  const result = v.safeParse(schema, JSON.parse(fs.readFileSync(filePath, 'utf8')));
-  if (!result.success) throw new Error(`Unexpected content in "${filePath}": ${v.summarize(result.issues)}`);
-  return result.output;
+function readJsonFile<Output>(filePath: string, schema: v.Type<Output>): Output {
+  const result = schema.try(JSON.parse(fs.readFileSync(filePath, 'utf8')), { mode: 'strip' });
+  if (!result.ok) throw new Error(`Unexpected content in "${filePath}": ${result.message}`);
+  return result.value;
 }
 
 /** The dependency tree also holds Expo's build tools, so the source maps decide which indirect packages ship. */
@@ -35,7 +35,7 @@ function listBundledDirectories(exportDirectory: string): string[] {
   const sourceMapPaths = fs.globSync(`${exportDirectory}/**/*.map`);
   if (sourceMapPaths.length === 0) throw new Error(`No source map in "${exportDirectory}". Run "npm run build" first.`);
   return sourceMapPaths
-    .map((sourceMapPath) => readJsonFile(sourceMapPath, v.union([FLAT_MAP_SCHEMA, INDEX_MAP_SCHEMA])))
+    .map((sourceMapPath) => readJsonFile(sourceMapPath, v.union(FLAT_MAP_SCHEMA, INDEX_MAP_SCHEMA)))
     .flatMap((sourceMap) => ('sections' in sourceMap ? sourceMap.sections.map(({ map }) => map) : sourceMap))
     .flatMap(({ sources }) => sources)
     .flatMap((source) => PACKAGE_DIRECTORY_PATTERN.exec(source)?.[0] ?? []);

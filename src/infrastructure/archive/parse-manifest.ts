@@ -1,13 +1,14 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { NewerFileVersionError, UnreadableFileError } from '@domain/errors/errors';
 import { FORMAT_VERSION, type Manifest, type ManifestRecipe } from '@domain/transfer/manifest';
 import { assertWithinLimit } from '@domain/transfer/transfer-limits';
 import type { YieldControl } from '@domain/transfer/transfer-task';
+import { validateValue } from '@infrastructure/validation/schemas';
 
 import { MANIFEST_SCHEMA, RECIPE_SCHEMA } from './manifest-schema';
 
-const VERSIONED_DOCUMENT = v.looseObject({ formatVersion: v.unknown() });
+const VERSIONED_DOCUMENT = v.object({ formatVersion: v.unknown() }).rest(v.unknown());
 
 /** iOS truncates SQLite text at U+0000. */
 function removeNullCharacters(_key: string, value: unknown): unknown {
@@ -24,11 +25,11 @@ function parseJson(bytes: Uint8Array): unknown {
   }
 }
 
-function parseRecord<Output>(schema: v.GenericSchema<unknown, Output>, record: unknown, recordName: string): Output {
-  const result = v.safeParse(schema, record, { abortEarly: true });
-  if (result.success) return result.output;
-  const [issue] = result.issues;
-  throw new UnreadableFileError(`Invalid ${recordName} at "${v.getDotPath(issue) ?? ''}": ${issue.message}`, {
+function parseRecord<Output>(schema: v.Type<Output>, record: unknown, recordName: string): Output {
+  const result = validateValue(schema, record);
+  if (result.ok) return result.value;
+  const [{ message, path }] = result.issues;
+  throw new UnreadableFileError(`Invalid ${recordName} at "${path.join('.')}": ${message}`, {
     reason: 'invalidManifest',
   });
 }
@@ -39,8 +40,9 @@ function countElements(value: unknown): number {
 
 /** Returns the validated manifest, or null if the JSON in `bytes` has no `formatVersion` and so is not Hobnote's. */
 export async function parseManifest(bytes: Uint8Array, yieldControl: YieldControl): Promise<Manifest | null> {
-  const json = parseJson(bytes);
-  if (!v.is(VERSIONED_DOCUMENT, json)) return null;
+  const result = validateValue(VERSIONED_DOCUMENT, parseJson(bytes));
+  if (!result.ok) return null;
+  const json = result.value;
   if (json.formatVersion !== FORMAT_VERSION) {
     throw new NewerFileVersionError(
       `formatVersion is ${JSON.stringify(json.formatVersion)}, expected ${FORMAT_VERSION}`,

@@ -1,8 +1,9 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { LimitExceededError, UnreadableFileError } from '@domain/errors/errors';
 import { removeInlineMarkup } from '@domain/recipe-text/inline-markup';
 import { assertTextSize, splitLines } from '@domain/recipe-text/split-lines';
+import { addFallback, validateValue } from '@infrastructure/validation/schemas';
 
 import type { ForeignFields } from './build-foreign-recipe';
 
@@ -10,7 +11,7 @@ import type { ForeignFields } from './build-foreign-recipe';
 export interface JsonFormat {
   readonly extension: string;
   /** Combinations of keys that unrelated JSON does not have. There are several, because any key may be missing. */
-  readonly signatures: readonly v.GenericSchema[];
+  readonly signatures: readonly v.Type[];
   /** Throws `UnreadableFileError` if `json` does not fit the format, and `LimitExceededError` if a text is too long. */
   readonly readFields: (json: unknown) => ForeignFields;
 }
@@ -36,10 +37,10 @@ export function listValues(property: unknown): unknown[] {
   return values.filter((value) => value !== undefined && value !== null && value !== '');
 }
 
-export function parseRecord<Schema extends v.GenericSchema>(schema: Schema, json: unknown): v.InferOutput<Schema> {
-  const result = v.safeParse(schema, json, { abortEarly: true });
-  if (!result.success) throw new UnreadableFileError(v.summarize(result.issues));
-  return result.output;
+export function parseRecord<Output>(schema: v.Type<Output>, json: unknown): Output {
+  const result = validateValue(schema, json);
+  if (!result.ok) throw new UnreadableFileError(result.message);
+  return result.value;
 }
 
 /** Rewrites the links with which Paprika and Crouton refer to another recipe or to a photo. */
@@ -48,32 +49,31 @@ function replaceAppLinks(text: string): string {
   return text.replace(/\[recipe:([^[\]]+)\]/g, '$1 (see recipe)').replace(/\[photo:([^[\]]+)\]/g, '(photo $1)');
 }
 
+const anyValueSchema = v.unknown().optional();
+const scalarSchema = v.union(v.string(), v.number());
+
 /** A list of `itemSchema`. A missing list is empty, and a lone item is a list of one. */
-export function createListSchema<Item>(itemSchema: v.GenericSchema<unknown, Item>): v.GenericSchema<unknown, Item[]> {
-  return v.nullish(v.pipe(v.unknown(), v.transform(listValues), v.array(itemSchema)), []);
+export function createListSchema<Item>(itemSchema: v.Type<Item>): v.Type<Item[]> {
+  return anyValueSchema.map(listValues).chain(v.array(itemSchema));
 }
 
 /** A secondary field. A value of another type is ignored, so that it does not cost the whole recipe. */
-export const textSchema = v.fallback(v.pipe(v.union([v.string(), v.number()]), v.transform(String), v.trim()), '');
+export const textSchema = addFallback(
+  scalarSchema.map((value) => String(value).trim()),
+  '',
+);
 
 /** A number, which is 0 where the value is missing or not numeric. */
-export const numberSchema = v.fallback(v.pipe(v.union([v.number(), v.string()]), v.transform(Number), v.finite()), 0);
+export const numberSchema = addFallback(scalarSchema.map(Number).assert(Number.isFinite), 0);
 
-export const flagSchema = v.pipe(
-  v.optional(v.unknown(), false),
-  v.transform((value) => value === true || value === 1 || value === 'true' || value === '1'),
+export const flagSchema = anyValueSchema.map(
+  (value) => value === true || value === 1 || value === 'true' || value === '1',
 );
 
 /** The cook's own text. A value of another type fails the recipe, so that none is imported incomplete. */
-export const bodyTextSchema = v.pipe(
-  createListSchema(v.union([v.string(), v.number()])),
-  v.transform((lines) => replaceAppLinks(lines.join('\n'))),
-);
+export const bodyTextSchema = createListSchema(scalarSchema).map((lines) => replaceAppLinks(lines.join('\n')));
 
-export const linesSchema = v.pipe(bodyTextSchema, v.transform(splitLines));
+export const linesSchema = bodyTextSchema.map((text) => splitLines(text));
 
 /** Markdown, converted to plain text. */
-export const markdownSchema = v.pipe(
-  linesSchema,
-  v.transform((lines) => lines.map(removeInlineMarkup).join('\n')),
-);
+export const markdownSchema = linesSchema.map((lines) => lines.map(removeInlineMarkup).join('\n'));

@@ -1,11 +1,12 @@
 import sortBy from 'lodash/sortBy';
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import type { IngredientContent } from '@domain/ingredients/ingredient';
 import { parseIngredientLine } from '@domain/ingredients/parse-ingredient-line';
 import type { HeadingLine } from '@domain/recipe-text/raw-recipe';
 import { assertTextSize } from '@domain/recipe-text/split-lines';
 import { cleanLine } from '@domain/text/clean-text';
+import { allowNull } from '@infrastructure/validation/schemas';
 
 import type { ForeignFields } from './build-foreign-recipe';
 import { createRatingField, createSourceNameField, NOTE_LABELS } from './common-fields';
@@ -14,6 +15,7 @@ import {
   bodyTextSchema,
   createListSchema,
   flagSchema,
+  isJsonObject,
   type JsonFormat,
   markdownSchema,
   numberSchema,
@@ -39,8 +41,8 @@ const UNITS_BY_QUANTITY_TYPE = new Map([
 
 const ingredientSchema = v.object({
   order: numberSchema,
-  ingredient: v.nullish(v.object({ name: bodyTextSchema }), { name: '' }),
-  quantity: v.nullish(v.object({ amount: numberSchema, secondaryAmount: numberSchema, quantityType: textSchema })),
+  ingredient: allowNull(v.object({ name: bodyTextSchema })).map((ingredient) => ingredient ?? { name: '' }),
+  quantity: allowNull(v.object({ amount: numberSchema, secondaryAmount: numberSchema, quantityType: textSchema })),
 });
 
 const stepSchema = v.object({ order: numberSchema, step: bodyTextSchema, isSection: flagSchema });
@@ -58,11 +60,11 @@ const recipeSchema = v.object({
   rating: numberSchema,
   sourceName: textSchema,
   webLink: textSchema,
-  tags: createListSchema(v.union([v.object({ name: textSchema }), textSchema])),
+  tags: createListSchema(v.unknown().map((tag) => textSchema.parse(isJsonObject(tag) ? tag.name : tag))),
   images: createListSchema(textSchema),
 });
 
-function convertIngredient(row: v.InferOutput<typeof ingredientSchema>): string | HeadingLine | IngredientContent {
+function convertIngredient(row: v.Infer<typeof ingredientSchema>): string | HeadingLine | IngredientContent {
   const { name } = row.ingredient;
   const { amount = 0, secondaryAmount = 0, quantityType = '' } = row.quantity ?? {};
   if (quantityType === 'SECTION') return { heading: name };
@@ -94,7 +96,7 @@ function readFields(json: unknown): ForeignFields {
       { label: NOTE_LABELS.difficulty, text: recipe.rawDifficulty },
       { label: NOTE_LABELS.nutrition, text: recipe.neutritionalInfo },
     ],
-    tagNames: recipe.tags.map((tag) => (typeof tag === 'string' ? tag : tag.name)),
+    tagNames: recipe.tags,
     images: decodeImages(recipe.images),
   };
 }
@@ -102,8 +104,8 @@ function readFields(json: unknown): ForeignFields {
 export const CROUTON_FORMAT: JsonFormat = {
   extension: '.crumb',
   signatures: [
-    v.object({ ingredients: v.looseTuple([v.object({ ingredient: v.object({ name: v.unknown() }) })]) }),
-    v.object({ steps: v.looseTuple([v.object({ step: v.unknown(), isSection: v.unknown() })]) }),
+    v.object({ ingredients: v.tuple([v.object({ ingredient: v.object({ name: v.unknown() }) })]).concat(v.array()) }),
+    v.object({ steps: v.tuple([v.object({ step: v.unknown(), isSection: v.unknown() })]).concat(v.array()) }),
     v.object({ cookingDuration: v.unknown(), uuid: v.unknown() }),
     v.object({ neutritionalInfo: v.unknown() }),
     v.object({ isPublicRecipe: v.unknown() }),

@@ -1,6 +1,5 @@
-import * as v from 'valibot';
-
 import type { ForeignLibrary } from '@domain/transfer/foreign-recipe';
+import { validateValue } from '@infrastructure/validation/schemas';
 
 import { createRecipeRead } from './build-foreign-recipe';
 import { isJsonObject, type JsonFormat, textSchema } from './json-format';
@@ -14,11 +13,11 @@ export const JSON_FORMATS: readonly JsonFormat[] = [PAPRIKA_FORMAT, MELA_FORMAT,
 
 export function findJsonFormat(json: unknown): JsonFormat | undefined {
   if (!isJsonObject(json) || '@type' in json) return undefined;
-  return JSON_FORMATS.find(({ signatures }) => signatures.some((signature) => v.is(signature, json)));
+  return JSON_FORMATS.find(({ signatures }) => signatures.some((signature) => validateValue(signature, json).ok));
 }
 
 function getTitle(json: unknown): string {
-  return isJsonObject(json) ? v.parse(textSchema, json.name ?? json.title) : '';
+  return isJsonObject(json) ? textSchema.parse(json.name ?? json.title) : '';
 }
 
 /** Reads one recipe of Paprika, Mela or Crouton, or any number of schema.org Recipes. Returns null for other JSON. */

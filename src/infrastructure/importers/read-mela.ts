@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import type { ForeignFields } from './build-foreign-recipe';
 import { formatTimestamp, NOTE_LABELS } from './common-fields';
@@ -62,7 +62,7 @@ function readFields(json: unknown): ForeignFields {
 export const MELA_FORMAT: JsonFormat = {
   extension: '.melarecipe',
   signatures: [
-    v.object({ title: v.unknown(), ingredients: v.nullable(v.string()), instructions: v.nullable(v.string()) }),
+    v.object({ title: v.unknown(), ingredients: v.string().nullable(), instructions: v.string().nullable() }),
     v.object({ id: v.string(), title: v.unknown(), ingredients: v.string() }),
     v.object({ id: v.string(), instructions: v.string(), yield: v.unknown() }),
     v.object({ wantToCook: v.unknown() }),

@@ -1,4 +1,5 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
+import { addFallback } from '@infrastructure/validation/schemas';
 
 import type { ForeignFields } from './build-foreign-recipe';
 import { createRatingField, createSourceNameField, NOTE_LABELS, parseTimestamp } from './common-fields';
@@ -14,7 +15,7 @@ import {
   textSchema,
 } from './json-format';
 
-const photoSchema = v.fallback(v.object({ filename: textSchema, data: textSchema }), { filename: '', data: '' });
+const photoSchema = addFallback(v.object({ filename: textSchema, data: textSchema }), { filename: '', data: '' });
 
 const recipeSchema = v.object({
   name: textSchema,
@@ -43,7 +44,7 @@ const recipeSchema = v.object({
  * `photo_data` is a thumbnail of the cover. If `photo_large` is set, the full-size cover is the photo of that name, or
  * else the first. The thumbnail is used only where the export has no readable full-size cover.
  */
-function readImages({ photos, photo_data, photo_large }: v.InferOutput<typeof recipeSchema>): (Uint8Array | null)[] {
+function readImages({ photos, photo_data, photo_large }: v.Infer<typeof recipeSchema>): (Uint8Array | null)[] {
   const cover = photo_large === '' ? undefined : (photos.find(({ filename }) => filename === photo_large) ?? photos[0]);
   const coverImages = cover === undefined ? [] : [decodeImage(cover.data)];
   const thumbnails = coverImages[0] ? [] : decodeImages([photo_data]);
@@ -80,9 +81,9 @@ function readFields(json: unknown): ForeignFields {
 export const PAPRIKA_FORMAT: JsonFormat = {
   extension: '.paprikarecipe',
   signatures: [
-    v.object({ name: v.unknown(), ingredients: v.nullable(v.string()), directions: v.nullable(v.string()) }),
-    v.object({ uid: v.unknown(), ingredients: v.nullable(v.string()) }),
-    v.object({ uid: v.unknown(), directions: v.nullable(v.string()) }),
+    v.object({ name: v.unknown(), ingredients: v.string().nullable(), directions: v.string().nullable() }),
+    v.object({ uid: v.unknown(), ingredients: v.string().nullable() }),
+    v.object({ uid: v.unknown(), directions: v.string().nullable() }),
     v.object({ uid: v.unknown(), cook_time: v.unknown() }),
   ],
   readFields,

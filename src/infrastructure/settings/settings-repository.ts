@@ -1,9 +1,10 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { UNIT_SYSTEMS } from '@domain/amounts/amount-view';
 import { CARD_PATTERNS } from '@domain/recipes/card-style';
 import { SORT_ORDERS } from '@domain/recipes/recipe-search';
-import { APPEARANCES, DEFAULT_SETTINGS, type SettingsRepository } from '@domain/settings/settings';
+import { APPEARANCES, DEFAULT_SETTINGS, type Settings, type SettingsRepository } from '@domain/settings/settings';
+import { addFallback, createEnumSchema, HEX_COLOR, TIMESTAMP } from '@infrastructure/validation/schemas';
 
 /** The part of AsyncStorage that the app uses. */
 export interface KeyValueStorage {
@@ -14,36 +15,34 @@ export interface KeyValueStorage {
 const STORAGE_KEY = 'settings';
 
 /** A missing or invalid setting takes its default, so that settings never prevent a launch. */
-const SETTINGS_SCHEMA = v.pipe(
-  v.string(),
-  v.parseJson(),
-  v.object({
-    hasSeededTags: v.fallback(v.boolean(), DEFAULT_SETTINGS.hasSeededTags),
-    hiddenTagNames: v.fallback(v.array(v.string()), DEFAULT_SETTINGS.hiddenTagNames),
-    lastCardStyle: v.fallback(
-      v.object({ cardColor: v.pipe(v.string(), v.hexColor()), cardPattern: v.picklist(CARD_PATTERNS) }),
-      DEFAULT_SETTINGS.lastCardStyle,
-    ),
-    sortOrder: v.fallback(v.picklist(SORT_ORDERS), DEFAULT_SETTINGS.sortOrder),
-    appearance: v.fallback(v.picklist(APPEARANCES), DEFAULT_SETTINGS.appearance),
-    unitSystem: v.fallback(v.picklist(UNIT_SYSTEMS), DEFAULT_SETTINGS.unitSystem),
-    lastBackup: v.fallback(
-      v.nullable(
-        v.object({ createdAt: v.pipe(v.string(), v.isoTimestamp()), outcome: v.picklist(['saved', 'prepared']) }),
-      ),
-      DEFAULT_SETTINGS.lastBackup,
-    ),
-    lastLaunchItemKey: v.fallback(v.nullable(v.string()), DEFAULT_SETTINGS.lastLaunchItemKey),
-  }),
-);
+const SETTINGS_SCHEMA = v.object({
+  hasSeededTags: addFallback(v.boolean(), DEFAULT_SETTINGS.hasSeededTags),
+  hiddenTagNames: addFallback(v.array(v.string()), DEFAULT_SETTINGS.hiddenTagNames),
+  lastCardStyle: addFallback(
+    v.object({ cardColor: HEX_COLOR, cardPattern: createEnumSchema(CARD_PATTERNS) }),
+    DEFAULT_SETTINGS.lastCardStyle,
+  ),
+  sortOrder: addFallback(createEnumSchema(SORT_ORDERS), DEFAULT_SETTINGS.sortOrder),
+  appearance: addFallback(createEnumSchema(APPEARANCES), DEFAULT_SETTINGS.appearance),
+  unitSystem: addFallback(createEnumSchema(UNIT_SYSTEMS), DEFAULT_SETTINGS.unitSystem),
+  lastBackup: addFallback(
+    v.object({ createdAt: TIMESTAMP, outcome: createEnumSchema(['saved', 'prepared']) }).nullable(),
+    DEFAULT_SETTINGS.lastBackup,
+  ),
+  lastLaunchItemKey: addFallback(v.string().nullable(), DEFAULT_SETTINGS.lastLaunchItemKey),
+});
+
+function parseSettings(text: string | null): Settings {
+  try {
+    return SETTINGS_SCHEMA.parse(JSON.parse(text ?? '{}'), { mode: 'strip' });
+  } catch {
+    return DEFAULT_SETTINGS;
+  }
+}
 
 export function createSettingsRepository(storage: KeyValueStorage): SettingsRepository {
   return {
-    async loadSettings() {
-      const result = v.safeParse(SETTINGS_SCHEMA, await storage.getItem(STORAGE_KEY));
-      return result.success ? result.output : DEFAULT_SETTINGS;
-    },
-
+    loadSettings: async () => parseSettings(await storage.getItem(STORAGE_KEY)),
     saveSettings: (settings) => storage.setItem(STORAGE_KEY, JSON.stringify(settings)),
   };
 }
