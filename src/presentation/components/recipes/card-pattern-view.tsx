@@ -1,54 +1,45 @@
-import { type ReactNode, useId } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Defs, Path, Pattern, Rect } from 'react-native-svg';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { CardPattern, CardStyle } from '@domain/recipes/card-style';
 import { FIXED_COLORS } from '@presentation/theme/colors';
 
-const TILE_SIZE = 24;
-const PATTERN_COLOR = FIXED_COLORS.pattern;
+const FILL = FIXED_COLORS.pattern;
 
-const TILES: Readonly<Record<CardPattern, ReactNode>> = {
-  none: null,
-  dots: (
-    <>
-      <Circle cx={6} cy={6} r={3} fill={PATTERN_COLOR} />
-      <Circle cx={18} cy={18} r={3} fill={PATTERN_COLOR} />
-    </>
-  ),
-  stripes: <Path d="M0 0H12L0 12ZM24 0V12L12 24H0Z" fill={PATTERN_COLOR} />,
-  checks: <Path d="M0 0H12V12H0ZM12 12H24V24H12Z" fill={PATTERN_COLOR} />,
-  gingham: (
-    <>
-      <Rect width={12} height={24} fill={PATTERN_COLOR} />
-      <Rect width={24} height={12} fill={PATTERN_COLOR} />
-    </>
-  ),
-  waves: (
-    <Path
-      d="M-12 6Q-6 13 0 6T12 6T24 6T36 6M-12 18Q-6 25 0 18T12 18T24 18T36 18"
-      fill="none"
-      stroke={PATTERN_COLOR}
-      strokeWidth={3}
-    />
-  ),
+/** The keyword `transparent` is black, which would darken the edges. */
+const CLEAR = 'rgba(255, 255, 255, 0)';
+
+/** Returns the stops of a band from `start` to `end` percent. Each edge fades over 2%, which antialiases it. */
+function formatBand(start: number, end: number): string {
+  return `${CLEAR} ${start - 1}%, ${FILL} ${start + 1}%, ${FILL} ${end - 1}%, ${CLEAR} ${end + 1}%`;
+}
+
+const DOT = `radial-gradient(circle 12px, ${FILL} 23%, ${CLEAR} 28%)`;
+const HALF_TILE_STOPS = `${FILL} 50%, ${CLEAR} 50%`;
+const CORNERS = `linear-gradient(45deg, ${FILL} 24%, ${CLEAR} 26%, ${CLEAR} 74%, ${FILL} 76%)`;
+const CREST = `radial-gradient(circle 12px at 50% 125%, ${formatBand(59, 84)})`;
+const TROUGH = `radial-gradient(circle 12px at 50% -25%, ${formatBand(59, 84)})`;
+
+const PATTERN_STYLES: Readonly<Record<CardPattern, ViewStyle>> = {
+  none: {},
+  dots: { backgroundImage: `${DOT}, ${DOT}`, backgroundPosition: '6px 6px, 18px 18px' },
+  stripes: { backgroundImage: `linear-gradient(135deg, ${formatBand(12, 37)}, ${formatBand(62, 87)})` },
+  checks: { backgroundImage: `${CORNERS}, ${CORNERS}`, backgroundPosition: '0px 0px, 12px 12px' },
+  gingham: { backgroundImage: `linear-gradient(90deg, ${HALF_TILE_STOPS}), linear-gradient(${HALF_TILE_STOPS})` },
+  waves: {
+    backgroundImage: `${CREST}, ${TROUGH}, ${CREST}, ${TROUGH}`,
+    backgroundPosition: '0px 6px, 12px 6px, 0px 18px, 12px 18px',
+  },
 };
 
 /** Fills its parent with a card's colour and pattern. */
 export function CardPatternView({ cardColor, cardPattern }: CardStyle): ReactNode {
-  const patternId = `${cardPattern}${useId()}`;
   return (
-    <View testID="card-pattern" style={[StyleSheet.absoluteFill, { backgroundColor: cardColor }]}>
-      {cardPattern !== 'none' && (
-        <Svg key={cardPattern} width="100%" height="100%" aria-hidden>
-          <Defs>
-            <Pattern id={patternId} width={TILE_SIZE} height={TILE_SIZE} patternUnits="userSpaceOnUse">
-              {TILES[cardPattern]}
-            </Pattern>
-          </Defs>
-          <Rect width="100%" height="100%" fill={`url(#${patternId})`} />
-        </Svg>
-      )}
-    </View>
+    <View
+      testID="card-pattern"
+      style={[StyleSheet.absoluteFill, styles.tiled, PATTERN_STYLES[cardPattern], { backgroundColor: cardColor }]}
+    />
   );
 }
+
+const styles = StyleSheet.create({ tiled: { backgroundSize: '24px 24px' } });
