@@ -69,7 +69,8 @@ export const NUMBERED_PRODUCT = new RegExp(
 
 /** Products whose name starts with the spelling of a unit. */
 export const UNIT_LIKE_PRODUCT = new RegExp(
-  joinAlternatives('rib eye, (?:rib|strip|cube) (?:steak|chop|roast|loin|lamb|pork), leaf lettuce, stem ginger'),
+  joinAlternatives(`rib eye, (?:rib|strip|cube) (?:steak|chop|roast|loin|lamb|pork), leaf lettuce, stem ginger,
+    (?:glass|square|loaf|sheet) (?:jar|bottle|bowl|dish|tin|pan|inch)(?:e?s)?(?![a-z])`),
   'iy',
 );
 

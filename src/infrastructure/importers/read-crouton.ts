@@ -1,5 +1,5 @@
-import sortBy from 'lodash/sortBy';
 import * as v from '@badrap/valita';
+import sortBy from 'lodash/sortBy';
 
 import type { IngredientContent } from '@domain/ingredients/ingredient';
 import { parseIngredientLine } from '@domain/ingredients/parse-ingredient-line';

@@ -1,4 +1,5 @@
 import * as v from '@badrap/valita';
+
 import { addFallback } from '@infrastructure/validation/schemas';
 
 import type { ForeignFields } from './build-foreign-recipe';
