@@ -7,32 +7,29 @@ import type { Alarm } from '@domain/timers/timer-ports';
 const VIBRATION_PATTERN_MS = [0, 700, 1300];
 
 export function createExpoAlarm(): Alarm {
-  let player: AudioPlayer | null = null;
-  let isRinging = false;
-
-  function playUnlessStopped(): void {
-    if (isRinging) player?.play();
-  }
+  /** Null unless the alarm is ringing. */
+  let activePlayer: AudioPlayer | null = null;
 
   return {
     async startRinging() {
-      isRinging = true;
+      if (activePlayer !== null) return;
       Vibration.vibrate(VIBRATION_PATTERN_MS, true);
 
-      player ??= createAudioPlayer(timerSound);
+      const player = createAudioPlayer(timerSound);
       player.loop = true;
-      // A sound in the wrong mode or from the wrong position is better than none, so neither failure prevents playback.
-      await Promise.allSettled([
-        setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' }),
-        player.seekTo(0),
-      ]);
-      playUnlessStopped();
+      activePlayer = player;
+      // A sound in the wrong mode is better than none, so a failure does not prevent playback.
+      await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' }).catch(() => undefined);
+      if (activePlayer === player) player.play();
     },
 
     stopRinging() {
-      isRinging = false;
       Vibration.cancel();
-      player?.pause();
+      // `pause` deactivates the iOS audio session, which restores the volume of other apps.
+      activePlayer?.pause();
+      // In the foreground, expo-audio on iOS resumes each player that it paused for the background, despite `pause`.
+      activePlayer?.release();
+      activePlayer = null;
     },
   };
 }

@@ -1,22 +1,25 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { Vibration } from 'react-native';
 
+import { createAudioModule } from '@test/expo-mocks/audio-module';
+
 import { createExpoAlarm } from '../expo-alarm';
 
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
 
-const player = { loop: false, play: jest.fn(), pause: jest.fn(), seekTo: jest.fn() };
+let audioModule: ReturnType<typeof createAudioModule>;
 
 beforeEach(() => {
   jest.resetAllMocks();
-  jest.mocked(createAudioPlayer).mockReturnValue(player as never);
+  audioModule = createAudioModule();
+  jest.mocked(createAudioPlayer).mockImplementation(() => audioModule.createPlayer() as never);
+  jest.mocked(setAudioModeAsync).mockResolvedValue();
 });
 
 it('repeats the sound and the vibration', async () => {
   await createExpoAlarm().startRinging();
 
-  expect(player.loop).toBe(true);
-  expect(player.play).toHaveBeenCalled();
+  expect(audioModule.listAudiblePlayers()).toMatchObject([{ loop: true }]);
   expect(Vibration.vibrate).toHaveBeenCalledWith(expect.any(Array), true);
 });
 
@@ -31,7 +34,7 @@ it('plays although the audio mode fails', async () => {
 
   await createExpoAlarm().startRinging();
 
-  expect(player.play).toHaveBeenCalled();
+  expect(audioModule.listAudiblePlayers()).toHaveLength(1);
 });
 
 it('stops the sound and the vibration', async () => {
@@ -40,8 +43,19 @@ it('stops the sound and the vibration', async () => {
 
   alarm.stopRinging();
 
-  expect(player.pause).toHaveBeenCalled();
+  expect(audioModule.listAudiblePlayers()).toEqual([]);
   expect(Vibration.cancel).toHaveBeenCalled();
+});
+
+it('stays silent in the foreground after it is stopped in the background', async () => {
+  const alarm = createExpoAlarm();
+  await alarm.startRinging();
+
+  audioModule.enterBackground();
+  alarm.stopRinging();
+  audioModule.enterForeground();
+
+  expect(audioModule.listAudiblePlayers()).toEqual([]);
 });
 
 it('stays silent when it is stopped while it starts', async () => {
@@ -51,16 +65,24 @@ it('stays silent when it is stopped while it starts', async () => {
   alarm.stopRinging();
   await start;
 
-  expect(player.play).not.toHaveBeenCalled();
+  expect(audioModule.listAudiblePlayers()).toEqual([]);
 });
 
-it('rewinds the same player for a second ring', async () => {
+it('plays one sound when it is stopped and started again while it starts', async () => {
   const alarm = createExpoAlarm();
-  await alarm.startRinging();
+
+  const firstStart = alarm.startRinging();
   alarm.stopRinging();
+  await Promise.all([firstStart, alarm.startRinging()]);
+
+  expect(audioModule.listAudiblePlayers()).toHaveLength(1);
+});
+
+it('plays one sound when it is started twice', async () => {
+  const alarm = createExpoAlarm();
 
   await alarm.startRinging();
+  await alarm.startRinging();
 
-  expect(createAudioPlayer).toHaveBeenCalledTimes(1);
-  expect(player.seekTo.mock.calls).toEqual([[0], [0]]);
+  expect(audioModule.listAudiblePlayers()).toHaveLength(1);
 });
