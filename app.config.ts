@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
 
 import packageManifest from './package.json';
 
@@ -124,6 +125,17 @@ const plugins: ExpoConfig['plugins'] = [
   ],
 ];
 
+/**
+ * React Native mirrors the layout on an Android phone whose language is right-to-left. The app's text is English, and
+ * its swipes and transforms assume left-to-right.
+ */
+function withLeftToRightLayout(expoConfig: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(expoConfig, (manifestConfig) => {
+    AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults).$['android:supportsRtl'] = 'false';
+    return manifestConfig;
+  });
+}
+
 const config: ExpoConfig = {
   name: IS_PRODUCTION ? 'Hobnote' : 'Hobnote Dev',
   slug: 'hobnote',
@@ -140,4 +152,4 @@ const config: ExpoConfig = {
   plugins,
 };
 
-export default config;
+export default withLeftToRightLayout(config);

@@ -143,6 +143,14 @@ describe('appearance', () => {
     expect(production.infoPlist.UIUserInterfaceStyle).toBe('Automatic');
   });
 
+  it('does not mirror the layout for a right-to-left system language', () => {
+    expect(production.application.$['android:supportsRtl']).toBe('false');
+  });
+
+  it('registers the icon font on iOS', () => {
+    expect(production.infoPlist.UIAppFonts).toContain('Ionicons.ttf');
+  });
+
   it('supports every orientation', () => {
     expect(production.mainActivity.$['android:screenOrientation']).toBe('unspecified');
     expect(production.infoPlist['UISupportedInterfaceOrientations~ipad']).toHaveLength(4);
