@@ -39,8 +39,9 @@ export function createFakeSharing(fileStorage: FileStorage): FakeSharing {
       fake.sharedTexts.push(text);
     },
 
-    async saveZipFileToDirectory(file) {
+    async saveZipFileToDirectory(file, reportProgress) {
       if (fake.isDirectoryPickerCancelled) return false;
+      await reportProgress(0);
       fake.savedFileUris.push(copyOutOfApp(file));
       return true;
     },

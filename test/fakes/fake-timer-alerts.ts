@@ -31,6 +31,8 @@ export function createFakeTimerAlerts(clock: Clock): FakeTimerAlerts {
 
     async scheduleAlert(alert) {
       await fake.beforeSchedule();
+      // iOS rejects a date in the past. Android drops it, so neither delivers the alert.
+      if (alert.endsAt <= clock.getNow()) throw new Error(`endsAt is ${alert.endsAt}, expected a future time`);
       alertsById.set(alert.timerId, alert);
       return alert.timerId;
     },
