@@ -2,7 +2,7 @@ import minBy from 'lodash/minBy';
 import round from 'lodash/round';
 
 import { type Dimension, findUnit, type Unit } from '@domain/quantities/units';
-import { createWordSet } from '@domain/quantities/word-set';
+import { createWordSet } from '@domain/text/word-lists';
 
 import type { UnitSystem } from './amount-view';
 

@@ -1,4 +1,4 @@
-import { matchAt, skipPattern } from '@domain/quantities/scan-text';
+import { matchAt, skipPattern } from '@domain/text/scan-text';
 
 import { areEquivalent, getBaseAmount, getQuantityInUnit, isInSystem, type Measure } from './convert-measure';
 import { addLowerBound, readMeasureInDigits, readMeasureInWords, type WrittenMeasure } from './read-measure';

@@ -1,5 +1,5 @@
 import { findUnit } from '@domain/quantities/units';
-import { createWordSet } from '@domain/quantities/word-set';
+import { createWordSet } from '@domain/text/word-lists';
 
 import type { Measure } from './convert-measure';
 

@@ -1,8 +1,8 @@
 import once from 'lodash/once';
 
-import { parseUnitCount, UNIT_COUNT_PATTERN } from '@domain/durations/unit-count';
 import { readAmount, readUnit, type UnitMatch } from '@domain/quantities/read-amount';
-import { matchAt, skipPattern } from '@domain/quantities/scan-text';
+import { parseUnitCount, UNIT_COUNT_PATTERN } from '@domain/quantities/unit-count';
+import { matchAt, skipPattern } from '@domain/text/scan-text';
 
 import type { Measure } from './convert-measure';
 import type { TextSpan } from './sentence-context';

@@ -1,9 +1,10 @@
 import type { IdGenerator } from '@domain/ids/id-generator';
 import { parseIngredientLine } from '@domain/ingredients/parse-ingredient-line';
 import { parseIngredientList } from '@domain/recipe-text/parse-lists';
-import { MAX_RECIPE_TEXT_LENGTH, splitLines } from '@domain/recipe-text/split-lines';
+import { MAX_RECIPE_TEXT_LENGTH } from '@domain/recipe-text/text-limits';
 import type { IngredientSectionContent } from '@domain/recipes/recipe-content';
 import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
+import { splitLines } from '@domain/text/split-lines';
 
 import { convertIngredientToRow, isBlank } from './form-rows';
 import { appendSections, type Sections } from './form-sections';

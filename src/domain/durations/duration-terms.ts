@@ -1,7 +1,8 @@
 import once from 'lodash/once';
 
+import { LETTER_PATTERN, parseUnitCount, UNIT_COUNT_PATTERN } from '@domain/quantities/unit-count';
+
 import { CJK_TIME_UNIT_PATTERN, findTimeUnit, SECONDS_PER_HOUR, SECONDS_PER_MINUTE, type TimeUnit } from './time-units';
-import { LETTER_PATTERN, parseUnitCount, UNIT_COUNT_PATTERN } from './unit-count';
 
 /** One number or range with one time unit, such as "20 to 25 minutes". */
 export interface DurationTerm {

@@ -1,4 +1,4 @@
-import { createWordSet } from '@domain/quantities/word-set';
+import { createWordSet } from '@domain/text/word-lists';
 
 /** Common purchases, in the form in which a shopping list names them. "Orange" and "thighs" describe another product. */
 const GROCERIES = createWordSet(`

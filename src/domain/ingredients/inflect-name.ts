@@ -1,8 +1,9 @@
-import { copyLetterCase, isPluralQuantity } from '@domain/quantities/units';
-import { createWordSet } from '@domain/quantities/word-set';
+import { isPluralQuantity } from '@domain/quantities/units';
+import { copyLetterCase } from '@domain/text/letter-case';
+import { createWordSet } from '@domain/text/word-lists';
 
 import { FRUIT_PART_PREFIX } from './ingredient-words';
-import { getSingularWord } from './item-key';
+import { getSingularWord } from './singular-word';
 
 /** Countable foods whose plural adds "s". Only listed words are inflected, so no form is ever invented. */
 const REGULAR_NOUNS = createWordSet(`

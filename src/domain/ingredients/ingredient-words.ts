@@ -1,4 +1,4 @@
-import { createWordSet } from '@domain/quantities/word-set';
+import { createWordSet } from '@domain/text/word-lists';
 
 /** Returns the source of a regular expression that matches any of the comma-separated patterns in `text`. */
 function joinAlternatives(text: string): string {

@@ -1,8 +1,8 @@
 import { convertLeadingNumberWords } from '@domain/quantities/number-words';
 import { type AmountMatch, readAmount, readUnit, type UnitMatch } from '@domain/quantities/read-amount';
-import { matchAt, skipPattern, skipSpace } from '@domain/quantities/scan-text';
 import { skipLength, skipMeasures } from '@domain/quantities/skip-measures';
 import { inflectUnit } from '@domain/quantities/units';
+import { matchAt, skipPattern, skipSpace } from '@domain/text/scan-text';
 
 import { inflectName } from './inflect-name';
 import type { QuantityRange } from './ingredient';

@@ -1,9 +1,9 @@
 import { parseNumber } from '@domain/quantities/parse-number';
 import { UNIT_MODIFIERS } from '@domain/quantities/read-amount';
-import { matchAt } from '@domain/quantities/scan-text';
 import { LENGTH_WORDS } from '@domain/quantities/skip-measures';
 import { findUnit, UNIT_WORDS } from '@domain/quantities/units';
-import { createWordSet } from '@domain/quantities/word-set';
+import { matchAt } from '@domain/text/scan-text';
+import { createWordSet } from '@domain/text/word-lists';
 
 import { NUMBERED_PRODUCT, UNIT_LIKE_PRODUCT } from './ingredient-words';
 import type { LineAmount } from './leading-amount';

@@ -1,6 +1,6 @@
 import { formatQuantityRange } from '@domain/quantities/format-quantity';
-import { skipPattern } from '@domain/quantities/scan-text';
 import { inflectUnit } from '@domain/quantities/units';
+import { skipPattern } from '@domain/text/scan-text';
 
 import { inflectName } from './inflect-name';
 import type { IngredientContent } from './ingredient';

@@ -1,6 +1,6 @@
 import { type AmountMatch, readAmount, readUnit } from '@domain/quantities/read-amount';
-import { skipPattern } from '@domain/quantities/scan-text';
 import { skipMeasures } from '@domain/quantities/skip-measures';
+import { skipPattern } from '@domain/text/scan-text';
 
 import { isCountableNoun } from './inflect-name';
 import type { IngredientContent } from './ingredient';

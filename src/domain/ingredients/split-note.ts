@@ -1,4 +1,4 @@
-import { skipPattern } from '@domain/quantities/scan-text';
+import { skipPattern } from '@domain/text/scan-text';
 
 import {
   ADVERBS,

@@ -1,9 +1,9 @@
 import { isInRange, RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
+import { matchAt, skipPattern, skipSpace } from '@domain/text/scan-text';
+import { createWordSet } from '@domain/text/word-lists';
 
 import { NUMBER_PATTERN, parseNumber } from './parse-number';
-import { matchAt, skipPattern, skipSpace } from './scan-text';
 import { findUnit, isUnitPrefix, type Unit, UNIT_WORDS } from './units';
-import { createWordSet } from './word-set';
 
 /** A unit in a text. `start` and `end` are indexes into that text, and include modifiers such as "heaped". */
 export interface UnitMatch {

@@ -1,7 +1,8 @@
+import { skipPattern } from '@domain/text/scan-text';
+import { createWordSet } from '@domain/text/word-lists';
+
 import { NUMBER_PATTERN } from './parse-number';
 import { readUnit } from './read-amount';
-import { skipPattern } from './scan-text';
-import { createWordSet } from './word-set';
 
 /** A number, a range or the sides of a rectangle, with the space or hyphen before the unit: "13-by-17-". */
 const NUMBERS = new RegExp(`${NUMBER_PATTERN}(?:-? ?(?:[-–x×]|to|or|by)[- ]?${NUMBER_PATTERN}){0,2}(?:- ?| )?`, 'iy');

@@ -1,5 +1,7 @@
+import { copyLetterCase } from '@domain/text/letter-case';
+import { createWordSet } from '@domain/text/word-lists';
+
 import { CONTAINER_UNITS, MASS_UNITS, PORTION_UNITS, VOLUME_UNITS } from './unit-table';
-import { createWordSet } from './word-set';
 
 export type Dimension = 'mass' | 'volume';
 
@@ -88,11 +90,4 @@ export function inflectUnit(unitText: string, quantity: number): string {
   }
   if (spelling.singular === spelling.plural) return unitText;
   return copyLetterCase(unitText, isPluralQuantity(quantity) ? spelling.plural : spelling.singular);
-}
-
-/** Returns `lowerCaseText` in upper case, capitalised or unchanged, whichever `sourceText` is. */
-export function copyLetterCase(sourceText: string, lowerCaseText: string): string {
-  if (sourceText === sourceText.toLowerCase()) return lowerCaseText;
-  if (sourceText === sourceText.toUpperCase()) return lowerCaseText.toUpperCase();
-  return sourceText.charAt(0) + lowerCaseText.slice(1);
 }

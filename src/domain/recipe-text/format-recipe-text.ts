@@ -1,12 +1,12 @@
+import { formatDurationText } from '@domain/durations/duration-text';
 import { SECONDS_PER_MINUTE } from '@domain/durations/time-units';
 import { formatIngredientLine } from '@domain/ingredients/format-ingredient';
 import type { RecipeContent, StepContent } from '@domain/recipes/recipe-content';
 
-import type { Section } from './build-sections';
-import { FIELD_LABELS, formatLabelledText } from './field-labels';
-import { formatDurationText } from './format-duration-text';
+import { FIELD_LABELS, formatLabelledText } from './content/field-labels';
+import type { Section } from './sections/build-sections';
+import { formatStepText } from './sections/step-text';
 import { escapeHeadings, SHARED_TEXT_LAYOUT, STEP_MARKER } from './shared-text-layout';
-import { formatStepText } from './step-text';
 
 const { ingredientsHeading, stepsHeading, notesHeading, bullet, indent, sectionBreak, signature } = SHARED_TEXT_LAYOUT;
 

@@ -1,8 +1,8 @@
 import type { IngredientSectionContent, StepSectionContent } from '@domain/recipes/recipe-content';
 
-import { buildIngredientSections, buildStepSections } from './build-sections';
-import { assertTextSize } from './split-lines';
-import { parseTextLines } from './text-line';
+import { parseTextLines } from './lines/text-line';
+import { buildIngredientSections, buildStepSections } from './sections/build-sections';
+import { assertTextSize } from './text-limits';
 
 /**
  * Parses a pasted list of ingredients. No section of the result is empty. Rows are not cut to `RECIPE_LIMITS`.

@@ -1,10 +1,11 @@
 import type { RecipeContent } from '@domain/recipes/recipe-content';
+import { splitLines } from '@domain/text/split-lines';
 
 import { parseFreeText } from './free-text/parse-free-text';
 import { parseSharedText } from './parse-shared-text';
-import { assertTextSize, splitLines } from './split-lines';
+import { assertTextSize } from './text-limits';
 
-export { MAX_RECIPE_TEXT_LENGTH } from './split-lines';
+export { MAX_RECIPE_TEXT_LENGTH } from './text-limits';
 
 export type RecipeTextResult =
   | { readonly kind: 'recipe'; readonly content: RecipeContent; readonly tagNames: readonly string[] }

@@ -1,16 +1,16 @@
+import { parseDurationText } from '@domain/durations/duration-text';
 import { SECONDS_PER_MINUTE } from '@domain/durations/time-units';
 import { parseIngredientLine } from '@domain/ingredients/parse-ingredient-line';
 import type { RecipeContent } from '@domain/recipes/recipe-content';
 import { isInRange, RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 import { cleanLine, cleanText, convertEmptyToNull } from '@domain/text/clean-text';
 
-import type { Section } from './build-sections';
-import { FIELD_LABELS } from './field-labels';
-import { fitToLimits } from './fit-to-limits';
-import { parseDurationText } from './format-duration-text';
+import { FIELD_LABELS } from './content/field-labels';
+import { fitToLimits } from './content/fit-to-limits';
 import { isGreeting } from './free-text/message-phrases';
+import type { Section } from './sections/build-sections';
+import { parseStepText } from './sections/step-text';
 import { SHARED_TEXT_LAYOUT, STEP_MARKER, unescapeHeadings } from './shared-text-layout';
-import { parseStepText } from './step-text';
 
 const { ingredientsHeading, stepsHeading, notesHeading, bullet, indent, sectionBreak, signature } = SHARED_TEXT_LAYOUT;
 

@@ -1,8 +1,8 @@
 import type { IngredientContent } from '@domain/ingredients/ingredient';
 import { findSecondAmounts } from '@domain/ingredients/second-amounts';
 import { readUnit } from '@domain/quantities/read-amount';
-import { skipPattern } from '@domain/quantities/scan-text';
 import { skipLength, skipMeasures } from '@domain/quantities/skip-measures';
+import { skipPattern } from '@domain/text/scan-text';
 
 import { createSizedUnit } from './shopping-amount';
 import { SHOPPING_LIMITS } from './shopping-limits';

@@ -5,9 +5,10 @@ import { isVerbForm, NOTE_START_WORDS } from '@domain/ingredients/ingredient-wor
 import { parseIngredientLine } from '@domain/ingredients/parse-ingredient-line';
 import { containsProduct } from '@domain/ingredients/split-note';
 import { readAmount } from '@domain/quantities/read-amount';
-import { assertTextLength, splitLines } from '@domain/recipe-text/split-lines';
-import { createTextLine, parseTextLine, type TextLine } from '@domain/recipe-text/text-line';
+import { createTextLine, parseTextLine, type TextLine } from '@domain/recipe-text/lines/text-line';
+import { assertTextLength } from '@domain/recipe-text/text-limits';
 import { cleanLine } from '@domain/text/clean-text';
+import { splitLines } from '@domain/text/split-lines';
 
 import { createTypedEntry, type ShoppingEntry } from './shopping-entry';
 import { assertWithinLimit, SHOPPING_LIMITS } from './shopping-limits';

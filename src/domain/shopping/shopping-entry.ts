@@ -2,9 +2,9 @@ import type { IngredientContent } from '@domain/ingredients/ingredient';
 import { splitTrailingUnit } from '@domain/ingredients/line-amount';
 import { getShoppingName } from '@domain/ingredients/shopping-name';
 import { readAmount, readUnit } from '@domain/quantities/read-amount';
-import { skipPattern } from '@domain/quantities/scan-text';
 import { skipLength } from '@domain/quantities/skip-measures';
 import { findUnit } from '@domain/quantities/units';
+import { skipPattern } from '@domain/text/scan-text';
 
 import { moveSizeToUnit } from './pack-size';
 import type { ShoppingAmount } from './shopping-amount';

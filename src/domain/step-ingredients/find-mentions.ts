@@ -1,7 +1,7 @@
 import type { Ingredient } from '@domain/ingredients/ingredient';
 import { CONJUNCTIONS } from '@domain/ingredients/ingredient-words';
-import { createWordSet } from '@domain/quantities/word-set';
 import type { IngredientSection } from '@domain/recipes/recipe';
+import { createWordSet } from '@domain/text/word-lists';
 
 import { KEYWORD_RANKS, listProductNames, type ProductName } from './product-names';
 import type { StepWords } from './split-words';

@@ -1,4 +1,4 @@
-import { createWordSet } from '@domain/quantities/word-set';
+import { createWordSet } from '@domain/text/word-lists';
 
 /* Every word here is a key of `getWordKey`: singular, in lower case and without accents. */
 

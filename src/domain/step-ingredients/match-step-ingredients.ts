@@ -1,6 +1,6 @@
 import type { Ingredient } from '@domain/ingredients/ingredient';
-import { createWordSet } from '@domain/quantities/word-set';
 import type { IngredientSection, Recipe } from '@domain/recipes/recipe';
+import { createWordSet } from '@domain/text/word-lists';
 
 import { findMentionGroups, indexProducts, type Mention } from './find-mentions';
 import { getWordKey, splitWords, type StepWords } from './split-words';

@@ -1,4 +1,4 @@
-import { getSingularWord } from '@domain/ingredients/item-key';
+import { getSingularWord } from '@domain/ingredients/singular-word';
 import { foldText } from '@domain/text/fold-text';
 
 import { SYNONYMS } from './food-words';

@@ -3,7 +3,9 @@ import { UnreadableFileError } from '@domain/errors/errors';
 import { assertWithinLimit } from '@domain/transfer/transfer-limits';
 import type { YieldControl } from '@domain/transfer/transfer-task';
 
+import { readRange } from './read-range';
 import {
+  assertSignature,
   CENTRAL_HEADER,
   createDataView,
   ENCRYPTED_FLAG,
@@ -35,21 +37,6 @@ interface DirectoryLocation {
 
 function getUint64(view: DataView, offset: number): number {
   return view.getUint32(offset, true) + view.getUint32(offset + 4, true) * 2 ** 32;
-}
-
-/** Returns exactly `length` bytes from `offset`. */
-export async function readRange(reader: FileReader, offset: number, length: number): Promise<Uint8Array> {
-  if (offset + length > reader.byteCount) {
-    throw new UnreadableFileError(`${length} bytes at offset ${offset} exceed the file size of ${reader.byteCount}`);
-  }
-  return length === 0 ? new Uint8Array(0) : reader.readBytes(offset, length);
-}
-
-export function assertSignature(view: DataView, offset: number, expectedSignature: number): void {
-  const signature = view.getUint32(offset, true);
-  if (signature !== expectedSignature) {
-    throw new UnreadableFileError(`Signature is ${signature.toString(16)}, expected ${expectedSignature.toString(16)}`);
-  }
 }
 
 async function readZip64Location(reader: FileReader, recordOffset: number): Promise<DirectoryLocation> {

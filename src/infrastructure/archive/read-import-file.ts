@@ -6,8 +6,8 @@ import { assertWithinLimit } from '@domain/transfer/transfer-limits';
 import type { YieldControl } from '@domain/transfer/transfer-task';
 import { readForeignArchive, readForeignDocument } from '@infrastructure/importers/read-foreign-file';
 
-import { readRange } from './read-central-directory';
 import { readHobnoteArchive } from './read-hobnote-archive';
+import { readRange } from './read-range';
 import { createDataView, END_RECORD, LOCAL_HEADER } from './zip-format';
 import { openZipArchive } from './zip-reader';
 

@@ -1,3 +1,5 @@
+import { UnreadableFileError } from '@domain/errors/errors';
+
 // Constants of PKWARE's APPNOTE.TXT. All integers in a ZIP file are little-endian.
 
 export const LOCAL_HEADER = { signature: 0x04034b50, length: 30 } as const;
@@ -17,4 +19,11 @@ export const COMPRESSION_METHODS = { stored: 0, deflated: 8 } as const;
 
 export function createDataView(bytes: Uint8Array): DataView {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+}
+
+export function assertSignature(view: DataView, offset: number, expectedSignature: number): void {
+  const signature = view.getUint32(offset, true);
+  if (signature !== expectedSignature) {
+    throw new UnreadableFileError(`Signature is ${signature.toString(16)}, expected ${expectedSignature.toString(16)}`);
+  }
 }

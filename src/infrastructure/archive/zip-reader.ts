@@ -7,8 +7,9 @@ import type { YieldControl } from '@domain/transfer/transfer-task';
 
 import { computeCrc32 } from './compute-crc32';
 import { inflateBytes } from './decompress';
-import { assertSignature, readCentralDirectory, readRange, type ZipEntry } from './read-central-directory';
-import { COMPRESSION_METHODS, createDataView, LOCAL_HEADER } from './zip-format';
+import { readCentralDirectory, type ZipEntry } from './read-central-directory';
+import { readRange } from './read-range';
+import { assertSignature, COMPRESSION_METHODS, createDataView, LOCAL_HEADER } from './zip-format';
 
 export type { ZipEntry };
 

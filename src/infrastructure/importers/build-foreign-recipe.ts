@@ -2,10 +2,10 @@ import partition from 'lodash/partition';
 import uniqBy from 'lodash/uniqBy';
 
 import { LimitExceededError, UnreadableFileError } from '@domain/errors/errors';
-import { buildRecipeContent } from '@domain/recipe-text/build-recipe-content';
-import { FIELD_LABELS } from '@domain/recipe-text/field-labels';
-import type { RawRecipe } from '@domain/recipe-text/raw-recipe';
-import { assertTextSize } from '@domain/recipe-text/split-lines';
+import { buildRecipeContent } from '@domain/recipe-text/content/build-recipe-content';
+import { FIELD_LABELS } from '@domain/recipe-text/content/field-labels';
+import type { RawRecipe } from '@domain/recipe-text/content/raw-recipe';
+import { assertTextSize } from '@domain/recipe-text/text-limits';
 import type { RecipeContent } from '@domain/recipes/recipe-content';
 import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 import { getTagKey } from '@domain/tags/tag';

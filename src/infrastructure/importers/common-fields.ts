@@ -1,5 +1,5 @@
-import { FIELD_LABELS } from '@domain/recipe-text/field-labels';
-import type { RawRecipe } from '@domain/recipe-text/raw-recipe';
+import { FIELD_LABELS } from '@domain/recipe-text/content/field-labels';
+import type { RawRecipe } from '@domain/recipe-text/content/raw-recipe';
 
 export type ExtraField = NonNullable<RawRecipe['extraFields']>[number];
 

@@ -2,12 +2,12 @@ import type { ForeignLibrary } from '@domain/transfer/foreign-recipe';
 import { assertWithinLimit } from '@domain/transfer/transfer-limits';
 import type { ZipArchive } from '@infrastructure/archive/zip-reader';
 
-import { isGzip, parseJsonBytes, parseLenientJson } from './parse-json';
-import { readJsonArchive } from './read-json-archive';
-import { readJsonDocument } from './read-json-document';
+import { readRecipeKeeperArchive, readRecipeKeeperPage } from './html/read-recipe-keeper';
+import { readWebPage } from './html/read-web-page';
+import { isGzip, parseJsonBytes, parseLenientJson } from './json/parse-json';
+import { readJsonArchive } from './json/read-json-archive';
+import { readJsonDocument } from './json/read-json-document';
 import { readPlainText } from './read-plain-text';
-import { readRecipeKeeperArchive, readRecipeKeeperPage } from './read-recipe-keeper';
-import { readWebPage } from './read-web-page';
 
 /** Returns null unless `bytes` is valid UTF-8. A misread "½" would silently lose a quantity. */
 function decodeUtf8(bytes: Uint8Array): string | null {

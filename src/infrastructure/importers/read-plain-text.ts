@@ -1,12 +1,13 @@
 import { LimitExceededError } from '@domain/errors/errors';
 import type { IngredientContent } from '@domain/ingredients/ingredient';
-import { createWordSet } from '@domain/quantities/word-set';
 import { parsePartHeading } from '@domain/recipe-text/free-text/part-headings';
+import { getMatchRatio, listWords } from '@domain/recipe-text/lines/text-features';
+import { parseTextLines } from '@domain/recipe-text/lines/text-line';
 import { parseRecipeText } from '@domain/recipe-text/parse-recipe-text';
-import { assertTextLength, splitLines } from '@domain/recipe-text/split-lines';
-import { getMatchRatio, listWords } from '@domain/recipe-text/text-features';
-import { parseTextLines } from '@domain/recipe-text/text-line';
+import { assertTextLength } from '@domain/recipe-text/text-limits';
 import type { RecipeContent } from '@domain/recipes/recipe-content';
+import { splitLines } from '@domain/text/split-lines';
+import { createWordSet } from '@domain/text/word-lists';
 import type { ForeignLibrary, ForeignRecipe } from '@domain/transfer/foreign-recipe';
 
 /** Binary data, HTML, XML, RTF, PDF or damaged JSON. Their syntax would be read as ingredients and steps. */

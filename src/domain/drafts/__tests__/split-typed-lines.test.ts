@@ -1,4 +1,4 @@
-import { MAX_RECIPE_TEXT_LENGTH } from '@domain/recipe-text/split-lines';
+import { MAX_RECIPE_TEXT_LENGTH } from '@domain/recipe-text/text-limits';
 import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 import { generateId } from '@test/builders/recipe-builders';
 

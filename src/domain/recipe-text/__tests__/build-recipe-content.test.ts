@@ -1,7 +1,7 @@
 import { LimitExceededError } from '@domain/errors/errors';
 import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 
-import { buildRecipeContent } from '../build-recipe-content';
+import { buildRecipeContent } from '../content/build-recipe-content';
 import { listIngredientLines, listStepLines } from './recipe-text-support';
 
 describe('yield', () => {

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import type { RecipeContent } from '@domain/recipes/recipe-content';
 import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 
-import { buildRecipeContent } from '../build-recipe-content';
+import { buildRecipeContent } from '../content/build-recipe-content';
 import { formatRecipeText } from '../format-recipe-text';
 import { parseIngredientList } from '../parse-lists';
 import { listIngredientLines, parseRecipe } from './recipe-text-support';

@@ -1,7 +1,7 @@
 import { LimitExceededError } from '@domain/errors/errors';
 
 import { parseIngredientList, parseStepList } from '../parse-lists';
-import { MAX_RECIPE_TEXT_LENGTH } from '../split-lines';
+import { MAX_RECIPE_TEXT_LENGTH } from '../text-limits';
 import { listIngredientLines, listStepLines } from './recipe-text-support';
 
 describe('parseIngredientList', () => {

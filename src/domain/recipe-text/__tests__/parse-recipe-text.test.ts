@@ -3,7 +3,8 @@ import * as fc from 'fast-check';
 import { LimitExceededError } from '@domain/errors/errors';
 import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 
-import { MAX_RECIPE_TEXT_LENGTH, parseRecipeText } from '../parse-recipe-text';
+import { parseRecipeText } from '../parse-recipe-text';
+import { MAX_RECIPE_TEXT_LENGTH } from '../text-limits';
 import { parseRecipe } from './recipe-text-support';
 
 const LISTS = 'Ingredients\n2 eggs\nMethod\nBoil the eggs.';

@@ -1,6 +1,6 @@
 import maxBy from 'lodash/maxBy';
 
-import type { TextLine } from '../text-line';
+import type { TextLine } from '../lines/text-line';
 import { isCaption, type ScoredLine, scoreLines } from './line-scores';
 import { type Block, isListPart, type Part } from './part-headings';
 

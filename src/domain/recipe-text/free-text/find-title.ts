@@ -1,5 +1,5 @@
-import { countWords, hasSeveralSentences, isTitleCase, startsWithLowerCase } from '../text-features';
-import type { TextLine } from '../text-line';
+import { countWords, hasSeveralSentences, isTitleCase, startsWithLowerCase } from '../lines/text-features';
+import type { TextLine } from '../lines/text-line';
 import { isGreeting } from './message-phrases';
 
 const MAX_TITLE_LENGTH = 300;

@@ -2,8 +2,8 @@ import sumBy from 'lodash/sumBy';
 
 import { parseIngredientLine } from '@domain/ingredients/parse-ingredient-line';
 
-import { isInstruction } from '../is-instruction';
-import type { TextLine } from '../text-line';
+import { isInstruction } from '../lines/is-instruction';
+import type { TextLine } from '../lines/text-line';
 import type { LinesByPart } from './assign-parts';
 import { type Block, isListPart } from './part-headings';
 

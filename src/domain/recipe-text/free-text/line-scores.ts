@@ -4,9 +4,7 @@ import sumBy from 'lodash/sumBy';
 import { findDurations } from '@domain/durations/find-durations';
 import { parseIngredientLine } from '@domain/ingredients/parse-ingredient-line';
 
-import { isPurposePhrase } from '../ingredient-headings';
-import { isInstruction } from '../is-instruction';
-import { isStageCaption } from '../step-headings';
+import { isInstruction } from '../lines/is-instruction';
 import {
   countWords,
   endsSentence,
@@ -17,10 +15,12 @@ import {
   removeTrailingColon,
   startsWithLowerCase,
   startsWithQuantity,
-} from '../text-features';
-import { hasPlainBullet, isListItem, type TextLine } from '../text-line';
-import { CLAUSE_WORDS, COOKING_VERBS, INGREDIENT_QUALIFIERS, NARRATIVE_WORDS } from '../vocabulary';
-import { parseFieldLine } from './field-lines';
+} from '../lines/text-features';
+import { hasPlainBullet, isListItem, type TextLine } from '../lines/text-line';
+import { CLAUSE_WORDS, COOKING_VERBS, INGREDIENT_QUALIFIERS, NARRATIVE_WORDS } from '../lines/vocabulary';
+import { isPurposePhrase } from '../sections/ingredient-headings';
+import { isStageCaption } from '../sections/step-headings';
+import { parseFieldLine } from './fields/field-lines';
 import { isGreeting, isSignOff } from './message-phrases';
 
 /** The evidence that a line is running text, an ingredient or a step. Only the differences matter. */

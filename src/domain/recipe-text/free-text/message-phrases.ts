@@ -1,7 +1,7 @@
 import upperFirst from 'lodash/upperFirst';
 
-import { countWords, isTitleCase } from '../text-features';
-import type { TextLine } from '../text-line';
+import { countWords, isTitleCase } from '../lines/text-features';
+import type { TextLine } from '../lines/text-line';
 
 /** The opening of a message or of a quoted reply, as opposed to the name of a dish. */
 const GREETING =

@@ -1,21 +1,21 @@
 import type { RecipeContent } from '@domain/recipes/recipe-content';
 
-import { assembleRecipeContent } from '../assemble-recipe-content';
-import { buildIngredientSections, buildStepSections } from '../build-sections';
-import { joinWrappedSentences } from '../join-lines';
-import { removeTrailingColon, trimDecoration } from '../text-features';
-import { parseTextLine, type TextLine } from '../text-line';
+import { assembleRecipeContent } from '../content/assemble-recipe-content';
+import { joinWrappedSentences } from '../lines/join-lines';
+import { removeTrailingColon, trimDecoration } from '../lines/text-features';
+import { parseTextLine, type TextLine } from '../lines/text-line';
+import { buildIngredientSections, buildStepSections } from '../sections/build-sections';
 import { assignParts } from './assign-parts';
-import { extractFields } from './extract-fields';
+import { extractFields } from './fields/extract-fields';
+import { splitFrontMatter } from './fields/front-matter';
+import { selectFields } from './fields/select-fields';
 import { findTitleLine } from './find-title';
-import { splitFrontMatter } from './front-matter';
 import { isRecipe } from './is-recipe';
-import { removeTableHeaders } from './markdown-tables';
+import { removeTableHeaders } from './layout/markdown-tables';
+import { removePageLayout } from './layout/page-layout';
+import { splitInlineBullets, splitRunOnLines } from './layout/run-on-lines';
 import { findMentionedDish } from './message-phrases';
-import { removePageLayout } from './page-layout';
 import { moveRemarksToNotes } from './remarks';
-import { splitInlineBullets, splitRunOnLines } from './run-on-lines';
-import { selectFields } from './select-fields';
 import { splitIntoBlocks } from './split-into-blocks';
 
 function formatProse(lines: readonly TextLine[]): string {

@@ -1,9 +1,9 @@
 import upperFirst from 'lodash/upperFirst';
 
-import { trimDecoration } from '../text-features';
-import { createHeadingLine, createTextLine, hasPlainBullet, parseTextLines, type TextLine } from '../text-line';
-import { parseFieldLine } from './field-lines';
-import { splitInlineIngredients, splitInlineSteps } from './inline-lists';
+import { trimDecoration } from '../lines/text-features';
+import { createHeadingLine, createTextLine, hasPlainBullet, parseTextLines, type TextLine } from '../lines/text-line';
+import { parseFieldLine } from './fields/field-lines';
+import { splitInlineIngredients, splitInlineSteps } from './layout/inline-lists';
 
 export type Part = 'introduction' | 'ingredients' | 'steps' | 'notes';
 

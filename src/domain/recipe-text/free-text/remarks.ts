@@ -2,11 +2,11 @@ import countBy from 'lodash/countBy';
 import partition from 'lodash/partition';
 import uniqBy from 'lodash/uniqBy';
 
-import { isInstruction } from '../is-instruction';
-import { joinWrappedSentences } from '../join-lines';
-import { markNumberSequence } from '../step-numbers';
-import { countWords, endsSentence, getMatchRatio, removeParentheses, startsWithQuantity } from '../text-features';
-import { isListItem, type TextLine } from '../text-line';
+import { isInstruction } from '../lines/is-instruction';
+import { joinWrappedSentences } from '../lines/join-lines';
+import { countWords, endsSentence, getMatchRatio, removeParentheses, startsWithQuantity } from '../lines/text-features';
+import { isListItem, type TextLine } from '../lines/text-line';
+import { markNumberSequence } from '../sections/step-numbers';
 import type { LinesByPart } from './assign-parts';
 import { isSignOff } from './message-phrases';
 

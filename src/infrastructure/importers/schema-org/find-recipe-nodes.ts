@@ -2,7 +2,7 @@ import mapValues from 'lodash/mapValues';
 
 import { assertWithinLimit } from '@domain/transfer/transfer-limits';
 
-import { isJsonObject, type JsonObject } from '../json-format';
+import { isJsonObject, type JsonObject } from '../json/json-values';
 import { hasType } from './read-values';
 
 /** Bounds the recursion. A recipe in a list, in a page, in a graph is about 10 levels deep. */

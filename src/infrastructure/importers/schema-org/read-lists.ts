@@ -1,12 +1,12 @@
 import uniq from 'lodash/uniq';
 
-import { splitInlineSteps } from '@domain/recipe-text/free-text/inline-lists';
-import type { HeadingLine } from '@domain/recipe-text/raw-recipe';
-import { listWords, removeTrailingColon } from '@domain/recipe-text/text-features';
+import type { HeadingLine } from '@domain/recipe-text/content/raw-recipe';
+import { splitInlineSteps } from '@domain/recipe-text/free-text/layout/inline-lists';
+import { listWords, removeTrailingColon } from '@domain/recipe-text/lines/text-features';
 import { cleanLine } from '@domain/text/clean-text';
 
-import { convertHtmlToListLines } from '../html-text';
-import { isJsonObject, type JsonObject, listValues } from '../json-format';
+import { convertHtmlToListLines } from '../html/html-text';
+import { isJsonObject, type JsonObject, listValues } from '../json/json-values';
 import { findLiteral, formatQuantity, hasType, readText } from './read-values';
 
 /** A step's lines, and its name where that says more than they do. */

@@ -1,8 +1,8 @@
 import { Parser } from 'htmlparser2';
 import escapeHtml from 'lodash/escape';
 
-import { isTextTag } from '../html-text';
-import type { JsonObject } from '../json-format';
+import { isTextTag } from '../html/html-text';
+import type { JsonObject } from '../json/json-values';
 
 type Attributes = Readonly<Record<string, string | undefined>>;
 type ItemProperties = Map<string, unknown[]>;

@@ -2,13 +2,13 @@ import lowerCase from 'lodash/lowerCase';
 import uniq from 'lodash/uniq';
 import upperFirst from 'lodash/upperFirst';
 
+import { formatDurationText } from '@domain/durations/duration-text';
 import { parseDurationField } from '@domain/durations/parse-duration';
-import { formatDurationText } from '@domain/recipe-text/format-duration-text';
 
 import type { ForeignFields } from '../build-foreign-recipe';
 import { createRatingField, type ExtraField, NOTE_LABELS } from '../common-fields';
 import { decodeImage, isDataUri } from '../decode-image';
-import { isJsonObject, type JsonObject, listValues } from '../json-format';
+import { isJsonObject, type JsonObject, listValues } from '../json/json-values';
 import { readIngredientLines, readStepLines } from './read-lists';
 import { findLiteral, readNames, readText, readTexts } from './read-values';
 

@@ -1,7 +1,7 @@
 import uniq from 'lodash/uniq';
 
-import { convertHtmlToText } from '../html-text';
-import { isJsonObject, type JsonObject, listValues } from '../json-format';
+import { convertHtmlToText } from '../html/html-text';
+import { isJsonObject, type JsonObject, listValues } from '../json/json-values';
 
 /** Accepts a type with a prefix, such as "schema:Recipe" or "https://schema.org/Recipe", in any letter case. */
 export function hasType(node: JsonObject, typeName: string): boolean {

@@ -1,0 +1,22 @@
+import { LimitExceededError } from '@domain/errors/errors';
+
+export type JsonObject = Readonly<Record<string, unknown>>;
+
+const MAX_ARRAY_DEPTH = 4;
+const MAX_VALUE_COUNT = 5_000;
+
+export function isJsonObject(value: unknown): value is JsonObject {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+/**
+ * Returns the non-empty values of a property, which may hold one value or an array.
+ * Throws `LimitExceededError` if there are more than `MAX_VALUE_COUNT`.
+ */
+export function listValues(property: unknown): unknown[] {
+  const values = [property].flat(MAX_ARRAY_DEPTH);
+  if (values.length > MAX_VALUE_COUNT) {
+    throw new LimitExceededError(`The property has ${values.length} values, expected at most ${MAX_VALUE_COUNT}`);
+  }
+  return values.filter((value) => value !== undefined && value !== null && value !== '');
+}

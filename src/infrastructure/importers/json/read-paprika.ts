@@ -1,0 +1,83 @@
+import * as v from '@badrap/valita';
+
+import { addFallback } from '@infrastructure/validation/schemas';
+
+import type { ForeignFields } from '../build-foreign-recipe';
+import { createRatingField, createSourceNameField, NOTE_LABELS, parseTimestamp } from '../common-fields';
+import { decodeImage, decodeImages } from '../decode-image';
+import { createListSchema, flagSchema, linesSchema, markdownSchema, numberSchema, textSchema } from './field-schemas';
+import { type JsonFormat, parseRecord } from './json-format';
+
+const photoSchema = addFallback(v.object({ filename: textSchema, data: textSchema }), { filename: '', data: '' });
+
+const recipeSchema = v.object({
+  name: textSchema,
+  description: markdownSchema,
+  ingredients: linesSchema,
+  directions: linesSchema,
+  notes: markdownSchema,
+  nutritional_info: markdownSchema,
+  servings: textSchema,
+  prep_time: textSchema,
+  cook_time: textSchema,
+  total_time: textSchema,
+  difficulty: textSchema,
+  rating: numberSchema,
+  source: textSchema,
+  source_url: textSchema,
+  categories: createListSchema(textSchema),
+  on_favorites: flagSchema,
+  created: textSchema,
+  photo_data: textSchema,
+  photo_large: textSchema,
+  photos: createListSchema(photoSchema),
+});
+
+/**
+ * `photo_data` is a thumbnail of the cover. If `photo_large` is set, the full-size cover is the photo of that name, or
+ * else the first. The thumbnail is used only where the export has no readable full-size cover.
+ */
+function readImages({ photos, photo_data, photo_large }: v.Infer<typeof recipeSchema>): (Uint8Array | null)[] {
+  const cover = photo_large === '' ? undefined : (photos.find(({ filename }) => filename === photo_large) ?? photos[0]);
+  const coverImages = cover === undefined ? [] : [decodeImage(cover.data)];
+  const thumbnails = coverImages[0] ? [] : decodeImages([photo_data]);
+  const otherImages = photos.filter((photo) => photo !== cover).map(({ data }) => decodeImage(data));
+  return [...coverImages, ...thumbnails, ...otherImages];
+}
+
+function readFields(json: unknown): ForeignFields {
+  const recipe = parseRecord(recipeSchema, json);
+  return {
+    title: recipe.name,
+    description: recipe.description,
+    source: recipe.source_url || recipe.source,
+    notes: recipe.notes,
+    yieldText: recipe.servings,
+    prepTime: recipe.prep_time,
+    cookTime: recipe.cook_time,
+    totalTime: recipe.total_time,
+    ingredientLines: recipe.ingredients,
+    stepLines: recipe.directions,
+    extraFields: [
+      createSourceNameField(recipe.source, recipe.source_url),
+      createRatingField(recipe.rating),
+      { label: NOTE_LABELS.difficulty, text: recipe.difficulty },
+      { label: NOTE_LABELS.nutrition, text: recipe.nutritional_info },
+    ],
+    isFavourite: recipe.on_favorites,
+    tagNames: recipe.categories,
+    createdAt: parseTimestamp(recipe.created),
+    images: readImages(recipe),
+  };
+}
+
+export const PAPRIKA_FORMAT: JsonFormat = {
+  extension: '.paprikarecipe',
+  signatures: [
+    v.object({ name: v.unknown(), ingredients: v.string().nullable(), directions: v.string().nullable() }),
+    v.object({ uid: v.unknown(), ingredients: v.string().nullable() }),
+    v.object({ uid: v.unknown(), directions: v.string().nullable() }),
+    v.object({ uid: v.unknown(), cook_time: v.unknown() }),
+  ],
+  readFields,
+};
