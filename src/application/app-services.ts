@@ -1,3 +1,4 @@
+import type { IncomingItemsStarter } from '@application/transfer/incoming-items';
 import type { Sharing } from '@domain/device/file-exchange';
 import type { SystemServices } from '@domain/device/system-services';
 import type { IdGenerator } from '@domain/ids/id-generator';
@@ -40,7 +41,7 @@ export interface AppServices {
   readonly timerAlerts: TimerAlerts;
   readonly exportStore: ExportStore;
   readonly importStore: ImportStore;
-  readonly startIncomingItems: (onText: (text: string) => void) => () => void;
+  readonly startIncomingItems: IncomingItemsStarter;
   readonly deleteStaleFiles: () => Promise<void>;
   readonly sharing: Sharing;
   readonly system: SystemServices;

@@ -7,13 +7,14 @@ import type { NotebookEvents } from '@application/notebook/notebook-events';
 import { reuseUnchangedItems } from '@application/notebook/reuse-unchanged-items';
 import type { Clock } from '@domain/device/clock';
 import { LimitExceededError } from '@domain/errors/errors';
+import { assertAtMost } from '@domain/errors/limit-assertions';
 import type { IdGenerator } from '@domain/ids/id-generator';
 import type { IngredientContent } from '@domain/ingredients/ingredient';
 import { findChanges } from '@domain/shopping/compare-lists';
 import { parseShoppingText } from '@domain/shopping/parse-shopping-text';
 import { createRecipeEntry, type ShoppingEntry } from '@domain/shopping/shopping-entry';
 import type { ShoppingItem, ShoppingItemEdit } from '@domain/shopping/shopping-item';
-import { assertWithinLimit, SHOPPING_LIMITS } from '@domain/shopping/shopping-limits';
+import { SHOPPING_LIMITS } from '@domain/shopping/shopping-limits';
 import {
   addEntries,
   applyItemEdit,
@@ -147,7 +148,7 @@ export function createShoppingStore({
     },
 
     async addIngredients(ingredients, recipeId) {
-      assertWithinLimit('Ingredient count', ingredients.length, SHOPPING_LIMITS.itemCount);
+      assertAtMost('Ingredient count', ingredients.length, SHOPPING_LIMITS.itemCount);
       await runAddition(ingredients.map((ingredient) => createRecipeEntry(ingredient, recipeId)));
     },
 

@@ -2,7 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { NotebookEvents } from '@application/notebook/notebook-events';
 import type { SettingsStore } from '@application/settings/settings-store';
-import { DuplicateTagError, LimitExceededError } from '@domain/errors/errors';
+import { DuplicateTagError } from '@domain/errors/errors';
+import { assertInRange } from '@domain/errors/limit-assertions';
 import type { IdGenerator } from '@domain/ids/id-generator';
 import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 import { BUILT_IN_TAG_NAMES, getTagKey, type Tag } from '@domain/tags/tag';
@@ -37,9 +38,7 @@ interface Dependencies {
 
 function parseTagName(text: string): string {
   const name = cleanLine(text);
-  if (name === '' || name.length > RECIPE_LIMITS.tagNameLength) {
-    throw new LimitExceededError(`Tag name length is ${name.length}, expected 1 to ${RECIPE_LIMITS.tagNameLength}`);
-  }
+  assertInRange('Tag name length', name.length, { min: 1, max: RECIPE_LIMITS.tagNameLength });
   return name;
 }
 

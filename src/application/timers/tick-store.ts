@@ -2,7 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Clock } from '@domain/device/clock';
 import type { AppLifecycle } from '@domain/device/system-services';
-import { getEndTime, MILLISECONDS_PER_SECOND, type StepTimer } from '@domain/timers/step-timer';
+import { MILLISECONDS_PER_SECOND } from '@domain/durations/time-units';
+import { getEndTime, type StepTimer } from '@domain/timers/step-timer';
 
 import type { TimerStore } from './timer-store';
 

@@ -6,11 +6,9 @@ import type { ImportPreview } from '@domain/transfer/import-preview';
 import { listPhotoReferences, type PortableRecipe } from '@domain/transfer/manifest';
 import type { NotebookRepository } from '@domain/transfer/notebook-repository';
 import { getContentKey, getImportedTitle } from '@domain/transfer/recipe-identity';
-import type { ProgressReporter } from '@domain/transfer/transfer-task';
+import { BATCH_RECIPE_COUNT, type ProgressReporter } from '@domain/transfer/transfer-task';
 
 import type { ImportSource } from './import-source';
-
-const BATCH_RECIPE_COUNT = 100;
 
 /** For each title followed by a content key, the photo checksums of each stored recipe that has both. */
 type RecipeIndex = Map<string, Set<number>[]>;

@@ -9,7 +9,7 @@ import { convertForeignRecipe } from '@domain/transfer/convert-foreign-recipe';
 import type { ForeignLibrary, ForeignRecipe } from '@domain/transfer/foreign-recipe';
 import type { SkippedRecipeSummary } from '@domain/transfer/import-preview';
 import type { PortableRecipe } from '@domain/transfer/manifest';
-import { assertWithinLimit } from '@domain/transfer/transfer-limits';
+import { assertTransferLimit } from '@domain/transfer/transfer-limits';
 import type { ProgressReporter, YieldControl } from '@domain/transfer/transfer-task';
 
 import type { ImportSource, SourcePhoto } from './import-source';
@@ -59,7 +59,7 @@ async function readForeignSource(
 
   async function addImage(fileName: string, image: Uint8Array): Promise<void> {
     imageByteCount += image.length;
-    assertWithinLimit('expansionByteCount', imageByteCount - fileByteCount);
+    assertTransferLimit('expansionByteCount', imageByteCount - fileByteCount);
     const file = temporaryFiles.allocateImportFile();
     await fileStorage.writeFile(file, image);
     photosByFileName.set(fileName, {
@@ -70,8 +70,8 @@ async function readForeignSource(
 
   async function addRecipe(recipe: ForeignRecipe): Promise<void> {
     contentLength += JSON.stringify([recipe.content, recipe.tagNames]).length;
-    assertWithinLimit('manifestByteCount', contentLength);
-    assertWithinLimit('recipeCount', recipes.length + 1);
+    assertTransferLimit('manifestByteCount', contentLength);
+    assertTransferLimit('recipeCount', recipes.length + 1);
 
     const id = String(recipes.length);
     const images = recipe.images.slice(0, RECIPE_LIMITS.photoCount);

@@ -1,10 +1,11 @@
 import type { Clock } from '@domain/device/clock';
 import type { FileStorage, StoredFile } from '@domain/device/file-storage';
+import { MILLISECONDS_PER_DAY } from '@domain/durations/time-units';
 import type { IdGenerator } from '@domain/ids/id-generator';
 import { getSecondCopyFileName } from '@domain/transfer/export-file-name';
 
 /** The receiver of a shared file may read it long after the share sheet has closed. */
-const EXPORT_LIFETIME_MS = 24 * 60 * 60 * 1000;
+const EXPORT_LIFETIME_MS = MILLISECONDS_PER_DAY;
 
 /** The files in the `imports` and `exports` directories. */
 export interface TemporaryFiles {

@@ -1,8 +1,7 @@
-import { matchAt, skipPattern } from '@domain/text/scan-text';
+import { matchAt, skipPattern, type TextSpan } from '@domain/text/scan-text';
 
 import { areEquivalent, getBaseAmount, getQuantityInUnit, isInSystem, type Measure } from './convert-measure';
 import { addLowerBound, readMeasureInDigits, readMeasureInWords, type WrittenMeasure } from './read-measure';
-import type { TextSpan } from './sentence-context';
 
 /** One amount in each of the units that the text gives for it, such as "2 cups (8½ oz, 240 g)". */
 export interface MeasureGroup extends TextSpan {

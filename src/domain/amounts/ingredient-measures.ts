@@ -1,10 +1,11 @@
 import { formatAmount, formatNote } from '@domain/ingredients/format-ingredient';
 import type { IngredientContent } from '@domain/ingredients/ingredient';
+import { hasNumeral } from '@domain/quantities/parse-number';
+import type { TextSpan } from '@domain/text/scan-text';
 
 import { getQuantityInUnit, type Measure } from './convert-measure';
 import { findMeasureGroups, findMeasures } from './find-measures';
 import type { WrittenMeasure } from './read-measure';
-import type { TextSpan } from './sentence-context';
 
 /** `span` refers to the result of `formatExactLine`. */
 export interface Replacement {
@@ -12,10 +13,8 @@ export interface Replacement {
   readonly measure: Measure;
 }
 
-const DIGIT = /[\d¼-¾⅐-⅞]/;
-
 export function hasNumberInText({ name, note }: IngredientContent): boolean {
-  return DIGIT.test(name + (note ?? ''));
+  return hasNumeral(name + (note ?? ''));
 }
 
 /** Returns the amount without the rounding of `formatAmount`, followed by a space, or "" if there is no quantity. */

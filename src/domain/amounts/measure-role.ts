@@ -1,4 +1,6 @@
+import { NUMERAL_PATTERN } from '@domain/quantities/parse-number';
 import { readUnit } from '@domain/quantities/read-amount';
+import { buildWordPattern } from '@domain/text/word-lists';
 
 import type { SentenceContext } from './sentence-context';
 
@@ -8,16 +10,12 @@ import type { SentenceContext } from './sentence-context';
  */
 type MeasureRole = 'total' | 'fixed' | 'equipment';
 
-function joinWords(words: string): string {
-  return `(?:${words.trim().split(/\s+/).join('|')})`;
-}
-
-const EQUIPMENT = joinWords(`
+const EQUIPMENT = buildWordPattern(`
   (?:sauce|stock|crock)?p(?:an|ot) dish casserole skillet wok oven cooker bowl basin mou?ld ramekin mixer processor
   blender jug pitcher bucket crock carboy vessel measure measuring scoop ladle capacity pressure
   (?:loaf|cake|muffin|bundt).tin
 `);
-const EQUIPMENT_ADJECTIVE = joinWords(`
+const EQUIPMENT_ADJECTIVE = buildWordPattern(`
   heavy(?:-\\w+)? large larger small medium deep shallow wide round square oval glass metal ceramic stainless steel cast
   iron cast-iron enamell?ed non-?stick oven-?proof heat-?proof greased buttered baking roasting frying mixing gratin
   souffl[eé] saut[eé] sauce soup stock pudding pie loaf cake muffin bundt tube dutch slow pressure instant stand food or
@@ -40,14 +38,13 @@ const WHOLE_NUMBER_START = /^\d+(?![\d/⁄])/;
 const DISTRIBUTIVE = /\b(?:each|per|for every)\b(?! (?:side|addition|other|pack|the))|\bapiece\b|\bat a time\b/;
 /** In "1 tsp each of salt and pepper", "each" refers to the ingredients. */
 const EACH_INGREDIENT = /^ each:? (?!and |then |[io]n |[io]nto |to |with |for |over )[a-z -]{3,30}(?:,| and )/;
-const DIGIT = '[\\d¼-¾⅐-⅞]';
 const CLAUSE_END = new RegExp(
   [
     // A list of amounts continues past "and": "put 1 tbsp jam and 2 tbsp cream on each".
-    `(?:,? and|,) (?!(?:and )?${DIGIT}|each\\W*$)`,
+    `(?:,? and|,) (?!(?:and )?${NUMERAL_PATTERN}|each\\W*$)`,
     '\\b(?:then|until)\\b',
     // The total before its own portion: "add 3 cups of flour, 1 cup at a time".
-    `(?:, |\\()(?:about )?${DIGIT}[^,()]*(?:at a time|each\\)|per \\w+\\))`,
+    `(?:, |\\()(?:about )?${NUMERAL_PATTERN}[^,()]*(?:at a time|each\\)|per \\w+\\))`,
   ].join('|'),
 );
 /** A larger batch has more pancakes or dumplings, not larger ones: "pour ¼ cup batter into the pan". */

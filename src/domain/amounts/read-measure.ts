@@ -2,10 +2,9 @@ import once from 'lodash/once';
 
 import { readAmount, readUnit, type UnitMatch } from '@domain/quantities/read-amount';
 import { parseUnitCount, UNIT_COUNT_PATTERN } from '@domain/quantities/unit-count';
-import { matchAt, skipPattern } from '@domain/text/scan-text';
+import { matchAt, skipPattern, type TextSpan } from '@domain/text/scan-text';
 
 import type { Measure } from './convert-measure';
-import type { TextSpan } from './sentence-context';
 
 export interface WrittenMeasure extends Measure, TextSpan {
   /** The parts of a sum, such as "1 lb 2 oz". */

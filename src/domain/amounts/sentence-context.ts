@@ -1,13 +1,9 @@
+import type { TextSpan } from '@domain/text/scan-text';
+
 /** The text on each side of a span, within its sentence and in lower case. */
 export interface SentenceContext {
   readonly before: string;
   readonly after: string;
-}
-
-export interface TextSpan {
-  readonly start: number;
-  /** The index after the last character. */
-  readonly end: number;
 }
 
 /** Bounds the work for each span, which keeps a scan linear. */

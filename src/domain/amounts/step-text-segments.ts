@@ -1,4 +1,5 @@
 import { formatAmount } from '@domain/ingredients/format-ingredient';
+import { scaleRange } from '@domain/quantities/scale-range';
 
 import type { AmountView } from './amount-view';
 import { normalizeSum } from './compound-measures';
@@ -19,8 +20,7 @@ export interface StepTextSegment {
 const PRODUCT_END = /[^a-z -]| (?:and|or|to|in|into|with|over|for|until)\b/;
 
 function scaleMeasure(measure: Measure, scaleFactor: number): Measure {
-  const quantityMax = measure.quantityMax === null ? null : measure.quantityMax * scaleFactor;
-  return { ...measure, quantity: measure.quantity * scaleFactor, quantityMax };
+  return { ...measure, ...scaleRange(measure, scaleFactor) };
 }
 
 /** Returns `measure` multiplied by `scaleFactor`, in its written units. */

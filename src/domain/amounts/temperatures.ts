@@ -1,5 +1,7 @@
+import type { TextSpan } from '@domain/text/scan-text';
+
 import { roundToSteps, type TargetSystem } from './convert-measure';
-import { getSentenceContext, type SentenceContext, type TextSpan } from './sentence-context';
+import { getSentenceContext, type SentenceContext } from './sentence-context';
 
 type TemperatureScale = 'C' | 'F';
 

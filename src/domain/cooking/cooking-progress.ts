@@ -1,4 +1,6 @@
-const EXPIRY_MS = 2 * 24 * 60 * 60 * 1000;
+import { MILLISECONDS_PER_DAY } from '@domain/durations/time-units';
+
+const EXPIRY_MS = 2 * MILLISECONDS_PER_DAY;
 
 /** The fields of `CookingProgress` that the cook changes. */
 export interface ProgressFields {

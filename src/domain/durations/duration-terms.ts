@@ -1,16 +1,16 @@
 import once from 'lodash/once';
 
+import { hasNumeral } from '@domain/quantities/parse-number';
 import { LETTER_PATTERN, parseUnitCount, UNIT_COUNT_PATTERN } from '@domain/quantities/unit-count';
+import type { TextSpan } from '@domain/text/scan-text';
 
 import { CJK_TIME_UNIT_PATTERN, findTimeUnit, SECONDS_PER_HOUR, SECONDS_PER_MINUTE, type TimeUnit } from './time-units';
 
-/** One number or range with one time unit, such as "20 to 25 minutes". */
-export interface DurationTerm {
-  /** The lower bound of a range. */
+export interface Duration extends TextSpan {
+  /** For a range, its lower bound. */
   readonly seconds: number;
+  /** The seconds in the largest unit that the duration is written with. */
   readonly unitSeconds: number;
-  readonly start: number;
-  readonly end: number;
 }
 
 interface UnitCount {
@@ -48,7 +48,6 @@ const TRAILING_RANGE_SEPARATOR = new RegExp(
 const TRAILING_LABEL = /\b(?:gas|mark|step|speed|level|stufe|th\.?|thermostat) $/;
 /** Nobody times fractions of a minute other than a half, so "3/4 minutes" and "20/25 minutes" are ranges. */
 const SLASH_RANGE = /^([2-9]|\d{2,}) ?\/ ?\d+$/;
-const DIGIT = /[\d¼-¾⅐-⅞]/;
 
 /** After a unit, these make it a proportion ("3分の1", "七分熟") or part of a word ("2 s'mores"). */
 const NON_TIME_SUFFIX = /^(?:[の의] ?\d|[之目立熟满滿]|'m)/;
@@ -62,7 +61,7 @@ function readTrailingCount(text: string, unit: TimeUnit): UnitCount | null {
   const expressions = getCountExpressions();
   const [matchedText, countText] = expressions.count.exec(text) ?? [];
   if (matchedText === undefined || countText === undefined) return null;
-  if (unit.requiresDigits && (!DIGIT.test(countText) || matchedText.endsWith("'"))) return null;
+  if (unit.requiresDigits && (!hasNumeral(countText) || matchedText.endsWith("'"))) return null;
 
   const slashRange = unit.seconds < SECONDS_PER_HOUR ? SLASH_RANGE.exec(countText) : null;
   const count = { value: parseUnitCount(slashRange?.[1] ?? countText), length: matchedText.length };
@@ -75,7 +74,7 @@ function readTrailingCount(text: string, unit: TimeUnit): UnitCount | null {
 }
 
 /** Returns `term` extended over "and a half" or over minutes without a unit, where `followingText` starts with one. */
-function extendTerm(term: DurationTerm, followingText: string): DurationTerm {
+function extendTerm(term: Duration, followingText: string): Duration {
   const [halfText] = HALF_UNIT_SUFFIX.exec(followingText) ?? [];
   if (halfText !== undefined) {
     return { ...term, seconds: term.seconds + term.unitSeconds / 2, end: term.end + halfText.length };
@@ -97,9 +96,9 @@ export function normalizeDurationText(text: string): string {
     .replace(/[！-～]/g, (character) => character.normalize('NFKC'));
 }
 
-/** Returns the terms of `text`, a result of `normalizeDurationText`, in order. */
-export function findDurationTerms(text: string): DurationTerm[] {
-  const terms: DurationTerm[] = [];
+/** Returns each number or range with one time unit, such as "20 to 25 minutes", in a result of `normalizeDurationText`. */
+export function findDurationTerms(text: string): Duration[] {
+  const terms: Duration[] = [];
   for (const { 0: word, index } of text.matchAll(WORD)) {
     const unit = findTimeUnit(word);
     if (unit === null) continue;

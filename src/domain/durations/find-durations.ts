@@ -1,17 +1,7 @@
 import { isInRange, RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 
-import { type DurationTerm, findDurationTerms, normalizeDurationText, RANGE_SEPARATOR_PATTERN } from './duration-terms';
+import { type Duration, findDurationTerms, normalizeDurationText, RANGE_SEPARATOR_PATTERN } from './duration-terms';
 import { SECONDS_PER_DAY } from './time-units';
-
-export interface Duration {
-  /** Whole seconds. For a range, its lower bound. */
-  readonly seconds: number;
-  /** The seconds in the largest unit that the duration is written with. */
-  readonly unitSeconds: number;
-  readonly start: number;
-  /** The index after the last character. */
-  readonly end: number;
-}
 
 const COMPOUND_SEPARATOR = /^\.?,? ?(?:(?:and|&|und|et|y|e|en|och|og|i|и) )?$/;
 const RANGE_SEPARATOR = new RegExp(`^\\.?(?:${RANGE_SEPARATOR_PATTERN}|,? \\(?(?:(?:and|or) )?up to )$`);
@@ -30,7 +20,7 @@ const SHELF_LIFE_PREFIX =
 const CONTEXT_LENGTH = 48;
 
 /** Adds up neighbouring terms of descending units, such as "1 hr" and "15 min". */
-function mergeCompounds(terms: readonly DurationTerm[], text: string): Duration[] {
+function mergeCompounds(terms: readonly Duration[], text: string): Duration[] {
   const durations: Duration[] = [];
   terms.forEach((term, index) => {
     const previousTerm = terms[index - 1];
@@ -79,7 +69,7 @@ function isTimerDuration({ seconds, unitSeconds, start, end }: Duration, normali
   );
 }
 
-/** Returns every duration that `text` writes with a unit, in order. "55", "1:30" and "PT20M" have none. */
+/** Returns every duration that `text` writes with a unit, in whole seconds. "55", "1:30" and "PT20M" have none. */
 export function findDurations(text: string): Duration[] {
   return scanDurations(normalizeDurationText(text));
 }

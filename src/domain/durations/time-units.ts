@@ -1,6 +1,10 @@
+import { splitWordList } from '@domain/text/word-lists';
+
 export const SECONDS_PER_MINUTE = 60;
 export const SECONDS_PER_HOUR = 60 * SECONDS_PER_MINUTE;
 export const SECONDS_PER_DAY = 24 * SECONDS_PER_HOUR;
+export const MILLISECONDS_PER_SECOND = 1000;
+export const MILLISECONDS_PER_DAY = SECONDS_PER_DAY * MILLISECONDS_PER_SECOND;
 
 export interface TimeUnit {
   readonly seconds: number;
@@ -41,7 +45,7 @@ const TIME_UNIT_SPELLINGS = [
 ];
 
 function listEntries(spellings: string, unit: TimeUnit): [string, TimeUnit][] {
-  return spellings.split(/\s+/).map((spelling) => [spelling, unit]);
+  return splitWordList(spellings).map((spelling) => [spelling, unit]);
 }
 
 const TIME_UNITS_BY_SPELLING = new Map(

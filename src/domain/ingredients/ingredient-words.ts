@@ -1,9 +1,4 @@
-import { createWordSet } from '@domain/text/word-lists';
-
-/** Returns the source of a regular expression that matches any of the comma-separated patterns in `text`. */
-function joinAlternatives(text: string): string {
-  return `(?:${text.trim().split(/,\s+/).join('|')})`;
-}
+import { buildPhrasePattern, createWordSet } from '@domain/text/word-lists';
 
 /** Work that the cook does at home. Before a product or after it, these words are not part of what is bought. */
 export const PREPARATION_WORDS = createWordSet(`
@@ -48,7 +43,7 @@ export const NOTE_START_WORDS = createWordSet(`
 `);
 
 /** Phrases that start a note even without a comma before them, as in "salt to taste". */
-export const NOTE_PHRASE_PATTERN = joinAlternatives(`
+export const NOTE_PHRASE_PATTERN = buildPhrasePattern(`
   for, to (?:taste|serve|garnish|decorate|finish|cover|dust|glaze), as (?:needed|required|desired|necessary|garnish),
   if, at room temperature, such as, plus (?:more|extra), or (?:more|less|to taste|as needed), preferably, optional
 `);
@@ -60,7 +55,7 @@ export const STANDALONE_UNIT_KEYS = createWordSet(`
 
 /** Products whose name starts with a number. */
 export const NUMBERED_PRODUCT = new RegExp(
-  `^${joinAlternatives(`
+  `^${buildPhrasePattern(`
     [57] spice, 7 up, (?:[579]|12) grain, 1000 island, 10x (?:powdered |icing |confectioner\\S* )?sugar,
     (?:[4-9]|[1-4]\\d) pack, 1st class, 5 a day
   `)}\\b`,
@@ -69,14 +64,14 @@ export const NUMBERED_PRODUCT = new RegExp(
 
 /** Products whose name starts with the spelling of a unit. */
 export const UNIT_LIKE_PRODUCT = new RegExp(
-  joinAlternatives(`rib eye, (?:rib|strip|cube) (?:steak|chop|roast|loin|lamb|pork), leaf lettuce, stem ginger,
+  buildPhrasePattern(`rib eye, (?:rib|strip|cube) (?:steak|chop|roast|loin|lamb|pork), leaf lettuce, stem ginger,
     (?:glass|square|loaf|sheet) (?:jar|bottle|bowl|dish|tin|pan|inch)(?:e?s)?(?![a-z])`),
   'iy',
 );
 
 /** Names that end in their unit. In "bay leaves" and "cinnamon sticks" the last word is part of the product. */
 export const TRAILING_UNIT = new RegExp(
-  `${joinAlternatives(`
+  `${buildPhrasePattern(`
     garlic (?:clove|bulb|head)s?, (?:celery|lemongrass|lemon grass|rhubarb) (?:stalk|stick|rib|stem)s?, fennel bulbs?,
     asparagus (?:spear|stalk)s?, gelatine? (?:leaf|leaves|sheets?), \\S (?:sprig|slice|rasher)s?
   `)}$`,
@@ -85,7 +80,7 @@ export const TRAILING_UNIT = new RegExp(
 
 /** Products that are sold prepared, and so keep a preparation word. */
 export const PREPARED_PRODUCT = new RegExp(
-  `^${joinAlternatives(`
+  `^${buildPhrasePattern(`
     minced (?:lean )?(?:beef|lamb|pork|veal|turkey|chicken|meat|steak|venison),
     crushed (?:red|chil|tomato|pineapple|ice\\b), toasted sesame oil, cracked wheat, cooked (?:ham|prawn|beetroot),
     shredded (?:(?:un)?sweetened )?(?:coconut|suet|wheat), sliced (?:white |brown )?bread, pressed tofu, boiled sweet
@@ -95,7 +90,7 @@ export const PREPARED_PRODUCT = new RegExp(
 
 /** Amounts without a number. "Little gem" is a lettuce. */
 export const VAGUE_AMOUNT = new RegExp(
-  `^(?:a )?${joinAlternatives(`
+  `^(?:a )?${buildPhrasePattern(`
     few, little(?! gem)(?: bit)?, bit, couple, lots?, plenty, several, some, additional, more, enough, each
   `)}(?: of)? `,
   'i',

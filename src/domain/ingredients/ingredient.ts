@@ -14,3 +14,8 @@ export interface IngredientContent extends QuantityRange {
 export interface Ingredient extends IngredientContent {
   readonly id: string;
 }
+
+/** Returns an ingredient that shows `line` as it is and does not scale. */
+export function createUnparsedIngredient(line: string): IngredientContent {
+  return { quantity: null, quantityMax: null, unit: null, name: line, note: null };
+}

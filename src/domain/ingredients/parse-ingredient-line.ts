@@ -2,7 +2,7 @@ import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 import { cleanLine } from '@domain/text/clean-text';
 
 import { formatNote } from './format-ingredient';
-import type { IngredientContent } from './ingredient';
+import { createUnparsedIngredient, type IngredientContent } from './ingredient';
 import { splitLineAmount, splitTrailingUnit } from './line-amount';
 import { splitNote } from './split-note';
 
@@ -21,7 +21,7 @@ const CLEAN_LINE = /^[!-~¡-ÿ]+(?: [!-~¡-ÿ]+)*$/;
  */
 export function parseIngredientLine(line: string): IngredientContent {
   const text = line.length <= MAX_LINE_LENGTH && CLEAN_LINE.test(line) ? line : cleanLine(line);
-  if (text.length > MAX_LINE_LENGTH) return { quantity: null, quantityMax: null, unit: null, name: text, note: null };
+  if (text.length > MAX_LINE_LENGTH) return createUnparsedIngredient(text);
 
   const { quantity, quantityMax, unit, size, rest } = splitLineAmount(text);
   const { name, note } = splitNote(rest);

@@ -1,4 +1,5 @@
 import { formatQuantityRange } from '@domain/quantities/format-quantity';
+import { scaleRange } from '@domain/quantities/scale-range';
 import { inflectUnit } from '@domain/quantities/units';
 import { skipPattern } from '@domain/text/scan-text';
 
@@ -13,8 +14,7 @@ function scaleSecondAmounts(ingredient: IngredientContent, field: 'name' | 'note
   let scaledText = '';
   let index = 0;
   for (const amount of findSecondAmounts(ingredient, field)) {
-    const quantity = amount.quantity * scaleFactor;
-    const quantityMax = amount.quantityMax === null ? null : amount.quantityMax * scaleFactor;
+    const { quantity, quantityMax } = scaleRange(amount, scaleFactor);
     scaledText += text.slice(index, amount.start) + formatQuantityRange({ quantity, quantityMax });
     if (amount.unit === null) {
       index = skipPattern(COUNTED_NAME, text, amount.end);
@@ -33,8 +33,8 @@ function scaleSecondAmounts(ingredient: IngredientContent, field: 'name' | 'note
  */
 export function scaleIngredient<T extends IngredientContent>(ingredient: T, scaleFactor: number): T {
   if (scaleFactor === 1 || ingredient.quantity === null) return ingredient;
-  const quantity = ingredient.quantity * scaleFactor;
-  const quantityMax = ingredient.quantityMax === null ? null : ingredient.quantityMax * scaleFactor;
+  const range = { quantity: ingredient.quantity, quantityMax: ingredient.quantityMax };
+  const { quantity, quantityMax } = scaleRange(range, scaleFactor);
   const name = scaleSecondAmounts(ingredient, 'name', scaleFactor);
   return {
     ...ingredient,

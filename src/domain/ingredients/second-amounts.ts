@@ -1,5 +1,5 @@
 import { type AmountMatch, readAmount, readUnit } from '@domain/quantities/read-amount';
-import { skipMeasures } from '@domain/quantities/skip-measures';
+import { skipMeasures, skipSizePrefix } from '@domain/quantities/skip-measures';
 import { skipPattern } from '@domain/text/scan-text';
 
 import { isCountableNoun } from './inflect-name';
@@ -31,7 +31,6 @@ const SIZE_WORD_AFTER = /\b(?:each|ea|apiece|a piece|per|size|sized|capacity|por
 const TOTAL_WORD = /\b(?:total|in all|altogether)\b/i;
 const ALTERNATIVE_WORD = /^\D*\b(?:or|plus|with|in)\b/i;
 const CLOSING_BRACKET = /\)? ?/y;
-const LEADING_SIZE_PREFIX = /(?:[x×] ?)?\(?/iy;
 const BRACKETS = / ?\([^()]*\)/y;
 
 /** "45 C" is a temperature. No recipe writes that many cups with one letter. */
@@ -78,7 +77,7 @@ function isScalable(text: string, start: number, amount: AmountMatch, isInContai
 
 /** Returns the index after the size of one piece that starts a counted name: "(6 oz) fillets", "x 150g steaks". */
 function skipLeadingSize(name: string): number {
-  const sizeStart = skipPattern(LEADING_SIZE_PREFIX, name, 0);
+  const sizeStart = skipSizePrefix(name);
   const sizeEnd = skipMeasures(name, sizeStart);
   return sizeEnd > sizeStart ? skipPattern(BRACKETS, name, sizeEnd) : 0;
 }

@@ -1,5 +1,5 @@
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
-const DOZEN = 12;
+export const DOZEN = 12;
 
 const WHOLE_NUMBER = new RegExp(`^(${NUMBER_WORDS.join('|')})(?: (or|to) (${NUMBER_WORDS.join('|')}))? `, 'i');
 const FRACTION = /^(?:(?:a|one)[ -])?(half|quarter)(?: of)?(?: an?| one)? (?!(?:and|&|n|fat|cream|pounders?) )/i;

@@ -1,20 +1,32 @@
-const FRACTION_CHARACTER = '[¼-¾⅐-⅞]';
+import { joinAlternatives } from '@domain/text/word-lists';
+
+/** The Unicode fractions, such as "½" and "⅓", as ranges for a character class. */
+export const FRACTION_CHARACTERS = '¼-¾⅐-⅞';
+
+/** Source of a regular expression for one digit or Unicode fraction. */
+export const NUMERAL_PATTERN = `[\\d${FRACTION_CHARACTERS}]`;
+
+const NUMERAL = new RegExp(NUMERAL_PATTERN);
+const FRACTION_CHARACTER = `[${FRACTION_CHARACTERS}]`;
 const SLASH_FRACTION = '\\d{1,3} ?[/⁄] ?\\d{1,3}';
 
 /** Source of a regular expression, without capture groups, that matches one written number. */
-export const NUMBER_PATTERN = `(?:${[
+export const NUMBER_PATTERN = joinAlternatives([
   `\\d{1,7}[ -]?${FRACTION_CHARACTER}`,
   `\\d{1,7}[ -]${SLASH_FRACTION}`,
   FRACTION_CHARACTER,
   SLASH_FRACTION,
   '\\d{0,7}[.,]\\d{1,20}',
   '\\d{1,7}',
-].join('|')})`;
+]);
 
 const MIXED_NUMBER = new RegExp(
   `^(?:(\\d+)(?:[ -]|(?=${FRACTION_CHARACTER})))?(${FRACTION_CHARACTER}|${SLASH_FRACTION})$`,
 );
 const DECIMAL_NUMBER = /^\d*[.,]?\d+$/;
+
+/** One separator before exactly three digits, which may group thousands or start a decimal fraction. */
+export const GROUPED_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 const MAX_CACHE_SIZE = 1000;
 const valuesByText = new Map<string, number | null>();
@@ -41,4 +53,8 @@ export function parseNumber(text: string): number | null {
     if (valuesByText.size < MAX_CACHE_SIZE) valuesByText.set(text, value);
   }
   return value;
+}
+
+export function hasNumeral(text: string): boolean {
+  return NUMERAL.test(text);
 }

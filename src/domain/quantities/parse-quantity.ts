@@ -2,7 +2,7 @@ import type { QuantityRange } from '@domain/ingredients/ingredient';
 import { isInRange, RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 import { cleanLine } from '@domain/text/clean-text';
 
-import { NUMBER_PATTERN, parseNumber } from './parse-number';
+import { GROUPED_NUMBER, NUMBER_PATTERN, parseNumber } from './parse-number';
 import { findUnit } from './units';
 
 export type QuantityErrorCode = 'invalid' | 'ambiguous' | 'outOfRange';
@@ -10,9 +10,6 @@ export type QuantityErrorCode = 'invalid' | 'ambiguous' | 'outOfRange';
 export type QuantityResult = { readonly range: QuantityRange } | { readonly errorCode: QuantityErrorCode };
 
 const QUANTITY_FIELD = new RegExp(`^(${NUMBER_PATTERN})(?: ?(?:[-–—]|to) ?(${NUMBER_PATTERN}))?$`, 'i');
-
-/** One separator before exactly three digits, which may group thousands or start a decimal fraction. */
-const GROUPED_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 function parseNumberWithUnit(text: string, unit: string): number | QuantityErrorCode {
   if (GROUPED_NUMBER.test(text)) {

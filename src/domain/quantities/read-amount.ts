@@ -2,7 +2,7 @@ import { isInRange, RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 import { matchAt, skipPattern, skipSpace } from '@domain/text/scan-text';
 import { createWordSet } from '@domain/text/word-lists';
 
-import { NUMBER_PATTERN, parseNumber } from './parse-number';
+import { GROUPED_NUMBER, NUMBER_PATTERN, parseNumber } from './parse-number';
 import { findUnit, isUnitPrefix, type Unit, UNIT_WORDS } from './units';
 
 /** A unit in a text. `start` and `end` are indexes into that text, and include modifiers such as "heaped". */
@@ -38,7 +38,6 @@ const QUANTITY = new RegExp(
   `(\\d\\d? 0\\d\\d|${NUMBER_PATTERN})(?: (?:and|&) (\\d[/⁄]\\d|[¼-¾⅐-⅞]))?(?:(?: ?[-–—~] ?|-? (?:to|or|bis|à) |-to-)(${NUMBER_PATTERN}))?`,
   'iy',
 );
-const GROUPED_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const ZERO_PADDED_NUMBER = /^0\d/;
 /** Only a leading zero proves that a space groups thousands: "1 500 g" may be one pack of 500 g. */
 const SPACE_GROUPED_NUMBER = /^\d+ 0\d\d$/;
@@ -115,4 +114,9 @@ export function readAmount(text: string, start: number): AmountMatch | null {
   const quantityMax = maxText === undefined ? null : parseQuantity(maxText, unitMatch?.unit);
   if (maxText !== undefined && (quantityMax === null || quantityMax <= quantity)) return null;
   return { quantity, quantityMax, quantityEnd, unitMatch, end: unitMatch?.end ?? quantityEnd };
+}
+
+/** Returns whether `text` is one amount and nothing else, such as "200 g". */
+export function isBareAmount(text: string): boolean {
+  return readAmount(text, 0)?.end === text.length;
 }

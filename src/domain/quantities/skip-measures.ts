@@ -15,6 +15,7 @@ const LENGTH_UNIT = new RegExp(
 );
 const MEASURE_SEPARATOR = / ?[-–/x×+] ?| (?:(?:plus|and|or|minus) )?/iy;
 const MULTIPLICATION_SIGN = /[x×]/i;
+const SIZE_PREFIX = /(?:[x×] ?)?\(?/iy;
 const MAX_MEASURE_COUNT = 6;
 
 function skipLengthUnit(text: string, numberStart: number, unitStart: number): number {
@@ -51,4 +52,9 @@ export function skipMeasures(text: string, start: number): number {
     measureStart = skipPattern(MEASURE_SEPARATOR, text, end);
   }
   return end;
+}
+
+/** Returns the index after the "x " or "(" that may introduce a size at the start of `text`. */
+export function skipSizePrefix(text: string): number {
+  return skipPattern(SIZE_PREFIX, text, 0);
 }

@@ -1,3 +1,5 @@
+import { joinAlternatives, splitWordList } from '@domain/text/word-lists';
+
 import { NUMBER_PATTERN, parseNumber } from './parse-number';
 
 /** Source of a character class for one lower-case Latin, Greek or Cyrillic letter. */
@@ -44,35 +46,35 @@ const FRACTION_WORDS: readonly (readonly [number, string])[] = [
 ];
 
 function indexWords(rows: typeof NUMBER_WORDS): Map<string, number> {
-  return new Map(rows.flatMap(([value, words]) => words.split(' ').map((word) => [word, value])));
+  return new Map(rows.flatMap(([value, words]) => splitWordList(words).map((word) => [word, value])));
 }
 
-function buildWordPattern(rows: typeof NUMBER_WORDS): string {
-  return `(?:${rows.map(([, words]) => words.replaceAll(' ', '|')).join('|')})`;
+function buildTablePattern(rows: typeof NUMBER_WORDS): string {
+  return joinAlternatives(rows.flatMap(([, words]) => splitWordList(words)));
 }
 
 const NUMBERS_BY_WORD = indexWords(NUMBER_WORDS);
 const FRACTIONS_BY_WORD = indexWords(FRACTION_WORDS);
 
-const TENS = buildWordPattern(NUMBER_WORDS.filter(([value]) => value >= 20));
-const ONES = buildWordPattern(NUMBER_WORDS.filter(([value]) => value < 10));
+const TENS = buildTablePattern(NUMBER_WORDS.filter(([value]) => value >= 20));
+const ONES = buildTablePattern(NUMBER_WORDS.filter(([value]) => value < 10));
 const HAN_TEN = '十';
-const WHOLE_NUMBER = `(?:${[
+const WHOLE_NUMBER = joinAlternatives([
   NUMBER_PATTERN,
   `(?:${TENS}(?:[ -]| [ye] )|dix-)${ONES}`,
   `[二三四五六七八九]?${HAN_TEN}[一二三四五六七八九]?`,
-  buildWordPattern(NUMBER_WORDS),
-].join('|')})`;
-const FRACTION_WORD = buildWordPattern(FRACTION_WORDS);
+  buildTablePattern(NUMBER_WORDS),
+]);
+const FRACTION_WORD = buildTablePattern(FRACTION_WORDS);
 const DIGIT_FRACTION = '(?:[¼-¾]|[1-3][/⁄][2-4])';
 
 /** Source of a regular expression, without capture groups, for the number of time units in lower-case text. */
-export const UNIT_COUNT_PATTERN = `(?:${[
+export const UNIT_COUNT_PATTERN = joinAlternatives([
   // "one and a half", "1 and 1/2", "一个半"
   `${WHOLE_NUMBER}(?:[ -](?:and|&)[ -](?:(?:a[ -]|one[ -])?(?:half|quarter)|${DIGIT_FRACTION})|[个個]半)?`,
   // "half an", "three quarters of an", "eine halbe", "½ an"
   `(?:(?:(?:${ONES}|[13])[ -])?${FRACTION_WORD}|${DIGIT_FRACTION})(?: of)?(?:[ -]an?)?`,
-].join('|')})`;
+]);
 
 const TOKEN = new RegExp(`${NUMBER_PATTERN}|${LETTER_PATTERN}+|\\S`, 'g');
 const ADDITION_TOKENS = new Set(['and', '&', '个', '個']);

@@ -1,3 +1,5 @@
+import compact from 'lodash/compact';
+
 import { formatDurationText } from '@domain/durations/duration-text';
 import { SECONDS_PER_MINUTE } from '@domain/durations/time-units';
 import { formatIngredientLine } from '@domain/ingredients/format-ingredient';
@@ -11,7 +13,7 @@ import { escapeHeadings, SHARED_TEXT_LAYOUT, STEP_MARKER } from './shared-text-l
 const { ingredientsHeading, stepsHeading, notesHeading, bullet, indent, sectionBreak, signature } = SHARED_TEXT_LAYOUT;
 
 function joinNonEmpty(parts: readonly (string | null)[], separator: string): string {
-  return parts.filter((part) => part !== null && part !== '').join(separator);
+  return compact(parts).join(separator);
 }
 
 function formatField(label: string, value: string | null): string | null {

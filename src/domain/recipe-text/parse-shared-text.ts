@@ -1,9 +1,9 @@
 import { parseDurationText } from '@domain/durations/duration-text';
 import { SECONDS_PER_MINUTE } from '@domain/durations/time-units';
 import { parseIngredientLine } from '@domain/ingredients/parse-ingredient-line';
-import type { RecipeContent } from '@domain/recipes/recipe-content';
+import { createServingFields, type RecipeContent } from '@domain/recipes/recipe-content';
 import { isInRange, RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
-import { cleanLine, cleanText, convertEmptyToNull } from '@domain/text/clean-text';
+import { cleanLine, cleanOptionalLine, cleanText, convertEmptyToNull } from '@domain/text/clean-text';
 
 import { FIELD_LABELS } from './content/field-labels';
 import { fitToLimits } from './content/fit-to-limits';
@@ -74,8 +74,7 @@ function parseIntroduction(
     source,
     prepMinutes,
     cookMinutes,
-    servings: servingCount ?? 1,
-    hasServingCount: servingCount !== null,
+    ...createServingFields(servingCount),
     yieldText,
   };
 }
@@ -89,7 +88,7 @@ function parseList(lines: readonly string[], rowMarker: RegExp): Section<string>
     const isContinuation = line === '' || (line.startsWith(indent) && rows.length > 0);
     if (isContinuation) rows.at(-1)?.push(line.slice(indent.length));
     else if (rowMarker.test(line)) rows.push([line.replace(rowMarker, '')]);
-    else if (titleMatch) sections.push({ title: convertEmptyToNull(cleanLine(titleMatch[1] ?? '')), rows: [] });
+    else if (titleMatch) sections.push({ title: cleanOptionalLine(titleMatch[1]), rows: [] });
     else return null;
   }
   return sections.flatMap(({ title, rows }) => (rows.length === 0 ? [] : { title, rows: rows.map(joinParagraphs) }));

@@ -1,4 +1,4 @@
-import { LimitExceededError } from '@domain/errors/errors';
+import { assertAtMost } from '@domain/errors/limit-assertions';
 import { countNonBlankLines } from '@domain/text/split-lines';
 
 /** The longest text that the parsers accept, in UTF-16 code units. It exceeds the limit of a recipe's notes. */
@@ -9,16 +9,11 @@ const MAX_LINE_COUNT = 5_000;
 
 /** Throws `LimitExceededError` if `text` is longer than `MAX_RECIPE_TEXT_LENGTH`. */
 export function assertTextLength(text: string): void {
-  if (text.length > MAX_RECIPE_TEXT_LENGTH) {
-    throw new LimitExceededError(`text length ${text.length} exceeds the limit of ${MAX_RECIPE_TEXT_LENGTH}`);
-  }
+  assertAtMost('Text length', text.length, MAX_RECIPE_TEXT_LENGTH);
 }
 
 /** Throws `LimitExceededError` if `text` exceeds `MAX_RECIPE_TEXT_LENGTH` or `MAX_LINE_COUNT`. */
 export function assertTextSize(text: string): void {
   assertTextLength(text);
-  const lineCount = countNonBlankLines(text);
-  if (lineCount > MAX_LINE_COUNT) {
-    throw new LimitExceededError(`line count ${lineCount} exceeds the limit of ${MAX_LINE_COUNT}`);
-  }
+  assertAtMost('Line count', countNonBlankLines(text), MAX_LINE_COUNT);
 }

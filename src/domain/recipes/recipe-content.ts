@@ -32,3 +32,10 @@ export interface RecipeContent {
   readonly ingredientSections: readonly IngredientSectionContent[];
   readonly stepSections: readonly StepSectionContent[];
 }
+
+export type RecipeYield = Pick<RecipeContent, 'servings' | 'hasServingCount' | 'yieldText'>;
+
+/** `servingCount` is null for a recipe that does not say how many it serves. */
+export function createServingFields(servingCount: number | null): Omit<RecipeYield, 'yieldText'> {
+  return { servings: servingCount ?? 1, hasServingCount: servingCount !== null };
+}

@@ -3,11 +3,9 @@ import { getShownIngredient } from '@domain/amounts/shown-ingredient';
 import { getStepTextSegments } from '@domain/amounts/step-text-segments';
 import { formatQuantity } from '@domain/quantities/format-quantity';
 
-import type { RecipeContent } from './recipe-content';
+import { createServingFields, type RecipeContent, type RecipeYield } from './recipe-content';
 import { isInRange, RECIPE_LIMITS } from './recipe-limits';
 import { getShownServings } from './recipe-scaling';
-
-type RecipeYield = Pick<RecipeContent, 'servings' | 'hasServingCount' | 'yieldText'>;
 
 /** Returns `yieldText` with the factor before it, such as "2 × 900 g loaf": free text cannot be scaled in place. */
 export function getShownYieldText(yieldText: string | null, scaleFactor: number): string | null {
@@ -20,8 +18,8 @@ function getShownYield({ servings, hasServingCount, yieldText }: RecipeYield, sc
   }
   const shownServings = getShownServings({ servings }, scaleFactor);
   return Number.isInteger(shownServings) && isInRange(shownServings, RECIPE_LIMITS.servings)
-    ? { servings: shownServings, hasServingCount: true, yieldText: null }
-    : { servings: 1, hasServingCount: false, yieldText: `${formatQuantity(shownServings)} servings` };
+    ? { ...createServingFields(shownServings), yieldText: null }
+    : { ...createServingFields(null), yieldText: `${formatQuantity(shownServings)} servings` };
 }
 
 /** Returns `recipe` as the screen shows it under `view`, for sharing and printing. */

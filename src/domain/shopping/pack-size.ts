@@ -1,7 +1,7 @@
 import type { IngredientContent } from '@domain/ingredients/ingredient';
 import { findSecondAmounts } from '@domain/ingredients/second-amounts';
 import { readUnit } from '@domain/quantities/read-amount';
-import { skipLength, skipMeasures } from '@domain/quantities/skip-measures';
+import { skipLength, skipMeasures, skipSizePrefix } from '@domain/quantities/skip-measures';
 import { skipPattern } from '@domain/text/scan-text';
 
 import { createSizedUnit } from './shopping-amount';
@@ -12,14 +12,13 @@ interface SizeParts {
   readonly rest: string;
 }
 
-const SIZE_START = /(?:[x×] ?)?\(?/iy;
 const SIZE_END = /(?: each)?\)?(?:,? |$)/iy;
 /** In a note, a size stands apart. In "2 tbsp liquid reserved" the amount belongs to the words after it. */
 const SIZE_NOTE = /^(?:\(|[\d.,]+ ?[a-z]+(?: each)?,)/i;
 
 /** Splits "(400 g), drained" and "x 400 g beans" after the weight or volume. Returns null for other text. */
 function splitSize(text: string): SizeParts | null {
-  const sizeStart = skipPattern(SIZE_START, text, 0);
+  const sizeStart = skipSizePrefix(text);
   const sizeEnd = skipMeasures(text, sizeStart);
   const restStart = skipPattern(SIZE_END, text, sizeEnd);
   const consumedText = text.slice(0, restStart);

@@ -1,17 +1,18 @@
 import compact from 'lodash/compact';
 
+import { assertAtMost } from '@domain/errors/limit-assertions';
 import { endsInGrocery, isGrocery } from '@domain/ingredients/groceries';
 import { isVerbForm, NOTE_START_WORDS } from '@domain/ingredients/ingredient-words';
 import { parseIngredientLine } from '@domain/ingredients/parse-ingredient-line';
 import { containsProduct } from '@domain/ingredients/split-note';
-import { readAmount } from '@domain/quantities/read-amount';
+import { isBareAmount } from '@domain/quantities/read-amount';
 import { createTextLine, parseTextLine, type TextLine } from '@domain/recipe-text/lines/text-line';
 import { assertTextLength } from '@domain/recipe-text/text-limits';
 import { cleanLine } from '@domain/text/clean-text';
 import { splitLines } from '@domain/text/split-lines';
 
 import { createTypedEntry, type ShoppingEntry } from './shopping-entry';
-import { assertWithinLimit, SHOPPING_LIMITS } from './shopping-limits';
+import { SHOPPING_LIMITS } from './shopping-limits';
 import { splitExtraAmounts } from './shopping-note';
 
 const CHECK_MARK = /\[x\]|[☑☒✓✔✅]/i;
@@ -31,14 +32,10 @@ function isHeading({ marker, text }: TextLine): boolean {
   return marker === 'heading' || (marker === null && text.endsWith(':'));
 }
 
-function isAmountOnly(text: string): boolean {
-  return readAmount(text, 0)?.end === text.length;
-}
-
 function isProduct(text: string): boolean {
   const words = text.toLowerCase().split(' ');
   const isRemark = words.some((word) => NOTE_START_WORDS.has(word) && word !== 'of') || isVerbForm(words.at(-1) ?? '');
-  return !isRemark && !/[()]|\bor\b/.test(text) && !isAmountOnly(text) && containsProduct(text);
+  return !isRemark && !/[()]|\bor\b/.test(text) && !isBareAmount(text) && containsProduct(text);
 }
 
 /** Splits "eggs and bread", and leaves "cheese and onion crisps" whole. */
@@ -57,10 +54,10 @@ function splitCommaList(line: TextLine): TextLine[] {
 }
 
 function parseEntry({ text, textWithMarker }: TextLine): ShoppingEntry {
-  assertWithinLimit('Line length', text.length, SHOPPING_LIMITS.nameLength + SHOPPING_LIMITS.noteLength);
+  assertAtMost('Line length', text.length, SHOPPING_LIMITS.nameLength + SHOPPING_LIMITS.noteLength);
   const parts = splitExtraAmounts(text);
   // In "1 cup + 1 tbsp milk" the product follows the plus sign.
-  const hasProduct = parts.text !== '' && !isAmountOnly(parts.text);
+  const hasProduct = parts.text !== '' && !isBareAmount(parts.text);
   const entry = createTypedEntry(parseIngredientLine(hasProduct ? parts.text : text));
   return {
     ...entry,
@@ -76,7 +73,7 @@ function parseEntry({ text, textWithMarker }: TextLine): ShoppingEntry {
 export function parseShoppingText(text: string): ShoppingEntry[] {
   assertTextLength(text);
   const rawLines = splitLines(text).filter((line) => line !== '');
-  assertWithinLimit('Line count', rawLines.length, SHOPPING_LIMITS.itemCount);
+  assertAtMost('Line count', rawLines.length, SHOPPING_LIMITS.itemCount);
 
   const lines = rawLines.flatMap((line) => parseListLine(line) ?? []).filter((line) => line.text !== '');
   // Nothing follows the last line, so it is never a heading.

@@ -1,5 +1,5 @@
-import { LimitExceededError } from '@domain/errors/errors';
-import { isInRange, RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
+import { assertAtMost, assertInRange } from '@domain/errors/limit-assertions';
+import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 
 import type { ShoppingItem } from './shopping-item';
 
@@ -14,20 +14,14 @@ export const SHOPPING_LIMITS = {
   sourceRecipeCount: 1_000,
 } as const;
 
-/** Throws `LimitExceededError` unless `value` is from `min` to `max`. `label` names the value in the message. */
-export function assertWithinLimit(label: string, value: number, max: number, min = 0): void {
-  if (!isInRange(value, { min, max })) throw new LimitExceededError(`${label} is ${value}, expected ${min} to ${max}`);
-}
-
 export function assertQuantityLimit(quantity: number | null): void {
-  const { min, max } = SHOPPING_LIMITS.quantity;
-  if (quantity !== null) assertWithinLimit('Item quantity', quantity, max, min);
+  if (quantity !== null) assertInRange('Item quantity', quantity, SHOPPING_LIMITS.quantity);
 }
 
 export function assertItemLimits({ name, quantity, unit, note, sourceRecipeIds }: ShoppingItem): void {
   assertQuantityLimit(quantity);
-  assertWithinLimit('Item name length', name.length, SHOPPING_LIMITS.nameLength, 1);
-  assertWithinLimit('Item unit length', unit?.length ?? 0, SHOPPING_LIMITS.unitLength);
-  assertWithinLimit('Item note length', note?.length ?? 0, SHOPPING_LIMITS.noteLength);
-  assertWithinLimit('Item source count', sourceRecipeIds.length, SHOPPING_LIMITS.sourceRecipeCount);
+  assertInRange('Item name length', name.length, { min: 1, max: SHOPPING_LIMITS.nameLength });
+  assertAtMost('Item unit length', unit?.length ?? 0, SHOPPING_LIMITS.unitLength);
+  assertAtMost('Item note length', note?.length ?? 0, SHOPPING_LIMITS.noteLength);
+  assertAtMost('Item source count', sourceRecipeIds.length, SHOPPING_LIMITS.sourceRecipeCount);
 }

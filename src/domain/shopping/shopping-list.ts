@@ -1,10 +1,11 @@
+import { assertAtMost } from '@domain/errors/limit-assertions';
 import { getItemKey } from '@domain/ingredients/item-key';
-import { cleanLine, convertEmptyToNull } from '@domain/text/clean-text';
+import { cleanLine, cleanOptionalLine } from '@domain/text/clean-text';
 
 import { convertToEntry, createItem, mergeEntry } from './merge-entries';
 import type { ShoppingEntry } from './shopping-entry';
 import type { ShoppingItem, ShoppingItemEdit } from './shopping-item';
-import { assertItemLimits, assertWithinLimit, SHOPPING_LIMITS } from './shopping-limits';
+import { assertItemLimits, SHOPPING_LIMITS } from './shopping-limits';
 
 /**
  * Items in display order. The functions of this module keep the identity of the items that they do not change, and
@@ -51,7 +52,7 @@ function indexByProduct(list: ShoppingList, checked: boolean): Map<string, Shopp
 /** Returns `list` with the items of `changedItemsById` replaced or inserted. */
 function upsertItems(list: ShoppingList, changedItemsById: ReadonlyMap<string, ShoppingItem>): ShoppingList {
   const items = [...changedItemsById.values(), ...list.filter(({ id }) => !changedItemsById.has(id))];
-  assertWithinLimit('Item count', items.length, SHOPPING_LIMITS.itemCount);
+  assertAtMost('Item count', items.length, SHOPPING_LIMITS.itemCount);
   return sortItems(items);
 }
 
@@ -132,7 +133,7 @@ export function applyItemEdit(list: ShoppingList, itemId: string, edit: Shopping
     name,
     normalizedName: getItemKey(name),
     quantity: edit.quantity,
-    unit: convertEmptyToNull(cleanLine(edit.unit ?? '')),
-    note: convertEmptyToNull(cleanLine(edit.note ?? '')),
+    unit: cleanOptionalLine(edit.unit),
+    note: cleanOptionalLine(edit.note),
   });
 }

@@ -1,10 +1,10 @@
-import { createWordSet } from '@domain/text/word-lists';
+import { createWordSet, splitWordList } from '@domain/text/word-lists';
 
 /* Every word here is a key of `getWordKey`: singular, in lower case and without accents. */
 
 /** Pairs each word after the first in a comma-separated group with that first word. */
 function listPairs(text: string): [string, string][] {
-  const groups = text.split(',').map((group) => group.trim().split(/\s+/));
+  const groups = text.split(',').map(splitWordList);
   return groups.flatMap(([firstWord = '', ...words]) => words.map((word): [string, string] => [word, firstWord]));
 }
 

@@ -23,3 +23,13 @@ export function truncateText(text: string, maxLength: number): string {
     .replace(/[\ud800-\udbff]$/, '')
     .trimEnd();
 }
+
+/** Returns the result of `cleanLine`, or null if that is empty. */
+export function cleanOptionalLine(text: string | null | undefined): string | null {
+  return convertEmptyToNull(cleanLine(text ?? ''));
+}
+
+/** Returns the result of `cleanText`, or null if that is empty. */
+export function cleanOptionalText(text: string | undefined): string | null {
+  return convertEmptyToNull(cleanText(text ?? ''));
+}

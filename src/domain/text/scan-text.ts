@@ -1,3 +1,9 @@
+export interface TextSpan {
+  readonly start: number;
+  /** The index after the last character. */
+  readonly end: number;
+}
+
 /** Returns the match of the sticky `pattern` that starts at `index`. */
 export function matchAt(pattern: RegExp, text: string, index: number): RegExpExecArray | null {
   pattern.lastIndex = index;

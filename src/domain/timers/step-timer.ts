@@ -1,9 +1,9 @@
 import sortBy from 'lodash/sortBy';
 
+import { MILLISECONDS_PER_SECOND } from '@domain/durations/time-units';
+
 /** Includes paused and finished timers, so that resuming or extending one never exceeds the limit. */
 export const MAX_TIMER_COUNT = 10;
-
-export const MILLISECONDS_PER_SECOND = 1000;
 
 /** In display order. A cancelled timer is deleted. */
 const TIMER_STATES = ['finished', 'running', 'paused'] as const;

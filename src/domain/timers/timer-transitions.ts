@@ -1,15 +1,10 @@
-import { LimitExceededError, TimerLimitError } from '@domain/errors/errors';
+import { MILLISECONDS_PER_SECOND } from '@domain/durations/time-units';
+import { TimerLimitError } from '@domain/errors/errors';
+import { assertInRange } from '@domain/errors/limit-assertions';
 import type { IdGenerator } from '@domain/ids/id-generator';
-import { isInRange, RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
+import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 
-import {
-  getEndTime,
-  getRemainingSeconds,
-  MAX_TIMER_COUNT,
-  MILLISECONDS_PER_SECOND,
-  type StoredTimer,
-  type TimerRequest,
-} from './step-timer';
+import { getEndTime, getRemainingSeconds, MAX_TIMER_COUNT, type StoredTimer, type TimerRequest } from './step-timer';
 
 const EXTENSION_SECONDS = 60;
 
@@ -73,10 +68,7 @@ interface StartOptions {
  */
 export function startTimer(request: TimerRequest, { timers, now, generateId }: StartOptions): StoredTimer {
   const { recipeId, stepId, durationSeconds } = request;
-  const range = RECIPE_LIMITS.timerSeconds;
-  if (!isInRange(durationSeconds, range)) {
-    throw new LimitExceededError(`durationSeconds is ${durationSeconds}, expected ${range.min} to ${range.max}`);
-  }
+  assertInRange('durationSeconds', durationSeconds, RECIPE_LIMITS.timerSeconds);
 
   const countdown = createCountdown(durationSeconds, now);
   const existingTimer = findTimer(timers, request);

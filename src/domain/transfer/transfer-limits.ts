@@ -1,4 +1,4 @@
-import { LimitExceededError } from '@domain/errors/errors';
+import { assertAtMost } from '@domain/errors/limit-assertions';
 import { SHOPPING_LIMITS } from '@domain/shopping/shopping-limits';
 
 const MEBIBYTE = 2 ** 20;
@@ -19,7 +19,6 @@ export const TRANSFER_LIMITS = {
   expansionByteCount: 2 * GIBIBYTE,
 } as const;
 
-export function assertWithinLimit(limitName: keyof typeof TRANSFER_LIMITS, value: number): void {
-  const limit = TRANSFER_LIMITS[limitName];
-  if (value > limit) throw new LimitExceededError(`${limitName} is ${value}, expected at most ${limit}`);
+export function assertTransferLimit(limitName: keyof typeof TRANSFER_LIMITS, value: number): void {
+  assertAtMost(limitName, value, TRANSFER_LIMITS[limitName]);
 }

@@ -1,3 +1,6 @@
+/** The recipes that are processed between two calls of a `ProgressReporter`. A larger batch delays rendering. */
+export const BATCH_RECIPE_COUNT = 100;
+
 /** The user cancelled a backup or an import. */
 export class TransferCancelledError extends Error {
   override readonly name = 'TransferCancelledError';

@@ -3,13 +3,11 @@ import chunk from 'lodash/chunk';
 import type { FileWriter } from '@domain/device/file-storage';
 import type { ArchiveWriter } from '@domain/transfer/archive-ports';
 import { FORMAT_VERSION, type Manifest } from '@domain/transfer/manifest';
-import { assertWithinLimit } from '@domain/transfer/transfer-limits';
-import type { ProgressReporter } from '@domain/transfer/transfer-task';
+import { assertTransferLimit } from '@domain/transfer/transfer-limits';
+import { BATCH_RECIPE_COUNT, type ProgressReporter } from '@domain/transfer/transfer-task';
 
 import { MANIFEST_NAME, PHOTO_DIRECTORY } from './hobnote-format';
 import { createZipWriter, type ZipWriter } from './zip-writer';
-
-const BATCH_RECIPE_COUNT = 100;
 
 /** Serialises the recipes in batches, so that the interface draws and the whole text is never in memory. */
 async function writeManifest(
@@ -24,7 +22,7 @@ async function writeManifest(
   async function writeText(text: string): Promise<void> {
     const bytes = encoder.encode(text);
     byteCount += bytes.length;
-    assertWithinLimit('manifestByteCount', byteCount);
+    assertTransferLimit('manifestByteCount', byteCount);
     await entryWriter.writeBytes(bytes);
   }
 
@@ -50,14 +48,14 @@ export function createArchiveWriter(fileWriter: FileWriter, modificationTime: nu
     async writePhoto({ fileName, crc32 }, bytes) {
       photoCount += 1;
       // The manifest takes one more entry.
-      assertWithinLimit('entryCount', photoCount + 1);
-      assertWithinLimit('photoByteCount', bytes.length);
+      assertTransferLimit('entryCount', photoCount + 1);
+      assertTransferLimit('photoByteCount', bytes.length);
       await zipWriter.writeEntry(PHOTO_DIRECTORY + fileName, bytes, crc32);
     },
 
     async finishArchive(manifest, reportProgress) {
-      assertWithinLimit('recipeCount', manifest.recipes.length);
-      if (manifest.kind === 'full') assertWithinLimit('tagCount', manifest.tags.length);
+      assertTransferLimit('recipeCount', manifest.recipes.length);
+      if (manifest.kind === 'full') assertTransferLimit('tagCount', manifest.tags.length);
       await writeManifest(zipWriter, manifest, reportProgress);
       await zipWriter.finishArchive();
     },

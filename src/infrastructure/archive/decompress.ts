@@ -1,7 +1,8 @@
 import { buf as computeSignedCrc32 } from 'crc-32';
 import { Gunzip, Inflate } from 'fflate/browser';
 
-import { LimitExceededError, UnreadableFileError } from '@domain/errors/errors';
+import { UnreadableFileError } from '@domain/errors/errors';
+import { assertAtMost } from '@domain/errors/limit-assertions';
 import type { YieldControl } from '@domain/transfer/transfer-task';
 
 import { concatenateBytes } from './concatenate-bytes';
@@ -65,7 +66,7 @@ export function gunzipBytes(input: Uint8Array, maxByteCount: number): Uint8Array
   let byteCount = 0;
   for (const chunk of decompressChunks(Gunzip, input)) {
     byteCount += chunk.length;
-    if (byteCount > maxByteCount) throw new LimitExceededError(`gzip output exceeds ${maxByteCount} bytes`);
+    assertAtMost('gzip output byteCount', byteCount, maxByteCount);
     chunks.push(chunk);
   }
 

@@ -2,8 +2,9 @@ import * as v from '@badrap/valita';
 
 import { NewerFileVersionError, UnreadableFileError } from '@domain/errors/errors';
 import { FORMAT_VERSION, type Manifest, type ManifestRecipe } from '@domain/transfer/manifest';
-import { assertWithinLimit } from '@domain/transfer/transfer-limits';
+import { assertTransferLimit } from '@domain/transfer/transfer-limits';
 import type { YieldControl } from '@domain/transfer/transfer-task';
+import { parseRecord } from '@infrastructure/validation/parse-record';
 import { validateValue } from '@infrastructure/validation/schemas';
 
 import { MANIFEST_SCHEMA, RECIPE_SCHEMA } from './manifest-schema';
@@ -25,15 +26,6 @@ function parseJson(bytes: Uint8Array): unknown {
   }
 }
 
-function parseRecord<Output>(schema: v.Type<Output>, record: unknown, recordName: string): Output {
-  const result = validateValue(schema, record);
-  if (result.ok) return result.value;
-  const [{ message, path }] = result.issues;
-  throw new UnreadableFileError(`Invalid ${recordName} at "${path.join('.')}": ${message}`, {
-    reason: 'invalidManifest',
-  });
-}
-
 function countElements(value: unknown): number {
   return Array.isArray(value) ? value.length : 0;
 }
@@ -48,15 +40,15 @@ export async function parseManifest(bytes: Uint8Array, yieldControl: YieldContro
       `formatVersion is ${JSON.stringify(json.formatVersion)}, expected ${FORMAT_VERSION}`,
     );
   }
-  assertWithinLimit('recipeCount', countElements(json.recipes));
-  assertWithinLimit('tagCount', countElements(json.tags));
-  assertWithinLimit('shoppingItemCount', countElements(json.shoppingItems));
+  assertTransferLimit('recipeCount', countElements(json.recipes));
+  assertTransferLimit('tagCount', countElements(json.tags));
+  assertTransferLimit('shoppingItemCount', countElements(json.shoppingItems));
 
-  const manifest = parseRecord(MANIFEST_SCHEMA, json, 'manifest');
+  const manifest = parseRecord(MANIFEST_SCHEMA, json, 'manifest', 'invalidManifest');
   const recipes: ManifestRecipe[] = [];
   for (const record of manifest.recipes) {
     await yieldControl();
-    recipes.push(parseRecord(RECIPE_SCHEMA, record, `recipe ${recipes.length}`));
+    recipes.push(parseRecord(RECIPE_SCHEMA, record, `recipe ${recipes.length}`, 'invalidManifest'));
   }
   return { ...manifest, recipes };
 }

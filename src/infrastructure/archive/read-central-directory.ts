@@ -1,6 +1,6 @@
 import type { FileReader } from '@domain/device/file-storage';
 import { UnreadableFileError } from '@domain/errors/errors';
-import { assertWithinLimit } from '@domain/transfer/transfer-limits';
+import { assertTransferLimit } from '@domain/transfer/transfer-limits';
 import type { YieldControl } from '@domain/transfer/transfer-task';
 
 import { readRange } from './read-range';
@@ -103,7 +103,7 @@ async function parseHeaders(bytes: Uint8Array, yieldControl: YieldControl): Prom
       compressedByteCount: getExtendedValue(offset + 20),
       localHeaderOffset: getExtendedValue(offset + 42),
     });
-    assertWithinLimit('entryCount', entries.length);
+    assertTransferLimit('entryCount', entries.length);
     offset = commentOffset + view.getUint16(offset + 32, true);
     await yieldControl();
   }
@@ -118,8 +118,8 @@ export async function readCentralDirectory(reader: FileReader, yieldControl: Yie
   if (offset + byteCount > reader.byteCount || entryCount * CENTRAL_HEADER.length > byteCount) {
     throw new UnreadableFileError(`Invalid central directory location ${JSON.stringify(location)}`);
   }
-  assertWithinLimit('entryCount', entryCount);
-  assertWithinLimit('centralDirectoryByteCount', byteCount);
+  assertTransferLimit('entryCount', entryCount);
+  assertTransferLimit('centralDirectoryByteCount', byteCount);
 
   const bytes = await readRange(reader, offset, byteCount);
   try {

@@ -3,7 +3,7 @@ import min from 'lodash/min';
 import { UnreadableFileError } from '@domain/errors/errors';
 import type { ArchivedPhoto, HobnoteArchive } from '@domain/transfer/archive-ports';
 import { listPhotoReferences, type Manifest } from '@domain/transfer/manifest';
-import { assertWithinLimit, TRANSFER_LIMITS } from '@domain/transfer/transfer-limits';
+import { assertTransferLimit, TRANSFER_LIMITS } from '@domain/transfer/transfer-limits';
 import type { YieldControl } from '@domain/transfer/transfer-task';
 
 import { MANIFEST_NAME, PHOTO_DIRECTORY } from './hobnote-format';
@@ -32,7 +32,7 @@ function indexPhotos(
   photoDirectory: string,
 ): Map<string, ArchivedPhoto> {
   const references = manifest.recipes.flatMap(listPhotoReferences);
-  assertWithinLimit('entryCount', references.length);
+  assertTransferLimit('entryCount', references.length);
 
   const entriesByName = new Map(archive.entries.map((entry) => [entry.name, entry]));
   const photosByFileName = new Map<string, ArchivedPhoto>();
@@ -40,13 +40,13 @@ function indexPhotos(
   for (const { fileName, width, height } of references) {
     const entry = entriesByName.get(photoDirectory + fileName);
     if (entry === undefined) continue;
-    assertWithinLimit('photoByteCount', entry.byteCount);
+    assertTransferLimit('photoByteCount', entry.byteCount);
     totalByteCount += entry.byteCount;
     const readBytes = (): Promise<Uint8Array> => archive.readEntry(entry, TRANSFER_LIMITS.photoByteCount);
     photosByFileName.set(fileName, { width, height, crc32: entry.crc32, readBytes });
   }
   // Each reference gets its own file, so repeated references to one entry also expand the archive.
-  assertWithinLimit('expansionByteCount', totalByteCount - archiveByteCount);
+  assertTransferLimit('expansionByteCount', totalByteCount - archiveByteCount);
   return photosByFileName;
 }
 

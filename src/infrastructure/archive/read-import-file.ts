@@ -2,7 +2,7 @@ import type { FileReader } from '@domain/device/file-storage';
 import { UnreadableFileError } from '@domain/errors/errors';
 import type { ImportFile } from '@domain/transfer/archive-ports';
 import type { ForeignLibrary } from '@domain/transfer/foreign-recipe';
-import { assertWithinLimit } from '@domain/transfer/transfer-limits';
+import { assertTransferLimit } from '@domain/transfer/transfer-limits';
 import type { YieldControl } from '@domain/transfer/transfer-task';
 import { readForeignArchive, readForeignDocument } from '@infrastructure/importers/read-foreign-file';
 
@@ -32,6 +32,6 @@ export async function readImportFile(reader: FileReader, yieldControl: YieldCont
     const hobnoteArchive = await readHobnoteArchive(archive, reader.byteCount, yieldControl);
     return hobnoteArchive ?? wrapLibrary(await readForeignArchive(archive));
   }
-  assertWithinLimit('documentByteCount', reader.byteCount);
+  assertTransferLimit('documentByteCount', reader.byteCount);
   return wrapLibrary(readForeignDocument(await readRange(reader, 0, reader.byteCount)));
 }

@@ -1,8 +1,9 @@
 import sumBy from 'lodash/sumBy';
 
 import type { FileReader } from '@domain/device/file-storage';
-import { LimitExceededError, UnreadableFileError } from '@domain/errors/errors';
-import { assertWithinLimit } from '@domain/transfer/transfer-limits';
+import { UnreadableFileError } from '@domain/errors/errors';
+import { assertAtMost } from '@domain/errors/limit-assertions';
+import { assertTransferLimit } from '@domain/transfer/transfer-limits';
 import type { YieldControl } from '@domain/transfer/transfer-task';
 
 import { computeCrc32 } from './compute-crc32';
@@ -56,22 +57,17 @@ async function readEntryData(reader: FileReader, entry: ZipEntry, yieldControl: 
  * fflate's readers are unsuitable: `Unzip` truncates a stored entry that contains a ZIP signature, `unzipSync` needs
  * the whole archive in memory, and neither verifies CRC-32.
  */
-export async function openZipArchive(
-  reader: FileReader,
-  yieldControl: YieldControl = () => Promise.resolve(),
-): Promise<ZipArchive> {
+export async function openZipArchive(reader: FileReader, yieldControl: YieldControl): Promise<ZipArchive> {
   const allEntries = await readCentralDirectory(reader, yieldControl);
   const entries = allEntries.filter(({ name }) => !IGNORED_ENTRY_NAME.test(name));
-  assertWithinLimit('expansionByteCount', sumBy(entries, ({ byteCount }) => byteCount) - reader.byteCount);
+  assertTransferLimit('expansionByteCount', sumBy(entries, ({ byteCount }) => byteCount) - reader.byteCount);
 
   return {
     entries,
 
     async readEntry(entry, maxByteCount) {
       const { name, byteCount, crc32 } = entry;
-      if (byteCount > maxByteCount) {
-        throw new LimitExceededError(`Entry "${name}" has ${byteCount} bytes, expected at most ${maxByteCount}`);
-      }
+      assertAtMost(`byteCount of entry "${name}"`, byteCount, maxByteCount);
       const bytes = await readEntryData(reader, entry, yieldControl);
       const actualCrc32 = await computeCrc32(bytes, yieldControl);
       if (actualCrc32 !== crc32) {

@@ -1,14 +1,11 @@
-import partition from 'lodash/partition';
-import uniqBy from 'lodash/uniqBy';
-
 import { LimitExceededError, UnreadableFileError } from '@domain/errors/errors';
+import { UNTITLED_RECIPE } from '@domain/recipe-text/content/assemble-recipe-content';
 import { buildRecipeContent } from '@domain/recipe-text/content/build-recipe-content';
-import { FIELD_LABELS } from '@domain/recipe-text/content/field-labels';
 import type { RawRecipe } from '@domain/recipe-text/content/raw-recipe';
+import { selectTagNames } from '@domain/recipe-text/content/select-tag-names';
 import { assertTextSize } from '@domain/recipe-text/text-limits';
 import type { RecipeContent } from '@domain/recipes/recipe-content';
 import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
-import { getTagKey } from '@domain/tags/tag';
 import { cleanLine, truncateText } from '@domain/text/clean-text';
 import type { ForeignLibrary, ForeignRecipe, SkippedRecipe } from '@domain/transfer/foreign-recipe';
 
@@ -20,8 +17,6 @@ export interface ForeignFields extends RawRecipe {
   /** The cover first. Null stands for an image that is missing or damaged. */
   readonly images: readonly (Uint8Array | null)[];
 }
-
-const UNTITLED_RECIPE = 'Untitled recipe';
 
 /** Refuses lists that cannot fit in a recipe before they are parsed, which is the slow part. */
 function assertListSize({ ingredientLines = [], stepLines = [] }: RawRecipe): void {
@@ -38,11 +33,8 @@ function hasBody({ ingredientSections, stepSections, description, notes, source 
 
 function buildForeignRecipe(fields: ForeignFields): ForeignRecipe {
   assertListSize(fields);
-  const [tagNames, longTagNames] = partition(
-    uniqBy(fields.tagNames.map(cleanLine), getTagKey).filter((name) => name !== ''),
-    (name) => name.length <= RECIPE_LIMITS.tagNameLength,
-  );
-  const extraFields = [...(fields.extraFields ?? []), { label: FIELD_LABELS.tags, text: longTagNames.join(', ') }];
+  const { tagNames, overflowField } = selectTagNames(fields.tagNames);
+  const extraFields = [...(fields.extraFields ?? []), overflowField];
   const images = fields.images.filter((image) => image !== null);
   return {
     kind: 'recipe',

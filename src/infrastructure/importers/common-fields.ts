@@ -1,7 +1,5 @@
 import { FIELD_LABELS } from '@domain/recipe-text/content/field-labels';
-import type { RawRecipe } from '@domain/recipe-text/content/raw-recipe';
-
-export type ExtraField = NonNullable<RawRecipe['extraFields']>[number];
+import type { ExtraField } from '@domain/recipe-text/content/raw-recipe';
 
 /** The names under which values without a field of their own are written into a recipe's notes. */
 export const NOTE_LABELS = {

@@ -1,5 +1,4 @@
 import type { ForeignLibrary } from '@domain/transfer/foreign-recipe';
-import { assertWithinLimit } from '@domain/transfer/transfer-limits';
 import type { ZipArchive } from '@infrastructure/archive/zip-reader';
 
 import { readRecipeKeeperArchive, readRecipeKeeperPage } from './html/read-recipe-keeper';
@@ -30,10 +29,9 @@ export async function readForeignArchive(archive: ZipArchive): Promise<ForeignLi
 
 /**
  * Returns the recipes of a file that is not a ZIP, or null if `bytes` is in no known format.
- * Throws `LimitExceededError` if the document exceeds `documentByteCount`, before or after decompression.
+ * Throws `LimitExceededError` if a gzipped document expands beyond `documentByteCount`.
  */
 export function readForeignDocument(bytes: Uint8Array): ForeignLibrary | null {
-  assertWithinLimit('documentByteCount', bytes.length);
   if (isGzip(bytes)) return readJsonDocument(parseJsonBytes(bytes));
 
   const text = decodeUtf8(bytes);

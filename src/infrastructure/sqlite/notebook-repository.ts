@@ -4,8 +4,8 @@ import uniq from 'lodash/uniq';
 import type { Recipe } from '@domain/recipes/recipe';
 import { getTagKey, type Tag } from '@domain/tags/tag';
 import type { NotebookImport, NotebookRepository, NotebookSnapshot } from '@domain/transfer/notebook-repository';
-import { assertWithinLimit } from '@domain/transfer/transfer-limits';
-import type { ProgressReporter } from '@domain/transfer/transfer-task';
+import { assertTransferLimit } from '@domain/transfer/transfer-limits';
+import { BATCH_RECIPE_COUNT, type ProgressReporter } from '@domain/transfer/transfer-task';
 
 import type { Database } from './database';
 import { readRecipes } from './read-recipes';
@@ -13,9 +13,6 @@ import { insertShoppingItems, readShoppingItems } from './shopping-repository';
 import type { SqlConnection } from './sql-connection';
 import { insertMissingTags, readTags } from './tag-repository';
 import { insertRecipes } from './write-recipes';
-
-/** Small enough that the interface draws between batches, and large enough that the statements are few. */
-const BATCH_RECIPE_COUNT = 100;
 
 /** Children come before their parents, because a cascade deletes row by row. Cascades cover the small tables. */
 const DELETE_NOTEBOOK_SCRIPT = `
@@ -45,8 +42,8 @@ async function assertNotebookWithinLimits(connection: SqlConnection): Promise<vo
   const [counts] = await connection.queryRows<{ recipeCount: number; tagCount: number }>(
     'SELECT (SELECT COUNT(*) FROM recipes) AS recipeCount, (SELECT COUNT(*) FROM tags) AS tagCount',
   );
-  assertWithinLimit('recipeCount', counts?.recipeCount ?? 0);
-  assertWithinLimit('tagCount', counts?.tagCount ?? 0);
+  assertTransferLimit('recipeCount', counts?.recipeCount ?? 0);
+  assertTransferLimit('tagCount', counts?.tagCount ?? 0);
 }
 
 /** Returns the file names of the deleted photos. */

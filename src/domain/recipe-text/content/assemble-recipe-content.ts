@@ -1,5 +1,7 @@
+import compact from 'lodash/compact';
+
 import type { RecipeContent } from '@domain/recipes/recipe-content';
-import { cleanLine, cleanText, convertEmptyToNull } from '@domain/text/clean-text';
+import { cleanLine, cleanOptionalLine, cleanOptionalText, cleanText } from '@domain/text/clean-text';
 
 import { formatLabelledText } from './field-labels';
 import { fitToLimits } from './fit-to-limits';
@@ -10,7 +12,7 @@ import type { RawRecipe } from './raw-recipe';
 export type RawFields = Omit<RawRecipe, 'ingredientLines' | 'stepLines'>;
 type RecipeLists = Pick<RecipeContent, 'ingredientSections' | 'stepSections'>;
 
-const UNTITLED_RECIPE = 'Untitled recipe';
+export const UNTITLED_RECIPE = 'Untitled recipe';
 const MAX_TITLE_INGREDIENT_LENGTH = 30;
 
 /** Names a recipe after its first ingredients, so that several without a title can be told apart. */
@@ -35,9 +37,9 @@ export function assembleRecipeContent(fields: RawFields, lists: RecipeLists): Re
   const noteParagraphs = [cleanText(fields.notes ?? ''), noteLines.join('\n'), ...formatExtraFields(fields)];
   return fitToLimits({
     title: cleanLine(fields.title ?? '') || createFallbackTitle(lists),
-    description: convertEmptyToNull(cleanText(fields.description ?? '')),
-    source: convertEmptyToNull(cleanLine(fields.source ?? '')),
-    notes: noteParagraphs.filter((paragraph) => paragraph !== '').join('\n\n'),
+    description: cleanOptionalText(fields.description),
+    source: cleanOptionalLine(fields.source),
+    notes: compact(noteParagraphs).join('\n\n'),
     ...times,
     ...parseYield(fields.yieldText ?? ''),
     ...lists,

@@ -1,7 +1,7 @@
 import { formatIngredientLine } from '@domain/ingredients/format-ingredient';
 import type { IngredientContent } from '@domain/ingredients/ingredient';
 import type { RecipeContent } from '@domain/recipes/recipe-content';
-import { cleanLine, convertEmptyToNull } from '@domain/text/clean-text';
+import { cleanLine, cleanOptionalLine } from '@domain/text/clean-text';
 
 import { joinLines } from '../lines/join-lines';
 import { createHeadingLine, createTextLine, parseTextLines, type TextLine } from '../lines/text-line';
@@ -20,9 +20,9 @@ function cleanIngredient(ingredient: IngredientContent): IngredientContent {
   return {
     quantity,
     quantityMax: quantityMax === quantity ? null : quantityMax,
-    unit: convertEmptyToNull(cleanLine(ingredient.unit ?? '')),
+    unit: cleanOptionalLine(ingredient.unit),
     name: cleanLine(ingredient.name),
-    note: convertEmptyToNull(cleanLine(ingredient.note ?? '')),
+    note: cleanOptionalLine(ingredient.note),
   };
 }
 

@@ -1,6 +1,8 @@
-import { LimitExceededError } from '@domain/errors/errors';
+import compact from 'lodash/compact';
+
+import { assertAtMost } from '@domain/errors/limit-assertions';
 import { formatIngredientLine } from '@domain/ingredients/format-ingredient';
-import type { IngredientContent } from '@domain/ingredients/ingredient';
+import { createUnparsedIngredient, type IngredientContent } from '@domain/ingredients/ingredient';
 import type { RecipeContent, StepContent } from '@domain/recipes/recipe-content';
 import { isInRange, RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 import { convertEmptyToNull, truncateText } from '@domain/text/clean-text';
@@ -38,11 +40,6 @@ function hasValidQuantity({ quantity, quantityMax }: IngredientContent): boolean
   if (quantity === null) return quantityMax === null;
   if (!isInRange(quantity, RECIPE_LIMITS.quantity)) return false;
   return quantityMax === null || (quantityMax > quantity && isInRange(quantityMax, RECIPE_LIMITS.quantity));
-}
-
-/** Returns an ingredient that shows `line` as it is and does not scale. */
-function createUnparsedIngredient(line: string): IngredientContent {
-  return { quantity: null, quantityMax: null, unit: null, name: line, note: null };
 }
 
 function fitIngredient(ingredient: IngredientContent, overflow: Overflow): IngredientContent {
@@ -88,10 +85,8 @@ function fitSections<Row>(
 }
 
 function joinNotes(paragraphs: readonly string[]): string | null {
-  const notes = paragraphs.filter((paragraph) => paragraph !== '').join('\n\n');
-  if (notes.length > RECIPE_LIMITS.notesLength) {
-    throw new LimitExceededError(`notes length ${notes.length} exceeds the limit of ${RECIPE_LIMITS.notesLength}`);
-  }
+  const notes = compact(paragraphs).join('\n\n');
+  assertAtMost('Notes length', notes.length, RECIPE_LIMITS.notesLength);
   return convertEmptyToNull(notes);
 }
 

@@ -1,15 +1,14 @@
 import once from 'lodash/once';
 
+import { DOZEN } from '@domain/quantities/number-words';
 import { parseUnitCount, UNIT_COUNT_PATTERN } from '@domain/quantities/unit-count';
 import { findUnit } from '@domain/quantities/units';
-import type { RecipeContent } from '@domain/recipes/recipe-content';
+import { createServingFields, type RecipeYield } from '@domain/recipes/recipe-content';
 import { isInRange, RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 import { cleanLine } from '@domain/text/clean-text';
 import { createWordSet } from '@domain/text/word-lists';
 
 import { listWords, removeParentheses } from '../lines/text-features';
-
-type RecipeYield = Pick<RecipeContent, 'servings' | 'hasServingCount' | 'yieldText'>;
 
 const LEADING_UNIT = new RegExp(String.raw`^[ -]?(\p{L}+|["”])`, 'u');
 const LEADING_WORDS = new RegExp(String.raw`^[\p{L} ]*`, 'u');
@@ -34,8 +33,6 @@ const OTHER_MEASURE_WORDS = createWordSet('inch inches cm mm calories kcal minut
 
 /** What is shared between people, so that its number says nothing about theirs. */
 const SHARED_ITEM_WORDS = createWordSet('loaf loaves jar jars bottle bottles batch batches tray trays tin tins');
-
-const DOZEN = 12;
 
 const getCountExpression = once(
   () =>
@@ -88,5 +85,5 @@ export function parseYield(text: string): RecipeYield {
   const hasOnlyLabels = listWords(line).every((word) => SERVING_WORDS.has(word) || FILLER_WORDS.has(word));
   const numbers = line.match(/\d+(?:\.\d+)?|[¼-¾+]/g) ?? [];
   const isRedundant = hasOnlyLabels && numbers.every((number) => Number(number) === (servingCount ?? 0));
-  return { servings: servingCount ?? 1, hasServingCount: servingCount !== null, yieldText: isRedundant ? null : line };
+  return { ...createServingFields(servingCount), yieldText: isRedundant ? null : line };
 }

@@ -5,6 +5,12 @@ export interface HeadingLine {
   readonly heading: string;
 }
 
+/** A value that has no field in a recipe, such as nutrition or a rating. It goes to the notes. */
+export interface ExtraField {
+  readonly label: string;
+  readonly text: string;
+}
+
 /**
  * A recipe as another app or a web page holds it: free text of any length, with any field missing.
  * A string line may still turn out to be a heading ("Sauce:"), or carry a bullet or a number.
@@ -21,6 +27,5 @@ export interface RawRecipe {
   readonly totalTime?: string;
   readonly ingredientLines?: readonly (string | HeadingLine | IngredientContent)[];
   readonly stepLines?: readonly (string | HeadingLine)[];
-  /** Values that have no field in a recipe, such as nutrition or a rating. They go to the notes. */
-  readonly extraFields?: readonly { readonly label: string; readonly text: string }[];
+  readonly extraFields?: readonly ExtraField[];
 }

@@ -4,7 +4,8 @@ import uniqBy from 'lodash/uniqBy';
 
 import { isInstruction } from '../lines/is-instruction';
 import { joinWrappedSentences } from '../lines/join-lines';
-import { countWords, endsSentence, getMatchRatio, removeParentheses, startsWithQuantity } from '../lines/text-features';
+import { hasListMarkers } from '../lines/list-style';
+import { countWords, endsSentence, removeParentheses, startsWithQuantity } from '../lines/text-features';
 import { isListItem, type TextLine } from '../lines/text-line';
 import { markNumberSequence } from '../sections/step-numbers';
 import type { LinesByPart } from './assign-parts';
@@ -68,10 +69,10 @@ function partitionPhotoCredits(lines: readonly TextLine[]): [TextLine[], TextLin
 
 /** Moves to the notes the sentences among the ingredients, photo credits, and the tips and greetings after the steps. */
 export function moveRemarksToNotes(linesByPart: LinesByPart): LinesByPart {
-  const hasBullets = getMatchRatio(linesByPart.ingredients, isListItem) >= 0.5;
+  const hasMarkers = hasListMarkers(linesByPart.ingredients);
   const [ingredientRemarks, ingredients] = partition(
     linesByPart.ingredients,
-    (line) => isRemark(line) || (hasBullets && isUnlistedSentence(line)),
+    (line) => isRemark(line) || (hasMarkers && isUnlistedSentence(line)),
   );
   const [photoCredits, uncreditedLines] = partitionPhotoCredits(linesByPart.steps);
   const stepLines = joinWrappedSentences(markNumberSequence(uncreditedLines));

@@ -1,7 +1,8 @@
-import { readAmount } from '@domain/quantities/read-amount';
+import { isBareAmount } from '@domain/quantities/read-amount';
 import { findUnit } from '@domain/quantities/units';
 
-import { endsSentence, getMatchRatio, listWords, startsWithLowerCase, startsWithQuantity } from './text-features';
+import { hasListMarkers } from './list-style';
+import { endsSentence, listWords, startsWithLowerCase, startsWithQuantity } from './text-features';
 import { isListItem, type TextLine } from './text-line';
 import { COOKING_VERBS } from './vocabulary';
 
@@ -76,16 +77,12 @@ export function joinWrappedSentences(lines: readonly TextLine[]): TextLine[] {
   );
 }
 
-function isBareAmount(text: string): boolean {
-  return readAmount(text, 0)?.end === text.length;
-}
-
 /**
  * Joins the lines of one ingredient: the cells of a copied table, such as "1", "pound" and "beef", and hard-wrapped
  * text. Without bullets or numbers, only an unfinished preparation shows that an item is wrapped.
  */
 export function joinWrappedIngredients(lines: readonly TextLine[]): TextLine[] {
-  const hasMarkers = getMatchRatio(lines, isListItem) >= 0.5;
+  const hasMarkers = hasListMarkers(lines);
   // One bare amount may be an ingredient, such as "4 cloves".
   const hasAmountCells = lines.filter((line) => isBareAmount(line.text)).length > 1;
   return joinLines(lines, ' ', (line, firstLine, index) => {

@@ -1,4 +1,11 @@
 import {
+  hasListMarkers,
+  isEmphasisedList,
+  isUpperCaseList,
+  MAX_HEADING_LENGTH,
+  MAX_HEADING_WORD_COUNT,
+} from '../lines/list-style';
+import {
   countWords,
   endsSentence,
   getMatchRatio,
@@ -12,9 +19,8 @@ import {
 import { isListItem, type TextLine } from '../lines/text-line';
 import { COMPONENT_NOUNS, SECTION_NOUNS, UNMEASURED_INGREDIENT_WORDS } from '../lines/vocabulary';
 
-const MAX_HEADING_LENGTH = 100;
-const MAX_HEADING_WORD_COUNT = 8;
 const MAX_PART_NAME_WORD_COUNT = 4;
+const MIN_MEASURED_LINE_RATIO = 0.7;
 
 /** Shorter words in upper case are abbreviations or conjunctions, such as "MSG" and "OR". */
 const MIN_UPPER_CASE_HEADING_LENGTH = 4;
@@ -22,7 +28,6 @@ const MIN_UPPER_CASE_HEADING_LENGTH = 4;
 const PURPOSE_PHRASE = /^(?:for|to(?! taste)|f[üu]r|pour l[aes']s?|para|per (?:il|la|lo|le|i)|voor)\b[^,:.]*$/i;
 const CAPITALISED_WORDS = new RegExp(String.raw`^\p{Lu}[\p{L} ]+$`, 'u');
 
-/** A style marks a heading only where the rest of the list does not share it. */
 interface ListStyle {
   readonly isUpperCase: boolean;
   readonly isEmphasised: boolean;
@@ -54,13 +59,13 @@ function getListStyle(lines: readonly TextLine[]): ListStyle {
   const partNameFlags = lines.map((line, index) => isPartName(line, lines[index + 1]));
   const otherLines = lines.filter((_line, index) => !partNameFlags[index]);
   return {
-    isUpperCase: getMatchRatio(lines, (line) => isUpperCase(line.text)) > 0.7,
-    isEmphasised: getMatchRatio(lines, (line) => line.isEmphasised) > 0.7,
-    hasMarkers: getMatchRatio(lines, isListItem) >= 0.5,
+    isUpperCase: isUpperCaseList(lines),
+    isEmphasised: isEmphasisedList(lines),
+    hasMarkers: hasListMarkers(lines),
     hasPartNames:
       partNameFlags[0] === true &&
       partNameFlags.includes(true, 1) &&
-      getMatchRatio(otherLines, (line) => startsWithQuantity(line.text)) >= 0.7,
+      getMatchRatio(otherLines, (line) => startsWithQuantity(line.text)) >= MIN_MEASURED_LINE_RATIO,
   };
 }
 

@@ -2,9 +2,15 @@ import { createWordSet } from '@domain/text/word-lists';
 
 import { isInstruction } from '../lines/is-instruction';
 import {
+  hasListMarkers,
+  isSentenceList,
+  isUpperCaseList,
+  MAX_HEADING_LENGTH,
+  MAX_HEADING_WORD_COUNT,
+} from '../lines/list-style';
+import {
   countWords,
   endsSentence,
-  getMatchRatio,
   hasSeveralSentences,
   isTitleCase,
   isUpperCase,
@@ -16,8 +22,6 @@ import { isListItem, type TextLine } from '../lines/text-line';
 import { COMPONENT_NOUNS, COOKING_VERBS, SECTION_NOUNS } from '../lines/vocabulary';
 import { isPurposePhrase } from './ingredient-headings';
 
-const MAX_HEADING_LENGTH = 100;
-const MAX_HEADING_WORD_COUNT = 8;
 const MAX_PLAIN_HEADING_WORD_COUNT = 6;
 
 /** Verbs that name a whole stage of the work, as in "Make the stock". */
@@ -31,7 +35,6 @@ const PACKET_REFERENCE = /\b(?:pack(?:et|age)?|box|per|follow|see)\b/i;
 /** The end of an instruction that introduces a list, as in "Add the following:". */
 const LIST_INTRODUCTION = /\b(?:following|follows|this|these|below|either|with)(?: \w+)?:$/i;
 
-/** A style marks a heading only where the rest of the list does not share it. */
 interface ListStyle {
   readonly isUpperCase: boolean;
   readonly hasMarkers: boolean;
@@ -72,9 +75,9 @@ function isHeading(line: TextLine, nextLine: TextLine | undefined, style: ListSt
 /** Returns the lines of a step list, with the `heading` marker on each line that names a section. */
 export function markStepHeadings(lines: readonly TextLine[]): TextLine[] {
   const style: ListStyle = {
-    isUpperCase: getMatchRatio(lines, (line) => isUpperCase(line.text)) > 0.7,
-    hasMarkers: getMatchRatio(lines, isListItem) >= 0.5,
-    hasFullStops: getMatchRatio(lines, (line) => endsSentence(line.text)) >= 0.5,
+    isUpperCase: isUpperCaseList(lines),
+    hasMarkers: hasListMarkers(lines),
+    hasFullStops: isSentenceList(lines),
   };
   return lines.map((line, index) => (isHeading(line, lines[index + 1], style) ? { ...line, marker: 'heading' } : line));
 }

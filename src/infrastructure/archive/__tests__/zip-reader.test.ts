@@ -7,7 +7,9 @@ import { buildPhotoBytes, buildZip, createMemoryReader, setCentralField } from '
 import { openZipArchive } from '../zip-reader';
 import { createZipWriter } from '../zip-writer';
 
-async function readOnlyEntry(zip: Uint8Array, yieldControl = async () => {}) {
+async function skipYield() {}
+
+async function readOnlyEntry(zip: Uint8Array, yieldControl = skipYield) {
   const { entries, readEntry } = await openZipArchive(createMemoryReader(zip), yieldControl);
   return Buffer.from(await readEntry(entries[0]!, TRANSFER_LIMITS.photoByteCount));
 }
@@ -46,7 +48,7 @@ it.each(['STORE', 'DEFLATE'] as const)('reads a large %s entry of an archive wit
 });
 
 it('reads the ZIP64 directory that the writer uses above 65,535 entries', async () => {
-  const { entries } = await openZipArchive(createMemoryReader(await writeEmptyEntries(65_536)));
+  const { entries } = await openZipArchive(createMemoryReader(await writeEmptyEntries(65_536)), skipYield);
 
   expect([entries.length, entries.at(-1)?.name]).toEqual([65_536, '65535']);
 });
@@ -82,7 +84,7 @@ it.each([
 it('refuses an archive whose declared sizes exceed the expansion limit', async () => {
   const zip = setCentralField(await buildZip({ entry: 'text' }), 'entry', 'byteCount', 3 * 2 ** 30);
 
-  await expect(openZipArchive(createMemoryReader(zip))).rejects.toThrow(LimitExceededError);
+  await expect(openZipArchive(createMemoryReader(zip), skipYield)).rejects.toThrow(LimitExceededError);
 });
 
 it.each([
@@ -92,6 +94,6 @@ it.each([
   const reader = createMemoryReader(buildZip64Ending(entryCount, byteCount));
   const readBytes = jest.fn(reader.readBytes);
 
-  await expect(openZipArchive({ ...reader, readBytes })).rejects.toThrow(`${limitName} is`);
+  await expect(openZipArchive({ ...reader, readBytes }, skipYield)).rejects.toThrow(`${limitName} is`);
   expect(Math.max(...readBytes.mock.calls.map(([, length]) => length))).toBeLessThan(100_000);
 });

@@ -1,6 +1,7 @@
 import { formatIngredientLine } from '@domain/ingredients/format-ingredient';
 import type { ForeignRecipe } from '@domain/transfer/foreign-recipe';
 import { openZipArchive } from '@infrastructure/archive/zip-reader';
+import { createMemoryReader } from '@test/builders/archive-builders';
 import { buildForeignZip, encodeText } from '@test/builders/foreign-file-builders';
 
 import { readForeignArchive, readForeignDocument } from '../read-foreign-file';
@@ -9,14 +10,7 @@ import { readForeignArchive, readForeignDocument } from '../read-foreign-file';
 type TestFile = string | Uint8Array | Record<string, string | Uint8Array>;
 
 export function openArchive(bytes: Uint8Array) {
-  return openZipArchive(
-    {
-      byteCount: bytes.length,
-      readBytes: async (offset, length) => bytes.slice(offset, offset + length),
-      close: async () => {},
-    },
-    async () => {},
-  );
+  return openZipArchive(createMemoryReader(bytes), async () => {});
 }
 
 export async function openLibrary(file: TestFile) {

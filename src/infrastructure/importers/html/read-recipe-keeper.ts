@@ -6,7 +6,7 @@ import { assertTextSize } from '@domain/recipe-text/text-limits';
 import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 import { cleanLine } from '@domain/text/clean-text';
 import type { ForeignLibrary } from '@domain/transfer/foreign-recipe';
-import { assertWithinLimit, TRANSFER_LIMITS } from '@domain/transfer/transfer-limits';
+import { assertTransferLimit, TRANSFER_LIMITS } from '@domain/transfer/transfer-limits';
 import type { ZipArchive } from '@infrastructure/archive/zip-reader';
 
 import { createArchiveImages, getFileName, sampleEntries } from '../archive-entries';
@@ -83,7 +83,7 @@ async function readFields(html: string, readImage: ImageReader): Promise<Foreign
 export function readRecipeKeeperPage(html: string, readImage: ImageReader = async () => null): ForeignLibrary | null {
   if (!SIGNATURE.test(html)) return null;
   const offsets = Array.from(html.matchAll(RECIPE_START), (match) => match.index);
-  assertWithinLimit('recipeCount', offsets.length);
+  assertTransferLimit('recipeCount', offsets.length);
   if (offsets.length === 0) return null;
   return offsets.map((offset, index) =>
     createRecipeRead(() => readFields(html.slice(offset, offsets[index + 1]), readImage)),

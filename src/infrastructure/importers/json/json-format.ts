@@ -1,7 +1,4 @@
-import * as v from '@badrap/valita';
-
-import { UnreadableFileError } from '@domain/errors/errors';
-import { validateValue } from '@infrastructure/validation/schemas';
+import type * as v from '@badrap/valita';
 
 import type { ForeignFields } from '../build-foreign-recipe';
 
@@ -12,10 +9,4 @@ export interface JsonFormat {
   readonly signatures: readonly v.Type[];
   /** Throws `UnreadableFileError` if `json` does not fit the format, and `LimitExceededError` if a text is too long. */
   readonly readFields: (json: unknown) => ForeignFields;
-}
-
-export function parseRecord<Output>(schema: v.Type<Output>, json: unknown): Output {
-  const result = validateValue(schema, json);
-  if (!result.ok) throw new UnreadableFileError(result.message);
-  return result.value;
 }

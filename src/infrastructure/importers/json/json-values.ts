@@ -1,4 +1,4 @@
-import { LimitExceededError } from '@domain/errors/errors';
+import { assertAtMost } from '@domain/errors/limit-assertions';
 
 export type JsonObject = Readonly<Record<string, unknown>>;
 
@@ -15,8 +15,6 @@ export function isJsonObject(value: unknown): value is JsonObject {
  */
 export function listValues(property: unknown): unknown[] {
   const values = [property].flat(MAX_ARRAY_DEPTH);
-  if (values.length > MAX_VALUE_COUNT) {
-    throw new LimitExceededError(`The property has ${values.length} values, expected at most ${MAX_VALUE_COUNT}`);
-  }
+  assertAtMost('Property value count', values.length, MAX_VALUE_COUNT);
   return values.filter((value) => value !== undefined && value !== null && value !== '');
 }

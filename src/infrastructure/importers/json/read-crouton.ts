@@ -6,6 +6,7 @@ import { parseIngredientLine } from '@domain/ingredients/parse-ingredient-line';
 import type { HeadingLine } from '@domain/recipe-text/content/raw-recipe';
 import { assertTextSize } from '@domain/recipe-text/text-limits';
 import { cleanLine } from '@domain/text/clean-text';
+import { parseRecord } from '@infrastructure/validation/parse-record';
 import { allowNull } from '@infrastructure/validation/schemas';
 
 import type { ForeignFields } from '../build-foreign-recipe';
@@ -19,7 +20,7 @@ import {
   numberSchema,
   textSchema,
 } from './field-schemas';
-import { type JsonFormat, parseRecord } from './json-format';
+import type { JsonFormat } from './json-format';
 import { isJsonObject } from './json-values';
 
 /** Any other quantity type, such as CUP or PINCH, is the unit's name in upper case. */
@@ -78,7 +79,7 @@ function convertIngredient(row: v.Infer<typeof ingredientSchema>): string | Head
 }
 
 function readFields(json: unknown): ForeignFields {
-  const recipe = parseRecord(recipeSchema, json);
+  const recipe = parseRecord(recipeSchema, json, 'Crouton recipe');
   assertTextSize(recipe.ingredients.map(({ ingredient }) => ingredient.name).join('\n'));
   return {
     title: recipe.name,

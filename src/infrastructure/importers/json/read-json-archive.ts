@@ -2,7 +2,7 @@ import partition from 'lodash/partition';
 
 import { UnreadableFileError } from '@domain/errors/errors';
 import type { ForeignLibrary, ForeignRecipe, SkippedRecipe } from '@domain/transfer/foreign-recipe';
-import { assertWithinLimit, TRANSFER_LIMITS } from '@domain/transfer/transfer-limits';
+import { assertTransferLimit, TRANSFER_LIMITS } from '@domain/transfer/transfer-limits';
 import type { ZipArchive, ZipEntry } from '@infrastructure/archive/zip-reader';
 
 import {
@@ -75,7 +75,7 @@ async function readEntryRecipes(
 export async function readJsonArchive(archive: ZipArchive): Promise<ForeignLibrary | null> {
   const entries = archive.entries.filter(({ name }) => !NON_JSON_ENTRY_NAME.test(name));
   const [namedEntries, otherEntries] = partition(entries, hasRecipeFileName);
-  assertWithinLimit('recipeCount', namedEntries.length);
+  assertTransferLimit('recipeCount', namedEntries.length);
   if (namedEntries.length > 0 && namedEntries.every(({ isEncrypted }) => isEncrypted)) {
     throw new UnreadableFileError(`All ${namedEntries.length} recipe entries are encrypted`, { reason: 'encrypted' });
   }

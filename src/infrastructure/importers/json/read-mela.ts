@@ -1,10 +1,13 @@
 import * as v from '@badrap/valita';
 
+import { MILLISECONDS_PER_SECOND } from '@domain/durations/time-units';
+import { parseRecord } from '@infrastructure/validation/parse-record';
+
 import type { ForeignFields } from '../build-foreign-recipe';
 import { formatTimestamp, NOTE_LABELS } from '../common-fields';
 import { decodeImages } from '../decode-image';
 import { createListSchema, flagSchema, linesSchema, markdownSchema, numberSchema, textSchema } from './field-schemas';
-import { type JsonFormat, parseRecord } from './json-format';
+import type { JsonFormat } from './json-format';
 
 /** Apple's reference date, from which `date` counts seconds. */
 const REFERENCE_DATE_MS = Date.UTC(2001, 0, 1);
@@ -31,7 +34,7 @@ const recipeSchema = v.object({
 });
 
 function readFields(json: unknown): ForeignFields {
-  const recipe = parseRecord(recipeSchema, json);
+  const recipe = parseRecord(recipeSchema, json, 'Mela recipe');
   return {
     title: recipe.title,
     description: recipe.text,
@@ -46,7 +49,7 @@ function readFields(json: unknown): ForeignFields {
     extraFields: [{ label: NOTE_LABELS.nutrition, text: recipe.nutrition }],
     isFavourite: recipe.favorite,
     tagNames: recipe.wantToCook ? [...recipe.categories, WANT_TO_COOK_TAG_NAME] : recipe.categories,
-    createdAt: recipe.date > 0 ? formatTimestamp(REFERENCE_DATE_MS + recipe.date * 1000) : null,
+    createdAt: recipe.date > 0 ? formatTimestamp(REFERENCE_DATE_MS + recipe.date * MILLISECONDS_PER_SECOND) : null,
     images: decodeImages(recipe.images),
   };
 }

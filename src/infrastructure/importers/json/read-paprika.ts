@@ -1,12 +1,13 @@
 import * as v from '@badrap/valita';
 
+import { parseRecord } from '@infrastructure/validation/parse-record';
 import { addFallback } from '@infrastructure/validation/schemas';
 
 import type { ForeignFields } from '../build-foreign-recipe';
 import { createRatingField, createSourceNameField, NOTE_LABELS, parseTimestamp } from '../common-fields';
 import { decodeImage, decodeImages } from '../decode-image';
 import { createListSchema, flagSchema, linesSchema, markdownSchema, numberSchema, textSchema } from './field-schemas';
-import { type JsonFormat, parseRecord } from './json-format';
+import type { JsonFormat } from './json-format';
 
 const photoSchema = addFallback(v.object({ filename: textSchema, data: textSchema }), { filename: '', data: '' });
 
@@ -46,7 +47,7 @@ function readImages({ photos, photo_data, photo_large }: v.Infer<typeof recipeSc
 }
 
 function readFields(json: unknown): ForeignFields {
-  const recipe = parseRecord(recipeSchema, json);
+  const recipe = parseRecord(recipeSchema, json, 'Paprika recipe');
   return {
     title: recipe.name,
     description: recipe.description,

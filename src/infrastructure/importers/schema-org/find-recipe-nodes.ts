@@ -1,6 +1,6 @@
 import mapValues from 'lodash/mapValues';
 
-import { assertWithinLimit } from '@domain/transfer/transfer-limits';
+import { assertTransferLimit } from '@domain/transfer/transfer-limits';
 
 import { isJsonObject, type JsonObject } from '../json/json-values';
 import { hasType } from './read-values';
@@ -46,6 +46,6 @@ export function findRecipeNodes(json: unknown): JsonObject[] {
   }
 
   visitValue(json, 0, false);
-  assertWithinLimit('recipeCount', recipeNodes.length);
+  assertTransferLimit('recipeCount', recipeNodes.length);
   return recipeNodes.map((node) => mapValues(node, resolveReferences));
 }

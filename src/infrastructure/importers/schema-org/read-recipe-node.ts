@@ -4,9 +4,10 @@ import upperFirst from 'lodash/upperFirst';
 
 import { formatDurationText } from '@domain/durations/duration-text';
 import { parseDurationField } from '@domain/durations/parse-duration';
+import type { ExtraField } from '@domain/recipe-text/content/raw-recipe';
 
 import type { ForeignFields } from '../build-foreign-recipe';
-import { createRatingField, type ExtraField, NOTE_LABELS } from '../common-fields';
+import { createRatingField, NOTE_LABELS } from '../common-fields';
 import { decodeImage, isDataUri } from '../decode-image';
 import { isJsonObject, type JsonObject, listValues } from '../json/json-values';
 import { readIngredientLines, readStepLines } from './read-lists';

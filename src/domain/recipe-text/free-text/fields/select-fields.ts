@@ -1,12 +1,8 @@
 import capitalize from 'lodash/capitalize';
 import partition from 'lodash/partition';
-import uniqBy from 'lodash/uniqBy';
 
 import type { RawFields } from '@domain/recipe-text/content/assemble-recipe-content';
-import { FIELD_LABELS } from '@domain/recipe-text/content/field-labels';
-import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
-import { getTagKey } from '@domain/tags/tag';
-import { cleanLine } from '@domain/text/clean-text';
+import { selectTagNames } from '@domain/recipe-text/content/select-tag-names';
 
 import { type Field, parseField } from './field-lines';
 import type { FieldName } from './field-patterns';
@@ -29,11 +25,6 @@ function findTitleYield(title: string): Field | undefined {
   return field?.name === 'servings' || field?.name === 'yield' ? field : undefined;
 }
 
-function listTagNames(fields: readonly Field[]): string[] {
-  const names = fields.flatMap(({ value }) => value.split(/[,;#]/)).map(cleanLine);
-  return uniqBy(names, getTagKey).filter((name) => name !== '');
-}
-
 /**
  * Picks the first of `fields` for each value of a recipe. The others become extra fields, as written.
  * `titleLineText` is the title unless a field gives one, and has priority over an email's subject.
@@ -44,10 +35,7 @@ export function selectFields(
 ): { rawFields: RawFields; tagNames: string[] } {
   const filledFields = fields.filter(({ value }) => value !== '');
   const [tagFields, unusedFields] = partition(filledFields, ({ name }) => name === 'tags');
-  const [tagNames, longTagNames] = partition(
-    listTagNames(tagFields),
-    (name) => name.length <= RECIPE_LIMITS.tagNameLength,
-  );
+  const { tagNames, overflowField } = selectTagNames(tagFields.flatMap(({ value }) => value.split(/[,;#]/)));
 
   function takeField(name: FieldName): Field | undefined {
     const index = unusedFields.findIndex((field) => field.name === name);
@@ -64,9 +52,6 @@ export function selectFields(
     cookTime: takeField('cookTime')?.value,
     totalTime: takeField('totalTime')?.value,
   };
-  const extraFields = [
-    { label: '', text: unusedFields.map(({ text }) => text).join('\n') },
-    { label: FIELD_LABELS.tags, text: longTagNames.join(', ') },
-  ];
+  const extraFields = [{ label: '', text: unusedFields.map(({ text }) => text).join('\n') }, overflowField];
   return { rawFields: { ...selectedFields, extraFields }, tagNames };
 }
