@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { updateTargetPhotos } from '@domain/drafts/form-photos';
+import { appendTargetPhoto } from '@domain/drafts/form-photos';
 import { type DraftRepository, listFormPhotos, type RecipeDraft } from '@domain/drafts/recipe-draft';
 import { listFileNames } from '@domain/photos/photo';
 import type { PhotoPicker } from '@domain/photos/photo-ports';
@@ -34,7 +34,7 @@ export function createDraftStore(dependencies: Dependencies): DraftStore {
     if (pendingPhotoTarget === null) return;
     let recoveredForm = form;
     await addPickedImages(dependencies, await photoPicker.getPendingUris(), (photo) => {
-      recoveredForm = updateTargetPhotos(recoveredForm, pendingPhotoTarget, (photos) => [...photos, photo]);
+      recoveredForm = appendTargetPhoto(recoveredForm, pendingPhotoTarget, photo);
     });
     await draftRepository.saveDraft({ recipeId, form: recoveredForm, pendingPhotoTarget: null });
   }

@@ -3,7 +3,7 @@ import once from 'lodash/once';
 
 import type { RecipeService } from '@application/recipes/recipe-service';
 import type { AppLifecycle } from '@domain/device/system-services';
-import { getTargetPhotos, updateTargetPhotos } from '@domain/drafts/form-photos';
+import { appendTargetPhoto, getTargetPhotos } from '@domain/drafts/form-photos';
 import { convertFormToRecipe, hasFormChanged } from '@domain/drafts/form-to-recipe';
 import { type DraftRepository, listFormPhotos, type PhotoTarget, type RecipeForm } from '@domain/drafts/recipe-draft';
 import { convertRecipeToForm, createEmptyForm } from '@domain/drafts/recipe-to-form';
@@ -89,9 +89,7 @@ export async function openEditorSession(dependencies: Dependencies, recipeId: st
 
   function appendPhoto(target: PhotoTarget, photo: Photo): void {
     sessionPhotos.push(photo);
-    updateForm(() =>
-      updateTargetPhotos(form, target, (photos) => [...photos, photo].slice(0, RECIPE_LIMITS.photoCount)),
-    );
+    updateForm(() => appendTargetPhoto(form, target, photo));
   }
 
   function deleteUnusedPhotos(): Promise<void> {

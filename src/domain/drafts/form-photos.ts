@@ -1,4 +1,5 @@
 import type { Photo } from '@domain/photos/photo';
+import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 
 import { findRow, replaceRow } from './form-sections';
 import type { PhotoTarget, RecipeForm } from './recipe-draft';
@@ -18,4 +19,9 @@ export function updateTargetPhotos(
     ...form,
     stepSections: replaceRow(form.stepSections, stepId, (row) => [{ ...row, photos: update(row.photos) }]),
   };
+}
+
+/** Appends `photo` unless `target` is at the photo limit. A system picker may return more images than were requested. */
+export function appendTargetPhoto(form: RecipeForm, target: PhotoTarget, photo: Photo): RecipeForm {
+  return updateTargetPhotos(form, target, (photos) => [...photos, photo].slice(0, RECIPE_LIMITS.photoCount));
 }
