@@ -8,7 +8,8 @@ export function cleanText(text: string): string {
 
 /** Returns `text` as one trimmed line with single spaces. */
 export function cleanLine(text: string): string {
-  return cleanText(text.replace(/\s+/g, ' '));
+  // Spaces are collapsed again, because removing a control character can leave two together.
+  return text.replace(/\s+/g, ' ').replace(CONTROL_CHARACTER, '').replace(/ {2,}/g, ' ').trim();
 }
 
 export function convertEmptyToNull(text: string): string | null {

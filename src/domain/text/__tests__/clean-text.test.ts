@@ -14,6 +14,10 @@ describe('cleanLine', () => {
   it('collapses every kind of white space', () => {
     expect(cleanLine('\ufeff Tomato\u00a0\n soup ')).toBe('Tomato soup');
   });
+
+  it('leaves one space where a control character stood between two', () => {
+    expect(cleanLine('Tomato \u0007 soup')).toBe('Tomato soup');
+  });
 });
 
 describe('truncateText', () => {
