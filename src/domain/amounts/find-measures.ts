@@ -1,3 +1,4 @@
+import { NUMERAL_PATTERN } from '@domain/quantities/parse-number';
 import { matchAt, skipPattern, type TextSpan } from '@domain/text/scan-text';
 
 import { areEquivalent, getBaseAmount, getQuantityInUnit, isInSystem, type Measure } from './convert-measure';
@@ -9,8 +10,10 @@ export interface MeasureGroup extends TextSpan {
 }
 
 /** The first character of a number, or (group 1) a unit that may follow a number in words. */
-const MEASURE_ANCHOR =
-  /\.?[\d¼-¾⅐-⅞]| (cup|t(?:able|ea)spoon|tb?sp|pound|ounce|pint|quart|gallon|lit(?:re|er)|kilo|gram)s?\b/gi;
+const MEASURE_ANCHOR = new RegExp(
+  String.raw`\.?${NUMERAL_PATTERN}| (cup|t(?:able|ea)spoon|tb?sp|pound|ounce|pint|quart|gallon|lit(?:re|er)|kilo|gram)s?\b`,
+  'gi',
+);
 const NUMBER_REST = /[\d.,/⁄]*/y;
 
 const SUM_SEPARATOR = /^(?: | ?\+ ?|,? plus )$/i;

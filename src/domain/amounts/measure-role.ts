@@ -1,3 +1,4 @@
+import { NUMBER_WORD_PATTERN } from '@domain/quantities/number-words';
 import { NUMERAL_PATTERN } from '@domain/quantities/parse-number';
 import { readUnit } from '@domain/quantities/read-amount';
 import { buildWordPattern } from '@domain/text/word-lists';
@@ -28,10 +29,12 @@ const EQUIPMENT_BEFORE = new RegExp(
   `\\b(?:capacity(?: of)? |holds? |${EQUIPMENT} \\()(?:at least |about |around |approximately )?$`,
 );
 
+/** A hyphen between the number and its unit, as in "6-ounce" and "1/2-pound", makes a measure a size. */
+const HYPHENATED_SIZE = new RegExp(String.raw`^[^(/]*${NUMERAL_PATTERN}-[a-z]|/\d-[a-z]`, 'i');
 const PIECE_AFTER =
   /^\)? (?:portion|serving|increment|batch|patt(?:y|ie)|fillet|steak|round|mound|size|sized|big)e?s?\b/;
 /** "A 4 lb chicken", "two 6 oz fillets" and "2 x 400 g" give a size, but "a ½ cup of milk" does not. */
-const COUNT_BEFORE = /(?:\b(?:an?|one|two|three|four|six|eight)|\d ?[x×]) ?\(?$|\d \($/;
+const COUNT_BEFORE = new RegExp(String.raw`(?:\b(?:an?|${NUMBER_WORD_PATTERN})|\d ?[x×]) ?\(?$|\d \($`);
 const WHOLE_NUMBER_START = /^\d+(?![\d/⁄])/;
 
 /** "Each side" and "each addition" do not divide an amount between pieces. */
@@ -63,7 +66,7 @@ function isPortion(baseAmount: number, { before, after }: SentenceContext): bool
 
 function isPieceSize(measureText: string, { before, after }: SentenceContext): boolean {
   return (
-    /^[^(/]*[\d¼-¾]-[a-z]|\/\d-[a-z]/i.test(measureText.replace('-to-', ' ')) ||
+    HYPHENATED_SIZE.test(measureText.replace('-to-', ' ')) ||
     PIECE_AFTER.test(after) ||
     precedesCountUnit(after) ||
     (COUNT_BEFORE.test(before) && WHOLE_NUMBER_START.test(measureText) && !after.startsWith(' of '))

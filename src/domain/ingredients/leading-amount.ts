@@ -1,4 +1,5 @@
 import { convertLeadingNumberWords } from '@domain/quantities/number-words';
+import { FRACTION_CHARACTERS, NUMERAL_PATTERN } from '@domain/quantities/parse-number';
 import { type AmountMatch, readAmount, readUnit, type UnitMatch } from '@domain/quantities/read-amount';
 import { skipLength, skipMeasures } from '@domain/quantities/skip-measures';
 import { inflectUnit } from '@domain/quantities/units';
@@ -22,11 +23,14 @@ const NO_QUANTITY: QuantityRange = { quantity: null, quantityMax: null };
 const QUALIFIER =
   /^(?:(about|around|roughly|approx\.?|approximately|up to|at least|ca\.?|circa|etwa|environ)|(?:a )?(scant|generous|heaping|heaped)) |^~ ?/i;
 const ARTICLE = /^an? /i;
-const MIXED_NUMBER_WHOLE = /^\d+(?= \d+[/⁄]| [¼-¾⅐-⅞])/;
+const MIXED_NUMBER_WHOLE = new RegExp(String.raw`^\d+(?= \d+[/⁄]| [${FRACTION_CHARACTERS}])`);
 const RANGE_SEPARATOR = / ?[-–—] ?| to /iy;
 const MULTIPLIER = / ?(?:×|x(?=[ \d(]))/iy;
-const BRACKETED_SIZE = /\([^()\d¼-¾]{0,15}[\d¼-¾][^()]{0,40}\)/y;
-const SIZE_START = /[\d¼-¾(.]/y;
+const BRACKETED_SIZE = new RegExp(
+  String.raw`\([^()\d${FRACTION_CHARACTERS}]{0,15}${NUMERAL_PATTERN}[^()]{0,40}\)`,
+  'y',
+);
+const SIZE_START = new RegExp(String.raw`[\d${FRACTION_CHARACTERS}(.]`, 'y');
 const SLASH = / ?[/|] ?/y;
 const PLURAL_MARKER = /\((?:e?s|e?n|e)\)|\/(?:e?n|e)(?= )/y;
 const CONNECTOR = /(?: of)?(?: an?(?= ))? /iy;

@@ -1,3 +1,4 @@
+import { FRACTION_CHARACTERS, hasNumeral } from '@domain/quantities/parse-number';
 import { readAmount, skipUnitModifiers } from '@domain/quantities/read-amount';
 import { UNIT_WORDS } from '@domain/quantities/units';
 
@@ -10,8 +11,9 @@ import { splitPlainAmount } from './plain-amount';
 import { splitNote } from './split-note';
 
 /** A short name, a separator, and text from a number to the end of the line. */
-const NAME_THEN_NUMBER = /^([^\d¼-¾(),:;]{1,60}?(?: 00?)?)(: ?| [-–—] |, | \(| )([1-9¼-¾][^()]*|0[.,][^()]*)\)?$/;
-const DIGIT = /[\d¼-¾]/;
+const NAME_THEN_NUMBER = new RegExp(
+  String.raw`^([^\d${FRACTION_CHARACTERS}(),:;]{1,60}?(?: 00?)?)(: ?| [-–—] |, | \(| )([1-9${FRACTION_CHARACTERS}][^()]*|0[.,][^()]*)\)?$`,
+);
 const LEADING_MULTIPLIER = /^[x×] ?([1-9]\d{0,2}) (\D.*)$/i;
 const FINAL_MULTIPLIER = /^(.{0,60}[^\d ,]),? \(?(?:[x×] ?([1-9]\d{0,2})|([1-9]\d{0,2}) ?[x×])\)?$/i;
 
@@ -70,7 +72,7 @@ export function splitLineAmount(text: string): LineAmount {
     splitPlainAmount(text) ??
     splitLeadingAmount(text) ??
     splitFruitCount(text) ??
-    (DIGIT.test(text) ? (splitLeadingMultiplier(text) ?? splitAmountAfterName(text)) : null) ?? {
+    (hasNumeral(text) ? (splitLeadingMultiplier(text) ?? splitAmountAfterName(text)) : null) ?? {
       quantity: null,
       quantityMax: null,
       unit: null,
@@ -84,7 +86,7 @@ export function splitLineAmount(text: string): LineAmount {
 export function splitTrailingUnit(name: string): { readonly unit: string; readonly name: string } | null {
   const unitStart = name.lastIndexOf(' ') + 1;
   if (!UNIT_WORDS.has(name.slice(unitStart).toLowerCase())) return null;
-  if (!TRAILING_UNIT.test(name) || DIGIT.test(name)) return null;
+  if (!TRAILING_UNIT.test(name) || hasNumeral(name)) return null;
   const nameStart = skipUnitModifiers(name, 0);
   if (nameStart === unitStart) return null;
   return { unit: name.slice(0, nameStart) + name.slice(unitStart), name: name.slice(nameStart, unitStart - 1) };

@@ -1,3 +1,5 @@
+import { NUMBER_WORD_PATTERN } from '@domain/quantities/number-words';
+import { NUMERAL_PATTERN } from '@domain/quantities/parse-number';
 import { type AmountMatch, readAmount, readUnit } from '@domain/quantities/read-amount';
 import { skipMeasures, skipSizePrefix } from '@domain/quantities/skip-measures';
 import { skipPattern } from '@domain/text/scan-text';
@@ -22,11 +24,14 @@ interface Clause {
   readonly after: string;
 }
 
-const NUMBER_START = /(?<=^|[ (/[|+~≈=])\.?[\d¼-¾⅐-⅞]/g;
+const NUMBER_START = new RegExp(String.raw`(?<=^|[ (/[|+~≈=])\.?${NUMERAL_PATTERN}`, 'g');
 const CLAUSE_SEPARATOR = /[()[\];]|, /;
 const MAX_CLAUSE_LENGTH = 60;
 
-const SIZE_WORD_BEFORE = /\b(?:each|into|per|every)\b|(?:\b(?:an?|one|two|three|four)|(?:\b|\d)x|×) ?$/i;
+const SIZE_WORD_BEFORE = new RegExp(
+  String.raw`\b(?:each|into|per|every)\b|(?:\b(?:an?|${NUMBER_WORD_PATTERN})|(?:\b|\d)x|×) ?$`,
+  'i',
+);
 const SIZE_WORD_AFTER = /\b(?:each|ea|apiece|a piece|per|size|sized|capacity|portions?)\b/i;
 const TOTAL_WORD = /\b(?:total|in all|altogether)\b/i;
 const ALTERNATIVE_WORD = /^\D*\b(?:or|plus|with|in)\b/i;

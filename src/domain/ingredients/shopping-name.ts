@@ -1,3 +1,4 @@
+import { NUMERAL_PATTERN } from '@domain/quantities/parse-number';
 import { readUnit } from '@domain/quantities/read-amount';
 import { skipMeasures } from '@domain/quantities/skip-measures';
 import type { Unit } from '@domain/quantities/units';
@@ -32,8 +33,10 @@ const OUTER_PUNCTUATION = /^[ ,;:.–—-]+|[ ,;:.]$/g;
 const TWO_WORD_SIZE = /^(?:extra|very|(?:small|medium) (?:to|or)) (?=small|medium|large)/i;
 
 /** An alternative with its own amount, an addition, an example or a description: "butter or 2 tbsp oil". */
-const TRAILING_REMARK =
-  /,? (?:(?:or|and|with|in|from|about|\+) (?:about )?(?:[\d¼-¾](?!\d*%)|half a)|(?:plus|like)\b|(?:in|with|from) (?:an?|the|its|their) )/i;
+const TRAILING_REMARK = new RegExp(
+  String.raw`,? (?:(?:or|and|with|in|from|about|\+) (?:about )?(?:${NUMERAL_PATTERN}(?!\d*%)|half a)|(?:plus|like)\b|(?:in|with|from) (?:an?|the|its|their) )`,
+  'i',
+);
 
 /** What is left at the end of a name when its remark is cut off: "yolk mixed" from "yolk mixed with 1 tsp water". */
 const DANGLING_WORD = / (?:or|and|mixed|blended|combined|tossed|thinned|diluted)$/;

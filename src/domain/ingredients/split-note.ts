@@ -1,3 +1,4 @@
+import { hasNumeral } from '@domain/quantities/parse-number';
 import { skipPattern } from '@domain/text/scan-text';
 
 import {
@@ -58,7 +59,7 @@ function continuesProductList(text: string): boolean {
     const [firstWord = ''] = words;
     const lastWord = words.at(-1) ?? '';
     if ((isVerbForm(firstWord) && !LISTED_ADJECTIVES.has(firstWord)) || isVerbForm(lastWord)) return false;
-    if (/[\d¼-¾]/.test(listItem) || words.some((word) => NOTE_START_WORDS.has(word))) return false;
+    if (hasNumeral(listItem) || words.some((word) => NOTE_START_WORDS.has(word))) return false;
     if (words.some((word) => CONJUNCTIONS.has(word))) return !isModifier(lastWord);
   }
   return false;

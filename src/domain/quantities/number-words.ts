@@ -1,13 +1,18 @@
+import { joinAlternatives } from '@domain/text/word-lists';
+
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
+
+/** Source of a regular expression for an English number from one to twelve. */
+export const NUMBER_WORD_PATTERN = joinAlternatives(NUMBER_WORDS);
 export const DOZEN = 12;
 
-const WHOLE_NUMBER = new RegExp(`^(${NUMBER_WORDS.join('|')})(?: (or|to) (${NUMBER_WORDS.join('|')}))? `, 'i');
+const WHOLE_NUMBER = new RegExp(`^(${NUMBER_WORD_PATTERN})(?: (or|to) (${NUMBER_WORD_PATTERN}))? `, 'i');
 const FRACTION = /^(?:(?:a|one)[ -])?(half|quarter)(?: of)?(?: an?| one)? (?!(?:and|&|n|fat|cream|pounders?) )/i;
 const AND_A_HALF = /^(\d+) and a half /i;
 const DOZENS = /^(?:(a|\d{1,3}|1\/2|½) )?doz(?:en|\.)? /i;
 
 /** Rejects most lines in one step. */
-const NUMBER_WORD_START = new RegExp(`^(?:[\\d/½]+ (?:doz|and)|a |half|quarter|dozen|${NUMBER_WORDS.join('|')})`, 'i');
+const NUMBER_WORD_START = new RegExp(`^(?:[\\d/½]+ (?:doz|and)|a |half|quarter|dozen|${NUMBER_WORD_PATTERN})`, 'i');
 
 function convertWord(word: string): number {
   return NUMBER_WORDS.indexOf(word.toLowerCase()) + 1;

@@ -2,7 +2,7 @@ import { isInRange, RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 import { matchAt, skipPattern, skipSpace } from '@domain/text/scan-text';
 import { createWordSet } from '@domain/text/word-lists';
 
-import { GROUPED_NUMBER, NUMBER_PATTERN, parseNumber } from './parse-number';
+import { FRACTION_CHARACTERS, GROUPED_NUMBER, NUMBER_PATTERN, parseNumber } from './parse-number';
 import { findUnit, isUnitPrefix, type Unit, UNIT_WORDS } from './units';
 
 /** A unit in a text. `start` and `end` are indexes into that text, and include modifiers such as "heaped". */
@@ -35,7 +35,7 @@ const MAX_UNIT_WORD_COUNT = 3;
 /** Latin or Cyrillic letters. Hyphens and apostrophes join, so that "T-bone" and "l'huile" are not units. */
 const WORD = /[A-Za-zÀ-ÖØ-ӿḀ-ỿ]+(?:[-'’&][A-Za-zÀ-ÖØ-ӿḀ-ỿ]+)*\.?/y;
 const QUANTITY = new RegExp(
-  `(\\d\\d? 0\\d\\d|${NUMBER_PATTERN})(?: (?:and|&) (\\d[/⁄]\\d|[¼-¾⅐-⅞]))?(?:(?: ?[-–—~] ?|-? (?:to|or|bis|à) |-to-)(${NUMBER_PATTERN}))?`,
+  `(\\d\\d? 0\\d\\d|${NUMBER_PATTERN})(?: (?:and|&) (\\d[/⁄]\\d|[${FRACTION_CHARACTERS}]))?(?:(?: ?[-–—~] ?|-? (?:to|or|bis|à) |-to-)(${NUMBER_PATTERN}))?`,
   'iy',
 );
 const ZERO_PADDED_NUMBER = /^0\d/;

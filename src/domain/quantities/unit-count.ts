@@ -1,6 +1,6 @@
 import { joinAlternatives, splitWordList } from '@domain/text/word-lists';
 
-import { NUMBER_PATTERN, parseNumber } from './parse-number';
+import { FRACTION_CHARACTERS, NUMBER_PATTERN, parseNumber } from './parse-number';
 
 /** Source of a character class for one lower-case Latin, Greek or Cyrillic letter. */
 export const LETTER_PATTERN = '[a-zß-öø-ɏά-ӿ]';
@@ -66,7 +66,7 @@ const WHOLE_NUMBER = joinAlternatives([
   buildTablePattern(NUMBER_WORDS),
 ]);
 const FRACTION_WORD = buildTablePattern(FRACTION_WORDS);
-const DIGIT_FRACTION = '(?:[¼-¾]|[1-3][/⁄][2-4])';
+const DIGIT_FRACTION = `(?:[${FRACTION_CHARACTERS}]|[1-3][/⁄][2-4])`;
 
 /** Source of a regular expression, without capture groups, for the number of time units in lower-case text. */
 export const UNIT_COUNT_PATTERN = joinAlternatives([

@@ -66,6 +66,8 @@ describe('getStepTextSegments', () => {
     'Use a pot that holds at least 4 litres.',
     'Add the 400 g tin of tomatoes.',
     'Season two 6 oz fillets.',
+    'Season five 6 oz chicken breasts.',
+    'Grill the ⅓-pound burgers.',
     'Shape into 50 g balls.',
     'Divide into 8 pieces (about 90 g each).',
     'Top each with 1 tbsp jam and 2 tbsp cream.',

@@ -72,6 +72,21 @@ describe('parseIngredientLine', () => {
     expect(parseIngredientLine(`${amount} flour`)).toMatchObject({ quantity, quantityMax: null, name: 'flour' });
   });
 
+  describe.each([
+    ['½', 1 / 2],
+    ['⅓', 1 / 3],
+    ['⅛', 1 / 8],
+  ])('with the fraction %s', (fraction, quantity) => {
+    it('reads an amount after the name', () => {
+      expect(parseIngredientLine(`sugar: ${fraction} cup`)).toMatchObject({ quantity, unit: 'cup', name: 'sugar' });
+    });
+
+    it('reads the size of a container', () => {
+      const expected = { quantity: 2, unit: 'tubs', name: 'cream', note: `(${fraction} cup)` };
+      expect(parseIngredientLine(`2 (${fraction} cup) tubs cream`)).toMatchObject(expected);
+    });
+  });
+
   it.each(['40 - 50 g', '40-50g', '40–50 g', '40 to 50 g', '40g-50g'])('reads "%s sugar" as a range', (amount) => {
     const expected = { quantity: 40, quantityMax: 50, unit: 'g', name: 'sugar', note: null };
     expect(parseIngredientLine(`${amount} sugar`)).toEqual(expected);

@@ -31,6 +31,7 @@ describe('scaleIngredient', () => {
     ['2 (15 ounce) cans beans', '4 cans beans (15 ounce)'],
     ['2 x 150g hake steaks', '4 x 150g hake steaks'],
     ['2 steaks (200 g each)', '4 steaks (200 g each)'],
+    ['1 lb hake (six 3 oz fillets)', '2 lb hake (six 3 oz fillets)'],
     ['250 ml water (40 C)', '500 ml water (40 C)'],
     ['2 leeks, cut into 3 cm lengths', '4 leeks, cut into 3 cm lengths'],
     ['2 eggs, boiled for 7 minutes', '4 eggs, boiled for 7 minutes'],

@@ -14,6 +14,7 @@ describe('getShoppingName', () => {
     ['a few sprigs of dill', 'dill'],
     ['1 tsp cornflour mixed with 2 tsp water', 'cornflour'],
     ['2 tbsp ghee or 1 tbsp oil', 'ghee'],
+    ['½ cup ghee or ⅓ cup oil', 'ghee'],
   ])('reduces "%s" to "%s"', (line, expected) => {
     expect(getShoppingName(parseIngredientLine(line))).toBe(expected);
   });

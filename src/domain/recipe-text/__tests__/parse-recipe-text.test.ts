@@ -88,6 +88,7 @@ describe('fields', () => {
     ['Ready in 25 minutes', { prepMinutes: null, cookMinutes: 25 }],
     ['Prep time: 1 week', { prepMinutes: null, notes: 'Prep time: 1 week' }],
     ['Rest time: 1 hour', { cookMinutes: null, notes: 'Rest time: 1 hour' }],
+    ['Serves seven', { servings: 7, hasServingCount: true }],
     ['Makes 500ml', { hasServingCount: false, yieldText: 'Makes 500ml' }],
     ['Yield: 1 loaf\nServings: 8', { servings: 8, notes: 'Yield: 1 loaf' }],
     ['Source: Gran', { source: 'Gran' }],

@@ -1,6 +1,7 @@
 import once from 'lodash/once';
 
 import { DOZEN } from '@domain/quantities/number-words';
+import { FRACTION_CHARACTERS } from '@domain/quantities/parse-number';
 import { parseUnitCount, UNIT_COUNT_PATTERN } from '@domain/quantities/unit-count';
 import { findUnit } from '@domain/quantities/units';
 import { createServingFields, type RecipeYield } from '@domain/recipes/recipe-content';
@@ -10,6 +11,7 @@ import { createWordSet } from '@domain/text/word-lists';
 
 import { listWords, removeParentheses } from '../lines/text-features';
 
+const NUMBER_OR_PLUS = new RegExp(String.raw`\d+(?:\.\d+)?|[${FRACTION_CHARACTERS}+]`, 'g');
 const LEADING_UNIT = new RegExp(String.raw`^[ -]?(\p{L}+|["”])`, 'u');
 const LEADING_WORDS = new RegExp(String.raw`^[\p{L} ]*`, 'u');
 
@@ -83,7 +85,7 @@ export function parseYield(text: string): RecipeYield {
   const line = cleanLine(text);
   const servingCount = findServingCount(line);
   const hasOnlyLabels = listWords(line).every((word) => SERVING_WORDS.has(word) || FILLER_WORDS.has(word));
-  const numbers = line.match(/\d+(?:\.\d+)?|[¼-¾+]/g) ?? [];
+  const numbers = line.match(NUMBER_OR_PLUS) ?? [];
   const isRedundant = hasOnlyLabels && numbers.every((number) => Number(number) === (servingCount ?? 0));
   return { ...createServingFields(servingCount), yieldText: isRedundant ? null : line };
 }

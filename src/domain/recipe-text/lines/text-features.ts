@@ -1,6 +1,7 @@
+import { NUMERAL_PATTERN } from '@domain/quantities/parse-number';
 import { foldText } from '@domain/text/fold-text';
 
-const LEADING_QUANTITY = /^[~(]?[.,]?[\d¼-¾⅐-⅞](?!(?:st|nd|rd|th)\b)/;
+const LEADING_QUANTITY = new RegExp(String.raw`^[~(]?[.,]?${NUMERAL_PATTERN}(?!(?:st|nd|rd|th)\b)`);
 const SENTENCE_END = /[.!?…。！][)"'”’*]{0,2}$/;
 const SENTENCE_BREAK = new RegExp(String.raw`\p{L}{3}[.!?] \p{Lu}`, 'u');
 

@@ -1,5 +1,7 @@
 import { findDurations } from '@domain/durations/find-durations';
 import { parseDurationField } from '@domain/durations/parse-duration';
+import { NUMBER_WORD_PATTERN } from '@domain/quantities/number-words';
+import { NUMERAL_PATTERN } from '@domain/quantities/parse-number';
 import { SERVING_WORDS } from '@domain/recipe-text/content/parse-yield';
 import {
   countWords,
@@ -28,7 +30,7 @@ const LABELLED_VALUES = [...NUMERIC_LABEL_PATTERNS, ...TEXT_LABEL_PATTERNS].map(
 const NUMERIC_LABEL_PATTERN = NUMERIC_LABEL_PATTERNS.flatMap(([, patterns]) => patterns).join('|');
 const QUALIFIER_PATTERN =
   '(?:[~≈] ?|(?:about|around|approx(?:imately|\\.)?|roughly|up to|less than|under|over|ca\\.|etwa|environ) )?';
-const NUMBER_START_PATTERN = `${QUALIFIER_PATTERN}(?:[\\d¼-¾]|(?:one|two|three|four|five|six|eight|ten|twelve)\\b)`;
+const NUMBER_START_PATTERN = `${QUALIFIER_PATTERN}(?:${NUMERAL_PATTERN}|${NUMBER_WORD_PATTERN}\\b)`;
 
 const NUMERIC_LABEL = new RegExp(`^(?:${NUMERIC_LABEL_PATTERN}) ?:?$`, 'i');
 const NUMBER_START = new RegExp(`^${NUMBER_START_PATTERN}`, 'i');

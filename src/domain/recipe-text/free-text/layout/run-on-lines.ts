@@ -1,3 +1,4 @@
+import { NUMERAL_PATTERN } from '@domain/quantities/parse-number';
 import { startsWithQuantity } from '@domain/recipe-text/lines/text-features';
 import { parseTextLines, type TextLine } from '@domain/recipe-text/lines/text-line';
 import { assertTextSize } from '@domain/recipe-text/text-limits';
@@ -10,7 +11,7 @@ const MIN_INLINE_QUANTITY_COUNT = 2;
 const SPACE_BEFORE_HEADING = /(?<=[.!–-]) (?=(?:ingredients|method|directions|instructions):)/i;
 
 /** An optional name with a colon, a sentence that starts with a quantity, and any further sentences. */
-const RUN_ON_RECIPE = new RegExp(String.raw`^(?:([^:.]{1,80}:) )?([\d¼-¾].*?)(?:\. (\p{Lu}.*))?$`, 'u');
+const RUN_ON_RECIPE = new RegExp(String.raw`^(?:([^:.]{1,80}:) )?(${NUMERAL_PATTERN}.*?)(?:\. (\p{Lu}.*))?$`, 'u');
 
 function opensIngredients(line: TextLine): boolean {
   return parsePartHeading(line)?.part === 'ingredients';
