@@ -9,11 +9,11 @@ import type { PhotoPicker } from '@domain/photos/photo-ports';
 import { addPickedImages, type PickedImageDependencies } from './add-picked-images';
 
 interface DraftState {
-  /** The drafts that editors of an earlier launch left behind, the most recent first. */
+  /** The unsaved drafts of earlier launches, the most recent first. */
   readonly drafts: readonly RecipeDraft[];
   /** Also recovers the photo of a pick during which Android ended the process. */
   readonly loadDrafts: () => Promise<void>;
-  /** Returns the stored draft of `recipeId` for an editor, and stops offering it. */
+  /** Returns the stored draft of `recipeId` for an editor, and removes it from `drafts`. */
   readonly claimDraft: (recipeId: string) => Promise<RecipeDraft | null>;
   /** Deletes a draft, and the photos that only it refers to. */
   readonly discardDraft: (recipeId: string) => Promise<void>;
@@ -44,7 +44,7 @@ export function createDraftStore(dependencies: Dependencies): DraftStore {
     return drafts.find((draft) => draft.recipeId === recipeId) ?? null;
   }
 
-  function removeOffer(recipeId: string): void {
+  function removeListedDraft(recipeId: string): void {
     store.setState(({ drafts }) => ({ drafts: drafts.filter((draft) => draft.recipeId !== recipeId) }));
   }
 
@@ -59,14 +59,14 @@ export function createDraftStore(dependencies: Dependencies): DraftStore {
 
     async claimDraft(recipeId) {
       const draft = await findDraft(recipeId);
-      removeOffer(recipeId);
+      removeListedDraft(recipeId);
       return draft;
     },
 
     async discardDraft(recipeId) {
       const draft = await findDraft(recipeId);
       await draftRepository.deleteDraft(recipeId);
-      removeOffer(recipeId);
+      removeListedDraft(recipeId);
       if (draft !== null) await photoStorage.deleteUnreferencedFiles(listFileNames(listFormPhotos(draft.form)));
     },
   }));

@@ -85,6 +85,7 @@ export function createRecipeListStore(
     summaries: [],
     hasNextPage: false,
 
+    // The extra row shows whether a next page exists.
     reloadPages: () => loadRange(0, Math.max(PAGE_SIZE, get().summaries.length + 1)),
 
     async loadNextPage() {

@@ -42,7 +42,7 @@ function parseTagName(text: string): string {
   return name;
 }
 
-function assertNameIsFree(name: string, otherTags: readonly Tag[]): void {
+function assertNameIsUnique(name: string, otherTags: readonly Tag[]): void {
   const key = getTagKey(name);
   if (otherTags.some((tag) => getTagKey(tag.name) === key)) throw new DuplicateTagError(`Tag key "${key}" is taken`);
 }
@@ -86,13 +86,13 @@ export function createTagStore({ tagRepository, settingsStore, notebookEvents, g
     },
 
     async createTag(name) {
-      assertNameIsFree(name, get().tags);
+      assertNameIsUnique(name, get().tags);
       await get().findOrCreateTags([name]);
     },
 
     async renameTag(tagId, name) {
       const otherTags = get().tags.filter((tag) => tag.id !== tagId);
-      assertNameIsFree(name, otherTags);
+      assertNameIsUnique(name, otherTags);
       await tagRepository.renameTag(tagId, parseTagName(name));
       await reloadTags();
     },

@@ -85,7 +85,7 @@ async function buildRecords(
   reportProgress: ProgressReporter,
 ): Promise<{ notebook: NotebookImport; result: ImportResult }> {
   const keptRecipes = mode === 'merge' ? await notebookRepository.listTitles() : [];
-  const takenTitleKeys = new Set(keptRecipes.map(({ title }) => foldText(title)));
+  const existingTitleKeys = new Set(keptRecipes.map(({ title }) => foldText(title)));
   const tagNames = [...source.tags.map(({ name }) => name), ...source.recipes.flatMap(({ tags }) => tags)];
   const tagsByName = buildImportedTags(tagNames, generateId);
 
@@ -94,7 +94,7 @@ async function buildRecords(
   const lostPhotos = [];
   for (const sourceRecipe of source.recipes) {
     await reportProgress(recipes.length / source.recipes.length);
-    const recipe = buildImportedRecipe(sourceRecipe, { storedPhotos, tagsByName, takenTitleKeys, generateId });
+    const recipe = buildImportedRecipe(sourceRecipe, { storedPhotos, tagsByName, existingTitleKeys, generateId });
     recipes.push(recipe);
     recipeIdsByManifestId.set(sourceRecipe.id, recipe.id);
     const photoCount = listPhotoReferences(sourceRecipe).filter((reference) => !storedPhotos.has(reference)).length;

@@ -22,7 +22,7 @@ interface ImportState {
   /** Opens the file that the user picks. */
   readonly pickFile: () => Promise<void>;
   /**
-   * Reads the file at `uri` as far as its preview. A sound ZIP of one shared recipe is imported without a preview.
+   * Reads the file at `uri` as far as its preview. An intact ZIP of one shared recipe is imported without a preview.
    * It replaces a failed import. During any other, it queues the file until `closeImport` and resolves at once.
    */
   readonly openFile: (uri: string, redeliveryCheck?: RedeliveryCheck) => Promise<void>;

@@ -13,7 +13,7 @@ import { isEquipmentSize } from './measure-role';
 import type { WrittenMeasure } from './read-measure';
 import { getSentenceContext } from './sentence-context';
 
-/** Returns the changes to one group of equivalent `measures`. The author's own equivalent beats a computed one. */
+/** Returns the changes to one group of equivalent `measures`. A written equivalent has priority over a computed one. */
 function convertGroup(measures: readonly WrittenMeasure[], system: TargetSystem): Replacement[] {
   const targetMeasures = measures.filter((measure) => isInSystem(measure, system));
   const conversions = measures.flatMap((span) => {
@@ -48,6 +48,7 @@ export function convertIngredient<T extends IngredientContent>(ingredient: T, sy
   if (isCount && !hasNumberInText(ingredient)) return ingredient;
 
   const line = formatExactLine(ingredient);
+  // Only ounces depend on the product, whose name is slow to extract.
   const productName = /oz|ounce/i.test(line) ? getShoppingName(ingredient) : '';
   const replacements = findMeasureGroups(line)
     .filter((group) => group.start === 0 || !isEquipmentSize(getSentenceContext(line, group)))

@@ -21,6 +21,7 @@ const SUM_SEPARATOR = /^(?: | ?\+ ?|,? plus )$/i;
 const MAX_REMAINDER_RATIO = 0.95;
 const RANGE_SEPARATOR = /^(?: ?[-–] ?| to )$/;
 const APPROXIMATION = '(?:(?:about|approx\\.?|approximately|around|roughly|or) |[~≈] ?)?';
+/** The text between two forms of one amount, as in "200 g/7 oz" and "1 cup (about 240 ml)". */
 const EQUIVALENT_SEPARATOR = new RegExp(`^(?: ?[(/[|=;] ?| or )${APPROXIMATION}$`, 'i');
 /** Precedes an equivalent only if the values agree and no other food follows: "1 cup of milk (240 ml)". */
 const LOOSE_SEPARATOR = new RegExp(
@@ -28,6 +29,7 @@ const LOOSE_SEPARATOR = new RegExp(
   'i',
 );
 const PHRASE_END = / ?[),;/]|$/y;
+const TRAILING_BRACKETS = /[([][^)\]]*[)\]]$/;
 const MAX_GROUP_SIZE = 4;
 
 /** Returns whether the two measures share their dimension and their unit system. */
@@ -51,9 +53,9 @@ function joinSum(first: WrittenMeasure, second: WrittenMeasure): WrittenMeasure 
     getBaseAmount(second) < getBaseAmount(first) * MAX_REMAINDER_RATIO;
   if (!isRemainder) return null;
   const sum = first.quantity + getQuantityInUnit(second.quantity, second.unitDefinition, first.unitDefinition);
+  const isWholeQuarters = Number.isInteger(4 * sum);
   // 1¼ lb reads better than 20 oz, and 21 oz better than 1.31 lb.
-  const { unit, unitDefinition } =
-    first.unitDefinition.dimension === 'mass' && !Number.isInteger(4 * sum) ? second : first;
+  const { unit, unitDefinition } = first.unitDefinition.dimension === 'mass' && !isWholeQuarters ? second : first;
   const quantity = getQuantityInUnit(sum, first.unitDefinition, unitDefinition);
   return { ...first, quantity, unit, unitDefinition, end: second.end, terms: [first, second] };
 }
@@ -119,7 +121,7 @@ export function findMeasureGroups(text: string): MeasureGroup[] {
   for (const measure of findMeasures(text)) {
     const group = groups.at(-1);
     if (group !== undefined && isRestatement(text, group, measure)) {
-      const closesBracket = /[([][^)\]]*[)\]]$/.test(text.slice(group.start, measure.end + 1));
+      const closesBracket = TRAILING_BRACKETS.test(text.slice(group.start, measure.end + 1));
       const end = closesBracket ? measure.end + 1 : measure.end;
       groups[groups.length - 1] = { start: group.start, end, measures: [...group.measures, measure] };
     } else {

@@ -22,9 +22,11 @@ const EQUIPMENT_ADJECTIVE = buildWordPattern(`
   souffl[eé] saut[eé] sauce soup stock pudding pie loaf cake muffin bundt tube dutch slow pressure instant stand food or
   dry liquid pyrex earthenware
 `);
+/** Matches after the measure in "2 litre baking dish", but not in "1 cup pan juices". */
 const EQUIPMENT_AFTER = new RegExp(
   `^\\)?(?: ${EQUIPMENT_ADJECTIVE},?){0,4} ${EQUIPMENT}(?:e?s)?\\b(?!-| (?:juice|drip))`,
 );
+/** Matches before the measure in "holds at least 4 litres" and "dish (about 2 litres)". */
 const EQUIPMENT_BEFORE = new RegExp(
   `\\b(?:capacity(?: of)? |holds? |${EQUIPMENT} \\()(?:at least |about |around |approximately )?$`,
 );
@@ -39,6 +41,8 @@ const WHOLE_NUMBER_START = /^\d+(?![\d/⁄])/;
 
 /** "Each side" and "each addition" do not divide an amount between pieces. */
 const DISTRIBUTIVE = /\b(?:each|per|for every)\b(?! (?:side|addition|other|pack|the))|\bapiece\b|\bat a time\b/;
+/** An "each" in brackets or after another unit applies to an earlier amount. */
+const UNRELATED_DISTRIBUTIVE = /\([^()]*\)|(?:spoons?|sp\.?|cups?) each\b/g;
 /** In "1 tsp each of salt and pepper", "each" refers to the ingredients. */
 const EACH_INGREDIENT = /^ each:? (?!and |then |[io]n |[io]nto |to |with |for |over )[a-z -]{3,30}(?:,| and )/;
 const CLAUSE_END = new RegExp(
@@ -54,14 +58,14 @@ const CLAUSE_END = new RegExp(
 const PORTIONED_FOOD_AFTER = /^(?: \([^()]*\))?(?: of)?(?: the)?(?: \w+)? (?:batter|filling|dough|mixture)\b/;
 const MAX_PORTION_BASE_AMOUNT = 250;
 const PORTIONING_VERB = /\b(?:scoop|take|drop|roll|shape|form|spoon|ladle)\b/;
+/** "Reserve 1 cup of the batter" takes a part of the total, not one portion. */
+const RESERVING_WORD = /\b(?:reserve|aside|have|remaining)\b/;
 const PORTION_BEFORE = /\b(?:(?:divide|portion|shape|form|roll)\b.* into|(?:minutes?|hours?) for) $/;
 
 function isPortion(baseAmount: number, { before, after }: SentenceContext): boolean {
   const [food] = PORTIONED_FOOD_AFTER.exec(after) ?? [];
   if (food === undefined || baseAmount > MAX_PORTION_BASE_AMOUNT) return PORTION_BEFORE.test(before);
-  return (
-    PORTIONING_VERB.test(before) || !(food.endsWith('mixture') || /\b(?:reserve|aside|have|remaining)\b/.test(before))
-  );
+  return PORTIONING_VERB.test(before) || !(food.endsWith('mixture') || RESERVING_WORD.test(before));
 }
 
 function isPieceSize(measureText: string, { before, after }: SentenceContext): boolean {
@@ -75,7 +79,8 @@ function isPieceSize(measureText: string, { before, after }: SentenceContext): b
 
 /** "400 g tin" and "50 g balls" are sizes. "1 tsp cloves" and "2 cups leaves" are amounts of a food. */
 function precedesCountUnit(after: string): boolean {
-  const unit = readUnit(after, after.startsWith(') ') ? 2 : 1)?.unit;
+  const unitStart = after.startsWith(') ') ? ') '.length : ' '.length;
+  const unit = readUnit(after, unitStart)?.unit;
   return unit !== undefined && (unit.isContainer || /^(?:piece|ball|chunk|slice|stick|square|slab)$/.test(unit.key));
 }
 
@@ -90,6 +95,6 @@ export function getMeasureRole(measureText: string, baseAmount: number, context:
   if (isPieceSize(measureText, context) || isPortion(baseAmount, context)) return 'fixed';
   if (EACH_INGREDIENT.test(after)) return 'total';
   const [clauseAfter = ''] = after.split(CLAUSE_END, 1);
-  const clauseBefore = before.replace(/\([^()]*\)|(?:spoons?|sp\.?|cups?) each\b/g, '');
+  const clauseBefore = before.replace(UNRELATED_DISTRIBUTIVE, '');
   return DISTRIBUTIVE.test(clauseBefore) || DISTRIBUTIVE.test(clauseAfter) ? 'fixed' : 'total';
 }

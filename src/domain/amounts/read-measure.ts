@@ -21,7 +21,10 @@ const getTrailingCountExpression = once(
 /** The point of "tbsp. oil" belongs to the unit, and the point of "200 g. Stir" to the sentence. */
 const SENTENCE_CONTINUATION = / [a-z(\d]|[,;/)]/y;
 const HALF_SUFFIX = / and a half\b(?! (?:an?|cup|tea|table))/iy;
+/** A number after a letter is part of a word. The "x" of "2x400g" is a multiplication sign. */
+const WORD_LETTER = /[a-wyz]/i;
 const MAX_ONE_LETTER_CUPS = 12;
+/** The largest ratio of the upper to the lower bound of a range in words. */
 const MAX_RANGE_RATIO = 4;
 const TRAILING_RANGE_WORD = / (?:or|to|(?<=between \S+ )and) $/;
 
@@ -57,7 +60,7 @@ function isCelsius(text: string, { unit, quantity, start, end }: WrittenMeasure)
 }
 
 export function readMeasureInDigits(text: string, start: number): WrittenMeasure | null {
-  const amount = /[a-wyz]/i.test(text.charAt(start - 1)) ? null : readAmount(text, start);
+  const amount = WORD_LETTER.test(text.charAt(start - 1)) ? null : readAmount(text, start);
   if (amount === null) return null;
   const unitMatch = amount.unitMatch ?? (text[amount.end] === '-' ? readUnit(text, amount.end + 1) : null);
   const measure = createMeasure(text, start, amount, unitMatch);

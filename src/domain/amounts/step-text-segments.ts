@@ -17,6 +17,7 @@ export interface StepTextSegment {
   readonly isAnnotation: boolean;
 }
 
+/** The end of the product name that follows a measure. */
 const PRODUCT_END = /[^a-z -]| (?:and|or|to|in|into|with|over|for|until)\b/;
 
 function scaleMeasure(measure: Measure, scaleFactor: number): Measure {

@@ -20,6 +20,7 @@ interface ConvertedTemperature {
 }
 
 const DEGREES = '\\d{1,3}(?:[.,]\\d)?';
+/** Includes the "o" of "180oC" and the "*" of "350*F". */
 const DEGREE_SIGN = '[°º˚]|deg(?:rees?)?\\b|(?<=\\d\\d)[o*](?=[cf]\\b)';
 const SCALE_NAME = "(?:celsius|celcius|centigrade|fahrenheit|farenheit|grad(?: celsius)?|[cf])(?![a-zà-ÿ'’])|[℃℉]";
 /** Groups: the first value, the upper bound of a range, the degree sign and the scale. */
@@ -31,8 +32,10 @@ const TEMPERATURE = new RegExp(
 const OVEN_WORD = /oven|ofen|\b(?:pre-?heat|bak(?:e|ing)|roast|grill|broil|fry|oil\b)/;
 const THERMOMETER_WORD = /\b(?:internal|thermometer|regist|reads|syrup|caramel|candy)/;
 const SETTING_PREPOSITION = /\b(?:to|at) (?:about |around )?$/;
+/** The context of an oven setting without a degree sign, as in "bake at 350 for an hour". */
 const BARE_SETTING_BEFORE = /\b(?:oven (?:to|at)|preheat(?:ed)? to|(?:bake|roast) at) $/;
 const BARE_SETTING_AFTER = /^(?:[.,)]|$| (?:and|for|until|with)\b)/;
+/** The sign of "at -18°C", as opposed to the hyphen of a range. */
 const MINUS_SIGN_BEFORE = /(?:^|[a-z]{2} |\()[-−]$/;
 
 const MIN_OVEN_CELSIUS = 90;
@@ -46,8 +49,16 @@ const IMPLIED_CELSIUS = new Set([160, 180, 190, 210, 220, 230, 240]);
 const MIN_UNSIGNED_DEGREES = 20;
 /** Covers the lower setting of a fan oven. */
 const MAX_EQUIVALENT_DIFFERENCE_CELSIUS = 30;
+/** In characters. */
 const MAX_EQUIVALENT_DISTANCE = 30;
+/** Temperatures this close, as in "180°C / 350°F", are equivalents whatever their values. */
+const MAX_SEPARATOR_LENGTH = 3;
 const MAX_NEIGHBOUR_COUNT = 3;
+
+const OVEN_STEP_DEGREES = 10;
+const FAHRENHEIT_DIAL_STEP_DEGREES = 25;
+/** Excludes 170°C (338°F), which is halfway between two settings of a Fahrenheit dial. */
+const MAX_FAHRENHEIT_DIAL_ERROR = 11;
 
 function convertToCelsius(degrees: number, scale: TemperatureScale): number {
   return scale === 'C' ? degrees : (degrees - 32) / 1.8;
@@ -61,7 +72,7 @@ function inferScale(
 ): TemperatureScale | null {
   const isSetting = hasDegreeSign
     ? after.startsWith(' oven') ||
-      (SETTING_PREPOSITION.test(before) && /heat|temp/.test(before.replace(OVEN_WORD, 'heat')))
+      (SETTING_PREPOSITION.test(before) && (OVEN_WORD.test(before) || /heat|temp/.test(before)))
     : BARE_SETTING_BEFORE.test(before) && BARE_SETTING_AFTER.test(after);
   if (!isSetting) return null;
   if (degrees >= MIN_IMPLIED_FAHRENHEIT) return 'F';
@@ -74,6 +85,7 @@ function readTemperature(text: string, match: RegExpExecArray): Temperature | nu
   const last = Number((secondText ?? firstText).replace(',', '.'));
   if (degreeSign === undefined && last < (scaleName === undefined ? MIN_OVEN_CELSIUS : MIN_UNSIGNED_DEGREES))
     return null;
+  // No cooking temperature has four digits.
   if (/\d{4}/.test(matchedText)) return null;
 
   const span = { start, end: start + matchedText.length };
@@ -101,18 +113,19 @@ function isRestatedBy(temperature: Temperature, other: Temperature): boolean {
     convertToCelsius(temperature.degrees[0] ?? 0, temperature.scale) -
     convertToCelsius(other.degrees[0] ?? 0, other.scale);
   return (
-    distance <= ' / '.length ||
+    distance <= MAX_SEPARATOR_LENGTH ||
     (distance <= MAX_EQUIVALENT_DISTANCE && Math.abs(difference) <= MAX_EQUIVALENT_DIFFERENCE_CELSIUS)
   );
 }
 
 function convertDegrees(degrees: number, { scale, isOvenSetting }: Temperature): number {
-  if (scale === 'F') return roundToSteps(convertToCelsius(degrees, scale), [isOvenSetting ? 10 : 1]);
+  if (scale === 'F') return roundToSteps(convertToCelsius(degrees, scale), [isOvenSetting ? OVEN_STEP_DEGREES : 1]);
   const fahrenheit = degrees * 1.8 + 32;
   if (!isOvenSetting) return Math.round(fahrenheit);
-  // 170°C (338°F) lies halfway between two marks of a Fahrenheit dial.
-  const dialMark = roundToSteps(fahrenheit, [25]);
-  return Math.abs(dialMark - fahrenheit) <= 11 ? dialMark : roundToSteps(fahrenheit, [10]);
+  const dialSetting = roundToSteps(fahrenheit, [FAHRENHEIT_DIAL_STEP_DEGREES]);
+  return Math.abs(dialSetting - fahrenheit) <= MAX_FAHRENHEIT_DIAL_ERROR
+    ? dialSetting
+    : roundToSteps(fahrenheit, [OVEN_STEP_DEGREES]);
 }
 
 /** Returns the temperatures of `text` that are not given in the scale of `system`, converted to it and in order. */

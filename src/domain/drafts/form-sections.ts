@@ -70,7 +70,7 @@ export function insertRow<Row>(
   );
 }
 
-/** Returns where a row lands when it moves by one position, into the adjacent section if need be. Null if it cannot move. */
+/** Returns the adjacent position in `direction`, which may be in another section, or null if there is none. */
 export function findMoveTarget<Row extends Identified>(
   sections: Sections<Row>,
   rowId: string,

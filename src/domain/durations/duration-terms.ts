@@ -30,6 +30,7 @@ const FILLER_PATTERN =
 /** Limits the search for a number before each unit, which keeps a scan linear. */
 const MAX_COUNT_LENGTH = 48;
 
+/** A word that may be a time unit. "Viertel" is split off, so that "Viertelstunde" is a count and a unit. */
 const WORD = new RegExp(`(?:drei)?viertel|${LETTER_PATTERN}+|(?=[\\u4e00-\\ud7ff])(?:${CJK_TIME_UNIT_PATTERN})`, 'g');
 
 /** Compiled on first use, because the number words make these expressions large. */
@@ -41,12 +42,13 @@ const getCountExpressions = once(() => {
   };
 });
 
+/** Also the "and" of "between 5 and 10 minutes", and the "or up to" of "1 or up to 2 hours". */
 const TRAILING_RANGE_SEPARATOR = new RegExp(
   `(?:${RANGE_SEPARATOR_PATTERN}|,? (?:and|or) up to | (?:and|und|et|y|e) (?<=(?:between|zwischen|entre|tra) .{1,12}))$`,
 );
 /** A number after one of these labels a step or a setting, as in "gas mark 4 - 20 minutes". */
 const TRAILING_LABEL = /\b(?:gas|mark|step|speed|level|stufe|th\.?|thermostat) $/;
-/** Nobody times fractions of a minute other than a half, so "3/4 minutes" and "20/25 minutes" are ranges. */
+/** The only fraction of a minute in use is a half, so "3/4 minutes" and "20/25 minutes" are ranges. */
 const SLASH_RANGE = /^([2-9]|\d{2,}) ?\/ ?\d+$/;
 
 /** After a unit, these make it a proportion ("3分の1", "七分熟") or part of a word ("2 s'mores"). */

@@ -3,6 +3,7 @@ import { isInRange, RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 import { type Duration, findDurationTerms, normalizeDurationText, RANGE_SEPARATOR_PATTERN } from './duration-terms';
 import { SECONDS_PER_DAY } from './time-units';
 
+/** The text between the terms of one duration, as in "1 hr. 15 min" and "1 hour and 15 minutes". */
 const COMPOUND_SEPARATOR = /^\.?,? ?(?:(?:and|&|und|et|y|e|en|och|og|i|и) )?$/;
 const RANGE_SEPARATOR = new RegExp(`^\\.?(?:${RANGE_SEPARATOR_PATTERN}|,? \\(?(?:(?:and|or) )?up to )$`);
 /** A point after an unabbreviated unit ends a sentence: "Bake for 1 hour. 10 minutes before the end…". */

@@ -14,7 +14,9 @@ const ISO_PREFIX = /^P(?:0+[YMD])*T? ?H?(?=\d)/;
 /** Fixes the length of a month, so that the result does not depend on the current date. */
 const ISO_START_DATE = new Date(2001, 0, 1);
 
+/** "1:30", "1:30:00" or "1:30 min". Groups: up to three numbers, and the unit if it is minutes. */
 const CLOCK_TIME = /^(\d{1,3}):([0-5]\d)(?::([0-5]\d))? ?(?:(MIN[A-Z]*)|H[A-Z]*|STD|STUNDEN)?\.?$/;
+/** A number or a range without a unit, such as "~20" or "15-20". Group 1 is the lower bound. */
 const BARE_MINUTES = new RegExp(
   `^(?:[~≈<>±]|ABOUT|APPROX\\.?|CA\\.?)? ?(${NUMBER_PATTERN})(?: ?(?:[-–—]|TO) ?${NUMBER_PATTERN})? ?[+'’′]?$`,
 );

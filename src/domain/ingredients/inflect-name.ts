@@ -5,7 +5,7 @@ import { createWordSet } from '@domain/text/word-lists';
 import { FRUIT_PART_PREFIX } from './ingredient-words';
 import { getSingularWord } from './singular-word';
 
-/** Countable foods whose plural adds "s". Only listed words are inflected, so no form is ever invented. */
+/** Countable foods whose plural adds "s". Only listed words are inflected. */
 const REGULAR_NOUNS = createWordSet(`
   almond apple apricot artichoke aubergine avocado bag bagel baguette banana bean beet biscuit breast bulb bun burger
   cabbage capsicum carrot cauliflower chicken chile chop clementine clove coconut cookie courgette cracker croissant

@@ -102,6 +102,7 @@ const FRUIT_PART =
 /** Matches "Grated zest and juice of ". Group 1 is the parts, and group 2 the preposition if there is one. */
 export const FRUIT_PART_PREFIX = new RegExp(`^(${FRUIT_PART}(?: (?:and|&|or) ${FRUIT_PART})?) (?:(of|from) )?`, 'i');
 
+/** Excludes "red", "seed" and "jelly". */
 const VERB_ENDING = /(?:.[^e]ed|[^l]ly|^ground)$/;
 
 /** Returns whether `lowerCaseWord` looks like a past participle or an adverb, as "removed" and "evenly" do. */

@@ -17,23 +17,28 @@ export interface LineAmount extends QuantityRange {
   readonly rest: string;
 }
 
-const ONE: QuantityRange = { quantity: 1, quantityMax: null };
+const QUANTITY_OF_ONE: QuantityRange = { quantity: 1, quantityMax: null };
 const NO_QUANTITY: QuantityRange = { quantity: null, quantityMax: null };
 
+/** A word before an amount that moves to the note. Groups: an approximation, or a word such as "scant". */
 const QUALIFIER =
   /^(?:(about|around|roughly|approx\.?|approximately|up to|at least|ca\.?|circa|etwa|environ)|(?:a )?(scant|generous|heaping|heaped)) |^~ ?/i;
 const ARTICLE = /^an? /i;
+/** The "8" of "8 1/2". */
 const MIXED_NUMBER_WHOLE = new RegExp(String.raw`^\d+(?= \d+[/⁄]| [${FRACTION_CHARACTERS}])`);
 const RANGE_SEPARATOR = / ?[-–—] ?| to /iy;
 const MULTIPLIER = / ?(?:×|x(?=[ \d(]))/iy;
+/** Brackets with a number near their start, such as "(15 ounce)" or "(about 400 g)". */
 const BRACKETED_SIZE = new RegExp(
   String.raw`\([^()\d${FRACTION_CHARACTERS}]{0,15}${NUMERAL_PATTERN}[^()]{0,40}\)`,
   'y',
 );
 const SIZE_START = new RegExp(String.raw`[\d${FRACTION_CHARACTERS}(.]`, 'y');
 const SLASH = / ?[/|] ?/y;
+/** The optional plural ending of "cup(s)" or "Zehe/n". */
 const PLURAL_MARKER = /\((?:e?s|e?n|e)\)|\/(?:e?n|e)(?= )/y;
 const CONNECTOR = /(?: of)?(?: an?(?= ))? /iy;
+/** Text that holds only a note, so that the word before it is the product, as in "3 cloves, crushed". */
 const NOTE_START = /^(?:\([^()]*\) ?)*(?:$|[,;:]|(?:for|to|or|and) \D)/;
 const PLURAL_NOUN = /(?: [a-z-]+){1,3}s\b/iy;
 const PER_PIECE_WORD = /\b(?:each|total)\b/i;
@@ -97,7 +102,7 @@ function splitSizedUnit(text: string, sizeStart: number, range: QuantityRange): 
 
 /** Reads a line that starts with a size. "2-inch piece" is one piece, and "8 1/2-inch slices" is eight slices. */
 function splitUncountedSize(text: string): LineAmount | null {
-  const amount = splitSizedUnit(text, 0, ONE);
+  const amount = splitSizedUnit(text, 0, QUANTITY_OF_ONE);
   if (!amount?.unit) return null;
   if (inflectUnit(amount.unit, 1) === amount.unit) return amount;
   const countText = MIXED_NUMBER_WHOLE.exec(text)?.[0] ?? '';
@@ -180,7 +185,7 @@ export function splitLeadingAmount(text: string): LineAmount | null {
 
   if (!ARTICLE.test(text)) return splitStandaloneUnit(text);
   // "A pinch of salt" is one pinch, but "a little salt" is not one of anything.
-  const articleAmount = splitCount(text, ONE, text.indexOf(' '));
+  const articleAmount = splitCount(text, QUANTITY_OF_ONE, text.indexOf(' '));
   return articleAmount?.unit || isCountableSingular(articleAmount?.rest ?? '') ? articleAmount : null;
 }
 

@@ -14,7 +14,9 @@ import { splitNote } from './split-note';
 const NAME_THEN_NUMBER = new RegExp(
   String.raw`^([^\d${FRACTION_CHARACTERS}(),:;]{1,60}?(?: 00?)?)(: ?| [-–—] |, | \(| )([1-9${FRACTION_CHARACTERS}][^()]*|0[.,][^()]*)\)?$`,
 );
+/** "x3 milk". Groups: the count and the name. */
 const LEADING_MULTIPLIER = /^[x×] ?([1-9]\d{0,2}) (\D.*)$/i;
+/** Groups: the name, the count of "milk x3", and the count of "milk 3x". */
 const FINAL_MULTIPLIER = /^(.{0,60}[^\d ,]),? \(?(?:[x×] ?([1-9]\d{0,2})|([1-9]\d{0,2}) ?[x×])\)?$/i;
 
 /** A larger bare number after a name is a grade or a weight, as in "flour 405" and "mince 500". */
@@ -66,20 +68,17 @@ function splitAmountAfterName(text: string): LineAmount | null {
   return amount && { ...amount, rest: amount.rest + formatNote(note) };
 }
 
+/** Reads an amount that follows a name or a multiplication sign. */
+function splitNonLeadingAmount(text: string): LineAmount | null {
+  if (!hasNumeral(text)) return null;
+  return splitLeadingMultiplier(text) ?? splitAmountAfterName(text);
+}
+
 /** Takes the amount out of `text`, one clean line, whether it starts the line, ends it or follows "juice of". */
 export function splitLineAmount(text: string): LineAmount {
-  return (
-    splitPlainAmount(text) ??
-    splitLeadingAmount(text) ??
-    splitFruitCount(text) ??
-    (hasNumeral(text) ? (splitLeadingMultiplier(text) ?? splitAmountAfterName(text)) : null) ?? {
-      quantity: null,
-      quantityMax: null,
-      unit: null,
-      size: null,
-      rest: text,
-    }
-  );
+  const amount =
+    splitPlainAmount(text) ?? splitLeadingAmount(text) ?? splitFruitCount(text) ?? splitNonLeadingAmount(text);
+  return amount ?? { quantity: null, quantityMax: null, unit: null, size: null, rest: text };
 }
 
 /** Splits "large garlic cloves" into the unit "large cloves" and the name "garlic". Returns null for other names. */

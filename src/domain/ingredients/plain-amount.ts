@@ -8,9 +8,12 @@ import { createWordSet } from '@domain/text/word-lists';
 import { NUMBERED_PRODUCT, UNIT_LIKE_PRODUCT } from './ingredient-words';
 import type { LineAmount } from './leading-amount';
 
+/** The common forms of `NUMBER_PATTERN` that need no range check: "2", "1½", "1 1/2", "3/4" and "0.5". */
 const NUMBER = '[1-9]\\d{0,3}(?: ?[¼-¾⅓⅔⅛]| [1-7]/[2-8]|\\.\\d\\d?)?|[1-7]/[2-8]|[¼-¾⅓⅔⅛]|0\\.[1-9]\\d?';
 const RANGE_END = '(?:(?:-|–| to )([1-9]\\d{0,2}))?';
+/** The size before a container: "(15 ounce) " or "x 400g ". */
 const SIZE = '(?:(?:\\(([\\d.]{0,4}\\d[ -][a-z]{1,10})\\)|(?<= )(?:x )?([1-9]\\d{0,2}(?:g|ml|-ounce))) )?';
+/** The text after a unit in "200g/7oz" and "1 cup (240 ml)". */
 const SECOND_AMOUNT = `(?:/((?:${NUMBER})(?: ?oz| ?fl oz| pints?|lb(?: \\d\\d?oz)?))|( \\([^()]*\\)))?`;
 const NEXT_WORD = '(?: ([A-Za-z]+(?:-[a-z]+)*)(?= |,|$)|(?=,|$))';
 

@@ -28,6 +28,7 @@ const NUMBER_START = new RegExp(String.raw`(?<=^|[ (/[|+~≈=])\.?${NUMERAL_PATT
 const CLAUSE_SEPARATOR = /[()[\];]|, /;
 const MAX_CLAUSE_LENGTH = 60;
 
+/** Text that makes the next amount the size of one piece, as in "cut into 50 g" and "two 6 oz". */
 const SIZE_WORD_BEFORE = new RegExp(
   String.raw`\b(?:each|into|per|every)\b|(?:\b(?:an?|${NUMBER_WORD_PATTERN})|(?:\b|\d)x|×) ?$`,
   'i',
@@ -38,7 +39,7 @@ const ALTERNATIVE_WORD = /^\D*\b(?:or|plus|with|in)\b/i;
 const CLOSING_BRACKET = /\)? ?/y;
 const BRACKETS = / ?\([^()]*\)/y;
 
-/** "45 C" is a temperature. No recipe writes that many cups with one letter. */
+/** From this quantity on, "C" means degrees Celsius and not cups. */
 const MIN_CELSIUS = 20;
 const MAX_COUNTED_WORD_COUNT = 3;
 

@@ -30,6 +30,7 @@ const AMOUNT_CONNECTOR = /^(?:[x×+/] ?|(?:plus|and|or|minus) )/i;
 /** "Of" in English, French, Spanish, Portuguese and Italian. */
 const PARTITIVE = /^(?:(?:of|de|di) |d['’])/i;
 const OUTER_PUNCTUATION = /^[ ,;:.–—-]+|[ ,;:.]$/g;
+const TINNED_TOMATOES = /^(?:chopped|diced|peeled) (?:plum )?tomato/;
 const TWO_WORD_SIZE = /^(?:extra|very|(?:small|medium) (?:to|or)) (?=small|medium|large)/i;
 
 /** An alternative with its own amount, an addition, an example or a description: "butter or 2 tbsp oil". */
@@ -66,7 +67,7 @@ function isPreparation(word: string, previousWord = ''): boolean {
 function isSoldPrepared(words: readonly string[], unit: Packaging | undefined): boolean {
   const text = words.join(' ');
   if (unit?.isContainer === true || PREPARED_PRODUCT.test(text)) return true;
-  return unit?.dimension === 'mass' && /^(?:chopped|diced|peeled) (?:plum )?tomato/.test(text);
+  return unit?.dimension === 'mass' && TINNED_TOMATOES.test(text);
 }
 
 /** Returns the index of the first word that is neither a size nor preparation. */

@@ -39,7 +39,7 @@ function isModifier(word: string): boolean {
 
 /** Returns false for text that only leads up to a product, such as "(200 g)" or "peeled, cored". */
 export function containsProduct(text: string): boolean {
-  // The last word usually decides.
+  // A fast path: in most lines the last word is the product.
   const lastWord = text.slice(text.lastIndexOf(' ') + 1);
   if (LOWER_CASE_WORD.test(lastWord) && !isModifier(lastWord)) return true;
   const words = text.replace(BRACKETED_TEXT, '').toLowerCase().split(WORD_SEPARATOR);

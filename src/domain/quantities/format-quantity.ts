@@ -12,6 +12,17 @@ const COMMON_FRACTIONS = [
 /** Large enough for 0.66 to show as ⅔, and small enough for 0.3 to stay 0.3. */
 const FRACTION_TOLERANCE = 0.009;
 
+/** A smaller quantity rounds to 0 at two decimals. */
+const MIN_TWO_DECIMAL_QUANTITY = 0.005;
+const MAX_DECIMAL_COUNT = 20;
+
+/** Returns `quantity` with one significant digit and no exponent. */
+function formatSmallQuantity(quantity: number): string {
+  const decimalCount = Math.min(MAX_DECIMAL_COUNT, Math.ceil(-Math.log10(quantity)));
+  // 0.00099 rounds to "0.0010".
+  return quantity.toFixed(decimalCount).replace(/0$/, '');
+}
+
 function formatAsFraction(quantity: number, tolerance: number): string | null {
   const whole = Math.floor(quantity);
   const fraction = COMMON_FRACTIONS.find(({ value }) => Math.abs(whole + value - quantity) <= tolerance);
@@ -21,7 +32,7 @@ function formatAsFraction(quantity: number, tolerance: number): string | null {
 
 /** Returns a positive `quantity` as a common fraction where one is close, else to two decimals, and never as "0". */
 export function formatQuantity(quantity: number): string {
-  if (quantity < 0.005) return quantity.toFixed(Math.min(20, Math.ceil(-Math.log10(quantity)))).replace(/0$/, '');
+  if (quantity < MIN_TWO_DECIMAL_QUANTITY) return formatSmallQuantity(quantity);
   return formatAsFraction(quantity, FRACTION_TOLERANCE) ?? String(Math.round(quantity * 100) / 100);
 }
 

@@ -34,6 +34,7 @@ const MAX_UNIT_WORD_COUNT = 3;
 
 /** Latin or Cyrillic letters. Hyphens and apostrophes join, so that "T-bone" and "l'huile" are not units. */
 const WORD = /[A-Za-zÀ-ÖØ-ӿḀ-ỿ]+(?:[-'’&][A-Za-zÀ-ÖØ-ӿḀ-ỿ]+)*\.?/y;
+/** Groups: the number, the fraction of "1 and 1/2", and the upper bound of a range. */
 const QUANTITY = new RegExp(
   `(\\d\\d? 0\\d\\d|${NUMBER_PATTERN})(?: (?:and|&) (\\d[/⁄]\\d|[${FRACTION_CHARACTERS}]))?(?:(?: ?[-–—~] ?|-? (?:to|or|bis|à) |-to-)(${NUMBER_PATTERN}))?`,
   'iy',

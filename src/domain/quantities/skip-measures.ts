@@ -13,6 +13,7 @@ const LENGTH_UNIT = new RegExp(
   `(?:(?:${[...LENGTH_WORDS].join('|')})\\b\\.?|["”″])(?:[- ](?:thick|long|wide|round)\\b)?`,
   'iy',
 );
+/** The text between two measures of one amount, as in "500g/1lb 2oz" and "1 cup plus 1 tbsp". */
 const MEASURE_SEPARATOR = / ?[-–/x×+] ?| (?:(?:plus|and|or|minus) )?/iy;
 const MULTIPLICATION_SIGN = /[x×]/i;
 const SIZE_PREFIX = /(?:[x×] ?)?\(?/iy;

@@ -1,9 +1,12 @@
+import { splitWordList } from '@domain/text/word-lists';
+
 import { findUnit } from './units';
 
 /** In descending order of use. */
-const COMMON_UNITS = 'g,ml,tsp,tbsp,cup,kg,l,oz,lb,pinch,clove,can,slice,bunch,sprig,handful,pack,piece,fl oz'.split(
-  ',',
-);
+const COMMON_UNITS = [
+  ...splitWordList('g ml tsp tbsp cup kg l oz lb pinch clove can slice bunch sprig handful pack piece'),
+  'fl oz',
+];
 
 const MAX_SUGGESTION_COUNT = 12;
 

@@ -56,24 +56,24 @@ function buildTablePattern(rows: typeof NUMBER_WORDS): string {
 const NUMBERS_BY_WORD = indexWords(NUMBER_WORDS);
 const FRACTIONS_BY_WORD = indexWords(FRACTION_WORDS);
 
-const TENS = buildTablePattern(NUMBER_WORDS.filter(([value]) => value >= 20));
-const ONES = buildTablePattern(NUMBER_WORDS.filter(([value]) => value < 10));
+const TENS_WORD = buildTablePattern(NUMBER_WORDS.filter(([value]) => value >= 20));
+const ONES_WORD = buildTablePattern(NUMBER_WORDS.filter(([value]) => value < 10));
 const HAN_TEN = '十';
 const WHOLE_NUMBER = joinAlternatives([
   NUMBER_PATTERN,
-  `(?:${TENS}(?:[ -]| [ye] )|dix-)${ONES}`,
+  `(?:${TENS_WORD}(?:[ -]| [ye] )|dix-)${ONES_WORD}`,
   `[二三四五六七八九]?${HAN_TEN}[一二三四五六七八九]?`,
   buildTablePattern(NUMBER_WORDS),
 ]);
 const FRACTION_WORD = buildTablePattern(FRACTION_WORDS);
 const DIGIT_FRACTION = `(?:[${FRACTION_CHARACTERS}]|[1-3][/⁄][2-4])`;
 
-/** Source of a regular expression, without capture groups, for the number of time units in lower-case text. */
+/** Source of a regular expression, without capture groups, for the lower-case number before a unit. */
 export const UNIT_COUNT_PATTERN = joinAlternatives([
   // "one and a half", "1 and 1/2", "一个半"
   `${WHOLE_NUMBER}(?:[ -](?:and|&)[ -](?:(?:a[ -]|one[ -])?(?:half|quarter)|${DIGIT_FRACTION})|[个個]半)?`,
   // "half an", "three quarters of an", "eine halbe", "½ an"
-  `(?:(?:(?:${ONES}|[13])[ -])?${FRACTION_WORD}|${DIGIT_FRACTION})(?: of)?(?:[ -]an?)?`,
+  `(?:(?:(?:${ONES_WORD}|[13])[ -])?${FRACTION_WORD}|${DIGIT_FRACTION})(?: of)?(?:[ -]an?)?`,
 ]);
 
 const TOKEN = new RegExp(`${NUMBER_PATTERN}|${LETTER_PATTERN}+|\\S`, 'g');
@@ -87,9 +87,14 @@ export function parseUnitCount(text: string): number {
     const fraction = FRACTIONS_BY_WORD.get(token);
     if (fraction !== undefined) return addend + (count || 1) * fraction;
 
-    if (ADDITION_TOKENS.has(token)) [addend, count] = [count, 0];
-    else if (token === HAN_TEN) count = (count || 1) * 10;
-    else count += NUMBERS_BY_WORD.get(token) ?? parseNumber(token) ?? 0;
+    if (ADDITION_TOKENS.has(token)) {
+      addend = count;
+      count = 0;
+    } else if (token === HAN_TEN) {
+      count = (count || 1) * 10;
+    } else {
+      count += NUMBERS_BY_WORD.get(token) ?? parseNumber(token) ?? 0;
+    }
 
     // A fraction ends the number: the "an" of "½ an hour" is not 1.
     if (!Number.isInteger(count)) break;

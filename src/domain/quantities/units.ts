@@ -35,7 +35,7 @@ function indexSpellings(): Map<string, Spelling> {
     const [key = ''] = spellings;
     const unit: Unit = { key, dimension: null, baseAmount: null, isContainer: false, spellings, ...properties };
     for (const [singular = '', plural = singular] of pairs) {
-      // The first mention of a spelling wins, so "lb, lb/lbs" turns "1 lbs" into "1 lb" and leaves "2 lb" alone.
+      // The first entry of a spelling applies, so "lb, lb/lbs" turns "1 lbs" into "1 lb" and leaves "2 lb" alone.
       if (!spellingsByText.has(singular)) spellingsByText.set(singular, { unit, singular, plural });
       if (!spellingsByText.has(plural)) spellingsByText.set(plural, { unit, singular, plural });
     }

@@ -15,6 +15,7 @@ import { SHARED_TEXT_LAYOUT, STEP_MARKER, unescapeHeadings } from './shared-text
 const { ingredientsHeading, stepsHeading, notesHeading, bullet, indent, sectionBreak, signature } = SHARED_TEXT_LAYOUT;
 
 const INGREDIENT_MARKER = new RegExp(`^${bullet}`);
+/** A line that `formatSectionTitle` writes. Group 1 is the title, if there is one. */
 const SECTION_TITLE = new RegExp(`^${sectionBreak}$|^(?:${sectionBreak} )?(.+):$`);
 /** A list under a heading whose letter case has changed. */
 const RETYPED_LIST_START = new RegExp(

@@ -50,7 +50,7 @@ function splitCommaList(line: TextLine): TextLine[] {
   if (line.marker !== null || parts.length < 2 || !parts.every(isProduct)) return [line];
   // With one comma, only a known grocery tells "rice, bread" from "rice, basmati".
   if (parts.length === 2 && !endsInGrocery(parts[1] ?? '')) return [line];
-  return parts.flatMap(splitGroceryPair).map((part) => createTextLine(part, {}));
+  return parts.flatMap(splitGroceryPair).map((part) => createTextLine(part));
 }
 
 function parseEntry({ text, textWithMarker }: TextLine): ShoppingEntry {

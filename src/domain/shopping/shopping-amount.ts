@@ -53,7 +53,7 @@ function sumAmounts(first: ShoppingAmount, second: ShoppingAmount): ShoppingAmou
 
   const quantity = Number((first.quantity + second.quantity).toPrecision(SUM_PRECISION));
   if (firstParts.sizeKey !== null) {
-    // A tin of no stated size is as good as a tin of any size.
+    // An amount without a pack size is summed into one that has a size.
     return (secondParts.sizeKey ?? firstParts.sizeKey) === firstParts.sizeKey ? { quantity, unit: first.unit } : null;
   }
   if (secondParts.sizeKey !== null) return { quantity, unit: second.unit };

@@ -23,6 +23,7 @@ export interface ShoppingEntry {
 }
 
 const ADDITION_WORD = /(?:plus|and) |\+ ?/iy;
+/** The text after an added amount that names no other product. */
 const SAME_PRODUCT = /^(?:$|[,;)]| (?:more|extra|for|to)\b)/i;
 const LEADING_BRACKETS = /^\(([^()]*)\) /;
 

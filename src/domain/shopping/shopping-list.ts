@@ -27,7 +27,8 @@ function compareItems(first: ShoppingItem, second: ShoppingItem): number {
   const firstTimestamp = getSortTimestamp(first);
   const secondTimestamp = getSortTimestamp(second);
   if (firstTimestamp !== secondTimestamp) return firstTimestamp > secondTimestamp ? -1 : 1;
-  return first.id < second.id ? -1 : Number(first.id > second.id);
+  if (first.id === second.id) return 0;
+  return first.id < second.id ? -1 : 1;
 }
 
 /** Returns the unchecked items, newest first, above the checked items, last checked first. */
@@ -36,7 +37,7 @@ export function sortItems(items: Iterable<ShoppingItem>): ShoppingList {
 }
 
 /** Returns a time that sorts first in its group, also within one millisecond and after the clock is set back. */
-function getTopTime(list: ShoppingList, checked: boolean, now: number): number {
+function getNewestSortTime(list: ShoppingList, checked: boolean, now: number): number {
   const topItem = list.find((item) => item.checked === checked);
   return topItem === undefined ? now : Math.max(now, Date.parse(getSortTimestamp(topItem)) + 1);
 }
@@ -64,7 +65,7 @@ export function addEntries(list: ShoppingList, entries: readonly NewEntry[], now
   const uncheckedItems = indexByProduct(list, false);
   const checkedItems = indexByProduct(list, true);
   const changedItemsById = new Map<string, ShoppingItem>();
-  const firstEntryTime = getTopTime(list, false, now) + entries.length - 1;
+  const firstEntryTime = getNewestSortTime(list, false, now) + entries.length - 1;
 
   for (const [index, entry] of entries.entries()) {
     const key = getItemKey(entry.name);
@@ -90,27 +91,27 @@ export function removeItems(list: ShoppingList, itemIds: readonly string[]): Sho
 
 /**
  * Inserts those of `items` whose id is not on the list, at the positions that their timestamps give. An unchecked
- * item absorbs the unchecked item for the same product. Checked items never merge, so that a tick can be reversed.
+ * item merges with the unchecked item for its product. Checked items never merge, so that a tick can be reversed.
  */
 export function insertItems(list: ShoppingList, items: readonly ShoppingItem[]): ShoppingList {
   const listedIds = new Set(list.map(({ id }) => id));
   const uncheckedItems = indexByProduct(list, false);
   const insertedItemsById = new Map<string, ShoppingItem>();
-  const absorbedIds: string[] = [];
+  const mergedIds: string[] = [];
 
   for (const item of items) {
     if (listedIds.has(item.id)) continue;
     listedIds.add(item.id);
     const match = item.checked ? undefined : uncheckedItems.get(item.normalizedName);
     if (match !== undefined) {
-      absorbedIds.push(match.id);
+      mergedIds.push(match.id);
       insertedItemsById.delete(match.id);
     }
     const insertedItem = match === undefined ? item : mergeEntry(item, convertToEntry(match));
     insertedItemsById.set(item.id, insertedItem);
     if (!item.checked) uncheckedItems.set(item.normalizedName, insertedItem);
   }
-  return upsertItems(removeItems(list, absorbedIds), insertedItemsById);
+  return upsertItems(removeItems(list, mergedIds), insertedItemsById);
 }
 
 function updateItem(list: ShoppingList, itemId: string, fields: Partial<ShoppingItem>): ShoppingList {
@@ -123,7 +124,7 @@ function updateItem(list: ShoppingList, itemId: string, fields: Partial<Shopping
 
 /** A checked item moves to the top of the checked items. An unchecked item returns to its earlier position. */
 export function setItemChecked(list: ShoppingList, itemId: string, checked: boolean, now: number): ShoppingList {
-  const checkedAt = checked ? new Date(getTopTime(list, true, now)).toISOString() : null;
+  const checkedAt = checked ? new Date(getNewestSortTime(list, true, now)).toISOString() : null;
   return updateItem(list, itemId, { checked, checkedAt });
 }
 

@@ -17,6 +17,9 @@ const UNSPECIFIED_AMOUNT = 'some';
 const COUNT_UNIT = 'pc';
 const STORED_DECIMAL_COUNT = 4;
 
+/** Group 1 is the enclosed text, which may contain one level of brackets. */
+const OUTER_BRACKETS = /^\(((?:[^()]|\([^()]*\))*)\)$/;
+
 function parseExtraAmount(text: string): ShoppingAmount | null {
   if (text === UNSPECIFIED_AMOUNT) return { quantity: null, unit: null };
   const amount = readAmount(text, 0);
@@ -60,7 +63,7 @@ export function serializeNote(parts: NoteParts): string | null {
 
 /** Returns `text` without the brackets around it, if one pair encloses all of it. */
 export function removeOuterBrackets(text: string): string {
-  return /^\(((?:[^()]|\([^()]*\))*)\)$/.exec(text)?.[1] ?? text;
+  return OUTER_BRACKETS.exec(text)?.[1] ?? text;
 }
 
 /** Returns `note` for reading after a name. Brackets keep its free text apart from the name. */

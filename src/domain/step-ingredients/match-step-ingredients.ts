@@ -74,9 +74,9 @@ function listStepIngredients(groups: readonly (readonly Mention[])[]): StepIngre
   for (const group of groups) {
     // After "heat the olive oil", "the oil" is that one and not the recipe's other oil.
     const mentions = preferItems(group, ({ product }) => matches.has(product.ingredient));
-    const remaining = preferItems(mentions, ({ product }) => !certainIngredients.has(product.ingredient));
-    const showsSection = isAmbiguous(remaining);
-    for (const { ingredient, section } of remaining.map(({ product }) => product)) {
+    const remainingMentions = preferItems(mentions, ({ product }) => !certainIngredients.has(product.ingredient));
+    const showsSection = isAmbiguous(remainingMentions);
+    for (const { ingredient, section } of remainingMentions.map(({ product }) => product)) {
       if (!matches.has(ingredient))
         matches.set(ingredient, { ingredient, sectionTitle: showsSection ? section.title : null });
     }

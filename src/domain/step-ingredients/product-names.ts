@@ -27,7 +27,7 @@ import {
 } from './food-words';
 import { getWordKey, splitWords } from './split-words';
 
-/** How directly a word names a product. A lower rank wins. */
+/** How directly a word names a product. A lower rank has priority. */
 export const KEYWORD_RANKS = { noun: 0, shortName: 1, indirect: 2 } as const;
 
 /** One product that an ingredient lists. "Salt and pepper" and "butter or oil" each list two. */
@@ -113,7 +113,7 @@ function listShortNames(words: readonly string[]): string[] {
 function getNounRank(words: readonly string[], lastProduct: readonly string[]): number | null {
   const noun = words.at(-1) ?? '';
   if (words.length === 1) {
-    // The first word of "chicken or vegetable stock" must lose to a real chicken.
+    // The first word of "chicken or vegetable stock" ranks below an ingredient that is chicken.
     const mayShareNoun =
       lastProduct.length > 1 && DERIVED_WORDS.has(lastProduct.at(-1) ?? '') && !DERIVED_WORDS.has(noun);
     return mayShareNoun ? KEYWORD_RANKS.indirect : KEYWORD_RANKS.noun;

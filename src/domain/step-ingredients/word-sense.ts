@@ -24,6 +24,15 @@ function isOtherPepper(productWords: readonly string[], keys: readonly string[],
   return productWords.includes('black') && (run.isPlural || CAPSICUM_WORDS.has(keys[run.start - 1] ?? ''));
 }
 
+/** The water of "rinse under cold water" and "a pan of water" is not an ingredient. */
+function isUnmeasuredWater(keys: readonly string[], run: WordRun): boolean {
+  return UNMEASURED_WATER_CONTEXT.test(joinKeys(keys, run.start - CONTEXT_WORD_COUNT, run.start));
+}
+
+function isGarlicClove(keys: readonly string[], run: WordRun): boolean {
+  return /garlic clove|clove (?:of )?garlic/.test(joinKeys(keys, run.start - 1, run.end + 2));
+}
+
 /** Returns whether the `keys` around `run` show that it means an action, or another product than `productWords`. */
 export function hasOtherMeaning(productWords: readonly string[], keys: readonly string[], run: WordRun): boolean {
   const previous = keys[run.start - 1] ?? '';
@@ -35,12 +44,7 @@ export function hasOtherMeaning(productWords: readonly string[], keys: readonly 
   if (run.end - run.start > 1) return false;
 
   if (first === 'pepper') return isOtherPepper(productWords, keys, run);
-  if (first === 'water')
-    return UNMEASURED_WATER_CONTEXT.test(joinKeys(keys, run.start - CONTEXT_WORD_COUNT, run.start));
-  if (first === 'clove')
-    return (
-      !productWords.includes('garlic') &&
-      /garlic clove|clove (?:of )?garlic/.test(joinKeys(keys, run.start - 1, run.end + 2))
-    );
+  if (first === 'water') return isUnmeasuredWater(keys, run);
+  if (first === 'clove') return !productWords.includes('garlic') && isGarlicClove(keys, run);
   return VERB_WORDS.has(first) && (DETERMINERS.has(next) || CLAUSE_START.test(previous));
 }

@@ -40,7 +40,7 @@ function findTimer(timers: readonly StoredTimer[], { stepId, durationSeconds }: 
   return timers.find((timer) => timer.stepId === stepId && timer.durationSeconds === durationSeconds);
 }
 
-function assertBelowLimit(timers: readonly StoredTimer[]): void {
+function assertBelowTimerLimit(timers: readonly StoredTimer[]): void {
   if (timers.length >= MAX_TIMER_COUNT) {
     throw new TimerLimitError(`Timer count is ${timers.length}, expected less than ${MAX_TIMER_COUNT}`);
   }
@@ -52,7 +52,7 @@ function assertBelowLimit(timers: readonly StoredTimer[]): void {
  */
 export function restoreTimer(cancelledTimer: StoredTimer, timers: readonly StoredTimer[]): StoredTimer {
   const existingTimer = findTimer(timers, cancelledTimer);
-  if (existingTimer === undefined) assertBelowLimit(timers);
+  if (existingTimer === undefined) assertBelowTimerLimit(timers);
   return { ...cancelledTimer, id: existingTimer?.id ?? cancelledTimer.id, notificationId: null };
 }
 
@@ -76,6 +76,6 @@ export function startTimer(request: TimerRequest, { timers, now, generateId }: S
     const hasEnded = getRemainingSeconds(existingTimer, now) === 0;
     return hasEnded ? { ...existingTimer, ...countdown } : resumeTimer(existingTimer, now);
   }
-  assertBelowLimit(timers);
+  assertBelowTimerLimit(timers);
   return { id: generateId(), recipeId, stepId, durationSeconds, notificationId: null, ...countdown };
 }

@@ -16,7 +16,7 @@ interface RecipeOptions {
   readonly storedPhotos: ReadonlyMap<PhotoReference, Photo>;
   readonly tagsByName: ReadonlyMap<string, Tag>;
   /** The folded titles of the recipes that stay in the notebook. */
-  readonly takenTitleKeys: ReadonlySet<string>;
+  readonly existingTitleKeys: ReadonlySet<string>;
   readonly generateId: IdGenerator;
 }
 
@@ -27,7 +27,7 @@ export function buildImportedTags(names: readonly string[], generateId: IdGenera
 
 /** Returns `recipe` with fresh ids. */
 export function buildImportedRecipe(recipe: PortableRecipe, options: RecipeOptions): Recipe {
-  const { storedPhotos, tagsByName, takenTitleKeys, generateId } = options;
+  const { storedPhotos, tagsByName, existingTitleKeys, generateId } = options;
   const { tags, coverPhotos, sections, ...fields } = recipe;
   const getPhotos = (references: readonly PhotoReference[]): Photo[] =>
     references.flatMap((reference) => storedPhotos.get(reference) ?? []);
@@ -35,7 +35,7 @@ export function buildImportedRecipe(recipe: PortableRecipe, options: RecipeOptio
   return {
     ...fields,
     id: generateId(),
-    title: takenTitleKeys.has(foldText(recipe.title)) ? getImportedTitle(recipe.title) : recipe.title,
+    title: existingTitleKeys.has(foldText(recipe.title)) ? getImportedTitle(recipe.title) : recipe.title,
     tagIds: tags.flatMap((name) => tagsByName.get(name)?.id ?? []),
     coverPhotos: getPhotos(coverPhotos),
     ingredientSections: sections

@@ -8,7 +8,7 @@ const CHUNK_LENGTH = 256 * 1024;
 
 const WORD_LENGTH = Int32Array.BYTES_PER_ELEMENT;
 
-/** For each value of the low and the high half of the CRC register, its share of the register after one word of zeros. */
+/** Maps the low and the high half of the CRC register to their contribution after one word of zeros. */
 const getHalfWordTables = once(() => {
   const zeroWord = new Uint8Array(WORD_LENGTH);
   const buildTable = (shift: number): Int32Array =>

@@ -10,8 +10,8 @@ import {
   allowNull,
   createArraySchema,
   createEnumSchema,
-  HEX_COLOR,
-  TIMESTAMP,
+  HEX_COLOR_SCHEMA,
+  TIMESTAMP_SCHEMA,
 } from '@infrastructure/validation/schemas';
 
 function createTextSchema(maxLength: number): v.Type<string> {
@@ -26,18 +26,18 @@ function createIntegerSchema(range: NumberRange): v.Type<number> {
   return createNumberSchema(range).assert(Number.isInteger, 'Expected an integer');
 }
 
-const TAG_NAME = createTextSchema(RECIPE_LIMITS.tagNameLength)
+const TAG_NAME_SCHEMA = createTextSchema(RECIPE_LIMITS.tagNameLength)
   .map((name) => cleanLine(name))
   .assert((name) => name !== '', 'The tag name is blank');
 
-const JPEG_DIMENSION = createIntegerSchema({ min: 1, max: 65_535 });
+const JPEG_DIMENSION_SCHEMA = createIntegerSchema({ min: 1, max: 65_535 });
 
-const PHOTOS = createArraySchema(
-  v.object({ fileName: v.string(), width: JPEG_DIMENSION, height: JPEG_DIMENSION }),
+const PHOTOS_SCHEMA = createArraySchema(
+  v.object({ fileName: v.string(), width: JPEG_DIMENSION_SCHEMA, height: JPEG_DIMENSION_SCHEMA }),
   RECIPE_LIMITS.photoCount,
 );
 
-const INGREDIENT = v
+const INGREDIENT_SCHEMA = v
   .object({
     quantity: allowNull(createNumberSchema(RECIPE_LIMITS.quantity)),
     quantityMax: allowNull(createNumberSchema(RECIPE_LIMITS.quantity)),
@@ -50,24 +50,28 @@ const INGREDIENT = v
     'Expected quantityMax to be null or above quantity',
   );
 
-const STEP = v.object({
+const STEP_SCHEMA = v.object({
   text: createTextSchema(RECIPE_LIMITS.stepTextLength),
   timerSeconds: allowNull(createIntegerSchema(RECIPE_LIMITS.timerSeconds)),
-  photos: PHOTOS,
+  photos: PHOTOS_SCHEMA,
 });
 
-const SECTION_TITLE = allowNull(createTextSchema(RECIPE_LIMITS.sectionTitleLength));
+const SECTION_TITLE_SCHEMA = allowNull(createTextSchema(RECIPE_LIMITS.sectionTitleLength));
 
-const SECTION = v.union(
+const SECTION_SCHEMA = v.union(
   v.object({
     kind: v.literal('ingredient'),
-    title: SECTION_TITLE,
-    ingredients: createArraySchema(INGREDIENT, RECIPE_LIMITS.rowCount),
+    title: SECTION_TITLE_SCHEMA,
+    ingredients: createArraySchema(INGREDIENT_SCHEMA, RECIPE_LIMITS.rowCount),
   }),
-  v.object({ kind: v.literal('step'), title: SECTION_TITLE, steps: createArraySchema(STEP, RECIPE_LIMITS.rowCount) }),
+  v.object({
+    kind: v.literal('step'),
+    title: SECTION_TITLE_SCHEMA,
+    steps: createArraySchema(STEP_SCHEMA, RECIPE_LIMITS.rowCount),
+  }),
 );
 
-function isWithinRowLimit(sections: v.Infer<typeof SECTION>[]): boolean {
+function isWithinRowLimit(sections: v.Infer<typeof SECTION_SCHEMA>[]): boolean {
   const ingredientCount = sumBy(sections, (section) =>
     section.kind === 'ingredient' ? section.ingredients.length : 0,
   );
@@ -87,46 +91,46 @@ export const RECIPE_SCHEMA: v.Type<ManifestRecipe> = v.object({
   hasServingCount: v.boolean().optional(() => true),
   yieldText: allowNull(createTextSchema(RECIPE_LIMITS.yieldTextLength)),
   isFavourite: v.boolean().optional(() => false),
-  cardColor: HEX_COLOR,
+  cardColor: HEX_COLOR_SCHEMA,
   cardPattern: createEnumSchema(CARD_PATTERNS),
-  createdAt: TIMESTAMP,
-  updatedAt: TIMESTAMP,
-  lastCookedAt: allowNull(TIMESTAMP),
-  tags: createArraySchema(TAG_NAME),
-  coverPhotos: PHOTOS,
-  sections: createArraySchema(SECTION).assert(
+  createdAt: TIMESTAMP_SCHEMA,
+  updatedAt: TIMESTAMP_SCHEMA,
+  lastCookedAt: allowNull(TIMESTAMP_SCHEMA),
+  tags: createArraySchema(TAG_NAME_SCHEMA),
+  coverPhotos: PHOTOS_SCHEMA,
+  sections: createArraySchema(SECTION_SCHEMA).assert(
     isWithinRowLimit,
     `Expected at most ${RECIPE_LIMITS.rowCount} ingredients and as many steps`,
   ),
 });
 
-const TAG = v.object({ name: TAG_NAME, builtIn: v.boolean(), isHidden: v.boolean() });
+const TAG_SCHEMA = v.object({ name: TAG_NAME_SCHEMA, builtIn: v.boolean(), isHidden: v.boolean() });
 
-const SHOPPING_ITEM = v.object({
+const SHOPPING_ITEM_SCHEMA = v.object({
   name: createTextSchema(SHOPPING_LIMITS.nameLength),
   quantity: allowNull(createNumberSchema(SHOPPING_LIMITS.quantity)),
   unit: allowNull(createTextSchema(SHOPPING_LIMITS.unitLength)),
   note: allowNull(createTextSchema(SHOPPING_LIMITS.noteLength)),
   checked: v.boolean(),
-  addedAt: TIMESTAMP,
-  checkedAt: allowNull(TIMESTAMP),
+  addedAt: TIMESTAMP_SCHEMA,
+  checkedAt: allowNull(TIMESTAMP_SCHEMA),
   sourceRecipeIds: createArraySchema(v.string(), SHOPPING_LIMITS.sourceRecipeCount),
 });
 
 /** The recipes are validated one at a time with `RECIPE_SCHEMA`, so that the interface can draw between them. */
-const RECIPE_RECORDS = v.array(v.unknown());
+const RECIPE_RECORDS_SCHEMA = v.array(v.unknown());
 
 export const MANIFEST_SCHEMA: v.Type<ManifestHeader & { readonly recipes: readonly unknown[] }> = v.union(
   v.object({
     kind: v.literal('recipe'),
-    exportedAt: TIMESTAMP,
-    recipes: RECIPE_RECORDS.assert((records) => records.length > 0, 'Expected at least one recipe'),
+    exportedAt: TIMESTAMP_SCHEMA,
+    recipes: RECIPE_RECORDS_SCHEMA.assert((records) => records.length > 0, 'Expected at least one recipe'),
   }),
   v.object({
     kind: v.literal('full'),
-    exportedAt: TIMESTAMP,
-    recipes: RECIPE_RECORDS,
-    tags: createArraySchema(TAG).optional(() => []),
-    shoppingItems: createArraySchema(SHOPPING_ITEM).optional(() => []),
+    exportedAt: TIMESTAMP_SCHEMA,
+    recipes: RECIPE_RECORDS_SCHEMA,
+    tags: createArraySchema(TAG_SCHEMA).optional(() => []),
+    shoppingItems: createArraySchema(SHOPPING_ITEM_SCHEMA).optional(() => []),
   }),
 );

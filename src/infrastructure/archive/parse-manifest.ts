@@ -9,7 +9,7 @@ import { validateValue } from '@infrastructure/validation/schemas';
 
 import { MANIFEST_SCHEMA, RECIPE_SCHEMA } from './manifest-schema';
 
-const VERSIONED_DOCUMENT = v.object({ formatVersion: v.unknown() }).rest(v.unknown());
+const VERSIONED_DOCUMENT_SCHEMA = v.object({ formatVersion: v.unknown() }).rest(v.unknown());
 
 /** iOS truncates SQLite text at U+0000. */
 function removeNullCharacters(_key: string, value: unknown): unknown {
@@ -32,7 +32,7 @@ function countElements(value: unknown): number {
 
 /** Returns the validated manifest, or null if the JSON in `bytes` has no `formatVersion` and so is not Hobnote's. */
 export async function parseManifest(bytes: Uint8Array, yieldControl: YieldControl): Promise<Manifest | null> {
-  const result = validateValue(VERSIONED_DOCUMENT, parseJson(bytes));
+  const result = validateValue(VERSIONED_DOCUMENT_SCHEMA, parseJson(bytes));
   if (!result.ok) return null;
   const json = result.value;
   if (json.formatVersion !== FORMAT_VERSION) {

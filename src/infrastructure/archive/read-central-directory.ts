@@ -7,14 +7,19 @@ import { readRange } from './read-range';
 import {
   assertSignature,
   CENTRAL_HEADER,
+  CENTRAL_HEADER_OFFSETS,
   createDataView,
   ENCRYPTED_FLAG,
   END_RECORD,
+  END_RECORD_OFFSETS,
+  EXTRA_FIELD_OFFSETS,
   MAX_UINT16,
   MAX_UINT32,
   ZIP64_END_RECORD,
+  ZIP64_END_RECORD_OFFSETS,
   ZIP64_EXTRA_FIELD_ID,
   ZIP64_LOCATOR,
+  ZIP64_LOCATOR_OFFSETS,
 } from './zip-format';
 
 export interface ZipEntry {
@@ -35,6 +40,8 @@ interface DirectoryLocation {
   readonly offset: number;
 }
 
+const UINT64_LENGTH = 8;
+
 function getUint64(view: DataView, offset: number): number {
   return view.getUint32(offset, true) + view.getUint32(offset + 4, true) * 2 ** 32;
 }
@@ -42,7 +49,11 @@ function getUint64(view: DataView, offset: number): number {
 async function readZip64Location(reader: FileReader, recordOffset: number): Promise<DirectoryLocation> {
   const view = createDataView(await readRange(reader, recordOffset, ZIP64_END_RECORD.length));
   assertSignature(view, 0, ZIP64_END_RECORD.signature);
-  return { entryCount: getUint64(view, 32), byteCount: getUint64(view, 40), offset: getUint64(view, 48) };
+  return {
+    entryCount: getUint64(view, ZIP64_END_RECORD_OFFSETS.entryCount),
+    byteCount: getUint64(view, ZIP64_END_RECORD_OFFSETS.directoryByteCount),
+    offset: getUint64(view, ZIP64_END_RECORD_OFFSETS.directoryOffset),
+  };
 }
 
 /** The end record is followed by a comment of unknown length, so it is found by a backward search. */
@@ -58,19 +69,22 @@ async function locateDirectory(reader: FileReader): Promise<DirectoryLocation> {
 
   const locatorOffset = recordOffset - ZIP64_LOCATOR.length;
   if (locatorOffset >= 0 && tail.getUint32(locatorOffset, true) === ZIP64_LOCATOR.signature) {
-    return readZip64Location(reader, getUint64(tail, locatorOffset + 8));
+    return readZip64Location(reader, getUint64(tail, locatorOffset + ZIP64_LOCATOR_OFFSETS.endRecordOffset));
   }
   return {
-    entryCount: tail.getUint16(recordOffset + 10, true),
-    byteCount: tail.getUint32(recordOffset + 12, true),
-    offset: tail.getUint32(recordOffset + 16, true),
+    entryCount: tail.getUint16(recordOffset + END_RECORD_OFFSETS.entryCount, true),
+    byteCount: tail.getUint32(recordOffset + END_RECORD_OFFSETS.directoryByteCount, true),
+    offset: tail.getUint32(recordOffset + END_RECORD_OFFSETS.directoryOffset, true),
   };
 }
 
 /** Returns the offset of the ZIP64 field's data among the extra fields from `startOffset` to `endOffset`. */
 function findZip64Field(view: DataView, startOffset: number, endOffset: number): number {
-  for (let offset = startOffset; offset < endOffset; offset += 4 + view.getUint16(offset + 2, true)) {
-    if (view.getUint16(offset, true) === ZIP64_EXTRA_FIELD_ID) return offset + 4;
+  let offset = startOffset;
+  while (offset < endOffset) {
+    const dataOffset = offset + EXTRA_FIELD_OFFSETS.data;
+    if (view.getUint16(offset, true) === ZIP64_EXTRA_FIELD_ID) return dataOffset;
+    offset = dataOffset + view.getUint16(offset + EXTRA_FIELD_OFFSETS.dataLength, true);
   }
   throw new UnreadableFileError(`No ZIP64 extra field at central directory offset ${startOffset}`);
 }
@@ -83,28 +97,28 @@ async function parseHeaders(bytes: Uint8Array, yieldControl: YieldControl): Prom
   for (let offset = 0; offset < bytes.length;) {
     assertSignature(view, offset, CENTRAL_HEADER.signature);
     const nameOffset = offset + CENTRAL_HEADER.length;
-    const extraOffset = nameOffset + view.getUint16(offset + 28, true);
-    const commentOffset = extraOffset + view.getUint16(offset + 30, true);
+    const extraOffset = nameOffset + view.getUint16(offset + CENTRAL_HEADER_OFFSETS.nameLength, true);
+    const commentOffset = extraOffset + view.getUint16(offset + CENTRAL_HEADER_OFFSETS.extraLength, true);
 
     // The ZIP64 field holds only the values that overflow, in the order in which they are read below.
     let overflowCount = 0;
     const getExtendedValue = (fieldOffset: number): number => {
       const value = view.getUint32(fieldOffset, true);
       if (value !== MAX_UINT32) return value;
-      return getUint64(view, findZip64Field(view, extraOffset, commentOffset) + 8 * overflowCount++);
+      return getUint64(view, findZip64Field(view, extraOffset, commentOffset) + UINT64_LENGTH * overflowCount++);
     };
 
     entries.push({
       name: nameDecoder.decode(bytes.subarray(nameOffset, extraOffset)).replaceAll('\\', '/'),
-      isEncrypted: (view.getUint16(offset + 8, true) & ENCRYPTED_FLAG) !== 0,
-      compressionMethod: view.getUint16(offset + 10, true),
-      crc32: view.getUint32(offset + 16, true),
-      byteCount: getExtendedValue(offset + 24),
-      compressedByteCount: getExtendedValue(offset + 20),
-      localHeaderOffset: getExtendedValue(offset + 42),
+      isEncrypted: (view.getUint16(offset + CENTRAL_HEADER_OFFSETS.flags, true) & ENCRYPTED_FLAG) !== 0,
+      compressionMethod: view.getUint16(offset + CENTRAL_HEADER_OFFSETS.compressionMethod, true),
+      crc32: view.getUint32(offset + CENTRAL_HEADER_OFFSETS.crc32, true),
+      byteCount: getExtendedValue(offset + CENTRAL_HEADER_OFFSETS.byteCount),
+      compressedByteCount: getExtendedValue(offset + CENTRAL_HEADER_OFFSETS.compressedByteCount),
+      localHeaderOffset: getExtendedValue(offset + CENTRAL_HEADER_OFFSETS.localHeaderOffset),
     });
     assertTransferLimit('entryCount', entries.length);
-    offset = commentOffset + view.getUint16(offset + 32, true);
+    offset = commentOffset + view.getUint16(offset + CENTRAL_HEADER_OFFSETS.commentLength, true);
     await yieldControl();
   }
   return entries;

@@ -20,7 +20,7 @@ async function isZipFile(reader: FileReader): Promise<boolean> {
   return signature === LOCAL_HEADER.signature || signature === END_RECORD.signature;
 }
 
-function wrapLibrary(library: ForeignLibrary | null): ImportFile {
+function createForeignFile(library: ForeignLibrary | null): ImportFile {
   if (library === null) throw new UnreadableFileError('The file is in no known format', { reason: 'unknownFormat' });
   return { format: 'foreign', library };
 }
@@ -30,8 +30,8 @@ export async function readImportFile(reader: FileReader, yieldControl: YieldCont
   if (await isZipFile(reader)) {
     const archive = await openZipArchive(reader, yieldControl);
     const hobnoteArchive = await readHobnoteArchive(archive, reader.byteCount, yieldControl);
-    return hobnoteArchive ?? wrapLibrary(await readForeignArchive(archive));
+    return hobnoteArchive ?? createForeignFile(await readForeignArchive(archive));
   }
   assertTransferLimit('documentByteCount', reader.byteCount);
-  return wrapLibrary(readForeignDocument(await readRange(reader, 0, reader.byteCount)));
+  return createForeignFile(readForeignDocument(await readRange(reader, 0, reader.byteCount)));
 }

@@ -8,6 +8,25 @@ export const END_RECORD = { signature: 0x06054b50, length: 22 } as const;
 export const ZIP64_END_RECORD = { signature: 0x06064b50, length: 56 } as const;
 export const ZIP64_LOCATOR = { signature: 0x07064b50, length: 20 } as const;
 
+// The byte offsets, within each record, of the fields that the reader uses.
+export const LOCAL_HEADER_OFFSETS = { nameLength: 26, extraLength: 28 } as const;
+export const CENTRAL_HEADER_OFFSETS = {
+  flags: 8,
+  compressionMethod: 10,
+  crc32: 16,
+  compressedByteCount: 20,
+  byteCount: 24,
+  nameLength: 28,
+  extraLength: 30,
+  commentLength: 32,
+  localHeaderOffset: 42,
+} as const;
+export const END_RECORD_OFFSETS = { entryCount: 10, directoryByteCount: 12, directoryOffset: 16 } as const;
+export const ZIP64_END_RECORD_OFFSETS = { entryCount: 32, directoryByteCount: 40, directoryOffset: 48 } as const;
+export const ZIP64_LOCATOR_OFFSETS = { endRecordOffset: 8 } as const;
+
+/** An extra field starts with a 16-bit id and the 16-bit length of its data. */
+export const EXTRA_FIELD_OFFSETS = { dataLength: 2, data: 4 } as const;
 export const ZIP64_EXTRA_FIELD_ID = 1;
 export const ENCRYPTED_FLAG = 1;
 

@@ -10,7 +10,7 @@ import { computeCrc32 } from './compute-crc32';
 import { inflateBytes } from './decompress';
 import { readCentralDirectory, type ZipEntry } from './read-central-directory';
 import { readRange } from './read-range';
-import { assertSignature, COMPRESSION_METHODS, createDataView, LOCAL_HEADER } from './zip-format';
+import { assertSignature, COMPRESSION_METHODS, createDataView, LOCAL_HEADER, LOCAL_HEADER_OFFSETS } from './zip-format';
 
 export type { ZipEntry };
 
@@ -47,7 +47,9 @@ async function readEntryData(reader: FileReader, entry: ZipEntry, yieldControl: 
 
   const header = createDataView(await readRange(reader, localHeaderOffset, LOCAL_HEADER.length));
   assertSignature(header, 0, LOCAL_HEADER.signature);
-  const dataOffset = localHeaderOffset + LOCAL_HEADER.length + header.getUint16(26, true) + header.getUint16(28, true);
+  const nameLength = header.getUint16(LOCAL_HEADER_OFFSETS.nameLength, true);
+  const extraLength = header.getUint16(LOCAL_HEADER_OFFSETS.extraLength, true);
+  const dataOffset = localHeaderOffset + LOCAL_HEADER.length + nameLength + extraLength;
   const data = await readRange(reader, dataOffset, compressedByteCount);
   return isStored ? data : inflateBytes(data, byteCount, yieldControl);
 }

@@ -25,10 +25,10 @@ function getDirectoryPath({ name }: ZipEntry): string {
 /** Returns the first of `entries` that fit the bounds on a sample. */
 export function sampleEntries(entries: readonly ZipEntry[]): ZipEntry[] {
   const sample: ZipEntry[] = [];
-  let freeByteCount = MAX_SAMPLE_BYTE_COUNT;
+  let remainingByteCount = MAX_SAMPLE_BYTE_COUNT;
   for (const entry of entries) {
-    if (entry.byteCount > freeByteCount) continue;
-    freeByteCount -= entry.byteCount;
+    if (entry.byteCount > remainingByteCount) continue;
+    remainingByteCount -= entry.byteCount;
     sample.push(entry);
     if (sample.length === MAX_SAMPLE_COUNT) break;
   }

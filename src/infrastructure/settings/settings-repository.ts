@@ -4,7 +4,7 @@ import { UNIT_SYSTEMS } from '@domain/amounts/amount-view';
 import { CARD_PATTERNS } from '@domain/recipes/card-style';
 import { SORT_ORDERS } from '@domain/recipes/recipe-search';
 import { APPEARANCES, DEFAULT_SETTINGS, type Settings, type SettingsRepository } from '@domain/settings/settings';
-import { addFallback, createEnumSchema, HEX_COLOR, TIMESTAMP } from '@infrastructure/validation/schemas';
+import { addFallback, createEnumSchema, HEX_COLOR_SCHEMA, TIMESTAMP_SCHEMA } from '@infrastructure/validation/schemas';
 
 /** The part of AsyncStorage that the app uses. */
 export interface KeyValueStorage {
@@ -19,14 +19,14 @@ const SETTINGS_SCHEMA = v.object({
   hasSeededTags: addFallback(v.boolean(), DEFAULT_SETTINGS.hasSeededTags),
   hiddenTagNames: addFallback(v.array(v.string()), DEFAULT_SETTINGS.hiddenTagNames),
   lastCardStyle: addFallback(
-    v.object({ cardColor: HEX_COLOR, cardPattern: createEnumSchema(CARD_PATTERNS) }),
+    v.object({ cardColor: HEX_COLOR_SCHEMA, cardPattern: createEnumSchema(CARD_PATTERNS) }),
     DEFAULT_SETTINGS.lastCardStyle,
   ),
   sortOrder: addFallback(createEnumSchema(SORT_ORDERS), DEFAULT_SETTINGS.sortOrder),
   appearance: addFallback(createEnumSchema(APPEARANCES), DEFAULT_SETTINGS.appearance),
   unitSystem: addFallback(createEnumSchema(UNIT_SYSTEMS), DEFAULT_SETTINGS.unitSystem),
   lastBackup: addFallback(
-    v.object({ createdAt: TIMESTAMP, outcome: createEnumSchema(['saved', 'prepared']) }).nullable(),
+    v.object({ createdAt: TIMESTAMP_SCHEMA, outcome: createEnumSchema(['saved', 'prepared']) }).nullable(),
     DEFAULT_SETTINGS.lastBackup,
   ),
   lastLaunchItemKey: addFallback(v.string().nullable(), DEFAULT_SETTINGS.lastLaunchItemKey),

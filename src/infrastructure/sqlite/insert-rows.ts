@@ -15,6 +15,7 @@ export async function insertRows(
   const rowPlaceholder = `(${columnNames.map(() => '?').join(',')})`;
   for (const batch of chunk(rows, Math.floor(MAX_VARIABLE_COUNT / columnNames.length))) {
     const placeholders = batch.map(() => rowPlaceholder).join(',');
+    // `concat` copies whole rows, whereas `flat` visits each value.
     const parameters = ([] as SqlValue[]).concat(...batch);
     await connection.runStatement(
       `INSERT INTO ${tableName} (${columnNames.join(', ')}) VALUES ${placeholders}`,

@@ -32,6 +32,7 @@ async function readSnapshot(connection: SqlConnection, reportProgress: ProgressR
 
 /** Returns a function that maps the id of one of `importedTags` to the id of the first tag that has the same key. */
 function createTagIdResolver(storedTags: readonly Tag[], importedTags: readonly Tag[]): (tagId: string) => string {
+  // Reversed, because a Map keeps the last entry of a key.
   const idsByKey = new Map([...storedTags, ...importedTags].reverse().map(({ id, name }) => [getTagKey(name), id]));
   const resolvedIds = new Map(importedTags.map(({ id, name }) => [id, idsByKey.get(getTagKey(name))]));
   return (tagId) => resolvedIds.get(tagId) ?? tagId;

@@ -44,10 +44,10 @@ export function createEnumSchema<const Value extends string>(values: readonly Va
   return v.union(...values.map((value) => v.literal(value)));
 }
 
-export const HEX_COLOR = v.string().assert((text) => /^#[\da-f]{6}$/i.test(text), 'Expected a #RRGGBB colour');
+export const HEX_COLOR_SCHEMA = v.string().assert((text) => /^#[\da-f]{6}$/i.test(text), 'Expected a #RRGGBB colour');
 
 /** The database sorts timestamps as text, so each is converted to UTC with milliseconds. */
-export const TIMESTAMP = v
+export const TIMESTAMP_SCHEMA = v
   .string()
   .assert((text) => ISO_TIMESTAMP.test(text) && !Number.isNaN(Date.parse(text)), 'Expected an ISO 8601 timestamp')
   .map((text) => new Date(text).toISOString())

@@ -13,6 +13,7 @@ export type RawFields = Omit<RawRecipe, 'ingredientLines' | 'stepLines'>;
 type RecipeLists = Pick<RecipeContent, 'ingredientSections' | 'stepSections'>;
 
 export const UNTITLED_RECIPE = 'Untitled recipe';
+const TITLE_INGREDIENT_COUNT = 2;
 const MAX_TITLE_INGREDIENT_LENGTH = 30;
 
 /** Names a recipe after its first ingredients, so that several without a title can be told apart. */
@@ -20,7 +21,7 @@ function createFallbackTitle({ ingredientSections }: RecipeLists): string {
   const names = ingredientSections
     .flatMap((section) => section.ingredients.map((ingredient) => ingredient.name))
     .filter((name) => name.length <= MAX_TITLE_INGREDIENT_LENGTH)
-    .slice(0, 2);
+    .slice(0, TITLE_INGREDIENT_COUNT);
   return names.length === 0 ? UNTITLED_RECIPE : `Recipe with ${names.join(' and ')}`;
 }
 

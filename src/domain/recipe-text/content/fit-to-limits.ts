@@ -50,6 +50,7 @@ function fitIngredient(ingredient: IngredientContent, overflow: Overflow): Ingre
     (ingredient.unit ?? '').length <= RECIPE_LIMITS.unitLength &&
     (ingredient.note ?? '').length <= RECIPE_LIMITS.ingredientNoteLength;
   if (isValid) return ingredient;
+  // An empty name leaves a stray separator before the note.
   const line = formatIngredientLine(ingredient).replace(/^, /, '').replace(' , ', ', ').trim();
   return createUnparsedIngredient(fitLine(line, RECIPE_LIMITS.ingredientNameLength, FIELD_LABELS.ingredient, overflow));
 }
@@ -67,18 +68,18 @@ function fitSections<Row>(
 ): Section<Row>[] {
   const keptSections: Section<Row>[] = [];
   const excessLines: string[] = [];
-  let freeRowCount: number = RECIPE_LIMITS.rowCount;
+  let remainingRowCount: number = RECIPE_LIMITS.rowCount;
   for (const { title, rows } of sections) {
-    if (freeRowCount > 0) {
+    if (remainingRowCount > 0) {
       keptSections.push({
         title: title && fitLine(title, RECIPE_LIMITS.sectionTitleLength, FIELD_LABELS.sectionTitle, overflow),
-        rows: rows.slice(0, freeRowCount),
+        rows: rows.slice(0, remainingRowCount),
       });
     } else if (title !== null) {
       excessLines.push(`${title}:`);
     }
-    for (const row of rows.slice(freeRowCount)) excessLines.push(formatRow(row));
-    freeRowCount = Math.max(0, freeRowCount - rows.length);
+    for (const row of rows.slice(remainingRowCount)) excessLines.push(formatRow(row));
+    remainingRowCount = Math.max(0, remainingRowCount - rows.length);
   }
   if (excessLines.length > 0) overflow.push(formatLabelledText(label, excessLines.join('\n')));
   return keptSections;

@@ -25,28 +25,30 @@ interface TimeField {
   readonly isComplete: boolean;
 }
 
-const ISO_DURATION = /^P[\dYMWDTHS.,]*$/i;
+const ISO_LIKE_DURATION = /^P[\dYMWDTHS.,]*$/i;
 const UNITLESS_DURATION = /^[\d:.]+$/;
 /** Other apps store a missing time as "0" or "PT0S", whereas "0 min" says that there is nothing to cook. */
 const EXPLICIT_ZERO = /^0 ?min/i;
-const RANGE = /[-–—~]|\b(?:to|or|bis|a)\b| à /i;
+/** What other apps write in an empty time field: "PT", "-" or "n/a". */
+const PLACEHOLDER_TIME = /^(?:P[TDHMS]*|-|n\/a)$/i;
+const RANGE_SEPARATOR = /[-–—~]|\b(?:to|or|bis|a)\b| à /i;
 
 function isSingleDuration(text: string): boolean {
-  if (ISO_DURATION.test(text) || UNITLESS_DURATION.test(text)) return true;
+  if (ISO_LIKE_DURATION.test(text) || UNITLESS_DURATION.test(text)) return true;
   const [duration] = findDurations(text);
-  return duration?.start === 0 && /^\.?$/.test(text.slice(duration.end)) && !RANGE.test(text);
+  return duration?.start === 0 && /^\.?$/.test(text.slice(duration.end)) && !RANGE_SEPARATOR.test(text);
 }
 
 function parseTimeField(rawText = ''): TimeField {
   const text = cleanLine(rawText);
   const seconds = text === '' ? 0 : parseDurationField(text);
-  if (seconds === null) return { minutes: null, text, isComplete: /^(?:P[TDHMS]*|-|n\/a)$/i.test(text) };
+  if (seconds === null) return { minutes: null, text, isComplete: PLACEHOLDER_TIME.test(text) };
 
   const minutes = Math.ceil(seconds / SECONDS_PER_MINUTE);
   const isWithinLimit = isInRange(minutes, RECIPE_LIMITS.minutes);
   return {
     minutes: isWithinLimit && (minutes > 0 || EXPLICIT_ZERO.test(text)) ? minutes : null,
-    text: ISO_DURATION.test(text) || /^\d+$/.test(text) ? formatDurationText(seconds) : text,
+    text: ISO_LIKE_DURATION.test(text) || /^\d+$/.test(text) ? formatDurationText(seconds) : text,
     isComplete: text === '' || (isWithinLimit && seconds % SECONDS_PER_MINUTE === 0 && isSingleDuration(text)),
   };
 }

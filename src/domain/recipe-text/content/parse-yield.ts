@@ -36,6 +36,7 @@ const OTHER_MEASURE_WORDS = createWordSet('inch inches cm mm calories kcal minut
 /** What is shared between people, so that its number says nothing about theirs. */
 const SHARED_ITEM_WORDS = createWordSet('loaf loaves jar jars bottle bottles batch batches tray trays tin tins');
 
+/** A whole word that is a number or a range. Group 1 is the lower bound. */
 const getCountExpression = once(
   () =>
     new RegExp(

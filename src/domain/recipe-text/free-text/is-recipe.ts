@@ -30,7 +30,7 @@ export function isRecipe(blocks: readonly Block[], { ingredients, steps }: Lines
   const hasIngredientList =
     ingredients.length > 1 && (steps.length > 0 || blocks.some(({ part }) => part === 'ingredients'));
   const evidence =
-    Number(hasIngredientList) +
+    (hasIngredientList ? 1 : 0) +
     blocks.filter(({ part }) => isListPart(part)).length +
     sumBy(ingredients.slice(0, SAMPLE_LINE_COUNT), getIngredientEvidence) +
     sumBy(steps.slice(0, SAMPLE_LINE_COUNT), countInstructions);

@@ -16,6 +16,7 @@ const SIGN_OFF_PATTERNS = [
 const SIGN_OFF = new RegExp(`^(?:${SIGN_OFF_PATTERNS.join('|')})`, 'i');
 
 const DETERMINER_PATTERN = '(?:the|my|that|those|our) ';
+/** Captures a few words that do not start with a pronoun. */
 const DISH_NAME_PATTERN = "(?!you\\b|it\\b|them\\b|that\\b)([\\p{L}'’ &-]{3,40}?)";
 
 /** "The recipe for the brownies:", "that lemon cake recipe" and "for the dal you need". */

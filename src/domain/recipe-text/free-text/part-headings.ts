@@ -64,6 +64,9 @@ const HEADING_EXPRESSIONS = HEADING_RULES.map((rule) => ({
   ),
 }));
 
+/** "[Ingredients]" or "【材料】". Group 1 is the heading. */
+const BRACKETED_HEADING = /^[【[]([^】\]]*)[】\]]/;
+
 export function isListPart(part: Part): part is 'ingredients' | 'steps' {
   return part === 'ingredients' || part === 'steps';
 }
@@ -83,7 +86,7 @@ function convertQualifier(qualifier: string | undefined): TextLine[] {
 /** Returns the block that `line` opens, or null if it is not the heading of a part. */
 export function parsePartHeading(line: TextLine): Block | null {
   if (line.marker === 'number' || (hasPlainBullet(line) && !line.isEmphasised && !/[:-]$/.test(line.text))) return null;
-  const text = trimDecoration(line.text.replace(/^[【[]([^】\]]*)[】\]]/, '$1'));
+  const text = trimDecoration(line.text.replace(BRACKETED_HEADING, '$1'));
   for (const { part, isKept, expression } of HEADING_EXPRESSIONS) {
     const match = expression.exec(text);
     if (match === null) continue;

@@ -15,6 +15,7 @@ const MIN_SENTENCE_WORD_COUNT = 6;
 
 const REMARK_LABEL =
   /^\(?(?:(?:side |pro |top )?(?:notes?|tips?)|nutrition|storage|variations?|tipps?|hinweis|astuce|conseil|nota) ?:|^(?:p\.?s|n\.?b)\b/i;
+/** Two to eight capitalised words, such as "Jo Bloggs / Food Studio". */
 const PROPER_NAME = new RegExp(String.raw`^\p{Lu}\p{L}+(?: (?:\/ )?\p{Lu}\p{L}+){1,7}$`, 'u');
 
 function isRemark(line: TextLine): boolean {

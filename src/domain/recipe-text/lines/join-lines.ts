@@ -13,6 +13,9 @@ const MAX_WRAP_WIDTH = 130;
 /** A comma, or a word that cannot end a sentence. */
 const OPEN_ENDING = /(?:[,(&]|\s(?:a|an|the|and|or|of|to|with|for|into|until|about|at|your))$/;
 
+/** Only this suffix is tested, so that the time does not depend on the length of the line. */
+const MAX_OPEN_ENDING_LENGTH = 8;
+
 /** A word after which an ingredient goes on, as in "1 onion, peeled and finely". */
 const OPEN_PREPARATION = /(?: and| into|(?:,| and) (?:finely|roughly|thinly|coarsely|freshly))$/;
 
@@ -20,7 +23,7 @@ const OPEN_PREPARATION = /(?: and| into|(?:,| and) (?:finely|roughly|thinly|coar
 const CASELESS_CONTINUATION = new RegExp(String.raw`^\d|^\((?![^()]*\) \p{Lu})`, 'u');
 
 function hasOpenEnding(text: string): boolean {
-  return OPEN_ENDING.test(text.slice(-8));
+  return OPEN_ENDING.test(text.slice(-MAX_OPEN_ENDING_LENGTH));
 }
 
 function opensInstruction(text: string): boolean {

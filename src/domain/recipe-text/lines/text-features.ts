@@ -1,10 +1,13 @@
 import { NUMERAL_PATTERN } from '@domain/quantities/parse-number';
 import { foldText } from '@domain/text/fold-text';
 
+/** A number other than an ordinal such as "1st". */
 const LEADING_QUANTITY = new RegExp(String.raw`^[~(]?[.,]?${NUMERAL_PATTERN}(?!(?:st|nd|rd|th)\b)`);
 const SENTENCE_END = /[.!?…。！][)"'”’*]{0,2}$/;
+const MAX_SENTENCE_END_LENGTH = 3;
 const SENTENCE_BREAK = new RegExp(String.raw`\p{L}{3}[.!?] \p{Lu}`, 'u');
 
+/** Rules, spaces, symbols and emoji. */
 const DECORATION_PATTERN = '(?:[=~ \\u2300-\\u27bf\\u2b00-\\u2bff\\u{1f1e6}-\\u{1faff}]|\\ufe0f|\\u200d|-){1,24}';
 const OUTER_DECORATION = new RegExp(`^${DECORATION_PATTERN}|${DECORATION_PATTERN}$`, 'gu');
 const WORD = new RegExp(String.raw`\p{L}+`, 'gu');
@@ -17,6 +20,7 @@ export function listWords(text: string): string[] {
   return foldText(text).match(WORD) ?? [];
 }
 
+/** Counts the space-separated parts of `text`. Unlike `listWords`, it includes numbers. */
 export function countWords(text: string): number {
   return text.split(' ').length;
 }
@@ -30,7 +34,7 @@ export function startsWithLowerCase(text: string): boolean {
 }
 
 export function endsSentence(text: string): boolean {
-  return SENTENCE_END.test(text.slice(-3));
+  return SENTENCE_END.test(text.slice(-MAX_SENTENCE_END_LENGTH));
 }
 
 export function hasSeveralSentences(text: string): boolean {

@@ -20,6 +20,7 @@ export interface TextLine {
   readonly ingredient?: IngredientContent;
 }
 
+/** "## Method", "##Method" or "#Method", but not a line of hashtags. */
 const HEADING_MARKER = new RegExp(String.raw`^(#{1,6}) |^(#{2,6})(?=[^#])|^(#)(?=\p{L}[^#]*$)`, 'u');
 
 /** Dashes, dots, arrows, boxes, dingbats and emoji, then a task-list box. A minus sign, as in "-18°C", is no bullet. */
@@ -79,7 +80,9 @@ export function parseTextLine(rawLine: string): TextLine | null {
 }
 
 export function parseTextLines(text: string): TextLine[] {
-  return splitLines(text).flatMap((line) => (line === '' ? [] : (parseTextLine(line) ?? [])));
+  return splitLines(text)
+    .filter((line) => line !== '')
+    .flatMap((line) => parseTextLine(line) ?? []);
 }
 
 /** Returns true for a bullet that only lists use. An emoji also decorates titles and headings. */

@@ -37,14 +37,13 @@ function splitAtHeadings(lines: readonly TextLine[]): Section<TextLine>[] {
 
 /** Returns, for each line, the number of the next numbered step, or null if there is none. */
 function listNextStepNumbers(lines: readonly TextLine[]): (number | null)[] {
+  const reversedNumbers: (number | null)[] = [];
   let nextNumber: number | null = null;
-  return [...lines]
-    .reverse()
-    .map((line) => {
-      if (line.marker === 'number') nextNumber = line.markerValue;
-      return nextNumber;
-    })
-    .reverse();
+  for (const line of [...lines].reverse()) {
+    if (line.marker === 'number') nextNumber = line.markerValue;
+    reversedNumbers.push(nextNumber);
+  }
+  return reversedNumbers.reverse();
 }
 
 /** Joins to each step the lines that are indented under it or that stand between its number and the next. */

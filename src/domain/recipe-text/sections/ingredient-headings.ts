@@ -25,6 +25,7 @@ const MIN_MEASURED_LINE_RATIO = 0.7;
 /** Shorter words in upper case are abbreviations or conjunctions, such as "MSG" and "OR". */
 const MIN_UPPER_CASE_HEADING_LENGTH = 4;
 
+/** "For" or "to" in several languages, and the rest of a phrase without punctuation. */
 const PURPOSE_PHRASE = /^(?:for|to(?! taste)|f[üu]r|pour l[aes']s?|para|per (?:il|la|lo|le|i)|voor)\b[^,:.]*$/i;
 const CAPITALISED_WORDS = new RegExp(String.raw`^\p{Lu}[\p{L} ]+$`, 'u');
 

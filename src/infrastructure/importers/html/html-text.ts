@@ -24,6 +24,7 @@ const LITERAL_ANGLE_BRACKET = new RegExp(
 /** In a URL's query, "&region=" would otherwise be decoded as the entity "&reg". */
 const QUERY_SEPARATOR = /&(?=\w{1,40}=)/g;
 
+/** The start of a tag or an entity. */
 const MARKUP = /<[a-z/!]|&#?\w/i;
 
 /** Pages encode their text up to twice, and the result may contain tags. */
@@ -33,6 +34,7 @@ const MAX_PASS_COUNT = 3;
 const BOLD_START = '\ufdd0';
 const BOLD_END = '\ufdd1';
 const BOLD_DELIMITER = /[\ufdd0\ufdd1]/g;
+/** A line whose whole text, apart from a colon, is between `BOLD_START` and `BOLD_END`. */
 const BOLD_LINE = /^[\s\ufdd1]*\ufdd0[^\ufdd1*]{1,200}(?:\ufdd1[\s\ufdd1:]*)?$/;
 
 /** Returns true for a tag that `convertHtmlToText` reads as markup even without attributes. */

@@ -18,6 +18,7 @@ type HtmlElement = ReturnType<typeof DomUtils.findAll>[number];
 type ImageReader = (relativePath: string) => Promise<Uint8Array | null>;
 
 const PAGE_FILE_NAME = 'recipes.html';
+/** The start tag of a `div` that has the class `recipe-details`. */
 const RECIPE_START = /<div\s[^<>]{0,200}?class=["']?(?:[\w -]{0,100} )?recipe-details["' >]/gi;
 
 /** Property names that Recipe Keeper has and schema.org lacks. */

@@ -7,9 +7,9 @@ import { addFallback } from '@infrastructure/validation/schemas';
 
 import { listValues } from './json-values';
 
-const anyValueSchema = v.unknown().optional();
+const ANY_VALUE_SCHEMA = v.unknown().optional();
 
-const scalarSchema = v.union(v.string(), v.number());
+const SCALAR_SCHEMA = v.union(v.string(), v.number());
 
 /** Rewrites the links with which Paprika and Crouton refer to another recipe or to a photo. */
 function replaceAppLinks(text: string): string {
@@ -19,26 +19,26 @@ function replaceAppLinks(text: string): string {
 
 /** A list of `itemSchema`. A missing list is empty, and a lone item is a list of one. */
 export function createListSchema<Item>(itemSchema: v.Type<Item>): v.Type<Item[]> {
-  return anyValueSchema.map(listValues).chain(v.array(itemSchema));
+  return ANY_VALUE_SCHEMA.map(listValues).chain(v.array(itemSchema));
 }
 
 /** A secondary field. A value of another type is ignored, so that it does not cost the whole recipe. */
-export const textSchema = addFallback(
-  scalarSchema.map((value) => String(value).trim()),
+export const TEXT_SCHEMA = addFallback(
+  SCALAR_SCHEMA.map((value) => String(value).trim()),
   '',
 );
 
 /** A number, which is 0 where the value is missing or not numeric. */
-export const numberSchema = addFallback(scalarSchema.map(Number).assert(Number.isFinite), 0);
+export const NUMBER_SCHEMA = addFallback(SCALAR_SCHEMA.map(Number).assert(Number.isFinite), 0);
 
-export const flagSchema = anyValueSchema.map(
+export const FLAG_SCHEMA = ANY_VALUE_SCHEMA.map(
   (value) => value === true || value === 1 || value === 'true' || value === '1',
 );
 
 /** The cook's own text. A value of another type fails the recipe, so that none is imported incomplete. */
-export const bodyTextSchema = createListSchema(scalarSchema).map((lines) => replaceAppLinks(lines.join('\n')));
+export const BODY_TEXT_SCHEMA = createListSchema(SCALAR_SCHEMA).map((lines) => replaceAppLinks(lines.join('\n')));
 
-export const linesSchema = bodyTextSchema.map((text) => splitLines(text));
+export const LINES_SCHEMA = BODY_TEXT_SCHEMA.map((text) => splitLines(text));
 
 /** Markdown, converted to plain text. */
-export const markdownSchema = linesSchema.map((lines) => lines.map(removeInlineMarkup).join('\n'));
+export const MARKDOWN_SCHEMA = LINES_SCHEMA.map((lines) => lines.map(removeInlineMarkup).join('\n'));

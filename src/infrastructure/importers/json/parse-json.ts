@@ -5,6 +5,9 @@ import { gunzipBytes } from '@infrastructure/archive/decompress';
 /** In a longer text, the escapes of an embedded image can overflow the stack of `REPAIRABLE_TOKEN`. */
 const MAX_REPAIRED_TEXT_LENGTH = 1_000_000;
 
+const GZIP_SIGNATURE = [0x1f, 0x8b];
+
+/** An array, an object, a comment or a code fence. */
 const JSON_START = /^\s*(?:[[{]|\/[/*]|```)/;
 
 /**
@@ -44,7 +47,7 @@ export function parseLenientJson(text: string): unknown {
 }
 
 export function isGzip(bytes: Uint8Array): boolean {
-  return bytes[0] === 0x1f && bytes[1] === 0x8b;
+  return GZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
 }
 
 /**

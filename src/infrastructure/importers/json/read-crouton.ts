@@ -13,12 +13,12 @@ import type { ForeignFields } from '../build-foreign-recipe';
 import { createRatingField, createSourceNameField, NOTE_LABELS } from '../common-fields';
 import { decodeImages } from '../decode-image';
 import {
-  bodyTextSchema,
+  BODY_TEXT_SCHEMA,
   createListSchema,
-  flagSchema,
-  markdownSchema,
-  numberSchema,
-  textSchema,
+  FLAG_SCHEMA,
+  MARKDOWN_SCHEMA,
+  NUMBER_SCHEMA,
+  TEXT_SCHEMA,
 } from './field-schemas';
 import type { JsonFormat } from './json-format';
 import { isJsonObject } from './json-values';
@@ -39,32 +39,32 @@ const UNITS_BY_QUANTITY_TYPE = new Map([
   ['POUND', 'lb'],
 ]);
 
-const ingredientSchema = v.object({
-  order: numberSchema,
-  ingredient: allowNull(v.object({ name: bodyTextSchema })).map((ingredient) => ingredient ?? { name: '' }),
-  quantity: allowNull(v.object({ amount: numberSchema, secondaryAmount: numberSchema, quantityType: textSchema })),
+const INGREDIENT_SCHEMA = v.object({
+  order: NUMBER_SCHEMA,
+  ingredient: allowNull(v.object({ name: BODY_TEXT_SCHEMA })).map((ingredient) => ingredient ?? { name: '' }),
+  quantity: allowNull(v.object({ amount: NUMBER_SCHEMA, secondaryAmount: NUMBER_SCHEMA, quantityType: TEXT_SCHEMA })),
 });
 
-const stepSchema = v.object({ order: numberSchema, step: bodyTextSchema, isSection: flagSchema });
+const STEP_SCHEMA = v.object({ order: NUMBER_SCHEMA, step: BODY_TEXT_SCHEMA, isSection: FLAG_SCHEMA });
 
-const recipeSchema = v.object({
-  name: textSchema,
-  ingredients: createListSchema(ingredientSchema),
-  steps: createListSchema(stepSchema),
-  notes: markdownSchema,
-  neutritionalInfo: markdownSchema,
-  serves: textSchema,
-  duration: textSchema,
-  cookingDuration: textSchema,
-  rawDifficulty: textSchema,
-  rating: numberSchema,
-  sourceName: textSchema,
-  webLink: textSchema,
-  tags: createListSchema(v.unknown().map((tag) => textSchema.parse(isJsonObject(tag) ? tag.name : tag))),
-  images: createListSchema(textSchema),
+const RECIPE_SCHEMA = v.object({
+  name: TEXT_SCHEMA,
+  ingredients: createListSchema(INGREDIENT_SCHEMA),
+  steps: createListSchema(STEP_SCHEMA),
+  notes: MARKDOWN_SCHEMA,
+  neutritionalInfo: MARKDOWN_SCHEMA,
+  serves: TEXT_SCHEMA,
+  duration: TEXT_SCHEMA,
+  cookingDuration: TEXT_SCHEMA,
+  rawDifficulty: TEXT_SCHEMA,
+  rating: NUMBER_SCHEMA,
+  sourceName: TEXT_SCHEMA,
+  webLink: TEXT_SCHEMA,
+  tags: createListSchema(v.unknown().map((tag) => TEXT_SCHEMA.parse(isJsonObject(tag) ? tag.name : tag))),
+  images: createListSchema(TEXT_SCHEMA),
 });
 
-function convertIngredient(row: v.Infer<typeof ingredientSchema>): string | HeadingLine | IngredientContent {
+function convertIngredient(row: v.Infer<typeof INGREDIENT_SCHEMA>): string | HeadingLine | IngredientContent {
   const { name } = row.ingredient;
   const { amount = 0, secondaryAmount = 0, quantityType = '' } = row.quantity ?? {};
   if (quantityType === 'SECTION') return { heading: name };
@@ -79,7 +79,7 @@ function convertIngredient(row: v.Infer<typeof ingredientSchema>): string | Head
 }
 
 function readFields(json: unknown): ForeignFields {
-  const recipe = parseRecord(recipeSchema, json, 'Crouton recipe');
+  const recipe = parseRecord(RECIPE_SCHEMA, json, 'Crouton recipe');
   assertTextSize(recipe.ingredients.map(({ ingredient }) => ingredient.name).join('\n'));
   return {
     title: recipe.name,

@@ -4,7 +4,7 @@ import { validateValue } from '@infrastructure/validation/schemas';
 import { createRecipeRead } from '../build-foreign-recipe';
 import { findRecipeNodes } from '../schema-org/find-recipe-nodes';
 import { readRecipeNode } from '../schema-org/read-recipe-node';
-import { textSchema } from './field-schemas';
+import { TEXT_SCHEMA } from './field-schemas';
 import type { JsonFormat } from './json-format';
 import { isJsonObject } from './json-values';
 import { CROUTON_FORMAT } from './read-crouton';
@@ -19,7 +19,7 @@ export function findJsonFormat(json: unknown): JsonFormat | undefined {
 }
 
 function getTitle(json: unknown): string {
-  return isJsonObject(json) ? textSchema.parse(json.name ?? json.title) : '';
+  return isJsonObject(json) ? TEXT_SCHEMA.parse(json.name ?? json.title) : '';
 }
 
 /** Reads one recipe of Paprika, Mela or Crouton, or any number of schema.org Recipes. Returns null for other JSON. */

@@ -6,7 +6,14 @@ import { parseRecord } from '@infrastructure/validation/parse-record';
 import type { ForeignFields } from '../build-foreign-recipe';
 import { formatTimestamp, NOTE_LABELS } from '../common-fields';
 import { decodeImages } from '../decode-image';
-import { createListSchema, flagSchema, linesSchema, markdownSchema, numberSchema, textSchema } from './field-schemas';
+import {
+  createListSchema,
+  FLAG_SCHEMA,
+  LINES_SCHEMA,
+  MARKDOWN_SCHEMA,
+  NUMBER_SCHEMA,
+  TEXT_SCHEMA,
+} from './field-schemas';
 import type { JsonFormat } from './json-format';
 
 /** Apple's reference date, from which `date` counts seconds. */
@@ -14,27 +21,27 @@ const REFERENCE_DATE_MS = Date.UTC(2001, 0, 1);
 
 const WANT_TO_COOK_TAG_NAME = 'Want to cook';
 
-const recipeSchema = v.object({
-  title: textSchema,
-  text: markdownSchema,
-  ingredients: linesSchema,
-  instructions: linesSchema,
-  notes: markdownSchema,
-  nutrition: markdownSchema,
-  yield: textSchema,
-  prepTime: textSchema,
-  cookTime: textSchema,
-  totalTime: textSchema,
-  link: textSchema,
-  categories: createListSchema(textSchema),
-  favorite: flagSchema,
-  wantToCook: flagSchema,
-  date: numberSchema,
-  images: createListSchema(textSchema),
+const RECIPE_SCHEMA = v.object({
+  title: TEXT_SCHEMA,
+  text: MARKDOWN_SCHEMA,
+  ingredients: LINES_SCHEMA,
+  instructions: LINES_SCHEMA,
+  notes: MARKDOWN_SCHEMA,
+  nutrition: MARKDOWN_SCHEMA,
+  yield: TEXT_SCHEMA,
+  prepTime: TEXT_SCHEMA,
+  cookTime: TEXT_SCHEMA,
+  totalTime: TEXT_SCHEMA,
+  link: TEXT_SCHEMA,
+  categories: createListSchema(TEXT_SCHEMA),
+  favorite: FLAG_SCHEMA,
+  wantToCook: FLAG_SCHEMA,
+  date: NUMBER_SCHEMA,
+  images: createListSchema(TEXT_SCHEMA),
 });
 
 function readFields(json: unknown): ForeignFields {
-  const recipe = parseRecord(recipeSchema, json, 'Mela recipe');
+  const recipe = parseRecord(RECIPE_SCHEMA, json, 'Mela recipe');
   return {
     title: recipe.title,
     description: recipe.text,

@@ -6,39 +6,46 @@ import { addFallback } from '@infrastructure/validation/schemas';
 import type { ForeignFields } from '../build-foreign-recipe';
 import { createRatingField, createSourceNameField, NOTE_LABELS, parseTimestamp } from '../common-fields';
 import { decodeImage, decodeImages } from '../decode-image';
-import { createListSchema, flagSchema, linesSchema, markdownSchema, numberSchema, textSchema } from './field-schemas';
+import {
+  createListSchema,
+  FLAG_SCHEMA,
+  LINES_SCHEMA,
+  MARKDOWN_SCHEMA,
+  NUMBER_SCHEMA,
+  TEXT_SCHEMA,
+} from './field-schemas';
 import type { JsonFormat } from './json-format';
 
-const photoSchema = addFallback(v.object({ filename: textSchema, data: textSchema }), { filename: '', data: '' });
+const PHOTO_SCHEMA = addFallback(v.object({ filename: TEXT_SCHEMA, data: TEXT_SCHEMA }), { filename: '', data: '' });
 
-const recipeSchema = v.object({
-  name: textSchema,
-  description: markdownSchema,
-  ingredients: linesSchema,
-  directions: linesSchema,
-  notes: markdownSchema,
-  nutritional_info: markdownSchema,
-  servings: textSchema,
-  prep_time: textSchema,
-  cook_time: textSchema,
-  total_time: textSchema,
-  difficulty: textSchema,
-  rating: numberSchema,
-  source: textSchema,
-  source_url: textSchema,
-  categories: createListSchema(textSchema),
-  on_favorites: flagSchema,
-  created: textSchema,
-  photo_data: textSchema,
-  photo_large: textSchema,
-  photos: createListSchema(photoSchema),
+const RECIPE_SCHEMA = v.object({
+  name: TEXT_SCHEMA,
+  description: MARKDOWN_SCHEMA,
+  ingredients: LINES_SCHEMA,
+  directions: LINES_SCHEMA,
+  notes: MARKDOWN_SCHEMA,
+  nutritional_info: MARKDOWN_SCHEMA,
+  servings: TEXT_SCHEMA,
+  prep_time: TEXT_SCHEMA,
+  cook_time: TEXT_SCHEMA,
+  total_time: TEXT_SCHEMA,
+  difficulty: TEXT_SCHEMA,
+  rating: NUMBER_SCHEMA,
+  source: TEXT_SCHEMA,
+  source_url: TEXT_SCHEMA,
+  categories: createListSchema(TEXT_SCHEMA),
+  on_favorites: FLAG_SCHEMA,
+  created: TEXT_SCHEMA,
+  photo_data: TEXT_SCHEMA,
+  photo_large: TEXT_SCHEMA,
+  photos: createListSchema(PHOTO_SCHEMA),
 });
 
 /**
  * `photo_data` is a thumbnail of the cover. If `photo_large` is set, the full-size cover is the photo of that name, or
  * else the first. The thumbnail is used only where the export has no readable full-size cover.
  */
-function readImages({ photos, photo_data, photo_large }: v.Infer<typeof recipeSchema>): (Uint8Array | null)[] {
+function readImages({ photos, photo_data, photo_large }: v.Infer<typeof RECIPE_SCHEMA>): (Uint8Array | null)[] {
   const cover = photo_large === '' ? undefined : (photos.find(({ filename }) => filename === photo_large) ?? photos[0]);
   const coverImages = cover === undefined ? [] : [decodeImage(cover.data)];
   const thumbnails = coverImages[0] ? [] : decodeImages([photo_data]);
@@ -47,7 +54,7 @@ function readImages({ photos, photo_data, photo_large }: v.Infer<typeof recipeSc
 }
 
 function readFields(json: unknown): ForeignFields {
-  const recipe = parseRecord(recipeSchema, json, 'Paprika recipe');
+  const recipe = parseRecord(RECIPE_SCHEMA, json, 'Paprika recipe');
   return {
     title: recipe.name,
     description: recipe.description,

@@ -7,7 +7,7 @@ import { cleanLine } from '@domain/text/clean-text';
 
 import { convertHtmlToListLines } from '../html/html-text';
 import { isJsonObject, type JsonObject, listValues } from '../json/json-values';
-import { findLiteral, formatQuantity, hasType, readText } from './read-values';
+import { findLiteral, formatQuantitativeValue, hasType, readText } from './read-values';
 
 /** A step's lines, and its name where that says more than they do. */
 interface Step {
@@ -17,6 +17,9 @@ interface Step {
 
 /** Bounds the recursion. A direction in a step, in a section, in a list is 4 levels deep. */
 const MAX_LIST_DEPTH = 8;
+
+/** The number of letters of a truncated name that are searched for in the text of its step. */
+const COMPARED_PREFIX_LENGTH = 20;
 
 /** A name that only numbers its step, in any language: "3", "Step 3", "3. Schritt" or "Step 3 of 5". */
 const STEP_NUMBER_NAME = new RegExp(
@@ -44,7 +47,7 @@ function formatIngredient(item: unknown): string {
   if (!isJsonObject(item)) return findLiteral(item);
   return (
     findLiteral(item.text) ||
-    `${formatQuantity(item.requiredQuantity ?? item)} ${findLiteral(item.name, item.ingredient)}`
+    `${formatQuantitativeValue(item.requiredQuantity ?? item)} ${findLiteral(item.name, item.ingredient)}`
   );
 }
 
@@ -73,7 +76,8 @@ function isCaption(name: string, lines: readonly string[]): boolean {
   if (name === '' || name === lines[0] || STEP_NUMBER_NAME.test(name)) return false;
   const nameKey = listWords(name).join('');
   const textKey = listWords(lines.join(' ')).join('');
-  return /(?:\.{3}|…)$/.test(name) ? !textKey.includes(nameKey.slice(0, 20)) : !textKey.startsWith(nameKey);
+  const isTruncated = /(?:\.{3}|…)$/.test(name);
+  return isTruncated ? !textKey.includes(nameKey.slice(0, COMPARED_PREFIX_LENGTH)) : !textKey.startsWith(nameKey);
 }
 
 function getStepHtml(item: unknown): string {

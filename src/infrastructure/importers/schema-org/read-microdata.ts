@@ -23,6 +23,8 @@ const MAX_NESTED_ELEMENT_COUNT = 16;
 const MAX_PROPERTY_NAME_COUNT = 4;
 
 const HIDDEN_TAG_NAME = /^(?:script|style|noscript|template|svg|button|select)$/;
+/** The white space between the URLs of `itemtype`, with the trailing slash of each. */
+const ITEM_TYPE_SEPARATOR = /\/?(?:\s+|$)/;
 const URL_PROPERTY_NAME = /^(?:url|image|contentUrl)$/;
 
 function getAttributeValue({ tagName, attributes }: MarkedElement, propertyName: string): string | undefined {
@@ -33,7 +35,7 @@ function getAttributeValue({ tagName, attributes }: MarkedElement, propertyName:
 /** An item without properties, such as a HowToStep around a sentence, stands for its content. */
 function buildItem(properties: ItemProperties, itemType: string, getContent: () => string): JsonObject {
   const fields = properties.size > 0 ? Object.fromEntries(properties) : { text: getContent() };
-  return { ...fields, '@type': itemType.split(/\/?(?:\s+|$)/) };
+  return { ...fields, '@type': itemType.split(ITEM_TYPE_SEPARATOR) };
 }
 
 /** Returns the top-level microdata items of `html` in the shape of JSON-LD. A property's text is HTML. */

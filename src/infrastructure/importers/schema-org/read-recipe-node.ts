@@ -87,7 +87,7 @@ function readExtraFields(node: JsonObject): ExtraField[] {
 
 /**
  * Maps a schema.org Recipe to fields. `pageUrls` are the addresses of the page that holds it. Only images in data URIs
- * are read. Keywords go to the notes, because sites write them for search engines and they would flood the tags.
+ * are read. Keywords go to the notes, because sites list too many of them to use as tags.
  */
 export function readRecipeNode(node: JsonObject, pageUrls: readonly string[] = []): ForeignFields {
   return {

@@ -17,7 +17,7 @@ export function findLiteral(...values: unknown[]): string {
 }
 
 /** Returns a literal as it is, and a QuantitativeValue as text such as "4-6 servings". */
-export function formatQuantity(value: unknown): string {
+export function formatQuantitativeValue(value: unknown): string {
   if (!isJsonObject(value)) return findLiteral(value);
   const bounds = uniq([findLiteral(value.minValue), findLiteral(value.maxValue)]).filter((bound) => bound !== '');
   const amount = findLiteral(value.value, value['@value'], value.amount, value.quantity) || bounds.join('-');
@@ -27,7 +27,7 @@ export function formatQuantity(value: unknown): string {
 /** Returns each value of `property` as plain text. A node stands for its quantity, its name or its text. */
 export function readTexts(property: unknown): string[] {
   return listValues(property)
-    .map((value) => formatQuantity(value) || (isJsonObject(value) ? findLiteral(value.name, value.text) : ''))
+    .map((value) => formatQuantitativeValue(value) || (isJsonObject(value) ? findLiteral(value.name, value.text) : ''))
     .map(convertHtmlToText)
     .filter((text) => text !== '');
 }

@@ -40,18 +40,22 @@ const NEXT_NUMERIC_LABEL = new RegExp(
   'gi',
 );
 const NEXT_TEXT_LABEL = / (?=(?:author|category|course|cuisine|diet|difficulty|keywords?|method|calories): )/gi;
+/** A bar, a dot or an emoji. */
 const FIELD_SEPARATOR = /[|·•\u2300-\u27bf\u{1f300}-\u{1faff}]\ufe0f?/u;
 
 /** What may follow the duration in a time field, as in "10 min, plus chilling". */
 const DURATION_SUFFIX = /^\.?$|^,? ?(?:[(+]|plus |mins?$|hrs?$)/i;
 const TIME_WORD = /time|zeit|temps|tiempo|tempo|tijd/i;
+/** "10 min prep". Groups: the duration and the label. */
 const TIME_BEFORE_LABEL = /^(\d.{1,20}) (prep|cook(?:ing)?|total)(?: time)?$/i;
+/** "4 servings" or "for 4-6 people". Group 1 is the last word. */
 const COUNT_BEFORE_WORD = new RegExp(
   String.raw`^(?:(?:for|für|pour|para|per|voor) )?\d+(?: ?(?:[-–]|to|bis|à) ?\d+)? (\p{L}+)[.:]?$`,
   'iu',
 );
 
 const CARD_LABEL = /^(?:course|cuisine|calories)$/i;
+/** Capitalised words, or a number of kilocalories. */
 const CARD_VALUE = new RegExp(String.raw`^\p{Lu}\p{Ll}+(?:,? \p{Lu}\p{Ll}+){0,5}$|^\d+ ?kcal$`, 'u');
 
 const SOURCE_LINE = /^(?:https?:\/\/|www\.)\S+$|^(?:recipe )?(?:adapted|taken) from .{1,200}$/i;

@@ -4,6 +4,7 @@ import { assertTextSize } from '@domain/recipe-text/text-limits';
 
 /** A comma or semicolon outside brackets and numbers, or "and" before a quantity. */
 const INGREDIENT_SEPARATOR = /[,;] (?:and )?(?![^()]{0,100}\))| and (?=\d+ ?[a-z])/i;
+/** The space before "Step 2" at the start of a sentence, or before "2." or "2)". */
 const SPACE_BEFORE_STEP_NUMBER = new RegExp(
   String.raw`(?<=[.!]) (?=Step \d{1,2}[.:]? \p{L})|(?<!Step) (?=\d{1,2}[.)] \p{L})`,
   'u',
