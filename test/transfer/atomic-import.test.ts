@@ -4,6 +4,7 @@ import * as path from 'node:path';
 import { DiskFullError } from '@domain/errors/errors';
 import type { ImportMode } from '@domain/transfer/import-preview';
 import { readExternalFile, writeExternalFile } from '@test/builders/archive-builders';
+import { buildMelaFile } from '@test/builders/foreign-file-builders';
 import { createImageFile } from '@test/builders/image-builders';
 import { resetHooks } from '@test/support/storage-hooks';
 
@@ -26,15 +27,7 @@ async function writeBackup() {
 
 async function writeMelaFile() {
   const images = [readExternalFile(await createImageFile()).toString('base64')];
-  const recipe = {
-    id: '1',
-    title: 'Toast',
-    ingredients: '1 loaf',
-    instructions: 'Toast.',
-    categories: ['Quick'],
-    images,
-  };
-  return writeExternalFile(JSON.stringify(recipe));
+  return writeExternalFile(buildMelaFile({ categories: ['Quick'], images }));
 }
 
 async function runImport(app: TransferApp, uri: string, mode: ImportMode) {

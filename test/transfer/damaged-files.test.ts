@@ -82,11 +82,19 @@ describe('damaged photos', () => {
     expect(await listTitles(app)).toEqual([]);
   });
 
-  it('counts a missing photo in the first preview, and never reads its name as a path', async () => {
+  it('counts a missing photo in the first preview', async () => {
+    const app = await createTransferApp();
+    const recipes = [buildRecipeRecord({ coverPhotos: ['first.jpg', 'second.jpg'].map(buildPhotoRecord) })];
+
+    await app.openFile(writeExternalFile(await buildHobnoteZip({ recipes })));
+
+    expect(getPhase(app, 'preview').preview.damagedPhotoCount).toBe(2);
+  });
+
+  it("never reads a photo's name as a path", async () => {
     const app = await createTransferApp();
     const recipes = [buildRecipeRecord({ coverPhotos: ['../hobnote.db', '../manifest.json'].map(buildPhotoRecord) })];
     await app.openFile(writeExternalFile(await buildHobnoteZip({ recipes })));
-    expect(getPhase(app, 'preview').preview.damagedPhotoCount).toBe(2);
 
     await confirmAllRecipes(app, 'replace');
 

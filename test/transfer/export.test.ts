@@ -38,14 +38,27 @@ itWithUnzip('writes archives that `unzip -t` accepts', async () => {
 });
 
 describe('exportBackup', () => {
-  it('writes the documented format, which another ZIP library reads', async () => {
+  it('names the file after the date', async () => {
+    const uri = await shareBackup(await createTransferApp());
+
+    expect(path.basename(fileURLToPath(uri))).toMatch(/^Hobnote backup 2027-01-0[78]\.zip$/);
+  });
+
+  it('writes photos that another ZIP library reads', async () => {
+    const app = await createFilledApp('Leek');
+    const coverFileName = app.soup.coverPhotos[0]!.fileName;
+
+    const uri = await shareBackup(app);
+
+    expect((await readZip(uri))[`photos/${coverFileName}`]).toEqual(Buffer.from(buildPhotoBytes('Leek cover')));
+  });
+
+  it('writes the documented manifest', async () => {
     const app = await createFilledApp('Leek', ['meat']);
     const coverFileName = app.soup.coverPhotos[0]!.fileName;
 
     const uri = await shareBackup(app);
 
-    expect(path.basename(fileURLToPath(uri))).toMatch(/^Hobnote backup 2027-01-0[78]\.zip$/);
-    expect((await readZip(uri))[`photos/${coverFileName}`]).toEqual(Buffer.from(buildPhotoBytes('Leek cover')));
     const { recipes, tags, ...header } = await readManifest(uri);
     expect(header).toEqual({
       formatVersion: 1,
@@ -168,18 +181,25 @@ describe('exportBackup', () => {
     expect(await readNotebook(target)).toEqual(expectedNotebook);
   });
 
-  it('reports rising progress with the screen on, and clears it before the share sheet opens', async () => {
+  it('reports rising progress until the share sheet opens', async () => {
     const app = await createFilledApp('Leek');
     const progressValues: (number | null)[] = [];
     const unsubscribe = app.exportStore.subscribe(({ progress }) => progressValues.push(progress));
-    const screenOnCounts = new Set();
-    app.device.hooks.beforeFileWrite = () => screenOnCounts.add(app.device.system.keepScreenOnCount);
     jest.spyOn(app.device.sharing, 'shareZipFile').mockImplementation(async () => unsubscribe());
 
     await app.exportBackup('share');
 
     expect(progressValues.pop()).toBeNull();
     expect(progressValues).toEqual([0, ...progressValues.slice(1, -1).sort(), 1]);
+  });
+
+  it('keeps the screen on while it writes', async () => {
+    const app = await createFilledApp('Leek');
+    const screenOnCounts = new Set();
+    app.device.hooks.beforeFileWrite = () => screenOnCounts.add(app.device.system.keepScreenOnCount);
+
+    await app.exportBackup('share');
+
     expect([...screenOnCounts, app.device.system.keepScreenOnCount]).toEqual([1, 0]);
   });
 
@@ -194,7 +214,7 @@ describe('exportBackup', () => {
     expect(app.exportStore.getState().progress).toBeNull();
   });
 
-  it('rejects on a full disk, leaves no file and works on the next attempt', async () => {
+  it('rejects on a full disk without a file or a backup record', async () => {
     const app = await createFilledApp('Leek');
     app.device.hooks.beforeFileWrite = () => Promise.reject(new DiskFullError());
 
@@ -202,7 +222,15 @@ describe('exportBackup', () => {
 
     expect(await app.fileStorage.listFileNames('exports')).toEqual([]);
     expect(app.settingsStore.getState().settings.lastBackup).toBeNull();
+  });
+
+  it('succeeds after a failed attempt', async () => {
+    const app = await createFilledApp('Leek');
+    app.device.hooks.beforeFileWrite = () => Promise.reject(new DiskFullError());
+    await expect(app.exportBackup('share')).rejects.toThrow(DiskFullError);
+
     resetHooks(app.device.hooks);
+
     expect((await app.exportBackup('share')).outcome).toBe('prepared');
   });
 
@@ -224,12 +252,19 @@ describe('exportBackup', () => {
 });
 
 describe('exportRecipe', () => {
-  it("shares one recipe and its photos under its title, without the sender's own data", async () => {
+  it('names the file after the title', async () => {
     const app = await createFilledApp('Leek');
 
     const uri = await shareRecipe(app, app.soup.id);
 
     expect(path.basename(fileURLToPath(uri))).toBe('Leek soup.zip');
+  });
+
+  it("shares one recipe with its photos, without the sender's own data", async () => {
+    const app = await createFilledApp('Leek');
+
+    const uri = await shareRecipe(app, app.soup.id);
+
     expect(Object.keys(await readZip(uri))).toHaveLength(3);
     expect(await readManifest(uri)).toEqual({
       formatVersion: 1,
@@ -237,6 +272,13 @@ describe('exportRecipe', () => {
       exportedAt: '2027-01-07T12:00:00.000Z',
       recipes: [expect.objectContaining({ tags: ['dinner', 'Leek'], isFavourite: false, lastCookedAt: null })],
     });
+  });
+
+  it('is not recorded as a backup', async () => {
+    const app = await createFilledApp('Leek');
+
+    await shareRecipe(app, app.soup.id);
+
     expect(app.settingsStore.getState().settings.lastBackup).toBeNull();
   });
 });

@@ -92,17 +92,24 @@ describe('Replace', () => {
     expect(await readNotebook(app)).toEqual(expectedNotebook);
   });
 
-  it('leaves no row, tag or file of the old notebook, and ignores recipeIndexes', async () => {
+  it('leaves no row, tag or file of the old notebook', async () => {
     const source = await createFilledApp('Leek', ['meat']);
     const app = await createFilledApp('Bean', ['drink']);
 
-    await app.openFile(await shareBackup(source));
-    await app.confirmImport({ mode: 'replace', recipeIndexes: [1] });
-    await app.closeImport();
+    await importFile(app, await shareBackup(source), 'replace');
 
     expect(await readNotebook(app)).toEqual(await readNotebook(source));
     expect(await app.fileStorage.listFileNames('photos')).toHaveLength(3);
     expect(await app.fileStorage.listFileNames('imports')).toEqual([]);
+  });
+
+  it('ignores recipeIndexes', async () => {
+    const app = await createTransferApp();
+    await app.openFile(await shareBackup(await createFilledApp('Leek')));
+
+    await app.confirmImport({ mode: 'replace', recipeIndexes: [1] });
+
+    expect(await listTitles(app)).toEqual(['Leek soup', 'Leek pie']);
   });
 
   it('publishes notebookImported once, when the recipes and the hidden tags are stored', async () => {

@@ -20,13 +20,20 @@ async function launchPhotos(device?) {
 }
 
 describe('addImage', () => {
-  it('stores the converted image with its size and checksum, and deletes the temporary file', async () => {
-    const { photoStorage, listFiles } = await launchPhotos();
+  it('stores the converted image with its size and checksum', async () => {
+    const { photoStorage } = await launchPhotos();
 
     const photo = await photoStorage.addImage(await createImageFile({ width: 4096, height: 64 }));
 
     const bytes = await photoStorage.readPhoto(photo.fileName);
     expect(photo).toMatchObject({ width: 2048, height: 32, byteCount: bytes.length, crc32: crc32(bytes) });
+  });
+
+  it("deletes the converter's temporary file", async () => {
+    const { photoStorage, listFiles } = await launchPhotos();
+
+    await photoStorage.addImage(await createImageFile());
+
     expect(listFiles('cache')).toEqual([]);
   });
 

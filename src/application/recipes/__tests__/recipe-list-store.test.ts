@@ -53,23 +53,38 @@ describe('overlapping queries', () => {
 });
 
 describe('the tag filter', () => {
-  it('holds one tag, and is cleared by selecting that tag again', async () => {
+  it('holds only the last selected tag', async () => {
     const { getState, listTitles, pastaTag, picnicTag } = await createTaggedList();
 
     await getState().toggleTag(pastaTag.id);
     expect(listTitles()).toEqual(['Lasagne']);
     await getState().toggleTag(picnicTag.id);
     expect(listTitles()).toEqual(['Quiche']);
+  });
+
+  it('is cleared by selecting its tag again', async () => {
+    const { getState, listTitles, picnicTag } = await createTaggedList();
     await getState().toggleTag(picnicTag.id);
+
+    await getState().toggleTag(picnicTag.id);
+
     expect(listTitles()).toEqual(['Lasagne', 'Quiche']);
   });
 
-  it('combines with the search until clearFilters', async () => {
+  it('combines with the search', async () => {
     const { getState, listTitles, pastaTag } = await createTaggedList();
 
     await Promise.all([getState().toggleTag(pastaTag.id), getState().setSearchText('quiche')]);
+
     expect(listTitles()).toEqual([]);
+  });
+
+  it('is cleared with the search by clearFilters', async () => {
+    const { getState, listTitles, pastaTag } = await createTaggedList();
+    await Promise.all([getState().toggleTag(pastaTag.id), getState().setSearchText('quiche')]);
+
     await getState().clearFilters();
+
     expect(listTitles()).toEqual(['Lasagne', 'Quiche']);
   });
 
@@ -119,15 +134,27 @@ describe('paging', () => {
     expect(summaries.filter((summary, index) => summary !== getState().summaries[index])).toEqual([summaries[3]]);
   });
 
-  it('appends no page after a failed search, and recovers with reloadPages', async () => {
-    const { getState, listTitles, device } = await createLongList(PAGE_SIZE + 1);
-    failSql(device.hooks, /GLOB/);
-    await getState().setSearchText('107');
-    resetHooks(device.hooks);
+  async function createListWithFailedSearch() {
+    const list = await createLongList(PAGE_SIZE + 1);
+    failSql(list.device.hooks, /GLOB/);
+    await list.getState().setSearchText('107');
+    resetHooks(list.device.hooks);
+    return list;
+  }
+
+  it('appends no page after a failed search', async () => {
+    const { getState } = await createListWithFailedSearch();
 
     await getState().loadNextPage();
+
     expect(getState().status).toBe('failed');
+  });
+
+  it('recovers from a failed search with reloadPages', async () => {
+    const { getState, listTitles } = await createListWithFailedSearch();
+
     await getState().reloadPages();
+
     expect(listTitles()).toEqual(['Recipe 107']);
   });
 });
@@ -141,12 +168,20 @@ it('follows the sort order in the settings', async () => {
   expect(listTitles()).toEqual(['Quiche', 'Lasagne']);
 });
 
-it('adds and removes favourites as they are marked', async () => {
+it('adds a recipe to the favourites when it is marked', async () => {
   const { recipeService, listTitles, lasagne } = await createTaggedList({ isFavouritesOnly: true });
 
   await recipeService.setFavourite(lasagne.id, true);
+
   expect(listTitles()).toEqual(['Lasagne']);
+});
+
+it('removes a recipe from the favourites when it is unmarked', async () => {
+  const { recipeService, listTitles, lasagne } = await createTaggedList({ isFavouritesOnly: true });
+  await recipeService.setFavourite(lasagne.id, true);
+
   await recipeService.setFavourite(lasagne.id, false);
+
   expect(listTitles()).toEqual([]);
 });
 

@@ -109,13 +109,20 @@ describe('saveRecipe', () => {
     expect((await findRecipe(recipe.id)).tagIds).toEqual(recipe.tagIds);
   });
 
-  it('deletes the draft and the files of removed photos', async () => {
-    const { recipe, saveRecipe, draftRepository, listPhotoFiles } = await createServicesWithRecipe();
+  it('deletes the draft', async () => {
+    const { recipe, saveRecipe, draftRepository } = await createServicesWithRecipe();
     await draftRepository.saveDraft(buildDraft(recipe.id));
+
+    await saveRecipe(recipe);
+
+    expect(await draftRepository.listDrafts()).toEqual([]);
+  });
+
+  it('deletes the files of removed photos', async () => {
+    const { recipe, saveRecipe, listPhotoFiles } = await createServicesWithRecipe();
 
     await saveRecipe({ ...recipe, stepSections: [] });
 
-    expect(await draftRepository.listDrafts()).toEqual([]);
     expect(await listPhotoFiles()).toEqual(listFileNames(recipe.coverPhotos));
   });
 

@@ -22,12 +22,20 @@ it('stores the latest settings although an earlier write is slow', async () => {
   expect(settings).toEqual({ ...DEFAULT_SETTINGS, hasSeededTags: true, appearance: 'dark', sortOrder: 'title' });
 });
 
-it('applies a change at once and rejects if it cannot be stored', async () => {
+it('applies a change before it is stored', async () => {
+  const { settingsStore } = await createTestCoreServices();
+
+  const update = settingsStore.getState().updateSettings({ appearance: 'dark' });
+
+  expect(settingsStore.getState().settings.appearance).toBe('dark');
+  await update;
+});
+
+it('rejects a change that cannot be stored', async () => {
   const { settingsStore, device } = await createTestCoreServices();
   jest.spyOn(device.keyValueStorage, 'setItem').mockRejectedValue(new Error('Injected write failure'));
 
   const update = settingsStore.getState().updateSettings({ appearance: 'dark' });
 
-  expect(settingsStore.getState().settings.appearance).toBe('dark');
   await expect(update).rejects.toThrow('Injected write failure');
 });

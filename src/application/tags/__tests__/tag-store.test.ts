@@ -122,13 +122,22 @@ it('neither renames nor deletes a built-in tag', async () => {
   expect(getState().tags).toEqual(tags);
 });
 
-it('hides a built-in tag across a relaunch until it is shown again', async () => {
+it('hides a built-in tag across a relaunch', async () => {
   const firstApp = await launchTags();
   const { tags } = firstApp.getState();
   await firstApp.getState().setTagHidden(tags[0], true);
 
   const { getState } = await launchTags(firstApp.device);
+
   expect(getState().visibleTags).toEqual(tags.slice(1));
+});
+
+it('shows a hidden tag again', async () => {
+  const { getState } = await launchTags();
+  const { tags } = getState();
+  await getState().setTagHidden(tags[0], true);
+
   await getState().setTagHidden(tags[0], false);
+
   expect(getState().visibleTags).toEqual(tags);
 });

@@ -11,14 +11,20 @@ async function launchWithRingingTimer() {
   return { ...app, ...entry };
 }
 
-it('rings for one minute, and leaves the timer finished', async () => {
-  const { device, getTimers } = await launchWithRingingTimer();
+it('rings for one minute', async () => {
+  const { device } = await launchWithRingingTimer();
 
   device.clock.advanceTime(MINUTE_MS - 1);
   expect(device.alarm.isRinging).toBe(true);
   device.clock.advanceTime(1);
-
   expect(device.alarm.isRinging).toBe(false);
+});
+
+it('leaves the timer finished, with no timeout pending, when it stops', async () => {
+  const { device, getTimers } = await launchWithRingingTimer();
+
+  device.clock.advanceTime(MINUTE_MS);
+
   expect(getTimers()).toMatchObject([{ state: 'finished' }]);
   expect(device.clock.getTimeoutCount()).toBe(0);
 });

@@ -77,10 +77,17 @@ describe('alertProblem', () => {
     expect(app.timerStore.getState()).toMatchObject({ permissionStatus: 'denied', alertProblem: null });
   });
 
-  it('is denied while scheduling throws, and null after a successful retry', async () => {
+  it('is denied while scheduling throws', async () => {
+    const app = await launchWithAlerts({ beforeSchedule: rejectScheduling });
+
+    await app.addTimer();
+
+    expect(app.timerStore.getState()).toMatchObject({ alertProblem: 'denied', timers: [{ state: 'running' }] });
+  });
+
+  it('is null after a failed alert is scheduled again', async () => {
     const app = await launchWithAlerts({ beforeSchedule: rejectScheduling });
     await app.addTimer();
-    expect(app.timerStore.getState()).toMatchObject({ alertProblem: 'denied', timers: [{ state: 'running' }] });
 
     app.device.timerAlerts.beforeSchedule = async () => {};
     await returnToForeground(app);

@@ -42,13 +42,20 @@ describe('addEntries', () => {
     expect(() => addTexts([], 'rice', '1000000 g rice', '1 g rice')).toThrow(LimitExceededError);
   });
 
-  it('refuses a new product on a full list, and still merges a listed one', () => {
-    const list = addTexts(
-      [],
-      Array.from({ length: SHOPPING_LIMITS.itemCount }, (_, index) => `item${index}`).join('\n'),
-    );
+  function createFullList() {
+    const names = Array.from({ length: SHOPPING_LIMITS.itemCount }, (_, index) => `item${index}`);
+    return addTexts([], names.join('\n'));
+  }
+
+  it('refuses a new product on a full list', () => {
+    const list = createFullList();
 
     expect(() => addTexts(list, 'milk')).toThrow(LimitExceededError);
+  });
+
+  it('merges a listed product on a full list', () => {
+    const list = createFullList();
+
     expect(addTexts(list, 'item7')).toHaveLength(SHOPPING_LIMITS.itemCount);
   });
 });

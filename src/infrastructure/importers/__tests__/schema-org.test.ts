@@ -105,10 +105,18 @@ describe('other schema.org fields', () => {
     expect((await readSchemaRecipe({ cookTime })).cookMinutes).toBe(90);
   });
 
-  it('makes tags of categories and cuisines, and notes of the rest', async () => {
+  it('makes tags of categories and cuisines only', async () => {
     const recipe = await readSchemaRecipe({
       recipeCategory: 'Soup, Lunch,',
       recipeCuisine: ['Welsh'],
+      keywords: 'easy',
+    });
+
+    expect(recipe.tagNames).toEqual(['Soup', 'Lunch', 'Welsh']);
+  });
+
+  it('makes notes of the properties that have no field', async () => {
+    const recipe = await readSchemaRecipe({
       keywords: 'best soup,easy soup',
       author: [{ name: 'Meg' }, 'Tom'],
       aggregateRating: { ratingValue: '8,456', bestRating: 10 },
@@ -116,7 +124,6 @@ describe('other schema.org fields', () => {
       nutrition: { '@type': 'NutritionInformation', calories: 90, saturatedFatContent: '1 g', fiberContent: null },
     });
 
-    expect(recipe.tagNames).toEqual(['Soup', 'Lunch', 'Welsh']);
     expect(recipe.notes?.split('\n\n')).toEqual([
       'Author: Meg, Tom',
       'Rating: 8.46/10',

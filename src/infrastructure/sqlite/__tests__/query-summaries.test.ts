@@ -66,10 +66,15 @@ describe('search', () => {
     expect(await listTitles('basil')).toEqual(['Match']);
   });
 
-  it('matches terms in different fields, but no term across two fields', async () => {
+  it('matches terms in different fields', async () => {
     const { listTitles } = await createNotebook([{ title: 'Pea', description: 'Nut free' }]);
 
     expect(await listTitles('pea nut')).toEqual(['Pea']);
+  });
+
+  it('matches no term across two fields', async () => {
+    const { listTitles } = await createNotebook([{ title: 'Pea', description: 'Nut free' }]);
+
     expect(await listTitles('peanut')).toEqual([]);
   });
 
