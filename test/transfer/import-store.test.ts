@@ -2,7 +2,7 @@ import * as fs from 'node:fs';
 import * as path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
-import { LimitExceededError, UnreadableFileError } from '@domain/errors/errors';
+import { LimitExceededError } from '@domain/errors/errors';
 import { TRANSFER_LIMITS } from '@domain/transfer/transfer-limits';
 import { buildHobnoteZip, buildRecipeRecord, buildZip, writeExternalFile } from '@test/builders/archive-builders';
 

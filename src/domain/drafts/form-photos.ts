@@ -21,7 +21,7 @@ export function updateTargetPhotos(
   };
 }
 
-/** Appends `photo` unless `target` is at the photo limit. A system picker may return more images than were requested. */
+/** Appends `photo` unless `target` is at the photo limit. A system picker may ignore its maximum count. */
 export function appendTargetPhoto(form: RecipeForm, target: PhotoTarget, photo: Photo): RecipeForm {
   return updateTargetPhotos(form, target, (photos) => [...photos, photo].slice(0, RECIPE_LIMITS.photoCount));
 }

@@ -98,7 +98,7 @@ export function normalizeDurationText(text: string): string {
     .replace(/[！-～]/g, (character) => character.normalize('NFKC'));
 }
 
-/** Returns each number or range with one time unit, such as "20 to 25 minutes", in a result of `normalizeDurationText`. */
+/** Returns each number or range with one time unit in `text`, a result of `normalizeDurationText`. */
 export function findDurationTerms(text: string): Duration[] {
   const terms: Duration[] = [];
   for (const { 0: word, index } of text.matchAll(WORD)) {

@@ -1,8 +1,8 @@
 import { LimitExceededError } from '@domain/errors/errors';
 import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 
-import { buildRecipeContent } from '../content/build-recipe-content';
 import { listIngredientLines, listStepLines } from './recipe-text-support';
+import { buildRecipeContent } from '../content/build-recipe-content';
 
 describe('yield', () => {
   it.each([

@@ -3,11 +3,11 @@ import type { IngredientContent } from '@domain/ingredients/ingredient';
 import type { RecipeContent } from '@domain/recipes/recipe-content';
 import { cleanLine, cleanOptionalLine } from '@domain/text/clean-text';
 
+import { assembleRecipeContent } from './assemble-recipe-content';
+import type { HeadingLine, RawRecipe } from './raw-recipe';
 import { joinLines } from '../lines/join-lines';
 import { createHeadingLine, createTextLine, parseTextLines, type TextLine } from '../lines/text-line';
 import { buildIngredientSections, buildStepSections } from '../sections/build-sections';
-import { assembleRecipeContent } from './assemble-recipe-content';
-import type { HeadingLine, RawRecipe } from './raw-recipe';
 
 /** Other apps store a missing quantity as 0. */
 function convertZeroToNull(quantity: number | null): number | null {

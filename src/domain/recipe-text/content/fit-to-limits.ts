@@ -7,8 +7,8 @@ import type { RecipeContent, StepContent } from '@domain/recipes/recipe-content'
 import { isInRange, RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 import { convertEmptyToNull, truncateText } from '@domain/text/clean-text';
 
-import type { Section } from '../sections/build-sections';
 import { FIELD_LABELS, formatLabelledText } from './field-labels';
+import type { Section } from '../sections/build-sections';
 
 const ELLIPSIS = '…';
 

@@ -1,8 +1,8 @@
 import maxBy from 'lodash/maxBy';
 
-import type { TextLine } from '../lines/text-line';
 import { isCaption, type ScoredLine, scoreLines } from './line-scores';
 import { type Block, isListPart, type Part } from './part-headings';
+import type { TextLine } from '../lines/text-line';
 
 export type LinesByPart = Readonly<Record<Part, readonly TextLine[]>>;
 

@@ -1,6 +1,6 @@
+import { isGreeting } from './message-phrases';
 import { countWords, hasSeveralSentences, isTitleCase, startsWithLowerCase } from '../lines/text-features';
 import type { TextLine } from '../lines/text-line';
-import { isGreeting } from './message-phrases';
 
 const MAX_TITLE_LENGTH = 300;
 const MAX_SHORT_TITLE_WORD_COUNT = 8;

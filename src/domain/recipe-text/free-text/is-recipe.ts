@@ -2,10 +2,10 @@ import sumBy from 'lodash/sumBy';
 
 import { parseIngredientLine } from '@domain/ingredients/parse-ingredient-line';
 
-import { isInstruction } from '../lines/is-instruction';
-import type { TextLine } from '../lines/text-line';
 import type { LinesByPart } from './assign-parts';
 import { type Block, isListPart } from './part-headings';
+import { isInstruction } from '../lines/is-instruction';
+import type { TextLine } from '../lines/text-line';
 
 /** One heading, one measure or one imperative sentence may occur in any message. */
 const MIN_EVIDENCE = 2;

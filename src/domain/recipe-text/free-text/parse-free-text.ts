@@ -1,11 +1,11 @@
 import type { RecipeContent } from '@domain/recipes/recipe-content';
 
+import { assignParts } from './assign-parts';
 import { assembleRecipeContent } from '../content/assemble-recipe-content';
 import { joinWrappedSentences } from '../lines/join-lines';
 import { removeTrailingColon, trimDecoration } from '../lines/text-features';
 import { parseTextLine, type TextLine } from '../lines/text-line';
 import { buildIngredientSections, buildStepSections } from '../sections/build-sections';
-import { assignParts } from './assign-parts';
 import { extractFields } from './fields/extract-fields';
 import { splitFrontMatter } from './fields/front-matter';
 import { selectFields } from './fields/select-fields';

@@ -2,14 +2,14 @@ import countBy from 'lodash/countBy';
 import partition from 'lodash/partition';
 import uniqBy from 'lodash/uniqBy';
 
+import type { LinesByPart } from './assign-parts';
+import { isSignOff } from './message-phrases';
 import { isInstruction } from '../lines/is-instruction';
 import { joinWrappedSentences } from '../lines/join-lines';
 import { hasListMarkers } from '../lines/list-style';
 import { countWords, endsSentence, removeParentheses, startsWithQuantity } from '../lines/text-features';
 import { isListItem, type TextLine } from '../lines/text-line';
 import { markNumberSequence } from '../sections/step-numbers';
-import type { LinesByPart } from './assign-parts';
-import { isSignOff } from './message-phrases';
 
 const MIN_SENTENCE_WORD_COUNT = 6;
 

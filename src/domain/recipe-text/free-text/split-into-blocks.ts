@@ -1,8 +1,8 @@
+import { type Block, isListPart, parsePartHeading } from './part-headings';
 import { isInstruction } from '../lines/is-instruction';
 import { endsSentence, removeTrailingColon, startsWithQuantity } from '../lines/text-features';
 import { createHeadingLine, type TextLine } from '../lines/text-line';
 import { isPurposePhrase } from '../sections/ingredient-headings';
-import { type Block, isListPart, parsePartHeading } from './part-headings';
 
 const SHORT_CAPITALISED_LINE = new RegExp(String.raw`^\p{Lu}\S*(?: \S+){0,4}$`, 'u');
 

@@ -1,13 +1,13 @@
 import { parseIngredientLine } from '@domain/ingredients/parse-ingredient-line';
 import type { IngredientSectionContent, StepSectionContent } from '@domain/recipes/recipe-content';
 
-import { joinLines, joinWrappedIngredients, joinWrappedSentences } from '../lines/join-lines';
-import { endsSentence, removeTrailingColon } from '../lines/text-features';
-import { isListItem, type TextLine } from '../lines/text-line';
 import { markIngredientHeadings } from './ingredient-headings';
 import { markStepHeadings } from './step-headings';
 import { markStepNumbers } from './step-numbers';
 import { parseStepText } from './step-text';
+import { joinLines, joinWrappedIngredients, joinWrappedSentences } from '../lines/join-lines';
+import { endsSentence, removeTrailingColon } from '../lines/text-features';
+import { isListItem, type TextLine } from '../lines/text-line';
 
 export interface Section<Row> {
   readonly title: string | null;

@@ -1,5 +1,6 @@
 import { createWordSet } from '@domain/text/word-lists';
 
+import { isPurposePhrase } from './ingredient-headings';
 import { isInstruction } from '../lines/is-instruction';
 import {
   hasListMarkers,
@@ -20,7 +21,6 @@ import {
 } from '../lines/text-features';
 import { isListItem, type TextLine } from '../lines/text-line';
 import { COMPONENT_NOUNS, COOKING_VERBS, SECTION_NOUNS } from '../lines/vocabulary';
-import { isPurposePhrase } from './ingredient-headings';
 
 const MAX_PLAIN_HEADING_WORD_COUNT = 6;
 

@@ -1,4 +1,4 @@
-import { LimitExceededError, NewerFileVersionError, UnreadableFileError } from '@domain/errors/errors';
+import { LimitExceededError, NewerFileVersionError } from '@domain/errors/errors';
 import { TRANSFER_LIMITS } from '@domain/transfer/transfer-limits';
 import {
   buildHobnoteZip,

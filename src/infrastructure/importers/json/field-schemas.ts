@@ -22,7 +22,7 @@ export function createListSchema<Item>(itemSchema: v.Type<Item>): v.Type<Item[]>
   return ANY_VALUE_SCHEMA.map(listValues).chain(v.array(itemSchema));
 }
 
-/** A secondary field. A value of another type is ignored, so that it does not cost the whole recipe. */
+/** A secondary field. A value of another type is ignored, so that the recipe is still imported. */
 export const TEXT_SCHEMA = addFallback(
   SCALAR_SCHEMA.map((value) => String(value).trim()),
   '',

@@ -13,13 +13,13 @@ import {
   sampleEntries,
 } from '../archive-entries';
 import { createRecipeRead, createSkippedRecipe, type ForeignFields, getSkipReason } from '../build-foreign-recipe';
-import { findRecipeNodes } from '../schema-org/find-recipe-nodes';
-import { readRecipeNode } from '../schema-org/read-recipe-node';
 import type { JsonFormat } from './json-format';
 import { isJsonObject, type JsonObject } from './json-values';
 import { parseJsonBytes } from './parse-json';
 import { findJsonFormat, JSON_FORMATS } from './read-json-document';
 import { NEXTCLOUD_FILE_NAME, readNextcloudFields } from './read-nextcloud';
+import { findRecipeNodes } from '../schema-org/find-recipe-nodes';
+import { readRecipeNode } from '../schema-org/read-recipe-node';
 
 /** Files that are often large and are never JSON, so reading them would only take time. */
 const NON_JSON_ENTRY_NAME = /\.(?:jpe?g|png|gif|webp|hei[cf]|avif|mp[34]|mov|pdf|zip|html?|xml)$/i;

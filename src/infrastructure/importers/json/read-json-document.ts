@@ -2,14 +2,14 @@ import type { ForeignLibrary } from '@domain/transfer/foreign-recipe';
 import { validateValue } from '@infrastructure/validation/schemas';
 
 import { createRecipeRead } from '../build-foreign-recipe';
-import { findRecipeNodes } from '../schema-org/find-recipe-nodes';
-import { readRecipeNode } from '../schema-org/read-recipe-node';
 import { TEXT_SCHEMA } from './field-schemas';
 import type { JsonFormat } from './json-format';
 import { isJsonObject } from './json-values';
 import { CROUTON_FORMAT } from './read-crouton';
 import { MELA_FORMAT } from './read-mela';
 import { PAPRIKA_FORMAT } from './read-paprika';
+import { findRecipeNodes } from '../schema-org/find-recipe-nodes';
+import { readRecipeNode } from '../schema-org/read-recipe-node';
 
 export const JSON_FORMATS: readonly JsonFormat[] = [PAPRIKA_FORMAT, MELA_FORMAT, CROUTON_FORMAT];
 

@@ -3,9 +3,9 @@ import type { ZipEntry } from '@infrastructure/archive/zip-reader';
 import type { ArchiveImages } from '../archive-entries';
 import type { ForeignFields } from '../build-foreign-recipe';
 import { parseTimestamp } from '../common-fields';
+import type { JsonObject } from './json-values';
 import { readRecipeNode } from '../schema-org/read-recipe-node';
 import { readNames, readText } from '../schema-org/read-values';
-import type { JsonObject } from './json-values';
 
 export const NEXTCLOUD_FILE_NAME = 'recipe.json';
 

@@ -2,8 +2,8 @@ import mapValues from 'lodash/mapValues';
 
 import { assertTransferLimit } from '@domain/transfer/transfer-limits';
 
-import { isJsonObject, type JsonObject } from '../json/json-values';
 import { hasType } from './read-values';
+import { isJsonObject, type JsonObject } from '../json/json-values';
 
 /** Bounds the recursion. A recipe in a list, in a page, in a graph is about 10 levels deep. */
 const MAX_DEPTH = 32;

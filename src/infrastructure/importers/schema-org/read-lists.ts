@@ -5,9 +5,9 @@ import { splitInlineSteps } from '@domain/recipe-text/free-text/layout/inline-li
 import { listWords, removeTrailingColon } from '@domain/recipe-text/lines/text-features';
 import { cleanLine } from '@domain/text/clean-text';
 
+import { findLiteral, formatQuantitativeValue, hasType, readText } from './read-values';
 import { convertHtmlToListLines } from '../html/html-text';
 import { isJsonObject, type JsonObject, listValues } from '../json/json-values';
-import { findLiteral, formatQuantitativeValue, hasType, readText } from './read-values';
 
 /** A step's lines, and its name where that says more than they do. */
 interface Step {

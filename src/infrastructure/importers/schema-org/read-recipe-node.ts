@@ -9,9 +9,9 @@ import type { ExtraField } from '@domain/recipe-text/content/raw-recipe';
 import type { ForeignFields } from '../build-foreign-recipe';
 import { createRatingField, NOTE_LABELS } from '../common-fields';
 import { decodeImage, isDataUri } from '../decode-image';
-import { isJsonObject, type JsonObject, listValues } from '../json/json-values';
 import { readIngredientLines, readStepLines } from './read-lists';
 import { findLiteral, readNames, readText, readTexts } from './read-values';
+import { isJsonObject, type JsonObject, listValues } from '../json/json-values';
 
 /** Returns the URLs of `property`. They are not decoded as HTML, where "&copy=1" would contain an entity. */
 function listUrls(property: unknown): string[] {
