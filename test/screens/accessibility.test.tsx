@@ -68,6 +68,15 @@ it.each([
   expectNamedControls();
 });
 
+it('limits the font scale in the timer banner and not in the content', async () => {
+  await launchWithRecipes(RECIPE);
+
+  await pressButtons('Dal', 'Start 1 min timer');
+
+  expect(screen.getByText('Dal · step 1')).toHaveProp('maxFontSizeMultiplier', 1.3);
+  expect(screen.getByText('Simmer the lentils.').props.maxFontSizeMultiplier).toBeUndefined();
+});
+
 it('gives every control a role and a name in the Import preview', async () => {
   const { device } = await launchWithRecipes(RECIPE);
   await openTab('Settings');

@@ -2,9 +2,18 @@ import { DatabaseSync } from 'node:sqlite';
 
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { State } from 'react-native-gesture-handler';
 
 import { createSeededDevice, launchApp, launchWithRecipes } from '@test/support/render-app';
-import { listCardTitles, openTab, performGesture, pressButtons, pressControl } from '@test/support/screen-actions';
+import {
+  addShoppingText,
+  listCardTitles,
+  openTab,
+  performGesture,
+  pressButtons,
+  pressControl,
+  typeText,
+} from '@test/support/screen-actions';
 import { failSql, resetHooks } from '@test/support/storage-hooks';
 
 afterEach(() => jest.restoreAllMocks());
@@ -85,10 +94,54 @@ describe('a sheet', () => {
     expect(querySheetTitle()).toBeNull();
   });
 
+  it('stays open after a cancelled drag', async () => {
+    await performGesture('sheet-drag', { translationY: 200 }, State.CANCELLED);
+
+    expect(querySheetTitle()).toBeOnTheScreen();
+  });
+
   it('stays open after a short drag', async () => {
     await performGesture('sheet-drag', { translationY: 15 });
 
     expect(querySheetTitle()).toBeOnTheScreen();
+  });
+});
+
+describe.each([
+  { tabName: 'Shopping', buttonNames: ['Edit milk'], label: 'Item' },
+  { tabName: 'Settings', buttonNames: ['Tags', 'Rename weeknight'], label: 'Tag name' },
+  { tabName: 'Recipes', buttonNames: ['Add recipe', 'Paste a recipe'], label: 'Text to add' },
+])('the sheet with the field $label', ({ tabName, buttonNames, label }) => {
+  beforeEach(async () => {
+    await launchWithRecipes({ title: 'Dal', tags: ['weeknight'] });
+    await openTab('Shopping');
+    await addShoppingText('milk');
+    await openTab(tabName);
+    await pressButtons(...buttonNames);
+  });
+
+  it('closes at once if the field is unchanged', async () => {
+    await pressButtons('Close');
+
+    expect(screen.queryByLabelText(label)).toBeNull();
+  });
+
+  it('keeps the typed text after a drag and "Keep editing"', async () => {
+    await typeText(label, 'oats');
+
+    await performGesture('sheet-drag', { translationY: 200 });
+    await pressButtons('Keep editing');
+
+    expect(screen.getByLabelText(label)).toHaveDisplayValue('oats');
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
+  });
+
+  it('closes on Discard', async () => {
+    await typeText(label, 'oats');
+
+    await pressButtons('Close', 'Discard');
+
+    expect(screen.queryByLabelText(label)).toBeNull();
   });
 });
 

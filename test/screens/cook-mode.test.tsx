@@ -112,12 +112,15 @@ describe('cook mode', () => {
     }
   });
 
-  it('shows the scaled ingredients of a step, and scales no size, temperature or time', async () => {
+  it('shows the scaled ingredients of a step', async () => {
     await openCake('2×', 'Cook');
     expectTexts('Whisk the eggs with 100 g (200 g) of the sugar.', '8 eggs', '400 g sugar');
     expect(screen.queryByText(/milk/)).toBeNull();
+  });
 
-    await pressButtons('Next step');
+  it('scales no size, temperature or time', async () => {
+    await openCake('2×', 'Cook', 'Next step');
+
     expectTexts(CAKE.steps[1].text, 'Start 30 min timer');
   });
 
@@ -216,11 +219,17 @@ describe('scaling', () => {
     expect(listCheckboxLabels()).toEqual(CAKE.lines);
   });
 
-  it('scales by an ingredient, and refuses an amount that is not one number', async () => {
+  it('refuses an available amount that is not one number', async () => {
     await openCake('I have…', '4 eggs');
+
     await typeText('How many do you have?', 'some');
     await pressButtons('Scale recipe');
+
     expectTexts(/Use one number/);
+  });
+
+  it('scales by an ingredient', async () => {
+    await openCake('I have…', '4 eggs');
 
     await typeText('How many do you have?', '3');
     await pressButtons('Scale recipe');
@@ -238,7 +247,7 @@ describe('scaling', () => {
     expect(listCheckboxLabels()).toEqual(['3 lb 8 oz potatoes', '2 eggs']);
   });
 
-  it('offers multiples and no stepper for a recipe without a serving count', async () => {
+  it('offers preset factors and no stepper for a recipe without a serving count', async () => {
     await launchWithRecipes({ ...RICE, servings: 1, hasServingCount: false, yieldText: '1 pot' });
 
     await pressButtons('Rice', '2×');

@@ -136,15 +136,23 @@ describe('Return', () => {
     expect(listFocusedLabels()).toEqual([...labels.slice(1), 'Ingredient 2 quantity']);
   });
 
-  it('moves from an empty ingredient row to the steps, and adds a step after a filled one', async () => {
+  it('moves from an empty ingredient row to the steps', async () => {
     await openNewRecipeEditor();
     const listFocusedLabels = spyOnInputs('focus');
 
     await pressReturn('Ingredient 1 name');
+
+    expect(listFocusedLabels()).toEqual(['Step 1']);
+  });
+
+  it('adds a step after a filled one', async () => {
+    await openNewRecipeEditor();
+    const listFocusedLabels = spyOnInputs('focus');
+
     await typeText('Step 1', 'Chop.');
     await pressReturn('Step 1');
 
-    expect(listFocusedLabels()).toEqual(['Step 1', 'Step 2']);
+    expect(listFocusedLabels()).toEqual(['Step 2']);
   });
 });
 
@@ -204,6 +212,14 @@ describe('ingredient rows', () => {
 });
 
 describe('tags', () => {
+  it("lists the recipe's own tags first", async () => {
+    await openRecipeEditor({ tags: ['weeknight'] });
+
+    await pressButtons('Choose tags');
+
+    expect(listCheckboxLabels()[0]).toBe('weeknight, 1 recipe');
+  });
+
   it('saves a chosen tag and one that is created in place', async () => {
     await openRecipeEditor();
     await pressButtons('Choose tags');

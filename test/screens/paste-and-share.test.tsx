@@ -202,7 +202,7 @@ describe('Print', () => {
     expect(await printRecipe(device)).not.toContain('<img');
   });
 
-  it("escapes each of the cook's texts", async () => {
+  it('escapes every text field', async () => {
     const { device } = await launchWithRecipes({
       title: '<x-title>',
       description: '<x-description>',

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { PAGE_SIZE } from '@application/recipes/recipe-list-store';
 import { CARD_COLORS } from '@domain/recipes/card-style';
 import { launchWithRecipes } from '@test/support/render-app';
 import {
@@ -62,6 +63,23 @@ describe('grid', () => {
     expect(screen.getByLabelText('Search recipes')).toHaveDisplayValue('');
   });
 
+  it('shows the number of recipes', async () => {
+    await launchNotebook();
+
+    expect(screen.getByText('3 recipes')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [1, '1 recipe found'],
+    [PAGE_SIZE * 5, /^\d+\+ recipes found$/],
+  ])('labels %i matches as %s', async (matchCount, expectedText) => {
+    await launchWithRecipes({ title: 'Dal' }, ...Array(matchCount).fill({ title: 'Ragù', tags: ['pasta'] }));
+
+    await pressButtons('pasta');
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
   it('offers Retry when a query fails', async () => {
     const { device } = await launchNotebook();
     failSql(device.hooks, /SELECT/);
@@ -88,7 +106,47 @@ describe('grid', () => {
   });
 });
 
+it('collapses a long description until "Read more" is pressed', async () => {
+  await launchWithRecipes({ title: 'Dal', description: `${'A family favourite. '.repeat(20)}Serve hot.` });
+  await pressButtons('Dal');
+  expect(screen.getByText(/^A family favourite/)).toHaveTextContent(/…$/);
+
+  await pressButtons('Read more');
+
+  expect(screen.getByText(/^A family favourite/)).toHaveTextContent(/Serve hot\.$/);
+});
+
 describe('tag filter', () => {
+  const listTagNames = () => screen.getAllByText(/^(pasta|salad|dinner|Été)$/).flatMap(({ children }) => children);
+
+  it.each([
+    ['chips', []],
+    ['list of all tags', ['All tags']],
+  ])('orders the %s by recipe count', async (_name, buttonNames) => {
+    await launchNotebook();
+
+    await pressButtons(...buttonNames);
+
+    expect(listTagNames()).toEqual(['dinner', 'Été', 'pasta', 'salad']);
+  });
+
+  it("omits the notebook's counts on Favourites", async () => {
+    await launchNotebook();
+    await openTab('Favourites');
+
+    await pressButtons('All tags');
+
+    expect(screen.getByRole('radio', { name: 'dinner' })).toBeOnTheScreen();
+  });
+
+  it('updates its counts when a recipe is deleted', async () => {
+    await launchNotebook();
+
+    await pressButtons('Frittata', 'Recipe menu', 'Delete', 'Delete recipe', 'All tags');
+
+    expect(screen.getByRole('radio', { name: 'Été, 1 recipe' })).toBeOnTheScreen();
+  });
+
   it('replaces the active tag with one found in the list of all tags', async () => {
     await launchNotebook();
     await pressButtons('pasta', 'All tags');
@@ -175,9 +233,12 @@ describe('tag manager', () => {
     expect(queryButton('Delete Été')).toBeOnTheScreen();
   });
 
-  it('hides and shows a built-in tag, and does not offer to delete it', async () => {
+  it('does not offer to delete a built-in tag', () => {
+    expect(queryButton('Hide pasta')).toBeOnTheScreen();
     expect(queryButton('Delete pasta')).toBeNull();
+  });
 
+  it('shows a hidden built-in tag again', async () => {
     await pressButtons('Hide pasta', 'Show pasta');
 
     await returnToGrid();
@@ -195,10 +256,15 @@ describe('card style', () => {
     await pressControl('radio', 'Waves');
   });
 
-  it('previews one of 12 colours and 6 patterns, and stores nothing without Save', async () => {
+  it('offers 12 colours and 6 patterns', () => {
     expect(screen.getAllByRole('radio')).toHaveLength(12 + 6);
-    expect(screen.getAllByTestId('card-pattern')[0]).toHaveStyle({ backgroundColor: CARD_COLORS.plum });
+  });
 
+  it('previews the selected colour', () => {
+    expect(screen.getAllByTestId('card-pattern')[0]).toHaveStyle({ backgroundColor: CARD_COLORS.plum });
+  });
+
+  it('stores nothing without Save', async () => {
     await pressButtons('Back', 'Back');
 
     expect(screen.getByTestId('card-pattern')).toHaveStyle({ backgroundColor: CARD_COLORS.tomato });

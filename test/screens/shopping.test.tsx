@@ -60,21 +60,27 @@ describe('adding', () => {
     expect(listCheckboxLabels({ checked: true })).toEqual(['tea']);
   });
 
-  it('keeps the keyboard open after an item, and closes it on Return in the empty field', async () => {
+  it('keeps the keyboard open after an item', async () => {
     await launchWithList();
     const dismissKeyboard = spyOnKeyboardDismissal();
 
     await addShoppingText('tea');
     expect(screen.getByLabelText('Add an item')).toHaveProp('submitBehavior', 'submit');
     expect(dismissKeyboard).not.toHaveBeenCalled();
+  });
+
+  it('closes the keyboard on Return in the empty field', async () => {
+    await launchWithList();
+    const dismissKeyboard = spyOnKeyboardDismissal();
 
     await pressReturn('Add an item');
+
     expect(dismissKeyboard).toHaveBeenCalled();
   });
 });
 
 describe('rows', () => {
-  it('shows a tick before it is stored', async () => {
+  it('shows an item as checked before the write completes', async () => {
     const { device } = await launchWithList();
     device.hooks.beforeSql = () => new Promise(() => {});
 
@@ -197,7 +203,7 @@ describe('a failed write', () => {
     expect(listCheckboxLabels()).toEqual(ROWS);
   });
 
-  it('reverts a tick', async () => {
+  it('reverts the checked state', async () => {
     await pressControl('checkbox', 'milk');
 
     expect(getDiskFullMessage()).toBeOnTheScreen();

@@ -170,7 +170,7 @@ describe('a restore', () => {
     expect(listCardTitles()).toEqual(['Toast']);
   });
 
-  it('ticks every recipe of the file that follows a failed one', async () => {
+  it('selects every recipe of the file that follows a failed one', async () => {
     const { device } = await launchApp();
     await deliverFile(device, await buildArchive('full', 'Dal', 'Flan'));
     await pressControl('checkbox', 'Dal');
@@ -184,6 +184,33 @@ describe('a restore', () => {
     expect(listCheckboxLabels({ checked: true })).toEqual(['Stew', 'Tart']);
   });
 
+  it('clears the search and the tag filter, which would hide its recipes', async () => {
+    const { device } = await launchWithRecipes({ title: 'Toast' });
+    await typeText('Search recipes', 'toast');
+    await pressButtons('pasta');
+    await deliverFile(device, await buildArchive('full', 'Dal'));
+
+    await pressButtons('Replace', 'Replace everything', 'Done');
+
+    expect(listCardTitles()).toEqual(['Dal']);
+    expect(screen.getByLabelText('Search recipes')).toHaveDisplayValue('');
+  });
+
+  it.each([
+    ['preview', []],
+    ['result', ['Merge']],
+  ])('lets a ringing timer be dismissed from its %s', async (_phase, buttonNames) => {
+    const { device } = await launchWithRecipes({ title: 'Eggs', steps: [{ timerSeconds: 60 }] });
+    await pressButtons('Eggs', 'Start 1 min timer');
+    await deliverFile(device, await buildArchive('full', 'Dal'));
+    await pressButtons(...buttonNames);
+    await runAndFlush(() => device.clock.advanceTime(60_000));
+
+    await pressButtons('Dismiss timer');
+
+    expect(device.alarm.isRinging).toBe(false);
+  });
+
   it('refuses a newer version', async () => {
     await deliverFile((await launchApp()).device, await buildHobnoteZip({ formatVersion: 2 }));
 
@@ -192,7 +219,7 @@ describe('a restore', () => {
 });
 
 describe('damaged photos', () => {
-  it('are left out once the cook has seen the message and merges again', async () => {
+  it('are left out by a second Merge, after the message', async () => {
     await deliverFile((await launchApp()).device, await buildDamagedArchive('full'));
     await pressButtons('Merge');
     expect(screen.getByText("Couldn't read this file.")).toBeOnTheScreen();
@@ -269,7 +296,7 @@ it.each(['readable', 'expired'])('reopens from Recents on the grid when the laun
   expect(screen.queryByText("Couldn't read this file.")).toBeNull();
 });
 
-it("imports the ticked titles of another app's file, and says what was skipped", async () => {
+it("imports the selected titles of another app's file, and says what was skipped", async () => {
   const files = Object.fromEntries(
     ['Dal', 'Flan', 'Stew'].map((title) => [`${title}.melarecipe`, buildMelaFile({ title })]),
   );

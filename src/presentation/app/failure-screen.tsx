@@ -17,7 +17,7 @@ export function FailureScreen({ message, actionLabel, onAction }: Props): ReactN
   const styles = useStyles();
   return (
     <SafeAreaView style={styles.screen}>
-      <MessageView icon="alert-circle-outline" title={message.title} help={message.detail}>
+      <MessageView icon="alert-circle-outline" isError title={message.title} help={message.detail}>
         <Button label={actionLabel} onPress={onAction} />
       </MessageView>
     </SafeAreaView>

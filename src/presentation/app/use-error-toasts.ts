@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useOverlays } from '@presentation/components/overlays/overlay-store';
@@ -12,9 +11,6 @@ export function useErrorToasts(): void {
   const { showToast } = useOverlays();
 
   useEffect(() => {
-    if (lastReport === null) return;
-    // The keyboard would cover the toast.
-    Keyboard.dismiss();
-    showToast(formatErrorMessage(lastReport.error));
+    if (lastReport !== null) showToast(formatErrorMessage(lastReport.error));
   }, [lastReport, showToast]);
 }

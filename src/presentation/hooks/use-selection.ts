@@ -11,7 +11,7 @@ export interface Selection<Key> {
   readonly toggleAll: () => void;
 }
 
-/** Holds the ticked rows of a checklist. A key is selected until it is toggled. */
+/** Holds the selected keys of a checklist. A key is selected until it is toggled. */
 export function useSelection<Key>(keys: readonly Key[]): Selection<Key> {
   const [deselectedKeys, setDeselectedKeys] = useState<readonly Key[]>([]);
 

@@ -3,14 +3,13 @@ import type { Route } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@presentation/components/base/app-text';
+import { AppText, BarView } from '@presentation/components/base/app-text';
 import { Icon } from '@presentation/components/base/icon';
 import { Touchable } from '@presentation/components/controls/touchable';
 import { TimerBanner } from '@presentation/components/timers/timer-banner';
 import { strings } from '@presentation/i18n/strings';
 import { createStylesHook } from '@presentation/theme/theme-context';
 import { SIZES, SPACING } from '@presentation/theme/tokens';
-import { BAR_MAX_FONT_SCALE } from '@presentation/theme/typography';
 
 import type { TabRoutes } from './routes';
 
@@ -30,7 +29,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       <View style={sidePadding}>
         <TimerBanner />
       </View>
-      <View role="tablist" style={[styles.bar, sidePadding, { paddingBottom: insets.bottom }]}>
+      <BarView role="tablist" style={[styles.bar, sidePadding, { paddingBottom: insets.bottom }]}>
         {state.routes.map((route, index) => {
           const tabName = route.name as keyof TabRoutes;
           const label = strings.common.tabs[tabName];
@@ -54,7 +53,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
                 variant={isSelected ? 'captionBold' : 'caption'}
                 color={color}
                 numberOfLines={1}
-                maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
                 style={styles.label}
               >
                 {label}
@@ -62,7 +60,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             </Touchable>
           );
         })}
-      </View>
+      </BarView>
     </View>
   );
 }

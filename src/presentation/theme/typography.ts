@@ -15,7 +15,7 @@ export const FONT_ASSETS = {
   [FONT_FAMILIES.extraBold]: PlusJakartaSans_800ExtraBold,
 };
 
-/** The largest text scale in bars, whose width is fixed. Content scales without a limit. */
+/** The largest text scale in bars, so that they leave room for the content. Content scales without a limit. */
 export const BAR_MAX_FONT_SCALE = 1.3;
 
 export const TEXT_STYLES = StyleSheet.create({

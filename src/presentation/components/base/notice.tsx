@@ -50,5 +50,5 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.control,
     backgroundColor: colors.warningFill,
   },
-  texts: { flexGrow: 1, flexBasis: 120, paddingVertical: SPACING.sm },
+  texts: { flexGrow: 1, flexBasis: 110, paddingVertical: SPACING.sm },
 }));

@@ -15,7 +15,7 @@ interface Props {
 }
 
 /** Replaces the space before each unit with a no-break space. */
-function bindUnits(annotation: string): string {
+function insertNoBreakSpaces(annotation: string): string {
   return annotation.replace(/ (?=[a-z])/gi, '\u00a0');
 }
 
@@ -27,7 +27,7 @@ export function StepText({ recipeId, text, variant, style }: Props): ReactNode {
       {segments.map((segment, index) =>
         segment.isAnnotation ? (
           <AppText key={index} variant={variant} color="primary" style={[style, styles.annotation]}>
-            {bindUnits(segment.text)}
+            {insertNoBreakSpaces(segment.text)}
           </AppText>
         ) : (
           segment.text

@@ -5,7 +5,7 @@ import type { CookingProgress } from '@domain/cooking/cooking-progress';
 import { useServices } from '@presentation/hooks/use-services';
 import { useSetting } from '@presentation/hooks/use-setting';
 
-/** Selects from the progress of one recipe, which is undefined until the recipe is scaled, ticked or cooked. */
+/** Selects from the progress of `recipeId`, which is undefined while none is stored. */
 export function useCookingProgress<Slice>(
   recipeId: string,
   selector: (progress: CookingProgress | undefined) => Slice,

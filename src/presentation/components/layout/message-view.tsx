@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { ActivityIndicator, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { strings } from '@presentation/i18n/strings';
 import { createStylesHook, useColors } from '@presentation/theme/theme-context';
@@ -9,20 +9,26 @@ import { AppText } from '../base/app-text';
 import { Icon, type IconName } from '../base/icon';
 import { Button } from '../controls/button';
 
+/** In a shorter window, at the default text size, the full-size icon would push the buttons out of view. */
+const MIN_REGULAR_HEIGHT = 600;
+
 interface MessageProps {
   readonly icon: IconName;
+  readonly isError?: boolean;
   readonly title: string;
   readonly help?: string | null;
   /** Buttons below the text. */
   readonly children?: ReactNode;
 }
 
-export function Message({ icon, title, help = null, children }: MessageProps): ReactNode {
+export function Message({ icon, isError = false, title, help = null, children }: MessageProps): ReactNode {
   const styles = useStyles();
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
   return (
-    <View style={styles.message}>
-      <View style={styles.disc}>
-        <Icon name={icon} color="primary" size="hero" />
+    <View style={[styles.message, isCompact && styles.compactMessage]}>
+      <View style={[styles.disc, isCompact && styles.compactDisc, isError && styles.errorDisc]}>
+        <Icon name={icon} color={isError ? 'warningText' : 'primary'} size={isCompact ? 'large' : 'hero'} />
       </View>
       <AppText role="heading" variant="heading" style={styles.text}>
         {title}
@@ -44,7 +50,7 @@ export function MessageView(props: MessageProps): ReactNode {
     <ScrollView
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.centred}
+      contentContainerStyle={styles.container}
     >
       <Message {...props} />
     </ScrollView>
@@ -59,7 +65,7 @@ interface RetryViewProps {
 
 export function RetryView({ title, help = strings.errors.unknownHelp, onRetry }: RetryViewProps): ReactNode {
   return (
-    <MessageView icon="alert-circle-outline" title={title} help={help}>
+    <MessageView icon="alert-circle-outline" isError title={title} help={help}>
       <Button label={strings.common.retry} onPress={onRetry} />
     </MessageView>
   );
@@ -68,11 +74,11 @@ export function RetryView({ title, help = strings.errors.unknownHelp, onRetry }:
 export function LoadingView(): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  return <ActivityIndicator aria-label={strings.common.loading} color={colors.primary} style={styles.centred} />;
+  return <ActivityIndicator aria-label={strings.common.loading} color={colors.primary} style={styles.container} />;
 }
 
 const useStyles = createStylesHook((colors) => ({
-  centred: { flexGrow: 1, justifyContent: 'center', paddingBottom: SPACING.xxl },
+  container: { flexGrow: 1, justifyContent: 'center', paddingBottom: SPACING.xxl },
   message: {
     alignSelf: 'center',
     alignItems: 'center',
@@ -87,6 +93,9 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.primaryTint,
   },
+  compactMessage: { paddingTop: SPACING.sm },
+  compactDisc: { padding: SPACING.md },
+  errorDisc: { backgroundColor: colors.warningFill },
   text: { textAlign: 'center' },
   actions: { alignSelf: 'stretch', gap: SPACING.sm, marginTop: SPACING.lg },
 }));

@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { strings } from '@presentation/i18n/strings';
 import { SIZES, SPACING } from '@presentation/theme/tokens';
-import { BAR_MAX_FONT_SCALE } from '@presentation/theme/typography';
 
-import { AppText } from '../base/app-text';
+import { AppText, BarView } from '../base/app-text';
 import { IconButton } from '../controls/icon-button';
 
 interface TabHeaderProps {
@@ -17,12 +16,12 @@ interface TabHeaderProps {
 
 export function TabHeader({ title, children }: TabHeaderProps): ReactNode {
   return (
-    <View style={styles.header}>
-      <AppText role="heading" variant="title" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} style={styles.tabTitle}>
+    <BarView style={styles.header}>
+      <AppText role="heading" variant="title" style={styles.tabTitle}>
         {title}
       </AppText>
       {children}
-    </View>
+    </BarView>
   );
 }
 
@@ -34,7 +33,7 @@ interface StackHeaderProps extends TabHeaderProps {
 export function StackHeader({ title, closeLabel, children }: StackHeaderProps): ReactNode {
   const navigation = useNavigation();
   return (
-    <View style={styles.header}>
+    <BarView style={styles.header}>
       <View style={styles.start}>
         <IconButton
           icon={closeLabel === undefined ? 'chevron-back' : 'close'}
@@ -42,17 +41,11 @@ export function StackHeader({ title, closeLabel, children }: StackHeaderProps): 
           onPress={() => navigation.goBack()}
         />
       </View>
-      <AppText
-        role="heading"
-        variant="heading"
-        numberOfLines={1}
-        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-        style={styles.stackTitle}
-      >
+      <AppText role="heading" variant="heading" numberOfLines={1} style={styles.stackTitle}>
         {title}
       </AppText>
       <View style={styles.end}>{children}</View>
-    </View>
+    </BarView>
   );
 }
 

@@ -16,14 +16,14 @@ import { Toast } from './toast';
  * share sheet that opens while a modal closes.
  */
 export function SheetHost(): ReactNode {
-  const { closeSheet } = useOverlays();
+  const { dismissSheet } = useOverlays();
   const sheet = useOverlayState((state) => state.sheet);
   const isOpen = useOverlayState((state) => state.isSheetOpen);
   const insets = useSafeAreaInsets();
   const [unmountedSheet, setUnmountedSheet] = useState(sheet);
   const openFraction = useSharedValue(0);
 
-  useAndroidBack(isOpen, closeSheet);
+  useAndroidBack(isOpen, dismissSheet);
 
   useEffect(() => {
     const duration = isOpen ? MOTION.sheetInMs : MOTION.sheetOutMs;
@@ -53,13 +53,13 @@ export function SheetHost(): ReactNode {
           testID="sheet-backdrop"
           aria-hidden
           focusable={false}
-          onPress={closeSheet}
+          onPress={dismissSheet}
           style={StyleSheet.absoluteFill}
         />
         <Animated.View
           role="dialog"
           aria-modal
-          onAccessibilityEscape={closeSheet}
+          onAccessibilityEscape={dismissSheet}
           style={[styles.slider, !isOpen && styles.closing, slideStyle]}
         >
           <Toast layer="sheet" />

@@ -9,9 +9,12 @@ import { strings } from '@presentation/i18n/strings';
 import { createStylesHook } from '@presentation/theme/theme-context';
 import { RADII, SPACING } from '@presentation/theme/tokens';
 
-import { useOverlays } from './overlay-store';
-import { AppText } from '../base/app-text';
+import { useOverlays, useOverlayState } from './overlay-store';
+import { AppText, BarView } from '../base/app-text';
+import { Notice } from '../base/notice';
 import { getSwipeDirection } from '../base/swipe-direction';
+import { Button } from '../controls/button';
+import { ButtonRow } from '../controls/button-row';
 import { IconButton } from '../controls/icon-button';
 
 interface Props {
@@ -21,16 +24,36 @@ interface Props {
   readonly children: ReactNode;
   /** Buttons, pinned below the body. */
   readonly footer?: ReactNode;
+  /** If true, dismissing the sheet replaces `footer` with a question. */
+  readonly hasUnsavedInput?: boolean;
+}
+
+function DiscardPrompt(): ReactNode {
+  const { closeSheet, setSheetInputStatus } = useOverlays();
+  return (
+    <>
+      <Notice icon="alert-circle-outline" title={strings.common.discardTitle} />
+      <ButtonRow>
+        <Button variant="secondary" label={strings.common.keepEditing} onPress={() => setSheetInputStatus('changed')} />
+        <Button variant="danger" label={strings.common.discard} onPress={closeSheet} />
+      </ButtonRow>
+    </>
+  );
 }
 
 /** The layout of every sheet. Pass the component that renders it to `openSheet`. */
-export function Sheet({ title, header, children, footer }: Props): ReactNode {
+export function Sheet({ title, header, children, footer, hasUnsavedInput = false }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { closeSheet } = useOverlays();
+  const { dismissSheet, setSheetInputStatus } = useOverlays();
+  const isConfirmingDiscard = useOverlayState((state) => state.sheetInputStatus === 'confirmingDiscard');
   const dragOffset = useSharedValue(0);
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useEffect(
+    () => setSheetInputStatus(hasUnsavedInput ? 'changed' : 'unchanged'),
+    [hasUnsavedInput, setSheetInputStatus],
+  );
 
   const dragGesture = usePanGesture({
     testID: 'sheet-drag',
@@ -39,8 +62,9 @@ export function Sheet({ title, header, children, footer }: Props): ReactNode {
       dragOffset.set(Math.max(0, event.translationY));
     },
     onDeactivate: (event) => {
-      if (getSwipeDirection(event.translationY, event.velocityY) > 0) scheduleOnRN(closeSheet);
-      else dragOffset.set(withTiming(0));
+      const isSwipeDown = !event.canceled && getSwipeDirection(event.translationY, event.velocityY) > 0;
+      if (isSwipeDown) scheduleOnRN(dismissSheet);
+      if (!isSwipeDown || hasUnsavedInput) dragOffset.set(withTiming(0));
     },
   });
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
@@ -50,19 +74,21 @@ export function Sheet({ title, header, children, footer }: Props): ReactNode {
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false}>
           <View style={styles.grabber} />
-          <View style={styles.titleRow}>
+          <BarView style={styles.titleRow}>
             <AppText role="heading" variant="heading" numberOfLines={3} style={styles.title}>
               {title}
             </AppText>
-            <IconButton variant="plain" icon="close" label={strings.common.close} onPress={closeSheet} />
-          </View>
+            <IconButton variant="plain" icon="close" label={strings.common.close} onPress={dismissSheet} />
+          </BarView>
         </View>
       </GestureDetector>
       {header !== undefined && <View style={styles.block}>{header}</View>}
       <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} contentContainerStyle={styles.block}>
         {children}
       </ScrollView>
-      {footer !== undefined && <View style={[styles.block, styles.footer]}>{footer}</View>}
+      {footer !== undefined && (
+        <View style={[styles.block, styles.footer]}>{isConfirmingDiscard ? <DiscardPrompt /> : footer}</View>
+      )}
     </Animated.View>
   );
 }
@@ -72,8 +98,7 @@ const useStyles = createStylesHook((colors) => ({
     flexShrink: 1,
     borderTopLeftRadius: RADII.card,
     borderTopRightRadius: RADII.card,
-    borderTopWidth: 1,
-    borderColor: colors.cardOutline,
+    boxShadow: `0 0 0 1px ${colors.cardOutline}`,
     backgroundColor: colors.background,
   },
   grabber: {
@@ -84,8 +109,8 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.inputOutline,
   },
-  titleRow: { flexDirection: 'row', alignItems: 'center', padding: SPACING.xs, paddingLeft: SPACING.lg },
-  title: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', padding: SPACING.xs, paddingLeft: SPACING.lg },
+  title: { flex: 1, alignSelf: 'center', marginVertical: SPACING.sm },
   block: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   footer: { paddingTop: SPACING.sm },
 }));

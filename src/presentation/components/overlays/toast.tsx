@@ -30,7 +30,7 @@ export function Toast({ layer }: { readonly layer: 'screen' | 'sheet' }): ReactN
   const { message, action } = toast;
 
   return (
-    <View style={[styles.container, action === undefined && styles.untouchable]}>
+    <View style={[styles.container, action === undefined && styles.nonInteractive]}>
       <View style={styles.toast}>
         <AppText color="background" numberOfLines={4} style={styles.message}>
           {message}
@@ -52,7 +52,7 @@ export function Toast({ layer }: { readonly layer: 'screen' | 'sheet' }): ReactN
 
 const useStyles = createStylesHook((colors) => ({
   container: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
-  untouchable: { pointerEvents: 'none' },
+  nonInteractive: { pointerEvents: 'none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -63,5 +63,5 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.text,
     boxShadow: SHADOWS.floating,
   },
-  message: { flex: 1, paddingVertical: SPACING.sm },
+  message: { flex: 1, marginVertical: SPACING.sm },
 }));

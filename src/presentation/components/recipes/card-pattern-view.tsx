@@ -7,16 +7,16 @@ import { FIXED_COLORS } from '@presentation/theme/colors';
 const FILL = FIXED_COLORS.pattern;
 
 /** The keyword `transparent` is black, which would darken the edges. */
-const CLEAR = 'rgba(255, 255, 255, 0)';
+const TRANSPARENT = 'rgba(255, 255, 255, 0)';
 
 /** Returns the stops of a band from `start` to `end` percent. Each edge fades over 2%, which antialiases it. */
 function formatBand(start: number, end: number): string {
-  return `${CLEAR} ${start - 1}%, ${FILL} ${start + 1}%, ${FILL} ${end - 1}%, ${CLEAR} ${end + 1}%`;
+  return `${TRANSPARENT} ${start - 1}%, ${FILL} ${start + 1}%, ${FILL} ${end - 1}%, ${TRANSPARENT} ${end + 1}%`;
 }
 
-const DOT = `radial-gradient(circle 12px, ${FILL} 23%, ${CLEAR} 28%)`;
-const HALF_TILE_STOPS = `${FILL} 50%, ${CLEAR} 50%`;
-const CORNERS = `linear-gradient(45deg, ${FILL} 24%, ${CLEAR} 26%, ${CLEAR} 74%, ${FILL} 76%)`;
+const DOT = `radial-gradient(circle 12px, ${FILL} 23%, ${TRANSPARENT} 28%)`;
+const HALF_TILE_STOPS = `${FILL} 50%, ${TRANSPARENT} 50%`;
+const CORNERS = `linear-gradient(45deg, ${FILL} 24%, ${TRANSPARENT} 26%, ${TRANSPARENT} 74%, ${FILL} 76%)`;
 const CREST = `radial-gradient(circle 12px at 50% 125%, ${formatBand(59, 84)})`;
 const TROUGH = `radial-gradient(circle 12px at 50% -25%, ${formatBand(59, 84)})`;
 

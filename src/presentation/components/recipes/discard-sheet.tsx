@@ -19,10 +19,10 @@ interface Props {
 export function DiscardSheet({ form, onDiscard }: Props): ReactNode {
   return (
     <ConfirmSheet
-      title={strings.editor.discardTitle}
+      title={strings.common.discardTitle}
       message={strings.editor.formatDiscardHelp(getDraftTitle(form))}
-      declineLabel={strings.editor.keepEditing}
-      confirmLabel={strings.editor.discard}
+      declineLabel={strings.common.keepEditing}
+      confirmLabel={strings.common.discard}
       onConfirm={onDiscard}
     />
   );

@@ -4,7 +4,7 @@ import type { Tag } from '@domain/tags/tag';
 import { foldText } from '@domain/text/fold-text';
 import { strings } from '@presentation/i18n/strings';
 
-import { useTagCounts } from './use-tag-counts';
+import type { TagCounts } from './use-tag-counts';
 import { AppText } from '../base/app-text';
 import { ListRow } from '../controls/list-row';
 import { RowGroup } from '../layout/row-group';
@@ -20,14 +20,14 @@ export function filterTags(tags: readonly Tag[], searchText: string): Tag[] {
 interface Props {
   readonly role: 'radio' | 'checkbox';
   readonly tags: readonly Tag[];
+  readonly counts: TagCounts;
   readonly searchText: string;
   readonly selectedTagIds: readonly (string | null)[];
   readonly onPress: (tagId: string) => void;
 }
 
 /** Lists those of `tags` that match `searchText`, each with its number of recipes. */
-export function TagOptions({ role, tags, searchText, selectedTagIds, onPress }: Props): ReactNode {
-  const counts = useTagCounts();
+export function TagOptions({ role, tags, counts, searchText, selectedTagIds, onPress }: Props): ReactNode {
   const matchingTags = filterTags(tags, searchText);
 
   if (matchingTags.length === 0) return <AppText color="mutedText">{strings.tags.noMatches}</AppText>;
@@ -42,7 +42,7 @@ export function TagOptions({ role, tags, searchText, selectedTagIds, onPress }: 
             aria-checked={selectedTagIds.includes(id)}
             icon={selectedTagIds.includes(id) ? 'checkmark-circle' : 'ellipse-outline'}
             label={name}
-            value={counts === null ? undefined : strings.tags.formatRecipeCount(counts.get(id) ?? 0)}
+            value={counts === null ? undefined : strings.common.formatRecipeCount(counts.get(id) ?? 0)}
             onPress={() => onPress(id)}
           />
         ))}

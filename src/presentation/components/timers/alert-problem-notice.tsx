@@ -7,14 +7,14 @@ import { strings } from '@presentation/i18n/strings';
 import { Notice } from '../base/notice';
 import { TextButton } from '../controls/text-button';
 
-export function AlertProblemNotice(): ReactNode {
+export function AlertProblemNotice({ hasHelp = false }: { readonly hasHelp?: boolean }): ReactNode {
   const { timerStore, reportError } = useServices();
   const alertProblem = useStore(timerStore, (state) => state.alertProblem);
   if (alertProblem === null) return null;
-  const { message, action } = strings.timers.problems[alertProblem];
+  const { message, help, action } = strings.timers.problems[alertProblem];
 
   return (
-    <Notice icon="notifications-off-outline" message={message}>
+    <Notice icon="notifications-off-outline" message={hasHelp ? `${message} ${help}` : message}>
       <TextButton
         label={action}
         color="warningText"

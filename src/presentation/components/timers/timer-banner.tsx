@@ -14,7 +14,7 @@ import { CONTENT_COLUMN, RADII, SPACING } from '@presentation/theme/tokens';
 import { AlertProblemNotice } from './alert-problem-notice';
 import { CountdownText, TimerStatusText } from './countdown-text';
 import { TimersSheet } from './timers-sheet';
-import { AppText } from '../base/app-text';
+import { AppText, BarView } from '../base/app-text';
 import { Icon } from '../base/icon';
 import { IconButton } from '../controls/icon-button';
 import { Touchable } from '../controls/touchable';
@@ -82,10 +82,10 @@ export function TimerBanner({ shownStepId, style }: Props): ReactNode {
   if (firstTimer === undefined && !hasAlertProblem) return null;
 
   return (
-    <View testID="timer-banner" style={[styles.banner, style]}>
+    <BarView testID="timer-banner" style={[styles.banner, style]}>
       <AlertProblemNotice />
       {firstTimer !== undefined && <TimerBar timer={firstTimer} otherCount={otherTimers.length} />}
-    </View>
+    </BarView>
   );
 }
 

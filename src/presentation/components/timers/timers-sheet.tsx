@@ -36,7 +36,7 @@ export function TimersSheet({ onOpenRecipe }: { readonly onOpenRecipe: (recipeId
 
   return (
     <Sheet title={strings.timers.title}>
-      <AlertProblemNotice />
+      <AlertProblemNotice hasHelp />
       {orderedTimers.map((timer) => (
         <View key={timer.id} style={styles.timer}>
           <Touchable aria-label={formatTimerName(timer)} onPress={() => openRecipe(timer.recipeId)} style={styles.link}>

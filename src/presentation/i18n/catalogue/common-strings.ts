@@ -1,3 +1,5 @@
+import { formatCount } from '../format-count';
+
 export const commonStrings = {
   appName: 'Hobnote',
   tabs: { Recipes: 'Recipes', Favourites: 'Favourites', Shopping: 'Shopping', Settings: 'Settings' },
@@ -7,7 +9,10 @@ export const commonStrings = {
   clearSearch: 'Clear search',
   close: 'Close',
   delete: 'Delete',
+  discard: 'Discard',
+  discardTitle: 'Discard your changes?',
   done: 'Done',
+  keepEditing: 'Keep editing',
   loading: 'Loading',
   openSettings: 'Open settings',
   retry: 'Retry',
@@ -15,6 +20,7 @@ export const commonStrings = {
   selectAll: 'Select all',
   selectNone: 'Select none',
   undo: 'Undo',
+  formatRecipeCount: (count: number): string => formatCount(count, 'recipe'),
   formatRemoved: (name: string): string => `Removed ${name}`,
   formatDeleteTitle: (name: string): string => `Delete “${name}”?`,
   formatSelectedCount: (count: number, total: number): string => `${count} of ${total} selected`,
@@ -24,8 +30,7 @@ export const errorStrings = {
   unreadableFile: "Couldn't read this file.",
   unreadableFileReasons: {
     inaccessible: "The other app didn't hand it over. Save it to your phone, then open it from Settings.",
-    unknownFormat:
-      "It isn't a Hobnote backup, and there is no recipe in it that Hobnote knows how to read. If it is a text file, save it as UTF-8 and try again.",
+    unknownFormat: 'Hobnote found no backup or recipe in it. A text file must be saved as UTF-8.',
     incomplete: 'Its end is missing. Download or copy it again.',
     encrypted: 'It has a password. Unzip it and zip it again without one.',
     severalBackups: 'It holds more than one backup. Zip each one on its own.',

@@ -51,8 +51,12 @@ export const timerStrings = {
   dismiss: 'Dismiss timer',
   alertBody: 'Your timer is done.',
   problems: {
-    denied: { message: 'Timer alerts need permission. Until then, keep Hobnote open.', action: 'Open settings' },
-    inexact: { message: 'Timer alerts may be late until you allow alarms.', action: 'Allow' },
+    denied: {
+      message: 'Timer alerts need permission.',
+      help: 'Until then, keep Hobnote open.',
+      action: 'Open settings',
+    },
+    inexact: { message: 'Timer alerts may be late.', help: 'Allow alarms to get them on time.', action: 'Allow' },
   },
   formatStart: (duration: string): string => `Start ${duration} timer`,
   formatName: (recipeTitle: string, stepNumber: number | null): string =>

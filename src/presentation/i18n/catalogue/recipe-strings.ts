@@ -1,3 +1,5 @@
+import { formatCount } from '../format-count';
+
 export const gridStrings = {
   searchRecipes: 'Search recipes',
   searchFavourites: 'Search favourites',
@@ -16,11 +18,15 @@ export const gridStrings = {
   draft: 'Unsaved recipe',
   resumeDraft: 'Continue',
   discardDraft: 'Discard unsaved recipe',
+  formatMatchCount: (count: number, isLowerBound: boolean): string =>
+    `${isLowerBound ? `${count}+ recipes` : formatCount(count, 'recipe')} found`,
   formatAddFavourite: (title: string): string => `Add ${title} to favourites`,
   formatRemoveFavourite: (title: string): string => `Remove ${title} from favourites`,
 } as const;
 
 export const detailStrings = {
+  readMore: 'Read more',
+  showLess: 'Show less',
   prep: 'Prep',
   cook: 'Cook',
   total: 'Total',

@@ -33,7 +33,6 @@ export const tagStrings = {
   hidden: 'Hidden',
   searchForMore: 'Search to find the other tags.',
   noMatches: 'No tag has that name.',
-  formatRecipeCount: (count: number): string => formatCount(count, 'recipe'),
   formatCreate: (name: string): string => `Create “${name}”`,
   formatRename: (name: string): string => `Rename ${name}`,
   formatDelete: (name: string): string => `Delete ${name}`,

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getTotalMinutes, type Recipe } from '@domain/recipes/recipe';
 import { AppText } from '@presentation/components/base/app-text';
@@ -18,9 +18,13 @@ import { SPACING } from '@presentation/theme/tokens';
 
 import { ColorPicker, PatternPicker } from './style-pickers';
 
+/** At the default text size. */
+const PREVIEW_WIDTH = 188;
+
 function CardStyleForm({ recipe }: { readonly recipe: Recipe }): ReactNode {
   const { recipeService, reportError } = useServices();
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const [cardColor, setCardColor] = useState(recipe.cardColor);
   const [cardPattern, setCardPattern] = useState(recipe.cardPattern);
 
@@ -36,7 +40,7 @@ function CardStyleForm({ recipe }: { readonly recipe: Recipe }): ReactNode {
       </StackHeader>
       <ScrollBody>
         <View style={styles.preview}>
-          <View testID="card-preview" style={styles.card}>
+          <View testID="card-preview" style={[styles.card, { width: PREVIEW_WIDTH * fontScale }]}>
             <RecipeCard
               summary={{
                 ...recipe,
@@ -66,6 +70,6 @@ export function CardStyleScreen({ route }: StackScreenProps<'CardStyle'>): React
 
 const styles = StyleSheet.create({
   preview: { alignItems: 'center', gap: SPACING.sm },
-  card: { width: 188 },
+  card: { maxWidth: '80%' },
   help: { textAlign: 'center' },
 });

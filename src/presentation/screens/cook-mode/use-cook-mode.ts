@@ -52,7 +52,7 @@ export function useCookMode(recipe: Recipe): CookModeModel {
     navigation.setParams({ recipeId });
   }
 
-  function leaveRecipe(): void {
+  function closeRecipe(): void {
     const nextRecipe = activeRecipes.find(({ recipeId }) => recipeId !== recipe.id);
     if (nextRecipe !== undefined) switchRecipe(nextRecipe.recipeId);
     else if (navigation.isFocused()) navigation.goBack();
@@ -71,13 +71,13 @@ export function useCookMode(recipe: Recipe): CookModeModel {
       label: strings.cooking.keepCooking,
       onPress: reopenRecipe,
     });
-    leaveRecipe();
+    closeRecipe();
   }
 
   async function stopRecipe(): Promise<void> {
     await clearProgress(recipe.id);
     showUndoToast(strings.cooking.formatStopped(recipe.title), reopenRecipe);
-    leaveRecipe();
+    closeRecipe();
   }
 
   return {

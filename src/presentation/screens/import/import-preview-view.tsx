@@ -10,6 +10,7 @@ import { ActionBar } from '@presentation/components/layout/action-bar';
 import { RowList } from '@presentation/components/layout/row-list';
 import { Screen } from '@presentation/components/layout/screen';
 import { StackHeader } from '@presentation/components/layout/screen-header';
+import { FinishedTimerBanner } from '@presentation/components/timers/timer-banner';
 import type { Selection } from '@presentation/hooks/use-selection';
 import { formatDate } from '@presentation/i18n/format-time';
 import { strings } from '@presentation/i18n/strings';
@@ -62,14 +63,17 @@ export function ImportPreviewView({ preview, selection }: Props): ReactNode {
     <Screen
       unpaddedEdges={['bottom']}
       footer={
-        <ActionBar>
-          {isBackup && <Button variant="dangerOutline" label={strings.import.replace} onPress={confirmReplace} />}
-          <Button
-            label={isBackup ? strings.import.merge : strings.import.formatImport(selectedIndexes.size)}
-            disabled={preview.recipes.length > 0 && selectedIndexes.size === 0}
-            onPress={mergeRecipes}
-          />
-        </ActionBar>
+        <>
+          <FinishedTimerBanner />
+          <ActionBar>
+            {isBackup && <Button variant="dangerOutline" label={strings.import.replace} onPress={confirmReplace} />}
+            <Button
+              label={isBackup ? strings.import.merge : strings.import.formatImport(selectedIndexes.size)}
+              disabled={preview.recipes.length > 0 && selectedIndexes.size === 0}
+              onPress={mergeRecipes}
+            />
+          </ActionBar>
+        </>
       }
     >
       <StackHeader title={strings.import.previewTitle} closeLabel={strings.common.cancel} />

@@ -6,11 +6,12 @@ import type { ImportResult } from '@domain/transfer/import-preview';
 import { AppText } from '@presentation/components/base/app-text';
 import { Button } from '@presentation/components/controls/button';
 import { ActionBar } from '@presentation/components/layout/action-bar';
-import { Message } from '@presentation/components/layout/message-view';
+import { Message, MessageView } from '@presentation/components/layout/message-view';
 import { RowList } from '@presentation/components/layout/row-list';
 import { Screen } from '@presentation/components/layout/screen';
 import { StackHeader } from '@presentation/components/layout/screen-header';
 import { useOverlays } from '@presentation/components/overlays/overlay-store';
+import { FinishedTimerBanner } from '@presentation/components/timers/timer-banner';
 import { strings } from '@presentation/i18n/strings';
 import { useStackNavigation } from '@presentation/navigation/routes';
 import { createStylesHook, getSurfaceStyle } from '@presentation/theme/theme-context';
@@ -60,7 +61,7 @@ export function ImportResultView({ result }: { readonly result: ImportResult }):
     showToast(strings.import.recipeAdded);
   }, [singleRecipeId, isComplete, isFocused, navigation, showToast]);
 
-  function leaveScreen(): void {
+  function closeScreen(): void {
     const isEditorOpen = navigation.getState().routes.some((route) => route.name === 'RecipeEditor');
     if (singleRecipeId !== undefined) navigation.replace('RecipeDetail', { recipeId: singleRecipeId });
     else if (isEditorOpen) navigation.goBack();
@@ -71,31 +72,36 @@ export function ImportResultView({ result }: { readonly result: ImportResult }):
     <Screen
       unpaddedEdges={['bottom']}
       footer={
-        <ActionBar>
-          <Button label={strings.common.done} onPress={leaveScreen} />
-        </ActionBar>
+        <>
+          <FinishedTimerBanner />
+          <ActionBar>
+            <Button label={strings.common.done} onPress={closeScreen} />
+          </ActionBar>
+        </>
       }
     >
       <StackHeader title={strings.import.title} closeLabel={strings.common.close} />
-      <RowList
-        header={
-          <Message
-            icon="checkmark"
-            title={formatResultTitle(result)}
-            help={isComplete && result.recipeIds.length > 0 ? strings.import.resultHelp : null}
-          />
-        }
-        groups={groupOmissions(result)}
-        getRowKey={({ key }) => key}
-        renderRow={({ title, reason }) => (
-          <View accessible style={styles.omission}>
-            <AppText>{title}</AppText>
-            <AppText variant="caption" color="mutedText">
-              {reason}
-            </AppText>
-          </View>
-        )}
-      />
+      {isComplete ? (
+        <MessageView
+          icon="checkmark"
+          title={formatResultTitle(result)}
+          help={result.recipeIds.length > 0 ? strings.import.resultHelp : null}
+        />
+      ) : (
+        <RowList
+          header={<Message icon="checkmark" title={formatResultTitle(result)} />}
+          groups={groupOmissions(result)}
+          getRowKey={({ key }) => key}
+          renderRow={({ title, reason }) => (
+            <View accessible style={styles.omission}>
+              <AppText>{title}</AppText>
+              <AppText variant="caption" color="mutedText">
+                {reason}
+              </AppText>
+            </View>
+          )}
+        />
+      )}
     </Screen>
   );
 }

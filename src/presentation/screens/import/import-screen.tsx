@@ -31,7 +31,7 @@ function ImportStatus({ phase }: { readonly phase: Exclude<ImportPhase, { status
     const { title, detail } = getErrorMessage(phase.error, DEFAULT_ERROR_MESSAGE);
     const help = compact([detail, strings.import.notebookUnchanged]).join(' ');
     return (
-      <MessageView icon="alert-circle-outline" title={title} help={help}>
+      <MessageView icon="alert-circle-outline" isError title={title} help={help}>
         <Button label={strings.import.chooseAnother} onPress={() => void importStore.getState().pickFile()} />
       </MessageView>
     );
@@ -52,7 +52,7 @@ function ImportStatus({ phase }: { readonly phase: Exclude<ImportPhase, { status
 }
 
 function ImportPhaseView({ phase }: { readonly phase: ImportPhase }): ReactNode {
-  // Held here, so that the ticks survive when damaged photos send an import back to its preview.
+  // Held here, so that the selection persists when damaged photos send an import back to its preview.
   const selection = useSelection(phase.status === 'preview' ? [...phase.preview.recipes.keys()] : []);
 
   if (phase.status === 'preview') return <ImportPreviewView preview={phase.preview} selection={selection} />;

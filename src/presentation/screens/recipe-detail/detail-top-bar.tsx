@@ -4,13 +4,12 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Recipe } from '@domain/recipes/recipe';
-import { AppText } from '@presentation/components/base/app-text';
+import { AppText, BarView } from '@presentation/components/base/app-text';
 import { IconButton } from '@presentation/components/controls/icon-button';
 import { FavouriteButton } from '@presentation/components/recipes/favourite-button';
 import { strings } from '@presentation/i18n/strings';
 import { createStylesHook } from '@presentation/theme/theme-context';
 import { SPACING } from '@presentation/theme/tokens';
-import { BAR_MAX_FONT_SCALE } from '@presentation/theme/typography';
 
 import { useRecipeMenu } from './actions/use-recipe-menu';
 
@@ -29,18 +28,18 @@ export function DetailTopBar({ recipe, isOpaque }: Props): ReactNode {
   return (
     <View collapsable={false} style={[styles.bar, isOpaque && styles.opaqueBar]}>
       <View style={[styles.statusBarBackdrop, { height: insets.top }]} />
-      <View style={styles.buttons}>
+      <BarView style={styles.buttons}>
         <IconButton icon="chevron-back" label={strings.common.back} onPress={() => navigation.goBack()} />
         <View style={styles.title}>
           {isOpaque && (
-            <AppText variant="heading" numberOfLines={1} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+            <AppText variant="heading" numberOfLines={1}>
               {recipe.title}
             </AppText>
           )}
         </View>
         <FavouriteButton recipe={recipe} variant="outlined" />
         <IconButton icon="ellipsis-horizontal" label={strings.detail.menu} onPress={openMenu} />
-      </View>
+      </BarView>
     </View>
   );
 }

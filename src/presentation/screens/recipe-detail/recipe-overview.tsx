@@ -13,6 +13,7 @@ import { formatDate } from '@presentation/i18n/format-time';
 import { strings } from '@presentation/i18n/strings';
 import { SPACING } from '@presentation/theme/tokens';
 
+import { RecipeDescription } from './recipe-description';
 import { ScaleControls } from './scale-controls';
 import { TimeTiles } from './time-tiles';
 
@@ -26,11 +27,7 @@ export function RecipeOverview({ recipe }: { readonly recipe: Recipe }): ReactNo
       <AppText role="heading" variant="title" selectable>
         {recipe.title}
       </AppText>
-      {recipe.description !== null && (
-        <AppText color="mutedText" selectable>
-          {recipe.description}
-        </AppText>
-      )}
+      {recipe.description !== null && <RecipeDescription text={recipe.description} />}
       {tags.length > 0 && (
         <WrappingRow>
           {tags.map((tag) => (

@@ -17,7 +17,7 @@ import { SPACING } from '@presentation/theme/tokens';
 import { ScaleByIngredientSheet } from './scale-by-ingredient-sheet';
 import { ServingsStepper } from './servings-stepper';
 
-const MULTIPLES = [0.5, 2, 3];
+const PRESET_SCALE_FACTORS = [0.5, 2, 3];
 
 export function ScaleControls({ recipe }: { readonly recipe: Recipe }): ReactNode {
   const { cookingStore, reportError } = useServices();
@@ -41,12 +41,12 @@ export function ScaleControls({ recipe }: { readonly recipe: Recipe }): ReactNod
       )}
       {yieldText !== null && <AppText color="mutedText">{strings.detail.formatYield(yieldText)}</AppText>}
       <View style={styles.chips}>
-        {MULTIPLES.map((multiple) => (
+        {PRESET_SCALE_FACTORS.map((factor) => (
           <Chip
-            key={multiple}
-            label={strings.scaling.formatMultiple(formatQuantity(multiple))}
-            isSelected={scaleFactor === multiple}
-            onPress={() => setScaleFactor(scaleFactor === multiple ? 1 : multiple)}
+            key={factor}
+            label={strings.scaling.formatMultiple(formatQuantity(factor))}
+            isSelected={scaleFactor === factor}
+            onPress={() => setScaleFactor(scaleFactor === factor ? 1 : factor)}
             style={styles.chip}
           />
         ))}

@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';
 import xor from 'lodash/xor';
 import { type ReactNode, useState } from 'react';
@@ -13,6 +14,7 @@ import { WrappingRow } from '@presentation/components/layout/rows';
 import { useOverlays } from '@presentation/components/overlays/overlay-store';
 import { Sheet } from '@presentation/components/overlays/sheet';
 import { filterTags, TagOptions } from '@presentation/components/tags/tag-options';
+import { useTagCounts } from '@presentation/components/tags/use-tag-counts';
 import { useServices } from '@presentation/hooks/use-services';
 import { strings } from '@presentation/i18n/strings';
 
@@ -29,7 +31,12 @@ function ChooseTagsSheet({ initialTagIds, onChange }: SheetProps): ReactNode {
   const { closeSheet } = useOverlays();
   const [tagIds, setTagIds] = useState(initialTagIds);
   const [searchText, setSearchText] = useState('');
-  const options = tags.filter((tag) => tagIds.includes(tag.id) || visibleTags.includes(tag));
+  const { counts } = useTagCounts();
+  // The order depends on `initialTagIds`, so that a row does not move when it is toggled.
+  const options = sortBy(
+    tags.filter((tag) => tagIds.includes(tag.id) || visibleTags.includes(tag)),
+    (tag) => !initialTagIds.includes(tag.id),
+  );
   const typedName = cleanLine(searchText);
   const canCreate = typedName !== '' && !options.some((tag) => getTagKey(tag.name) === getTagKey(typedName));
 
@@ -47,7 +54,7 @@ function ChooseTagsSheet({ initialTagIds, onChange }: SheetProps): ReactNode {
   const submitTypedTag = (): void => void addTypedTag().catch(reportError);
 
   function submitSearch(): void {
-    // Return after "pas", with "pasta" on show, ends a search and must not create a tag.
+    // Return after "pas", while "pasta" is listed, ends a search and must not create a tag.
     const isPartialName = canCreate && filterTags(options, typedName).length > 0;
     if (typedName !== '' && !isPartialName) submitTypedTag();
   }
@@ -72,6 +79,7 @@ function ChooseTagsSheet({ initialTagIds, onChange }: SheetProps): ReactNode {
       <TagOptions
         role="checkbox"
         tags={options}
+        counts={counts}
         searchText={searchText}
         selectedTagIds={tagIds}
         onPress={(tagId) => changeTagIds(xor(tagIds, [tagId]))}

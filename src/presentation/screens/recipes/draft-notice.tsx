@@ -12,7 +12,7 @@ import { strings } from '@presentation/i18n/strings';
 import { useStackNavigation } from '@presentation/navigation/routes';
 import { SPACING } from '@presentation/theme/tokens';
 
-/** Offers the most recent draft that an editor left behind. */
+/** Offers to resume the most recent stored draft. */
 export function DraftNotice(): ReactNode {
   const { draftStore, reportError } = useServices();
   const draft = useStore(draftStore, (state) => state.drafts[0]);

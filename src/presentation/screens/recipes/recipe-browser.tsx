@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { RecipeListState, RecipeListStore } from '@application/recipes/recipe-list-store';
+import type { RecipeListStore } from '@application/recipes/recipe-list-store';
 import { MAX_SEARCH_LENGTH } from '@domain/recipes/recipe-search';
 import { Button } from '@presentation/components/controls/button';
 import { IconButton } from '@presentation/components/controls/icon-button';
@@ -10,24 +10,14 @@ import { SearchField } from '@presentation/components/fields/search-field';
 import { LoadingView, MessageView, RetryView } from '@presentation/components/layout/message-view';
 import { TabHeader } from '@presentation/components/layout/screen-header';
 import { useSettingSheet } from '@presentation/components/overlays/choice-sheet';
+import { useServices } from '@presentation/hooks/use-services';
 import { strings } from '@presentation/i18n/strings';
 import { SPACING } from '@presentation/theme/tokens';
 
+import { getContentKind } from './list-selectors';
 import { RecipeGrid } from './recipe-grid';
 import { TagFilter } from './tag-filter';
 import { useSearchText } from './use-search-text';
-
-/** Returns whether the list has no recipe even without a search or a tag filter. */
-export function isListEmpty({ status, summaries, loadedQuery }: RecipeListState): boolean {
-  const isFiltered = loadedQuery.searchTerms.length > 0 || loadedQuery.tagId !== null;
-  return status === 'ready' && summaries.length === 0 && !isFiltered;
-}
-
-function getContentKind(state: RecipeListState): 'loading' | 'failed' | 'empty' | 'noMatches' | 'grid' {
-  if (state.status !== 'ready') return state.status;
-  if (state.summaries.length > 0) return 'grid';
-  return isListEmpty(state) ? 'empty' : 'noMatches';
-}
 
 interface Props {
   readonly store: RecipeListStore;
@@ -39,6 +29,7 @@ interface Props {
 
 /** The title, search field, tag filter and grid that Recipes and Favourites share. */
 export function RecipeBrowser({ store, title, searchLabel, notice, emptyView }: Props): ReactNode {
+  const { notebookEvents } = useServices();
   const contentKind = useStore(store, getContentKind);
   const [searchText, setSearchText] = useSearchText(store);
   const sortSetting = useSettingSheet('sortOrder');
@@ -47,6 +38,10 @@ export function RecipeBrowser({ store, title, searchLabel, notice, emptyView }: 
     void store.getState().clearFilters();
     setSearchText('');
   }
+
+  // A search or a tag from before an import would hide the imported recipes.
+  const handleImport = useEffectEvent(clearFilters);
+  useEffect(() => notebookEvents.subscribe(['notebookImported'], async () => handleImport()), [notebookEvents]);
 
   return (
     <>

@@ -6,13 +6,17 @@ import { useStore } from 'zustand';
 
 import type { RecipeListStore } from '@application/recipes/recipe-list-store';
 import type { RecipeSummary } from '@domain/recipes/recipe-repository';
+import { AppText } from '@presentation/components/base/app-text';
 import { Touchable } from '@presentation/components/controls/touchable';
 import { FIXED_SCROLL_OFFSET } from '@presentation/components/layout/row-list';
 import { FavouriteButton } from '@presentation/components/recipes/favourite-button';
 import { RecipeCard } from '@presentation/components/recipes/recipe-card';
 import { formatMinutes } from '@presentation/i18n/format-time';
+import { strings } from '@presentation/i18n/strings';
 import { useStackNavigation } from '@presentation/navigation/routes';
 import { SIZES, SPACING } from '@presentation/theme/tokens';
+
+import { isListFiltered } from './list-selectors';
 
 const PREFERRED_COLUMN_WIDTH = 220;
 const MIN_COLUMN_WIDTH = 120;
@@ -44,9 +48,19 @@ function GridCell({ summary }: { readonly summary: RecipeSummary }): ReactNode {
   );
 }
 
+function CountLabel({ text }: { readonly text: string }): ReactNode {
+  return (
+    <AppText aria-live="polite" variant="caption" color="mutedText" style={styles.count}>
+      {text}
+    </AppText>
+  );
+}
+
 export function RecipeGrid({ store }: { readonly store: RecipeListStore }): ReactNode {
   const summaries = useStore(store, (state) => state.summaries);
   const loadedQuery = useStore(store, (state) => state.loadedQuery);
+  const hasNextPage = useStore(store, (state) => state.hasNextPage);
+  const isFiltered = useStore(store, isListFiltered);
   const { width, fontScale } = useWindowDimensions();
   const listRef = useRef<FlashListRef<RecipeSummary>>(null);
 
@@ -64,6 +78,12 @@ export function RecipeGrid({ store }: { readonly store: RecipeListStore }): Reac
       numColumns={getColumnCount(width, fontScale)}
       keyExtractor={(summary) => summary.id}
       renderItem={({ item }) => <GridCell summary={item} />}
+      ListHeaderComponent={
+        isFiltered ? <CountLabel text={strings.grid.formatMatchCount(summaries.length, hasNextPage)} /> : null
+      }
+      ListFooterComponent={
+        isFiltered || hasNextPage ? null : <CountLabel text={strings.common.formatRecipeCount(summaries.length)} />
+      }
       onEndReached={() => void store.getState().loadNextPage()}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
@@ -78,5 +98,6 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg - CELL_PADDING, paddingBottom: SIZES.floatingButton + SPACING.xl },
   cell: { flexGrow: 1, padding: CELL_PADDING },
   card: { flexGrow: 1 },
+  count: { paddingHorizontal: CELL_PADDING, paddingVertical: SPACING.xs },
   favourite: { position: 'absolute', right: CELL_PADDING, bottom: CELL_PADDING },
 });

@@ -12,12 +12,13 @@ import { useStackNavigation } from '@presentation/navigation/routes';
 import { SHADOWS, SIZES, SPACING } from '@presentation/theme/tokens';
 
 import { DraftNotice } from './draft-notice';
-import { isListEmpty, RecipeBrowser } from './recipe-browser';
+import { getContentKind } from './list-selectors';
+import { RecipeBrowser } from './recipe-browser';
 
 export function RecipesScreen(): ReactNode {
   const { recipeListStore, importStore } = useServices();
   const navigation = useStackNavigation();
-  const isEmpty = useStore(recipeListStore, isListEmpty);
+  const isEmpty = useStore(recipeListStore, (state) => getContentKind(state) === 'empty');
   const addRecipe = (): void => navigation.navigate('RecipeEditor', {});
 
   return (

@@ -13,6 +13,7 @@ import { ScrollingRow } from '@presentation/components/layout/rows';
 import { useOverlays } from '@presentation/components/overlays/overlay-store';
 import { Sheet } from '@presentation/components/overlays/sheet';
 import { TagOptions } from '@presentation/components/tags/tag-options';
+import { type TagCounts, useTagCounts } from '@presentation/components/tags/use-tag-counts';
 import { useServices } from '@presentation/hooks/use-services';
 import { strings } from '@presentation/i18n/strings';
 import { SPACING } from '@presentation/theme/tokens';
@@ -21,11 +22,12 @@ const MAX_CHIP_COUNT = 30;
 
 interface SheetProps {
   readonly tags: readonly Tag[];
+  readonly counts: TagCounts;
   readonly selectedTagId: string | null;
   readonly onPress: (tagId: string) => void;
 }
 
-function AllTagsSheet({ tags, selectedTagId, onPress }: SheetProps): ReactNode {
+function AllTagsSheet({ tags, counts, selectedTagId, onPress }: SheetProps): ReactNode {
   const [searchText, setSearchText] = useState('');
   return (
     <Sheet
@@ -39,14 +41,23 @@ function AllTagsSheet({ tags, selectedTagId, onPress }: SheetProps): ReactNode {
         />
       }
     >
-      <TagOptions role="radio" tags={tags} searchText={searchText} selectedTagIds={[selectedTagId]} onPress={onPress} />
+      <TagOptions
+        role="radio"
+        tags={tags}
+        counts={counts}
+        searchText={searchText}
+        selectedTagIds={[selectedTagId]}
+        onPress={onPress}
+      />
     </Sheet>
   );
 }
 
-/** The single-select chip row. A tag picked from the list of all tags moves to the front, where it is in view. */
+/** The single-select chip row, most used tag first. A tag picked from the list of all tags moves to the front. */
 export function TagFilter({ store }: { readonly store: RecipeListStore }): ReactNode {
-  const tags = useStore(useServices().tagStore, (state) => state.visibleTags);
+  const visibleTags = useStore(useServices().tagStore, (state) => state.visibleTags);
+  const { counts, isLoading } = useTagCounts();
+  const tags = isLoading ? [] : sortBy(visibleTags, (tag) => -(counts?.get(tag.id) ?? 0));
   const selectedTagId = useStore(store, (state) => state.query.tagId);
   const { openSheet, closeSheet } = useOverlays();
   const [firstTagId, setFirstTagId] = useState<string | null>(null);
@@ -54,6 +65,12 @@ export function TagFilter({ store }: { readonly store: RecipeListStore }): React
   const chipTags = sortBy(tags, (tag) => tag.id !== firstTagId).filter(
     (tag, index) => index < MAX_CHIP_COUNT || tag.id === selectedTagId,
   );
+
+  function openAllTags(): void {
+    // `counts` covers the whole notebook, so it would overstate the matches among the favourites.
+    const shownCounts = store.getState().query.isFavouritesOnly ? null : counts;
+    openSheet(<AllTagsSheet tags={tags} counts={shownCounts} selectedTagId={selectedTagId} onPress={pickTag} />);
+  }
 
   function pickTag(tagId: string): void {
     closeSheet();
@@ -65,11 +82,7 @@ export function TagFilter({ store }: { readonly store: RecipeListStore }): React
   return (
     <View style={styles.filter}>
       <ScrollingRow ref={rowRef} gutter={SPACING.lg}>
-        <IconButton
-          icon="pricetags-outline"
-          label={strings.tags.allTags}
-          onPress={() => openSheet(<AllTagsSheet tags={tags} selectedTagId={selectedTagId} onPress={pickTag} />)}
-        />
+        <IconButton icon="pricetags-outline" label={strings.tags.allTags} onPress={openAllTags} />
         {chipTags.map((tag) => (
           <Chip
             key={tag.id}

@@ -44,7 +44,7 @@ export function EditItemSheet({ item, onDelete }: Props): ReactNode {
     closeSheet();
   }
 
-  const { values, errors, setFieldValue, setFieldError, submitForm } = useFormik<ItemForm>({
+  const { values, errors, dirty, setFieldValue, setFieldError, submitForm } = useFormik<ItemForm>({
     initialValues: {
       name: item.name,
       quantity: formatQuantityField({ quantity: item.quantity, quantityMax: null }),
@@ -84,6 +84,7 @@ export function EditItemSheet({ item, onDelete }: Props): ReactNode {
   return (
     <Sheet
       title={strings.shopping.editItem}
+      hasUnsavedInput={dirty}
       footer={
         <>
           <FieldError message={saveError} />

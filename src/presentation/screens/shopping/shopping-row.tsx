@@ -54,7 +54,7 @@ export function ShoppingRow({ item }: { readonly item: ShoppingItem }): ReactNod
       >
         <IngredientText parts={{ amount, name: `${name} ${note}`.trim(), note: '' }} isStruckThrough={item.checked} />
         {sourceText !== '' && !item.checked && (
-          <AppText variant="caption" color="mutedText" numberOfLines={2}>
+          <AppText variant="caption" color="mutedText" numberOfLines={item.sourceRecipeIds.length > 1 ? 2 : 1}>
             {sourceText}
           </AppText>
         )}

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { formatShoppingList } from '@domain/shopping/format-shopping-item';
 import type { ShoppingItem } from '@domain/shopping/shopping-item';
+import { BarView } from '@presentation/components/base/app-text';
 import { Chip } from '@presentation/components/controls/chip';
 import { IconButton } from '@presentation/components/controls/icon-button';
 import { MessageView } from '@presentation/components/layout/message-view';
@@ -55,12 +56,14 @@ export function ShoppingScreen(): ReactNode {
         <View style={styles.controls}>
           <AddItemField onAdd={() => listRef.current?.scrollToOffset({ offset: 0 })} />
           {items.length > 0 && (
-            <View style={styles.clearButtons}>
-              {checkedItems.length > 0 && (
-                <Chip label={strings.shopping.clearChecked} onPress={() => removeItems(checkedItems)} />
-              )}
+            <BarView style={styles.clearButtons}>
+              <Chip
+                label={strings.shopping.clearChecked}
+                disabled={checkedItems.length === 0}
+                onPress={() => removeItems(checkedItems)}
+              />
               <Chip label={strings.shopping.clearAll} color="danger" onPress={confirmClearAll} />
-            </View>
+            </BarView>
           )}
         </View>
       </View>
@@ -82,6 +85,6 @@ export function ShoppingScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  controls: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
   clearButtons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACING.sm },
 });

@@ -1,5 +1,3 @@
-import { Keyboard } from 'react-native';
-
 import type { ShoppingItem } from '@domain/shopping/shopping-item';
 import { useOverlays } from '@presentation/components/overlays/overlay-store';
 import { useServices } from '@presentation/hooks/use-services';
@@ -15,8 +13,6 @@ export function useRemoveItems(): (items: readonly ShoppingItem[]) => void {
     const singleName = items.length === 1 ? items[0]?.name : undefined;
     const message = strings.common.formatRemoved(singleName ?? strings.shopping.formatItemCount(items.length));
     const undoDeletion = (): void => void restoreItems(items).catch(reportError);
-    // The keyboard would cover Undo.
-    Keyboard.dismiss();
     deleteItems(items.map((item) => item.id)).then(() => showUndoToast(message, undoDeletion), reportError);
   };
 }

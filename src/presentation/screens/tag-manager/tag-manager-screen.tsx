@@ -21,7 +21,7 @@ import { useTagNameField } from './use-tag-name-field';
 
 export function TagManagerScreen(): ReactNode {
   const { tags, visibleTags, createTag } = useStore(useServices().tagStore);
-  const counts = useTagCounts();
+  const { counts } = useTagCounts();
   const { fieldProps, submitName } = useTagNameField('', createTag);
   const matchingTags = filterTags(tags, fieldProps.value);
   const [builtInTags, customTags] = partition(matchingTags, (tag) => tag.builtIn);

@@ -24,7 +24,11 @@ function RenameTagSheet({ tag }: { readonly tag: Tag }): ReactNode {
   );
 
   return (
-    <Sheet title={strings.tags.rename} footer={<Button label={strings.common.save} onPress={submitName} />}>
+    <Sheet
+      title={strings.tags.rename}
+      hasUnsavedInput={fieldProps.value !== tag.name}
+      footer={<Button label={strings.common.save} onPress={submitName} />}
+    >
       <TextField
         {...fieldProps}
         label={strings.tags.name}
@@ -50,7 +54,7 @@ export function TagRow({ tag, recipeCount, isHidden }: Props): ReactNode {
   const { openSheet } = useOverlays();
   const details = [
     isHidden && strings.tags.hidden,
-    recipeCount !== null && strings.tags.formatRecipeCount(recipeCount),
+    recipeCount !== null && strings.common.formatRecipeCount(recipeCount),
   ];
 
   function confirmDeletion(): void {

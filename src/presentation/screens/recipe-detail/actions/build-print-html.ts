@@ -32,7 +32,7 @@ const STYLE_SHEET = `
   small { display: block; color: ${mutedText}; }
 `;
 
-/** Returns `text` escaped inside a `tagName` element, or nothing for null. All of the cook's text passes through here. */
+/** Returns `text` escaped inside a `tagName` element, or nothing for null. All user input passes through here. */
 function renderText(tagName: string, text: string | null): string {
   return text === null ? '' : `<${tagName}>${escapeHtml(text)}</${tagName}>`;
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '@presentation/components/controls/button';
 import { useOverlays } from '@presentation/components/overlays/overlay-store';
@@ -14,7 +14,6 @@ export function PasteListButton<Row>({ kind }: { readonly kind: ListKind<Row> })
   const { generateId } = useServices();
   const { session } = useEditor();
   const { openSheet } = useOverlays();
-  const [unsubmittedText, setUnsubmittedText] = useState('');
 
   function appendText(text: string): string | undefined {
     const form = kind.appendText(session.getForm(), text, generateId);
@@ -29,8 +28,6 @@ export function PasteListButton<Row>({ kind }: { readonly kind: ListKind<Row> })
         title={kind.labels.pasteList}
         help={kind.labels.pasteHelp}
         submitLabel={strings.common.add}
-        initialText={unsubmittedText}
-        onChangeText={setUnsubmittedText}
         onSubmit={appendText}
       />,
     );

@@ -1,5 +1,5 @@
 import union from 'lodash/union';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { fillForm } from '@domain/drafts/recipe-to-form';
@@ -20,7 +20,6 @@ export function PasteRecipeButton({ sharedText }: { readonly sharedText: string 
   const { tagStore, generateId, reportError } = useServices();
   const { session, clearErrors } = useEditor();
   const { openSheet, showUndoToast } = useOverlays();
-  const [unsubmittedText, setUnsubmittedText] = useState('');
 
   async function addTags(tagNames: readonly string[]): Promise<void> {
     const tags = await tagStore.getState().findOrCreateTags(tagNames);
@@ -44,7 +43,7 @@ export function PasteRecipeButton({ sharedText }: { readonly sharedText: string 
     return undefined;
   }
 
-  function openPasteSheet(initialText: string, initialError?: string): void {
+  function openPasteSheet(initialText?: string, initialError?: string): void {
     openSheet(
       <PasteSheet
         title={strings.editor.pasteRecipe}
@@ -52,7 +51,6 @@ export function PasteRecipeButton({ sharedText }: { readonly sharedText: string 
         submitLabel={strings.editor.fillForm}
         initialText={initialText}
         initialError={initialError}
-        onChangeText={setUnsubmittedText}
         onSubmit={fillFromText}
       />,
     );
@@ -72,7 +70,7 @@ export function PasteRecipeButton({ sharedText }: { readonly sharedText: string 
       variant="secondary"
       icon="clipboard-outline"
       label={strings.editor.pasteRecipe}
-      onPress={() => openPasteSheet(unsubmittedText)}
+      onPress={() => openPasteSheet()}
       style={styles.button}
     />
   );

@@ -17,22 +17,12 @@ interface Props {
   readonly title: string;
   readonly help: string;
   readonly submitLabel: string;
-  readonly initialText: string;
+  readonly initialText?: string;
   readonly initialError?: string;
-  /** Lets the owner keep the text, so that closing the sheet by accident loses nothing. */
-  readonly onChangeText: (text: string) => void;
   readonly onSubmit: TextHandler;
 }
 
-export function PasteSheet({
-  title,
-  help,
-  submitLabel,
-  initialText,
-  initialError,
-  onChangeText,
-  onSubmit,
-}: Props): ReactNode {
+export function PasteSheet({ title, help, submitLabel, initialText = '', initialError, onSubmit }: Props): ReactNode {
   const { system, reportError } = useServices();
   const { closeSheet } = useOverlays();
   const [text, setText] = useState(initialText);
@@ -41,7 +31,6 @@ export function PasteSheet({
   function changeText(newText: string): void {
     setText(newText);
     setError(undefined);
-    onChangeText(newText);
   }
 
   async function pasteClipboard(): Promise<void> {
@@ -53,14 +42,13 @@ export function PasteSheet({
   function submitText(): void {
     const message = text.trim() === '' ? strings.editor.nothingToAdd : submitWithinLimits(text, onSubmit);
     setError(message);
-    if (message !== undefined) return;
-    onChangeText('');
-    closeSheet();
+    if (message === undefined) closeSheet();
   }
 
   return (
     <Sheet
       title={title}
+      hasUnsavedInput={text !== initialText}
       footer={
         <>
           <FieldError message={error} />
@@ -86,9 +74,11 @@ export function PasteSheet({
         onChangeText={changeText}
         style={styles.input}
       />
-      <AppText variant="caption" color="mutedText">
-        {help}
-      </AppText>
+      {error === undefined && (
+        <AppText variant="caption" color="mutedText">
+          {help}
+        </AppText>
+      )}
     </Sheet>
   );
 }

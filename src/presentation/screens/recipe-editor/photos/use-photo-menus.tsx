@@ -71,16 +71,17 @@ export function usePhotoMenus(target: PhotoTarget, ownerName: string): PhotoMenu
     const photos = getTargetPhotos(session.getForm(), target);
     const photo = photos[index];
     if (photo === undefined) return;
-    const moveBy = (offset: number): void => updatePhotos((currentPhotos) => moveItem(currentPhotos, photo.id, offset));
+    const movePhoto = (offset: number): void =>
+      updatePhotos((currentPhotos) => moveItem(currentPhotos, photo.id, offset));
 
     openSheet(
       <MenuSheet title={strings.photos.formatLabel(ownerName, index, photos.length)}>
         {index > 1 && (
-          <MenuItem icon="play-skip-back-outline" label={strings.editor.moveFirst} onPress={() => moveBy(-index)} />
+          <MenuItem icon="play-skip-back-outline" label={strings.editor.moveFirst} onPress={() => movePhoto(-index)} />
         )}
-        {index > 0 && <MenuItem icon="arrow-back" label={strings.editor.moveEarlier} onPress={() => moveBy(-1)} />}
+        {index > 0 && <MenuItem icon="arrow-back" label={strings.editor.moveEarlier} onPress={() => movePhoto(-1)} />}
         {index < photos.length - 1 && (
-          <MenuItem icon="arrow-forward" label={strings.editor.moveLater} onPress={() => moveBy(1)} />
+          <MenuItem icon="arrow-forward" label={strings.editor.moveLater} onPress={() => movePhoto(1)} />
         )}
         <MenuItem
           icon="trash-outline"

@@ -1,4 +1,3 @@
-import clamp from 'lodash/clamp';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -8,6 +7,7 @@ import { replaceRow } from '@domain/drafts/form-sections';
 import type { IngredientRow } from '@domain/drafts/recipe-draft';
 import { splitTypedLines } from '@domain/drafts/split-typed-lines';
 import { suggestUnits } from '@domain/quantities/suggest-units';
+import { Icon } from '@presentation/components/base/icon';
 import { Chip } from '@presentation/components/controls/chip';
 import { FieldError } from '@presentation/components/fields/field-error';
 import { QUANTITY_INPUT_PROPS } from '@presentation/components/fields/quantity-input';
@@ -25,20 +25,8 @@ import { useEditor } from '../form/editor-context';
 import { FormField } from '../form/form-field';
 import { getQuantityError } from '../form/recipe-form-schema';
 
-/** Widths at the default text size. */
-const FIELD_WIDTHS = {
-  quantity: { min: 58, perCharacter: 11 },
-  unit: { min: 64, perCharacter: 8.5 },
-  maxAmount: 140,
-  padding: 20,
-  minName: 94,
-};
-
-/** Returns a width that grows with the field's text, so that "400–500" and "tablespoons" are not cut off. */
-function getAmountFieldWidth(row: IngredientRow, fieldName: 'quantity' | 'unit'): number {
-  const { min, perCharacter } = FIELD_WIDTHS[fieldName];
-  return clamp(row[fieldName].length * perCharacter + FIELD_WIDTHS.padding, min, FIELD_WIDTHS.maxAmount);
-}
+/** At the default text size. The quantity and the unit grow with their text, and the name wraps to the next line. */
+const MIN_FIELD_WIDTHS = { quantity: 58, unit: 64, name: 94 };
 
 export const IngredientRowEditor = memo(function IngredientRowEditor({
   row,
@@ -48,13 +36,13 @@ export const IngredientRowEditor = memo(function IngredientRowEditor({
   const { generateId } = useServices();
   const { session, focusStore, focusField } = useEditor();
   const { updateSections } = useSections(INGREDIENT_LIST);
-  const { changeRow, leaveRow, openMenu } = useRowActions(INGREDIENT_LIST, row.id);
+  const { changeRow, focusNextRow, openMenu } = useRowActions(INGREDIENT_LIST, row.id);
   const { fontScale } = useWindowDimensions();
   const activeFieldName = useStore(focusStore, ({ activeField }) =>
     activeField?.ownerId === row.id ? activeField.name : null,
   );
   const rowName = INGREDIENT_LIST.labels.formatRow(rowNumber);
-  // Whether a quantity is ambiguous depends on its unit, so the check waits until the cook has left both fields.
+  // Whether a quantity is ambiguous depends on its unit, so the check waits until the focus has left both fields.
   const isTypingAmount = activeFieldName === 'quantity' || activeFieldName === 'unit';
   const quantityError = isTypingAmount && errors?.quantity === undefined ? undefined : getQuantityError(row);
 
@@ -65,7 +53,7 @@ export const IngredientRowEditor = memo(function IngredientRowEditor({
   function submitName(): void {
     splitName();
     // `row` is from before the split, so the focus skips a note that came from the typed line.
-    if (row.note === null) leaveRow();
+    if (row.note === null) focusNextRow();
     else focusField({ ownerId: row.id, name: 'note' });
   }
 
@@ -98,7 +86,8 @@ export const IngredientRowEditor = memo(function IngredientRowEditor({
           value={row.quantity}
           isInvalid={quantityError !== undefined}
           onChangeText={(quantity) => changeRow({ quantity })}
-          style={[styles.input, { width: getAmountFieldWidth(row, 'quantity') * fontScale }]}
+          containerStyle={styles.amountField}
+          style={[styles.input, { minWidth: MIN_FIELD_WIDTHS.quantity * fontScale }]}
         />
         <FormField
           ownerId={row.id}
@@ -110,7 +99,8 @@ export const IngredientRowEditor = memo(function IngredientRowEditor({
           autoCapitalize="none"
           autoCorrect={false}
           onChangeText={(unit) => changeRow({ unit })}
-          style={[styles.input, { width: getAmountFieldWidth(row, 'unit') * fontScale }]}
+          containerStyle={styles.amountField}
+          style={[styles.input, { minWidth: MIN_FIELD_WIDTHS.unit * fontScale }]}
         />
         <FormField
           ownerId={row.id}
@@ -124,7 +114,7 @@ export const IngredientRowEditor = memo(function IngredientRowEditor({
           onChangeText={(name) => changeRow({ name, isNew: row.isNew || isIngredientRowEmpty(row) })}
           onBlur={splitName}
           onSubmitEditing={submitName}
-          containerStyle={{ flex: 1, minWidth: FIELD_WIDTHS.minName * fontScale }}
+          containerStyle={{ flex: 1, minWidth: MIN_FIELD_WIDTHS.name * fontScale }}
           style={styles.input}
         />
       </View>
@@ -137,19 +127,23 @@ export const IngredientRowEditor = memo(function IngredientRowEditor({
         </ScrollingRow>
       )}
       {row.note !== null && (
-        <FormField
-          ownerId={row.id}
-          name="note"
-          label={strings.editor.formatNoteLabel(rowName)}
-          placeholder={strings.editor.notePlaceholder}
-          value={row.note}
-          error={errors?.note}
-          multiline
-          autoCapitalize="none"
-          onChangeText={(note) => changeRow({ note })}
-          onSubmitEditing={leaveRow}
-          style={styles.input}
-        />
+        <View style={styles.note}>
+          <Icon name="return-down-forward" color="mutedText" size="small" />
+          <FormField
+            ownerId={row.id}
+            name="note"
+            label={strings.editor.formatNoteLabel(rowName)}
+            placeholder={strings.editor.notePlaceholder}
+            value={row.note}
+            error={errors?.note}
+            multiline
+            autoCapitalize="none"
+            onChangeText={(note) => changeRow({ note })}
+            onSubmitEditing={focusNextRow}
+            containerStyle={styles.noteField}
+            style={styles.input}
+          />
+        </View>
       )}
     </RowLayout>
   );
@@ -157,5 +151,8 @@ export const IngredientRowEditor = memo(function IngredientRowEditor({
 
 const styles = StyleSheet.create({
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  amountField: { maxWidth: '100%' },
+  note: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingLeft: SPACING.sm },
+  noteField: { flex: 1 },
   input: { paddingHorizontal: SPACING.sm },
 });

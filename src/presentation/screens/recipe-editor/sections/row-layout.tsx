@@ -30,6 +30,6 @@ export function RowLayout({ rowName, onMenuPress, marker, children }: Props): Re
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -SPACING.md, marginBottom: SPACING.xs },
   fields: { flex: 1, gap: SPACING.xs },
 });

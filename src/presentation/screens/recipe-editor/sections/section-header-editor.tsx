@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { type Identified, insertItem, moveItem } from '@domain/drafts/form-sections';
 import { IconButton } from '@presentation/components/controls/icon-button';
@@ -44,8 +44,6 @@ export function SectionHeaderEditor<Row extends Identified>(props: Props<Row>): 
     const section = getSections().find(({ id }) => id === sectionId);
     if (section === undefined) return;
     updateSections((sections) => sections.filter(({ id }) => id !== sectionId));
-    // The keyboard would cover Undo.
-    Keyboard.dismiss();
     showUndoToast(strings.common.formatRemoved(title.trim() || sectionName.toLowerCase()), () =>
       updateSections((sections) => insertItem(sections, index, section)),
     );

@@ -24,7 +24,7 @@ export const StepRowEditor = memo(function StepRowEditor({
   errors,
 }: RowEditorProps<StepRow>): ReactNode {
   const { focusField } = useEditor();
-  const { changeRow, leaveRow, openMenu } = useRowActions(STEP_LIST, row.id);
+  const { changeRow, focusNextRow, openMenu } = useRowActions(STEP_LIST, row.id);
   const rowName = STEP_LIST.labels.formatRow(rowNumber);
   const { openSourceMenu, openPhotoMenu } = usePhotoMenus({ stepId: row.id }, rowName);
 
@@ -52,7 +52,7 @@ export const StepRowEditor = memo(function StepRowEditor({
         error={errors?.text}
         multiline
         onChangeText={(text) => changeRow({ text })}
-        onSubmitEditing={leaveRow}
+        onSubmitEditing={focusNextRow}
       />
       <PhotoThumbnails photos={row.photos} ownerName={rowName} onPress={openPhotoMenu} />
       {row.timer !== null && (
@@ -62,7 +62,7 @@ export const StepRowEditor = memo(function StepRowEditor({
           timer={row.timer}
           isInvalid={errors?.timer !== undefined}
           onChange={(timer) => changeRow({ timer })}
-          onSubmit={leaveRow}
+          onSubmit={focusNextRow}
         />
       )}
       <FieldError message={errors?.timer} />

@@ -29,7 +29,7 @@ export interface RowEditorProps<Row> {
 interface RowActions<Row> {
   readonly changeRow: (changes: Partial<Row>) => void;
   /** Moves the focus past this row. After the last filled row of a section, it adds a row. */
-  readonly leaveRow: () => void;
+  readonly focusNextRow: () => void;
   readonly openMenu: (rowName: string, extraItem?: ReactNode) => void;
 }
 
@@ -43,7 +43,7 @@ export function useRowActions<Row extends Identified>(kind: ListKind<Row>, rowId
     clearErrors(rowId, Object.keys(changes));
   }
 
-  function leaveRow(): void {
+  function focusNextRow(): void {
     const row = findRow(getSections(), rowId);
     const lastField = listFormFields(session.getForm()).findLast(({ ownerId }) => ownerId === rowId);
     if (row === undefined || lastField === undefined) return;
@@ -64,17 +64,17 @@ export function useRowActions<Row extends Identified>(kind: ListKind<Row>, rowId
   }
 
   function openMenu(rowName: string, extraItem?: ReactNode): void {
-    const canMove = (direction: 1 | -1): boolean => findMoveTarget(getSections(), rowId, direction) !== null;
-    const moveBy = (direction: 1 | -1): void => updateSections((sections) => moveRow(sections, rowId, direction));
+    const canShiftRow = (direction: 1 | -1): boolean => findMoveTarget(getSections(), rowId, direction) !== null;
+    const shiftRow = (direction: 1 | -1): void => updateSections((sections) => moveRow(sections, rowId, direction));
     openSheet(
       <MenuSheet title={rowName}>
-        {canMove(-1) && <MenuItem icon="arrow-up" label={strings.editor.moveUp} onPress={() => moveBy(-1)} />}
-        {canMove(1) && <MenuItem icon="arrow-down" label={strings.editor.moveDown} onPress={() => moveBy(1)} />}
+        {canShiftRow(-1) && <MenuItem icon="arrow-up" label={strings.editor.moveUp} onPress={() => shiftRow(-1)} />}
+        {canShiftRow(1) && <MenuItem icon="arrow-down" label={strings.editor.moveDown} onPress={() => shiftRow(1)} />}
         {extraItem}
         <MenuItem icon="trash-outline" label={strings.common.delete} isDestructive onPress={() => deleteRow(rowName)} />
       </MenuSheet>,
     );
   }
 
-  return { changeRow, leaveRow, openMenu };
+  return { changeRow, focusNextRow, openMenu };
 }

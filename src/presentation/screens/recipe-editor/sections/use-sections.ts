@@ -1,5 +1,3 @@
-import { Keyboard } from 'react-native';
-
 import { countRows, type Identified, insertRow, type Sections } from '@domain/drafts/form-sections';
 import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 import { useOverlays } from '@presentation/components/overlays/overlay-store';
@@ -30,8 +28,6 @@ export function useSections<Row extends Identified>(kind: ListKind<Row>): Sectio
 
   function appendRow(sectionIndex: number): void {
     if (countRows(getSections()) >= RECIPE_LIMITS.rowCount) {
-      // The keyboard would cover the toast.
-      Keyboard.dismiss();
       showToast(strings.validation.formatMaxRows(RECIPE_LIMITS.rowCount));
       return;
     }
