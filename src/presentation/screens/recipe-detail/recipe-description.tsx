@@ -1,11 +1,11 @@
 import truncate from 'lodash/truncate';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@presentation/components/base/app-text';
 import { TextButton } from '@presentation/components/controls/text-button';
-import { WrappingRow } from '@presentation/components/layout/rows';
 import { strings } from '@presentation/i18n/strings';
+import { SPACING } from '@presentation/theme/tokens';
 
 const MAX_UNCOLLAPSED_LENGTH = 300;
 const EXCERPT_OPTIONS = { length: 180, separator: ' ', omission: '…' };
@@ -21,14 +21,16 @@ export function RecipeDescription({ text }: { readonly text: string }): ReactNod
         {isCollapsible && !isExpanded ? truncate(text, EXCERPT_OPTIONS) : text}
       </AppText>
       {isCollapsible && (
-        <WrappingRow>
+        <View style={styles.toggle}>
           <TextButton
             label={isExpanded ? strings.detail.showLess : strings.detail.readMore}
             aria-expanded={isExpanded}
             onPress={() => setIsExpanded(!isExpanded)}
           />
-        </WrappingRow>
+        </View>
       )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({ toggle: { alignSelf: 'flex-start', marginLeft: -SPACING.xs } });
