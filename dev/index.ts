@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { createApp } from '@bootstrap/create-app';
 
 import { mountDevMenu } from './menu/dev-menu';
+import { restoreTextareaFocusAfterReturn, suppressClickAfterDrag } from './phone-input';
 import { createBrowserDevice } from './stand-ins/browser-device';
 import './preview.css';
 
@@ -10,3 +11,5 @@ const device = createBrowserDevice();
 
 registerRootComponent(createApp(device));
 mountDevMenu(device);
+restoreTextareaFocusAfterReturn();
+suppressClickAfterDrag();

@@ -1,6 +1,12 @@
-/* A multiline field grows with its text on a phone. */
+/* A phone measures a field by its text. */
+input,
 textarea {
   field-sizing: content;
+}
+
+/* A drag on a phone selects only text that is `selectable`. */
+#root {
+  user-select: none;
 }
 
 input:focus,

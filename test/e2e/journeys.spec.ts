@@ -12,9 +12,14 @@ import {
   pressButtons,
 } from './page-actions';
 
-test('a recipe with a photo survives a reload, is found by search and scales', async ({ page }, testInfo) => {
-  const photoPath = testInfo.outputPath('photo.jpg');
+async function createPhotoFile(): Promise<string> {
+  const photoPath = test.info().outputPath('photo.jpg');
   await sharp({ create: { width: 3000, height: 2000, channels: 3, background: 'tomato' } }).toFile(photoPath);
+  return photoPath;
+}
+
+test('a recipe with a photo survives a reload, is found by search and scales', async ({ page }) => {
+  const photoPath = await createPhotoFile();
   await openApp(page);
   await pressButtons(page, 'Add recipe', 'Add cover photos');
   await pickFile(page, 'Choose from library', photoPath);
@@ -29,6 +34,20 @@ test('a recipe with a photo survives a reload, is found by search and scales', a
 
   await expect(findControl(page, 'checkbox', '1000 g tomatoes')).toBeVisible();
   await expect(findControl(page, 'button', 'Cover photo 1 of 1').locator('img')).toHaveJSProperty('naturalWidth', 2048);
+});
+
+test('a drag on the cover does not open the photo viewer', async ({ page }) => {
+  const photoPath = await createPhotoFile();
+  await openApp(page);
+  await pressButtons(page, 'Add recipe', 'Add cover photos');
+  await pickFile(page, 'Choose from library', [photoPath, photoPath]);
+  await findControl(page, 'textbox', 'Title').fill('Tomato Soup');
+  await pressButtons(page, 'Save');
+
+  await dragElement(page, findControl(page, 'button', 'Cover photo 1 of 2'), { x: -180, y: 0 });
+
+  await pressButtons(page, 'Recipe menu');
+  await expect(page.getByRole('dialog')).toBeVisible();
 });
 
 test('cook mode keeps its step and its timer across a reload', async ({ page }) => {
@@ -56,6 +75,16 @@ test('a swipe deletes a shopping item, and Undo brings it back unchecked', async
   await pressButtons(page, 'Undo');
 
   await expect(findControl(page, 'checkbox', '2 lemons')).not.toBeChecked();
+});
+
+test('Return adds a shopping item and keeps the focus for the next', async ({ page }) => {
+  await openApp(page);
+  await findControl(page, 'tab', 'Shopping').click();
+  await findControl(page, 'textbox', 'Add an item').click();
+
+  await page.keyboard.type('2 onions\n1 onion\n', { delay: 20 });
+
+  await expect(findControl(page, 'checkbox', '3 onions')).toBeVisible();
 });
 
 test('the grid keeps its scroll position on return from a recipe', async ({ page }) => {

@@ -23,9 +23,9 @@ export async function openAppWithSamples(page: Page): Promise<void> {
   await pressButtons(page, 'Dev menu', 'Load sample recipes', 'Merge', 'Done');
 }
 
-export async function pickFile(page: Page, buttonName: string, filePath: string): Promise<void> {
+export async function pickFile(page: Page, buttonName: string, filePaths: string | string[]): Promise<void> {
   const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButtons(page, buttonName)]);
-  await fileChooser.setFiles(filePath);
+  await fileChooser.setFiles(filePaths);
 }
 
 export async function downloadFile(page: Page, buttonName: string): Promise<string> {
