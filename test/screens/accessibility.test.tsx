@@ -1,4 +1,5 @@
 import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { launchWithRecipes } from '@test/support/render-app';
 import { addShoppingText, openTab, pressButtons } from '@test/support/screen-actions';
@@ -88,4 +89,12 @@ it('gives every control a role and a name in the Import preview', async () => {
   await screen.findByRole('button', { name: 'Merge' });
 
   expectNamedControls();
+});
+
+it('announces the error of a field', async () => {
+  await launchWithRecipes(RECIPE);
+
+  await pressButtons('Add recipe', 'Save');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Give your recipe a title.');
 });

@@ -1,3 +1,8 @@
+import { configure } from '@testing-library/react-native';
+
+// The screens wait for real files and image conversion, which can exceed the default second on a busy machine.
+configure({ asyncUtilTimeout: 15_000 });
+
 // Each library's own Jest mock replaces its native module.
 jest.mock('react-native-worklets', () => ({
   ...jest.requireActual('react-native-worklets/src/mock'),

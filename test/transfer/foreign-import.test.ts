@@ -48,6 +48,15 @@ it('imports the content, tags, favourite mark and resized photo', async () => {
   ]);
 });
 
+it('gives consecutive recipes different card colours', async () => {
+  const app = await createTransferApp();
+  const files = { 'a.melarecipe': buildMelaRecipe('Omelette'), 'b.melarecipe': buildMelaRecipe('Quiche') };
+
+  await importFile(app, await writeLibrary(files), 'merge');
+
+  expect((await readNotebook(app)).recipes).toMatchObject([{ cardColor: '#E4644F' }, { cardColor: '#EE9145' }]);
+});
+
 it('leaves no temporary file', async () => {
   const app = await createTransferApp();
   const recipe = buildMelaRecipe('Omelette', { images: [await encodeImage()] });

@@ -3,6 +3,7 @@ import type { SettingsStore } from '@application/settings/settings-store';
 import { type Clock, getTimestamp } from '@domain/device/clock';
 import type { FileReader, FileStorage } from '@domain/device/file-storage';
 import { LimitExceededError, UnreadableFileError } from '@domain/errors/errors';
+import { rotateCardColor } from '@domain/recipes/card-style';
 import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 import type { HobnoteArchive, ImportFileReader } from '@domain/transfer/archive-ports';
 import { convertForeignRecipe } from '@domain/transfer/convert-foreign-recipe';
@@ -49,7 +50,8 @@ async function readForeignSource(
   fileByteCount: number,
   reportProgress: ProgressReporter,
 ): Promise<ImportSource> {
-  const defaults = { cardStyle: settingsStore.getState().settings.lastCardStyle, timestamp: getTimestamp(clock) };
+  const { lastCardStyle } = settingsStore.getState().settings;
+  const timestamp = getTimestamp(clock);
   const recipes: PortableRecipe[] = [];
   const skippedRecipes: SkippedRecipeSummary[] = [];
   const photosByFileName = new Map<string, SourcePhoto>();
@@ -82,7 +84,9 @@ async function readForeignSource(
       const image = images[index];
       if (image !== undefined) await addImage(fileName, image);
     }
-    recipes.push(convertForeignRecipe(recipe, { ...defaults, id, coverPhotos }));
+    // The colours vary, so that a library's cards without a photo are distinguishable.
+    const cardStyle = rotateCardColor(lastCardStyle, recipes.length);
+    recipes.push(convertForeignRecipe(recipe, { id, coverPhotos, cardStyle, timestamp }));
   }
 
   for (const [readIndex, readRecipes] of library.entries()) {

@@ -43,6 +43,9 @@ const NOTE_START = /^(?:\([^()]*\) ?)*(?:$|[,;:]|(?:for|to|or|and) \D)/;
 const PLURAL_NOUN = /(?: [a-z-]+){1,3}s\b/iy;
 const PER_PIECE_WORD = /\b(?:each|total)\b/i;
 
+/** The comma in "2 cups, plain flour". */
+const LEADING_COMMA = /^, ?(?=\S)/;
+
 function createAmount(range: QuantityRange, unit: string | null, size: string | null, rest: string): LineAmount {
   return { quantity: range.quantity, quantityMax: range.quantityMax, unit, size, rest };
 }
@@ -89,7 +92,12 @@ function splitAfterUnit(text: string, range: QuantityRange, unitMatch: UnitMatch
   if (rest === '') return null;
   if (unit.dimension === null && (NOTE_START.test(rest) || matchAt(UNIT_LIKE_PRODUCT, text, spellingStart)))
     return null;
-  return createAmount(range, unitText, size === '' ? null : formatSize(size, unitMatch), rest);
+  return createAmount(
+    range,
+    unitText,
+    size === '' ? null : formatSize(size, unitMatch),
+    rest.replace(LEADING_COMMA, ''),
+  );
 }
 
 /** Reads a size with the container or piece that it describes: "400g tins", "(3-inch) piece". */

@@ -26,3 +26,10 @@ export interface CardStyle {
 }
 
 export const DEFAULT_CARD_STYLE: CardStyle = { cardColor: CARD_COLORS.tomato, cardPattern: 'gingham' };
+
+/** Returns `cardStyle` in the colour that is `offset` entries after its own in the palette, which wraps around. */
+export function rotateCardColor(cardStyle: CardStyle, offset: number): CardStyle {
+  const colors: readonly string[] = Object.values(CARD_COLORS);
+  const index = (colors.indexOf(cardStyle.cardColor) + offset) % colors.length;
+  return { ...cardStyle, cardColor: colors[index] ?? cardStyle.cardColor };
+}

@@ -21,7 +21,7 @@ export function ExportProgress(): ReactNode {
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
-      <View role="dialog" aria-modal style={styles.card}>
+      <View role="dialog" aria-modal accessibilityViewIsModal style={styles.card}>
         <Message icon="archive-outline" title={strings.export.working}>
           <ProgressBar label={strings.export.working} progress={progress ?? 1} />
           <Button variant="secondary" label={strings.common.cancel} onPress={cancelExport} style={styles.button} />

@@ -47,7 +47,12 @@ export function RootNavigator(): ReactNode {
     >
       <Stack.Navigator screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="RecipeDetail" component={RecipeDetailScreen} />
+        {/* iOS's full-screen back gesture would take the cover carousel's swipes. */}
+        <Stack.Screen
+          name="RecipeDetail"
+          component={RecipeDetailScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="RecipeEditor" component={RecipeEditorScreen} />
         <Stack.Screen name="CardStyle" component={CardStyleScreen} />
         <Stack.Screen name="TagManager" component={TagManagerScreen} />

@@ -35,6 +35,8 @@ describe('parseIngredientLine', () => {
     ['pinch of salt', null, 'pinch', 'salt', null],
     ['half a cucumber', 0.5, null, 'cucumber', null],
     ['Half of one red onion', 0.5, null, 'red onion', null],
+    ['2 cups, plain flour', 2, 'cups', 'plain flour', null],
+    ['2 tsp , baking powder', 2, 'tsp', 'baking powder', null],
     ['3 glass jars', 3, null, 'glass jars', null],
     ['2 loaf tins', 2, null, 'loaf tins', null],
     ['1 loaf panettone', 1, 'loaf', 'panettone', null],

@@ -74,7 +74,14 @@ export function RetryView({ title, help = strings.errors.unknownHelp, onRetry }:
 export function LoadingView(): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  return <ActivityIndicator aria-label={strings.common.loading} color={colors.primary} style={styles.container} />;
+  return (
+    <ActivityIndicator
+      accessible
+      accessibilityLabel={strings.common.loading}
+      color={colors.primary}
+      style={styles.container}
+    />
+  );
 }
 
 const useStyles = createStylesHook((colors) => ({

@@ -42,7 +42,7 @@ export function SheetHost(): ReactNode {
   if (sheet === null || sheet === unmountedSheet) return null;
 
   return (
-    <View aria-hidden={!isOpen} style={StyleSheet.absoluteFill}>
+    <View aria-hidden={!isOpen} collapsable={false} style={StyleSheet.absoluteFill}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, fadeStyle]} />
       <KeyboardAvoidingView
         behavior="padding"
@@ -59,6 +59,7 @@ export function SheetHost(): ReactNode {
         <Animated.View
           role="dialog"
           aria-modal
+          accessibilityViewIsModal
           onAccessibilityEscape={dismissSheet}
           style={[styles.slider, !isOpen && styles.closing, slideStyle]}
         >

@@ -18,7 +18,8 @@ const DOT = `radial-gradient(circle 12px, ${FILL} 23%, ${TRANSPARENT} 28%)`;
 const HALF_TILE_STOPS = `${FILL} 50%, ${TRANSPARENT} 50%`;
 const CORNERS = `linear-gradient(45deg, ${FILL} 24%, ${TRANSPARENT} 26%, ${TRANSPARENT} 74%, ${FILL} 76%)`;
 const CREST = `radial-gradient(circle 12px at 50% 125%, ${formatBand(59, 84)})`;
-const TROUGH = `radial-gradient(circle 12px at 50% -25%, ${formatBand(59, 84)})`;
+// Android ignores a negative position, so this centre is measured from the bottom.
+const TROUGH = `radial-gradient(circle 12px at left 50% bottom 125%, ${formatBand(59, 84)})`;
 
 const PATTERN_STYLES: Readonly<Record<CardPattern, ViewStyle>> = {
   none: {},

@@ -32,7 +32,7 @@ function PhotoPage({ fileName, label, index, isCurrent, zoom }: PageProps): Reac
   });
 
   return (
-    <View aria-hidden={!isCurrent} style={[styles.page, { left: `${index * 100}%` }]}>
+    <View aria-hidden={!isCurrent} collapsable={false} style={[styles.page, { left: `${index * 100}%` }]}>
       <Animated.View accessible role="img" aria-label={label} style={[styles.fill, zoomStyle]}>
         <PhotoImage fileName={fileName} isZoomable />
       </Animated.View>

@@ -29,7 +29,7 @@ export function ServingsStepper({ servings, onChange }: Props): ReactNode {
         <AppText
           variant="heading"
           aria-label={strings.scaling.formatServingsLabel(servingsText)}
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           style={styles.value}
         >
           {servingsText}

@@ -50,7 +50,7 @@ function GridCell({ summary }: { readonly summary: RecipeSummary }): ReactNode {
 
 function CountLabel({ text }: { readonly text: string }): ReactNode {
   return (
-    <AppText aria-live="polite" variant="caption" color="mutedText" style={styles.count}>
+    <AppText accessibilityLiveRegion="polite" variant="caption" color="mutedText" style={styles.count}>
       {text}
     </AppText>
   );
