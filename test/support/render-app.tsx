@@ -1,4 +1,4 @@
-import { act, render, waitFor } from '@testing-library/react-native';
+import { render, waitFor } from '@testing-library/react-native';
 import once from 'lodash/once';
 
 import { createApp } from '@bootstrap/create-app';
@@ -8,7 +8,8 @@ import { createImageFile } from '@test/builders/image-builders';
 import type { RecipeFields } from '@test/builders/recipe-builders';
 
 import { registerCleanup } from './cleanups';
-import { createTestCoreServices, flushPromises } from './test-core-services';
+import { waitForTabTransition } from './screen-actions';
+import { createTestCoreServices } from './test-core-services';
 import { createTestDevice, type TestDevice } from './test-device';
 import { createTestProcess } from './test-process';
 
@@ -35,7 +36,7 @@ export async function launchApp(device = createTestDevice()) {
   device.system.isSplashScreenVisible = true;
   const { unmount } = await render(<App />);
   await waitFor(() => expect(device.system.isSplashScreenVisible).toBe(false));
-  await act(flushPromises);
+  await waitForTabTransition();
 
   /** Ends the process first, so that nothing is saved on the way out. */
   const killApp = once(async () => {
