@@ -43,6 +43,8 @@ test('a drag on the cover does not open the photo viewer', async ({ page }) => {
   await pickFile(page, 'Choose from library', [photoPath, photoPath]);
   await findControl(page, 'textbox', 'Title').fill('Tomato Soup');
   await pressButtons(page, 'Save');
+  // The editor's thumbnail has the same name as the cover.
+  await expect(findControl(page, 'button', 'Recipe menu')).toBeVisible();
 
   await dragElement(page, findControl(page, 'button', 'Cover photo 1 of 2'), { x: -180, y: 0 });
 

@@ -51,7 +51,7 @@ const MIN_UNSIGNED_DEGREES = 20;
 const MAX_EQUIVALENT_DIFFERENCE_CELSIUS = 30;
 /** In characters. */
 const MAX_EQUIVALENT_DISTANCE = 30;
-/** Temperatures this close, as in "180°C / 350°F", are equivalents whatever their values. */
+/** Temperatures this close, as in "180°C / 350°F", are equivalents regardless of their values. */
 const MAX_SEPARATOR_LENGTH = 3;
 const MAX_NEIGHBOUR_COUNT = 3;
 
