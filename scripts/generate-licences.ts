@@ -3,6 +3,8 @@ import * as path from 'node:path';
 
 import * as v from '@badrap/valita';
 
+import { readJsonFile } from './read-json-file';
+import { readSourcePaths } from './read-source-paths';
 import appManifest from '../package.json';
 
 const OUTPUT_PATH = 'assets/licences.json';
@@ -13,8 +15,6 @@ const DEVELOPMENT_PACKAGES = ['expo-dev-client'];
 const LICENCE_FILE_PATTERN = /^(licen[cs]e|notice|copying)/i;
 const PACKAGE_DIRECTORY_PATTERN = /(node_modules\/(@[^/]+\/)?[^/]+\/)+/;
 
-const FLAT_MAP_SCHEMA = v.object({ sources: v.array(v.string()) });
-const INDEX_MAP_SCHEMA = v.object({ sections: v.array(v.object({ map: FLAT_MAP_SCHEMA })) });
 const MANIFEST_SCHEMA = v.object({ name: v.string(), version: v.string(), license: v.string() });
 
 interface LicensedPackage {
@@ -24,21 +24,11 @@ interface LicensedPackage {
   readonly paragraphs: readonly string[];
 }
 
-function readJsonFile<Output>(filePath: string, schema: v.Type<Output>): Output {
-  const result = schema.try(JSON.parse(fs.readFileSync(filePath, 'utf8')), { mode: 'strip' });
-  if (!result.ok) throw new Error(`Unexpected content in "${filePath}": ${result.message}`);
-  return result.value;
-}
-
 /** The dependency tree also holds Expo's build tools, so the source maps decide which indirect packages ship. */
 function listBundledDirectories(exportDirectory: string): string[] {
   const sourceMapPaths = fs.globSync(`${exportDirectory}/**/*.map`);
   if (sourceMapPaths.length === 0) throw new Error(`No source map in "${exportDirectory}". Run "npm run build" first.`);
-  return sourceMapPaths
-    .map((sourceMapPath) => readJsonFile(sourceMapPath, v.union(FLAT_MAP_SCHEMA, INDEX_MAP_SCHEMA)))
-    .flatMap((sourceMap) => ('sections' in sourceMap ? sourceMap.sections.map(({ map }) => map) : sourceMap))
-    .flatMap(({ sources }) => sources)
-    .flatMap((source) => PACKAGE_DIRECTORY_PATTERN.exec(source)?.[0] ?? []);
+  return sourceMapPaths.flatMap(readSourcePaths).flatMap((source) => PACKAGE_DIRECTORY_PATTERN.exec(source)?.[0] ?? []);
 }
 
 /** A direct dependency may ship only native code or fonts, which no source map lists. */
