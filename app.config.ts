@@ -1,13 +1,15 @@
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
 
+import permissionTexts from './assets/permission-texts.json';
 import packageManifest from './package.json';
+import { capturePage } from './plugins/capture-page.js';
 
 const VARIANT = String(process.env.APP_VARIANT ?? 'production');
 if (VARIANT !== 'development' && VARIANT !== 'production') {
   throw new Error(`APP_VARIANT is "${VARIANT}", expected "development" or "production"`);
 }
 const IS_PRODUCTION = VARIANT === 'production';
+const APP_NAME = IS_PRODUCTION ? 'Hobnote' : 'Hobnote Dev';
 
 /** The ids differ, so that a development build installs beside the release and cannot touch its notebook. */
 const APPLICATION_ID = IS_PRODUCTION ? 'app.hobnote' : 'app.hobnote.dev';
@@ -24,12 +26,23 @@ const ARCHIVE_MIME_TYPES = [
   'application/octet-stream',
 ];
 
+/** Chrome labels a downloaded page `multipart/related`, and file managers use the next two. */
+const PAGE_MIME_TYPES = ['multipart/related', 'message/rfc822', 'application/x-mimearchive', 'text/html'];
+
+/** Android gives a CSV file either of the first two types, depending on its version. */
+const DOCUMENT_MIME_TYPES = ['text/csv', 'text/comma-separated-values', 'text/tab-separated-values', 'text/markdown'];
+
+const OPENED_MIME_TYPES = [...ARCHIVE_MIME_TYPES, ...PAGE_MIME_TYPES, ...DOCUMENT_MIME_TYPES];
+
 const IMPORTED_TYPES = Object.entries({
   paprikarecipes: 'Paprika recipes',
   paprikarecipe: 'Paprika recipe',
   melarecipes: 'Mela recipes',
   melarecipe: 'Mela recipe',
   crumb: 'Crouton recipe',
+  cook: 'Cooklang recipe',
+  mcb: 'Cookmate recipes',
+  rtk: 'My Recipe Box recipes',
 }).map(([extension, description]) => ({
   UTTypeIdentifier: `app.hobnote.imported.${extension}`,
   UTTypeDescription: description,
@@ -47,6 +60,9 @@ const UNUSED_PERMISSIONS = [
 /** Metro and the developer overlay need these permissions. */
 const DEVELOPMENT_PERMISSIONS = ['android.permission.INTERNET', 'android.permission.SYSTEM_ALERT_WINDOW'];
 
+/** An Expo module's `error.code` derives from the class name of its exception, which R8 would rename in a release. */
+const KEEP_ERROR_CODES_RULE = '-keepnames class * extends expo.modules.kotlin.exception.CodedException';
+
 const android: ExpoConfig['android'] = {
   package: APPLICATION_ID,
   adaptiveIcon: {
@@ -63,7 +79,7 @@ const android: ExpoConfig['android'] = {
       action: 'VIEW',
       category: ['DEFAULT'],
       // A content URI may carry no file name, so there is no path pattern.
-      data: ARCHIVE_MIME_TYPES.map((mimeType) => ({ scheme: 'content', mimeType })),
+      data: OPENED_MIME_TYPES.map((mimeType) => ({ scheme: 'content', mimeType })),
     },
   ],
 };
@@ -84,25 +100,47 @@ const ios: ExpoConfig['ios'] = {
         CFBundleTypeName: 'Recipes',
         CFBundleTypeRole: 'Viewer',
         LSHandlerRank: 'Alternate',
-        LSItemContentTypes: ['public.zip-archive', ...IMPORTED_TYPES.map((type) => type.UTTypeIdentifier)],
+        LSItemContentTypes: [
+          'public.zip-archive',
+          'com.apple.webarchive',
+          'public.plain-text',
+          'public.delimited-values-text',
+          ...IMPORTED_TYPES.map((type) => type.UTTypeIdentifier),
+        ],
       },
     ],
     UTImportedTypeDeclarations: IMPORTED_TYPES,
   },
 };
 
+const locales: ExpoConfig['locales'] = Object.fromEntries(
+  Object.entries(permissionTexts).map(([language, { camera, photos }]) => [
+    language,
+    { ios: { NSCameraUsageDescription: camera, NSPhotoLibraryUsageDescription: photos } },
+  ]),
+);
+
 const plugins: ExpoConfig['plugins'] = [
+  './plugins/with-launch-intent-reset.ts',
+  './plugins/with-optional-camera.ts',
+  './plugins/with-plain-text-shares.ts',
   // Registers the icon font on iOS, so that icons draw in the first frame. Android's build embeds it without a plugin.
   '@react-native-vector-icons/ionicons',
   ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
+  ['expo-build-properties', { android: { extraProguardRules: KEEP_ERROR_CODES_RULE } }],
   ['expo-dev-client', { addGeneratedScheme: false }],
   [
     'expo-image-picker',
     {
-      cameraPermission: 'Hobnote uses the camera when you take a photo of a dish or a step for a recipe.',
-      photosPermission: 'Hobnote adds the photos you choose to your recipes.',
+      cameraPermission: permissionTexts.en.camera,
+      photosPermission: permissionTexts.en.photos,
       microphonePermission: false,
     },
+  ],
+  // The app's text, swipes and transforms are left-to-right in every system language.
+  [
+    'expo-localization',
+    { supportsRTL: false, supportedLocales: Object.keys(permissionTexts), allowDynamicLocaleChangesAndroid: true },
   ],
   [
     'expo-notifications',
@@ -113,7 +151,21 @@ const plugins: ExpoConfig['plugins'] = [
       enableRemoteNotifications: false,
     },
   ],
-  ['expo-sharing', { android: { enabled: true, singleShareMimeTypes: [...ARCHIVE_MIME_TYPES, 'text/plain'] } }],
+  [
+    'expo-share-intent',
+    {
+      // expo-sharing receives Android's shares, but cannot receive a page from Safari.
+      disableAndroid: true,
+      iosShareExtensionDisplayName: APP_NAME,
+      iosActivationRules: {
+        NSExtensionActivationSupportsWebPageWithMaxCount: 1,
+        NSExtensionActivationSupportsWebURLWithMaxCount: 1,
+        NSExtensionActivationSupportsText: true,
+      },
+      preprocessorInjectJS: `metas.pageHtml = (${capturePage.toString()})(document, document.URL);`,
+    },
+  ],
+  ['expo-sharing', { android: { enabled: true, singleShareMimeTypes: [...OPENED_MIME_TYPES, 'text/plain'] } }],
   [
     'expo-splash-screen',
     {
@@ -125,31 +177,21 @@ const plugins: ExpoConfig['plugins'] = [
   ],
 ];
 
-/**
- * React Native mirrors the layout on an Android phone whose language is right-to-left. The app's text is English, and
- * its swipes and transforms assume left-to-right.
- */
-function withLeftToRightLayout(expoConfig: ExpoConfig): ExpoConfig {
-  return withAndroidManifest(expoConfig, (manifestConfig) => {
-    AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults).$['android:supportsRtl'] = 'false';
-    return manifestConfig;
-  });
-}
-
 const config: ExpoConfig = {
-  name: IS_PRODUCTION ? 'Hobnote' : 'Hobnote Dev',
+  name: APP_NAME,
   slug: 'hobnote',
   version: packageManifest.version,
   platforms: ['android', 'ios'],
-  // Only the development client opens links.
-  scheme: IS_PRODUCTION ? undefined : 'hobnote-dev',
+  // The share extension and the development client open the app through it.
+  scheme: IS_PRODUCTION ? 'hobnote' : 'hobnote-dev',
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
   experiments: { reactCompiler: true },
   android,
   ios,
+  locales,
   plugins,
 };
 
-export default withLeftToRightLayout(config);
+export default config;

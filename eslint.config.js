@@ -10,6 +10,19 @@ const DOM_MESSAGE = 'DOM APIs do not exist on a phone. Browser stand-ins belong 
 
 const restrictNames = (names, message) => names.map((name) => ({ name, message }));
 
+const UNGUARDED_PRESSABLES = [
+  'Pressable',
+  'Button',
+  'BaseButton',
+  'BorderlessButton',
+  'RectButton',
+  'Touchable',
+  'TouchableHighlight',
+  'TouchableNativeFeedback',
+  'TouchableOpacity',
+  'TouchableWithoutFeedback',
+];
+
 const RESTRICTED_PACKAGES = [
   ...restrictNames(['axios', 'expo/fetch'], NETWORK_MESSAGE),
   {
@@ -17,11 +30,48 @@ const RESTRICTED_PACKAGES = [
     importNames: ['useIncomingShare', 'getResolvedSharedPayloadsAsync'],
     message: NETWORK_MESSAGE,
   },
+  ...['react-native', 'react-native-gesture-handler'].map((name) => ({
+    name,
+    importNames: UNGUARDED_PRESSABLES,
+    message: 'Use Touchable or GuardedPressable, which guard against double taps.',
+  })),
   { name: 'lodash', message: 'Import by subpath, such as lodash/debounce: the package index adds 149 KB.' },
   { name: 'fflate', message: 'Import fflate/browser, so that Node runs the same build as the phone.' },
 ];
 
 const UI_PACKAGES = ['react', 'react-native', 'react-native-*', '@react-native*/*', 'expo', 'expo-*'];
+
+/** A directory of src/domain/ may import only those before it. */
+const DOMAIN_DIRECTORIES = [
+  'errors',
+  'ids',
+  'text',
+  'measures',
+  'device',
+  'photos',
+  'languages',
+  'foods',
+  'parsing',
+  'tags',
+  'drafts',
+  'cooking',
+  'recipes',
+  'shopping',
+  'validation',
+  'planning',
+  'search',
+  'timers',
+  'timeline',
+  'backup',
+  'settings',
+];
+
+const DOMAIN_ZONES = DOMAIN_DIRECTORIES.map((directory, index) => ({
+  target: `src/domain/${directory}`,
+  from: 'src/domain',
+  except: DOMAIN_DIRECTORIES.slice(0, index + 1),
+  message: `domain/${directory} may import only the directories before it in DOMAIN_DIRECTORIES.`,
+}));
 
 /** Imports run presentation → application → domain ← infrastructure. */
 function createLayerConfig(layer, forbiddenImports) {
@@ -116,12 +166,18 @@ module.exports = defineConfig([
           message: 'Use new RegExp in a constant: in a literal, each Unicode property adds about 5 KB of bytecode.',
         },
         { selector: 'BinaryExpression[left.property.name="OS"][right.value="web"]', message: DOM_MESSAGE },
+        { selector: 'JSXAttribute[name.name=/^(touchAction|documentTitle)$/]', message: DOM_MESSAGE },
         {
           selector: 'JSXAttribute[name.name="accessibilityRole"]',
           message: 'Use role: an unknown accessibilityRole crashes Android.',
         },
       ],
     },
+  },
+  {
+    files: ['src/domain/**'],
+    ignores: TEST_FILES,
+    rules: { 'import/no-restricted-paths': ['error', { basePath: __dirname, zones: DOMAIN_ZONES }] },
   },
   createLayerConfig('domain', [
     '@application/*',

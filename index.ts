@@ -1,35 +1,49 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import { Platform } from 'react-native';
 
 import { createApp } from '@bootstrap/create-app';
 import type { DeviceServices } from '@bootstrap/device-services';
+import { createChannelAlarm } from '@infrastructure/expo/alerts/channel-alarm';
+import { createExpoAlarm } from '@infrastructure/expo/alerts/expo-alarm';
+import { createExpoTimerAlerts } from '@infrastructure/expo/alerts/expo-timer-alerts';
 import { appLifecycle } from '@infrastructure/expo/app-lifecycle';
-import { createExpoAlarm } from '@infrastructure/expo/expo-alarm';
-import { expoDocumentPicker } from '@infrastructure/expo/expo-document-picker';
-import { expoFileStorage } from '@infrastructure/expo/expo-file-storage';
-import { expoImageConverter } from '@infrastructure/expo/expo-image-converter';
-import { expoIncomingItems } from '@infrastructure/expo/expo-incoming-items';
-import { expoPhotoPicker } from '@infrastructure/expo/expo-photo-picker';
+import { expoDatabaseDirectory } from '@infrastructure/expo/database/expo-database-directory';
+import { openExpoSqlConnection } from '@infrastructure/expo/database/expo-sql-connection';
+import { expoDeviceLocale } from '@infrastructure/expo/expo-device-locale';
+import { computeSha256 } from '@infrastructure/expo/expo-digest';
 import { getRandomBytes } from '@infrastructure/expo/expo-random';
-import { expoSharing } from '@infrastructure/expo/expo-sharing';
-import { openExpoSqlConnection } from '@infrastructure/expo/expo-sql-connection';
 import { expoSystemServices } from '@infrastructure/expo/expo-system-services';
-import { createExpoTimerAlerts } from '@infrastructure/expo/expo-timer-alerts';
+import { androidDirectories } from '@infrastructure/expo/files/android-directories';
+import { createExpoDocumentPicker } from '@infrastructure/expo/files/expo-document-picker';
+import { expoFileStorage } from '@infrastructure/expo/files/expo-file-storage';
+import { expoIncomingItems } from '@infrastructure/expo/files/expo-incoming-items';
+import { createExpoSharing } from '@infrastructure/expo/files/expo-sharing';
+import { createExpoImageConverter } from '@infrastructure/expo/photos/expo-image-converter';
+import { fillImageBackground } from '@infrastructure/expo/photos/image-background';
+import { createRecoveringPhotoPicker } from '@infrastructure/expo/photos/recovering-photo-picker';
+import { withPickerReset } from '@infrastructure/expo/photos/with-picker-reset';
 import { systemClock } from '@infrastructure/system-clock';
+
+const photoPicker = createRecoveringPhotoPicker();
 
 const deviceServices: DeviceServices = {
   openSqlConnection: openExpoSqlConnection,
+  databaseDirectory: expoDatabaseDirectory,
   keyValueStorage: AsyncStorage,
   fileStorage: expoFileStorage,
+  externalDirectories: Platform.OS === 'android' ? androidDirectories : null,
   clock: systemClock,
+  deviceLocale: expoDeviceLocale,
   getRandomBytes,
-  photoPicker: expoPhotoPicker,
-  imageConverter: expoImageConverter,
+  computeSha256,
+  photoPicker,
+  imageConverter: createExpoImageConverter(fillImageBackground),
   timerAlerts: createExpoTimerAlerts(),
-  alarm: createExpoAlarm(),
-  sharing: expoSharing,
-  documentPicker: expoDocumentPicker,
+  alarm: createChannelAlarm(createExpoAlarm()),
+  sharing: createExpoSharing(systemClock),
+  documentPicker: createExpoDocumentPicker(systemClock),
   incomingItems: expoIncomingItems,
   appLifecycle,
   system: expoSystemServices,
@@ -38,4 +52,4 @@ const deviceServices: DeviceServices = {
 // The splash screen stays until the app calls `system.hideSplashScreen`.
 void preventAutoHideAsync();
 
-registerRootComponent(createApp(deviceServices));
+registerRootComponent(withPickerReset(createApp(deviceServices), photoPicker));

@@ -3,7 +3,7 @@ import { registerRootComponent } from 'expo';
 import { createApp } from '@bootstrap/create-app';
 
 import { mountDevMenu } from './menu/dev-menu';
-import { restoreTextareaFocusAfterReturn, suppressClickAfterDrag } from './phone-input';
+import { addTimestampToClicks, restoreTextareaFocusAfterReturn, suppressClickAfterDrag } from './phone-input';
 import { createBrowserDevice } from './stand-ins/browser-device';
 import './preview.css';
 
@@ -13,3 +13,4 @@ registerRootComponent(createApp(device));
 mountDevMenu(device);
 restoreTextareaFocusAfterReturn();
 suppressClickAfterDrag();
+addTimestampToClicks();

@@ -44,3 +44,10 @@ export function suppressClickAfterDrag(): void {
     { capture: true },
   );
 }
+
+/** A phone's press event has a `timestamp`. react-native-web passes on the browser's click, which spells it `timeStamp`. */
+export function addTimestampToClicks(): void {
+  document.addEventListener('click', (event) => Object.assign(event, { timestamp: event.timeStamp }), {
+    capture: true,
+  });
+}

@@ -23,3 +23,8 @@ textarea:focus {
   display: flex !important;
   visibility: hidden;
 }
+
+/* On a phone, a shopping row or a cooking step takes horizontal swipes and still scrolls. */
+[style*='touch-action: none']:has([role='checkbox'], [role='progressbar']) {
+  touch-action: pan-y !important;
+}

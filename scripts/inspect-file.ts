@@ -1,16 +1,17 @@
 import { createHash } from 'node:crypto';
 import { pathToFileURL } from 'node:url';
 
-import type { ImportStore } from '@application/transfer/import-store';
+import type { ImportStore } from '@application/import/import-store';
 import { createCoreServices } from '@bootstrap/create-core-services';
 import { createTransferServices } from '@bootstrap/create-transfer-services';
+import { buildManifestRecipe, indexTagNames } from '@domain/backup/conversion/build-manifest';
+import type { ImportResult } from '@domain/backup/import-preview';
 import { UnreadableFileError } from '@domain/errors/errors';
-import { buildManifestRecipe, indexTagNames } from '@domain/transfer/build-manifest';
-import type { ImportResult } from '@domain/transfer/import-preview';
 import { openDatabase } from '@infrastructure/sqlite/database';
-import { createNotebookRepository } from '@infrastructure/sqlite/notebook-repository';
-import { systemClock } from '@infrastructure/system-clock';
+import { createNotebookRepository } from '@infrastructure/sqlite/transfer/notebook-repository';
+import { englishStrings } from '@presentation/i18n/catalogues/english';
 import { getErrorMessage } from '@presentation/i18n/error-messages';
+import { nodeClock } from '@test/node/node-clock';
 import { runCleanups } from '@test/support/cleanups';
 import { createTestDevice } from '@test/support/test-device';
 
@@ -39,8 +40,8 @@ async function importFile(importStore: ImportStore, filePath: string): Promise<I
 
 /** Imports the file into an empty, temporary notebook, and prints what that notebook then holds. */
 async function inspectFile(filePath: string): Promise<void> {
-  const device = { ...createTestDevice(), clock: systemClock, getRandomBytes: createRepeatableBytes() };
-  const database = await openDatabase(await device.openSqlConnection());
+  const device = { ...createTestDevice(), clock: nodeClock, getRandomBytes: createRepeatableBytes() };
+  const database = await openDatabase(device);
   const { importStore } = createTransferServices(await createCoreServices(device, database));
   const { skippedRecipes, lostPhotos } = await importFile(importStore, filePath).finally(
     importStore.getState().closeImport,
@@ -49,14 +50,15 @@ async function inspectFile(filePath: string): Promise<void> {
   const snapshot = await createNotebookRepository(database).readSnapshot(() => Promise.resolve());
   const tagNamesById = indexTagNames(snapshot.tags);
   const recipes = snapshot.recipes.map((recipe) => buildManifestRecipe(recipe, tagNamesById));
-  console.log(JSON.stringify({ recipes, skippedRecipes }, null, 2));
+  // Unlike a manifest, the output has every field of a row.
+  console.log(JSON.stringify({ recipes, skippedRecipes }, (_key, value: unknown) => value ?? null, 2));
   for (const { recipeTitle, photoCount } of lostPhotos) {
     console.error(`Photos left out of ${JSON.stringify(recipeTitle)}: ${photoCount}`);
   }
 }
 
 function printError(error: unknown): void {
-  const { title, detail } = getErrorMessage(error, { title: String(error), detail: null });
+  const { title, detail } = getErrorMessage(error, englishStrings, { title: String(error), detail: null });
   console.error(detail === null ? title : `${title}\n${detail}`);
   process.exitCode = 1;
 }

@@ -5,6 +5,10 @@ import { useStore } from 'zustand';
 
 import type { IncomingItem } from '@domain/device/file-exchange';
 
+import { BackupFiles } from './backup-files';
+import { DamageControls } from './damage-controls';
+import { NotificationList } from './notification-list';
+import { SharePageButton } from './share-page-button';
 import { buildSampleBackup } from '../samples/build-sample-backup';
 import type { BrowserDevice } from '../stand-ins/browser-device';
 import { devMenuStore, type Permission, PERMISSION_LABELS, permissionStore } from '../stand-ins/simulated-settings';
@@ -39,8 +43,8 @@ function DevMenu({ device }: { readonly device: BrowserDevice }): ReactNode {
   }
 
   async function deliverPickedFile(): Promise<void> {
-    const uri = await device.documentPicker.pickFile();
-    if (uri !== null) deliverItem({ kind: 'file', uri });
+    const file = await device.documentPicker.pickFile();
+    if (file !== null) deliverItem({ kind: 'file', uri: file.uri });
   }
 
   return (
@@ -55,8 +59,10 @@ function DevMenu({ device }: { readonly device: BrowserDevice }): ReactNode {
       </button>
       {isOpen && (
         <div className="dev-menu">
+          <NotificationList />
           <button onClick={() => void deliverSamples()}>Load sample recipes</button>
           <button onClick={() => void deliverPickedFile()}>Open a file with Hobnote</button>
+          <SharePageButton documentPicker={device.documentPicker} onShare={deliverItem} />
           <textarea
             aria-label="Text to share"
             placeholder="Text to share"
@@ -65,9 +71,11 @@ function DevMenu({ device }: { readonly device: BrowserDevice }): ReactNode {
             style={{ maxHeight: 80 }}
           />
           <button onClick={() => deliverItem({ kind: 'text', text: sharedText })}>Share text to Hobnote</button>
+          <BackupFiles onOpen={(uri) => deliverItem({ kind: 'file', uri })} />
           {(Object.keys(PERMISSION_LABELS) as Permission[]).map((permission) => (
             <PermissionCheckbox key={permission} permission={permission} />
           ))}
+          <DamageControls />
           <button onClick={() => devMenuStore.setState({ isOpen: false })}>Close dev menu</button>
         </div>
       )}

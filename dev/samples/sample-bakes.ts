@@ -3,6 +3,8 @@ import type { SampleRecipe } from './sample-recipe';
 export const SAMPLE_BAKES: readonly SampleRecipe[] = [
   {
     title: 'Lemon Drizzle Cake',
+    cookingNote: 'Done after 40 minutes in the fan oven.',
+    rating: 5,
     prepMinutes: 20,
     cookMinutes: 45,
     servings: 8,
@@ -87,6 +89,7 @@ export const SAMPLE_BAKES: readonly SampleRecipe[] = [
   {
     title: 'Chocolate Pots',
     prepMinutes: 15,
+    waitingMinutes: 120,
     servings: 4,
     tags: ['dessert'],
     color: 'cocoa',

@@ -3,6 +3,8 @@ import type { SampleRecipe } from './sample-recipe';
 export const SAMPLE_MEALS: readonly SampleRecipe[] = [
   {
     title: 'Shakshouka',
+    cookingNote: 'Stop while the yolks still wobble.',
+    rating: 4,
     prepMinutes: 10,
     cookMinutes: 25,
     servings: 4,

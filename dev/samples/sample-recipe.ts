@@ -6,8 +6,11 @@ export interface SampleRecipe {
   readonly title: string;
   readonly description?: string;
   readonly notes?: string;
+  readonly cookingNote?: string;
+  readonly rating?: number;
   readonly prepMinutes: number;
   readonly cookMinutes?: number;
+  readonly waitingMinutes?: number;
   readonly servings: number;
   readonly isFavourite?: boolean;
   readonly tags: readonly string[];

@@ -1,6 +1,5 @@
 import type { FileStorage, StoredFile } from '@domain/device/file-storage';
 
-const CACHE_NAME = 'hobnote-preview-files';
 const MODIFIED_HEADER = 'X-Modified-At';
 
 interface FileEntry {
@@ -22,9 +21,9 @@ async function readBlob(blob: Blob): Promise<Uint8Array> {
 }
 
 /** Keeps files in the browser's Cache Storage, and an index in memory, because `getFileUri` is synchronous. */
-export function createBrowserFileStorage(): FileStorage & { readonly loadFiles: () => Promise<void> } {
+export function createBrowserFileStorage(cacheName: string): FileStorage & { readonly loadFiles: () => Promise<void> } {
   const entriesByPath = new Map<string, FileEntry>();
-  const pendingCache = caches.open(CACHE_NAME);
+  const pendingCache = caches.open(cacheName);
 
   function indexFile(path: string, blob: Blob, modifiedAt: number): void {
     entriesByPath.set(path, { blob, modifiedAt, uri: URL.createObjectURL(blob) });

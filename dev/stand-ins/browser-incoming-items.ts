@@ -7,7 +7,7 @@ export interface BrowserIncomingItems extends IncomingItems {
 export function createBrowserIncomingItems(): BrowserIncomingItems {
   const listeners = new Set<(item: IncomingItem) => void>();
   return {
-    getLaunchItem: async () => null,
+    consumeLaunchItem: () => null,
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

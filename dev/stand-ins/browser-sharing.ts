@@ -16,7 +16,7 @@ export function createBrowserSharing(fileStorage: FileStorage): Sharing {
 
   return {
     shareZipFile: downloadFile,
-    saveZipFileToDirectory: (file) => downloadFile(file).then(() => true),
+    saveZipFile: (file) => downloadFile(file).then(() => true),
     shareText: async (text) => openInNewTab(text, 'text/plain'),
     printHtml: async (html) => openInNewTab(html, 'text/html'),
   };

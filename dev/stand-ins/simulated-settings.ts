@@ -6,6 +6,7 @@ export const PERMISSION_LABELS = {
   exactAlarms: 'exact alarms',
   camera: 'camera',
   photoLibrary: 'photo library',
+  backupDirectory: 'backup directory',
 } as const;
 
 export type Permission = keyof typeof PERMISSION_LABELS;

@@ -1,53 +1,76 @@
 import type { AppServices } from '@application/app-services';
-import { createCookingStore } from '@application/cooking/cooking-store';
-import { createDraftStore } from '@application/drafts/draft-store';
-import { openEditorSession } from '@application/drafts/editor-session';
+import { createDraftStore } from '@application/editor/draft-store';
+import { openEditorSession } from '@application/editor/editor-session';
 import { createRecipeListStore } from '@application/recipes/recipe-list-store';
+import { createRecipeSelectionStore } from '@application/recipes/recipe-selection-store';
 import { createRecipeService } from '@application/recipes/recipe-service';
+import { createRecoveryStore } from '@application/recovery/recovery-store';
 import { createShoppingStore } from '@application/shopping/shopping-store';
 import { createTickStore } from '@application/timers/tick-store';
 import { createTimerStore } from '@application/timers/timer-store';
-import { createCookingRepository } from '@infrastructure/sqlite/cooking-repository';
 import { openDatabase } from '@infrastructure/sqlite/database';
-import { createShoppingRepository } from '@infrastructure/sqlite/shopping-repository';
 import { createTimerRepository } from '@infrastructure/sqlite/timer-repository';
-import { formatAlertText } from '@presentation/i18n/timer-text';
+import { createAlertWording } from '@presentation/i18n/timer-text';
 
+import { createCookingServices } from './create-cooking-services';
 import { type CoreServices, createCoreServices } from './create-core-services';
+import { createLaunchServices, type LaunchServices } from './create-launch-services';
+import { createPlanServices } from './create-plan-services';
 import { createTransferServices } from './create-transfer-services';
 import type { DeviceServices } from './device-services';
 
 function createFeatureServices(core: CoreServices): AppServices {
   const { database } = core;
-  const recipeService = createRecipeService(core);
+  const transferServices = createTransferServices(core);
   const draftStore = createDraftStore(core);
-  const timerStore = createTimerStore({ ...core, timerRepository: createTimerRepository(database), formatAlertText });
+  const shoppingStore = createShoppingStore(core);
+  const planServices = createPlanServices(core, shoppingStore);
+  const recipeService = createRecipeService({
+    ...core,
+    onRecipeRevised: (recipe) => planServices.planService.reviseListedMeals(recipe).catch(core.reportError),
+  });
+  const timerStore = createTimerStore({
+    ...core,
+    timerRepository: createTimerRepository(database),
+    getAlertWording: () => createAlertWording(core.getStrings()),
+  });
 
   return {
     ...core,
-    ...createTransferServices(core),
+    ...transferServices,
+    ...createCookingServices({ ...core, recipeService, timerStore }),
+    ...planServices,
+    recoveryStore: createRecoveryStore({ ...core, ...transferServices }),
     recipeService,
     recipeListStore: createRecipeListStore(core, { isFavouritesOnly: false }),
     favouriteListStore: createRecipeListStore(core, { isFavouritesOnly: true }),
+    pickerListStore: createRecipeListStore(core, { isFavouritesOnly: false }),
+    selectionStore: createRecipeSelectionStore(),
     draftStore,
     openEditorSession: (recipeId) => openEditorSession({ ...core, recipeService, draftStore }, recipeId),
-    shoppingStore: createShoppingStore({ ...core, shoppingRepository: createShoppingRepository(database) }),
-    cookingStore: createCookingStore({ ...core, recipeService, cookingRepository: createCookingRepository(database) }),
+    shoppingStore,
     timerStore,
     tickStore: createTickStore({ ...core, timerStore }),
   };
 }
 
 /** Opens the database, and loads what the first screen shows. */
-export async function createAppServices(device: DeviceServices): Promise<AppServices> {
-  const database = await openDatabase(await device.openSqlConnection());
+export async function createAppServices(
+  device: DeviceServices,
+  launchServices: LaunchServices = createLaunchServices(device),
+): Promise<AppServices> {
+  const { maintenanceStore } = launchServices;
+  const database = await openDatabase(device, (maintenance) => maintenanceStore.setState({ maintenance }));
   try {
-    const services = createFeatureServices(await createCoreServices(device, database));
+    const services = createFeatureServices(await createCoreServices(device, database, launchServices));
     await services.recipeListStore.getState().reloadPages();
     await services.favouriteListStore.getState().reloadPages();
     await services.shoppingStore.getState().loadItems();
+    // The timeline comes first, because it keeps cooking progress from expiring and alerts from being cancelled.
+    await services.timelineStore.getState().loadSession().catch(services.reportError);
     await services.cookingStore.getState().loadProgress();
     await services.timerStore.getState().loadTimers();
+    await services.recoveryStore.getState().loadReport();
     return services;
   } catch (error) {
     await database.close();

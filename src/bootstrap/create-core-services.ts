@@ -1,47 +1,57 @@
-import { createErrorStore, type ErrorReporter, type ErrorStore } from '@application/errors/error-store';
 import { createNotebookEvents, type NotebookEvents } from '@application/notebook/notebook-events';
 import { createPhotoStorage, type PhotoStorage } from '@application/photos/photo-storage';
-import { createSettingsStore, type SettingsStore } from '@application/settings/settings-store';
 import { createTagStore, type TagStore } from '@application/tags/tag-store';
 import type { DraftRepository } from '@domain/drafts/recipe-draft';
 import { createIdGenerator, type IdGenerator } from '@domain/ids/id-generator';
 import type { RecipeRepository } from '@domain/recipes/recipe-repository';
-import { createSettingsRepository } from '@infrastructure/settings/settings-repository';
+import type { RecoveryRepository } from '@domain/recovery/recovery-report';
+import type { SearchRepository } from '@domain/search/search-repository';
+import type { ShoppingRepository } from '@domain/shopping/shopping-repository';
+import type { BuiltInTagNames } from '@domain/tags/tag';
 import type { Database } from '@infrastructure/sqlite/database';
 import { createDraftRepository } from '@infrastructure/sqlite/draft-repository';
 import { createRecipeRepository } from '@infrastructure/sqlite/recipe-repository';
+import { createRecoveryRepository } from '@infrastructure/sqlite/recovery-repository';
+import { createSearchRepository } from '@infrastructure/sqlite/search/search-repository';
+import { createShoppingRepository } from '@infrastructure/sqlite/shopping-repository';
 import { createTagRepository } from '@infrastructure/sqlite/tag-repository';
 
+import { createLaunchServices, type LaunchServices } from './create-launch-services';
 import type { DeviceServices } from './device-services';
 
 /** What several features depend on. Each factory declares the part that it uses. */
-export interface CoreServices extends DeviceServices {
+export interface CoreServices extends DeviceServices, LaunchServices {
   readonly database: Database;
   readonly generateId: IdGenerator;
-  readonly errorStore: ErrorStore;
-  readonly reportError: ErrorReporter;
   readonly notebookEvents: NotebookEvents;
-  readonly settingsStore: SettingsStore;
   readonly recipeRepository: RecipeRepository;
+  readonly searchRepository: SearchRepository;
+  readonly shoppingRepository: ShoppingRepository;
   readonly draftRepository: DraftRepository;
+  readonly recoveryRepository: RecoveryRepository;
+  readonly getBuiltInTagNames: () => BuiltInTagNames;
   readonly tagStore: TagStore;
   readonly photoStorage: PhotoStorage;
 }
 
-export async function createCoreServices(device: DeviceServices, database: Database): Promise<CoreServices> {
-  const errorStore = createErrorStore();
-  const { reportError } = errorStore.getState();
-  const settingsRepository = createSettingsRepository(device.keyValueStorage);
+export async function createCoreServices(
+  device: DeviceServices,
+  database: Database,
+  launchServices: LaunchServices = createLaunchServices(device),
+): Promise<CoreServices> {
+  await launchServices.pendingSettings;
   const base = {
     ...device,
+    ...launchServices,
     database,
     generateId: createIdGenerator(device.getRandomBytes),
-    errorStore,
-    reportError,
-    notebookEvents: createNotebookEvents(reportError),
-    settingsStore: createSettingsStore(settingsRepository, await settingsRepository.loadSettings()),
+    notebookEvents: createNotebookEvents(launchServices.reportError),
     recipeRepository: createRecipeRepository(database),
+    searchRepository: createSearchRepository(database),
+    shoppingRepository: createShoppingRepository(database),
     draftRepository: createDraftRepository(database),
+    recoveryRepository: createRecoveryRepository(database),
+    getBuiltInTagNames: (): BuiltInTagNames => launchServices.getStrings().tags.builtInNames,
   };
 
   const tagStore = createTagStore({ ...base, tagRepository: createTagRepository(database) });

@@ -1,32 +1,60 @@
-import { createExportStore, type ExportStore } from '@application/transfer/export-store';
-import { createImportStore, type ImportStore } from '@application/transfer/import-store';
-import { createIncomingItemsStarter, type IncomingItemsStarter } from '@application/transfer/incoming-items';
-import { createTemporaryFiles } from '@application/transfer/temporary-files';
-import { createArchiveWriter } from '@infrastructure/archive/archive-writer';
-import { readImportFile } from '@infrastructure/archive/read-import-file';
-import { createNotebookRepository } from '@infrastructure/sqlite/notebook-repository';
+import type { AppServices } from '@application/app-services';
+import { createAutomaticBackupStore } from '@application/backup/automatic-backup-store';
+import { createBackupReminderStore } from '@application/backup/backup-reminder-store';
+import { createExportStore } from '@application/backup/export-store';
+import { createTemporaryFiles } from '@application/backup/temporary-files';
+import { completeImports } from '@application/import/complete-imports';
+import { createImportStore } from '@application/import/import-store';
+import { createEarlierRecipeUpdater } from '@application/import/update-earlier-recipe';
+import { createIncomingItemsStarter } from '@application/incoming/incoming-items';
+import { createArchiveWriter } from '@infrastructure/backup-format/archive-writer';
+import { readImportFile } from '@infrastructure/importers/read-import-file';
+import { createChangeLog } from '@infrastructure/sqlite/transfer/change-log';
+import { createImportJournal } from '@infrastructure/sqlite/transfer/import-journal';
+import { createNotebookRepository } from '@infrastructure/sqlite/transfer/notebook-repository';
+import { CATALOGUES } from '@presentation/i18n/strings';
 
 import type { CoreServices } from './create-core-services';
 
-export interface TransferServices {
-  readonly exportStore: ExportStore;
-  readonly importStore: ImportStore;
-  readonly startIncomingItems: IncomingItemsStarter;
-  /** Deletes orphaned photos, old exports and the import files of earlier launches. It is safe beside an import. */
-  readonly deleteStaleFiles: () => Promise<void>;
-}
+export type TransferServices = Pick<
+  AppServices,
+  | 'exportStore'
+  | 'automaticBackupStore'
+  | 'backupReminderStore'
+  | 'importStore'
+  | 'updateEarlierRecipe'
+  | 'startIncomingItems'
+  | 'reconcileFiles'
+>;
 
 export function createTransferServices(core: CoreServices): TransferServices {
   const notebookRepository = createNotebookRepository(core.database);
-  const temporaryFiles = createTemporaryFiles(core);
-  const importStore = createImportStore({ ...core, notebookRepository, temporaryFiles, readImportFile });
+  const importJournal = createImportJournal(core.database);
+  const temporaryFiles = createTemporaryFiles({ ...core, importJournal });
+  const importDependencies = {
+    ...core,
+    notebookRepository,
+    importJournal,
+    temporaryFiles,
+    readImportFile,
+    getRecipeLabels: () => core.getStrings().recipeLabels,
+    identityLabels: CATALOGUES.en.recipeLabels,
+  };
+  const importStore = createImportStore(importDependencies);
+  const backupDependencies = { ...importDependencies, changeLog: createChangeLog(core.database), createArchiveWriter };
+  const { externalDirectories } = core;
 
   return {
-    exportStore: createExportStore({ ...core, notebookRepository, temporaryFiles, createArchiveWriter }),
+    exportStore: createExportStore(backupDependencies),
+    automaticBackupStore:
+      externalDirectories && createAutomaticBackupStore({ ...backupDependencies, externalDirectories }),
+    backupReminderStore: createBackupReminderStore(backupDependencies),
     importStore,
+    updateEarlierRecipe: createEarlierRecipeUpdater(importDependencies),
     startIncomingItems: createIncomingItemsStarter({ ...core, importStore }),
 
-    async deleteStaleFiles() {
+    async reconcileFiles() {
+      await completeImports(importDependencies);
       await Promise.all([temporaryFiles.deleteStaleFiles(), core.photoStorage.deleteOrphanedFiles()]);
     },
   };

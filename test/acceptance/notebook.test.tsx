@@ -16,7 +16,7 @@ const BUILT_IN_TAGS =
     ' ',
   );
 
-it('check 1: a fresh install shows "No recipes yet" and has every built-in tag', async () => {
+it('check 1: a fresh install shows "No recipes yet", and the tag manager has all 15 built-in tags', async () => {
   await launchApp();
   expect(screen.getByText('No recipes yet')).toBeOnTheScreen();
 
@@ -29,7 +29,7 @@ it('check 1: a fresh install shows "No recipes yet" and has every built-in tag',
   }
 });
 
-it('check 2: a new recipe appears in the grid, and its detail screen matches what was entered', async () => {
+async function createTomatoSoup() {
   const { device } = await launchApp();
   await pressButtons('Add recipe');
   await typeText('Title', 'Tomato Soup');
@@ -45,19 +45,28 @@ it('check 2: a new recipe appears in the grid, and its detail screen matches wha
   await typeText('Step 2', 'Simmer.');
   await typeText('Step 3', 'Blend.');
   await pickLibraryPhoto(device);
-
   await pressButtons('Save');
+}
+
+it('check 2: the detail screen of a new recipe with 2 ingredient sections, 3 steps and 1 photo matches what was entered', async () => {
+  await createTomatoSoup();
 
   const headings = screen.getAllByRole('heading').map((heading) => heading.props.children);
   expect(headings).toEqual(['Tomato Soup', 'Ingredients', 'Soup', 'To serve', 'Steps']);
   expect(listCheckboxLabels()).toEqual(['1 kg tomatoes', 'basil']);
   expect(screen.getAllByText(/^\w+\.$/).flatMap((text) => text.children)).toEqual(['Roast.', 'Simmer.', 'Blend.']);
   expect(listShownPhotoPaths()).toHaveLength(1);
+});
+
+it('check 2: a recipe that is created and saved in an empty notebook appears in the grid', async () => {
+  await createTomatoSoup();
+
   await pressButtons('Back');
+
   expect(listCardTitles()).toEqual(['Tomato Soup']);
 });
 
-it('check 3: tapping a tag filters by it, and tapping it again shows all recipes', async () => {
+it('check 3: tapping "pasta" shows only the pasta recipes, and tapping it again shows all recipes', async () => {
   await launchWithRecipes({ title: 'Carbonara', tags: ['pasta'] }, { title: 'Coleslaw', tags: ['salad'] });
 
   await pressButtons('pasta');
@@ -90,7 +99,7 @@ it('check 5: a favourite appears on the Favourites tab, and un-hearting removes 
   expect(screen.getByText('Tap the heart on a recipe to keep it here.')).toBeOnTheScreen();
 });
 
-it('check 6: 200 g flour for 2 servings shows as 300 g for 3', async () => {
+it('check 6: "200 g flour" in a recipe for 2 servings shows as "300 g flour" when the servings are set to 3', async () => {
   await launchWithRecipes({ title: 'Scones', servings: 2, lines: ['200 g flour'] });
 
   await pressButtons('Scones', 'More servings');
@@ -98,7 +107,7 @@ it('check 6: 200 g flour for 2 servings shows as 300 g for 3', async () => {
   expect(screen.getByText('300 g flour')).toBeOnTheScreen();
 });
 
-it('check 10: a duplicate keeps its photos after the original is deleted', async () => {
+it('check 10: the duplicate of a recipe still shows all its photos after the original is deleted', async () => {
   await launchWithRecipes({ title: 'Focaccia', photoCount: 2 });
   await pressButtons('Focaccia', 'Recipe menu', 'Duplicate');
   await screen.findByRole('heading', { name: 'Focaccia (copy)' });

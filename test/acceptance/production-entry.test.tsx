@@ -7,11 +7,14 @@ import '../../index';
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+jest.mock('@react-native-documents/picker', () => jest.requireActual('@test/expo-mocks/documents-picker'));
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('expo-audio', () => ({}));
 // The library's own mock leaves the array zeroed, which makes all ids equal.
 jest.mock('expo-crypto', () => ({ getRandomValues: jest.requireActual('node:crypto').randomFillSync }));
+jest.mock('expo-navigation-bar', () => ({ NavigationBar: { setStyle: jest.fn() } }));
 jest.mock('expo-notifications', () => jest.requireActual('@test/expo-mocks/expo-notifications'));
+jest.mock('expo-sharing', () => ({ getSharedPayloads: () => [] }));
 jest.mock('expo-splash-screen');
 jest.mock('expo-sqlite', () => jest.requireActual('@test/expo-mocks/expo-sqlite'));
 

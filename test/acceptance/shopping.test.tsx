@@ -1,7 +1,7 @@
 import { launchApp, launchWithRecipes } from '@test/support/render-app';
 import { addShoppingText, listCheckboxLabels, openTab, pressButtons, pressControl } from '@test/support/screen-actions';
 
-it('check 7: "2 onions" and "1 onion" from two recipes make one unchecked row above the checked items', async () => {
+it('check 7: "2 onions" and "1 onion" from two recipes make one unchecked "3 onions" row above the checked items', async () => {
   await launchWithRecipes({ title: 'Curry', lines: ['2 onions'] }, { title: 'Stew', lines: ['1 onion'] });
   await openTab('Shopping');
   await addShoppingText('milk');
@@ -16,7 +16,7 @@ it('check 7: "2 onions" and "1 onion" from two recipes make one unchecked row ab
   expect(listCheckboxLabels({ checked: true })).toEqual(['milk']);
 });
 
-it('check 8: a typed item appears above a checked one', async () => {
+it('check 8: with "milk" checked, a typed "bread" appears above it', async () => {
   await launchApp();
   await openTab('Shopping');
   await addShoppingText('milk');

@@ -15,11 +15,11 @@ it('check 9: a 10-second timer delivers a notification after 10 seconds on a loc
 
   device.clock.skipTime(1_000);
   expect(device.timerAlerts.getDeliveredAlerts()).toMatchObject([
-    { title: 'Spinach · step 1', body: 'Your timer is done. Blanch.' },
+    { title: 'Blanch · Spinach', body: 'Your timer is done. Blanch.' },
   ]);
 });
 
-it('check 9: with permission denied, the timer runs in the app and the banner explains', async () => {
+it('check 9: with permission denied, the timer runs in the app and a banner says that alerts need permission', async () => {
   const { device } = await launchWithRecipes(RECIPE);
   device.timerAlerts.promptAnswer = 'denied';
 

@@ -14,7 +14,7 @@ import {
 } from '@test/support/screen-actions';
 import { createTestDevice } from '@test/support/test-device';
 
-it('check 11: Replace brings back every recipe, photo, tag and shopping item of a backup', async () => {
+it('check 11: after a full backup and the deletion of everything, Replace restores all recipes, photos, tags and the shopping list', async () => {
   const { device } = await launchWithRecipes(
     { title: 'Dal', tags: ['weeknight'], lines: ['200 g lentils'], photoCount: 1 },
     { title: 'Toast' },
@@ -26,7 +26,7 @@ it('check 11: Replace brings back every recipe, photo, tag and shopping item of 
   await screen.findByText('Backup prepared');
   await pressButtons('Tags', 'Delete weeknight', 'Delete tag', 'Back');
   await openTab('Shopping');
-  await pressButtons('Clear all', 'Clear all');
+  await pressButtons('List options', 'Clear all', 'Clear all');
   await openTab('Recipes');
   for (const title of ['Dal', 'Toast']) await pressButtons(title, 'Recipe menu', 'Delete', 'Delete recipe');
   await screen.findByText('No recipes yet');
@@ -43,7 +43,7 @@ it('check 11: Replace brings back every recipe, photo, tag and shopping item of 
   expect(listCheckboxLabels()).toEqual(['200 g lentils']);
 });
 
-it('check 12: a shared recipe opens on its detail screen on a second device', async () => {
+it('check 12: opening the ZIP of a shared recipe on a second device launches the app on the imported recipe', async () => {
   const sender = await launchWithRecipes({ title: 'Dal', lines: ['200 g lentils'], photoCount: 1 });
   await pressButtons('Dal', 'Recipe menu', 'Share as ZIP');
   await waitFor(() => expect(sender.device.sharing.sharedFileUris).toHaveLength(1));
@@ -58,7 +58,7 @@ it('check 12: a shared recipe opens on its detail screen on a second device', as
   expect(listShownPhotoPaths()).toHaveLength(1);
 });
 
-it(`check 12: a ZIP that is no backup shows "Couldn't read this file."`, async () => {
+it(`check 12: opening a ZIP that is no backup shows "Couldn't read this file."`, async () => {
   const { device } = await launchApp();
   const uri = writeExternalFile(await buildZip({ 'accounts.csv': 'date,amount' }));
 

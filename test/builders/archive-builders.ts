@@ -59,6 +59,12 @@ export async function readZip(uri: string): Promise<Record<string, Buffer>> {
   return Object.fromEntries(await Promise.all(entries));
 }
 
+/** Returns the manifest without its `digests`. */
+export async function readManifest(uri: string) {
+  const { digests, ...manifest } = JSON.parse(String((await readZip(uri))['manifest.json']));
+  return manifest;
+}
+
 const CENTRAL_FIELD_OFFSETS = { flags: 8, compressedByteCount: 20, byteCount: 24 };
 
 /** Overwrites four bytes of the central directory header of `entryName`. */

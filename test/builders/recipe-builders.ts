@@ -1,9 +1,10 @@
 import { randomFillSync } from 'node:crypto';
 
 import { createIdGenerator } from '@domain/ids/id-generator';
-import type { Ingredient } from '@domain/ingredients/ingredient';
+import type { Ingredient } from '@domain/parsing/ingredient-line/ingredient';
 import { DEFAULT_CARD_STYLE } from '@domain/recipes/card-style';
 import type { IngredientSection, Recipe, Step, StepSection } from '@domain/recipes/recipe';
+import { createIdentity } from '@domain/recipes/recipe-identity';
 
 export const generateId = createIdGenerator((byteCount) => randomFillSync(new Uint8Array(byteCount)));
 
@@ -38,6 +39,13 @@ export function buildRecipe({ ingredients, steps, ...fields }: RecipeFields = {}
     notes: null,
     prepMinutes: null,
     cookMinutes: null,
+    waitingMinutes: null,
+    rating: null,
+    ...createIdentity(generateId),
+    earlierVersions: [],
+    cookingLog: [],
+    stepLengths: [],
+    changeCounts: {},
     servings: 4,
     hasServingCount: true,
     yieldText: null,

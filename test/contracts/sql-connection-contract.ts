@@ -1,5 +1,5 @@
 import { DiskFullError } from '@domain/errors/errors';
-import type { SqlConnection } from '@infrastructure/sqlite/sql-connection';
+import type { SqlConnection } from '@infrastructure/sqlite/connection/sql-connection';
 
 /** Declares the tests that every `SqlConnection` passes. `openConnection` opens an empty database. */
 export function describeSqlConnectionContract(openConnection: () => Promise<SqlConnection>): void {

@@ -9,8 +9,26 @@ export function findControl(page: Page, role: Parameters<Page['getByRole']>[0], 
   return page.getByRole(role, { name, exact: true });
 }
 
+/** Slightly more than the interval and the distance within which the app takes two clicks for a double tap. */
+const DOUBLE_TAP = { intervalMs: 650, distance: 30 };
+
+const lastClickPoints = new WeakMap<Page, { x: number; y: number }>();
+
+/** Clicks at once, unless `control` is where the last click was: only a pause makes that a separate tap. */
+async function clickControl(page: Page, control: Locator): Promise<void> {
+  await control.hover();
+  const { x, y, width, height } = (await control.boundingBox())!;
+  const point = { x: x + width / 2, y: y + height / 2 };
+  const lastPoint = lastClickPoints.get(page);
+  if (lastPoint !== undefined && Math.hypot(point.x - lastPoint.x, point.y - lastPoint.y) < DOUBLE_TAP.distance) {
+    await page.waitForTimeout(DOUBLE_TAP.intervalMs);
+  }
+  lastClickPoints.set(page, point);
+  await control.click();
+}
+
 export async function pressButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) await findControl(page, 'button', name).click();
+  for (const name of names) await clickControl(page, findControl(page, 'button', name));
 }
 
 export async function openApp(page: Page): Promise<void> {

@@ -2,8 +2,9 @@
 
 export const AndroidAudioContentType = { SONIFICATION: 4 };
 export const AndroidAudioUsage = { ALARM: 4 };
-export const AndroidImportance = { NONE: 2, MAX: 7 };
+export const AndroidImportance = { NONE: 2, LOW: 4, DEFAULT: 5, MAX: 7 };
 export const AndroidNotificationPriority = { MAX: 'max' };
+export const DEFAULT_ACTION_IDENTIFIER = 'expo.modules.notifications.actions.DEFAULT';
 export const PermissionStatus = { GRANTED: 'granted' };
 export const SchedulableTriggerInputTypes = { DATE: 'date' };
 
@@ -16,8 +17,10 @@ export const getExactAlarmPermissionsAsync = jest.fn();
 export const getLastNotificationResponse = jest.fn(() => null);
 export const getNotificationChannelAsync = jest.fn();
 export const getPermissionsAsync = jest.fn(async () => ({ status: 'undetermined', granted: false, canAskAgain: true }));
+export const getPresentedNotificationsAsync = jest.fn();
 export const requestExactAlarmPermissionsAsync = jest.fn();
 export const requestPermissionsAsync = jest.fn();
 export const scheduleNotificationAsync = jest.fn();
+export const setNotificationCategoryAsync = jest.fn();
 export const setNotificationChannelAsync = jest.fn();
 export const setNotificationHandler = jest.fn();

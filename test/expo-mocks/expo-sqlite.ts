@@ -1,6 +1,8 @@
 import { DatabaseSync } from 'node:sqlite';
 
-import type { SqlValue } from '@infrastructure/sqlite/sql-connection';
+import type { SqlValue } from '@infrastructure/sqlite/connection/sql-connection';
+
+export const defaultDatabaseDirectory = '/mock/document/SQLite';
 
 /** The part of expo-sqlite that the adapter uses, over an in-memory database. */
 export const openDatabaseAsync = jest.fn(async () => {

@@ -1,10 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { createCodedError } from './coded-error';
-
 // jest-expo runs expo-file-system's JavaScript over the library's own in-memory mock of the native module.
 
-/** A directory outside the app, which the mock's directory picker returns. */
+/** A directory outside the app. */
 export const EXTERNAL_DIRECTORY = new Directory('file:///mock/picked/directory');
 
 /** Restores all spies and empties the file system. */
@@ -17,12 +15,10 @@ export function resetFileSystem(): void {
   jest.spyOn(Directory.prototype, 'info').mockImplementation(function (this: Directory) {
     return { exists: true, files: this.list().map(({ name }) => name) };
   });
-  // Unlike iOS, the mock does not escape `name`, and its error has no code.
-  jest.spyOn(Directory.prototype, 'createFile').mockImplementation(function (this: Directory, name) {
-    const file = new File(this, name);
-    if (file.exists) throw createCodedError('ERR_FILE_ALREADY_EXISTS');
-    file.create();
-    return file;
+  // The mock puts a new file's plain name in its URI, whereas both native modules percent-encode it.
+  const createChildFile = Directory.prototype.createFile;
+  jest.spyOn(Directory.prototype, 'createFile').mockImplementation(function (this: Directory, name, mimeType) {
+    return createChildFile.call(this, encodeURIComponent(name), mimeType);
   });
 }
 

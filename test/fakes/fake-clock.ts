@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import type { Clock } from '@domain/device/clock';
 
 export interface FakeClock extends Clock {
@@ -5,6 +7,8 @@ export interface FakeClock extends Clock {
   readonly advanceTime: (durationMs: number) => void;
   /** Moves the time forward without calling timeouts, as for a suspended app. */
   readonly skipTime: (durationMs: number) => void;
+  /** Changes the phone's clock by `offsetMs`. No time passes, so each timeout keeps its remaining delay. */
+  readonly shiftWallClock: (offsetMs: number) => void;
   readonly getTimeoutCount: () => number;
 }
 
@@ -24,6 +28,8 @@ export function createFakeClock(startTime = Date.parse('2027-01-07T12:00:00.000Z
       return () => timeouts.delete(timeout);
     },
 
+    yieldToEventLoop: () => setImmediate(),
+
     advanceTime(durationMs) {
       const endTime = now + durationMs;
       for (let timeout = findNextTimeout(endTime); timeout !== undefined; timeout = findNextTimeout(endTime)) {
@@ -36,6 +42,11 @@ export function createFakeClock(startTime = Date.parse('2027-01-07T12:00:00.000Z
 
     skipTime(durationMs) {
       now += durationMs;
+    },
+
+    shiftWallClock(offsetMs) {
+      now += offsetMs;
+      for (const timeout of timeouts) timeout.dueAt += offsetMs;
     },
 
     getTimeoutCount: () => timeouts.size,

@@ -14,7 +14,7 @@ export interface FakeSharing extends Sharing {
   readonly savedFileUris: string[];
   readonly sharedTexts: string[];
   readonly printedDocuments: string[];
-  isDirectoryPickerCancelled: boolean;
+  isSaveDialogCancelled: boolean;
 }
 
 export function createFakeSharing(fileStorage: FileStorage): FakeSharing {
@@ -29,7 +29,7 @@ export function createFakeSharing(fileStorage: FileStorage): FakeSharing {
     savedFileUris: [],
     sharedTexts: [],
     printedDocuments: [],
-    isDirectoryPickerCancelled: false,
+    isSaveDialogCancelled: false,
 
     async shareZipFile(file) {
       fake.sharedFileUris.push(copyOutOfApp(file));
@@ -39,8 +39,8 @@ export function createFakeSharing(fileStorage: FileStorage): FakeSharing {
       fake.sharedTexts.push(text);
     },
 
-    async saveZipFileToDirectory(file, reportProgress) {
-      if (fake.isDirectoryPickerCancelled) return false;
+    async saveZipFile(file, reportProgress) {
+      if (fake.isSaveDialogCancelled) return false;
       await reportProgress(0);
       fake.savedFileUris.push(copyOutOfApp(file));
       return true;
@@ -56,15 +56,18 @@ export function createFakeSharing(fileStorage: FileStorage): FakeSharing {
 export interface FakeDocumentPicker extends DocumentPicker {
   /** The file that the user picks, or null to cancel. */
   pickedUri: string | null;
+  pickedName?: string;
 }
 
 export function createFakeDocumentPicker(): FakeDocumentPicker {
-  const fake: FakeDocumentPicker = { pickedUri: null, pickFile: async () => fake.pickedUri };
+  const fake: FakeDocumentPicker = {
+    pickedUri: null,
+    pickFile: async () => (fake.pickedUri === null ? null : { uri: fake.pickedUri, name: fake.pickedName }),
+  };
   return fake;
 }
 
 export interface FakeIncomingItems extends IncomingItems {
-  /** Stays set across launches, as Android's launch intent does when the app is reopened from Recents. */
   launchItem: IncomingItem | null;
   readonly deliverItem: (item: IncomingItem) => void;
 }
@@ -73,7 +76,11 @@ export function createFakeIncomingItems(): FakeIncomingItems {
   const { subscribe, emit } = createListenerSet<IncomingItem>();
   const fake: FakeIncomingItems = {
     launchItem: null,
-    getLaunchItem: async () => fake.launchItem,
+    consumeLaunchItem() {
+      const { launchItem } = fake;
+      fake.launchItem = null;
+      return launchItem;
+    },
     subscribe,
     deliverItem: emit,
   };

@@ -1,5 +1,5 @@
+import type { Appearance } from '@domain/device/appearance';
 import type { AppLifecycle, SystemServices } from '@domain/device/system-services';
-import type { Appearance } from '@domain/settings/settings';
 import type { Alarm } from '@domain/timers/timer-ports';
 
 import { createListenerSet } from './listener-set';
@@ -10,6 +10,7 @@ export interface FakeSystem extends SystemServices {
   keepScreenOnCount: number;
   appliedAppearance: Appearance | null;
   isSplashScreenVisible: boolean;
+  readonly openedUrls: string[];
 }
 
 export function createFakeSystem(): FakeSystem {
@@ -20,9 +21,14 @@ export function createFakeSystem(): FakeSystem {
     keepScreenOnCount: 0,
     appliedAppearance: null,
     isSplashScreenVisible: true,
+    openedUrls: [],
 
     async openSettings() {
       fake.openSettingsCount += 1;
+    },
+
+    async openBrowser(url) {
+      fake.openedUrls.push(url);
     },
 
     readClipboardText: async () => fake.clipboardText,

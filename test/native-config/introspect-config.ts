@@ -1,10 +1,7 @@
-import { execFileSync } from 'node:child_process';
-import * as path from 'node:path';
-
 import type { ExpoConfig } from 'expo/config';
 import type { AndroidManifest, InfoPlist } from 'expo/config-plugins';
 
-export const PROJECT_DIRECTORY = path.join(__dirname, '../..');
+import { runExpoCli } from './expo-cli';
 
 interface ModResults {
   readonly android: { readonly manifest: AndroidManifest };
@@ -13,17 +10,7 @@ interface ModResults {
 
 /** Runs the config plugins for `variant`. Gradle merges the libraries' own manifests later, so they are absent. */
 export function introspectConfig(variant: string | undefined) {
-  const output = execFileSync(
-    process.execPath,
-    [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
-    {
-      cwd: PROJECT_DIRECTORY,
-      env: { ...process.env, APP_VARIANT: variant, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-      encoding: 'utf8',
-      stdio: 'pipe',
-    },
-  );
-  const config: ExpoConfig = JSON.parse(output);
+  const config: ExpoConfig = JSON.parse(runExpoCli(['config', '--type', 'introspect', '--json'], variant));
   const { android, ios }: ModResults = config._internal!.modResults;
   const { manifest } = android.manifest;
   const application = manifest.application![0]!;

@@ -3,14 +3,23 @@ import * as path from 'node:path';
 
 import { loadSharp } from '@test/node/load-sharp';
 
-import { introspectConfig, PROJECT_DIRECTORY } from './introspect-config';
+import { PROJECT_DIRECTORY } from './expo-cli';
+import { introspectConfig } from './introspect-config';
 import easConfig from '../../eas.json';
 
-const ARCHIVE_MIME_TYPES = [
+const OPENED_MIME_TYPES = [
   'application/zip',
   'application/x-zip-compressed',
   'application/x-zip',
   'application/octet-stream',
+  'multipart/related',
+  'message/rfc822',
+  'application/x-mimearchive',
+  'text/html',
+  'text/csv',
+  'text/comma-separated-values',
+  'text/tab-separated-values',
+  'text/markdown',
 ];
 
 const production = introspectConfig(undefined);
@@ -83,8 +92,11 @@ describe('privacy', () => {
     expect(production.application.service ?? []).toEqual([]);
   });
 
-  it('has the time-sensitive entitlement, and none for push or iCloud', () => {
-    expect(production.entitlements).toEqual({ 'com.apple.developer.usernotifications.time-sensitive': true });
+  it('has entitlements for timers and the share extension, and none for push or iCloud', () => {
+    expect(production.entitlements).toEqual({
+      'com.apple.developer.usernotifications.time-sensitive': true,
+      'com.apple.security.application-groups': ['group.app.hobnote'],
+    });
   });
 
   it('declares no tracking and no collected data to Apple', () => {
@@ -100,25 +112,29 @@ describe('privacy', () => {
 });
 
 describe('incoming files', () => {
-  it('opens archives from content URIs of any path on Android', () => {
+  it('opens archives and saved pages from content URIs of any path on Android', () => {
     expect(listIntentFilters(production, 'VIEW')).toEqual([
-      ARCHIVE_MIME_TYPES.map((mimeType) => ({ 'android:scheme': 'content', 'android:mimeType': mimeType })),
+      [{ 'android:scheme': 'hobnote' }],
+      OPENED_MIME_TYPES.map((mimeType) => ({ 'android:scheme': 'content', 'android:mimeType': mimeType })),
     ]);
   });
 
-  it("appears in Android's share sheet for archives and text", () => {
+  it("appears in Android's share sheet for archives, saved pages and text", () => {
     expect(listIntentFilters(production, 'SEND')).toEqual([
-      [...ARCHIVE_MIME_TYPES, 'text/plain'].map((mimeType) => ({ 'android:mimeType': mimeType })),
+      [...OPENED_MIME_TYPES, 'text/plain'].map((mimeType) => ({ 'android:mimeType': mimeType })),
     ]);
   });
 
   const [documentType] = production.infoPlist.CFBundleDocumentTypes as { LSItemContentTypes: string[] }[];
 
-  it('opens ZIP documents on iOS', () => {
-    expect(documentType?.LSItemContentTypes).toContain('public.zip-archive');
-  });
+  it.each(['public.zip-archive', 'com.apple.webarchive', 'public.delimited-values-text'])(
+    'opens %s documents on iOS',
+    (type) => {
+      expect(documentType?.LSItemContentTypes).toContain(type);
+    },
+  );
 
-  it.each(['paprikarecipes', 'paprikarecipe', 'melarecipes', 'melarecipe', 'crumb'])(
+  it.each(['paprikarecipes', 'paprikarecipe', 'melarecipes', 'melarecipe', 'crumb', 'cook', 'mcb', 'rtk'])(
     'opens .%s documents on iOS through an imported type',
     (extension) => {
       const identifier = `app.hobnote.imported.${extension}`;

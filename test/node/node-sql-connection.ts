@@ -1,21 +1,23 @@
 import { DatabaseSync } from 'node:sqlite';
 
-import { mapDiskFullError } from '@infrastructure/expo/disk-full';
-import type { SqlConnection, SqlValue } from '@infrastructure/sqlite/sql-connection';
+import { mapSqlError } from '@infrastructure/expo/database/sql-errors';
+import type { SqlConnection, SqlValue } from '@infrastructure/sqlite/connection/sql-connection';
 
-/** Opens `databasePath` without foreign keys, the default on a phone, so that a missing PRAGMA fails a test. */
+/** Opens `databasePath` without foreign keys or the defensive flag, as a phone does, so that a missing PRAGMA fails a test. */
 export function openNodeSqlConnection(databasePath: string): SqlConnection {
-  const database = new DatabaseSync(databasePath, { enableForeignKeyConstraints: false });
+  const database = new DatabaseSync(databasePath, { enableForeignKeyConstraints: false, defensive: false });
+  // expo-sqlite is compiled with SQLITE_TEMP_STORE=2.
+  database.exec('PRAGMA temp_store = MEMORY');
 
   return {
-    runScript: (sql) => mapDiskFullError(async () => database.exec(sql)),
+    runScript: (sql) => mapSqlError(async () => database.exec(sql)),
 
     async runStatement(sql, parameters) {
-      await mapDiskFullError(async () => database.prepare(sql).run(...parameters));
+      await mapSqlError(async () => database.prepare(sql).run(...parameters));
     },
 
     queryRows: <Row>(sql: string, parameters: readonly SqlValue[] = []) =>
-      mapDiskFullError(async () => Array.from(database.prepare(sql).all(...parameters)) as Row[]),
+      mapSqlError(async () => Array.from(database.prepare(sql).all(...parameters)) as Row[]),
 
     async close() {
       if (database.isOpen) database.close();

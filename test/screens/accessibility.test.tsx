@@ -21,7 +21,7 @@ function listControls() {
 }
 
 function expectNamedControls() {
-  const roles = /^(button|checkbox|radio|tab|menuitem)$/;
+  const roles = /^(button|checkbox|radio|switch|tab|menuitem)$/;
   const namedControls = [
     ...screen.queryAllByRole(roles, { name: /[\p{L}\d½]/u }),
     ...screen.queryAllByLabelText(/\p{L}/u).filter(({ type }) => type === 'TextInput'),
@@ -34,8 +34,11 @@ function expectNamedControls() {
 
 it.each([
   ['Recipes', []],
-  ['Recipes', ['Sort recipes']],
+  ['Recipes', ['Recipes menu', 'Sort recipes']],
+  ['Recipes', ['Recipes menu', 'New timer']],
+  ['Recipes', ['Recipes menu', 'Show as a list', 'Recipes menu', 'Select']],
   ['Recipes', ['All tags']],
+  ['Recipes', ['Filters', 'Under 1 hour']],
   ['Recipes', ['Add recipe']],
   ['Recipes', ['Add recipe', 'Paste a recipe']],
   ['Recipes', ['Add recipe', 'Add cover photos']],
@@ -45,6 +48,7 @@ it.each([
   ['Recipes', ['Dal', 'Cover photo 1 of 2']],
   ['Recipes', ['Dal', 'Cook']],
   ['Recipes', ['Dal', 'Cook', 'All ingredients']],
+  ['Recipes', ['Dal', 'Cook', 'Dishes and serving time', 'Set a serving time', 'As soon as possible']],
   ['Recipes', ['Dal', 'Recipe menu']],
   ['Recipes', ['Dal', 'Recipe menu', 'Edit']],
   ['Recipes', ['Dal', 'Recipe menu', 'Edit', 'Ingredient 1 menu']],
@@ -52,7 +56,10 @@ it.each([
   ['Recipes', ['Dal', 'Recipe menu', 'Delete']],
   ['Favourites', []],
   ['Shopping', []],
-  ['Shopping', ['Edit milk']],
+  ['Shopping', ['Options for milk']],
+  ['Shopping', ['Options for milk', 'Edit item']],
+  ['Shopping', ['List options', 'Reorder aisles']],
+  ['Shopping', ['List options', 'Always have']],
   ['Settings', []],
   ['Settings', ['Tags']],
   ['Settings', ['Tags', 'Rename weeknight']],
@@ -67,6 +74,17 @@ it.each([
   await pressButtons(...buttonNames);
 
   expectNamedControls();
+});
+
+it('gives every control of the meal plan and its sheets a role and a name', async () => {
+  await launchWithRecipes(RECIPE);
+  await openTab('Shopping');
+  await openTab('Meal plan');
+
+  for (const buttonName of [/^Add a meal on Sunday/, /^Dal, A favourite/, 'Change Dal', 'Move to another day']) {
+    await pressButtons(buttonName);
+    expectNamedControls();
+  }
 });
 
 it('limits the font scale in the timer banner and not in the content', async () => {

@@ -23,7 +23,7 @@ describe('launch', () => {
     const device = await createSeededDevice([{ title: 'Dal' }]);
     failSql(device.hooks, /PRAGMA/);
     await launchApp(device);
-    expect(screen.getByText("Couldn't open your notebook.")).toBeOnTheScreen();
+    expect(screen.getByText('Couldn’t open your notebook.')).toBeOnTheScreen();
 
     resetHooks(device.hooks);
     await pressButtons('Retry');
@@ -68,8 +68,8 @@ describe('failures', () => {
 
     await pressButtons('Add Dal to favourites');
 
-    expect(screen.getByText(/That didn't work/)).toBeOnTheScreen();
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(expect.stringMatching(/didn't work/));
+    expect(screen.getByText(/That didn’t work/)).toBeOnTheScreen();
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(expect.stringMatching(/didn’t work/));
   });
 });
 
@@ -108,7 +108,7 @@ describe('a sheet', () => {
 });
 
 describe.each([
-  { tabName: 'Shopping', buttonNames: ['Edit milk'], label: 'Item' },
+  { tabName: 'Shopping', buttonNames: ['Options for milk', 'Edit item'], label: 'Item' },
   { tabName: 'Settings', buttonNames: ['Tags', 'Rename weeknight'], label: 'Tag name' },
   { tabName: 'Recipes', buttonNames: ['Add recipe', 'Paste a recipe'], label: 'Text to add' },
 ])('the sheet with the field $label', ({ tabName, buttonNames, label }) => {

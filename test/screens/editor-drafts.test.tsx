@@ -20,10 +20,10 @@ const listPhotoFiles = (device: TestDevice) => device.fileStorage.listFileNames(
 const moveToBackground = (device: TestDevice) => runAndFlush(() => device.appLifecycle.setInForeground(false));
 
 /** Opens the camera, and returns a function that closes it with the images that were taken. */
-async function openCamera(device: TestDevice, buttonName: string) {
+async function openCamera(device: TestDevice, ...buttonNames: string[]) {
   const { promise, resolve } = Promise.withResolvers<string[]>();
   device.photoPicker.pickedUris = promise;
-  await pressButtons(buttonName, 'Take a photo');
+  await pressButtons(...buttonNames, 'Take a photo');
   return resolve;
 }
 
@@ -31,7 +31,7 @@ describe('Cancel', () => {
   it('leaves at once when only empty rows were added', async () => {
     await openNewRecipeEditor();
 
-    await pressButtons('Add ingredient', 'Cancel');
+    await pressButtons('Add step', 'Cancel');
 
     expect(screen.getByText('No recipes yet')).toBeOnTheScreen();
   });
@@ -47,8 +47,8 @@ describe('Cancel', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Dal');
   });
 
-  it('on Discard, deletes the added photo and the draft, and keeps the removed photo', async () => {
-    const { device, readStoredRecipe, relaunchApp } = await openRecipeEditor({ photoCount: 1 });
+  it('deletes the added photo and keeps the removed one on Discard', async () => {
+    const { device, readStoredRecipe } = await openRecipeEditor({ photoCount: 1 });
     const recipe = await readStoredRecipe();
     await pressButtons('Cover photo 1 of 1', 'Remove photo');
     await pickLibraryPhoto(device);
@@ -58,7 +58,15 @@ describe('Cancel', () => {
 
     expect(await readStoredRecipe()).toEqual(recipe);
     expect(await listPhotoFiles(device)).toEqual(listFileNames(recipe.coverPhotos));
+  });
+
+  it('deletes the draft on Discard', async () => {
+    const { device, relaunchApp } = await openRecipeEditor();
+    await pickLibraryPhoto(device);
+
+    await pressButtons('Cancel', 'Discard');
     await relaunchApp();
+
     expect(screen.queryByText('Unsaved recipe')).toBeNull();
   });
 
@@ -113,6 +121,22 @@ describe('Save', () => {
     expect(listShownPhotoPaths()).toHaveLength(1);
   });
 
+  it('leaves no new tag after a failure', async () => {
+    const { device, relaunchApp } = await openRecipeEditor();
+    await pressButtons('Choose tags');
+    await typeText('Search or add a tag', 'picnic');
+    await pressButtons('Done');
+    failSql(device.hooks, /INTO recipeTags/, new DiskFullError('Injected full disk'));
+
+    await pressButtons('Save');
+
+    expect(screen.getByText(/^Your phone is out of space/)).toBeOnTheScreen();
+    resetHooks(device.hooks);
+    await relaunchApp();
+    expect(screen.getByRole('button', { name: 'pasta' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'picnic' })).toBeNull();
+  });
+
   it('makes one recipe from a double tap', async () => {
     await openNewRecipeEditor();
     await typeText('Title', 'Dal');
@@ -147,12 +171,13 @@ describe('after the process is killed', () => {
     await pickLibraryPhoto(device);
     await typeText('Title', 'Dal');
     await typeText('Ingredient 1 quantity', '1/');
+    await typeText('Add to ingredient section 1', '2 oni');
     await moveToBackground(device);
 
     await relaunchApp();
     await pressButtons('Continue');
 
-    expect(listFieldValues(/^Title$| quantity$/)).toEqual(['Dal', '1/']);
+    expect(listFieldValues(/^Title$| quantity$|^Add to/)).toEqual(['Dal', '1/', '2 oni']);
     expect(listShownPhotoPaths()).toHaveLength(1);
   });
 
@@ -183,7 +208,7 @@ describe('after the process is killed', () => {
   it('adds the pending camera photo to the step that it was taken for', async () => {
     const { device, relaunchApp } = await openNewRecipeEditor();
     await typeText('Step 1', 'Knead.');
-    await openCamera(device, 'Add photo to step 1');
+    await openCamera(device, 'Step 1 menu', 'Add photos');
     device.photoPicker.pendingUris = [await createImageFile()];
 
     await relaunchApp();

@@ -14,10 +14,11 @@ import {
 
 const TIMER_MESSAGE = 'Use whole minutes and seconds, from 5 seconds to 24 hours.';
 
+const LINE_LABEL = 'Add to ingredient section 1';
+
 const listErrorMessages = () => screen.queryAllByRole('alert').flatMap((alert) => alert.children);
 
-const fireFieldEvent = (label: string, eventName: 'focus' | 'blur') =>
-  runAndFlush(() => fireEvent(screen.getByLabelText(label), eventName));
+const focusField = (label: string) => runAndFlush(() => fireEvent(screen.getByLabelText(label), 'focus'));
 
 describe('validation', () => {
   it.each([
@@ -25,6 +26,7 @@ describe('validation', () => {
     ['Title', 'Use up to 120 characters.', 'a'.repeat(121)],
     ['Prep (min)', 'Use a whole number from 0 to 1440.', '1441'],
     ['Cook (min)', 'Use a whole number from 0 to 1440.', '1.5'],
+    ['Wait (min)', 'Use a whole number from 0 to 527040.', 'overnight'],
     ['Servings', 'Use a whole number from 1 to 99.', '0'],
     ['Servings', 'Use a whole number from 1 to 99.', '100'],
     ['Ingredient 1 quantity', 'Write the quantity like 2, 1.5, 3/4, 1½ or 2-3.', 'lots'],
@@ -56,6 +58,17 @@ describe('validation', () => {
     await typeText('Title', 'Dal');
 
     expect(listErrorMessages()).toEqual(['Use a whole number from 1 to 99.']);
+  });
+
+  it('clears the error of a row that is emptied', async () => {
+    await openRecipeEditor();
+    await typeText('Ingredient 1 quantity', '2');
+    await pressButtons('Save');
+    expect(listErrorMessages()).toEqual(['Type a name.']);
+
+    await typeText('Ingredient 1 quantity', '');
+
+    expect(listErrorMessages()).toEqual([]);
   });
 
   it('saves the values at the limits', async () => {
@@ -91,12 +104,12 @@ describe('quantities', () => {
 
   it('reports "1,250" kg as ambiguous once the focus has left the amount', async () => {
     await openNewRecipeEditor();
-    await fireFieldEvent('Ingredient 1 unit', 'focus');
+    await focusField('Ingredient 1 unit');
     await typeText('Ingredient 1 quantity', '1,250');
     await typeText('Ingredient 1 unit', 'kg');
     expect(listErrorMessages()).toEqual([]);
 
-    await fireFieldEvent('Ingredient 1 name', 'focus');
+    await focusField('Ingredient 1 name');
 
     expect(listErrorMessages()).toEqual(['That could mean two amounts. Write it like 1.25 or 1250.']);
   });
@@ -124,46 +137,63 @@ describe('quantities', () => {
 });
 
 describe('Return', () => {
-  it('moves through the fields, and adds a row after the last filled one', async () => {
+  it("moves through the fields to the section's line field, and from there to the steps", async () => {
     await openNewRecipeEditor();
-    await typeText('Ingredient 1 name', 'salt');
     const listFocusedLabels = spyOnInputs('focus');
-    const recipeLabels = ['Title', 'Description', 'Prep (min)', 'Cook (min)', 'Servings'];
-    const labels = [...recipeLabels, 'Ingredient 1 quantity', 'Ingredient 1 unit', 'Ingredient 1 name'];
+    const rowLabels = ['Ingredient 1 quantity', 'Ingredient 1 unit', 'Ingredient 1 name'];
+    const labels = ['Prep (min)', 'Cook (min)', 'Wait (min)', 'Servings', ...rowLabels, LINE_LABEL];
 
     for (const label of labels) await pressReturn(label);
 
-    expect(listFocusedLabels()).toEqual([...labels.slice(1), 'Ingredient 2 quantity']);
+    expect(listFocusedLabels()).toEqual([...labels.slice(1), 'Step 1']);
   });
 
-  it('moves from an empty ingredient row to the steps', async () => {
+  it.each(['Ingredient 1 quantity', 'Ingredient 1 name', LINE_LABEL])(
+    'gives three ingredients for three lines that start in "%s"',
+    async (firstLabel) => {
+      const { readStoredRecipe } = await openRecipeEditor();
+      const listFocusedLabels = spyOnInputs('focus');
+      const getFocusedLabel = () => listFocusedLabels().at(-1) ?? firstLabel;
+      for (const line of ['200 g flour', '2 tbsp oil']) {
+        await typeText(getFocusedLabel(), line);
+        await pressReturn(getFocusedLabel());
+      }
+      await typeText(getFocusedLabel(), '3 eggs');
+
+      await pressButtons('Save');
+
+      expect(listIngredients(await readStoredRecipe())).toMatchObject([
+        { quantity: 200, unit: 'g', name: 'flour' },
+        { quantity: 2, unit: 'tbsp', name: 'oil' },
+        { quantity: 3, unit: null, name: 'eggs' },
+      ]);
+    },
+  );
+
+  it('breaks the line in the description and in a step', async () => {
     await openNewRecipeEditor();
-    const listFocusedLabels = spyOnInputs('focus');
 
-    await pressReturn('Ingredient 1 name');
-
-    expect(listFocusedLabels()).toEqual(['Step 1']);
-  });
-
-  it('adds a step after a filled one', async () => {
-    await openNewRecipeEditor();
-    const listFocusedLabels = spyOnInputs('focus');
-
-    await typeText('Step 1', 'Chop.');
-    await pressReturn('Step 1');
-
-    expect(listFocusedLabels()).toEqual(['Step 2']);
+    for (const label of ['Description', 'Step 1'])
+      expect(screen.getByLabelText(label)).toHaveProp('submitBehavior', 'newline');
   });
 });
 
 describe('ingredient rows', () => {
-  it('suggests units, and moves to the name when one is chosen', async () => {
+  it('narrows the suggested units to the typed text', async () => {
+    await openNewRecipeEditor();
+    await focusField('Ingredient 1 unit');
+    expect(screen.getByRole('button', { name: 'g' })).toBeOnTheScreen();
+
+    await typeText('Ingredient 1 unit', 'table');
+
+    expect(screen.queryByRole('button', { name: 'g' })).toBeNull();
+  });
+
+  it('fills in a chosen unit and moves to the name', async () => {
     await openNewRecipeEditor();
     const listFocusedLabels = spyOnInputs('focus');
-    await fireFieldEvent('Ingredient 1 unit', 'focus');
-    expect(screen.getByRole('button', { name: 'g' })).toBeOnTheScreen();
+    await focusField('Ingredient 1 unit');
     await typeText('Ingredient 1 unit', 'table');
-    expect(screen.queryByRole('button', { name: 'g' })).toBeNull();
 
     await pressButtons('tbsp');
 
@@ -175,7 +205,7 @@ describe('ingredient rows', () => {
     await openNewRecipeEditor();
     await typeText('Ingredient 1 name', '1 1/2 cups walnuts, chopped');
 
-    await fireFieldEvent('Ingredient 1 name', 'blur');
+    await focusField('Step 1');
 
     expect(listFieldValues(/^Ingredient 1 /)).toEqual(['1½', 'cups', 'walnuts', 'chopped']);
   });
@@ -189,15 +219,15 @@ describe('ingredient rows', () => {
     expect(listIngredients(await readStoredRecipe())).toMatchObject([{ quantity: 250, unit: 'g', name: 'butter' }]);
   });
 
-  it('adds a row after a list that is pasted into a name and submitted', async () => {
+  it('moves to the line field after a list that is pasted into a name and submitted', async () => {
     await openNewRecipeEditor();
     const listFocusedLabels = spyOnInputs('focus');
     await typeText('Ingredient 1 name', '- 2 leeks\n- 1 l stock');
 
     await pressReturn('Ingredient 1 name');
 
-    expect(listFieldValues(/^Ingredient \d name$/)).toEqual(['leeks', 'stock', '']);
-    expect(listFocusedLabels()).toEqual(['Ingredient 3 quantity']);
+    expect(listFieldValues(/^Ingredient \d name$/)).toEqual(['leeks', 'stock']);
+    expect(listFocusedLabels()).toEqual([LINE_LABEL]);
   });
 
   it('renders no other row or field for a keystroke among 60 rows', async () => {
@@ -233,8 +263,8 @@ describe('tags', () => {
   });
 
   it.each([
-    ['PASTA', ['pasta, 0 recipes']],
-    ['picnic', ['picnic, 0 recipes']],
+    ['PASTA', ['pasta']],
+    ['picnic', ['picnic']],
     ['pas', []],
   ])('after "%s" and Return, selects %j', async (text, expectedLabels) => {
     await openNewRecipeEditor();

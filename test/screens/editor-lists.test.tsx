@@ -21,7 +21,7 @@ const listNames = () => listFieldValues(/^Ingredient .* name$/);
 describe('sections and rows', () => {
   it('drops empty rows and empty sections on Save', async () => {
     const { readStoredRecipe } = await openRecipeEditor();
-    await pressButtons('Add ingredient', 'Add section of ingredients', 'Add timer to step 1');
+    await pressButtons('Add section of ingredients', 'Step 1 menu', 'Add a timer');
     await typeText('Ingredient 1 name', '  ');
     await typeText('Ingredient 2 name', 'salt');
 
@@ -34,7 +34,7 @@ describe('sections and rows', () => {
   it('reorders sections', async () => {
     const { readStoredRecipe } = await openRecipeEditor({ ingredientSections });
 
-    await pressButtons('Move ingredient section 2 up', 'Save');
+    await pressButtons('Ingredient section 2 menu', 'Move up', 'Save');
 
     expect((await readStoredRecipe()).ingredientSections).toEqual([sauceSection, doughSection]);
   });
@@ -53,7 +53,8 @@ describe('sections and rows', () => {
   it('moves a step with its timer and its photo', async () => {
     const steps = [{ text: 'Bake.', timerSeconds: 600 }, { text: 'Knead.' }];
     const { device, readStoredRecipe } = await openRecipeEditor({ steps });
-    await pickLibraryPhoto(device, 'Add photo to step 1');
+    await pressButtons('Step 1 menu');
+    await pickLibraryPhoto(device, 'Add photos');
 
     await pressButtons('Step 1 menu', 'Move down', 'Save');
 
@@ -76,7 +77,7 @@ describe('sections and rows', () => {
   it('restores a deleted section with Undo, which the keyboard does not cover', async () => {
     await openRecipeEditor({ ingredientSections });
     const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
-    await pressButtons('Delete ingredient section 1');
+    await pressButtons('Ingredient section 1 menu', 'Delete', 'Delete section');
     expect(listNames()).toEqual(['Sauce', 'passata']);
     expect(dismissKeyboard).toHaveBeenCalled();
 
@@ -119,6 +120,17 @@ describe('photos', () => {
     expect(listFileNames((await readStoredRecipe()).coverPhotos)).toEqual([third, second, first]);
   });
 
+  it('keeps a photo open above the fields until it is closed', async () => {
+    await openRecipeEditor({ photoCount: 2 });
+    await pressButtons('Cover photo 2 of 2', 'Keep open while I type');
+    await typeText('Title', 'Broth');
+    expect(screen.getByRole('img', { name: 'Photo 2 of 2' })).toBeOnTheScreen();
+
+    await pressButtons('Close photo');
+
+    expect(screen.queryByRole('img')).toBeNull();
+  });
+
   it('restores a removed photo with Undo', async () => {
     await openRecipeEditor({ photoCount: 2 });
     const photoPaths = listShownPhotoPaths();
@@ -150,17 +162,18 @@ describe('photos', () => {
     await pressButtons('Add cover photos', 'Choose from library');
 
     await screen.findByRole('button', { name: 'Save', disabled: false });
-    expect(screen.getByText(/^Couldn't read that photo/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Couldn’t read that photo/)).toBeOnTheScreen();
     expect(listShownPhotoPaths()).toHaveLength(1);
   });
 
   it('disables Save until the last of two overlapping picks has finished', async () => {
     const { device } = await openNewRecipeEditor();
-    device.photoPicker.pickedUris = new Promise(() => {});
+    device.imageConverter.convertToJpeg = () => new Promise(() => {});
+    device.photoPicker.pickedUris = [await createImageFile()];
     await pressButtons('Add cover photos', 'Choose from library');
 
     device.photoPicker.pickedUris = [];
-    await pressButtons('Add photo to step 1', 'Take a photo');
+    await pressButtons('Step 1 menu', 'Add photos', 'Take a photo');
 
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });

@@ -3,6 +3,8 @@ import { fileURLToPath } from 'node:url';
 
 import { screen } from '@testing-library/react-native';
 
+import { TRANSFER_LIMITS } from '@domain/backup/transfer-limits';
+import type { StorageDirectory } from '@domain/device/file-storage';
 import { DiskFullError } from '@domain/errors/errors';
 import {
   buildHobnoteZip,
@@ -59,7 +61,7 @@ async function launchInSettings() {
 
 describe('a backup', () => {
   it.each([
-    ['saved', 'Save to a folder'],
+    ['saved', 'Save backup as…'],
     ['prepared', 'Back up to ZIP'],
   ])('is called "%s" after "%s"', async (outcome, buttonName) => {
     await launchInSettings();
@@ -70,23 +72,23 @@ describe('a backup', () => {
     expect(screen.getByText(new RegExp(`^Last backup ${outcome} on [78] Jan 2027`))).toBeOnTheScreen();
   });
 
-  it('is not recorded when the directory picker is cancelled', async () => {
+  it('is not recorded when the save dialog is cancelled', async () => {
     const { device } = await launchInSettings();
-    device.sharing.isDirectoryPickerCancelled = true;
+    device.sharing.isSaveDialogCancelled = true;
 
-    await pressButtons('Save to a folder');
+    await pressButtons('Save backup as…');
 
     expect(screen.getByText(/^No backup yet/)).toBeOnTheScreen();
   });
 
-  it('shows its progress during the copy to the directory', async () => {
+  it('shows its progress during the copy to the chosen location', async () => {
     const { device } = await launchInSettings();
-    jest.spyOn(device.sharing, 'saveZipFileToDirectory').mockImplementation(async (_file, reportProgress) => {
+    jest.spyOn(device.sharing, 'saveZipFile').mockImplementation(async (_file, reportProgress) => {
       await reportProgress(0.5);
       return new Promise(() => {});
     });
 
-    await pressButtons('Save to a folder');
+    await pressButtons('Save backup as…');
 
     expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 75 });
   });
@@ -96,7 +98,7 @@ describe('a backup', () => {
     fs.rmSync(listShownPhotoPaths()[0]);
     await openTab('Settings');
 
-    await pressButtons('Save to a folder');
+    await pressButtons('Save backup as…');
 
     expect(screen.getByText(/They belonged to:\s+Dal$/)).toBeOnTheScreen();
   });
@@ -116,7 +118,7 @@ describe('a backup', () => {
     const { device } = await launchInSettings();
     device.hooks.beforeFileWrite = () => Promise.reject(new DiskFullError());
 
-    await pressButtons('Save to a folder');
+    await pressButtons('Save backup as…');
 
     expect(screen.getByText(/^Your phone is out of space/)).toBeOnTheScreen();
     expect(screen.getByText(/^No backup yet/)).toBeOnTheScreen();
@@ -132,13 +134,16 @@ describe('a restore', () => {
   });
 
   it.each([
-    ['Skip them', ['Dal', 'Flan']],
-    ['Add copies', ['Dal', 'Dal (imported)', 'Flan']],
-  ])('merges identical recipes after "%s" as %j', async (answer, expectedTitles) => {
+    [['Merge'], ['Dal', 'Flan']],
+    [
+      ['Add all as copies', 'Add copies'],
+      ['Dal', 'Dal (imported)', 'Flan'],
+    ],
+  ])('merges identical recipes after %j as %j', async (buttonNames, expectedTitles) => {
     const { device } = await launchWithRecipes({ title: 'Dal' });
     await deliverFile(device, await buildArchive('full', 'Dal', 'Flan'));
 
-    await pressButtons('Merge', answer, 'Done');
+    await pressButtons(...buttonNames, 'Done');
 
     expect(listCardTitles()).toEqual(expectedTitles);
   });
@@ -211,10 +216,69 @@ describe('a restore', () => {
     expect(device.alarm.isRinging).toBe(false);
   });
 
+  it('shows a file that is opened over a result at once', async () => {
+    const { device } = await launchApp();
+    await deliverFile(device, await buildArchive('full', 'Dal'));
+    await pressButtons('Merge');
+
+    await deliverFile(device, await buildArchive('full', 'Stew'));
+
+    expect(screen.getByRole('checkbox', { name: 'Stew' })).toBeOnTheScreen();
+  });
+
+  it('shows a file above the screen that covers a result, and then returns to that screen', async () => {
+    const { device } = await launchApp();
+    await deliverFile(device, await buildArchive('full', 'Dal'));
+    await pressButtons('Merge');
+    await runAndFlush(() => device.incomingItems.deliverItem({ kind: 'text', text: 'Toast\n2 slices bread' }));
+
+    await deliverFile(device, await buildArchive('full', 'Stew'));
+    await pressButtons('Merge', 'Done');
+
+    expect(screen.getByText('2 slices bread')).toBeOnTheScreen();
+  });
+
+  it('says that the notebook would be too big to back up', async () => {
+    const tags = Array.from({ length: TRANSFER_LIMITS.tagCount }, (_, index) => String(index));
+    await deliverFile((await launchApp()).device, await buildHobnoteZip({ recipes: [buildRecipeRecord({ tags })] }));
+
+    await pressButtons('Merge');
+
+    expect(screen.getByText('Your notebook would be too big to back up.')).toBeOnTheScreen();
+  });
+
   it('refuses a newer version', async () => {
-    await deliverFile((await launchApp()).device, await buildHobnoteZip({ formatVersion: 2 }));
+    await deliverFile((await launchApp()).device, await buildHobnoteZip({ formatVersion: 3 }));
 
     expect(screen.getByText('This file was made by a newer version.')).toBeOnTheScreen();
+  });
+});
+
+describe('the launch after a power loss', () => {
+  async function relaunchWithEmptyFiles(...directories: StorageDirectory[]) {
+    const app = await launchApp();
+    const { fileStorage } = app.device;
+    const recipes = [buildRecipeRecord({ coverPhotos: [buildPhotoRecord('a.jpg')] })];
+    await deliverFile(app.device, await buildHobnoteZip({ kind: 'recipe', recipes }, { 'photos/a.jpg': 'bytes' }));
+    for (const directory of directories) {
+      const [fileName = ''] = await fileStorage.listFileNames(directory);
+      await fileStorage.writeFile({ directory, fileName }, new Uint8Array(0));
+    }
+    await app.relaunchApp();
+  }
+
+  it('decodes a repaired photo again', async () => {
+    await relaunchWithEmptyFiles('photos');
+
+    expect(screen.getByTestId('photo-image')).toHaveProp('cachePolicy', 'none');
+    expect(listShownPhotoPaths().map((filePath) => fs.readFileSync(filePath, 'utf8'))).toEqual(['bytes']);
+  });
+
+  it('offers a restore for photos that it could not repair', async () => {
+    await relaunchWithEmptyFiles('photos', 'imports');
+
+    expect(await screen.findByText('Some photos were damaged')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Restore from a backup' })).toBeOnTheScreen();
   });
 });
 
@@ -226,7 +290,7 @@ describe('damaged photos', () => {
 
     await pressButtons('Merge');
 
-    expect(screen.getByText("1 photo couldn't be read")).toBeOnTheScreen();
+    expect(screen.getByText('1 photo couldn’t be read')).toBeOnTheScreen();
     await pressButtons('Done');
     expect(listCardTitles()).toEqual(['Dal']);
   });
@@ -305,7 +369,7 @@ it("imports the selected titles of another app's file, and says what was skipped
   await pressControl('checkbox', 'Flan');
   await pressButtons('Import 2 recipes');
 
-  expect(screen.getByText('Broken').parent).toHaveTextContent(/Couldn't be read/);
+  expect(screen.getByText('Broken').parent).toHaveTextContent(/Couldn’t be read/);
   await pressButtons('Done');
   expect(listCardTitles()).toEqual(['Dal', 'Stew']);
 });

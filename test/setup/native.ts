@@ -13,3 +13,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// React Native's preset makes this a mock function, which would record React's calls for every rendered component.
+performance.now = () => Date.now();

@@ -8,7 +8,7 @@ import { generateId } from '@test/builders/recipe-builders';
 
 import { registerCleanup } from './cleanups';
 import { launchApp, launchWithRecipes, type SeedRecipe } from './render-app';
-import { pressButtons } from './screen-actions';
+import { pressButtons, typeText } from './screen-actions';
 
 export async function openNewRecipeEditor() {
   const app = await launchApp();
@@ -21,8 +21,14 @@ export async function openRecipeEditor(fields: SeedRecipe = {}) {
   const id = generateId();
   const app = await launchWithRecipes({ ...fields, id, title: 'Soup' });
   await pressButtons('Soup', 'Recipe menu', 'Edit');
-  const { findRecipe } = createRecipeRepository(await openDatabase(await app.device.openSqlConnection()));
+  const { findRecipe } = createRecipeRepository(await openDatabase(app.device));
   return { ...app, readStoredRecipe: async () => (await findRecipe(id)) as Recipe };
+}
+
+export async function pasteRecipe(text: string): Promise<void> {
+  await pressButtons('Paste a recipe');
+  await typeText('Text to add', text);
+  await pressButtons('Fill in the form');
 }
 
 export function listFieldValues(labelPattern: RegExp): string[] {

@@ -1,15 +1,14 @@
-import { render, waitFor } from '@testing-library/react-native';
+import { act, render, waitFor } from '@testing-library/react-native';
 import once from 'lodash/once';
 
 import { createApp } from '@bootstrap/create-app';
-import { parseIngredientLine } from '@domain/ingredients/parse-ingredient-line';
+import { parseIngredientLine } from '@domain/parsing/ingredient-line/parse-ingredient-line';
 import type { Photo } from '@domain/photos/photo';
 import { createImageFile } from '@test/builders/image-builders';
 import type { RecipeFields } from '@test/builders/recipe-builders';
 
 import { registerCleanup } from './cleanups';
-import { waitForTabTransition } from './screen-actions';
-import { createTestCoreServices } from './test-core-services';
+import { createTestCoreServices, flushPromises } from './test-core-services';
 import { createTestDevice, type TestDevice } from './test-device';
 import { createTestProcess } from './test-process';
 
@@ -23,7 +22,7 @@ export async function createSeededDevice(recipes: readonly SeedRecipe[]): Promis
     const coverPhotos: Photo[] = [];
     while (coverPhotos.length < photoCount) coverPhotos.push(await photoStorage.addImage(await createImageFile()));
     const tagIds = (await tagStore.getState().findOrCreateTags(tags)).map((tag) => tag.id);
-    await addRecipe({ ingredients: lines?.map(parseIngredientLine), tagIds, coverPhotos, ...fields });
+    await addRecipe({ ingredients: lines?.map((line) => parseIngredientLine(line)), tagIds, coverPhotos, ...fields });
   }
   terminateProcess();
   return device;
@@ -35,8 +34,8 @@ export async function launchApp(device = createTestDevice()) {
   const App = createApp(services);
   device.system.isSplashScreenVisible = true;
   const { unmount } = await render(<App />);
+  await act(flushPromises);
   await waitFor(() => expect(device.system.isSplashScreenVisible).toBe(false));
-  await waitForTabTransition();
 
   /** Ends the process first, so that nothing is saved on the way out. */
   const killApp = once(async () => {

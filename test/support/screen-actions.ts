@@ -1,5 +1,4 @@
 import * as fs from 'node:fs';
-import { setTimeout } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -10,9 +9,6 @@ import { createImageFile } from '@test/builders/image-builders';
 
 import { flushPromises } from './test-core-services';
 import type { TestDevice } from './test-device';
-
-/** React Navigation sets state 32 ms after it shows a tab. */
-const TAB_TRANSITION_MS = 60;
 
 /** Runs `action`, and then the renders and the storage work that follow from it. */
 export async function runAndFlush(action: () => unknown): Promise<void> {
@@ -33,13 +29,8 @@ export async function pressButtons(...names: (string | RegExp)[]): Promise<void>
   for (const name of names) await pressControl('button', name);
 }
 
-export function waitForTabTransition(): Promise<void> {
-  return runAndFlush(() => setTimeout(TAB_TRANSITION_MS));
-}
-
-export async function openTab(name: string): Promise<void> {
-  await pressControl('tab', name);
-  await waitForTabTransition();
+export function openTab(name: string): Promise<void> {
+  return pressControl('tab', name);
 }
 
 export async function typeText(label: string, text: string): Promise<void> {

@@ -1,5 +1,5 @@
 import type { FileStorage, StoredFile } from '@domain/device/file-storage';
-import type { SqlConnection } from '@infrastructure/sqlite/sql-connection';
+import type { SqlConnection } from '@infrastructure/sqlite/connection/sql-connection';
 
 /** A test assigns these hooks to observe, delay or fail storage calls. */
 export interface StorageHooks {

@@ -17,7 +17,7 @@ export function flushPromises(): Promise<void> {
 /** Launches the core services on `device`. To relaunch, call `terminateProcess` and pass the same device again. */
 export async function createTestCoreServices(device: TestDevice = createTestDevice()) {
   const { services, terminateProcess } = createTestProcess(device);
-  const coreServices = await createCoreServices(services, await openDatabase(await services.openSqlConnection()));
+  const coreServices = await createCoreServices(services, await openDatabase(services));
 
   /** Stores a recipe with exactly `fields`, including those that the editor does not set. */
   async function addRecipe(fields?: RecipeFields): Promise<Recipe> {

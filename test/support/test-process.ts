@@ -1,10 +1,12 @@
 import type { DeviceServices } from '@bootstrap/device-services';
 
-import { interceptSqlConnection } from './storage-hooks';
-import type { TestDevice } from './test-device';
+import { interceptSqlConnection, type StorageHooks } from './storage-hooks';
 
 /** Returns one process's view of `device`. Once terminated, it receives no callback and makes no SQL or alert call. */
-export function createTestProcess(device: TestDevice): { services: DeviceServices; terminateProcess: () => void } {
+export function createTestProcess(device: DeviceServices & { hooks: StorageHooks }): {
+  services: DeviceServices;
+  terminateProcess: () => void;
+} {
   let isRunning = true;
   const disposers: (() => unknown)[] = [device.alarm.stopRinging];
 
@@ -20,8 +22,8 @@ export function createTestProcess(device: TestDevice): { services: DeviceService
   const { clock, appLifecycle, timerAlerts } = device;
   const services: DeviceServices = {
     ...device,
-    async openSqlConnection() {
-      const connection = await device.openSqlConnection();
+    async openSqlConnection(fileName) {
+      const connection = await device.openSqlConnection(fileName);
       registerDisposer(connection.close);
       return interceptSqlConnection(connection, { ...device.hooks, beforeSql: guardCall(async () => {}) });
     },
@@ -31,6 +33,7 @@ export function createTestProcess(device: TestDevice): { services: DeviceService
       ...timerAlerts,
       scheduleAlert: guardCall(timerAlerts.scheduleAlert),
       cancelAlert: guardCall(timerAlerts.cancelAlert),
+      subscribeToActions: (listener) => registerDisposer(timerAlerts.subscribeToActions(listener)),
     },
   };
 

@@ -1,8 +1,8 @@
 import { spawnSync } from 'node:child_process';
 import * as path from 'node:path';
 
+import type { ImportMode } from '@domain/backup/import-preview';
 import { DiskFullError } from '@domain/errors/errors';
-import type { ImportMode } from '@domain/transfer/import-preview';
 import { readExternalFile, writeExternalFile } from '@test/builders/archive-builders';
 import { buildMelaFile } from '@test/builders/foreign-file-builders';
 import { createImageFile } from '@test/builders/image-builders';
@@ -10,7 +10,7 @@ import { resetHooks } from '@test/support/storage-hooks';
 
 import { interruptStorageCall, recordStorageCalls } from './storage-calls';
 import {
-  createFilledApp,
+  createSeededApp,
   createTransferApp,
   dumpStorage,
   getPhase,
@@ -22,7 +22,7 @@ import {
 } from './transfer-app';
 
 async function writeBackup() {
-  return shareBackup(await createFilledApp('Leek', ['meat']));
+  return shareBackup(await createSeededApp('Leek', ['meat']));
 }
 
 async function writeMelaFile() {
@@ -37,11 +37,14 @@ async function runImport(app: TransferApp, uri: string, mode: ImportMode) {
 
 /** Returns the file writes and SQL statements of an import, up to and including its COMMIT. */
 async function listCallsUntilCommit(uri: string, mode: ImportMode) {
-  const app = await createFilledApp('Bean');
+  const app = await createSeededApp('Bean');
   const calls = recordStorageCalls(app.device.hooks);
   await runImport(app, uri, mode);
   expect(calls).toEqual(expect.arrayContaining(['write imports', 'write photos']));
-  expect(calls.filter((call) => call === 'COMMIT')).toHaveLength(1);
+  // The backup reminder dates the logged changes in a transaction of its own.
+  expect(
+    calls.slice(calls.indexOf('COMMIT')).filter((call) => /^(INSERT|UPDATE (?!changeLog)|write)/.test(call)),
+  ).toEqual([]);
   return calls.slice(0, calls.indexOf('COMMIT') + 1);
 }
 
@@ -52,7 +55,7 @@ describe.each([
 ] as const)('%s', (_name, mode, writeFile) => {
   it('leaves all storage unchanged after a failure at any file write or SQL statement', async () => {
     const uri = await writeFile();
-    const app = await createFilledApp('Bean', ['drink']);
+    const app = await createSeededApp('Bean', ['drink']);
     const expectedStorage = await dumpStorage(app);
 
     for (const callIndex of (await listCallsUntilCommit(uri, mode)).keys()) {
@@ -74,7 +77,7 @@ describe.each([
 
   it('leaves all storage unchanged after a cancellation at any call before the commit', async () => {
     const uri = await writeFile();
-    const app = await createFilledApp('Bean', ['drink']);
+    const app = await createSeededApp('Bean', ['drink']);
     const expectedStorage = await dumpStorage(app);
 
     for (const callIndex of (await listCallsUntilCommit(uri, mode)).slice(0, -1).keys()) {
@@ -95,10 +98,10 @@ it.each<[string, 'old' | 'new', (calls: string[]) => number]>([
   ['just before the commit', 'old', (calls) => calls.length - 1],
   ['just after the commit', 'new', (calls) => calls.length],
 ])('reopens after a process kill %s as the %s notebook', async (_moment, expectedVersion, findCallIndex) => {
-  const source = await createFilledApp('Leek');
+  const source = await createSeededApp('Leek', ['meat']);
   const uri = await shareBackup(source);
   const callIndex = findCallIndex(await listCallsUntilCommit(uri, 'replace'));
-  const app = await createFilledApp('Bean');
+  const app = await createSeededApp('Bean', ['drink']);
   const expectedNotebook = await readNotebook(expectedVersion === 'old' ? app : source);
   app.terminateProcess();
 
@@ -109,8 +112,8 @@ it.each<[string, 'old' | 'new', (calls: string[]) => number]>([
   expect((await app.fileStorage.listFileNames('photos')).length).toBeGreaterThan(3);
 
   const reopenedApp = await createTransferApp(app.device);
-  await reopenedApp.deleteStaleFiles();
+  await reopenedApp.reconcileFiles();
   expect(await readNotebook(reopenedApp)).toEqual(expectedNotebook);
   expect(await app.fileStorage.listFileNames('photos')).toHaveLength(3);
-  expect(await app.fileStorage.listFileNames('imports')).toEqual([]);
+  expect(await app.fileStorage.listFileNames('imports')).toHaveLength(expectedVersion === 'old' ? 0 : 1);
 });

@@ -1,8 +1,8 @@
 import mapKeys from 'lodash/mapKeys';
 
+import { listPhotoReferences } from '@domain/backup/manifest';
 import { LimitExceededError, UnreadableFileError } from '@domain/errors/errors';
-import { listPhotoReferences } from '@domain/transfer/manifest';
-import { readImportFile } from '@infrastructure/archive/read-import-file';
+import { readImportFile } from '@infrastructure/importers/read-import-file';
 import {
   buildHobnoteZip,
   buildPhotoBytes,
@@ -16,10 +16,11 @@ import {
   writeExternalFile,
   type ZipFiles,
 } from '@test/builders/archive-builders';
+import { computeSha256 } from '@test/node/node-digest';
 
 import {
   confirmAllRecipes,
-  createFilledApp,
+  createSeededApp,
   createTransferApp,
   dumpStorage,
   getPhase,
@@ -37,9 +38,9 @@ function damagePhotos(uri: string, ...seeds: string[]): string {
 
 describe('damaged photos', () => {
   it('returns to the preview with their count and commits nothing', async () => {
-    const app = await createFilledApp('Bean');
+    const app = await createSeededApp('Bean');
     const expectedStorage = await dumpStorage(app);
-    await app.openFile(damagePhotos(await shareBackup(await createFilledApp('Leek')), 'Leek cover', 'Leek pie'));
+    await app.openFile(damagePhotos(await shareBackup(await createSeededApp('Leek')), 'Leek cover', 'Leek pie'));
 
     await confirmAllRecipes(app, 'replace');
 
@@ -49,7 +50,7 @@ describe('damaged photos', () => {
   });
 
   it('imports everything else after a second confirmation', async () => {
-    const source = await createFilledApp('Leek');
+    const source = await createSeededApp('Leek');
     const [soup, pie] = (await readNotebook(source)).recipes;
     const app = await createTransferApp();
     await app.openFile(damagePhotos(await shareBackup(source), 'Leek cover'));
@@ -64,7 +65,7 @@ describe('damaged photos', () => {
 
   it('asks again if a wider choice finds more damage', async () => {
     const app = await createTransferApp();
-    await app.openFile(damagePhotos(await shareBackup(await createFilledApp('Leek')), 'Leek cover', 'Leek pie'));
+    await app.openFile(damagePhotos(await shareBackup(await createSeededApp('Leek')), 'Leek cover', 'Leek pie'));
     await app.confirmImport({ mode: 'merge', recipeIndexes: [0] });
 
     await confirmAllRecipes(app, 'replace');
@@ -73,7 +74,7 @@ describe('damaged photos', () => {
   });
 
   it('shows the preview of a shared recipe instead of importing it', async () => {
-    const sender = await createFilledApp('Leek');
+    const sender = await createSeededApp('Leek');
     const app = await createTransferApp();
 
     await app.openFile(damagePhotos(await shareRecipe(sender, sender.soup.id), 'Leek step'));
@@ -117,7 +118,7 @@ describe('a backup that was unzipped and zipped again', () => {
     ['a byte-order mark', (files) => ({ ...files, 'manifest.json': `\ufeff${files['manifest.json']}` })],
     ['unrelated files', (files) => ({ ...files, 'photos/Thumbs.db': 'x', 'site/manifest.json': '{}' })],
   ])('restores with %s', async (_variation, changeFiles) => {
-    const source = await createFilledApp('Crème');
+    const source = await createSeededApp('Crème');
     const files = changeFiles(await readZip(await shareBackup(source)));
     const app = await createTransferApp();
 
@@ -131,7 +132,7 @@ describe.each(['stored', 'deflated'])('a %s archive', (compression) => {
   const REFUSED = 'refused';
 
   async function buildArchive() {
-    const source = await createFilledApp('Leek');
+    const source = await createSeededApp('Leek');
     const uri = await shareBackup(source);
     return compression === 'stored' ? readExternalFile(uri) : buildZip(await readZip(uri), 'DEFLATE');
   }
@@ -139,13 +140,13 @@ describe.each(['stored', 'deflated'])('a %s archive', (compression) => {
   /** Returns everything that an import takes from `zip`, or `REFUSED` if the user would be told of any damage. */
   async function readContent(zip: Uint8Array): Promise<string> {
     try {
-      const file = await readImportFile(createMemoryReader(zip), async () => {});
+      const file = await readImportFile(createMemoryReader(zip), computeSha256, async () => {});
       if (file.format !== 'hobnote') throw new Error('The archive was read as a foreign file');
       const photos = [];
       for (const { fileName } of file.manifest.recipes.flatMap(listPhotoReferences)) {
         const photo = file.photosByFileName.get(fileName);
         if (photo === undefined) return REFUSED;
-        photos.push(Buffer.from(await photo.readBytes()).toString('hex'));
+        photos.push(Buffer.from((await photo.readContent()).bytes).toString('hex'));
       }
       return JSON.stringify([file.manifest, photos]);
     } catch (error) {

@@ -34,6 +34,16 @@ it('prints the recipes that the app would import', async () => {
   });
 });
 
+it('prints null for the unset fields of a row', async () => {
+  const sections = [{ kind: 'ingredient', ingredients: [{ name: 'salt' }] }];
+
+  const { stdout } = inspectFile(await buildHobnoteZip({ recipes: [buildRecipeRecord({ sections })] }));
+
+  expect(JSON.parse(stdout).recipes[0].sections[0].ingredients).toEqual([
+    { quantity: null, quantityMax: null, unit: null, name: 'salt', note: null },
+  ]);
+});
+
 it("prints the user's message and exits with 1 for a damaged photo", async () => {
   const zip = await buildBackup();
 

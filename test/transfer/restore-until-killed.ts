@@ -16,7 +16,7 @@ async function restoreUntilKilled([rootDirectory = '', databasePath = '', uri = 
   // Only the device's fakes are used, and a killed process cannot delete its temporary directory later.
   await runCleanups();
   const connection = interceptSqlConnection(openNodeSqlConnection(databasePath), device.hooks);
-  const database = await openDatabase(connection);
+  const database = await openDatabase({ ...device, openSqlConnection: async () => connection });
   // A small cache makes SQLite write uncommitted pages to disk, as it does during a large restore.
   await connection.runScript('PRAGMA cache_size = 1');
   const fileStorage = interceptFileStorage(createNodeFileStorage(rootDirectory), device.hooks);

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { CARD_COLORS, CARD_PATTERNS } from '@domain/recipes/card-style';
 import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 import { SHOPPING_LIMITS } from '@domain/shopping/shopping-limits';
-import { BUILT_IN_TAG_NAMES } from '@domain/tags/tag';
+import { BUILT_IN_TAG_KEYS } from '@domain/tags/tag';
 import { cleanLine, cleanText } from '@domain/text/clean-text';
 import { buildPhotoBytes } from '@test/builders/archive-builders';
 import { buildIngredient, buildIngredientSection, buildStep, buildStepSection } from '@test/builders/recipe-builders';
@@ -36,7 +36,7 @@ function createTextArbitrary(maxLength: number) {
 const TIMESTAMP = fc.integer({ min: 0, max: Date.UTC(2200, 0) }).map((time) => new Date(time).toISOString());
 const QUANTITY = fc.double({ ...RECIPE_LIMITS.quantity, noNaN: true });
 const TAG_NAMES = createListArbitrary(
-  fc.oneof(fc.constantFrom(...BUILT_IN_TAG_NAMES), createTextArbitrary(RECIPE_LIMITS.tagNameLength)),
+  fc.oneof(fc.constantFrom(...BUILT_IN_TAG_KEYS), createTextArbitrary(RECIPE_LIMITS.tagNameLength)),
 );
 
 const DIMENSION = fc.integer({ min: 1, max: 2048 });
@@ -69,6 +69,11 @@ const RECIPE = fc.record({
   notes: fc.option(createTextArbitrary(RECIPE_LIMITS.notesLength)),
   prepMinutes: fc.option(fc.integer(RECIPE_LIMITS.minutes)),
   cookMinutes: fc.option(fc.integer(RECIPE_LIMITS.minutes)),
+  waitingMinutes: fc.option(fc.integer(RECIPE_LIMITS.waitingMinutes)),
+  rating: fc.option(fc.integer(RECIPE_LIMITS.rating)),
+  originId: fc.noBias(fc.uuid()),
+  revisionId: fc.uuid(),
+  ancestorIds: fc.array(fc.uuid(), { maxLength: 3 }),
   servings: fc.integer(RECIPE_LIMITS.servings),
   hasServingCount: fc.boolean(),
   yieldText: fc.option(createTextArbitrary(RECIPE_LIMITS.yieldTextLength)),
@@ -78,6 +83,14 @@ const RECIPE = fc.record({
   createdAt: TIMESTAMP,
   updatedAt: TIMESTAMP,
   lastCookedAt: fc.option(TIMESTAMP),
+  cookingLog: createListArbitrary(
+    fc.record({
+      id: fc.uuid(),
+      cookedAt: TIMESTAMP,
+      note: fc.option(createTextArbitrary(RECIPE_LIMITS.cookingNoteLength)),
+      isDeleted: fc.boolean(),
+    }),
+  ),
   tagNames: TAG_NAMES,
   coverPhotos: PHOTOS,
   ingredientSections: createListArbitrary(fc.record({ title: SECTION_TITLE, rows: createListArbitrary(INGREDIENT) })),
@@ -97,7 +110,7 @@ const SHOPPING_ITEM = fc.record({
 const NOTEBOOK = fc.record({
   recipes: createListArbitrary(RECIPE),
   unusedTagNames: TAG_NAMES,
-  hiddenTagNames: fc.subarray([...BUILT_IN_TAG_NAMES]),
+  hiddenTagNames: fc.subarray([...BUILT_IN_TAG_KEYS]),
   shoppingItems: createListArbitrary(SHOPPING_ITEM),
 });
 

@@ -4,18 +4,20 @@ import { crc32 as computeCrc32 } from 'node:zlib';
 
 import omit from 'lodash/omit';
 
-import type { ImportPhase } from '@application/transfer/import-store';
+import type { ImportPhase } from '@application/import/import-store';
 import { createTransferServices } from '@bootstrap/create-transfer-services';
-import { getItemKey } from '@domain/ingredients/item-key';
+import type { ImportMode } from '@domain/backup/import-preview';
 import type { Photo } from '@domain/photos/photo';
-import type { ShoppingItem } from '@domain/shopping/shopping-item';
-import type { ImportMode } from '@domain/transfer/import-preview';
-import { createNotebookRepository } from '@infrastructure/sqlite/notebook-repository';
+import type { PlannedMeal } from '@domain/planning/planned-meal';
+import { convertVersion1Item, type Version1Item } from '@domain/shopping/entries/convert-version-1-item';
+import { createPlanRepository } from '@infrastructure/sqlite/plan-repository';
 import { createShoppingRepository } from '@infrastructure/sqlite/shopping-repository';
+import { createNotebookRepository } from '@infrastructure/sqlite/transfer/notebook-repository';
 import { buildPhotoBytes } from '@test/builders/archive-builders';
+import { buildMeal } from '@test/builders/meal-builders';
 import { generateId } from '@test/builders/recipe-builders';
 import { registerCleanup } from '@test/support/cleanups';
-import { createTestCoreServices } from '@test/support/test-core-services';
+import { createTestCoreServices, flushPromises } from '@test/support/test-core-services';
 import type { TestDevice } from '@test/support/test-device';
 
 /** Launches the core and transfer services on `device`. */
@@ -23,8 +25,9 @@ export async function createTransferApp(device?: TestDevice) {
   const core = await createTestCoreServices(device);
   const transfer = createTransferServices(core);
   const { openFile, pickFile, confirmImport, closeImport } = transfer.importStore.getState();
-  const { exportBackup, exportRecipe, cancelExport } = transfer.exportStore.getState();
-  registerCleanup(closeImport);
+  const { exportBackup, exportRecipes, cancelExport } = transfer.exportStore.getState();
+  // The SQL calls of a terminated process never settle.
+  registerCleanup(() => Promise.race([closeImport(), flushPromises()]));
   return {
     ...core,
     ...transfer,
@@ -33,7 +36,7 @@ export async function createTransferApp(device?: TestDevice) {
     confirmImport,
     closeImport,
     exportBackup,
-    exportRecipe,
+    exportRecipes,
     cancelExport,
   };
 }
@@ -58,18 +61,20 @@ export function getPhase<Status extends ImportPhase['status']>(app: TransferApp,
     : new Error(`status is "${phase.status}", expected "${expectedStatus}"`);
 }
 
-export function addPhoto(app: TransferApp, bytes: Uint8Array, size = { width: 40, height: 30 }): Promise<Photo> {
-  return app.photoStorage.addPhotoBytes(bytes, { ...size, crc32: computeCrc32(bytes) });
+export async function addPhoto(app: TransferApp, bytes: Uint8Array, size = { width: 40, height: 30 }): Promise<Photo> {
+  return app.photoStorage.addPhotoBytes(bytes, {
+    ...size,
+    crc32: computeCrc32(bytes),
+    sha256: await app.computeSha256(bytes),
+  });
 }
 
 export async function addTags(app: TransferApp, names: readonly string[]): Promise<string[]> {
   return (await app.tagStore.getState().findOrCreateTags(names)).map(({ id }) => id);
 }
 
-export function addShoppingItem(app: TransferApp, fields: Partial<ShoppingItem> & { name: string }): Promise<void> {
-  const item = {
-    id: generateId(),
-    normalizedName: getItemKey(fields.name),
+export function addShoppingItem(app: TransferApp, fields: Partial<Version1Item> & { name: string }): Promise<void> {
+  const item = convertVersion1Item({
     quantity: null,
     unit: null,
     note: null,
@@ -78,17 +83,25 @@ export function addShoppingItem(app: TransferApp, fields: Partial<ShoppingItem> 
     checkedAt: null,
     sourceRecipeIds: [],
     ...fields,
-  };
-  return createShoppingRepository(app.database).saveChanges({ savedItems: [item], deletedItemIds: [] });
+  });
+  return createShoppingRepository(app.database).saveChanges({
+    savedItems: [{ ...item, id: generateId() }],
+    deletedItemIds: [],
+  });
+}
+
+export function addMeal(app: TransferApp, fields: Partial<PlannedMeal>): Promise<void> {
+  return createPlanRepository(app.database).saveMeals([buildMeal(fields)]);
 }
 
 /** Creates a notebook of two recipes, three photos, two custom tags and a shopping item, all named after `food`. */
-export async function createFilledApp(food: string, hiddenTagNames: string[] = []) {
+export async function createSeededApp(food: string, hiddenTagNames: string[] = []) {
   const app = await createTransferApp();
   const soup = await app.addRecipe({
     title: `${food} soup`,
     isFavourite: true,
     lastCookedAt: '2027-01-05T19:00:00.000Z',
+    cookingLog: [{ id: 'entry-1', cookedAt: '2027-01-05T19:00:00.000Z', note: 'More salt.', isDeleted: false }],
     tagIds: await addTags(app, ['dinner', food]),
     coverPhotos: [await addPhoto(app, buildPhotoBytes(`${food} cover`))],
     ingredients: [{ quantity: 1 / 3, unit: 'kg', name: food }],
@@ -101,6 +114,8 @@ export async function createFilledApp(food: string, hiddenTagNames: string[] = [
   await addTags(app, [`Unused ${food}`]);
   await addShoppingItem(app, { name: food, quantity: 2, sourceRecipeIds: [pie.id, soup.id] });
   await app.settingsStore.getState().updateSettings({ hiddenTagNames });
+  // A change of the settings reloads the backup reminder.
+  await flushPromises();
   return { ...app, soup, pie };
 }
 
@@ -112,7 +127,7 @@ export async function shareBackup(app: TransferApp): Promise<string> {
 
 /** Returns the URI of the receiver's copy. */
 export async function shareRecipe(app: TransferApp, recipeId: string): Promise<string> {
-  await app.exportRecipe(recipeId);
+  await app.exportRecipes([recipeId]);
   return app.device.sharing.sharedFileUris.at(-1)!;
 }
 
@@ -131,7 +146,9 @@ export async function importFile(app: TransferApp, uri: string, mode: ImportMode
 
 /** Returns what a backup must preserve. Ids are replaced by what they refer to, and file names by the files' bytes. */
 export async function readNotebook(app: TransferApp) {
-  const { recipes, tags, shoppingItems } = await createNotebookRepository(app.database).readSnapshot(async () => {});
+  const { recipes, tags, shoppingItems, plannedMeals } = await createNotebookRepository(app.database).readSnapshot(
+    async () => {},
+  );
   const readPhoto = ({ fileName, width, height, byteCount, crc32 }: Photo) => {
     const bytes = fs.readFileSync(path.join(app.device.rootDirectory, 'photos', fileName));
     return { width, height, byteCount, crc32, content: bytes.toString('hex') };
@@ -152,10 +169,17 @@ export async function readNotebook(app: TransferApp) {
       })),
     })),
     tags: tags.map((tag) => omit(tag, 'id')),
+    plannedMeals: plannedMeals.map(({ recipeId, ...fields }) => ({
+      ...fields,
+      recipeIndex: recipes.findIndex(({ id }) => id === recipeId),
+    })),
     hiddenTagNames: app.settingsStore.getState().settings.hiddenTagNames,
     shoppingItems: shoppingItems.map((item) => ({
-      ...omit(item, 'id', 'sourceRecipeIds'),
-      sourceRecipeIndexes: item.sourceRecipeIds.map((recipeId) => recipes.findIndex(({ id }) => id === recipeId)),
+      ...omit(item, 'id'),
+      contributions: item.contributions.map(({ recipeId, ...fields }) => ({
+        ...fields,
+        recipeIndex: recipes.findIndex(({ id }) => id === recipeId),
+      })),
     })),
   };
 }

@@ -2,8 +2,9 @@ import xor from 'lodash/xor';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ErrorReporter } from '@application/errors/error-store';
-import type { NotebookEvents } from '@application/notebook/notebook-events';
+import { type NotebookEvents, RECIPE_CONTENT_EVENTS } from '@application/notebook/notebook-events';
 import { reuseUnchangedItems } from '@application/notebook/reuse-unchanged-items';
+import type { UndoAction } from '@application/notebook/undo-action';
 import type { RecipeService } from '@application/recipes/recipe-service';
 import {
   type CookingProgress,
@@ -19,6 +20,12 @@ import type { Recipe } from '@domain/recipes/recipe';
 
 type RecipeReference = Pick<Recipe, 'id' | 'title'>;
 
+export interface FinishResult {
+  /** Sets the recipe's rating, and the note of the new cooking entry. A second call replaces both. */
+  readonly saveReview: (rating: number | null, noteText: string) => Promise<void>;
+  readonly undoFinish: UndoAction;
+}
+
 /**
  * An action applies its change at once and resolves when it is stored. If the write fails, the action rejects and the
  * change stays in memory, so that a full disk does not prevent cooking.
@@ -30,11 +37,10 @@ export interface CookingState {
   readonly setScaleFactor: (recipe: RecipeReference, scaleFactor: number) => Promise<void>;
   readonly toggleIngredient: (recipe: RecipeReference, ingredientId: string) => Promise<void>;
   readonly setCurrentStep: (recipe: RecipeReference, stepId: string) => Promise<void>;
-  /** Clears the progress and sets the recipe's `lastCookedAt`. */
-  readonly finishCooking: (recipeId: string) => Promise<void>;
-  readonly clearProgress: (recipeId: string) => Promise<void>;
-  /** Stores `progress` again after it has been cleared. */
-  readonly restoreProgress: (progress: CookingProgress) => Promise<void>;
+  /** Clears the progress and adds an entry to the recipe's cooking log. */
+  readonly finishCooking: (recipe: Pick<Recipe, 'id'>) => Promise<FinishResult>;
+  /** Clears the progress only. */
+  readonly stopCooking: (recipe: Pick<Recipe, 'id'>) => Promise<UndoAction>;
 }
 
 export type CookingStore = StoreApi<CookingState>;
@@ -46,6 +52,8 @@ interface Dependencies {
   readonly appLifecycle: AppLifecycle;
   readonly clock: Clock;
   readonly reportError: ErrorReporter;
+  /** The progress of a scheduled recipe does not expire, since its meal may be days away. */
+  readonly isRecipeScheduled: (recipeId: string) => boolean;
 }
 
 export function createCookingStore(dependencies: Dependencies): CookingStore {
@@ -64,20 +72,21 @@ export function createCookingStore(dependencies: Dependencies): CookingStore {
     clearObsoleteProgress();
   }
 
-  async function clearProgress(recipeId: string): Promise<void> {
+  function clearProgress(recipeId: string): Promise<void> {
     store.setState({ progressList: getProgressList().filter((progress) => progress.recipeId !== recipeId) });
-    await cookingRepository.deleteProgress(recipeId);
+    return cookingRepository.deleteProgress(recipeId);
   }
 
   /** Stored progress is empty if it held only a scale factor, which an edit of the servings has reset. */
   function clearObsoleteProgress(): void {
     for (const progress of getProgressList()) {
-      const isObsolete = isProgressExpired(progress, clock.getNow()) || isProgressEmpty(progress);
-      if (isObsolete) clearProgress(progress.recipeId).catch(reportError);
+      const isExpired =
+        isProgressExpired(progress, clock.getNow()) && !dependencies.isRecipeScheduled(progress.recipeId);
+      if (isExpired || isProgressEmpty(progress)) clearProgress(progress.recipeId).catch(reportError);
     }
   }
 
-  async function changeProgress(
+  function changeProgress(
     recipe: RecipeReference,
     getChanges: (fields: ProgressFields) => Partial<ProgressFields>,
   ): Promise<void> {
@@ -94,7 +103,15 @@ export function createCookingStore(dependencies: Dependencies): CookingStore {
 
     progressByRecipeId.set(recipe.id, progress);
     store.setState({ progressList: [...progressByRecipeId.values()] });
-    await cookingRepository.saveProgress(progress);
+    return cookingRepository.saveProgress(progress);
+  }
+
+  async function stopCooking({ id }: Pick<Recipe, 'id'>): Promise<UndoAction> {
+    const progress = getProgressList().find(({ recipeId }) => recipeId === id);
+    await clearProgress(id);
+    return async () => {
+      if (progress !== undefined) await changeProgress({ id, title: progress.recipeTitle }, () => progress);
+    };
   }
 
   const store = createStore<CookingState>(() => ({
@@ -113,18 +130,26 @@ export function createCookingStore(dependencies: Dependencies): CookingStore {
 
     setCurrentStep: (recipe, stepId) => changeProgress(recipe, () => ({ stepId })),
 
-    async finishCooking(recipeId) {
-      await clearProgress(recipeId);
-      await recipeService.markCooked(recipeId);
+    async finishCooking(recipe) {
+      // The entry comes first, so that a failure to write it keeps the progress.
+      let entry = await recipeService.addCookingEntry(recipe.id, getTimestamp(clock), null);
+      const restoreProgress = await stopCooking(recipe);
+      return {
+        async saveReview(rating, noteText) {
+          await recipeService.setRating(recipe.id, rating);
+          entry = await recipeService.setCookingNote(recipe.id, entry, noteText);
+        },
+        async undoFinish() {
+          await restoreProgress();
+          await recipeService.deleteCookingEntry(recipe.id, entry);
+        },
+      };
     },
 
-    clearProgress,
-
-    restoreProgress: (progress) =>
-      changeProgress({ id: progress.recipeId, title: progress.recipeTitle }, () => progress),
+    stopCooking,
   }));
 
-  notebookEvents.subscribe(['recipeSaved', 'recipeDeleted', 'notebookImported'], loadProgress);
+  notebookEvents.subscribe(RECIPE_CONTENT_EVENTS, loadProgress);
   appLifecycle.subscribe((isInForeground) => {
     if (isInForeground) clearObsoleteProgress();
   });

@@ -2,70 +2,114 @@ import type { NotebookEvents } from '@application/notebook/notebook-events';
 import type { PhotoStorage } from '@application/photos/photo-storage';
 import type { SettingsStore } from '@application/settings/settings-store';
 import { type Clock, getTimestamp } from '@domain/device/clock';
+import { type DraftRepository, listDraftPhotos } from '@domain/drafts/recipe-draft';
 import type { IdGenerator } from '@domain/ids/id-generator';
 import { listFileNames, type Photo } from '@domain/photos/photo';
-import type { CardStyle } from '@domain/recipes/card-style';
+import { type CardStyle, getNewCardStyle } from '@domain/recipes/card-style';
+import { getRevisionKey } from '@domain/recipes/content-key';
+import {
+  addCookingEntry,
+  type CookingEntry,
+  type CookingHistory,
+  deleteCookingEntry,
+  EMPTY_COOKING_HISTORY,
+} from '@domain/recipes/cooking-log';
 import { copyRecipe } from '@domain/recipes/copy-recipe';
-import { type EditableRecipe, listPhotos, type Recipe } from '@domain/recipes/recipe';
+import { keepEditedStepLengths } from '@domain/recipes/custom-step-lengths';
+import { type RecipeInput, listPhotos, listSteps, type Recipe } from '@domain/recipes/recipe';
+import { createChildRevision, createIdentity } from '@domain/recipes/recipe-identity';
 import type { RecipePatch, RecipeRepository } from '@domain/recipes/recipe-repository';
+import type { Tag } from '@domain/tags/tag';
+import { cleanText } from '@domain/text/clean-text';
 
 export interface RecipeService {
   readonly findRecipe: (recipeId: string) => Promise<Recipe | null>;
-  /** Creates or updates a recipe, and deletes its draft and the files of the photos that it no longer has. */
-  readonly saveRecipe: (editedRecipe: EditableRecipe) => Promise<void>;
+  readonly findRecipes: RecipeRepository['findRecipes'];
+  /** Stores a recipe with its `newTags`, and deletes its draft and the files of the photos that it no longer has. */
+  readonly saveRecipe: (editedRecipe: RecipeInput, newTags?: readonly Tag[]) => Promise<void>;
   /** Returns the id of the copy. */
-  readonly duplicateRecipe: (recipe: Recipe) => Promise<string>;
-  readonly deleteRecipe: (recipe: Recipe) => Promise<void>;
-  readonly setFavourite: (recipeId: string, isFavourite: boolean) => Promise<void>;
+  readonly duplicateRecipe: (recipe: Recipe, titleSuffix: string) => Promise<string>;
+  /** Deletes the recipes and their drafts in one transaction, and then the photo files of both. */
+  readonly deleteRecipes: (recipeIds: readonly string[]) => Promise<void>;
+  readonly findFavouriteIds: RecipeRepository['findFavouriteIds'];
+  readonly setFavourite: (recipeIds: readonly string[], isFavourite: boolean) => Promise<void>;
+  /** Null removes the rating. */
+  readonly setRating: (recipeId: string, rating: number | null) => Promise<void>;
   /** Also makes `cardStyle` the style of the next new recipe. */
   readonly setCardStyle: (recipeId: string, cardStyle: CardStyle) => Promise<void>;
-  readonly markCooked: (recipeId: string) => Promise<void>;
+  readonly addCookingEntry: (recipeId: string, cookedAt: string, note: string | null) => Promise<CookingEntry>;
+  /** Returns the entry that replaces `entry`. A blank `text` removes the note and keeps the date. */
+  readonly setCookingNote: (recipeId: string, entry: CookingEntry, text: string) => Promise<CookingEntry>;
+  readonly deleteCookingEntry: (recipeId: string, entry: CookingEntry) => Promise<void>;
 }
 
 interface Dependencies {
   readonly recipeRepository: RecipeRepository;
+  readonly draftRepository: DraftRepository;
   readonly photoStorage: PhotoStorage;
   readonly settingsStore: SettingsStore;
   readonly notebookEvents: NotebookEvents;
   readonly clock: Clock;
   readonly generateId: IdGenerator;
+  /** Called after a change to the text of `previousRecipe` is committed. It must not reject. */
+  readonly onRecipeRevised?: (previousRecipe: Recipe) => Promise<void>;
 }
 
 export function createRecipeService(dependencies: Dependencies): RecipeService {
-  const { recipeRepository, photoStorage, settingsStore, notebookEvents, clock, generateId } = dependencies;
+  const { recipeRepository, draftRepository, photoStorage, settingsStore, notebookEvents, clock, generateId } =
+    dependencies;
+  const { publishAfter } = notebookEvents;
 
-  async function patchRecipe(recipeId: string, patch: RecipePatch): Promise<void> {
-    await recipeRepository.patchRecipe(recipeId, patch);
-    await notebookEvents.publish('recipePatched');
+  function patchRecipes(recipeIds: readonly string[], patch: RecipePatch): Promise<void> {
+    return publishAfter('recipePatched', recipeRepository.patchRecipes(recipeIds, patch));
+  }
+
+  function updateHistory(recipeId: string, getHistory: (history: CookingHistory) => CookingHistory): Promise<void> {
+    return publishAfter('recipePatched', recipeRepository.updateCookingHistory(recipeId, getHistory));
+  }
+
+  function storeRecipe(recipe: Recipe, newTags?: readonly Tag[]): Promise<void> {
+    return publishAfter('recipeSaved', recipeRepository.saveRecipe(recipe, newTags));
   }
 
   return {
     findRecipe: recipeRepository.findRecipe,
 
-    async saveRecipe(editedRecipe) {
+    findRecipes: recipeRepository.findRecipes,
+
+    async saveRecipe(editedRecipe, newTags) {
       const timestamp = getTimestamp(clock);
       const storedRecipe = await recipeRepository.findRecipe(editedRecipe.id);
       const otherFields = storedRecipe ?? {
-        ...settingsStore.getState().settings.lastCardStyle,
+        ...getNewCardStyle(settingsStore.getState().settings.lastCardStyle, editedRecipe.title),
+        ...createIdentity(generateId),
         isFavourite: false,
+        rating: null,
+        changeCounts: {},
         createdAt: timestamp,
-        lastCookedAt: null,
+        ...EMPTY_COOKING_HISTORY,
+        earlierVersions: [],
       };
-      await recipeRepository.saveRecipe({ ...otherFields, ...editedRecipe, updatedAt: timestamp });
-      await notebookEvents.publish('recipeSaved');
+      const isRevised = storedRecipe !== null && getRevisionKey(storedRecipe) !== getRevisionKey(editedRecipe);
+      const revision = isRevised ? createChildRevision(storedRecipe, generateId) : null;
+      const stepLengths =
+        storedRecipe === null
+          ? []
+          : keepEditedStepLengths(storedRecipe.stepLengths, listSteps(storedRecipe), listSteps(editedRecipe));
+      await storeRecipe({ ...otherFields, ...editedRecipe, ...revision, stepLengths, updatedAt: timestamp }, newTags);
+      if (isRevised) await dependencies.onRecipeRevised?.(storedRecipe);
       if (storedRecipe !== null) await photoStorage.deleteUnreferencedFiles(listFileNames(listPhotos(storedRecipe)));
     },
 
-    async duplicateRecipe(recipe) {
+    async duplicateRecipe(recipe, titleSuffix) {
       const photoCopies = new Map<string, Photo>();
       try {
         for (const photo of listPhotos(recipe)) {
           const bytes = await photoStorage.readPhoto(photo.fileName);
           if (bytes !== null) photoCopies.set(photo.id, await photoStorage.addPhotoBytes(bytes, photo));
         }
-        const copy = copyRecipe(recipe, { photoCopies, generateId, timestamp: getTimestamp(clock) });
-        await recipeRepository.saveRecipe(copy);
-        await notebookEvents.publish('recipeSaved');
+        const copy = copyRecipe(recipe, { photoCopies, generateId, titleSuffix, timestamp: getTimestamp(clock) });
+        await storeRecipe(copy);
         return copy.id;
       } catch (error) {
         await photoStorage.deleteUnreferencedFiles(listFileNames([...photoCopies.values()]));
@@ -73,19 +117,38 @@ export function createRecipeService(dependencies: Dependencies): RecipeService {
       }
     },
 
-    async deleteRecipe(recipe) {
-      await recipeRepository.deleteRecipe(recipe.id);
-      await notebookEvents.publish('recipeDeleted');
-      await photoStorage.deleteUnreferencedFiles(listFileNames(listPhotos(recipe)));
+    async deleteRecipes(recipeIds) {
+      const drafts = (await draftRepository.listDrafts()).filter(({ recipeId }) => recipeIds.includes(recipeId));
+      const draftFileNames = listFileNames(drafts.flatMap(listDraftPhotos));
+      const fileNames = await publishAfter('recipeDeleted', recipeRepository.deleteRecipes(recipeIds));
+      await photoStorage.deleteUnreferencedFiles([...fileNames, ...draftFileNames]);
     },
 
-    setFavourite: (recipeId, isFavourite) => patchRecipe(recipeId, { isFavourite }),
+    findFavouriteIds: recipeRepository.findFavouriteIds,
+
+    setFavourite: (recipeIds, isFavourite) => patchRecipes(recipeIds, { isFavourite }),
+
+    setRating: (recipeId, rating) => patchRecipes([recipeId], { rating }),
 
     async setCardStyle(recipeId, cardStyle) {
-      await patchRecipe(recipeId, cardStyle);
+      await patchRecipes([recipeId], cardStyle);
       await settingsStore.getState().updateSettings({ lastCardStyle: cardStyle });
     },
 
-    markCooked: (recipeId) => patchRecipe(recipeId, { lastCookedAt: getTimestamp(clock) }),
+    async addCookingEntry(recipeId, cookedAt, note) {
+      const entry = { id: generateId(), cookedAt, note, isDeleted: false };
+      await updateHistory(recipeId, (history) => addCookingEntry(history, entry));
+      return entry;
+    },
+
+    async setCookingNote(recipeId, entry, text) {
+      const note = cleanText(text) || null;
+      if (note === entry.note) return entry;
+      const newEntry = { ...entry, id: generateId(), note };
+      await updateHistory(recipeId, (history) => addCookingEntry(deleteCookingEntry(history, entry), newEntry));
+      return newEntry;
+    },
+
+    deleteCookingEntry: (recipeId, entry) => updateHistory(recipeId, (history) => deleteCookingEntry(history, entry)),
   };
 }

@@ -1,25 +1,40 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Settings, SettingsRepository } from '@domain/settings/settings';
+import { DEFAULT_SETTINGS, type Settings, type SettingsRepository } from '@domain/settings/settings';
 
 export interface SettingsState {
+  /** The defaults until `loadSettings` has succeeded. */
   readonly settings: Settings;
+  readonly loadSettings: () => Promise<void>;
   /** Applies `changes` at once, and resolves when they are stored. */
   readonly updateSettings: (changes: Partial<Settings>) => Promise<void>;
 }
 
 export type SettingsStore = StoreApi<SettingsState>;
 
-export function createSettingsStore(settingsRepository: SettingsRepository, initialSettings: Settings): SettingsStore {
+export function createSettingsStore(settingsRepository: SettingsRepository): SettingsStore {
   const mutex = new Mutex();
+  let changesSinceLaunch: Partial<Settings> = {};
+  let isLoaded = false;
 
   return createStore<SettingsState>((set, get) => ({
-    settings: initialSettings,
+    settings: DEFAULT_SETTINGS,
 
-    async updateSettings(changes) {
+    async loadSettings() {
+      const storedSettings = await settingsRepository.loadSettings();
+      isLoaded = true;
+      set({ settings: { ...storedSettings, ...changesSinceLaunch } });
+    },
+
+    updateSettings(changes) {
+      changesSinceLaunch = { ...changesSinceLaunch, ...changes };
       set({ settings: { ...get().settings, ...changes } });
-      await mutex.runExclusive(() => settingsRepository.saveSettings(get().settings));
+      return mutex.runExclusive(async () => {
+        // After a failed read, a write would replace the stored settings with the defaults.
+        if (!isLoaded) await get().loadSettings();
+        await settingsRepository.saveSettings(get().settings);
+      });
     },
   }));
 }

@@ -1,169 +1,271 @@
 import { Mutex } from 'async-mutex';
-import isEqual from 'lodash/isEqual';
-import memoize from 'lodash/memoize';
+import difference from 'lodash/difference';
+import intersection from 'lodash/intersection';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { NotebookEvents } from '@application/notebook/notebook-events';
 import { reuseUnchangedItems } from '@application/notebook/reuse-unchanged-items';
+import type { LanguageStore } from '@application/settings/language-store';
+import type { SettingsStore } from '@application/settings/settings-store';
 import type { Clock } from '@domain/device/clock';
-import { LimitExceededError } from '@domain/errors/errors';
-import { assertAtMost } from '@domain/errors/limit-assertions';
+import type { Aisle } from '@domain/foods/food';
 import type { IdGenerator } from '@domain/ids/id-generator';
-import type { IngredientContent } from '@domain/ingredients/ingredient';
-import { findChanges } from '@domain/shopping/compare-lists';
-import { parseShoppingText } from '@domain/shopping/parse-shopping-text';
-import { createRecipeEntry, type ShoppingEntry } from '@domain/shopping/shopping-entry';
-import type { ShoppingItem, ShoppingItemEdit } from '@domain/shopping/shopping-item';
-import { SHOPPING_LIMITS } from '@domain/shopping/shopping-limits';
+import type { Language } from '@domain/languages/language';
+import type { AmountLabels } from '@domain/languages/shared-text-labels';
+import type { Recipe } from '@domain/recipes/recipe';
+import { diffShoppingLists } from '@domain/shopping/compare-lists';
+import { editItem } from '@domain/shopping/edit-item';
+import { parseShoppingText } from '@domain/shopping/entries/parse-shopping-text';
 import {
-  addEntries,
-  applyItemEdit,
+  listMealIds,
+  listRecipeContributions,
+  listUncheckedMealIds,
+  type RecipeAddition,
+  removeContributions,
+} from '@domain/shopping/entries/recipe-contributions';
+import { rescaleMeal } from '@domain/shopping/entries/rescale-meal';
+import { reviseMeal } from '@domain/shopping/entries/revise-meal';
+import { addTypedEntries, updateFromEntries } from '@domain/shopping/entries/typed-text';
+import { identifyEntry } from '@domain/shopping/identify-product';
+import type { Contribution, ShoppingEntry, ShoppingItem } from '@domain/shopping/shopping-item';
+import {
+  addContributions,
   insertItems,
   removeItems,
-  setItemChecked,
+  replaceItems,
   type ShoppingList,
   sortItems,
+  toggleItem,
 } from '@domain/shopping/shopping-list';
+import {
+  addMealIds,
+  addRecentNames,
+  DEFAULT_SHOPPING_PROFILE,
+  moveAisle,
+  type ProductChoiceUpdate,
+  type ShoppingProfile,
+  updateProductChoice,
+} from '@domain/shopping/shopping-profile';
 import type { ShoppingRepository } from '@domain/shopping/shopping-repository';
 
-/**
- * An action changes `items` at once and resolves when the change is stored. If the write fails, or the result is past
- * `SHOPPING_LIMITS`, the action rejects and its change alone is undone.
- */
-interface ShoppingState {
-  /** In display order. An item that does not change keeps its identity. */
-  readonly items: readonly ShoppingItem[];
+interface ShoppingData {
+  /** In the order "Newest". An item that does not change keeps its identity. */
+  readonly items: ShoppingList;
+  readonly profile: ShoppingProfile;
   /** The title of each existing recipe that an item came from, by recipe id. */
   readonly sourceTitles: ReadonlyMap<string, string>;
+}
+
+/** What a removal took away. `undoRemoval` puts it back. */
+export interface ShoppingRemoval {
+  readonly items: readonly ShoppingItem[];
+  readonly mealIds: readonly string[];
+}
+
+/** Stores a change of the list in one transaction with the change of the plan that causes it. */
+type ChangeWriter = ShoppingRepository['saveChanges'];
+
+/**
+ * Actions run one at a time, each in one transaction. An action shows its change while that is written, and resolves
+ * when it is stored. If the write fails, or the result is past `SHOPPING_LIMITS`, it rejects and changes nothing.
+ */
+interface ShoppingState extends ShoppingData {
   readonly loadItems: () => Promise<void>;
   /** Adds a typed line or a pasted list. */
   readonly addText: (text: string) => Promise<void>;
-  /** `ingredients` are already scaled to the amounts to buy. */
-  readonly addIngredients: (ingredients: readonly IngredientContent[], recipeId: string) => Promise<void>;
+  /** Gives the listed products the amounts and ticks of a pasted list, and adds its other lines. */
+  readonly updateFromText: (text: string, labels: AmountLabels) => Promise<void>;
+  /** Adds the recipes in the cook's unit system. A meal in `profile.addedMealIds` is skipped. */
+  readonly addRecipes: (additions: readonly RecipeAddition[], excludedProductKeys?: readonly string[]) => Promise<void>;
+  /** Corrects what the meal still contributes to the unchecked items. */
+  readonly rescaleMeal: (meal: RecipeAddition, saveChanges?: ChangeWriter) => Promise<void>;
+  /** Applies the edit of `previousRecipe` to what its `meals` contribute. */
+  readonly reviseMeals: (meals: readonly RecipeAddition[], previousRecipe: Recipe) => Promise<void>;
+  /** Subtracts the meals from the unchecked items, after which they can be added again. */
+  readonly removeMeals: (mealIds: readonly string[], saveChanges?: ChangeWriter) => Promise<ShoppingRemoval>;
+  /** Subtracts the recipe, with all its meals, from the unchecked items. */
+  readonly removeRecipe: (recipeId: string) => Promise<ShoppingRemoval>;
+  readonly deleteItems: (itemIds: readonly string[]) => Promise<ShoppingRemoval>;
+  /** Deletes every item. A meal with items, none of them checked, can then be added again. */
+  readonly clearList: () => Promise<ShoppingRemoval>;
+  /** Merges what was removed with what has been added since. */
+  readonly undoRemoval: (removal: ShoppingRemoval, saveChanges?: ChangeWriter) => Promise<void>;
   readonly toggleItem: (itemId: string) => Promise<void>;
-  readonly editItem: (itemId: string, edit: ShoppingItemEdit) => Promise<void>;
-  readonly deleteItems: (itemIds: readonly string[]) => Promise<void>;
-  /** Undoes the deletion of `items`, and merges them with what was added since. */
-  readonly restoreItems: (items: readonly ShoppingItem[]) => Promise<void>;
+  readonly editItem: (itemId: string, edit: ShoppingEntry) => Promise<void>;
+  readonly updateProductChoice: (update: ProductChoiceUpdate) => Promise<void>;
+  readonly moveAisle: (aisle: Aisle, offset: number) => Promise<void>;
 }
 
 export type ShoppingStore = StoreApi<ShoppingState>;
 
 interface Dependencies {
   readonly shoppingRepository: ShoppingRepository;
+  readonly settingsStore: SettingsStore;
+  readonly languageStore: LanguageStore;
   readonly notebookEvents: NotebookEvents;
   readonly clock: Clock;
   readonly generateId: IdGenerator;
 }
 
-/** Must be pure: it runs again when the list before it changes through a reload or a failed write. */
-type ListUpdate = (list: ShoppingList) => ShoppingList;
-
-function previewUpdate(list: ShoppingList, update: ListUpdate): ShoppingList {
-  try {
-    return update(list);
-  } catch (error) {
-    // The action that owns `update` rejects with this error when its write is due.
-    if (error instanceof LimitExceededError) return list;
-    throw error;
-  }
-}
-
-function getSourceIds(items: readonly ShoppingItem[]): string[] {
-  return [...new Set(items.flatMap((item) => item.sourceRecipeIds))];
-}
-
-export function createShoppingStore({
-  shoppingRepository,
-  notebookEvents,
-  clock,
-  generateId,
-}: Dependencies): ShoppingStore {
-  // `items` is always `storedList` with `pendingUpdates` applied in order. The mutex orders reads and writes.
+export function createShoppingStore(dependencies: Dependencies): ShoppingStore {
+  const { shoppingRepository, settingsStore, notebookEvents, clock, generateId } = dependencies;
+  const getLanguage = (): Language => dependencies.languageStore.getState().language;
   const mutex = new Mutex();
-  const pendingUpdates: ListUpdate[] = [];
-  let storedList: ShoppingList = [];
   let isLoaded = false;
 
-  function recomputeItems(): void {
-    store.setState({ items: pendingUpdates.reduce(previewUpdate, storedList) });
-  }
-
-  async function readSourceTitles(list: ShoppingList): Promise<void> {
-    const sourceTitles = await shoppingRepository.findRecipeTitles(getSourceIds(list));
-    if (!isEqual(sourceTitles, store.getState().sourceTitles)) store.setState({ sourceTitles });
-  }
-
-  async function readStoredList(): Promise<void> {
+  async function readStoredData(): Promise<void> {
     isLoaded = false;
-    const list = sortItems(await shoppingRepository.listItems());
-    await readSourceTitles(list);
-    storedList = reuseUnchangedItems(list, storedList, 'id');
+    const items = sortItems(await shoppingRepository.listItems());
+    const profile = await shoppingRepository.readProfile();
+    const sourceTitles = await shoppingRepository.listSourceTitles();
+    store.setState({ items: reuseUnchangedItems(items, store.getState().items, 'id'), profile, sourceTitles });
     isLoaded = true;
-    recomputeItems();
   }
 
-  async function writeUpdate(update: ListUpdate): Promise<void> {
-    if (!isLoaded) await readStoredList();
-    const list = update(storedList);
-    const changes = findChanges(storedList, list);
-    // Titles are read first, so that nothing can reject the action after its change is committed.
-    const { sourceTitles } = store.getState();
-    if (getSourceIds(changes.savedItems).some((id) => !sourceTitles.has(id))) await readSourceTitles(list);
-    await shoppingRepository.saveChanges(changes);
-    storedList = list;
-  }
-
-  async function runUpdate(computeList: ListUpdate): Promise<void> {
-    // Memoised, so that the objects that are stored are the ones that are already shown.
-    const update = memoize(computeList);
-    const items = update(store.getState().items);
-    pendingUpdates.push(update);
-    const write = mutex.runExclusive(async () => {
+  function runUpdate(
+    computeUpdate: (data: ShoppingData) => Partial<ShoppingData>,
+    saveChanges = shoppingRepository.saveChanges,
+  ): Promise<void> {
+    return mutex.runExclusive(async () => {
+      if (!isLoaded) await readStoredData();
+      const previousState = store.getState();
+      store.setState(computeUpdate(previousState));
+      const { items, profile } = store.getState();
       try {
-        await writeUpdate(update);
-      } finally {
-        pendingUpdates.shift();
-        recomputeItems();
+        await saveChanges({
+          ...diffShoppingLists(previousState.items, items),
+          ...(profile !== previousState.profile && { profile }),
+        });
+      } catch (error) {
+        store.setState(previousState);
+        throw error;
       }
     });
-    store.setState({ items });
-    await write;
   }
 
-  function runAddition(entries: readonly ShoppingEntry[]): Promise<void> {
-    const newEntries = entries.map((entry) => ({ ...entry, id: generateId() }));
-    const now = clock.getNow();
-    return runUpdate((list) => addEntries(list, newEntries, now));
+  async function runRemoval(
+    removeFromList: (list: ShoppingList) => { items: ShoppingList; removedItems: readonly ShoppingItem[] },
+    listRemovedMealIds: (removedItems: readonly ShoppingItem[]) => readonly string[],
+    saveChanges?: ChangeWriter,
+  ): Promise<ShoppingRemoval> {
+    let removal: ShoppingRemoval = { items: [], mealIds: [] };
+    await runUpdate(({ items: list, profile }) => {
+      const { items, removedItems } = removeFromList(list);
+      const mealIds = intersection(profile.addedMealIds, listRemovedMealIds(removedItems));
+      removal = { items: removedItems, mealIds };
+      return { items, profile: { ...profile, addedMealIds: difference(profile.addedMealIds, mealIds) } };
+    }, saveChanges);
+    return removal;
   }
 
-  const store = createStore<ShoppingState>((_set, get) => ({
-    items: storedList,
+  const store = createStore<ShoppingState>(() => ({
+    items: [],
+    profile: DEFAULT_SHOPPING_PROFILE,
     sourceTitles: new Map(),
 
-    loadItems: () => mutex.runExclusive(readStoredList),
+    loadItems: () => mutex.runExclusive(readStoredData),
 
-    async addText(text) {
-      await runAddition(parseShoppingText(text));
+    addText: (text) =>
+      runUpdate(({ items, profile }) => {
+        const entries = parseShoppingText(text);
+        return {
+          items: addTypedEntries(items, entries, clock.getNow(), generateId, getLanguage()),
+          profile: addRecentNames(
+            profile,
+            entries.map(({ name }) => name),
+          ),
+        };
+      }),
+
+    updateFromText: (text, labels) =>
+      runUpdate(({ items }) => ({
+        items: updateFromEntries(items, parseShoppingText(text), labels, clock.getNow(), generateId, getLanguage()),
+      })),
+
+    addRecipes: (additions, excludedProductKeys = []) =>
+      runUpdate(({ items, profile, sourceTitles }) => {
+        const { unitSystem } = settingsStore.getState().settings;
+        const newAdditions = additions.filter(
+          ({ mealId }) => mealId === null || !profile.addedMealIds.includes(mealId),
+        );
+        const contributions = newAdditions
+          .flatMap((addition) => listRecipeContributions(addition, unitSystem, generateId))
+          .filter((contribution) => !excludedProductKeys.some((key) => key === identifyEntry(contribution).key));
+        return {
+          items: addContributions(items, contributions, clock.getNow()),
+          profile: addMealIds(profile, listMealIds(newAdditions)),
+          sourceTitles: new Map([
+            ...sourceTitles,
+            ...additions.map(({ recipe }) => [recipe.id, recipe.title] as const),
+          ]),
+        };
+      }),
+
+    rescaleMeal: (meal, saveChanges) => runUpdate(({ items }) => ({ items: rescaleMeal(items, meal) }), saveChanges),
+
+    reviseMeals: (meals, previousRecipe) =>
+      runUpdate(({ items, profile }) => {
+        const { unitSystem } = settingsStore.getState().settings;
+        const context = { previousRecipe, profile, unitSystem, now: clock.getNow(), generateId };
+        return { items: meals.reduce((list, meal) => reviseMeal(list, meal, context), items) };
+      }),
+
+    removeMeals: (mealIds, saveChanges) =>
+      runRemoval(
+        (list) => removeContributions(list, ({ mealId }) => mealId !== null && mealIds.includes(mealId)),
+        () => mealIds,
+        saveChanges,
+      ),
+
+    removeRecipe(recipeId) {
+      const isOfRecipe = (contribution: Contribution): boolean => contribution.recipeId === recipeId;
+      return runRemoval(
+        (list) => removeContributions(list, isOfRecipe),
+        (removedItems) => listMealIds(removedItems.flatMap((item) => item.contributions).filter(isOfRecipe)),
+      );
     },
 
-    async addIngredients(ingredients, recipeId) {
-      assertAtMost('Ingredient count', ingredients.length, SHOPPING_LIMITS.itemCount);
-      await runAddition(ingredients.map((ingredient) => createRecipeEntry(ingredient, recipeId)));
+    deleteItems: (itemIds) =>
+      runRemoval(
+        (list) => {
+          const items = removeItems(list, itemIds);
+          return { items, removedItems: difference(list, items) };
+        },
+        () => [],
+      ),
+
+    clearList: () => runRemoval((list) => ({ items: [], removedItems: list }), listUncheckedMealIds),
+
+    undoRemoval: (removal, saveChanges) =>
+      runUpdate(
+        ({ items, profile }) => ({
+          items: insertItems(items, removal.items),
+          profile: addMealIds(profile, removal.mealIds),
+        }),
+        saveChanges,
+      ),
+
+    toggleItem: (itemId) => runUpdate(({ items }) => ({ items: toggleItem(items, itemId, clock.getNow()) })),
+
+    editItem: (itemId, edit) =>
+      runUpdate(({ items }) => {
+        const editedItems = items
+          .filter(({ id }) => id === itemId)
+          .map((item) => editItem(item, edit, generateId(), getLanguage()));
+        return { items: replaceItems(items, editedItems) };
+      }),
+
+    updateProductChoice(update) {
+      const commit = runUpdate(({ profile }) => ({ profile: updateProductChoice(profile, update) }));
+      return notebookEvents.publishAfter('productChoiceChanged', commit);
     },
 
-    toggleItem(itemId) {
-      const checked = !get().items.find(({ id }) => id === itemId)?.checked;
-      const now = clock.getNow();
-      return runUpdate((list) => setItemChecked(list, itemId, checked, now));
-    },
-
-    editItem: (itemId, edit) => runUpdate((list) => applyItemEdit(list, itemId, edit)),
-    deleteItems: (itemIds) => runUpdate((list) => removeItems(list, itemIds)),
-    restoreItems: (items) => runUpdate((list) => insertItems(list, items)),
+    moveAisle: (aisle, offset) => runUpdate(({ profile }) => ({ profile: moveAisle(profile, aisle, offset) })),
   }));
 
   notebookEvents.subscribe(['recipeDeleted', 'notebookImported'], store.getState().loadItems);
-  notebookEvents.subscribe(['recipeSaved'], () => mutex.runExclusive(() => readSourceTitles(storedList)));
+  notebookEvents.subscribe(['recipeSaved'], () =>
+    mutex.runExclusive(async () => store.setState({ sourceTitles: await shoppingRepository.listSourceTitles() })),
+  );
   return store;
 }

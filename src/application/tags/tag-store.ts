@@ -1,13 +1,20 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { ErrorReporter } from '@application/errors/error-store';
 import type { NotebookEvents } from '@application/notebook/notebook-events';
+import type { UndoAction } from '@application/notebook/undo-action';
 import type { SettingsStore } from '@application/settings/settings-store';
 import { DuplicateTagError } from '@domain/errors/errors';
-import { assertInRange } from '@domain/errors/limit-assertions';
 import type { IdGenerator } from '@domain/ids/id-generator';
-import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
-import { BUILT_IN_TAG_NAMES, getTagKey, type Tag } from '@domain/tags/tag';
-import type { TagRepository } from '@domain/tags/tag-repository';
+import {
+  buildBuiltInTags,
+  type BuiltInTagNames,
+  findTagByName,
+  getStoredTagName,
+  getTagKey,
+  type Tag,
+} from '@domain/tags/tag';
+import type { TagChanges, TagRepository } from '@domain/tags/tag-repository';
 import { cleanLine } from '@domain/text/clean-text';
 
 export interface TagState {
@@ -16,7 +23,7 @@ export interface TagState {
   readonly visibleTags: readonly Tag[];
   /** Seeds the built-in tags if necessary, and reads all tags. */
   readonly loadTags: () => Promise<void>;
-  readonly countRecipesByTag: () => Promise<Map<string, number>>;
+  readonly countRecipesByTag: TagRepository['countRecipesByTag'];
   /** Returns the tags that have `names`, creating those that do not exist. */
   readonly findOrCreateTags: (names: readonly string[]) => Promise<Tag[]>;
   /** Rejects with `DuplicateTagError` if `name` is taken. */
@@ -24,6 +31,10 @@ export interface TagState {
   /** Rejects with `DuplicateTagError` if another tag has `name`. */
   readonly renameTag: (tagId: string, name: string) => Promise<void>;
   readonly deleteTag: (tagId: string) => Promise<void>;
+  readonly deleteUnusedTags: TagRepository['deleteUnusedTags'];
+  readonly mergeTag: TagRepository['mergeTag'];
+  /** Applies `changes` in one transaction. */
+  readonly updateRecipeTags: (recipeIds: readonly string[], changes: TagChanges) => Promise<UndoAction>;
   readonly setTagHidden: (tag: Tag, isHidden: boolean) => Promise<void>;
 }
 
@@ -34,29 +45,27 @@ interface Dependencies {
   readonly settingsStore: SettingsStore;
   readonly notebookEvents: NotebookEvents;
   readonly generateId: IdGenerator;
+  readonly reportError: ErrorReporter;
+  readonly getBuiltInTagNames: () => BuiltInTagNames;
 }
 
-function parseTagName(text: string): string {
-  const name = cleanLine(text);
-  assertInRange('Tag name length', name.length, { min: 1, max: RECIPE_LIMITS.tagNameLength });
-  return name;
-}
-
-function assertNameIsUnique(name: string, otherTags: readonly Tag[]): void {
-  const key = getTagKey(name);
-  if (otherTags.some((tag) => getTagKey(tag.name) === key)) throw new DuplicateTagError(`Tag key "${key}" is taken`);
-}
-
-export function createTagStore({ tagRepository, settingsStore, notebookEvents, generateId }: Dependencies): TagStore {
+export function createTagStore(dependencies: Dependencies): TagStore {
+  const { tagRepository, settingsStore, notebookEvents, generateId, reportError, getBuiltInTagNames } = dependencies;
   const { updateSettings } = settingsStore.getState();
+  const { publishAfter } = notebookEvents;
+
+  function assertNameIsUnique(name: string, otherTags: readonly Tag[]): void {
+    const tag = findTagByName(otherTags, getStoredTagName(name, otherTags, getBuiltInTagNames()));
+    if (tag !== undefined) throw new DuplicateTagError(`Name "${name}" is taken by tag "${tag.id}"`);
+  }
 
   function setTags(tags: readonly Tag[]): void {
     const { hiddenTagNames } = settingsStore.getState().settings;
     store.setState({ tags, visibleTags: tags.filter((tag) => !(tag.builtIn && hiddenTagNames.includes(tag.name))) });
   }
 
-  async function reloadTags(): Promise<void> {
-    setTags(await tagRepository.listTags());
+  function reloadTags(): Promise<void> {
+    return tagRepository.listTags().then(setTags);
   }
 
   const store = createStore<TagState>((_set, get) => ({
@@ -67,18 +76,16 @@ export function createTagStore({ tagRepository, settingsStore, notebookEvents, g
       await reloadTags();
       // The flag and the database are stored separately, so the flag alone does not prove that the tags exist.
       if (settingsStore.getState().settings.hasSeededTags && get().tags.length > 0) return;
-      await tagRepository.insertMissingTags(
-        BUILT_IN_TAG_NAMES.map((name) => ({ id: generateId(), name, builtIn: true })),
-      );
+      await tagRepository.insertMissingTags(buildBuiltInTags(generateId));
       await reloadTags();
-      await updateSettings({ hasSeededTags: true });
+      await updateSettings({ hasSeededTags: true }).catch(reportError);
     },
 
     countRecipesByTag: tagRepository.countRecipesByTag,
 
     async findOrCreateTags(names) {
       await tagRepository.insertMissingTags(
-        names.map((name) => ({ id: generateId(), name: parseTagName(name), builtIn: false })),
+        names.map((name) => ({ id: generateId(), name: cleanLine(name), builtIn: false })),
       );
       await reloadTags();
       const keys = new Set(names.map(getTagKey));
@@ -93,22 +100,29 @@ export function createTagStore({ tagRepository, settingsStore, notebookEvents, g
     async renameTag(tagId, name) {
       const otherTags = get().tags.filter((tag) => tag.id !== tagId);
       assertNameIsUnique(name, otherTags);
-      await tagRepository.renameTag(tagId, parseTagName(name));
+      await tagRepository.renameTag(tagId, cleanLine(name));
       await reloadTags();
     },
 
-    async deleteTag(tagId) {
-      await tagRepository.deleteTag(tagId);
-      await notebookEvents.publish('tagDeleted');
+    deleteTag: (tagId) => publishAfter('tagDeleted', tagRepository.deleteTag(tagId)),
+
+    deleteUnusedTags: () => publishAfter('tagDeleted', tagRepository.deleteUnusedTags()),
+
+    mergeTag: (sourceTagId, targetTagId) =>
+      publishAfter('recipeSaved', tagRepository.mergeTag(sourceTagId, targetTagId)),
+
+    async updateRecipeTags(recipeIds, changes) {
+      const appliedChanges = await publishAfter('recipeSaved', tagRepository.updateRecipeTags(recipeIds, changes));
+      return () => publishAfter('recipeSaved', tagRepository.revertRecipeTags(appliedChanges));
     },
 
-    async setTagHidden(tag, isHidden) {
+    setTagHidden(tag, isHidden) {
       const otherNames = settingsStore.getState().settings.hiddenTagNames.filter((name) => name !== tag.name);
-      await updateSettings({ hiddenTagNames: isHidden ? [...otherNames, tag.name] : otherNames });
+      return updateSettings({ hiddenTagNames: isHidden ? [...otherNames, tag.name] : otherNames });
     },
   }));
 
-  notebookEvents.subscribe(['tagDeleted', 'notebookImported'], reloadTags);
+  notebookEvents.subscribe(['recipeSaved', 'tagDeleted', 'notebookImported'], reloadTags);
   settingsStore.subscribe(({ settings }, { settings: previousSettings }) => {
     if (settings.hiddenTagNames !== previousSettings.hiddenTagNames) setTags(store.getState().tags);
   });

@@ -1,54 +1,63 @@
 import type { ErrorReporter } from '@application/errors/error-store';
 import type { Clock } from '@domain/device/clock';
-import type { AppLifecycle } from '@domain/device/system-services';
-import { getEndTime, type StepTimer } from '@domain/timers/step-timer';
-import type { Alarm } from '@domain/timers/timer-ports';
+import type { Alarm, TimerAlert } from '@domain/timers/timer-ports';
 
 const MAX_RINGING_MS = 60_000;
 
 /**
- * Rings for each timer that ends in the foreground, until it is dismissed or extended, `MAX_RINGING_MS` passes or the
- * app leaves the foreground. A timer that ends in the background is announced by its notification only.
+ * Rings one alarm while any timer is ringing. It reads no time, so a change of the phone's clock can neither silence
+ * nor prolong it.
  */
 interface AlarmController {
-  /** Starts or stops the alarm to match the current timers. */
-  readonly updateAlarm: () => void;
+  /** Rings for `MAX_RINGING_MS`, unless the timer is ringing already. Returns false, and is silent, while disabled. */
+  readonly ringForTimer: (alert: TimerAlert) => boolean;
+  /** Stops ringing for every timer that is not in `timerIds`. */
+  readonly retainTimers: (timerIds: readonly string[]) => void;
+  /** The controller starts disabled. Disabling it stops ringing for every timer. */
+  readonly setEnabled: (isEnabled: boolean) => void;
 }
 
 export interface AlarmControllerDependencies {
   readonly alarm: Alarm;
-  readonly appLifecycle: AppLifecycle;
   readonly clock: Clock;
   readonly reportError: ErrorReporter;
 }
 
-export function createAlarmController(
-  { alarm, appLifecycle, clock, reportError }: AlarmControllerDependencies,
-  getTimers: () => readonly StepTimer[],
-): AlarmController {
-  /** `Infinity` while the app is in the background. */
-  let foregroundStartTime = appLifecycle.isInForeground() ? clock.getNow() : Infinity;
-  let isRinging = false;
-  let cancelStopTimeout: (() => void) | null = null;
+interface RingingTimer {
+  readonly alert: TimerAlert;
+  readonly cancelTimeout: () => void;
+}
 
-  function updateAlarm(): void {
-    const endTimes = getTimers()
-      .filter((timer) => timer.state === 'finished' && getEndTime(timer) > foregroundStartTime)
-      .map(getEndTime);
-    const remainingMs = Math.max(...endTimes) + MAX_RINGING_MS - clock.getNow();
-    const wasRinging = isRinging;
-    isRinging = remainingMs > 0;
+export function createAlarmController({ alarm, clock, reportError }: AlarmControllerDependencies): AlarmController {
+  let isEnabled = false;
+  /** The alarm names the last one. */
+  let ringingTimers: readonly RingingTimer[] = [];
 
-    cancelStopTimeout?.();
-    cancelStopTimeout = isRinging ? clock.startTimeout(updateAlarm, remainingMs) : null;
-    if (isRinging && !wasRinging) alarm.startRinging().catch(reportError);
-    if (!isRinging && wasRinging) alarm.stopRinging();
+  function setRingingTimers(timers: readonly RingingTimer[]): void {
+    const previousTimers = ringingTimers;
+    ringingTimers = timers;
+    for (const timer of previousTimers) if (!timers.includes(timer)) timer.cancelTimeout();
+
+    const latestTimer = timers.at(-1);
+    if (latestTimer === previousTimers.at(-1)) return;
+    if (previousTimers.length > 0) alarm.stopRinging();
+    if (latestTimer !== undefined) alarm.startRinging(latestTimer.alert).catch(reportError);
   }
 
-  appLifecycle.subscribe((isInForeground) => {
-    // iOS reports the foreground again after Control Centre closes, without a report of the background before it.
-    foregroundStartTime = isInForeground ? Math.min(foregroundStartTime, clock.getNow()) : Infinity;
-    updateAlarm();
-  });
-  return { updateAlarm };
+  return {
+    ringForTimer(alert) {
+      if (isEnabled && ringingTimers.every((timer) => timer.alert.id !== alert.id)) {
+        const stopRinging = (): void => setRingingTimers(ringingTimers.filter((timer) => timer.alert !== alert));
+        setRingingTimers([...ringingTimers, { alert, cancelTimeout: clock.startTimeout(stopRinging, MAX_RINGING_MS) }]);
+      }
+      return isEnabled;
+    },
+
+    retainTimers: (timerIds) => setRingingTimers(ringingTimers.filter(({ alert }) => timerIds.includes(alert.id))),
+
+    setEnabled(value) {
+      isEnabled = value;
+      if (!isEnabled) setRingingTimers([]);
+    },
+  };
 }

@@ -3,119 +3,114 @@ import isEqual from 'lodash/isEqual';
 
 import type { ErrorReporter } from '@application/errors/error-store';
 import type { Clock } from '@domain/device/clock';
-import { getEndTime, type StepTimer } from '@domain/timers/step-timer';
 import type { TimerAlert, TimerAlerts } from '@domain/timers/timer-ports';
 
 /**
- * Keeps one scheduled alert for each running timer. Passes run one at a time and no caller waits for them, so a change
- * during a slow system call is corrected by the pass that the change requests.
+ * Keeps one notification for each listed alert. Synchronisations run one at a time and no caller waits for them,
+ * so a change during a slow system call is corrected by the synchronisation that the change enqueues.
  */
 interface AlertSynchroniser {
-  /** Registers the notifications of an earlier launch, so that they can be cancelled or dismissed. */
-  readonly registerStoredAlerts: (timers: readonly StepTimer[]) => void;
+  /**
+   * Registers the notifications of an earlier launch, so that they can be cancelled or dismissed. Until then a
+   * synchronisation does nothing, because it would cancel them.
+   */
+  readonly registerStoredAlerts: (alerts: readonly TimerAlert[]) => void;
   readonly synchroniseAlerts: () => void;
   /** Also schedules unchanged alerts again, because a permission applies only to alerts scheduled after its grant. */
   readonly rescheduleAlerts: () => void;
-  readonly hasSchedulingFailed: (timerId: string) => boolean;
+  readonly hasSchedulingFailed: (alertId: string) => boolean;
 }
 
 export interface AlertSynchroniserDependencies {
   readonly timerAlerts: TimerAlerts;
   readonly clock: Clock;
   readonly reportError: ErrorReporter;
-  readonly formatAlertText: (timer: StepTimer) => Pick<TimerAlert, 'title' | 'body'>;
 }
 
 interface Callbacks {
-  readonly getTimers: () => readonly StepTimer[];
-  readonly onNotificationIdChange: (timerId: string, notificationId: string | null) => void;
-  readonly onPassEnd: () => void;
-}
-
-interface NotificationRecord {
-  readonly notificationId: string;
-  readonly alert: TimerAlert;
+  /** Returns the alerts that are to be scheduled or, once due, to stay delivered. */
+  readonly listAlerts: () => readonly TimerAlert[];
+  readonly isTimerFinished: (alertId: string) => boolean;
+  /** Returns whether the app rings in place of `alert`. */
+  readonly ringForTimer: (alert: TimerAlert) => boolean;
+  readonly onNotificationIdChange: (alertId: string, notificationId: string | null) => void;
+  readonly onSynchronised: () => void;
 }
 
 export function createAlertSynchroniser(
-  { timerAlerts, clock, reportError, formatAlertText }: AlertSynchroniserDependencies,
-  { getTimers, onNotificationIdChange, onPassEnd }: Callbacks,
+  { timerAlerts, clock, reportError }: AlertSynchroniserDependencies,
+  { listAlerts, isTimerFinished, ringForTimer, onNotificationIdChange, onSynchronised }: Callbacks,
 ): AlertSynchroniser {
   const mutex = new Mutex();
-  const recordsByTimerId = new Map<string, NotificationRecord>();
-  const failedTimerIds = new Set<string>();
+  const registeredAlertsById = new Map<string, TimerAlert>();
+  const failedAlertIds = new Set<string>();
+  let hasStoredAlerts = false;
 
-  function buildAlert(timer: StepTimer): TimerAlert {
-    return { timerId: timer.id, recipeId: timer.recipeId, endsAt: getEndTime(timer), ...formatAlertText(timer) };
-  }
-
-  /**
-   * Cancels or dismisses the notification of each timer that is deleted, paused or extended.
-   * A finished timer keeps its notification until it is dismissed, because the system may not have delivered it.
-   */
-  async function cancelObsoleteAlerts(timers: readonly StepTimer[]): Promise<void> {
-    for (const [timerId, { notificationId, alert }] of [...recordsByTimerId]) {
-      const timer = timers.find(({ id }) => id === timerId);
-      if (timer !== undefined && timer.state !== 'paused' && getEndTime(timer) === alert.endsAt) continue;
-      // After a failure the alert has no record, so cancelOrphanedAlerts tries again.
-      await timerAlerts.cancelAlert(notificationId).catch(reportError);
-      recordsByTimerId.delete(timerId);
-      onNotificationIdChange(timerId, null);
+  /** Cancels or dismisses the notification of each alert that has moved or is no longer listed. */
+  async function cancelObsoleteAlerts(alerts: readonly TimerAlert[]): Promise<void> {
+    for (const { id, endsAt } of [...registeredAlertsById.values()]) {
+      if (alerts.some((alert) => alert.id === id && alert.endsAt === endsAt)) continue;
+      // After a failure the alert is not registered, so cancelRedundantAlerts tries again.
+      await timerAlerts.cancelAlert(id).catch(reportError);
+      registeredAlertsById.delete(id);
+      onNotificationIdChange(id, null);
     }
   }
 
   async function scheduleAlert(alert: TimerAlert): Promise<void> {
     try {
       const notificationId = await timerAlerts.scheduleAlert(alert);
-      recordsByTimerId.set(alert.timerId, { notificationId, alert });
-      failedTimerIds.delete(alert.timerId);
-      onNotificationIdChange(alert.timerId, notificationId);
+      registeredAlertsById.set(alert.id, alert);
+      failedAlertIds.delete(alert.id);
+      onNotificationIdChange(alert.id, notificationId);
     } catch {
-      failedTimerIds.add(alert.timerId);
+      failedAlertIds.add(alert.id);
     }
   }
 
-  async function scheduleAlerts(timers: readonly StepTimer[], includesUnchanged: boolean): Promise<void> {
-    for (const timer of timers) {
+  async function scheduleAlerts(alerts: readonly TimerAlert[], includesUnchanged: boolean): Promise<void> {
+    for (const alert of alerts) {
       // Android drops a date in the past, and iOS rejects it.
-      if (timer.state !== 'running' || getEndTime(timer) <= clock.getNow()) continue;
-      const alert = buildAlert(timer);
-      if (includesUnchanged || !isEqual(alert, recordsByTimerId.get(timer.id)?.alert)) await scheduleAlert(alert);
+      if (isTimerFinished(alert.id) || alert.endsAt <= clock.getNow()) continue;
+      if (includesUnchanged || !isEqual(alert, registeredAlertsById.get(alert.id))) await scheduleAlert(alert);
     }
   }
 
-  /** An alert is orphaned if the process ends between a database write and the system call that follows it. */
-  async function cancelOrphanedAlerts(): Promise<void> {
-    const recordedIds = new Set([...recordsByTimerId.values()].map(({ notificationId }) => notificationId));
-    for (const notificationId of await timerAlerts.listScheduledAlertIds()) {
-      if (!recordedIds.has(notificationId)) await timerAlerts.cancelAlert(notificationId);
+  /**
+   * Cancels each scheduled alert that is not registered, because the process ended between a database write and the
+   * system call. Also cancels one that is late for its finished timer if the app rings instead, so that it rings once.
+   */
+  async function cancelRedundantAlerts(): Promise<void> {
+    for (const alertId of await timerAlerts.listScheduledAlertIds()) {
+      const alert = registeredAlertsById.get(alertId);
+      if (alert === undefined || (isTimerFinished(alertId) && ringForTimer(alert)))
+        await timerAlerts.cancelAlert(alertId);
     }
   }
 
-  function requestPass({ includesUnchanged }: { readonly includesUnchanged: boolean }): void {
+  function enqueueSynchronisation({ includesUnchanged }: { readonly includesUnchanged: boolean }): void {
+    if (!hasStoredAlerts) return;
     mutex
       .runExclusive(async () => {
-        const timers = getTimers();
-        await cancelObsoleteAlerts(timers);
-        await scheduleAlerts(timers, includesUnchanged);
-        await cancelOrphanedAlerts();
+        const alerts = listAlerts();
+        await cancelObsoleteAlerts(alerts);
+        await scheduleAlerts(alerts, includesUnchanged);
+        await cancelRedundantAlerts();
       })
-      .finally(onPassEnd)
+      .finally(onSynchronised)
       .catch(reportError);
   }
 
   return {
-    registerStoredAlerts(timers) {
-      for (const timer of timers) {
-        const { id, notificationId } = timer;
-        if (notificationId !== null) recordsByTimerId.set(id, { notificationId, alert: buildAlert(timer) });
-      }
+    registerStoredAlerts(alerts) {
+      for (const alert of alerts) registeredAlertsById.set(alert.id, alert);
+      hasStoredAlerts = true;
     },
 
-    synchroniseAlerts: () => requestPass({ includesUnchanged: false }),
+    synchroniseAlerts: () => enqueueSynchronisation({ includesUnchanged: false }),
 
-    rescheduleAlerts: () => requestPass({ includesUnchanged: true }),
+    rescheduleAlerts: () => enqueueSynchronisation({ includesUnchanged: true }),
 
-    hasSchedulingFailed: (timerId) => failedTimerIds.has(timerId),
+    hasSchedulingFailed: (alertId) => failedAlertIds.has(alertId),
   };
 }

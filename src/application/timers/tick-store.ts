@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Clock } from '@domain/device/clock';
 import type { AppLifecycle } from '@domain/device/system-services';
-import { MILLISECONDS_PER_SECOND } from '@domain/durations/time-units';
+import { MILLISECONDS_PER_SECOND } from '@domain/measures/time-units';
 import { getEndTime, type StepTimer } from '@domain/timers/step-timer';
 
 import type { TimerStore } from './timer-store';

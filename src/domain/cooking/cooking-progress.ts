@@ -1,4 +1,4 @@
-import { MILLISECONDS_PER_DAY } from '@domain/durations/time-units';
+import { MILLISECONDS_PER_DAY } from '@domain/measures/time-units';
 
 const EXPIRY_MS = 2 * MILLISECONDS_PER_DAY;
 

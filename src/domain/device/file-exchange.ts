@@ -1,23 +1,27 @@
-import type { ProgressReporter } from '@domain/transfer/transfer-task';
-
 import type { StoredFile } from './file-storage';
 
 export interface Sharing {
-  /** Opens the share sheet. Resolves alike for success and cancellation, and the receiver may read `file` later. */
+  /** Opens the share sheet. Resolves alike on success, cancellation and timeout. The receiver may read `file` later. */
   readonly shareZipFile: (file: StoredFile) => Promise<void>;
   readonly shareText: (text: string) => Promise<void>;
   /**
-   * Copies `file` to a directory that the user picks, replacing no file there. Returns false if the picker is
-   * cancelled. If `reportProgress` rejects, the partial copy is deleted.
+   * Copies `file` to the location that the user chooses in the system's save dialog. Returns false if the dialog is
+   * cancelled. If the copy fails or `reportProgress` rejects, the partial copy is deleted.
    */
-  readonly saveZipFileToDirectory: (file: StoredFile, reportProgress: ProgressReporter) => Promise<boolean>;
+  readonly saveZipFile: (file: StoredFile, reportProgress: (progress: number) => Promise<void>) => Promise<boolean>;
   /** Opens the print dialog, which can also save a PDF. Cancellation is not an error. */
   readonly printHtml: (html: string) => Promise<void>;
 }
 
+export interface ExternalFile {
+  readonly uri: string;
+  /** The name that the user sees, if it is known. An Android content URI may hold only an id. */
+  readonly name?: string;
+}
+
 export interface DocumentPicker {
-  /** Returns the URI of the file that the user picks, or null on cancellation. */
-  readonly pickFile: () => Promise<string | null>;
+  /** Returns the file that the user picks, or null on cancellation or while an earlier call is pending. */
+  readonly pickFile: () => Promise<ExternalFile | null>;
 }
 
 /** A file or text that another app hands to this one. */
@@ -25,8 +29,11 @@ export type IncomingItem =
   { readonly kind: 'file'; readonly uri: string } | { readonly kind: 'text'; readonly text: string };
 
 export interface IncomingItems {
-  /** Returns the item that started the app. Android delivers it again when the app is reopened from Recents. */
-  readonly getLaunchItem: () => Promise<IncomingItem | null>;
-  /** Calls `listener` for each item that arrives while the app runs, and returns a function that unsubscribes. */
-  readonly subscribe: (listener: (item: IncomingItem) => void) => () => void;
+  /** Returns the item that arrived while there was no subscriber, such as the one that started the app, once. */
+  readonly consumeLaunchItem: () => IncomingItem | null;
+  /**
+   * Calls `listener` for each item that arrives while the app runs, or `onError` if it cannot be received.
+   * Returns a function that unsubscribes.
+   */
+  readonly subscribe: (listener: (item: IncomingItem) => void, onError: (error: unknown) => void) => () => void;
 }

@@ -1,4 +1,4 @@
-/** `photos` is in the document directory. `exports` and `imports` are in the cache directory. */
+/** `exports` is in the cache directory, which the system may clear. The others are in the document directory. */
 export type StorageDirectory = 'photos' | 'exports' | 'imports';
 
 export interface StoredFile {

@@ -1,4 +1,4 @@
-import type { Appearance } from '@domain/settings/settings';
+import type { Appearance } from './appearance';
 
 export interface AppLifecycle {
   readonly isInForeground: () => boolean;
@@ -6,15 +6,28 @@ export interface AppLifecycle {
   readonly subscribe: (listener: (isInForeground: boolean) => void) => () => void;
 }
 
+export function waitForForeground(appLifecycle: AppLifecycle): Promise<void> {
+  if (appLifecycle.isInForeground()) return Promise.resolve();
+  return new Promise((resolve) => {
+    const unsubscribe = appLifecycle.subscribe((isInForeground) => {
+      if (!isInForeground) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
 export interface SystemServices {
   readonly appVersion: string;
   /** Opens this app's page in the system settings. */
   readonly openSettings: () => Promise<void>;
+  /** Hands `url` to the phone's browser. The app itself makes no request. */
+  readonly openBrowser: (url: string) => Promise<void>;
   readonly readClipboardText: () => Promise<string>;
   /** Keeps the screen on until the returned function is called. Calls may overlap. */
   readonly keepScreenOn: () => () => void;
   readonly playSelectionHaptic: () => void;
-  /** Applies the theme to native views: the keyboard, system dialogs and the window behind transitions. */
+  /** Applies the theme to native views: the keyboard, dialogs, navigation bar and the window behind transitions. */
   readonly applyAppearance: (appearance: Appearance, backgroundColor: string) => void;
   readonly hideSplashScreen: () => void;
 }

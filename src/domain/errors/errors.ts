@@ -3,6 +3,18 @@ export type UnreadableFileReason =
   | 'inaccessible'
   /** The file is not a Hobnote ZIP and holds no recipe in a known format. */
   | 'unknownFormat'
+  /** A PDF, a word processor's document, an image or other binary data. */
+  | 'unsupportedType'
+  /** The file holds nothing but white space. */
+  | 'empty'
+  /** Text in another encoding. */
+  | 'notUtf8'
+  /** Plain text beyond the parser's limit. */
+  | 'textTooLong'
+  /** A CSV file has no row of known column names. */
+  | 'unknownColumns'
+  /** A quoted cell of a CSV file does not end, so that the rows after it cannot be told apart. */
+  | 'unbalancedQuotes'
   /** The end of a ZIP file is missing, as after an interrupted download. */
   | 'incomplete'
   /** A ZIP file is protected by a password. */
@@ -35,6 +47,21 @@ export class NewerFileVersionError extends Error {
 /** The database's `user_version` is above the last migration. */
 export class NewerDatabaseVersionError extends Error {
   override readonly name = 'NewerDatabaseVersionError';
+}
+
+/** The database file is corrupt. */
+export class DamagedDatabaseError extends Error {
+  override readonly name = 'DamagedDatabaseError';
+}
+
+/** The settings cannot be read or written. */
+export class SettingsStorageError extends Error {
+  override readonly name = 'SettingsStorageError';
+}
+
+/** A record breaks a rule other than a limit. */
+export class InvalidRecordError extends Error {
+  override readonly name = 'InvalidRecordError';
 }
 
 /** An input is past one of the stated limits. */

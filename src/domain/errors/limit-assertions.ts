@@ -1,6 +1,5 @@
-import { isInRange, type NumberRange } from '@domain/recipes/recipe-limits';
-
 import { LimitExceededError } from './errors';
+import { isInRange, type NumberRange } from './number-range';
 
 /** Throws `LimitExceededError` if `value` is above `max`. `valueName` names the value in the message. */
 export function assertAtMost(valueName: string, value: number, max: number): void {

@@ -15,8 +15,11 @@ export interface ConvertedImage {
 
 export interface ImageConverter {
   /**
-   * Re-encodes an image as a JPEG of `PHOTO_JPEG_QUALITY` without metadata, shrunk to `PHOTO_MAX_DIMENSION`.
-   * Rejects with `UnreadableImageError` if `sourceUri` cannot be decoded.
+   * Re-encodes an image as a JPEG of `PHOTO_JPEG_QUALITY` without metadata, shrunk to `maxDimension`.
+   * Transparent pixels become white. Rejects with `UnreadableImageError` if `sourceUri` cannot be decoded.
    */
-  readonly convertToJpeg: (sourceUri: string) => Promise<ConvertedImage>;
+  readonly convertToJpeg: (sourceUri: string, maxDimension: number) => Promise<ConvertedImage>;
 }
+
+/** Returns the SHA-256 of `bytes` in lower-case hex. It runs natively, many times faster than an interpreted CRC-32. */
+export type Sha256Hasher = (bytes: Uint8Array) => Promise<string>;

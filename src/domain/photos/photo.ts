@@ -10,9 +10,19 @@ export interface Photo {
   readonly byteCount: number;
   /** Unsigned CRC-32 of the file, recorded once so that a backup does not have to compute it. */
   readonly crc32: number;
+  /** SHA-256 of the file, in lower-case hex. Null for a photo of schema 1 until a backup has verified its CRC-32. */
+  readonly sha256: string | null;
   readonly createdAt: string;
 }
 
-export function listFileNames(photos: readonly Photo[]): string[] {
+/** What identifies a photo's file and its expected content. */
+export type PhotoChecksums = Pick<Photo, 'fileName' | 'crc32' | 'sha256'>;
+
+export interface PhotoContent {
+  readonly bytes: Uint8Array;
+  readonly sha256: string;
+}
+
+export function listFileNames(photos: readonly Pick<Photo, 'fileName'>[]): string[] {
   return photos.map((photo) => photo.fileName);
 }

@@ -33,3 +33,8 @@ export function rotateCardColor(cardStyle: CardStyle, offset: number): CardStyle
   const index = (colors.indexOf(cardStyle.cardColor) + offset) % colors.length;
   return { ...cardStyle, cardColor: colors[index] ?? cardStyle.cardColor };
 }
+
+/** Returns the style of a new recipe. Until the cook has chosen one, the colour varies with `title`. */
+export function getNewCardStyle(lastCardStyle: CardStyle | null, title: string): CardStyle {
+  return lastCardStyle ?? rotateCardColor(DEFAULT_CARD_STYLE, title.length);
+}

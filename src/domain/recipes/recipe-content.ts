@@ -1,4 +1,4 @@
-import type { IngredientContent } from '@domain/ingredients/ingredient';
+import type { IngredientContent } from '@domain/parsing/ingredient-line/ingredient';
 
 export interface StepContent {
   readonly text: string;
@@ -23,6 +23,8 @@ export interface RecipeContent {
   readonly notes: string | null;
   readonly prepMinutes: number | null;
   readonly cookMinutes: number | null;
+  /** Time beyond prep and cook, such as rising or chilling. It may be days, and is not part of the total time. */
+  readonly waitingMinutes: number | null;
   /** 1 when `hasServingCount` is false. */
   readonly servings: number;
   /** False when the recipe does not say how many it serves. It is then scaled by multiples only. */

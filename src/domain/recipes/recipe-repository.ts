@@ -1,6 +1,8 @@
+import type { Tag } from '@domain/tags/tag';
+
 import type { CardStyle } from './card-style';
+import type { CookingHistory } from './cooking-log';
 import type { Recipe } from './recipe';
-import type { RecipeQuery } from './recipe-search';
 
 /** What a card in the grid shows. */
 export interface RecipeSummary extends CardStyle {
@@ -11,23 +13,32 @@ export interface RecipeSummary extends CardStyle {
   readonly coverFileName: string | null;
 }
 
-export interface PageRange {
-  readonly offset: number;
-  readonly limit: number;
-}
-
 /** The fields that change outside the editor. */
-export type RecipePatch = Partial<Pick<Recipe, 'isFavourite' | 'cardColor' | 'cardPattern' | 'lastCookedAt'>>;
+export type RecipePatch = Partial<Pick<Recipe, 'isFavourite' | 'rating' | 'cardColor' | 'cardPattern'>>;
 
 export interface RecipeRepository {
   readonly findRecipe: (recipeId: string) => Promise<Recipe | null>;
-  /** Returns one page of matches. Recipes whose title holds every search term come first. */
-  readonly listSummaries: (query: RecipeQuery, page: PageRange) => Promise<RecipeSummary[]>;
-  /** Inserts or replaces `recipe` and deletes its draft, in one transaction. Unknown ids in `tagIds` are ignored. */
-  readonly saveRecipe: (recipe: Recipe) => Promise<void>;
-  readonly patchRecipe: (recipeId: string, patch: RecipePatch) => Promise<void>;
-  /** Also deletes the recipe's timers, cooking progress and links from shopping items, but not its photo files. */
-  readonly deleteRecipe: (recipeId: string) => Promise<void>;
+  /** Returns the recipes that exist, in the order of `recipeIds`. */
+  readonly findRecipes: (recipeIds: readonly string[]) => Promise<Recipe[]>;
+  /**
+   * Inserts or replaces `recipe`, inserts `newTags` and deletes the recipe's draft, in one transaction. A stored tag
+   * replaces a new one of the same name, and unknown ids in `tagIds` are ignored.
+   */
+  readonly saveRecipe: (recipe: Recipe, newTags?: readonly Tag[]) => Promise<void>;
+  /** Applies `patch` to each recipe, in one transaction. */
+  readonly patchRecipes: (recipeIds: readonly string[], patch: RecipePatch) => Promise<void>;
+  /** Returns those of `recipeIds` that belong to favourites. */
+  readonly findFavouriteIds: (recipeIds: readonly string[]) => Promise<string[]>;
+  /** Stores what `getHistory` returns for the stored history, in one transaction. Ignores an unknown `recipeId`. */
+  readonly updateCookingHistory: (
+    recipeId: string,
+    getHistory: (history: CookingHistory) => CookingHistory,
+  ) => Promise<void>;
+  /**
+   * Deletes the recipes with their drafts, timers, cooking progress and shopping links, in one transaction.
+   * Returns the names of their photo files, which it does not delete.
+   */
+  readonly deleteRecipes: (recipeIds: readonly string[]) => Promise<string[]>;
   /** Returns those of `fileNames` that no recipe refers to. */
   readonly findUnreferencedFileNames: (fileNames: readonly string[]) => Promise<string[]>;
 }

@@ -1,9 +1,10 @@
-import { assertAtMost, assertInRange } from '@domain/errors/limit-assertions';
+import { LimitExceededError } from '@domain/errors/errors';
+import { isInRange } from '@domain/errors/number-range';
 import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 
-import type { ShoppingItem } from './shopping-item';
+import type { ShoppingEntry } from './shopping-item';
 
-/** The limits that the list rules and the manifest schema share. Lengths are in UTF-16 code units. */
+/** The limits that the list rules and the record assertions share. Lengths are in UTF-16 code units. */
 export const SHOPPING_LIMITS = {
   itemCount: 10_000,
   quantity: RECIPE_LIMITS.quantity,
@@ -11,17 +12,37 @@ export const SHOPPING_LIMITS = {
   unitLength: RECIPE_LIMITS.unitLength,
   noteLength: 2_000,
   /** Per item. */
-  sourceRecipeCount: 1_000,
+  contributionCount: 2_000,
+  /** Products with an aisle or an "Always have" choice of the cook's. */
+  productChoiceCount: 5_000,
 } as const;
 
-export function assertQuantityLimit(quantity: number | null): void {
-  if (quantity !== null) assertInRange('Item quantity', quantity, SHOPPING_LIMITS.quantity);
+export type ShoppingLimitName = keyof typeof SHOPPING_LIMITS;
+
+export class ShoppingLimitError extends LimitExceededError {
+  override readonly name = 'ShoppingLimitError';
+  readonly limitName: ShoppingLimitName;
+  readonly max: number;
+
+  constructor(limitName: ShoppingLimitName, value: number) {
+    super(`${limitName} is ${value}, and its limit is ${JSON.stringify(SHOPPING_LIMITS[limitName])}`);
+    this.limitName = limitName;
+    this.max = limitName === 'quantity' ? SHOPPING_LIMITS.quantity.max : SHOPPING_LIMITS[limitName];
+  }
 }
 
-export function assertItemLimits({ name, quantity, unit, note, sourceRecipeIds }: ShoppingItem): void {
-  assertQuantityLimit(quantity);
-  assertInRange('Item name length', name.length, { min: 1, max: SHOPPING_LIMITS.nameLength });
-  assertAtMost('Item unit length', unit?.length ?? 0, SHOPPING_LIMITS.unitLength);
-  assertAtMost('Item note length', note?.length ?? 0, SHOPPING_LIMITS.noteLength);
-  assertAtMost('Item source count', sourceRecipeIds.length, SHOPPING_LIMITS.sourceRecipeCount);
+export function assertShoppingLimit(limitName: ShoppingLimitName, value: number): void {
+  const limit = SHOPPING_LIMITS[limitName];
+  const isValid = typeof limit === 'number' ? value <= limit : isInRange(value, limit);
+  if (!isValid) throw new ShoppingLimitError(limitName, value);
+}
+
+/** Accepts an empty name, which a backup of format version 1 may hold. */
+export function assertEntryLimits({ name, remark, amounts }: ShoppingEntry): void {
+  assertShoppingLimit('nameLength', name.length);
+  assertShoppingLimit('noteLength', remark.length);
+  for (const { quantity, unit } of amounts) {
+    if (quantity !== null) assertShoppingLimit('quantity', quantity);
+    assertShoppingLimit('unitLength', unit?.length ?? 0);
+  }
 }

@@ -1,31 +1,26 @@
-import { assertAtMost } from '@domain/errors/limit-assertions';
-import { getItemKey } from '@domain/ingredients/item-key';
-import { cleanLine, cleanOptionalLine } from '@domain/text/clean-text';
+import sortBy from 'lodash/sortBy';
+import unionBy from 'lodash/unionBy';
 
-import { convertToEntry, createItem, mergeEntry } from './merge-entries';
-import type { ShoppingEntry } from './shopping-entry';
-import type { ShoppingItem, ShoppingItemEdit } from './shopping-item';
-import { assertItemLimits, SHOPPING_LIMITS } from './shopping-limits';
+import { identifyEntry } from './identify-product';
+import type { Contribution, ShoppingItem } from './shopping-item';
+import { assertEntryLimits, assertShoppingLimit } from './shopping-limits';
+import { getItemProductKey, summarizeItem } from './summarize-item';
 
 /**
- * Items in display order. The functions of this module keep the identity of the items that they do not change, and
- * throw `LimitExceededError` for a result past `SHOPPING_LIMITS`. `now` is in milliseconds since the Unix epoch.
+ * Items in display order. The functions that change a list keep the identity of the items that they do not change, and
+ * throw `ShoppingLimitError` for a result past `SHOPPING_LIMITS`. `now` is in milliseconds since the Unix epoch.
  */
 export type ShoppingList = readonly ShoppingItem[];
 
-/** An entry with the id that its item gets if the product is not on the list. */
-export interface NewEntry extends ShoppingEntry {
-  readonly id: string;
-}
-
-function getSortTimestamp(item: ShoppingItem): string {
-  return item.checkedAt ?? item.addedAt;
+/** If its product is not on the list, its `id` also becomes that of the new item. */
+export interface NewContribution extends Omit<Contribution, 'addedAt'> {
+  readonly checked: boolean;
 }
 
 function compareItems(first: ShoppingItem, second: ShoppingItem): number {
   if (first.checked !== second.checked) return first.checked ? 1 : -1;
-  const firstTimestamp = getSortTimestamp(first);
-  const secondTimestamp = getSortTimestamp(second);
+  const firstTimestamp = first.checkedAt ?? first.addedAt;
+  const secondTimestamp = second.checkedAt ?? second.addedAt;
   if (firstTimestamp !== secondTimestamp) return firstTimestamp > secondTimestamp ? -1 : 1;
   if (first.id === second.id) return 0;
   return first.id < second.id ? -1 : 1;
@@ -39,49 +34,20 @@ export function sortItems(items: Iterable<ShoppingItem>): ShoppingList {
 /** Returns a time that sorts first in its group, also within one millisecond and after the clock is set back. */
 function getNewestSortTime(list: ShoppingList, checked: boolean, now: number): number {
   const topItem = list.find((item) => item.checked === checked);
-  return topItem === undefined ? now : Math.max(now, Date.parse(getSortTimestamp(topItem)) + 1);
+  return topItem === undefined ? now : Math.max(now, Date.parse(topItem.checkedAt ?? topItem.addedAt) + 1);
 }
 
 function indexByProduct(list: ShoppingList, checked: boolean): Map<string, ShoppingItem> {
   const itemsByKey = new Map<string, ShoppingItem>();
-  for (const item of list) {
-    if (item.checked === checked) itemsByKey.set(item.normalizedName, item);
-  }
+  for (const item of list) if (item.checked === checked) itemsByKey.set(getItemProductKey(item), item);
   return itemsByKey;
 }
 
-/** Returns `list` with the items of `changedItemsById` replaced or inserted. */
-function upsertItems(list: ShoppingList, changedItemsById: ReadonlyMap<string, ShoppingItem>): ShoppingList {
-  const items = [...changedItemsById.values(), ...list.filter(({ id }) => !changedItemsById.has(id))];
-  assertAtMost('Item count', items.length, SHOPPING_LIMITS.itemCount);
-  return sortItems(items);
-}
-
-/**
- * Puts `entries` at the top of the list, in their own order. An entry merges with the item for its product. If that
- * item is checked, its amount is already bought, so an unchecked entry replaces it.
- */
-export function addEntries(list: ShoppingList, entries: readonly NewEntry[], now: number): ShoppingList {
-  const uncheckedItems = indexByProduct(list, false);
-  const checkedItems = indexByProduct(list, true);
-  const changedItemsById = new Map<string, ShoppingItem>();
-  const firstEntryTime = getNewestSortTime(list, false, now) + entries.length - 1;
-
-  for (const [index, entry] of entries.entries()) {
-    const key = getItemKey(entry.name);
-    const groupItems = entry.checked ? checkedItems : uncheckedItems;
-    const match = groupItems.get(key);
-    const id = (match ?? checkedItems.get(key) ?? entry).id;
-    const addedAt = changedItemsById.get(id)?.addedAt ?? new Date(firstEntryTime - index).toISOString();
-    const item = match
-      ? mergeEntry({ ...match, addedAt }, entry)
-      : createItem(entry, { id, addedAt, checkedAt: entry.checked ? addedAt : null });
-
-    if (match === undefined) checkedItems.delete(key);
-    groupItems.set(key, item);
-    changedItemsById.set(id, item);
-  }
-  return upsertItems(list, changedItemsById);
+/** Returns `item` with `contributions` in place of its own. Its position follows the latest of them. */
+export function setContributions(item: ShoppingItem, contributions: readonly Contribution[]): ShoppingItem {
+  assertShoppingLimit('contributionCount', contributions.length);
+  const sortedContributions = sortBy(contributions, ({ addedAt }) => addedAt);
+  return { ...item, addedAt: sortedContributions.at(-1)?.addedAt ?? item.addedAt, contributions: sortedContributions };
 }
 
 export function removeItems(list: ShoppingList, itemIds: readonly string[]): ShoppingList {
@@ -89,52 +55,92 @@ export function removeItems(list: ShoppingList, itemIds: readonly string[]): Sho
   return list.filter(({ id }) => !removedIds.has(id));
 }
 
-/**
- * Inserts those of `items` whose id is not on the list, at the positions that their timestamps give. An unchecked
- * item merges with the unchecked item for its product. Checked items never merge, so that a tick can be reversed.
- */
-export function insertItems(list: ShoppingList, items: readonly ShoppingItem[]): ShoppingList {
-  const listedIds = new Set(list.map(({ id }) => id));
-  const uncheckedItems = indexByProduct(list, false);
-  const insertedItemsById = new Map<string, ShoppingItem>();
-  const mergedIds: string[] = [];
-
-  for (const item of items) {
-    if (listedIds.has(item.id)) continue;
-    listedIds.add(item.id);
-    const match = item.checked ? undefined : uncheckedItems.get(item.normalizedName);
-    if (match !== undefined) {
-      mergedIds.push(match.id);
-      insertedItemsById.delete(match.id);
-    }
-    const insertedItem = match === undefined ? item : mergeEntry(item, convertToEntry(match));
-    insertedItemsById.set(item.id, insertedItem);
-    if (!item.checked) uncheckedItems.set(item.normalizedName, insertedItem);
-  }
-  return upsertItems(removeItems(list, mergedIds), insertedItemsById);
+/** Returns `list` with `changedItems` replaced or inserted. */
+export function upsertItems(list: ShoppingList, changedItems: readonly ShoppingItem[]): ShoppingList {
+  const items = [
+    ...changedItems,
+    ...removeItems(
+      list,
+      changedItems.map(({ id }) => id),
+    ),
+  ];
+  assertShoppingLimit('itemCount', items.length);
+  for (const item of changedItems) [...item.contributions, summarizeItem(item)].forEach(assertEntryLimits);
+  return sortItems(items);
 }
 
-function updateItem(list: ShoppingList, itemId: string, fields: Partial<ShoppingItem>): ShoppingList {
-  const item = list.find(({ id }) => id === itemId);
-  if (item === undefined) return list;
-  const updatedItem = { ...item, ...fields };
-  assertItemLimits(updatedItem);
-  return insertItems(removeItems(list, [itemId]), [updatedItem]);
+/**
+ * Puts `contributions` at the top of the list, in their own order. Each joins the item for its product. If that item
+ * is checked, its amount is already bought, so an unchecked contribution replaces its earlier ones.
+ */
+export function addContributions(
+  list: ShoppingList,
+  contributions: readonly NewContribution[],
+  now: number,
+): ShoppingList {
+  const uncheckedItems = indexByProduct(list, false);
+  const checkedItems = indexByProduct(list, true);
+  const changedItemsById = new Map<string, ShoppingItem>();
+  const firstTime = getNewestSortTime(list, false, now) + contributions.length - 1;
+
+  for (const [index, { checked, ...fields }] of contributions.entries()) {
+    const timedContribution = { ...fields, addedAt: new Date(firstTime - index).toISOString() };
+    const { key } = identifyEntry(timedContribution);
+    const groupItems = checked ? checkedItems : uncheckedItems;
+    const match = groupItems.get(key);
+    const { id } = match ?? checkedItems.get(key) ?? fields;
+    // The lines of one addition share a time within an item, which keeps them in their order.
+    const sharedTime = match && changedItemsById.get(id)?.addedAt;
+    const contribution = sharedTime ? { ...fields, addedAt: sharedTime } : timedContribution;
+    const { addedAt } = contribution;
+    const item = match
+      ? { ...match, addedAt, contributions: [...match.contributions, contribution] }
+      : { id, checked, addedAt, checkedAt: checked ? addedAt : null, contributions: [contribution] };
+    assertShoppingLimit('contributionCount', item.contributions.length);
+
+    if (match === undefined) checkedItems.delete(key);
+    groupItems.set(key, item);
+    changedItemsById.set(id, item);
+  }
+  return upsertItems(list, [...changedItemsById.values()]);
+}
+
+/**
+ * Inserts `items` at the positions that their timestamps give. One that has the id of a listed item, or is unchecked
+ * and has the product of an unchecked item, adds the contributions that this item lacks. Checked items of one product
+ * stay apart, so that a tick can be reversed.
+ */
+export function insertItems(list: ShoppingList, items: readonly ShoppingItem[]): ShoppingList {
+  const itemsById = new Map(list.map((item) => [item.id, item]));
+  const uncheckedItems = indexByProduct(list, false);
+  const changedItemsById = new Map<string, ShoppingItem>();
+
+  for (const item of items) {
+    const match = itemsById.get(item.id) ?? (item.checked ? undefined : uncheckedItems.get(getItemProductKey(item)));
+    const insertedItem = match ? setContributions(match, unionBy(match.contributions, item.contributions, 'id')) : item;
+    itemsById.set(insertedItem.id, insertedItem);
+    changedItemsById.set(insertedItem.id, insertedItem);
+    if (!insertedItem.checked) uncheckedItems.set(getItemProductKey(insertedItem), insertedItem);
+  }
+  return upsertItems(list, [...changedItemsById.values()]);
+}
+
+/** Replaces the items that have the ids of `items`. One that now is a listed product merges with that. */
+export function replaceItems(list: ShoppingList, items: readonly ShoppingItem[]): ShoppingList {
+  return insertItems(
+    removeItems(
+      list,
+      items.map(({ id }) => id),
+    ),
+    items,
+  );
 }
 
 /** A checked item moves to the top of the checked items. An unchecked item returns to its earlier position. */
-export function setItemChecked(list: ShoppingList, itemId: string, checked: boolean, now: number): ShoppingList {
-  const checkedAt = checked ? new Date(getNewestSortTime(list, true, now)).toISOString() : null;
-  return updateItem(list, itemId, { checked, checkedAt });
-}
-
-export function applyItemEdit(list: ShoppingList, itemId: string, edit: ShoppingItemEdit): ShoppingList {
-  const name = cleanLine(edit.name);
-  return updateItem(list, itemId, {
-    name,
-    normalizedName: getItemKey(name),
-    quantity: edit.quantity,
-    unit: cleanOptionalLine(edit.unit),
-    note: cleanOptionalLine(edit.note),
-  });
+export function toggleItem(list: ShoppingList, itemId: string, now: number): ShoppingList {
+  const item = list.find(({ id }) => id === itemId);
+  if (item === undefined) return list;
+  if (item.checked) return replaceItems(list, [{ ...item, checked: false, checkedAt: null }]);
+  const checkedAt = new Date(getNewestSortTime(list, true, now)).toISOString();
+  return upsertItems(list, [{ ...item, checked: true, checkedAt }]);
 }

@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy';
 
-import { MILLISECONDS_PER_SECOND } from '@domain/durations/time-units';
+import { MILLISECONDS_PER_SECOND } from '@domain/measures/time-units';
 
 /** Includes paused and finished timers, so that resuming or extending one never exceeds the limit. */
 export const MAX_TIMER_COUNT = 10;
@@ -8,12 +8,23 @@ export const MAX_TIMER_COUNT = 10;
 /** In display order. A cancelled timer is deleted. */
 const TIMER_STATES = ['finished', 'running', 'paused'] as const;
 
-/** `stepId` and `durationSeconds` together identify a timer, because a step may offer several durations. */
-export interface TimerRequest {
-  readonly recipeId: string;
-  readonly stepId: string;
+export const MAX_TIMER_NAME_LENGTH = 60;
+
+/** What a timer counts, apart from its recipe and step. */
+export interface TimerOffer {
   /** The duration that was started. Extending a timer does not change it. */
   readonly durationSeconds: number;
+  /** The unused rest of a range: 300 for "20 to 25 minutes", less each extension. Otherwise 0. */
+  readonly extraSeconds: number;
+  /** The index among the step's times of the same duration. Null if the cook has set the duration. */
+  readonly occurrenceIndex: number | null;
+  readonly name: string | null;
+}
+
+export interface TimerRequest extends TimerOffer {
+  /** Null, like `stepId`, for a timer that belongs to no recipe. */
+  readonly recipeId: string | null;
+  readonly stepId: string | null;
 }
 
 export interface StoredTimer extends TimerRequest {
@@ -27,10 +38,25 @@ export interface StoredTimer extends TimerRequest {
 }
 
 export interface StepTimer extends StoredTimer {
-  readonly recipeTitle: string;
-  /** Null, like `stepText`, if an edit has deleted the step. */
+  readonly recipeTitle: string | null;
+  /** Null, like `stepText`, if the timer has no step or an edit has deleted it. */
   readonly stepNumber: number | null;
   readonly stepText: string | null;
+}
+
+/** Returns whether both count the same time of the same step. A timer that the cook has set matches no other. */
+export function isSameTimer(first: TimerRequest, second: TimerRequest): boolean {
+  return (
+    first.occurrenceIndex !== null &&
+    first.occurrenceIndex === second.occurrenceIndex &&
+    first.stepId === second.stepId &&
+    first.durationSeconds === second.durationSeconds
+  );
+}
+
+/** Returns the rest of the range that `timer` offers, which is 0 until it has finished. */
+export function getOfferedSeconds({ state, extraSeconds }: StoredTimer): number {
+  return state === 'finished' ? extraSeconds : 0;
 }
 
 /** Returns `endsAt` in milliseconds since the Unix epoch, or `Infinity` for a paused timer. */

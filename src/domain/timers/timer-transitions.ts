@@ -1,10 +1,18 @@
-import { MILLISECONDS_PER_SECOND } from '@domain/durations/time-units';
 import { TimerLimitError } from '@domain/errors/errors';
-import { assertInRange } from '@domain/errors/limit-assertions';
+import { assertAtMost, assertInRange } from '@domain/errors/limit-assertions';
 import type { IdGenerator } from '@domain/ids/id-generator';
+import { MILLISECONDS_PER_SECOND } from '@domain/measures/time-units';
 import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 
-import { getEndTime, getRemainingSeconds, MAX_TIMER_COUNT, type StoredTimer, type TimerRequest } from './step-timer';
+import {
+  getEndTime,
+  getRemainingSeconds,
+  isSameTimer,
+  MAX_TIMER_COUNT,
+  MAX_TIMER_NAME_LENGTH,
+  type StoredTimer,
+  type TimerRequest,
+} from './step-timer';
 
 const EXTENSION_SECONDS = 60;
 
@@ -29,15 +37,25 @@ export function resumeTimer(timer: StoredTimer, now: number): StoredTimer {
   return timer.state === 'paused' ? { ...timer, ...createCountdown(timer.remainingSeconds, now) } : timer;
 }
 
-/** Adds one minute. A paused timer stays paused, and a finished timer runs again from `now`. */
-export function extendTimer(timer: StoredTimer, now: number): StoredTimer {
-  if (timer.state === 'paused') return { ...timer, remainingSeconds: timer.remainingSeconds + EXTENSION_SECONDS };
-  const unroundedSeconds = Math.max(0, getEndTime(timer) - now) / MILLISECONDS_PER_SECOND;
-  return { ...timer, ...createCountdown(unroundedSeconds + EXTENSION_SECONDS, now) };
+function addSeconds(timer: StoredTimer, now: number, seconds: number): StoredTimer {
+  const extraSeconds = Math.max(0, timer.extraSeconds - seconds);
+  if (timer.state === 'paused') return { ...timer, extraSeconds, remainingSeconds: timer.remainingSeconds + seconds };
+  const remainingMs = timer.state === 'running' ? Math.max(0, getEndTime(timer) - now) : 0;
+  return { ...timer, extraSeconds, ...createCountdown(remainingMs / MILLISECONDS_PER_SECOND + seconds, now) };
 }
 
-function findTimer(timers: readonly StoredTimer[], { stepId, durationSeconds }: TimerRequest): StoredTimer | undefined {
-  return timers.find((timer) => timer.stepId === stepId && timer.durationSeconds === durationSeconds);
+/** Adds one minute. A paused timer stays paused, and a finished timer runs again from `now`. */
+export function extendTimer(timer: StoredTimer, now: number): StoredTimer {
+  return addSeconds(timer, now, EXTENSION_SECONDS);
+}
+
+/** Like `extendTimer`, but adds `extraSeconds`. */
+export function addExtraTime(timer: StoredTimer, now: number): StoredTimer {
+  return timer.extraSeconds === 0 ? timer : addSeconds(timer, now, timer.extraSeconds);
+}
+
+function findTimer(timers: readonly StoredTimer[], request: TimerRequest): StoredTimer | undefined {
+  return timers.find((timer) => isSameTimer(timer, request));
 }
 
 function assertBelowTimerLimit(timers: readonly StoredTimer[]): void {
@@ -67,15 +85,16 @@ interface StartOptions {
  * resumed or restarted. Otherwise a new one is created, or `TimerLimitError` is thrown.
  */
 export function startTimer(request: TimerRequest, { timers, now, generateId }: StartOptions): StoredTimer {
-  const { recipeId, stepId, durationSeconds } = request;
+  const { durationSeconds, name } = request;
   assertInRange('durationSeconds', durationSeconds, RECIPE_LIMITS.timerSeconds);
+  assertAtMost('name.length', name?.length ?? 0, MAX_TIMER_NAME_LENGTH);
 
   const countdown = createCountdown(durationSeconds, now);
   const existingTimer = findTimer(timers, request);
   if (existingTimer !== undefined) {
     const hasEnded = getRemainingSeconds(existingTimer, now) === 0;
-    return hasEnded ? { ...existingTimer, ...countdown } : resumeTimer(existingTimer, now);
+    return hasEnded ? { ...existingTimer, ...request, ...countdown } : resumeTimer(existingTimer, now);
   }
   assertBelowTimerLimit(timers);
-  return { id: generateId(), recipeId, stepId, durationSeconds, notificationId: null, ...countdown };
+  return { ...request, id: generateId(), notificationId: null, ...countdown };
 }

@@ -3,22 +3,27 @@ import Constants from 'expo-constants';
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as Linking from 'expo-linking';
+import { NavigationBar } from 'expo-navigation-bar';
 import * as SplashScreen from 'expo-splash-screen';
 import * as SystemUI from 'expo-system-ui';
 import uniqueId from 'lodash/uniqueId';
-import { Appearance } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 import type { SystemServices } from '@domain/device/system-services';
 
-/** For effects that are optional and that the user cannot repair: they fail without the hardware or an activity. */
-function ignoreFailure(effect: Promise<void>): void {
-  effect.catch(() => undefined);
-}
+import { ignoreFailure } from './ignore-failure';
+
+/** The style is the colour of the buttons. */
+const NAVIGATION_BAR_STYLES = { system: 'auto', light: 'dark', dark: 'light' } as const;
 
 export const expoSystemServices: SystemServices = {
   appVersion: Constants.expoConfig?.version ?? '',
 
   openSettings: () => Linking.openSettings(),
+
+  async openBrowser(url) {
+    await Linking.openURL(url);
+  },
 
   readClipboardText: () => Clipboard.getStringAsync(),
 
@@ -34,6 +39,8 @@ export const expoSystemServices: SystemServices = {
   applyAppearance(appearance, backgroundColor) {
     Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance);
     ignoreFailure(SystemUI.setBackgroundColorAsync(backgroundColor));
+    // React Native styles the navigation bar only when the activity is created.
+    if (Platform.OS === 'android') NavigationBar.setStyle(NAVIGATION_BAR_STYLES[appearance]);
   },
 
   hideSplashScreen: () => SplashScreen.hide(),

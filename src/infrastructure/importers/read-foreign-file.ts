@@ -1,42 +1,26 @@
-import type { ForeignLibrary } from '@domain/transfer/foreign-recipe';
-import type { ZipArchive } from '@infrastructure/archive/zip-reader';
+import type { ForeignLibrary } from '@domain/backup/foreign-recipe';
+import { TRANSFER_LIMITS } from '@domain/backup/transfer-limits';
+import type { YieldControl } from '@domain/backup/transfer-task';
+import { getMaxExpandedByteCount, gunzipBytes, isGzip } from '@infrastructure/zip/decompress';
 
-import { readRecipeKeeperArchive, readRecipeKeeperPage } from './html/read-recipe-keeper';
-import { readWebPage } from './html/read-web-page';
-import { isGzip, parseJsonBytes, parseLenientJson } from './json/parse-json';
-import { readJsonArchive } from './json/read-json-archive';
-import { readJsonDocument } from './json/read-json-document';
-import { readPlainText } from './read-plain-text';
-
-/** Returns null unless `bytes` is valid UTF-8. A misread "½" would silently lose a quantity. */
-function decodeUtf8(bytes: Uint8Array): string | null {
-  const decoder = new TextDecoder('utf-8', { fatal: true });
-  try {
-    return decoder.decode(bytes);
-  } catch {
-    return null;
-  }
-}
+import { NO_IMAGE_FILES } from './containers/image-files';
+import { createSourceFile } from './containers/source-file';
+import { isZip, openZipBytes } from './containers/zip-bytes';
+import { readSourceFile } from './format-registry';
+import { readForeignArchive } from './read-foreign-archive';
 
 /**
- * Returns the recipes of another app's export, or null if `archive` is in no known format.
- * Rejects with `UnreadableFileError` or `LimitExceededError` if the export as a whole is damaged, encrypted or too large.
- * `archive` must stay open until the last read of the library.
+ * Returns the recipes of a file that is in memory.
+ * Rejects with `LimitExceededError` if it expands beyond a limit, and with `UnreadableFileError` if it is corrupt
+ * or holds no recipe.
  */
-export async function readForeignArchive(archive: ZipArchive): Promise<ForeignLibrary | null> {
-  return (await readJsonArchive(archive)) ?? readRecipeKeeperArchive(archive);
-}
-
-/**
- * Returns the recipes of a file that is not a ZIP, or null if `bytes` is in no known format.
- * Throws `LimitExceededError` if a gzipped document expands beyond `documentByteCount`.
- */
-export function readForeignDocument(bytes: Uint8Array): ForeignLibrary | null {
-  if (isGzip(bytes)) return readJsonDocument(parseJsonBytes(bytes));
-
-  const text = decodeUtf8(bytes);
-  if (text === null) return null;
-  const json = parseLenientJson(text);
-  if (json !== null) return readJsonDocument(json);
-  return readWebPage(text) ?? readRecipeKeeperPage(text) ?? readPlainText(text);
+export async function readForeignDocument(
+  bytes: Uint8Array,
+  fileName: string,
+  yieldControl: YieldControl,
+): Promise<ForeignLibrary> {
+  const content = isGzip(bytes) ? await gunzipBytes(bytes, TRANSFER_LIMITS.documentByteCount, yieldControl) : bytes;
+  if (!isZip(content)) return readSourceFile(createSourceFile(fileName, content, NO_IMAGE_FILES, yieldControl));
+  const archive = await openZipBytes(content, getMaxExpandedByteCount(bytes.length), yieldControl);
+  return readForeignArchive(archive, yieldControl);
 }

@@ -1,45 +1,53 @@
+import type { IndexedRecipe } from '@domain/backup/notebook-index';
 import type { Recipe } from '@domain/recipes/recipe';
 
-import type { SqlConnection } from './sql-connection';
+import { queryJsonColumn } from './connection/query-column';
+import type { SqlConnection } from './connection/sql-connection';
+
+/** The result column `coverFileName`, for a row of `recipes`. */
+export const COVER_COLUMN_SQL =
+  '(SELECT fileName FROM photos WHERE recipeId = recipes.id AND stepId IS NULL AND position = 0) AS coverFileName';
 
 /** Returns the SQL of a JSON object that has a member for each of `columnNames` and each of `expressions`. */
-function selectObject(columnNames: readonly string[], expressions: Record<string, string> = {}): string {
+function buildJsonObjectSql(columnNames: readonly string[], expressions: Record<string, string> = {}): string {
   const members = [...columnNames.map((name) => [name, name]), ...Object.entries(expressions)];
   return `json_object(${members.map(([name, expression]) => `'${name}', ${expression}`).join(', ')})`;
 }
 
 /** Returns the SQL of a JSON array that has `element` for each of `rows`, by position. */
-function selectArray(element: string, rows: string): string {
+function buildJsonArraySql(element: string, rows: string): string {
   return `json((SELECT json_group_array(${element} ORDER BY position) FROM ${rows}))`;
 }
 
-function selectBoolean(columnName: string): string {
+function buildJsonBooleanSql(columnName: string): string {
   return `json(iif(${columnName}, 'true', 'false'))`;
 }
 
 /** SQLite's JSON functions round a REAL to 15 digits, whereas `quote` prints as many as it takes to read it back. */
-function selectReal(columnName: string): string {
+function buildJsonRealSql(columnName: string): string {
   return `json(nullif(quote(${columnName}), 'NULL'))`;
 }
 
-const PHOTO = selectObject(['id', 'fileName', 'width', 'height', 'byteCount', 'crc32', 'createdAt']);
+const PHOTO = buildJsonObjectSql(['id', 'fileName', 'width', 'height', 'byteCount', 'crc32', 'sha256', 'createdAt']);
 
-const INGREDIENT = selectObject(['id', 'unit', 'name', 'note'], {
-  quantity: selectReal('quantity'),
-  quantityMax: selectReal('quantityMax'),
+const INGREDIENT = buildJsonObjectSql(['id', 'unit', 'name', 'note'], {
+  quantity: buildJsonRealSql('quantity'),
+  quantityMax: buildJsonRealSql('quantityMax'),
 });
 
-const STEP = selectObject(['id', 'text', 'timerSeconds'], {
-  photos: selectArray(PHOTO, 'photos WHERE stepId = steps.id'),
+const STEP = buildJsonObjectSql(['id', 'text', 'timerSeconds'], {
+  photos: buildJsonArraySql(PHOTO, 'photos WHERE stepId = steps.id'),
 });
 
-const INGREDIENT_SECTION = selectObject(['id', 'title'], {
-  ingredients: selectArray(INGREDIENT, 'ingredients WHERE sectionId = sections.id'),
+const INGREDIENT_SECTION = buildJsonObjectSql(['id', 'title'], {
+  ingredients: buildJsonArraySql(INGREDIENT, 'ingredients WHERE sectionId = sections.id'),
 });
 
-const STEP_SECTION = selectObject(['id', 'title'], {
-  steps: selectArray(STEP, 'steps WHERE sectionId = sections.id'),
+const STEP_SECTION = buildJsonObjectSql(['id', 'title'], {
+  steps: buildJsonArraySql(STEP, 'steps WHERE sectionId = sections.id'),
 });
+
+const VERSION = buildJsonObjectSql(['savedAt'], { content: 'json(json)' });
 
 const RECIPE_COLUMNS = [
   'id',
@@ -49,6 +57,10 @@ const RECIPE_COLUMNS = [
   'notes',
   'prepMinutes',
   'cookMinutes',
+  'waitingMinutes',
+  'rating',
+  'originId',
+  'revisionId',
   'servings',
   'yieldText',
   'cardColor',
@@ -58,23 +70,44 @@ const RECIPE_COLUMNS = [
   'lastCookedAt',
 ];
 
-const RECIPE = selectObject(RECIPE_COLUMNS, {
-  hasServingCount: selectBoolean('hasServingCount'),
-  isFavourite: selectBoolean('isFavourite'),
-  tagIds: selectArray('tagId', 'recipeTags WHERE recipeId = recipes.id'),
-  coverPhotos: selectArray(PHOTO, 'photos WHERE recipeId = recipes.id AND stepId IS NULL'),
-  ingredientSections: selectArray(INGREDIENT_SECTION, "sections WHERE recipeId = recipes.id AND kind = 'ingredient'"),
-  stepSections: selectArray(STEP_SECTION, "sections WHERE recipeId = recipes.id AND kind = 'step'"),
+const RECIPE = buildJsonObjectSql(RECIPE_COLUMNS, {
+  ancestorIds: 'json(ancestorIdsJson)',
+  changeCounts: 'json(changeCountsJson)',
+  cookingLog: 'json(cookingLogJson)',
+  stepLengths: 'json(stepLengthsJson)',
+  hasServingCount: buildJsonBooleanSql('hasServingCount'),
+  isFavourite: buildJsonBooleanSql('isFavourite'),
+  tagIds: buildJsonArraySql('tagId', 'recipeTags WHERE recipeId = recipes.id'),
+  coverPhotos: buildJsonArraySql(PHOTO, 'photos WHERE recipeId = recipes.id AND stepId IS NULL'),
+  ingredientSections: buildJsonArraySql(
+    INGREDIENT_SECTION,
+    "sections WHERE recipeId = recipes.id AND kind = 'ingredient'",
+  ),
+  stepSections: buildJsonArraySql(STEP_SECTION, "sections WHERE recipeId = recipes.id AND kind = 'step'"),
+  // SQLite does not detect damage within a long value, which must not make the whole recipe unreadable.
+  earlierVersions: buildJsonArraySql(VERSION, 'recipeVersions WHERE recipeId = recipes.id AND json_valid(json)'),
 });
 
 /**
  * Reads the recipes with `recipeIds`, in the order in which they were added. The caller holds the database mutex.
  * SQLite assembles each recipe as JSON, so one value crosses from native code instead of one for each column and row.
  */
-export async function readRecipes(connection: SqlConnection, recipeIds: readonly string[]): Promise<Recipe[]> {
-  const rows = await connection.queryRows<{ json: string }>(
+export function readRecipes(connection: SqlConnection, recipeIds: readonly string[]): Promise<Recipe[]> {
+  return queryJsonColumn(
+    connection,
     `SELECT ${RECIPE} AS json FROM recipes WHERE id IN (SELECT value FROM json_each(?)) ORDER BY rowid`,
     [JSON.stringify(recipeIds)],
   );
-  return rows.map(({ json }) => JSON.parse(json) as Recipe);
+}
+
+const INDEXED_RECIPE = buildJsonObjectSql(['id', 'title', 'source', 'createdAt', 'originId', 'revisionId'], {
+  ancestorIds: 'json(ancestorIdsJson)',
+  changeCounts: 'json(changeCountsJson)',
+  photos: `json((
+    SELECT json_group_array(${buildJsonObjectSql(['fileName', 'crc32', 'width', 'height'])} ORDER BY steps.position, photos.position)
+    FROM photos LEFT JOIN steps ON steps.id = stepId WHERE recipeId = recipes.id))`,
+});
+
+export function readIndexedRecipes(connection: SqlConnection): Promise<IndexedRecipe[]> {
+  return queryJsonColumn(connection, `SELECT ${INDEXED_RECIPE} AS json FROM recipes ORDER BY rowid`);
 }

@@ -1,64 +1,95 @@
+import type { Recipe } from '@domain/recipes/recipe';
 import type { RecipeRepository } from '@domain/recipes/recipe-repository';
+import { getTagKey, type Tag } from '@domain/tags/tag';
+import { assertValidRecipePatch } from '@domain/validation/record-assertions';
 
+import { queryColumn } from './connection/query-column';
+import type { SqlConnection } from './connection/sql-connection';
 import type { Database } from './database';
-import { createIncrementalSearch } from './incremental-search';
 import { readRecipes } from './read-recipes';
-import { upsertRecipe } from './write-recipes';
+import { insertMissingTags } from './tag-repository';
+import { updateRecipeRow, upsertRecipe } from './write-recipes';
+
+const DELETE_DRAFTS_SQL = 'DELETE FROM drafts WHERE recipeId IN (SELECT value FROM json_each(?))';
+
+/** Returns the stored tags of `tagIds`, in order. The id of one of `newTags` is matched by that tag's name. */
+function findStoredTagIds(
+  connection: SqlConnection,
+  tagIds: readonly string[],
+  newTags: readonly Tag[],
+): Promise<string[]> {
+  const nameKeysById = new Map(newTags.map(({ id, name }) => [id, getTagKey(name)]));
+  return queryColumn(
+    connection,
+    `SELECT tags.id FROM json_each(?) AS entry
+     JOIN tags ON tags.id = entry.value ->> 'id' OR tags.nameKey = entry.value ->> 'nameKey'
+     GROUP BY tags.id ORDER BY MIN(entry.key)`,
+    [JSON.stringify(tagIds.map((id) => ({ id, nameKey: nameKeysById.get(id) })))],
+  );
+}
 
 export function createRecipeRepository(database: Database): RecipeRepository {
-  const searchSummaries = createIncrementalSearch();
+  async function findRecipes(recipeIds: readonly string[]): Promise<Recipe[]> {
+    const recipes = await database.runQueries((connection) => readRecipes(connection, recipeIds));
+    const recipesById = new Map(recipes.map((recipe) => [recipe.id, recipe]));
+    return recipeIds.flatMap((recipeId) => recipesById.get(recipeId) ?? []);
+  }
 
   return {
-    async findRecipe(recipeId) {
-      const [recipe] = await database.runQueries((connection) => readRecipes(connection, [recipeId]));
-      return recipe ?? null;
-    },
+    findRecipe: (recipeId) => findRecipes([recipeId]).then((recipes) => recipes[0] ?? null),
 
-    listSummaries: (query, page) => database.runQueries((connection) => searchSummaries(connection, query, page)),
+    findRecipes,
 
-    saveRecipe: (recipe) =>
+    saveRecipe: (recipe, newTags = []) =>
       database.runTransaction(async (connection) => {
-        const tagRows = await connection.queryRows<{ id: string }>(
-          'SELECT DISTINCT value AS id FROM json_each(?) WHERE value IN (SELECT id FROM tags)',
-          [JSON.stringify(recipe.tagIds)],
-        );
-        // A scale factor is relative to the stored servings, so it is reset before an edit replaces them.
-        await connection.runStatement(
-          `UPDATE cookingProgress SET scaleFactor = 1
-           WHERE recipeId = (SELECT id FROM recipes WHERE id = ? AND servings <> ?)`,
-          [recipe.id, recipe.servings],
-        );
-        await upsertRecipe(connection, { ...recipe, tagIds: tagRows.map(({ id }) => id) });
-        await connection.runStatement('DELETE FROM drafts WHERE recipeId = ?', [recipe.id]);
+        await insertMissingTags(connection, newTags);
+        const tagIds = await findStoredTagIds(connection, recipe.tagIds, newTags);
+        await upsertRecipe(connection, { ...recipe, tagIds });
+        await connection.runStatement(DELETE_DRAFTS_SQL, [JSON.stringify([recipe.id])]);
       }),
 
-    patchRecipe: (recipeId, { isFavourite, cardColor, cardPattern, lastCookedAt }) =>
-      database.runTransaction((connection) =>
-        connection.runStatement(
+    patchRecipes: (recipeIds, { isFavourite, rating, cardColor, cardPattern }) =>
+      database.runTransaction((connection) => {
+        assertValidRecipePatch({ rating, cardColor, cardPattern });
+        return connection.runStatement(
           `UPDATE recipes SET isFavourite = COALESCE(?, isFavourite), cardColor = COALESCE(?, cardColor),
-             cardPattern = COALESCE(?, cardPattern), lastCookedAt = COALESCE(?, lastCookedAt)
-           WHERE id = ?`,
+             cardPattern = COALESCE(?, cardPattern), rating = IIF(?, ?, rating)
+           WHERE id IN (SELECT value FROM json_each(?))`,
           [
             isFavourite === undefined ? null : Number(isFavourite),
             cardColor ?? null,
             cardPattern ?? null,
-            lastCookedAt ?? null,
-            recipeId,
+            Number(rating !== undefined),
+            rating ?? null,
+            JSON.stringify(recipeIds),
           ],
-        ),
-      ),
+        );
+      }),
 
-    deleteRecipe: (recipeId) =>
-      database.runTransaction((connection) => connection.runStatement('DELETE FROM recipes WHERE id = ?', [recipeId])),
+    findFavouriteIds: (recipeIds) =>
+      queryColumn(database, 'SELECT id FROM recipes WHERE isFavourite = 1 AND id IN (SELECT value FROM json_each(?))', [
+        JSON.stringify(recipeIds),
+      ]),
 
-    async findUnreferencedFileNames(fileNames) {
-      const rows = await database.runQueries((connection) =>
-        connection.queryRows<{ fileName: string }>(
-          'SELECT value AS fileName FROM json_each(?) WHERE value NOT IN (SELECT fileName FROM photos)',
-          [JSON.stringify(fileNames)],
-        ),
-      );
-      return rows.map(({ fileName }) => fileName);
-    },
+    updateCookingHistory: (recipeId, getHistory) =>
+      database.runTransaction((connection) => updateRecipeRow(connection, recipeId, getHistory)),
+
+    deleteRecipes: (recipeIds) =>
+      database.runTransaction(async (connection) => {
+        const parameters = [JSON.stringify(recipeIds)];
+        const fileNames = await queryColumn(
+          connection,
+          'SELECT fileName FROM photos WHERE recipeId IN (SELECT value FROM json_each(?))',
+          parameters,
+        );
+        await connection.runStatement('DELETE FROM recipes WHERE id IN (SELECT value FROM json_each(?))', parameters);
+        await connection.runStatement(DELETE_DRAFTS_SQL, parameters);
+        return fileNames;
+      }),
+
+    findUnreferencedFileNames: (fileNames) =>
+      queryColumn(database, 'SELECT value FROM json_each(?) WHERE value NOT IN (SELECT fileName FROM photos)', [
+        JSON.stringify(fileNames),
+      ]),
   };
 }

@@ -14,5 +14,6 @@ export function parseRecord<Output>(
   const result = validateValue(schema, record);
   if (result.ok) return result.value;
   const [{ message, path }] = result.issues;
-  throw new UnreadableFileError(`Invalid ${recordName} at "${path.join('.')}": ${message}`, { reason });
+  const location = path.length === 0 ? '' : ` at "${path.join('.')}"`;
+  throw new UnreadableFileError(`Invalid ${recordName}${location}: ${message}`, { reason });
 }

@@ -1,10 +1,30 @@
 import * as v from '@badrap/valita';
 
-const ISO_TIMESTAMP = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d:\d\d(?:\.\d{1,9})?(?:Z|[+-]\d\d:?\d\d)$/;
+import { InvalidRecordError, LimitExceededError } from '@domain/errors/errors';
+import { isHexColor, isTimestamp } from '@domain/validation/field-assertions';
+
+export type JsonObject = Readonly<Record<string, unknown>>;
+
+export function isJsonObject(value: unknown): value is JsonObject {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
 
 /** Validates `value`, and drops the keys that `schema` does not name. */
 export function validateValue<Output>(schema: v.Type<Output>, value: unknown): v.ValitaResult<Output> {
   return schema.try(value, { mode: 'strip' });
+}
+
+/** Adds the domain's rules to `schema`, which checks only types. Arrays also have a maximum length, to fail early. */
+export function addRules<Output>(schema: v.Type<Output>, assertValid: (value: Output) => void): v.Type<Output> {
+  return schema.chain((value) => {
+    try {
+      assertValid(value);
+      return v.ok(value);
+    } catch (error) {
+      if (error instanceof InvalidRecordError || error instanceof LimitExceededError) return v.err(error.message);
+      throw error;
+    }
+  });
 }
 
 /** A field that may be null may also be absent. */
@@ -23,6 +43,12 @@ export function addFallback<Output>(schema: v.Type<Output>, fallback: Output): v
     });
 }
 
+/** Returns the first issue of `error` as one of the record that holds its value at `key`. */
+export function nestFirstIssue(error: v.Err, key: string | number): v.Err {
+  const [{ message, path }] = error.issues;
+  return v.err({ message, path: [key, ...path] });
+}
+
 /** Stops at the first invalid item. `v.array` collects an issue for each, which a large file could use to fill memory. */
 export function createArraySchema<Item>(itemSchema: v.Type<Item>, maxCount = Infinity): v.Type<Item[]> {
   return v.array().chain((values) => {
@@ -30,25 +56,30 @@ export function createArraySchema<Item>(itemSchema: v.Type<Item>, maxCount = Inf
     const items: Item[] = [];
     for (const value of values) {
       const result = validateValue(itemSchema, value);
-      if (!result.ok) {
-        const [{ message, path }] = result.issues;
-        return v.err({ message, path: [items.length, ...path] });
-      }
+      if (!result.ok) return nestFirstIssue(result, items.length);
       items.push(result.value);
     }
     return v.ok(items);
   });
 }
 
+/** For a `maxCount` that bounds the issues. It copies no valid array, and so not the record that holds one either. */
+export function createShortArraySchema<Item>(itemSchema: v.Type<Item>, maxCount: number): v.Type<Item[]> {
+  return v
+    .array()
+    .assert((values) => values.length <= maxCount, `Expected at most ${maxCount} items`)
+    .chain(v.array(itemSchema));
+}
+
 export function createEnumSchema<const Value extends string>(values: readonly Value[]): v.Type<Value> {
   return v.union(...values.map((value) => v.literal(value)));
 }
 
-export const HEX_COLOR_SCHEMA = v.string().assert((text) => /^#[\da-f]{6}$/i.test(text), 'Expected a #RRGGBB colour');
+export const HEX_COLOR_SCHEMA = v.string().assert(isHexColor, 'Expected a #RRGGBB colour');
 
 /** The database sorts timestamps as text, so each is converted to UTC with milliseconds. */
 export const TIMESTAMP_SCHEMA = v
   .string()
-  .assert((text) => ISO_TIMESTAMP.test(text) && !Number.isNaN(Date.parse(text)), 'Expected an ISO 8601 timestamp')
+  .assert(isTimestamp, 'Expected an ISO 8601 timestamp')
   .map((text) => new Date(text).toISOString())
-  .assert((text) => ISO_TIMESTAMP.test(text), 'Expected a four-digit year in UTC');
+  .assert(isTimestamp, 'Expected a four-digit year in UTC');

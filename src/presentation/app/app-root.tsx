@@ -1,33 +1,40 @@
 import { useFonts } from 'expo-font';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import type { AppServices } from '@application/app-services';
+import type { MaintenanceStore } from '@application/recovery/maintenance-store';
 import type { SystemServices } from '@domain/device/system-services';
+import { PressGuardProvider } from '@presentation/components/controls/press-guard-context';
 import { useAsyncValue } from '@presentation/hooks/use-async-value';
 import { ServicesContext } from '@presentation/hooks/use-services';
-import { getErrorMessage } from '@presentation/i18n/error-messages';
-import { strings } from '@presentation/i18n/strings';
+import { useTimeout } from '@presentation/hooks/use-timeout';
 import { ThemeProvider } from '@presentation/theme/theme-provider';
 import { FONT_ASSETS } from '@presentation/theme/typography';
 
 import { AppShell } from './app-shell';
-import { FailureScreen } from './failure-screen';
+import { LaunchScreen } from './launch-screen';
 
 interface Props {
   readonly loadServices: () => Promise<AppServices>;
+  readonly maintenanceStore: MaintenanceStore;
   readonly system: SystemServices;
 }
 
-const DATABASE_ERROR_MESSAGE = { title: strings.errors.database, detail: strings.errors.databaseHelp };
+/** Shorter maintenance ends behind the splash screen, so that its progress does not flash. */
+const PROGRESS_DELAY_MS = 500;
 
-export function AppRoot({ loadServices, system }: Props): ReactNode {
+export function AppRoot({ loadServices, maintenanceStore, system }: Props): ReactNode {
   const [services, retryLoad] = useAsyncValue(loadServices);
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const { maintenance } = useStore(maintenanceStore);
+  const [hasLongMaintenance, setHasLongMaintenance] = useState(false);
+  useTimeout(maintenance !== null, PROGRESS_DELAY_MS, () => setHasLongMaintenance(true));
   // The app stays usable in the system font if the bundled one fails to load.
-  const isReady = services.status !== 'loading' && (areFontsLoaded || fontError !== null);
+  const isReady = (services.status !== 'loading' || hasLongMaintenance) && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
     if (isReady) system.hideSplashScreen();
@@ -39,19 +46,17 @@ export function AppRoot({ loadServices, system }: Props): ReactNode {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
-          {services.status === 'ready' ? (
-            <ServicesContext value={services.value}>
-              <AppShell />
-            </ServicesContext>
-          ) : (
-            <ThemeProvider appearance="system" system={system}>
-              <FailureScreen
-                message={getErrorMessage(services.error, DATABASE_ERROR_MESSAGE)}
-                actionLabel={strings.common.retry}
-                onAction={retryLoad}
-              />
-            </ThemeProvider>
-          )}
+          <PressGuardProvider>
+            {services.status === 'ready' ? (
+              <ServicesContext value={services.value}>
+                <AppShell />
+              </ServicesContext>
+            ) : (
+              <ThemeProvider appearance="system" system={system}>
+                <LaunchScreen services={services} maintenance={maintenance} onRetry={retryLoad} />
+              </ThemeProvider>
+            )}
+          </PressGuardProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,11 +1,22 @@
 import { Component, type ReactNode } from 'react';
 
-import { strings } from '@presentation/i18n/strings';
+import { useStrings } from '@presentation/i18n/use-strings';
 
 import { FailureScreen } from './failure-screen';
 
 interface State {
   readonly hasError: boolean;
+}
+
+function CrashScreen({ onReset }: { readonly onReset: () => void }): ReactNode {
+  const strings = useStrings();
+  return (
+    <FailureScreen
+      message={{ title: strings.errors.crash, detail: strings.errors.recipesSafe }}
+      actionLabel={strings.errors.backToRecipes}
+      onAction={onReset}
+    />
+  );
 }
 
 /** Catches a render error, and offers to mount its children again from their initial state. */
@@ -18,12 +29,6 @@ export class ErrorBoundary extends Component<{ readonly children: ReactNode }, S
 
   override render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
-    return (
-      <FailureScreen
-        message={{ title: strings.errors.crash, detail: strings.errors.crashHelp }}
-        actionLabel={strings.errors.backToRecipes}
-        onAction={() => this.setState({ hasError: false })}
-      />
-    );
+    return <CrashScreen onReset={() => this.setState({ hasError: false })} />;
   }
 }

@@ -7,13 +7,14 @@ import { Button } from '@presentation/components/controls/button';
 import { Message } from '@presentation/components/layout/message-view';
 import { useAndroidBack } from '@presentation/hooks/use-android-back';
 import { useServices } from '@presentation/hooks/use-services';
-import { strings } from '@presentation/i18n/strings';
+import { useStrings } from '@presentation/i18n/use-strings';
 import { FIXED_COLORS } from '@presentation/theme/colors';
 import { createStylesHook, getSurfaceStyle } from '@presentation/theme/theme-context';
 import { RADII, SPACING } from '@presentation/theme/tokens';
 
 /** Covers the app while a ZIP is written. */
 export function ExportProgress(): ReactNode {
+  const strings = useStrings();
   const styles = useStyles();
   const { progress, cancelExport } = useStore(useServices().exportStore);
 

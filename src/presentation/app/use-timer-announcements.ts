@@ -2,11 +2,12 @@ import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { useServices } from '@presentation/hooks/use-services';
-import { strings } from '@presentation/i18n/strings';
-import { formatTimerName } from '@presentation/i18n/timer-text';
+import { formatTimerTitle } from '@presentation/i18n/timer-text';
+import { useStrings } from '@presentation/i18n/use-strings';
 
 /** Tells a screen reader when a timer finishes. */
 export function useTimerAnnouncements(): void {
+  const strings = useStrings();
   const { timerStore } = useServices();
 
   useEffect(
@@ -15,10 +16,10 @@ export function useTimerAnnouncements(): void {
         for (const timer of timers) {
           const previousState = previousTimers.find(({ id }) => id === timer.id)?.state;
           if (timer.state === 'finished' && previousState === 'running') {
-            AccessibilityInfo.announceForAccessibility(strings.timers.formatFinished(formatTimerName(timer)));
+            AccessibilityInfo.announceForAccessibility(strings.timers.formatFinished(formatTimerTitle(timer, strings)));
           }
         }
       }),
-    [timerStore],
+    [timerStore, strings],
   );
 }

@@ -11,9 +11,9 @@ export interface Selection<Key> {
   readonly toggleAll: () => void;
 }
 
-/** Holds the selected keys of a checklist. A key is selected until it is toggled. */
-export function useSelection<Key>(keys: readonly Key[]): Selection<Key> {
-  const [deselectedKeys, setDeselectedKeys] = useState<readonly Key[]>([]);
+/** Holds the selected keys of a checklist. A key outside `initiallyDeselectedKeys` starts selected. */
+export function useSelection<Key>(keys: readonly Key[], initiallyDeselectedKeys: readonly Key[] = []): Selection<Key> {
+  const [deselectedKeys, setDeselectedKeys] = useState(initiallyDeselectedKeys);
 
   return {
     selectedKeys: new Set(difference(keys, deselectedKeys)),

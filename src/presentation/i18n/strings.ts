@@ -1,28 +1,29 @@
-import { commonStrings, errorStrings } from './catalogue/common-strings';
-import { cookingStrings, scalingStrings, timerStrings } from './catalogue/cooking-strings';
-import { editorStrings, validationStrings } from './catalogue/editor-strings';
-import { cardStyleStrings, detailStrings, gridStrings, photoStrings } from './catalogue/recipe-strings';
-import { aboutStrings, settingsStrings, tagStrings } from './catalogue/settings-strings';
-import { shoppingStrings } from './catalogue/shopping-strings';
-import { exportStrings, importStrings } from './catalogue/transfer-strings';
+import type { Language } from '@domain/languages/language';
 
-/** All text that the user sees, in British English. Text that takes values is a function. */
-export const strings = {
-  common: commonStrings,
-  errors: errorStrings,
-  grid: gridStrings,
-  detail: detailStrings,
-  photos: photoStrings,
-  cardStyle: cardStyleStrings,
-  editor: editorStrings,
-  validation: validationStrings,
-  scaling: scalingStrings,
-  cooking: cookingStrings,
-  timers: timerStrings,
-  shopping: shoppingStrings,
-  settings: settingsStrings,
-  tags: tagStrings,
-  about: aboutStrings,
-  export: exportStrings,
-  import: importStrings,
-} as const;
+import { dutchStrings } from './catalogues/dutch';
+import { englishStrings, type Strings } from './catalogues/english';
+import { frenchStrings } from './catalogues/french';
+import { germanStrings } from './catalogues/german';
+import { italianStrings } from './catalogues/italian';
+import { spanishStrings } from './catalogues/spanish';
+
+export type { Strings };
+
+export const CATALOGUES: Readonly<Record<Language, Strings>> = {
+  en: englishStrings,
+  de: germanStrings,
+  fr: frenchStrings,
+  es: spanishStrings,
+  it: italianStrings,
+  nl: dutchStrings,
+};
+
+/** Each language is named in itself, so that a cook finds it whatever the interface language is. */
+export const LANGUAGE_NAMES: Readonly<Record<Language, string>> = {
+  en: 'English',
+  de: 'Deutsch',
+  fr: 'Français',
+  es: 'Español',
+  it: 'Italiano',
+  nl: 'Nederlands',
+};

@@ -1,7 +1,8 @@
 import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
-import isEqual from 'lodash/isEqual';
+import isMatch from 'lodash/isMatch';
 
+import type { DocumentLine } from '@domain/parsing/document/lines/text-line';
 import type { Photo } from '@domain/photos/photo';
 
 export type TabRoutes = {
@@ -13,11 +14,21 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  RecipeDetail: { recipeId: string };
-  /** Without `recipeId`, the editor starts a new recipe, filled from `sharedText` if there is one. */
-  RecipeEditor: { recipeId?: string; sharedText?: string };
+  /** With `earlierRecipeId`, the recipe is a shared one that has just been added as a copy of that recipe. */
+  RecipeDetail: { recipeId: string; earlierRecipeId?: string };
+  /**
+   * Without `recipeId`, the editor starts a new recipe, filled from `sharedText` if there is one. `sortedLines` is the
+   * result of `SortLines`.
+   */
+  RecipeEditor: { recipeId?: string; sharedText?: string; sortedLines?: readonly DocumentLine[] };
+  /**
+   * `origin` is the screen that gets the result. `hasLaterEdits` is true if other roles may replace what the cook has
+   * edited since pasting `lines`.
+   */
+  SortLines: { origin: 'RecipeEditor' | 'Import'; lines: readonly DocumentLine[]; hasLaterEdits?: boolean };
   CardStyle: { recipeId: string };
   CookMode: { recipeId: string };
+  Timeline: undefined;
   PhotoViewer: { photos: readonly Photo[]; initialIndex: number };
   TagManager: undefined;
   Import: undefined;
@@ -33,5 +44,5 @@ export function useStackNavigation(): NativeStackNavigationProp<StackRoutes> {
 
 /** Returns whether `route` is the detail screen or the cook mode of `recipeId`. */
 export function isShowingRecipe(route: { name: string; params?: object } | undefined, recipeId: string): boolean {
-  return (route?.name === 'RecipeDetail' || route?.name === 'CookMode') && isEqual(route.params, { recipeId });
+  return (route?.name === 'RecipeDetail' || route?.name === 'CookMode') && isMatch(route.params ?? {}, { recipeId });
 }

@@ -8,6 +8,8 @@ const LIGHT_COLORS = {
   primaryTint: '#D9EBDD',
   cardOutline: '#DCE3DA',
   inputOutline: '#76877B',
+  segmentTrack: '#DCE3DA',
+  selectedSegment: '#FAFCF8',
   danger: '#B3261E',
   favourite: '#D6335A',
   warningFill: '#FCF1D3',
@@ -31,6 +33,8 @@ const DARK_COLORS: Colors = {
   primaryTint: '#1F3D2C',
   cardOutline: '#2E3E34',
   inputOutline: '#6F8476',
+  segmentTrack: '#27362D',
+  selectedSegment: '#44594C',
   danger: '#F6A39C',
   favourite: '#FB7185',
   warningFill: '#332A10',
@@ -40,6 +44,9 @@ const DARK_COLORS: Colors = {
 };
 
 export const COLORS_BY_SCHEME: Readonly<Record<ColorScheme, Colors>> = { light: LIGHT_COLORS, dark: DARK_COLORS };
+
+/** Tell the dishes of a timeline apart, in both schemes. A dish's name is always beside its colour. */
+export const DISH_COLORS = ['#E8833A', '#3D9BD9', '#D9B022', '#B06FD6', '#E05780', '#2BB3A8', '#9A7B5B', '#7FA83A'];
 
 /** Colours that are the same in both schemes. */
 export const FIXED_COLORS = {

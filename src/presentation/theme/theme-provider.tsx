@@ -2,8 +2,8 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 
+import type { Appearance } from '@domain/device/appearance';
 import type { SystemServices } from '@domain/device/system-services';
-import type { Appearance } from '@domain/settings/settings';
 
 import { COLORS_BY_SCHEME } from './colors';
 import { ColorSchemeContext } from './theme-context';

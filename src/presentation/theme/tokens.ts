@@ -34,3 +34,12 @@ export const SHADOWS = {
 
 /** Centres a column and limits its width. */
 export const CONTENT_COLUMN = { width: '100%', maxWidth: SIZES.contentWidth, alignSelf: 'center' } as const;
+
+/** The layout of a row in a card. */
+export const ROW_LAYOUT = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: SPACING.md,
+  paddingHorizontal: SPACING.md,
+  paddingVertical: SPACING.sm,
+} as const;

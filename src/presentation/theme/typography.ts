@@ -20,6 +20,7 @@ export const BAR_MAX_FONT_SCALE = 1.3;
 
 export const TEXT_STYLES = StyleSheet.create({
   title: { fontFamily: FONT_FAMILIES.extraBold, fontSize: 26, lineHeight: 34 },
+  recipeTitle: { fontFamily: FONT_FAMILIES.extraBold, fontSize: 23, lineHeight: 29 },
   heading: { fontFamily: FONT_FAMILIES.bold, fontSize: 18, lineHeight: 24 },
   body: { fontFamily: FONT_FAMILIES.medium, fontSize: 15, lineHeight: 22 },
   bodyBold: { fontFamily: FONT_FAMILIES.bold, fontSize: 15, lineHeight: 20 },

@@ -10,7 +10,7 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 async function launchCooking(device?) {
   const services = await createTestCoreServices(device);
   const cookingRepository = createCookingRepository(services.database);
-  const cookingStore = createCookingStore({ ...services, cookingRepository });
+  const cookingStore = createCookingStore({ ...services, cookingRepository, isRecipeScheduled: () => false });
   const { progressList, ...actions } = cookingStore.getState();
   await actions.loadProgress();
   return { ...services, ...actions, cookingRepository, getProgressList: () => cookingStore.getState().progressList };
@@ -120,15 +120,55 @@ describe('changing progress', () => {
   });
 });
 
+it.each([null, '2026-12-24T18:00:00.000Z'])(
+  'undoing finishCooking restores the progress and a lastCookedAt of %s',
+  async (lastCookedAt) => {
+    const app = await launchCooking();
+    const soup = await app.addRecipe({ title: 'Soup', lastCookedAt });
+    await app.setCurrentStep(soup, 'serve');
+    await app.setScaleFactor(soup, 2);
+    await app.toggleIngredient(soup, 'salt');
+    const { undoFinish } = await app.finishCooking(soup);
+
+    await undoFinish();
+
+    expect(await app.recipeService.findRecipe(soup.id)).toMatchObject({ lastCookedAt });
+    expect((await relaunchCooking(app)).getProgressList()).toMatchObject([
+      { stepId: 'serve', scaleFactor: 2, checkedIngredientIds: ['salt'] },
+    ]);
+  },
+);
+
+it('keeps one note if a review is saved twice', async () => {
+  const { app, soup } = await launchWithRecipes();
+  const { saveReview } = await app.finishCooking(soup);
+
+  await saveReview(3, 'More salt');
+  await saveReview(3, 'More pepper');
+
+  const recipe = await app.recipeService.findRecipe(soup.id);
+  expect(recipe?.cookingLog.filter(({ isDeleted }) => !isDeleted)).toMatchObject([{ note: 'More pepper' }]);
+});
+
+it('keeps the progress if finishCooking cannot store its entry', async () => {
+  const { app, soup } = await launchWithRecipes();
+  await app.setCurrentStep(soup, 'serve');
+  failSql(app.device.hooks, /(?:INTO|UPDATE) recipes/, new DiskFullError());
+
+  await expect(app.finishCooking(soup)).rejects.toThrow(DiskFullError);
+
+  expect(app.getProgressList()).toMatchObject([{ stepId: 'serve' }]);
+});
+
 it.each([
   ['finishCooking', '2027-01-07T12:00:00.000Z'],
-  ['clearProgress', null],
+  ['stopCooking', null],
 ])('%s clears one recipe, whose lastCookedAt is then %s', async (actionName, lastCookedAt) => {
   const { app, soup, bread } = await launchWithRecipes();
   await app.setCurrentStep(soup, 'serve');
   await app.setCurrentStep(bread, 'knead');
 
-  await app[actionName](soup.id);
+  await app[actionName](soup);
 
   expect(await app.recipeService.findRecipe(soup.id)).toMatchObject({ lastCookedAt });
   expect(listTitles(app)).toEqual(['Bread']);
@@ -214,7 +254,7 @@ describe('changes to the recipe', () => {
   it('deletes the progress of a deleted recipe', async () => {
     const { app, soup } = await launchWithScaledRecipes();
 
-    await app.recipeService.deleteRecipe(soup);
+    await app.recipeService.deleteRecipes([soup.id]);
 
     expect(listTitles(app)).toEqual(['Bread']);
   });

@@ -6,6 +6,7 @@ import { crc32 } from 'node:zlib';
 import { DiskFullError, UnreadableImageError } from '@domain/errors/errors';
 import { listFileNames } from '@domain/photos/photo';
 import { createImageFile } from '@test/builders/image-builders';
+import { loadSharp } from '@test/node/load-sharp';
 import { failSql } from '@test/support/storage-hooks';
 import { createTestCoreServices } from '@test/support/test-core-services';
 
@@ -13,7 +14,8 @@ async function launchPhotos(device?) {
   const services = await createTestCoreServices(device);
   return {
     ...services,
-    addPhoto: () => services.photoStorage.addPhotoBytes(Uint8Array.of(1), { width: 4, height: 3, crc32: 1 }),
+    addPhoto: () =>
+      services.photoStorage.addPhotoBytes(Uint8Array.of(1), { width: 4, height: 3, crc32: 1, sha256: null }),
     listFiles: (directory = 'photos') =>
       [...fs.readdirSync(path.join(services.device.rootDirectory, directory))].sort(),
   };
@@ -105,5 +107,30 @@ describe('deleteOrphanedFiles', () => {
     await photoStorage.deleteOrphanedFiles();
 
     expect(listFiles()).toEqual([fileName]);
+  });
+});
+
+describe('readResizedPhoto', () => {
+  it('returns a JPEG within maxDimension', async () => {
+    const { photoStorage } = await launchPhotos();
+    const photo = await photoStorage.addImage(await createImageFile());
+
+    const bytes = await photoStorage.readResizedPhoto(photo, 20);
+
+    expect(await loadSharp()(Buffer.from(bytes!)).metadata()).toMatchObject({ format: 'jpeg', width: 20, height: 15 });
+  });
+
+  it('leaves no temporary file', async () => {
+    const { photoStorage, listFiles } = await launchPhotos();
+
+    await photoStorage.readResizedPhoto(await photoStorage.addImage(await createImageFile()), 20);
+
+    expect([...listFiles('exports'), ...listFiles('cache')]).toEqual([]);
+  });
+
+  it('returns null for an undecodable file', async () => {
+    const { photoStorage, addPhoto } = await launchPhotos();
+
+    expect(await photoStorage.readResizedPhoto(await addPhoto(), 20)).toBeNull();
   });
 });

@@ -28,11 +28,14 @@ describe('overlapping queries', () => {
   it.each(['resolve', 'reject'])('ignores a slow query that %ss after a newer one', async (settleMethodName) => {
     const services = await createTaggedList();
     const slowResponse = Promise.withResolvers();
-    async function listSummaries(query, page) {
-      if (query.searchTerms.includes('lasagne')) await slowResponse.promise;
-      return services.recipeRepository.listSummaries(query, page);
+    async function listCandidateIds(query, limit) {
+      if (query.searchTerms[0]?.text === 'lasagne') await slowResponse.promise;
+      return services.searchRepository.listCandidateIds(query, limit);
     }
-    const list = await createList({ ...services, recipeRepository: { listSummaries } });
+    const list = await createList({
+      ...services,
+      searchRepository: { ...services.searchRepository, listCandidateIds },
+    });
 
     const slowSearch = list.getState().setSearchText('lasagne');
     await list.getState().setSearchText('quiche');
@@ -129,7 +132,7 @@ describe('paging', () => {
     await getState().loadNextPage();
     const { summaries } = getState();
 
-    await recipeService.setFavourite(summaries[3].id, true);
+    await recipeService.setFavourite([summaries[3].id], true);
 
     expect(summaries.filter((summary, index) => summary !== getState().summaries[index])).toEqual([summaries[3]]);
   });
@@ -171,16 +174,16 @@ it('follows the sort order in the settings', async () => {
 it('adds a recipe to the favourites when it is marked', async () => {
   const { recipeService, listTitles, lasagne } = await createTaggedList({ isFavouritesOnly: true });
 
-  await recipeService.setFavourite(lasagne.id, true);
+  await recipeService.setFavourite([lasagne.id], true);
 
   expect(listTitles()).toEqual(['Lasagne']);
 });
 
 it('removes a recipe from the favourites when it is unmarked', async () => {
   const { recipeService, listTitles, lasagne } = await createTaggedList({ isFavouritesOnly: true });
-  await recipeService.setFavourite(lasagne.id, true);
+  await recipeService.setFavourite([lasagne.id], true);
 
-  await recipeService.setFavourite(lasagne.id, false);
+  await recipeService.setFavourite([lasagne.id], false);
 
   expect(listTitles()).toEqual([]);
 });

@@ -13,7 +13,7 @@ const NOW = '2027-01-07T12:00:00.000Z';
 async function createServicesWithRecipe() {
   const services = await createTestCoreServices();
   const addPhoto = (byte) =>
-    services.photoStorage.addPhotoBytes(Uint8Array.of(byte), { width: 4, height: 3, crc32: 1 });
+    services.photoStorage.addPhotoBytes(Uint8Array.of(byte), { width: 4, height: 3, crc32: 1, sha256: null });
   const [firstTag, secondTag] = services.tagStore.getState().tags;
   const recipe = await services.addRecipe({
     description: 'Mum’s "best"; 100% 🍅',
@@ -73,11 +73,32 @@ describe('saveRecipe', () => {
 
   it('keeps the fields that the editor does not set', async () => {
     const { recipe, saveRecipe, findRecipe } = await createServicesWithRecipe();
-    const { isFavourite, cardColor, cardPattern, createdAt, updatedAt, lastCookedAt, ...editableRecipe } = recipe;
+    const { isFavourite, cardColor, cardPattern, createdAt, updatedAt, lastCookedAt, cookingLog, ...recipeInput } =
+      recipe;
 
-    await saveRecipe({ ...editableRecipe, title: 'Broth' });
+    await saveRecipe({ ...recipeInput, title: 'Broth' });
 
-    expect(await findRecipe(recipe.id)).toEqual({ ...recipe, title: 'Broth', updatedAt: NOW });
+    expect(await findRecipe(recipe.id)).toEqual({
+      ...recipe,
+      title: 'Broth',
+      updatedAt: NOW,
+      revisionId: expect.not.stringContaining(recipe.revisionId),
+      ancestorIds: [recipe.revisionId],
+      earlierVersions: [expect.objectContaining({ savedAt: recipe.updatedAt })],
+    });
+  });
+
+  it('varies the colour of new recipes until a card style is chosen', async () => {
+    const { saveRecipe, findRecipe } = await createServicesWithRecipe();
+    const colors = new Set();
+
+    for (const title of ['Lemon potatoes', 'Chicken kebabs with tzatziki', 'Tagine']) {
+      const { cardColor, cardPattern, ...newRecipe } = buildRecipe({ title });
+      await saveRecipe(newRecipe);
+      colors.add((await findRecipe(newRecipe.id))?.cardColor);
+    }
+
+    expect(colors.size).toBe(3);
   });
 
   it('gives a new recipe the last card style', async () => {
@@ -144,20 +165,20 @@ describe('duplicateRecipe', () => {
   it('copies the content under new ids, without the favourite mark or lastCookedAt', async () => {
     const { recipe, duplicateRecipe, findRecipe } = await createServicesWithRecipe();
     const expectedCopy = cloneDeepWith(recipe, (value, key) => {
-      if (key === 'id' || key === 'fileName') return expect.not.stringContaining(value);
+      if (['id', 'originId', 'revisionId', 'fileName'].includes(key)) return expect.not.stringContaining(value);
       return key === 'createdAt' || key === 'updatedAt' ? NOW : undefined;
     });
 
-    const copy = await findRecipe(await duplicateRecipe(recipe));
+    const copy = await findRecipe(await duplicateRecipe(recipe, ' (copy)'));
 
     expect(copy).toEqual({ ...expectedCopy, title: 'Tomato Soup (copy)', isFavourite: false, lastCookedAt: null });
   });
 
   it('gives the copy photos that outlast the original', async () => {
-    const { recipe, duplicateRecipe, deleteRecipe, findRecipe, photoStorage } = await createServicesWithRecipe();
-    const copy = await findRecipe(await duplicateRecipe(recipe));
+    const { recipe, duplicateRecipe, deleteRecipes, findRecipe, photoStorage } = await createServicesWithRecipe();
+    const copy = await findRecipe(await duplicateRecipe(recipe, ' (copy)'));
 
-    await deleteRecipe(recipe);
+    await deleteRecipes([recipe.id]);
 
     const contents = await Promise.all(listFileNames(listPhotos(copy)).map(photoStorage.readPhoto));
     expect(contents).toEqual([Uint8Array.of(1), Uint8Array.of(2)]);
@@ -167,7 +188,7 @@ describe('duplicateRecipe', () => {
     const { recipe, duplicateRecipe, findRecipe, fileStorage } = await createServicesWithRecipe();
     await fileStorage.deleteFile({ directory: 'photos', fileName: recipe.coverPhotos[0].fileName });
 
-    expect(listPhotos(await findRecipe(await duplicateRecipe(recipe)))).toHaveLength(1);
+    expect(listPhotos(await findRecipe(await duplicateRecipe(recipe, ' (copy)')))).toHaveLength(1);
   });
 
   it.each([
@@ -180,18 +201,18 @@ describe('duplicateRecipe', () => {
     const { recipe, duplicateRecipe, countRows, listPhotoFiles, device } = await createServicesWithRecipe();
     injectFailure(device.hooks);
 
-    await expect(duplicateRecipe(recipe)).rejects.toThrow(DiskFullError);
+    await expect(duplicateRecipe(recipe, ' (copy)')).rejects.toThrow(DiskFullError);
 
     expect(await countRows('recipes')).toBe(1);
     expect(await listPhotoFiles()).toEqual(getPhotoFileNames(recipe));
   });
 });
 
-describe('deleteRecipe', () => {
+describe('deleteRecipes', () => {
   it('deletes all rows and files of the recipe', async () => {
-    const { recipe, deleteRecipe, findRecipe, countRows, listPhotoFiles } = await createServicesWithRecipe();
+    const { recipe, deleteRecipes, findRecipe, countRows, listPhotoFiles } = await createServicesWithRecipe();
 
-    await deleteRecipe(recipe);
+    await deleteRecipes([recipe.id]);
 
     const rowCounts = await Promise.all(['sections', 'ingredients', 'steps', 'photos', 'recipeTags'].map(countRows));
     expect(rowCounts).toEqual([0, 0, 0, 0, 0]);
@@ -200,10 +221,10 @@ describe('deleteRecipe', () => {
   });
 
   it('keeps the files if the transaction fails', async () => {
-    const { recipe, deleteRecipe, listPhotoFiles, device } = await createServicesWithRecipe();
+    const { recipe, deleteRecipes, listPhotoFiles, device } = await createServicesWithRecipe();
     failSql(device.hooks, /COMMIT/);
 
-    await expect(deleteRecipe(recipe)).rejects.toThrow('Injected SQL failure');
+    await expect(deleteRecipes([recipe.id])).rejects.toThrow('Injected SQL failure');
 
     expect(await listPhotoFiles()).toEqual(getPhotoFileNames(recipe));
   });

@@ -1,5 +1,5 @@
 import { DuplicateTagError, LimitExceededError } from '@domain/errors/errors';
-import { BUILT_IN_TAG_NAMES } from '@domain/tags/tag';
+import { BUILT_IN_TAG_KEYS } from '@domain/tags/tag';
 import { createTestCoreServices } from '@test/support/test-core-services';
 import { createTestDevice } from '@test/support/test-device';
 
@@ -15,7 +15,7 @@ describe('seeding', () => {
     const { tags } = (await launchTags()).getState();
 
     expect(tags).toHaveLength(15);
-    expect(tags).toMatchObject(BUILT_IN_TAG_NAMES.map((name) => ({ name, builtIn: true })));
+    expect(tags).toMatchObject(BUILT_IN_TAG_KEYS.map((builtInKey) => ({ builtIn: true, builtInKey })));
   });
 
   it.each([true, false])('changes no tag at a later launch with hasSeededTags %s', async (hasSeededTags) => {

@@ -28,7 +28,7 @@ const commandArbitrary = fc.record({
 function expectOneAlertPerRunningTimer(app) {
   const runningTimers = app.getTimers().filter(({ state }) => state === 'running');
   const expectedAlerts = runningTimers.map((timer) => `${timer.id} ${getEndTime(timer)}`);
-  const actualAlerts = app.device.timerAlerts.getScheduledAlerts().map(({ timerId, endsAt }) => `${timerId} ${endsAt}`);
+  const actualAlerts = app.device.timerAlerts.getScheduledAlerts().map(({ id, endsAt }) => `${id} ${endsAt}`);
 
   expect(actualAlerts.sort()).toEqual(expectedAlerts.sort());
   expect(runningTimers.filter(({ notificationId }) => notificationId === null)).toEqual([]);

@@ -26,7 +26,14 @@ describe('the alert of a timer', () => {
     await flushPromises();
 
     expect(app.device.timerAlerts.getDeliveredAlerts()).toEqual([
-      { timerId, recipeId: recipe.id, endsAt: app.clock.getNow(), title: 'Tomato Soup', body: 'Step 2' },
+      {
+        id: timerId,
+        kind: 'timer',
+        recipeId: recipe.id,
+        endsAt: app.clock.getNow(),
+        title: 'Tomato Soup',
+        body: 'Step 2',
+      },
     ]);
   });
 
@@ -75,7 +82,7 @@ describe('the alert of a timer', () => {
     const app = await launchTimers();
     const { recipe } = await app.addTimer();
 
-    await app.recipeService.deleteRecipe(recipe);
+    await app.recipeService.deleteRecipes([recipe.id]);
 
     expect(await listSettledAlerts(app)).toEqual([]);
   });
@@ -121,7 +128,7 @@ describe('while scheduling is slow', () => {
   it.each([
     ['a pause', (app, { timerId }) => app.pauseTimer(timerId)],
     ['a cancellation', (app, { timerId }) => app.cancelTimer(timerId)],
-    ['deleting the recipe', (app, { recipe }) => app.recipeService.deleteRecipe(recipe)],
+    ['deleting the recipe', (app, { recipe }) => app.recipeService.deleteRecipes([recipe.id])],
   ])('%s leaves no alert', async (_name, stopTimer) => {
     const app = await launchTimers();
     const unblockScheduling = blockScheduling(app);
@@ -149,7 +156,7 @@ describe('while scheduling is slow', () => {
     const unblockScheduling = blockScheduling(app);
     const { recipe } = await app.addTimer();
 
-    await app.recipeRepository.deleteRecipe(recipe.id);
+    await app.recipeRepository.deleteRecipes([recipe.id]);
     unblockScheduling();
 
     expect(await listSettledAlerts(app)).toEqual([]);
@@ -165,7 +172,7 @@ describe('at launch', () => {
 
     const app = await relaunchTimers(firstApp);
 
-    expect(await listSettledAlerts(app)).toMatchObject([{ timerId, endsAt: getEndTime(app.getTimers()[0]) }]);
+    expect(await listSettledAlerts(app)).toMatchObject([{ id: timerId, endsAt: getEndTime(app.getTimers()[0]) }]);
   });
 
   it('cancels an alert whose timer was deleted just before the process ended', async () => {

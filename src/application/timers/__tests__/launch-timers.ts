@@ -1,5 +1,6 @@
 import type { StepTimer } from '@domain/timers/step-timer';
 import { createTimerRepository } from '@infrastructure/sqlite/timer-repository';
+import { buildTimerRequest } from '@test/builders/timer-builders';
 import { createTestCoreServices, flushPromises } from '@test/support/test-core-services';
 import { createTestDevice } from '@test/support/test-device';
 
@@ -8,15 +9,16 @@ import { createTimerStore } from '../timer-store';
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 
-function formatAlertText({ recipeTitle, stepNumber }: StepTimer) {
-  return { title: recipeTitle, body: `Step ${stepNumber}` };
-}
+const ALERT_WORDING = {
+  labels: { extend: '+1 min', stop: 'Stop', channelName: 'Timers', channelDescription: 'Rings.' },
+  formatText: ({ recipeTitle, stepNumber }: StepTimer) => ({ title: recipeTitle, body: `Step ${stepNumber}` }),
+};
 
 /** Launches a timer store on `device`, and waits for its alerts to settle. */
 export async function launchTimers(device = createTestDevice()) {
   const services = await createTestCoreServices(device);
   const timerRepository = createTimerRepository(services.database);
-  const timerStore = createTimerStore({ ...services, timerRepository, formatAlertText });
+  const timerStore = createTimerStore({ ...services, timerRepository, getAlertWording: () => ALERT_WORDING });
   const { timers, permissionStatus, alertProblem, ...actions } = timerStore.getState();
   await actions.loadTimers();
   await flushPromises();
@@ -26,7 +28,8 @@ export async function launchTimers(device = createTestDevice()) {
   /** Stores a recipe, and returns it with a request for its second step. */
   async function addTimerRequest(durationSeconds = 360) {
     const recipe = await services.addRecipe({ steps: [{ text: 'Chop.' }, { text: 'Simmer.' }] });
-    return { recipe, request: { recipeId: recipe.id, stepId: recipe.stepSections[0].steps[1].id, durationSeconds } };
+    const stepId = recipe.stepSections[0].steps[1].id;
+    return { recipe, request: buildTimerRequest({ recipeId: recipe.id, stepId, durationSeconds }) };
   }
 
   async function addTimer(durationSeconds?: number) {

@@ -1,6 +1,7 @@
 import { DiskFullError, TimerLimitError } from '@domain/errors/errors';
 import { getEndTime, getRemainingSeconds, MAX_TIMER_COUNT } from '@domain/timers/step-timer';
 import { buildStep, buildStepSection } from '@test/builders/recipe-builders';
+import { buildTimerRequest } from '@test/builders/timer-builders';
 import { failSql } from '@test/support/storage-hooks';
 import { flushPromises } from '@test/support/test-core-services';
 
@@ -171,7 +172,7 @@ describe('changes to the recipe', () => {
     const { recipe } = await app.addTimer();
     const { timerId } = await app.addTimer();
 
-    await app.recipeService.deleteRecipe(recipe);
+    await app.recipeService.deleteRecipes([recipe.id]);
 
     expect(app.getTimers()).toMatchObject([{ id: timerId }]);
   });
@@ -199,4 +200,14 @@ describe.each(['pauseTimer', 'extendTimer', 'cancelTimer'])('%s', (actionName) =
 
     expect(await app.timerRepository.listTimers()).toEqual([]);
   });
+});
+
+it('keeps a timer without a recipe across a relaunch', async () => {
+  const firstApp = await launchTimers();
+  const request = buildTimerRequest({ recipeId: null, stepId: null, occurrenceIndex: null, name: "Nan's tea" });
+  await firstApp.startTimer(request);
+
+  const app = await relaunchTimers(firstApp);
+
+  expect(app.getTimers()).toMatchObject([{ ...request, state: 'running', recipeTitle: null }]);
 });

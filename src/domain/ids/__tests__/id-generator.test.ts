@@ -18,3 +18,11 @@ it('requests random bytes once for many ids', () => {
 
   expect(getRandomBytes).toHaveBeenCalledTimes(1);
 });
+
+it('sorts the ids of a later batch after those of an earlier one', () => {
+  const generateId = createIdGenerator((byteCount) => randomFillSync(new Uint8Array(byteCount)));
+
+  const sampledIds = Array.from({ length: 10_000 }, generateId).filter((_id, index) => index % 200 === 0);
+
+  expect([...sampledIds].sort()).toEqual(sampledIds);
+});

@@ -2,10 +2,11 @@ import * as fc from 'fast-check';
 
 import { LimitExceededError } from '@domain/errors/errors';
 
-import { formatShoppingItemParts, formatShoppingList } from '../format-shopping-item';
-import { parseShoppingText } from '../parse-shopping-text';
+import { parseShoppingText } from '../entries/parse-shopping-text';
+import { formatEntryParts, formatShoppingList } from '../format-shopping-item';
 import { SHOPPING_LIMITS } from '../shopping-limits';
-import { addTexts, checkItem, formatRows } from './list-builders';
+import { summarizeItem } from '../summarize-item';
+import { addTexts, checkItem, formatRows, LABELS } from './list-builders';
 
 describe('parseShoppingText', () => {
   it.each([
@@ -28,7 +29,8 @@ describe('parseShoppingText', () => {
     ['juice, orange', '', 'juice', '(orange)'],
     ['crisps, cheese and onion', '', 'crisps, cheese and onion', ''],
   ])('reads "%s" as one item', (text, amount, name, note) => {
-    expect(addTexts([], text).map(formatShoppingItemParts)).toEqual([{ amount, name, note }]);
+    const rows = addTexts([], text).map((item) => formatEntryParts(summarizeItem(item), LABELS));
+    expect(rows.map((parts) => [parts.amount, parts.name + parts.note])).toEqual([[amount, `${name} ${note}`.trim()]]);
   });
 
   it.each([
@@ -48,6 +50,11 @@ describe('parseShoppingText', () => {
 
   it.each([
     ['milk, eggs', ['milk', 'eggs']],
+    ['milk, bin bags', ['milk', 'bin bags']],
+    ['1 onion and 2 carrots', ['1 onion', '2 carrots']],
+    ['30L bin bags\n50L bin bags', ['30L bin bags', '50L bin bags']],
+    ['rice\nrice, basmati', ['rice', 'rice (basmati)']],
+    ['ham\nsliced ham', ['ham', 'sliced ham']],
     ['Rice, Bread', ['Rice', 'Bread']],
     ['2 onions, 3 carrots', ['2 onions', '3 carrots']],
     ['milk, eggs and bread', ['milk', 'eggs', 'bread']],
@@ -68,11 +75,9 @@ describe('parseShoppingText', () => {
     const lines = ['800 g tomatoes', '3 tomatoes', '1 tsp salt', 'salt', '2 x 400g tins beans', '2 x 1l milk'];
     const list = checkItem(addTexts([], ...lines, '00 flour', 'pears, ripe', '1 kg pears', '⅓ cup oil'), 'oil');
 
-    const pastedList = addTexts([], formatShoppingList(list));
+    const pastedList = addTexts([], formatShoppingList([{ title: 'Other', rows: list }], LABELS));
 
-    expect(pastedList).toMatchObject(
-      list.map(({ quantity, unit, name, note, checked }) => ({ quantity, unit, name, note, checked })),
-    );
+    expect(formatRows(pastedList)).toEqual(formatRows(list));
   });
 
   it('gives every entry of any text a name', async () => {
@@ -81,7 +86,11 @@ describe('parseShoppingText', () => {
     );
     await fc.assert(
       fc.property(fc.oneof(fc.string({ unit: 'binary' }), fc.string({ unit: fragments })), (text) => {
-        expect(addTexts([], text).filter(({ name }) => name.trim() === '')).toEqual([]);
+        expect(
+          addTexts([], text)
+            .map(summarizeItem)
+            .filter(({ name }) => name.trim() === ''),
+        ).toEqual([]);
       }),
       { seed: 1, numRuns: 10_000 },
     );

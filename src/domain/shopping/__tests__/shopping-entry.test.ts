@@ -1,12 +1,34 @@
 import { buildIngredient } from '@test/builders/recipe-builders';
 
-import { createRecipeEntry } from '../shopping-entry';
+import { createRecipeEntries } from '../entries/create-entries';
 import { SHOPPING_LIMITS } from '../shopping-limits';
 import { addRecipeLines, formatRows } from './list-builders';
 
-describe('createRecipeEntry', () => {
+describe('createRecipeEntries', () => {
   it.each([
     ['2 large onions, finely chopped', '2 onions'],
+    ['2 peppers, seeds and stems removed', '2 peppers'],
+    ['1 bunch parsley leaves and tender stems', '1 bunch parsley leaves and tender stems'],
+    ['1 tbsp oil, I used sunflower oil', '1 tbsp oil'],
+    ['1 kg lamb shoulder, trimmed of fat', '1 kg lamb shoulder'],
+    ['4 garlic, large cloves', '4 garlic'],
+    ['1 lettuce, washed, dried, and torn', '1 lettuce'],
+    ['100 g dark chocolate (70% cocoa), chopped', '100 g dark chocolate (70% cocoa)'],
+    ['2 cups cooked lentils', '2 cups cooked lentils'],
+    ['1 squash (or 2 courgettes)', '1 squash (or 2 courgettes)'],
+    ['corn, peanut or olive oil', 'corn, peanut or olive oil'],
+    ['1 tsp garlic and onion powder', '1 tsp garlic and onion powder'],
+    ['2 tbsp (30ml) fresh juice from 1 to 2 limes', '2 limes'],
+    ['1 tsp salt + more, to taste', '1 tsp salt'],
+    ['1 tsp sesame oil (roasted)', '1 tsp sesame oil (roasted)'],
+    ['100 g olives, pitted', '100 g olives (pitted)'],
+    ['1 tbsp cocoa, plus 2 tbsp (30 g) zorb', '1 tbsp cocoa (zorb)'],
+    ['1 cup plus 2 tbsp plus 1 tsp milk', '1 cup milk + 2 tbsp + 1 tsp'],
+    ['2 tbsp, plus 2 tsp, olive oil', '2 tbsp olive oil + 2 tsp'],
+    ['2 fat or 4 slim garlic cloves', '2 fat or 4 slim garlic cloves'],
+    ['1 large or 2 small onions', '1 onion'],
+    ['4 slices rustic, seeded bread', '4 slices rustic, seeded bread'],
+    ['2 peppers, 1 red and 1 green', '2 peppers'],
     ['40-50 g sugar', '50 g sugar'],
     ['salt, to taste', 'salt'],
     ['juice of 2 limes', '2 limes'],
@@ -17,19 +39,142 @@ describe('createRecipeEntry', () => {
     ['1 head garlic, 1 cm cut off the top', '1 head garlic'],
     ['1 can chickpeas, 2 tbsp liquid reserved', '1 can chickpeas'],
     ['100 g butter, softened, plus 20 g for the tin', '120 g butter'],
-    ['50 g capers, plus 1 tbsp brine', '50 g capers'],
+    ['50 g capers, plus 1 tbsp of their brine', '50 g capers'],
+    ['50 ml milk (3 tbsp + 1 tsp to be exact)', '50 ml milk'],
+    ['80 g figs preserved in syrup', '80 g figs preserved in syrup'],
+    ['500 g chicken (breast or thigh meat)', '500 g chicken (breast or thigh meat)'],
+    ['1 tsp tahini (leave it out and add more lime, soy sauce)', '1 tsp tahini'],
+    ['10 g salt (2%)', '10 g salt'],
+    ['2 leeks, sliced, set aside', '2 leeks'],
+    ['8 lemon wedges', '2 lemons'],
+    ['1 cup herbs (dill, basil, and mint)', '1 cup herbs (dill, basil, and mint)'],
+    ['1 bouquet garni (2 bay leaves, 1 sprig thyme)', '1 bouquet garni (2 bay leaves, 1 sprig thyme)'],
+    ['40 g butter or 2 tbsp cream', '40 g butter (or 2 tbsp cream)'],
+    ['2 long or 4 short cucumbers', '2 long or 4 short cucumbers'],
+    ['soft herbs like dill or mint', 'soft herbs (like dill or mint)'],
+    ['Cheese: 200 g cheddar', '200 g cheddar'],
+    ['200 g seafood (such as cod, cooked prawns)', '200 g seafood (such as cod, cooked prawns)'],
+    ['Jam: apricot', 'Jam (apricot)'],
+    ['1 can tuna, packed in oil', '1 can tuna'],
+    ['1 tbsp cornflour mixed with 2 tbsp water', '1 tbsp cornflour'],
+    ['1 cup kefir (or milk mixed with vinegar)', '1 cup kefir (or milk mixed with vinegar)'],
+    ['For the top: 4 to 6 sage leaves', '6 sage leaves'],
+    ['100 g butter plus 20 g extra', '120 g butter'],
+    ['100 g Zucker plus 20 g extra', '120 g Zucker'],
+    ['9 tbsp butter, softened (1 stick plus 1 tbsp)', '9 tbsp butter'],
+    ['1 jar artichokes, marinated in oil', '1 jar artichokes'],
+    ['1 tsp peppercorns, crushed in a spice grinder', '1 tsp peppercorns'],
+    ['Garnish, sour cream', 'sour cream'],
+    ['Toppings, zorb', 'Toppings (zorb)'],
   ])('lists "%s" as "%s"', (line, expected) => {
     expect(formatRows(addRecipeLines([], [line]))).toEqual([expected]);
   });
 
+  it.each([
+    ['Herbs: thyme, rosemary', 'thyme; rosemary'],
+    ['Vegetables: 2 carrots, 1 leek', '2 carrots; 1 leek'],
+    ['herbs, lemon', 'herbs; lemon'],
+    ['1 each red and green peppers', '1 red pepper; 1 green pepper'],
+    ['1 each onion and carrot', '1 onion; 1 carrot'],
+    ['1 tsp cumin, coriander and turmeric each', '1 tsp cumin; 1 tsp coriander; 1 tsp turmeric'],
+    ['1 egg beaten with 1 tbsp milk', '1 egg; 1 tbsp milk'],
+    ['1 egg, beaten with 1 tbsp milk in a bowl', '1 egg; 1 tbsp milk'],
+    ['500 g chicken, marinated in oil', '500 g chicken; oil'],
+    ['1 can chickpeas, tossed in oil', '1 can chickpeas; oil'],
+    ['1 Ei, mit 1 EL Milch verquirlt', '1 Ei; 1 EL Milch'],
+    ['50 g almonds (fried in butter until golden)', '50 g almonds; butter'],
+    ['1 onion and 2 tbsp zorb', '1 onion; 2 tbsp zorb'],
+  ])('splits "%s" into "%s"', (line, expected) => {
+    expect(formatRows(addRecipeLines([], [line]))).toEqual(expected.split('; '));
+  });
+
+  it.each(['Toppings, as desired', 'Optional add-ins', 'Special Equipment'])(
+    'lists no row for the heading "%s"',
+    (line) => {
+      expect(addRecipeLines([], [line])).toEqual([]);
+    },
+  );
+
+  it('scales an extra amount that follows the name', () => {
+    const list = addRecipeLines([], ['100 g butter plus 20 g extra'], 'pie', { scaleFactor: 2 });
+    expect(formatRows(list)).toEqual(['240 g butter']);
+  });
+
+  it('keeps distilled water apart from tap water', () => {
+    expect(addRecipeLines([], ['400 g water, distilled', '100 g water'])).toHaveLength(2);
+  });
+
+  it('scales the food that a preparation adds', () => {
+    const list = addRecipeLines([], ['1 egg beaten with 1 tbsp milk'], 'pie', { scaleFactor: 2 });
+    expect(formatRows(list)).toEqual(['2 eggs', '2 tbsp milk']);
+  });
+
+  it.each([1, 3, 6])('reads a teaspoon of coriander as the spice at scale factor %d', (scaleFactor) => {
+    expect(addRecipeLines([], ['1 tsp coriander', '1 tsp ground coriander'], 'curry', { scaleFactor })).toHaveLength(1);
+  });
+
+  it.each([
+    ['2 spring onions (scallions); 1 spring onion', '3 spring onions (scallions)'],
+    ['1 tbsp fresh chopped dill; 1 tbsp dill', '2 tbsp fresh chopped dill'],
+    ['100 g plain (all-purpose) flour; 50 g flour', '150 g plain flour (all-purpose)'],
+    ['1 cup warm milk; 1 cup milk', '2 cups warm milk'],
+    ['2 green onions/scallions; 1 spring onion', '3 spring onions'],
+    ['1 l chicken or vegetable stock; 1 l chicken stock', '2 l chicken stock'],
+    ['1 tbsp honey or maple syrup; 1 tbsp honey', '2 tbsp honey'],
+    ['100 g cherry or grape tomatoes; 100 g cherry tomatoes', '200 g cherry tomatoes'],
+    ['5 g kombu (dried kelp); 5 g kombu', '10 g kombu (dried kelp)'],
+    ['1 cup heavy (whipping) cream; 1 cup double cream', '2 cups heavy cream (whipping)'],
+    ['1 tsp whole cumin seeds; 1 tsp cumin seeds', '2 tsp whole cumin seeds'],
+    ['1 can evaporated milk; 100 ml evaporated milk', '1 can evaporated milk + 100 ml'],
+    ['2 tbsp lime juice; 1 tsp lime zest; lime wedges', '2 limes'],
+    ['1 tbsp ghee or vegetable oil; 1 tbsp ghee', '2 tbsp ghee'],
+    ['1 onion or large leek; 1 onion', '2 onions'],
+    ['2 sprigs thyme; 2 twigs thyme', '4 sprigs thyme'],
+    ['1 chicken breast; 2 boneless, skinless chicken breasts', '3 chicken breasts'],
+    ['1 chicken; 1 whole chicken', '2 chickens'],
+    ['1 tbsp oil; 2 tbsp vegetable oil', '3 tbsp vegetable oil'],
+    ['1 cup beef stock or water; 1 cup beef stock', '2 cups beef stock'],
+    ['1 tsp cumin; 1 tsp cumin leave out if you like', '2 tsp cumin'],
+    ['1 tsp sumac; sumac, couple pinches', '1 tsp sumac + some'],
+    ['1 cup milk, cream or kefir; 1 cup milk', '2 cups milk'],
+    ['100 g bacon (9%); 100 g bacon', '200 g bacon'],
+    ['2 scallion whites; 2 spring onions', '4 spring onions'],
+    ['1 kg pork belly or shoulder; 1 kg pork belly', '2 kg pork belly'],
+  ])('merges "%s" into "%s"', (lines, expected) => {
+    expect(formatRows(addRecipeLines([], lines.split('; ')))).toEqual([expected]);
+  });
+
+  it.each([
+    ['1 tbsp whole coriander', '1 cup cilantro'],
+    ['2 tbsp coriander, to garnish', '1 tsp ground coriander'],
+    ['200 g chicken meat', '1500 g whole chicken'],
+    ['500 g chicken', '1 chicken'],
+    ['1 smoked mackerel', '4 smoked mackerel fillets'],
+    ['1 l water', '1 l water or stock'],
+    ['500 g minced beef (5%)', '500 g minced beef (20%)'],
+    ['1 duck', '2 duck or goose legs'],
+    ['1 lemon', '1 tsp lemon/orange/vanilla extract'],
+  ])('keeps "%s" apart from "%s"', (firstLine, secondLine) => {
+    expect(addRecipeLines([], [firstLine, secondLine])).toHaveLength(2);
+  });
+
+  it.each(['or', 'finely chopped'])('lists nothing for "%s"', (line) => {
+    expect(addRecipeLines([], [line])).toEqual([]);
+  });
+
+  it('finds the product that release 1.0 stored in the note', () => {
+    const ingredient = buildIngredient({ name: 'thick, smoky', note: 'back bacon, chopped' });
+    expect(createRecipeEntries(ingredient, 'en')).toMatchObject([{ name: 'thick, smoky, back bacon', remark: '' }]);
+  });
+
   it('finds the unit in a name that was typed into its own field', () => {
-    const entry = createRecipeEntry(buildIngredient({ quantity: 2, name: 'garlic cloves' }), 'soup');
+    const [entry] = createRecipeEntries(buildIngredient({ quantity: 2, name: 'garlic cloves' }), 'en');
     expect(entry).toMatchObject({ name: 'garlic', amounts: [{ quantity: 2, unit: 'cloves' }] });
   });
 
   it('raises a quantity that is scaled below the limit', () => {
     const { min } = SHOPPING_LIMITS.quantity;
-    const entry = createRecipeEntry(buildIngredient({ quantity: min / 99, unit: 'g' }), 'soup');
-    expect(entry.amounts).toEqual([{ quantity: min, unit: 'g' }]);
+    const [entry] = createRecipeEntries(buildIngredient({ quantity: min / 99, unit: 'g' }), 'en');
+    expect(entry?.amounts).toEqual([{ quantity: min, unit: 'g' }]);
   });
 });

@@ -1,9 +1,24 @@
 import { LimitExceededError, TimerLimitError } from '@domain/errors/errors';
+import { buildTimerRequest } from '@test/builders/timer-builders';
 
-import { getEndTime, getRemainingSeconds, MAX_TIMER_COUNT } from '../step-timer';
-import { extendTimer, finishTimerIfDue, pauseTimer, restoreTimer, resumeTimer, startTimer } from '../timer-transitions';
+import {
+  getEndTime,
+  getOfferedSeconds,
+  getRemainingSeconds,
+  MAX_TIMER_COUNT,
+  MAX_TIMER_NAME_LENGTH,
+} from '../step-timer';
+import {
+  addExtraTime,
+  extendTimer,
+  finishTimerIfDue,
+  pauseTimer,
+  restoreTimer,
+  resumeTimer,
+  startTimer,
+} from '../timer-transitions';
 
-const REQUEST = { recipeId: 'recipe', stepId: 'step', durationSeconds: 100 };
+const REQUEST = buildTimerRequest({ durationSeconds: 100 });
 const START_OPTIONS = { timers: [], now: 0, generateId: () => 'new' };
 
 const runningTimer = { ...startTimer(REQUEST, START_OPTIONS), id: 'existing' };
@@ -46,6 +61,21 @@ describe('startTimer', () => {
     expect(() => startTimer({ ...REQUEST, durationSeconds }, START_OPTIONS)).toThrow(LimitExceededError);
   });
 
+  it('rejects a name above the limit', () => {
+    const name = 'a'.repeat(MAX_TIMER_NAME_LENGTH + 1);
+
+    expect(() => startTimer({ ...REQUEST, name }, START_OPTIONS)).toThrow(LimitExceededError);
+  });
+
+  it.each([
+    ['a later time of the same duration', 0, 1],
+    ['a duration that the cook sets twice', null, null],
+  ])('creates a second timer for %s', (_description, existingIndex, occurrenceIndex) => {
+    const timers = [{ ...runningTimer, occurrenceIndex: existingIndex }];
+
+    expect(startTimer({ ...REQUEST, occurrenceIndex }, { ...START_OPTIONS, timers }).id).toBe('new');
+  });
+
   it.each([5, 86_400])('accepts a duration of %d seconds', (durationSeconds) => {
     expect(getEndTime(startTimer({ ...REQUEST, durationSeconds }, START_OPTIONS))).toBe(durationSeconds * 1000);
   });
@@ -76,6 +106,30 @@ describe('extendTimer', () => {
     const timer = extendTimer(finishedTimer, 500_000);
 
     expect([timer.state, getEndTime(timer), timer.durationSeconds]).toEqual(['running', 560_000, 100]);
+  });
+});
+
+describe('a range', () => {
+  const rangeTimer = { ...finishedTimer, extraSeconds: 300 };
+
+  it('offers its rest only once it has finished', () => {
+    expect([{ ...runningTimer, extraSeconds: 300 }, rangeTimer].map(getOfferedSeconds)).toEqual([0, 300]);
+  });
+
+  it('runs for its rest once', () => {
+    const timer = addExtraTime(addExtraTime(rangeTimer, 100_000), 100_000);
+
+    expect([timer.state, getEndTime(timer), timer.extraSeconds]).toEqual(['running', 400_000, 0]);
+  });
+
+  it('has its rest again after a restart', () => {
+    const timer = startTimer({ ...REQUEST, extraSeconds: 300 }, { ...START_OPTIONS, timers: [finishedTimer] });
+
+    expect(timer).toMatchObject({ id: 'existing', extraSeconds: 300 });
+  });
+
+  it('counts an extension towards its rest', () => {
+    expect(extendTimer(rangeTimer, 100_000).extraSeconds).toBe(240);
   });
 });
 

@@ -29,6 +29,8 @@ describe('Mela', () => {
       servings: 4,
       prepMinutes: 5,
       cookMinutes: 200,
+      foreignFormat: 'mela',
+      foreignId: 'A1',
       source: 'https://example.com/soup',
       tagNames: ['Soup', 'Want to cook'],
       isFavourite: true,

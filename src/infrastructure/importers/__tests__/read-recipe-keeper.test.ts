@@ -31,7 +31,8 @@ describe('Recipe Keeper', () => {
       servings: 4,
       prepMinutes: null,
       cookMinutes: 15,
-      notes: 'Freezes well.\nServe hot.\n\nRating: 4/5\n\nNutrition:\nTotal Fat: 2.5g\nCalories: 90',
+      rating: 4,
+      notes: 'Freezes well.\nServe hot.\n\nNutrition:\nTotal Fat: 2.5g\nCalories: 90',
     });
   });
 

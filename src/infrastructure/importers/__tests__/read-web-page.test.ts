@@ -12,6 +12,8 @@ describe('a saved web page', () => {
     ['a main entity', { '@type': 'WebPage', mainEntity: RECIPE }],
     ['a node of several types', { name: 'Leek soup', '@type': ['Article', 'recipe'], ingredients: ['2 leeks'] }],
     ['a node with a type URL', { name: 'Leek soup', '@type': 'http://schema.org/Recipe', ingredients: ['2 leeks'] }],
+    ['escaped JSON', RECIPE_JSON.replaceAll('"', '&quot;')],
+    ['a node with irregular keys', { '@type': 'Recipe', 'schema:name': 'Leek soup', RecipeIngredient: ['2 leeks'] }],
     ['a CDATA section', `//<![CDATA[\n${RECIPE_JSON}\n//]]>`],
     ['an HTML comment', `<!-- ${RECIPE_JSON}; -->`],
     ['JSON with a comment and a trailing comma', RECIPE_JSON.replace('{', '{ // generated\n').replace(/}$/, ',}')],
@@ -38,6 +40,20 @@ describe('a saved web page', () => {
     expect((await readRecipe(page)).source).toBe('https://example.com/?a=1&copy=2');
   });
 
+  it('splits ingredients that are joined by commas', async () => {
+    const page = buildWebPage([buildSchemaRecipe({ recipeIngredient: '2 leeks, sliced, 1 l stock' })]);
+
+    expect((await readRecipe(page)).ingredients).toEqual(['2 leeks, sliced', '1 l stock']);
+  });
+
+  it('does not take a product with its contents in brackets for a heading', async () => {
+    const recipeIngredient = ['2 leeks', 'Thai dressing base (maple syrup - lime juice - fish sauce)', '1 pear'];
+
+    const { ingredientSections } = await readRecipe(buildWebPage([buildSchemaRecipe({ recipeIngredient })]));
+
+    expect(ingredientSections).toMatchObject([{ title: null, ingredients: { length: 3 } }]);
+  });
+
   it('resolves an author that is defined in another script', async () => {
     const page = buildWebPage([buildSchemaRecipe({ author: { '@id': '#meg' } }), { '@id': '#meg', name: 'Meg' }]);
 
@@ -57,6 +73,12 @@ describe('a saved web page', () => {
       ingredients: ['2 leeks'],
       notes: 'Rating: 4/5',
     });
+  });
+
+  it('keeps two recipes with one name and different ingredients', async () => {
+    const otherRecipe = buildSchemaRecipe({ recipeIngredient: ['3 potatoes'] });
+
+    expect(await readTitles(buildWebPage([RECIPE, otherRecipe]))).toEqual(['Leek soup', 'Leek soup']);
   });
 
   it('reads each of several recipes', async () => {

@@ -49,6 +49,12 @@ describe('schema.org instructions', () => {
     expect((await readSchemaRecipe({ recipeInstructions })).steps).toEqual(['Knead.\nWet your hands.', 'Rest.']);
   });
 
+  it('joins a text that is split at its commas', async () => {
+    const recipeInstructions = [{ '@type': 'HowToStep', text: ['Wash', 'dry and slice.'] }];
+
+    expect((await readSchemaRecipe({ recipeInstructions })).steps).toEqual(['Wash, dry and slice.']);
+  });
+
   it('keeps angle brackets that are not tags', async () => {
     const text = 'Heat to <90°C for <a minute, then add salt <optional> if >2 people eat.';
 
@@ -64,6 +70,7 @@ describe('schema.org instructions', () => {
 
 describe('schema.org ingredients', () => {
   it.each([
+    ['a list that the page has twice', ['½ cup rice', '2 leeks', '½ cup rice', '2 leeks']],
     ['one string', '½ cup rice\n2 leeks'],
     ['items with a template’s line breaks', ['½\n  cup\n  rice', '2 leeks']],
     ['entities that are encoded twice', ['&amp;frac12; cup rice', '<span>2</span>&#32;leeks']],
@@ -95,7 +102,7 @@ describe('other schema.org fields', () => {
     ['P0DT1H30M', 90, null],
     [['PT20M'], 20, null],
     [25, 25, null],
-    [{ '@type': 'Duration', minValue: 'PT20M', maxValue: 'PT30M' }, 20, 'Cook time: 20 min to 30 min'],
+    [{ '@type': 'Duration', minValue: 'PT20M', maxValue: 'PT30M' }, 20, 'Cook time: 20 min – 30 min'],
     ['overnight', null, 'Cook time: overnight'],
   ])('reads the time %j', async (cookTime, cookMinutes, notes) => {
     expect(await readSchemaRecipe({ cookTime })).toMatchObject({ cookMinutes, notes });

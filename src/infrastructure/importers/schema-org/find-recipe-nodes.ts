@@ -1,9 +1,11 @@
+import lowerFirst from 'lodash/lowerFirst';
+import mapKeys from 'lodash/mapKeys';
 import mapValues from 'lodash/mapValues';
 
-import { assertTransferLimit } from '@domain/transfer/transfer-limits';
+import { assertTransferLimit } from '@domain/backup/transfer-limits';
+import { isJsonObject, type JsonObject } from '@infrastructure/validation/schemas';
 
 import { hasType } from './read-values';
-import { isJsonObject, type JsonObject } from '../json/json-values';
 
 /** Bounds the recursion. A recipe in a list, in a page, in a graph is about 10 levels deep. */
 const MAX_DEPTH = 32;
@@ -14,6 +16,11 @@ function isReference(node: JsonObject): boolean {
 
 function isRecipeNode(node: JsonObject): boolean {
   return hasType(node, 'Recipe') || ('recipeIngredient' in node && 'recipeInstructions' in node);
+}
+
+/** Renames properties such as "RecipeInstructions" and "schema:name". */
+function normaliseKeys(node: JsonObject): JsonObject {
+  return { ...mapKeys(node, (_value, key) => lowerFirst(key.split(/[:/]/).at(-1)?.trim())), ...node };
 }
 
 /**
@@ -47,5 +54,5 @@ export function findRecipeNodes(json: unknown): JsonObject[] {
 
   visitValue(json, 0, false);
   assertTransferLimit('recipeCount', recipeNodes.length);
-  return recipeNodes.map((node) => mapValues(node, resolveReferences));
+  return recipeNodes.map((node) => mapValues(normaliseKeys(node), resolveReferences));
 }

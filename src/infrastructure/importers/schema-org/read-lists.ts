@@ -1,13 +1,17 @@
+import isEqual from 'lodash/isEqual';
 import uniq from 'lodash/uniq';
 
-import type { HeadingLine } from '@domain/recipe-text/content/raw-recipe';
-import { splitInlineSteps } from '@domain/recipe-text/free-text/layout/inline-lists';
-import { listWords, removeTrailingColon } from '@domain/recipe-text/lines/text-features';
+import { splitInlineSteps } from '@domain/parsing/document/layout/inline-lists';
+import { listWords } from '@domain/parsing/document/lines/phrases';
+import { removeTrailingColon } from '@domain/parsing/document/lines/text-features';
+import type { HeadingLine } from '@domain/recipes/content/raw-recipe';
 import { cleanLine } from '@domain/text/clean-text';
+import { isJsonObject, type JsonObject } from '@infrastructure/validation/schemas';
 
 import { findLiteral, formatQuantitativeValue, hasType, readText } from './read-values';
-import { convertHtmlToListLines } from '../html/html-text';
-import { isJsonObject, type JsonObject, listValues } from '../json/json-values';
+import { convertHtmlToListLines } from '../fields/html-text';
+import { listValues } from '../fields/json-values';
+import { splitIngredientCell } from '../fields/list-cells';
 
 /** A step's lines, and its name where that says more than they do. */
 interface Step {
@@ -52,7 +56,7 @@ function formatIngredient(item: unknown): string {
 }
 
 /** `ingredients` is the superseded name of the property, and `recipeIngredients` a common misspelling. */
-function listIngredientValues({ recipeIngredient, ingredients, recipeIngredients }: JsonObject): unknown[] {
+export function listIngredientValues({ recipeIngredient, ingredients, recipeIngredients }: JsonObject): unknown[] {
   return [recipeIngredient, ingredients, recipeIngredients].map(listValues).find((values) => values.length > 0) ?? [];
 }
 
@@ -63,19 +67,28 @@ export function countListValues(recipe: JsonObject): number {
 
 export function readIngredientLines(recipe: JsonObject): (string | HeadingLine)[] {
   const values = listIngredientValues(recipe);
-  return flattenList(values, (item) => {
+  const lines = flattenList(values, (item) => {
     const html = formatIngredient(item);
-    // Line breaks separate ingredients only in a lone string. In a list's item they are a template's indentation.
-    const isLoneString = values.length === 1 && item === values[0];
-    return convertHtmlToListLines(isLoneString ? html : cleanLine(html));
+    // Only a lone string holds several ingredients. In a list's item, line breaks are a template's indentation.
+    const isSingleString = values.length === 1 && item === values[0];
+    return isSingleString ? splitIngredientCell(html) : convertHtmlToListLines(cleanLine(html));
   });
+  // A page with a layout for each screen size has its microdata twice.
+  const firstHalf = lines.slice(0, lines.length / 2);
+  return firstHalf.length > 1 && isEqual(firstHalf, lines.slice(firstHalf.length)) ? firstHalf : lines;
+}
+
+function joinLetters(text: string): string {
+  return listWords(text)
+    .map(({ kind, key }) => (kind === 'word' ? key : ''))
+    .join('');
 }
 
 /** Many sites fill a step's name with its number, or with the start of its text. */
 function isCaption(name: string, lines: readonly string[]): boolean {
   if (name === '' || name === lines[0] || STEP_NUMBER_NAME.test(name)) return false;
-  const nameKey = listWords(name).join('');
-  const textKey = listWords(lines.join(' ')).join('');
+  const nameKey = joinLetters(name);
+  const textKey = joinLetters(lines.join(' '));
   const isTruncated = /(?:\.{3}|…)$/.test(name);
   return isTruncated ? !textKey.includes(nameKey.slice(0, COMPARED_PREFIX_LENGTH)) : !textKey.startsWith(nameKey);
 }
@@ -84,9 +97,17 @@ function getStepHtml(item: unknown): string {
   return isJsonObject(item) ? findLiteral(item.text, item.description, item['@value'], item.name) : findLiteral(item);
 }
 
+/** Some generators split every text at its commas. */
+function joinFragments(text: unknown): string {
+  return listValues(text)
+    .map((fragment) => findLiteral(fragment))
+    .join(', ')
+    .replaceAll('., ', '. ');
+}
+
 function readStep(item: unknown): Step[] {
   // A step may have HowToDirections and HowToTips, which replace, repeat or extend its text.
-  const parts = isJsonObject(item) ? listValues([findLiteral(item.text), item.itemListElement]) : [];
+  const parts = isJsonObject(item) ? listValues([joinFragments(item.text), item.itemListElement]) : [];
   const lines = uniq((parts.length > 0 ? parts : [item]).map(getStepHtml)).flatMap(convertHtmlToListLines);
   const name = isJsonObject(item) ? cleanLine(readText(item.name)) : '';
   return lines.length === 0 ? [] : [{ caption: isCaption(name, lines) ? removeTrailingColon(name) : '', lines }];

@@ -1,7 +1,9 @@
 import uniq from 'lodash/uniq';
 
-import { convertHtmlToText } from '../html/html-text';
-import { isJsonObject, type JsonObject, listValues } from '../json/json-values';
+import { isJsonObject, type JsonObject } from '@infrastructure/validation/schemas';
+
+import { convertHtmlToText } from '../fields/html-text';
+import { listValues } from '../fields/json-values';
 
 /** Accepts a type with a prefix, such as "schema:Recipe" or "https://schema.org/Recipe", in any letter case. */
 export function hasType(node: JsonObject, typeName: string): boolean {

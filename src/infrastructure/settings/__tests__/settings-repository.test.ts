@@ -15,8 +15,8 @@ it('loads the settings that were saved', async () => {
     sortOrder: 'quickest',
     appearance: 'dark',
     unitSystem: 'metric',
+    shoppingOrder: 'aisle',
     lastBackup: { createdAt: '2027-01-07T12:00:00.000Z', outcome: 'saved' },
-    lastLaunchItemKey: 'content://downloads/1',
   };
 
   await repository.saveSettings(settings);

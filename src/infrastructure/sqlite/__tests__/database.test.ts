@@ -6,9 +6,9 @@ import { flushPromises } from '@test/support/test-core-services';
 import { createTestDevice } from '@test/support/test-device';
 
 import { openDatabase } from '../database';
-import { MIGRATIONS } from '../migrations';
+import { SCHEMA_VERSION } from '../migrations/migrate-database';
 
-const openTestDatabase = async (device = createTestDevice()) => openDatabase(await device.openSqlConnection());
+const openTestDatabase = async (device = createTestDevice()) => openDatabase(device);
 const queryRows = (database, sql) => database.runQueries((connection) => connection.queryRows(sql));
 const listDraftRows = (database) => queryRows(database, 'SELECT recipeId FROM drafts');
 const insertDraft = (connection, recipeId) => connection.runStatement("INSERT INTO drafts VALUES (?, '')", [recipeId]);
@@ -17,7 +17,7 @@ describe('openDatabase', () => {
   it('migrates a new database to the latest version', async () => {
     const database = await openTestDatabase();
 
-    expect(await queryRows(database, 'PRAGMA user_version')).toEqual([{ user_version: MIGRATIONS.length }]);
+    expect(await queryRows(database, 'PRAGMA user_version')).toEqual([{ user_version: SCHEMA_VERSION }]);
   });
 
   it('keeps the data of an earlier launch', async () => {
@@ -32,7 +32,7 @@ describe('openDatabase', () => {
   it('rejects a database from a newer version and leaves its file unchanged', async () => {
     const device = createTestDevice();
     const connection = await device.openSqlConnection();
-    await connection.runScript(`CREATE TABLE future (id); PRAGMA user_version = ${MIGRATIONS.length + 1}`);
+    await connection.runScript(`CREATE TABLE future (id); PRAGMA user_version = ${SCHEMA_VERSION + 1}`);
     await connection.close();
     const expectedBytes = fs.readFileSync(device.databasePath);
 
@@ -41,14 +41,14 @@ describe('openDatabase', () => {
     expect(fs.readFileSync(device.databasePath)).toEqual(expectedBytes);
   });
 
-  it('rejects a corrupt database and leaves its file unchanged', async () => {
+  it('sets a file that is no database aside unchanged', async () => {
     const device = createTestDevice();
     const content = 'Not a SQLite file. '.repeat(100);
     fs.writeFileSync(device.databasePath, content);
 
-    await expect(openTestDatabase(device)).rejects.toThrow('not a database');
+    await openTestDatabase(device);
 
-    expect(fs.readFileSync(device.databasePath, 'utf8')).toBe(content);
+    expect(fs.readFileSync(`${device.rootDirectory}/hobnote-1.damaged.db`, 'utf8')).toBe(content);
   });
 
   it('rolls back a failed migration, so that a retry succeeds', async () => {

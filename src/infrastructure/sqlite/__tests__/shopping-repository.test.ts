@@ -6,22 +6,28 @@ import { openDatabase } from '../database';
 import { createRecipeRepository } from '../recipe-repository';
 import { createShoppingRepository } from '../shopping-repository';
 
+const CONTRIBUTION = {
+  id: 'first',
+  name: `Sam's "豆腐"; --`,
+  remark: 'firm',
+  amounts: [{ quantity: 1 / 3, unit: 'kg' }],
+  addedAt: '2027-01-02T10:00:00.000Z',
+  recipeId: 'stew',
+  mealId: 'monday',
+  source: null,
+};
+
 const ITEM = {
   id: 'item',
-  name: `Sam's "豆腐"; --`,
-  normalizedName: 'tofu',
-  quantity: 1 / 3,
-  unit: 'kg',
-  note: '+ 2 pcs',
   checked: true,
   addedAt: '2027-01-02T10:00:00.000Z',
   checkedAt: '2027-01-03T10:00:00.000Z',
-  sourceRecipeIds: ['stew', 'soup'],
+  contributions: [CONTRIBUTION, { ...CONTRIBUTION, id: 'second', recipeId: null }],
 };
 
 async function createRepositoryWithItem() {
   const device = createTestDevice();
-  const database = await openDatabase(await device.openSqlConnection());
+  const database = await openDatabase(device);
   const { saveRecipe } = createRecipeRepository(database);
   await saveRecipe(buildRecipe({ id: 'soup', title: 'Soup' }));
   await saveRecipe(buildRecipe({ id: 'stew', title: 'Stew' }));
@@ -31,7 +37,7 @@ async function createRepositoryWithItem() {
 }
 
 describe('createShoppingRepository', () => {
-  it('reads back every field, with the sources in order', async () => {
+  it('reads back every field, with the contributions in order', async () => {
     const { repository } = await createRepositoryWithItem();
     expect(await repository.listItems()).toEqual([ITEM]);
   });
@@ -39,10 +45,10 @@ describe('createShoppingRepository', () => {
   it('replaces a saved item and ignores a source that does not exist', async () => {
     const { repository } = await createRepositoryWithItem();
 
-    const savedItems = [{ ...ITEM, quantity: 2, sourceRecipeIds: ['missing', 'soup'] }];
+    const savedItems = [{ ...ITEM, contributions: [{ ...CONTRIBUTION, recipeId: 'missing' }] }];
     await repository.saveChanges({ savedItems, deletedItemIds: [] });
 
-    expect(await repository.listItems()).toEqual([{ ...ITEM, quantity: 2, sourceRecipeIds: ['soup'] }]);
+    expect(await repository.listItems()).toEqual([{ ...ITEM, contributions: [{ ...CONTRIBUTION, recipeId: null }] }]);
   });
 
   it('rolls a deletion back when an insertion fails', async () => {
@@ -55,8 +61,8 @@ describe('createShoppingRepository', () => {
     expect(await repository.listItems()).toEqual([ITEM]);
   });
 
-  it('finds the titles of the recipes that exist', async () => {
+  it('lists the titles of the recipes that contribute', async () => {
     const { repository } = await createRepositoryWithItem();
-    expect(await repository.findRecipeTitles(['soup', 'missing'])).toEqual(new Map([['soup', 'Soup']]));
+    expect(await repository.listSourceTitles()).toEqual(new Map([['stew', 'Stew']]));
   });
 });

@@ -1,11 +1,16 @@
-import { Ionicons } from '@react-native-vector-icons/ionicons';
-import type { ComponentProps, ReactNode } from 'react';
+import { createIconSet } from '@react-native-vector-icons/common';
+import fontSource from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
+import type { ReactNode } from 'react';
 
 import type { ColorName } from '@presentation/theme/colors';
 import { useColors } from '@presentation/theme/theme-context';
 import { ICON_SIZES } from '@presentation/theme/tokens';
 
-export type IconName = ComponentProps<typeof Ionicons>['name'];
+import { ICON_GLYPHS } from './icon-glyphs';
+
+const Ionicons = createIconSet(ICON_GLYPHS, { postScriptName: 'Ionicons', fontFileName: 'Ionicons.ttf', fontSource });
+
+export type IconName = keyof typeof ICON_GLYPHS;
 
 interface Props {
   readonly name: IconName;

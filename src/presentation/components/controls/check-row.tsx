@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createStylesHook, getSurfaceStyle } from '@presentation/theme/theme-context';
-import { RADII, SIZES, SPACING } from '@presentation/theme/tokens';
+import { createStylesHook } from '@presentation/theme/theme-context';
+import { ROW_LAYOUT } from '@presentation/theme/tokens';
 
 import { Touchable, type TouchableProps } from './touchable';
-import { Icon } from '../base/icon';
+import { Checkbox } from '../base/checkbox';
 
 interface Props extends Omit<TouchableProps, 'style'> {
   readonly label: string;
@@ -15,14 +15,13 @@ interface Props extends Omit<TouchableProps, 'style'> {
   readonly accessory?: ReactNode;
 }
 
+/** A row of a `RowGroup` or a `RowList` with a checkbox. */
 export function CheckRow({ label, isChecked, children, accessory, ...touchableProps }: Props): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.row}>
       <Touchable {...touchableProps} role="checkbox" aria-label={label} aria-checked={isChecked} style={styles.target}>
-        <View style={[styles.box, isChecked && styles.checkedBox]}>
-          {isChecked && <Icon name="checkmark" color="onPrimary" size="small" />}
-        </View>
+        <Checkbox isChecked={isChecked} />
         <View style={styles.content}>{children}</View>
       </Touchable>
       {accessory}
@@ -31,17 +30,7 @@ export function CheckRow({ label, isChecked, children, accessory, ...touchablePr
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: { ...getSurfaceStyle(colors, RADII.control), flexDirection: 'row' },
-  target: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
-  box: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: SIZES.checkbox,
-    height: SIZES.checkbox,
-    borderRadius: RADII.checkbox,
-    borderWidth: 1.5,
-    borderColor: colors.inputOutline,
-  },
-  checkedBox: { backgroundColor: colors.primary, borderColor: colors.primary },
+  row: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.surface },
+  target: { ...ROW_LAYOUT, flex: 1 },
   content: { flex: 1 },
 }));

@@ -27,7 +27,12 @@ export function Chip(props: Props): ReactNode {
   const contentColor = isFilled ? 'onPrimary' : color;
 
   return (
-    <Touchable aria-selected={isSelected} {...touchableProps} style={[styles.chip, isFilled && styles.filled, style]}>
+    <Touchable
+      actionKey={label}
+      aria-selected={isSelected}
+      {...touchableProps}
+      style={[styles.chip, isFilled && styles.filled, style]}
+    >
       {icon !== undefined && <Icon name={icon} color={contentColor} size="small" />}
       <AppText variant="bodyBold" color={contentColor} numberOfLines={1} style={styles.label}>
         {label}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SIZES, SPACING } from '@presentation/theme/tokens';
+import { ROW_LAYOUT, SIZES, SPACING } from '@presentation/theme/tokens';
 
 import { Touchable, type TouchableProps } from './touchable';
 import { AppText } from '../base/app-text';
@@ -43,14 +43,7 @@ export function ListRow(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    minHeight: SIZES.button,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
-  },
+  row: { ...ROW_LAYOUT, minHeight: SIZES.button },
   texts: { flex: 1 },
   firstLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.md },
   label: { maxWidth: '100%' },

@@ -2,12 +2,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Selection } from '@presentation/hooks/use-selection';
-import { strings } from '@presentation/i18n/strings';
+import { useStrings } from '@presentation/i18n/use-strings';
 
 import { TextButton } from './text-button';
 import { AppText } from '../base/app-text';
 
-export function SelectionHeader<Key>({ selection }: { readonly selection: Selection<Key> }): ReactNode {
+export function SelectionHeader<Key>({
+  selection,
+}: {
+  readonly selection: Omit<Selection<Key>, 'toggleKey'>;
+}): ReactNode {
+  const strings = useStrings();
   const { selectedKeys, totalCount, toggleAll } = selection;
   const isAllSelected = selectedKeys.size === totalCount;
 

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { MOTION, SIZES } from '@presentation/theme/tokens';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+import { GuardedPressable, type GuardedPressableProps } from './guarded-pressable';
+
+export interface TouchableProps extends Omit<GuardedPressableProps, 'style'> {
   readonly style?: StyleProp<ViewStyle>;
 }
 
@@ -13,7 +15,7 @@ export function Touchable({ role = 'button', style, disabled, ...pressableProps 
   const isMotionReduced = useReducedMotion();
 
   return (
-    <Pressable
+    <GuardedPressable
       {...pressableProps}
       role={role}
       disabled={disabled}

@@ -1,30 +1,31 @@
 import { Fragment, type ReactNode } from 'react';
 
-import type { AmountView } from '@domain/amounts/amount-view';
-import { getShownIngredient } from '@domain/amounts/shown-ingredient';
-import { formatIngredientParts, joinIngredientParts } from '@domain/ingredients/format-ingredient';
-import type { Ingredient } from '@domain/ingredients/ingredient';
+import type { RecipeView } from '@domain/languages/detect-locale';
+import { formatIngredientParts, joinIngredientParts } from '@domain/parsing/ingredient-line/format-ingredient';
+import type { Ingredient } from '@domain/parsing/ingredient-line/ingredient';
 import type { Recipe } from '@domain/recipes/recipe';
+import { getShownIngredient } from '@domain/recipes/view/shown-ingredient';
 import { useServices } from '@presentation/hooks/use-services';
 
 import { IngredientText } from './ingredient-text';
 import { SubsectionTitle } from './subsection-title';
-import { useAmountView, useCookingProgress } from './use-amount-view';
+import { useRecipeView, useCookingProgress } from './use-amount-view';
 import { CheckRow } from '../controls/check-row';
+import { RowGroup } from '../layout/row-group';
 
 interface RowProps {
   readonly recipe: Recipe;
   readonly ingredient: Ingredient;
-  readonly amountView: AmountView;
+  readonly recipeView: RecipeView;
 }
 
-function IngredientRow({ recipe, ingredient, amountView }: RowProps): ReactNode {
+function IngredientRow({ recipe, ingredient, recipeView }: RowProps): ReactNode {
   const { cookingStore, system, reportError } = useServices();
   const isChecked = useCookingProgress(
     recipe.id,
     (progress) => progress?.checkedIngredientIds.includes(ingredient.id) ?? false,
   );
-  const parts = formatIngredientParts(getShownIngredient(ingredient, amountView));
+  const parts = formatIngredientParts(getShownIngredient(ingredient, recipeView), recipeView.decimalMark);
 
   function toggleIngredient(): void {
     system.playSelectionHaptic();
@@ -39,13 +40,15 @@ function IngredientRow({ recipe, ingredient, amountView }: RowProps): ReactNode 
 }
 
 export function IngredientChecklist({ recipe }: { readonly recipe: Recipe }): ReactNode {
-  const amountView = useAmountView(recipe.id);
+  const recipeView = useRecipeView(recipe);
   return recipe.ingredientSections.map((section) => (
     <Fragment key={section.id}>
       <SubsectionTitle title={section.title} />
-      {section.ingredients.map((ingredient) => (
-        <IngredientRow key={ingredient.id} recipe={recipe} ingredient={ingredient} amountView={amountView} />
-      ))}
+      <RowGroup>
+        {section.ingredients.map((ingredient) => (
+          <IngredientRow key={ingredient.id} recipe={recipe} ingredient={ingredient} recipeView={recipeView} />
+        ))}
+      </RowGroup>
     </Fragment>
   ));
 }

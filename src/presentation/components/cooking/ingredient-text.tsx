@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { IngredientParts } from '@domain/ingredients/format-ingredient';
+import type { IngredientParts } from '@domain/parsing/ingredient-line/format-ingredient';
 import { FONT_FAMILIES } from '@presentation/theme/typography';
 
 import { AppText } from '../base/app-text';
@@ -11,7 +11,7 @@ interface Props {
   readonly isStruckThrough?: boolean;
 }
 
-export function IngredientText({ parts: { amount, name, note }, isStruckThrough = false }: Props): ReactNode {
+export function IngredientText({ parts: { amount, name, note, mark }, isStruckThrough = false }: Props): ReactNode {
   return (
     <AppText color={isStruckThrough ? 'mutedText' : 'text'} style={isStruckThrough && styles.struckThrough}>
       {amount !== '' && (
@@ -19,6 +19,9 @@ export function IngredientText({ parts: { amount, name, note }, isStruckThrough 
       )}
       {name}
       {note !== '' && <AppText color="mutedText">{note}</AppText>}
+      {mark !== undefined && (
+        <AppText color={isStruckThrough ? 'mutedText' : 'primary'} style={styles.amount}>{` (${mark})`}</AppText>
+      )}
     </AppText>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { Photo } from '@domain/photos/photo';
-import { strings } from '@presentation/i18n/strings';
+import { useStrings } from '@presentation/i18n/use-strings';
 import { useStackNavigation } from '@presentation/navigation/routes';
 
 import { PhotoThumbnails } from '../photos/photo-thumbnails';
@@ -13,6 +13,7 @@ interface Props {
 }
 
 export function StepPhotos({ photos, stepNumber, height }: Props): ReactNode {
+  const strings = useStrings();
   const navigation = useStackNavigation();
   return (
     <PhotoThumbnails

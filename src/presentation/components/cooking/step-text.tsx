@@ -1,38 +1,60 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type TextStyle } from 'react-native';
 
-import { getStepTextSegments } from '@domain/amounts/step-text-segments';
+import type { Recipe, Step } from '@domain/recipes/recipe';
+import { getStepTextSegments } from '@domain/recipes/view/shown-step';
+import { listWrittenOffers, splitAtTimes } from '@domain/timers/timer-offers';
 import { FONT_FAMILIES, type TextVariant } from '@presentation/theme/typography';
 
-import { useAmountView } from './use-amount-view';
+import { useRecipeView } from './use-amount-view';
 import { AppText } from '../base/app-text';
+import { InlineLink } from '../controls/inline-link';
+import { useStartTimer } from '../timers/use-start-timer';
 
 interface Props {
-  readonly recipeId: string;
-  readonly text: string;
+  readonly recipe: Recipe;
+  readonly step: Step;
   readonly variant: TextVariant;
   readonly style?: StyleProp<TextStyle>;
 }
 
-/** Replaces the space before each unit with a no-break space. */
-function insertNoBreakSpaces(annotation: string): string {
-  return annotation.replace(/ (?=[a-z])/gi, '\u00a0');
+/** Replaces the space before each unit and after "≈" with a no-break space. */
+function insertNoBreakSpaces(text: string): string {
+  return text.replace(/ (?=[a-z])|(?<=≈) /gi, '\u00a0');
 }
 
-/** The text of a step, with each scaled or converted amount beside the written one. */
-export function StepText({ recipeId, text, variant, style }: Props): ReactNode {
-  const segments = getStepTextSegments(text, useAmountView(recipeId));
+/** The text of a step, with each scaled or converted amount beside the written one. A tap on a time starts it. */
+export function StepText({ recipe, step, variant, style }: Props): ReactNode {
+  const view = useRecipeView(recipe);
+  const startTimer = useStartTimer();
+  const segments = splitAtTimes(getStepTextSegments(recipe, step, view), step.text, view.language);
+
+  function startWrittenTimer(offerIndex: number): void {
+    const offer = listWrittenOffers(step.text, view.language)[offerIndex];
+    if (offer !== undefined) startTimer({ recipeId: recipe.id, stepId: step.id, ...offer });
+  }
+
   return (
     <AppText variant={variant} style={style}>
-      {segments.map((segment, index) =>
-        segment.isAnnotation ? (
+      {segments.map(({ text, isAnnotation, offerIndex }, index) => {
+        if (offerIndex !== undefined) {
+          return (
+            <InlineLink
+              key={index}
+              text={insertNoBreakSpaces(text)}
+              variant={variant}
+              style={style}
+              onPress={() => startWrittenTimer(offerIndex)}
+            />
+          );
+        }
+        if (!isAnnotation) return text;
+        return (
           <AppText key={index} variant={variant} color="primary" style={[style, styles.annotation]}>
-            {insertNoBreakSpaces(segment.text)}
+            {insertNoBreakSpaces(text)}
           </AppText>
-        ) : (
-          segment.text
-        ),
-      )}
+        );
+      })}
     </AppText>
   );
 }

@@ -1,9 +1,13 @@
 import { useStore } from 'zustand';
 
-import type { AmountView } from '@domain/amounts/amount-view';
 import type { CookingProgress } from '@domain/cooking/cooking-progress';
+import type { RecipeView } from '@domain/languages/detect-locale';
+import type { AmountView } from '@domain/measures/amount-view';
+import type { Recipe } from '@domain/recipes/recipe';
+import { getRecipeView } from '@domain/recipes/view/recipe-view';
 import { useServices } from '@presentation/hooks/use-services';
 import { useSetting } from '@presentation/hooks/use-setting';
+import { useStrings } from '@presentation/i18n/use-strings';
 
 /** Selects from the progress of `recipeId`, which is undefined while none is stored. */
 export function useCookingProgress<Slice>(
@@ -19,4 +23,14 @@ export function useAmountView(recipeId: string): AmountView {
   const scaleFactor = useCookingProgress(recipeId, (progress) => progress?.scaleFactor ?? 1);
   const [unitSystem] = useSetting('unitSystem');
   return { scaleFactor, unitSystem };
+}
+
+export function useRecipeView(recipe: Recipe): RecipeView {
+  const strings = useStrings();
+  return {
+    ...getRecipeView(recipe, useAmountView(recipe.id)),
+    decimalMark: strings.decimalMark,
+    unscaledMark: strings.detail.notScaled,
+    formatServings: (countText, count = Infinity) => strings.scaling.formatServings(count, countText),
+  };
 }

@@ -1,12 +1,11 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
+
+import { useAnnouncement } from '@presentation/hooks/use-announcement';
 
 import { AppText } from '../base/app-text';
 
 export function FieldError({ message }: { readonly message: string | undefined }): ReactNode {
-  useEffect(() => {
-    if (message !== undefined) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   if (message === undefined) return null;
   return (

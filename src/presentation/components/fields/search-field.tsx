@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { strings } from '@presentation/i18n/strings';
+import { useStrings } from '@presentation/i18n/use-strings';
 import { RADII, SIZES, SPACING } from '@presentation/theme/tokens';
 
 import { TextField } from './text-field';
@@ -13,10 +13,12 @@ interface Props {
   readonly value: string;
   readonly maxLength: number;
   readonly onChangeText: (text: string) => void;
+  readonly onFocus?: () => void;
   readonly onSubmitEditing?: () => void;
 }
 
 export function SearchField(props: Props): ReactNode {
+  const strings = useStrings();
   return (
     <View style={styles.container}>
       <TextField

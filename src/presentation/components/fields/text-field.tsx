@@ -19,7 +19,8 @@ export interface TextFieldProps extends TextInputProps {
   readonly label: string;
   /** False where the placeholder or the layout already shows what the field is for. */
   readonly isLabelVisible?: boolean;
-  readonly isBorderless?: boolean;
+  /** A `cell` has an outline only while it is focused or invalid. */
+  readonly variant?: 'outlined' | 'cell';
   readonly error?: string;
   /** Marks the field as invalid when its message shows elsewhere. */
   readonly isInvalid?: boolean;
@@ -31,7 +32,7 @@ export function TextField(props: TextFieldProps): ReactNode {
   const {
     label,
     isLabelVisible = true,
-    isBorderless = false,
+    variant = 'outlined',
     error,
     isInvalid = false,
     containerStyle,
@@ -66,7 +67,7 @@ export function TextField(props: TextFieldProps): ReactNode {
         }}
         style={[
           styles.input,
-          !isBorderless && styles.outlined,
+          styles[variant],
           isFocused && styles.focused,
           (isInvalid || error !== undefined) && styles.invalid,
           inputProps.style,
@@ -81,7 +82,6 @@ const useStyles = createStylesHook((colors) => ({
   container: { gap: SPACING.xs },
   input: {
     minHeight: SIZES.touchTarget,
-    paddingHorizontal: 0,
     paddingVertical: 11,
     fontFamily: TEXT_STYLES.body.fontFamily,
     fontSize: TEXT_STYLES.body.fontSize,
@@ -94,6 +94,7 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.inputOutline,
     backgroundColor: colors.surface,
   },
+  cell: { paddingHorizontal: SPACING.sm - 1, borderRadius: RADII.checkbox, borderWidth: 1, borderColor: 'transparent' },
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.danger },
 }));

@@ -7,13 +7,19 @@ import { CONTENT_COLUMN, SPACING } from '@presentation/theme/tokens';
 
 import { ButtonRow } from '../controls/button-row';
 
+interface Props {
+  /** True in a tab, where the tab bar covers the bottom inset. */
+  readonly isAboveTabBar?: boolean;
+  readonly children: ReactNode;
+}
+
 /** The main buttons of a screen, pinned above the home indicator. */
-export function ActionBar({ children }: { readonly children: ReactNode }): ReactNode {
+export function ActionBar({ isAboveTabBar = false, children }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
 
   return (
-    <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}>
+    <View style={[styles.bar, { paddingBottom: Math.max(isAboveTabBar ? 0 : insets.bottom, SPACING.md) }]}>
       <View style={styles.column}>
         <ButtonRow>{children}</ButtonRow>
       </View>

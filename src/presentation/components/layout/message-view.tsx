@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { strings } from '@presentation/i18n/strings';
+import { useStrings } from '@presentation/i18n/use-strings';
 import { createStylesHook, useColors } from '@presentation/theme/theme-context';
 import { RADII, SPACING } from '@presentation/theme/tokens';
 
@@ -63,15 +63,22 @@ interface RetryViewProps {
   readonly onRetry: () => void;
 }
 
-export function RetryView({ title, help = strings.errors.unknownHelp, onRetry }: RetryViewProps): ReactNode {
+export function RetryView({ title, help, onRetry }: RetryViewProps): ReactNode {
+  const strings = useStrings();
   return (
-    <MessageView icon="alert-circle-outline" isError title={title} help={help}>
+    <MessageView
+      icon="alert-circle-outline"
+      isError
+      title={title}
+      help={help === undefined ? strings.errors.unknownHelp : help}
+    >
       <Button label={strings.common.retry} onPress={onRetry} />
     </MessageView>
   );
 }
 
 export function LoadingView(): ReactNode {
+  const strings = useStrings();
   const styles = useStyles();
   const colors = useColors();
   return (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { strings } from '@presentation/i18n/strings';
+import { useStrings } from '@presentation/i18n/use-strings';
 
 import { useOverlays } from './overlay-store';
 import { Sheet } from './sheet';
@@ -11,6 +11,10 @@ import { ButtonRow } from '../controls/button-row';
 interface Props {
   readonly title: string;
   readonly message: string;
+  /** Shown below the message. */
+  readonly children?: ReactNode;
+  /** If true, dismissing the sheet asks whether to discard. */
+  readonly hasUnsavedInput?: boolean;
   readonly confirmLabel: string;
   readonly confirmVariant?: 'danger' | 'primary';
   readonly onConfirm: () => void;
@@ -20,6 +24,7 @@ interface Props {
 }
 
 export function ConfirmSheet(props: Props): ReactNode {
+  const strings = useStrings();
   const { title, message, confirmLabel, confirmVariant = 'danger', declineLabel, onConfirm, onDecline } = props;
   const { closeSheet } = useOverlays();
 
@@ -31,6 +36,7 @@ export function ConfirmSheet(props: Props): ReactNode {
   return (
     <Sheet
       title={title}
+      hasUnsavedInput={props.hasUnsavedInput}
       footer={
         <ButtonRow>
           <Button
@@ -43,6 +49,7 @@ export function ConfirmSheet(props: Props): ReactNode {
       }
     >
       <AppText color="mutedText">{message}</AppText>
+      {props.children}
     </Sheet>
   );
 }

@@ -1,15 +1,17 @@
 import { Fragment, type ReactNode, useEffect, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBack } from '@presentation/hooks/use-android-back';
+import { useTimeout } from '@presentation/hooks/use-timeout';
 import { FIXED_COLORS } from '@presentation/theme/colors';
 import { MOTION, SPACING } from '@presentation/theme/tokens';
 
 import { useOverlays, useOverlayState } from './overlay-store';
 import { Toast } from './toast';
+import { GuardedPressable } from '../controls/guarded-pressable';
 
 /**
  * Draws the open sheet above the navigator. It is a view and not a native modal, because iOS drops a picker or a
@@ -30,11 +32,7 @@ export function SheetHost(): ReactNode {
     openFraction.set(withTiming(isOpen ? 1 : 0, { duration, easing: Easing.out(Easing.cubic) }));
   }, [isOpen, openFraction]);
 
-  useEffect(() => {
-    if (isOpen || sheet === null) return undefined;
-    const timeout = setTimeout(() => setUnmountedSheet(sheet), MOTION.sheetOutMs);
-    return () => clearTimeout(timeout);
-  }, [isOpen, sheet]);
+  useTimeout(isOpen ? null : sheet, MOTION.sheetOutMs, () => setUnmountedSheet(sheet));
 
   const fadeStyle = useAnimatedStyle(() => ({ opacity: openFraction.get() }));
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: `${(1 - openFraction.get()) * 100}%` }] }));
@@ -49,7 +47,7 @@ export function SheetHost(): ReactNode {
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}
       >
-        <Pressable
+        <GuardedPressable
           testID="sheet-backdrop"
           aria-hidden
           focusable={false}

@@ -1,11 +1,12 @@
 import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { strings } from '@presentation/i18n/strings';
+import { useAnnouncement } from '@presentation/hooks/use-announcement';
+import { useStrings } from '@presentation/i18n/use-strings';
 import { createStylesHook } from '@presentation/theme/theme-context';
 import { RADII, SPACING } from '@presentation/theme/tokens';
 
@@ -29,7 +30,11 @@ interface Props {
 }
 
 function DiscardPrompt(): ReactNode {
+  const strings = useStrings();
   const { closeSheet, setSheetInputStatus } = useOverlays();
+
+  useAnnouncement(strings.common.discardTitle);
+
   return (
     <>
       <Notice icon="alert-circle-outline" title={strings.common.discardTitle} />
@@ -43,13 +48,14 @@ function DiscardPrompt(): ReactNode {
 
 /** The layout of every sheet. Pass the component that renders it to `openSheet`. */
 export function Sheet({ title, header, children, footer, hasUnsavedInput = false }: Props): ReactNode {
+  const strings = useStrings();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { dismissSheet, setSheetInputStatus } = useOverlays();
   const isConfirmingDiscard = useOverlayState((state) => state.sheetInputStatus === 'confirmingDiscard');
   const dragOffset = useSharedValue(0);
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
   useEffect(
     () => setSheetInputStatus(hasUnsavedInput ? 'changed' : 'unchanged'),
     [hasUnsavedInput, setSheetInputStatus],

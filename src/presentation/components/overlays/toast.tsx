@@ -1,52 +1,75 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useServices } from '@presentation/hooks/use-services';
+import { useTimeout } from '@presentation/hooks/use-timeout';
+import { useStrings } from '@presentation/i18n/use-strings';
 import { createStylesHook } from '@presentation/theme/theme-context';
 import { CONTENT_COLUMN, MOTION, RADII, SHADOWS, SIZES, SPACING } from '@presentation/theme/tokens';
 
-import { useOverlays, useOverlayState } from './overlay-store';
+import { type ToastSlot, useOverlays, useOverlayState } from './overlay-store';
 import { AppText } from '../base/app-text';
 import { TextButton } from '../controls/text-button';
 
-/** Hides each toast after its time. It is called once, so that a change of screen does not restart the time. */
-export function useToastTimeout(): void {
+function useSlotTimeout(slot: ToastSlot, durationMs: number): void {
   const { hideToast } = useOverlays();
-  const toast = useOverlayState((state) => state.toast);
+  const toast = useOverlayState((state) => state[slot]);
 
-  useEffect(() => {
-    if (toast === null) return undefined;
-    const timeout = setTimeout(hideToast, toast.action === undefined ? MOTION.toastMs : MOTION.actionToastMs);
-    return () => clearTimeout(timeout);
-  }, [toast, hideToast]);
+  useTimeout(toast, durationMs, () => hideToast(slot));
 }
 
-/** Shows the current toast if `layer` is the topmost one. */
-export function Toast({ layer }: { readonly layer: 'screen' | 'sheet' }): ReactNode {
-  const styles = useStyles();
-  const { hideToast } = useOverlays();
-  const toast = useOverlayState((state) => (state.isSheetOpen === (layer === 'sheet') ? state.toast : null));
+/** Hides each toast after its time. It is called once, so that a change of screen does not restart the time. */
+export function useToastTimeout(): void {
+  useSlotTimeout('messageToast', MOTION.toastMs);
+  useSlotTimeout('undoToast', MOTION.actionToastMs);
+}
 
-  if (toast === null) return null;
-  const { message, action } = toast;
+interface Props {
+  readonly layer: 'screen' | 'sheet';
+}
+
+function SlotToast({ layer, slot }: Props & { readonly slot: ToastSlot }): ReactNode {
+  const strings = useStrings();
+  const styles = useStyles();
+  const { reportError } = useServices();
+  const { hideToast } = useOverlays();
+  const toast = useOverlayState((state) => state[slot]);
+  const isOnTop = useOverlayState(({ isSheetOpen, sheet }) =>
+    layer === 'sheet' ? isSheetOpen && sheet?.key === toast?.sheetKey : !isSheetOpen,
+  );
+
+  if (toast === null || !isOnTop) return null;
+  const { message, undoCallbacks, undoLabel = strings.common.undo } = toast;
+  const undoCount = undoCallbacks.length;
 
   return (
-    <View style={[styles.container, action === undefined && styles.nonInteractive]}>
+    <View style={[styles.container, undoCount === 0 && styles.nonInteractive]}>
       <View style={styles.toast}>
         <AppText color="background" numberOfLines={4} style={styles.message}>
-          {message}
+          {undoCount > 1 ? strings.common.appendRemovalCount(message, undoCount) : message}
         </AppText>
-        {action !== undefined && (
+        {undoCount > 0 && (
           <TextButton
-            label={action.label}
+            label={undoLabel}
             color="inversePrimary"
             onPress={() => {
-              hideToast();
-              action.onPress();
+              hideToast(slot);
+              undoCallbacks.forEach((undoChange) => void Promise.resolve(undoChange()).catch(reportError));
             }}
           />
         )}
       </View>
     </View>
+  );
+}
+
+/** Shows the current toasts if `layer` is the topmost one. The Undo comes last, so that a message does not move it. */
+export function Toast({ layer }: Props): ReactNode {
+  return (
+    <>
+      <SlotToast layer={layer} slot="messageToast" />
+      <SlotToast layer={layer} slot="undoToast" />
+    </>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { strings } from '@presentation/i18n/strings';
+import { formatCounter } from '@presentation/i18n/formatting/neutral-formats';
 import { FIXED_COLORS } from '@presentation/theme/colors';
 import { RADII, SPACING } from '@presentation/theme/tokens';
 
@@ -12,7 +12,7 @@ export function PhotoCounter({ index, count }: { readonly index: number; readonl
   return (
     <View style={styles.counter}>
       <AppText variant="captionBold" style={styles.text}>
-        {strings.photos.formatCounter(index, count)}
+        {formatCounter(index, count)}
       </AppText>
     </View>
   );

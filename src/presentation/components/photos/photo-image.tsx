@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { type ReactNode, useSyncExternalStore } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useServices } from '@presentation/hooks/use-services';
@@ -11,15 +11,19 @@ interface Props {
   readonly isZoomable?: boolean;
 }
 
-/** Fills its parent, which carries the accessible name. */
+/** Fills its parent, which carries the accessible name. It decodes the file again after a repair. */
 export function PhotoImage({ fileName, isZoomable = false }: Props): ReactNode {
   const { photoStorage } = useServices();
+  const isRepaired = useSyncExternalStore(photoStorage.subscribeToRepairs, () =>
+    photoStorage.isPhotoRepaired(fileName),
+  );
   return (
     <Image
+      key={String(isRepaired)}
       testID="photo-image"
       source={{ uri: photoStorage.getPhotoUri(fileName) }}
       recyclingKey={fileName}
-      cachePolicy="memory"
+      cachePolicy={isRepaired ? 'none' : 'memory'}
       contentFit={isZoomable ? 'contain' : 'cover'}
       allowDownscaling={!isZoomable}
       enforceEarlyResizing={!isZoomable}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { Photo } from '@domain/photos/photo';
-import { strings } from '@presentation/i18n/strings';
+import { useStrings } from '@presentation/i18n/use-strings';
 import { createStylesHook } from '@presentation/theme/theme-context';
 import { COVER_ASPECT_RATIO, RADII, SIZES } from '@presentation/theme/tokens';
 
@@ -18,6 +18,7 @@ interface Props {
 }
 
 export function PhotoThumbnails({ photos, ownerName, height = SIZES.thumbnail, onPress }: Props): ReactNode {
+  const strings = useStrings();
   const styles = useStyles();
   if (photos.length === 0) return null;
 

@@ -1,5 +1,5 @@
-import type { ExportResult } from '@application/transfer/export-store';
-import { strings } from '@presentation/i18n/strings';
+import type { ExportResult } from '@application/backup/export-store';
+import { useStrings } from '@presentation/i18n/use-strings';
 
 import { AppText } from '../base/app-text';
 import { Button } from '../controls/button';
@@ -8,6 +8,7 @@ import { Sheet } from '../overlays/sheet';
 
 /** Returns a function that names the recipes whose photos an export left out, if there are any. */
 export function useMissingPhotosReport(): (result: ExportResult) => void {
+  const strings = useStrings();
   const { openSheet, closeSheet } = useOverlays();
 
   return ({ outcome, missingPhotoRecipeTitles }) => {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { RecipeSummary } from '@domain/recipes/recipe-repository';
 import { useServices } from '@presentation/hooks/use-services';
-import { strings } from '@presentation/i18n/strings';
+import { useStrings } from '@presentation/i18n/use-strings';
 
 import { IconButton } from '../controls/icon-button';
 
@@ -12,11 +12,12 @@ interface Props {
 }
 
 export function FavouriteButton({ recipe: { id, title, isFavourite }, variant }: Props): ReactNode {
+  const strings = useStrings();
   const { recipeService, system, reportError } = useServices();
 
   function toggleFavourite(): void {
     system.playSelectionHaptic();
-    recipeService.setFavourite(id, !isFavourite).catch(reportError);
+    recipeService.setFavourite([id], !isFavourite).catch(reportError);
   }
 
   return (

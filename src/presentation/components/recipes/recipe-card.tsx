@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import type { RecipeSummary } from '@domain/recipes/recipe-repository';
-import { formatMinutes } from '@presentation/i18n/format-time';
+import type { SearchResult } from '@domain/search/recipe-match';
+import { attachUnits } from '@presentation/i18n/formatting/neutral-formats';
+import { useStrings } from '@presentation/i18n/use-strings';
 import { createStylesHook, getSurfaceStyle } from '@presentation/theme/theme-context';
 import { COVER_ASPECT_RATIO, RADII, SHADOWS, SIZES, SPACING } from '@presentation/theme/tokens';
 import { TEXT_STYLES } from '@presentation/theme/typography';
 
 import { CardPatternView } from './card-pattern-view';
+import { MatchedTitle, RecipeCaption } from './match-text';
 import { AppText } from '../base/app-text';
 import { Icon } from '../base/icon';
 import { PhotoImage } from '../photos/photo-image';
@@ -15,7 +17,8 @@ import { PhotoImage } from '../photos/photo-image';
 const TITLE_LINE_COUNT = 2;
 
 /** The face of a card. Its bottom right corner stays free for the favourite button. */
-export function RecipeCard({ summary }: { readonly summary: RecipeSummary }): ReactNode {
+export function RecipeCard({ summary }: { readonly summary: SearchResult }): ReactNode {
+  const strings = useStrings();
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const titleHeight = TITLE_LINE_COUNT * TEXT_STYLES.bodyBold.lineHeight * fontScale;
@@ -30,14 +33,15 @@ export function RecipeCard({ summary }: { readonly summary: RecipeSummary }): Re
         )}
       </View>
       <AppText variant="bodyBold" numberOfLines={TITLE_LINE_COUNT} style={[styles.title, { minHeight: titleHeight }]}>
-        {summary.title}
+        <MatchedTitle summary={summary} />
       </AppText>
+      <RecipeCaption summary={summary} hasTime={false} style={styles.caption} />
       <View style={styles.footer}>
         {summary.totalMinutes !== null && (
           <>
             <Icon name="time-outline" color="mutedText" size="small" />
             <AppText variant="caption" color="mutedText" style={styles.time}>
-              {formatMinutes(summary.totalMinutes)}
+              {attachUnits(strings.time.formatMinutes(summary.totalMinutes))}
             </AppText>
           </>
         )}
@@ -50,6 +54,7 @@ const useStyles = createStylesHook((colors) => ({
   card: { ...getSurfaceStyle(colors, RADII.card), flexGrow: 1, boxShadow: SHADOWS.card, overflow: 'hidden' },
   cover: { aspectRatio: COVER_ASPECT_RATIO, backgroundColor: colors.primaryTint },
   title: { marginTop: SPACING.md, marginHorizontal: SPACING.md, marginBottom: -SPACING.xs },
+  caption: { marginTop: SPACING.sm, marginHorizontal: SPACING.md, marginBottom: -SPACING.xs },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,40 +1,35 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { type ReactNode, useCallback } from 'react';
 
+import { RECIPE_EVENTS } from '@application/notebook/notebook-events';
 import type { Recipe } from '@domain/recipes/recipe';
 import { useAsyncValue } from '@presentation/hooks/use-async-value';
+import { useLastValue } from '@presentation/hooks/use-last-value';
+import { useNotebookEvents } from '@presentation/hooks/use-notebook-events';
 import { useServices } from '@presentation/hooks/use-services';
-import { strings } from '@presentation/i18n/strings';
+import { useStrings } from '@presentation/i18n/use-strings';
 
 import { LoadingView, MessageView, RetryView } from '../layout/message-view';
-import { Screen } from '../layout/screen';
-import { StackHeader } from '../layout/screen-header';
+import { Screen } from '../screen/screen';
+import { StackHeader } from '../screen/screen-header';
+import { useExitWhenObsolete } from '../screen/use-screen-exit';
 
 interface Props {
   readonly recipeId: string;
   readonly children: (recipe: Recipe) => ReactNode;
 }
 
-const RECIPE_EVENTS = ['recipeSaved', 'recipePatched', 'recipeDeleted', 'notebookImported'] as const;
-
 /** Renders a screen for the current state of one recipe, and leaves the screen when the recipe is deleted. */
 export function RecipeLoader({ recipeId, children: renderScreen }: Props): ReactNode {
-  const { recipeService, notebookEvents } = useServices();
-  const navigation = useNavigation();
-  const isFocused = useIsFocused();
+  const strings = useStrings();
+  const { recipeService } = useServices();
   const findRecipe = useCallback(() => recipeService.findRecipe(recipeId), [recipeService, recipeId]);
   const [result, reloadRecipe] = useAsyncValue(findRecipe);
 
-  // A deleted recipe stays rendered until its screen has left: clearing a screen in transition crashes Android.
-  const [recipe, setRecipe] = useState<Recipe | null>(null);
-  if (result.status === 'ready' && result.value !== null && result.value !== recipe) setRecipe(result.value);
-  const isDeleted = recipe !== null && result.status === 'ready' && result.value === null;
+  const recipe = useLastValue(result.status === 'ready' ? result.value : null);
 
-  useEffect(() => notebookEvents.subscribe(RECIPE_EVENTS, async () => reloadRecipe()), [notebookEvents, reloadRecipe]);
+  useNotebookEvents(RECIPE_EVENTS, reloadRecipe);
 
-  useEffect(() => {
-    if (isDeleted && isFocused) navigation.goBack();
-  }, [isDeleted, isFocused, navigation]);
+  useExitWhenObsolete(recipe !== null && result.status === 'ready' && result.value === null);
 
   if (recipe !== null) return renderScreen(recipe);
 

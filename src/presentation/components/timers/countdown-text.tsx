@@ -4,8 +4,9 @@ import { useStore } from 'zustand';
 
 import { getRemainingSeconds, type StepTimer } from '@domain/timers/step-timer';
 import { useServices } from '@presentation/hooks/use-services';
-import { formatCountdown, formatTimeAgo } from '@presentation/i18n/format-time';
-import { strings } from '@presentation/i18n/strings';
+import { formatTimerDigits } from '@presentation/i18n/formatting/neutral-formats';
+import type { Strings } from '@presentation/i18n/strings';
+import { useStrings } from '@presentation/i18n/use-strings';
 
 import { AppText, type AppTextProps } from '../base/app-text';
 
@@ -17,8 +18,9 @@ interface Props extends Pick<AppTextProps, 'variant' | 'color'> {
 
 /** The remaining time, or "Done". */
 export function CountdownText({ timer, ...textProps }: Props): ReactNode {
+  const strings = useStrings();
   const text = useStore(useServices().tickStore, ({ now }) =>
-    timer.state === 'finished' ? strings.timers.done : formatCountdown(getRemainingSeconds(timer, now)),
+    timer.state === 'finished' ? strings.timers.done : formatTimerDigits(getRemainingSeconds(timer, now)),
   );
   return (
     <AppText {...textProps} role="timer" style={styles.digits}>
@@ -27,14 +29,17 @@ export function CountdownText({ timer, ...textProps }: Props): ReactNode {
   );
 }
 
-function formatStatus({ state, endsAt }: StepTimer, now: number): string | null {
+function formatStatus({ state, endsAt }: StepTimer, now: number, strings: Strings): string | null {
   if (state === 'paused') return strings.timers.paused;
-  return state === 'finished' && endsAt !== null ? formatTimeAgo((now - Date.parse(endsAt)) / 1000) : null;
+  return state === 'finished' && endsAt !== null
+    ? strings.time.formatElapsedTime((now - Date.parse(endsAt)) / 1000)
+    : null;
 }
 
 /** "Paused", how long ago the timer finished, or nothing while it runs. */
 export function TimerStatusText({ timer, color = 'mutedText' }: Props): ReactNode {
-  const text = useStore(useServices().tickStore, ({ now }) => formatStatus(timer, now));
+  const strings = useStrings();
+  const text = useStore(useServices().tickStore, ({ now }) => formatStatus(timer, now, strings));
   if (text === null) return null;
   return (
     <AppText variant="caption" color={color}>

@@ -5,14 +5,16 @@ import { useStore } from 'zustand';
 
 import type { StepTimer } from '@domain/timers/step-timer';
 import { useServices } from '@presentation/hooks/use-services';
-import { strings } from '@presentation/i18n/strings';
-import { formatTimerName } from '@presentation/i18n/timer-text';
+import { formatMoreCount } from '@presentation/i18n/formatting/neutral-formats';
+import { formatTimerName, formatTimerSource } from '@presentation/i18n/timer-text';
+import { useStrings } from '@presentation/i18n/use-strings';
 import { isShowingRecipe, useStackNavigation } from '@presentation/navigation/routes';
 import { createStylesHook } from '@presentation/theme/theme-context';
 import { CONTENT_COLUMN, RADII, SPACING } from '@presentation/theme/tokens';
 
 import { AlertProblemNotice } from './alert-problem-notice';
 import { CountdownText, TimerStatusText } from './countdown-text';
+import { ExtraTimeButton } from './extra-time-button';
 import { TimersSheet } from './timers-sheet';
 import { AppText, BarView } from '../base/app-text';
 import { Icon } from '../base/icon';
@@ -21,6 +23,7 @@ import { Touchable } from '../controls/touchable';
 import { useOverlays } from '../overlays/overlay-store';
 
 function TimerBar({ timer, otherCount }: { readonly timer: StepTimer; readonly otherCount: number }): ReactNode {
+  const strings = useStrings();
   const styles = useStyles();
   const { timerStore, reportError } = useServices();
   const { openSheet } = useOverlays();
@@ -28,6 +31,7 @@ function TimerBar({ timer, otherCount }: { readonly timer: StepTimer; readonly o
   const route = useRoute();
   const isFinished = timer.state === 'finished';
   const color = isFinished ? 'warningFill' : 'onPrimary';
+  const source = timer.name === null ? null : formatTimerSource(timer, strings);
 
   function openRecipe(recipeId: string): void {
     if (!isShowingRecipe(route, recipeId)) navigation.push('RecipeDetail', { recipeId });
@@ -35,37 +39,53 @@ function TimerBar({ timer, otherCount }: { readonly timer: StepTimer; readonly o
 
   return (
     <View style={[styles.bar, isFinished && styles.finishedBar]}>
-      <Touchable
-        accessibilityHint={strings.timers.open}
-        onPress={() => openSheet(<TimersSheet onOpenRecipe={openRecipe} />)}
-        style={styles.target}
-      >
-        <Icon name={isFinished ? 'alarm' : 'timer-outline'} color={color} />
-        <View style={styles.name}>
-          <AppText variant="bodyBold" color={color} numberOfLines={1} ellipsizeMode="middle">
-            {formatTimerName(timer)}
-          </AppText>
-          <TimerStatusText timer={timer} color={color} />
-        </View>
-        <CountdownText timer={timer} variant="heading" color={color} />
-        {otherCount > 0 && <AppText color={color}>{strings.timers.formatMoreCount(otherCount)}</AppText>}
-        <Icon name="chevron-up" color={color} />
-      </Touchable>
-      {isFinished && (
-        <IconButton
-          variant="plain"
-          icon="close"
-          color={color}
-          label={strings.timers.dismiss}
-          onPress={() => void timerStore.getState().cancelTimer(timer.id).catch(reportError)}
-        />
-      )}
+      <View style={styles.row}>
+        <Touchable
+          accessibilityHint={strings.timers.open}
+          onPress={() => openSheet(<TimersSheet onOpenRecipe={openRecipe} />)}
+          style={styles.target}
+        >
+          <Icon name={isFinished ? 'alarm' : 'timer-outline'} color={color} />
+          <View style={styles.name}>
+            <AppText
+              variant="bodyBold"
+              color={color}
+              numberOfLines={1}
+              ellipsizeMode={timer.name === null ? 'middle' : 'tail'}
+            >
+              {formatTimerName(timer, strings)}
+            </AppText>
+            {source !== null && (
+              <AppText variant="caption" color={color} numberOfLines={1} ellipsizeMode="middle">
+                {source}
+              </AppText>
+            )}
+          </View>
+          <View style={styles.countdown}>
+            <CountdownText timer={timer} variant="heading" color={color} />
+            <TimerStatusText timer={timer} color={color} />
+          </View>
+          {otherCount > 0 && <AppText color={color}>{formatMoreCount(otherCount)}</AppText>}
+          <Icon name="chevron-up" color={color} />
+        </Touchable>
+        {isFinished && (
+          <IconButton
+            variant="plain"
+            icon="close"
+            color={color}
+            label={strings.timers.dismiss}
+            actionKey={`dismiss ${timer.id}`}
+            onPress={() => void timerStore.getState().cancelTimer(timer.id).catch(reportError)}
+          />
+        )}
+      </View>
+      <ExtraTimeButton timer={timer} style={styles.extraTime} />
     </View>
   );
 }
 
 interface Props {
-  /** The step whose timers the screen already shows. The banner omits them until they finish. */
+  /** The step whose timers the screen keeps in view, and the banner omits. */
   readonly shownStepId?: string;
   readonly style?: StyleProp<ViewStyle>;
 }
@@ -76,9 +96,7 @@ export function TimerBanner({ shownStepId, style }: Props): ReactNode {
   const { timerStore } = useServices();
   const timers = useStore(timerStore, (state) => state.timers);
   const hasAlertProblem = useStore(timerStore, (state) => state.alertProblem !== null);
-  const [firstTimer, ...otherTimers] = timers.filter(
-    ({ stepId, state }) => stepId !== shownStepId || state === 'finished',
-  );
+  const [firstTimer, ...otherTimers] = timers.filter(({ stepId }) => stepId !== shownStepId);
   if (firstTimer === undefined && !hasAlertProblem) return null;
 
   return (
@@ -98,8 +116,10 @@ export function FinishedTimerBanner(): ReactNode {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  banner: { ...CONTENT_COLUMN, gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
-  bar: { flexDirection: 'row', borderRadius: RADII.control, backgroundColor: colors.primary },
+  banner: { ...CONTENT_COLUMN, gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  row: { flexDirection: 'row' },
+  extraTime: { margin: SPACING.sm, marginTop: 0 },
+  bar: { borderRadius: RADII.control, backgroundColor: colors.primary },
   finishedBar: { backgroundColor: colors.warningText },
   target: {
     flex: 1,
@@ -110,4 +130,5 @@ const useStyles = createStylesHook((colors) => ({
     paddingVertical: SPACING.xs,
   },
   name: { flex: 1 },
+  countdown: { alignItems: 'flex-end' },
 }));

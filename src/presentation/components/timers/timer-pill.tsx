@@ -3,38 +3,48 @@ import { View } from 'react-native';
 
 import type { StepTimer } from '@domain/timers/step-timer';
 import { useServices } from '@presentation/hooks/use-services';
-import { strings } from '@presentation/i18n/strings';
+import { useStrings } from '@presentation/i18n/use-strings';
 import { createStylesHook, getSurfaceStyle } from '@presentation/theme/theme-context';
 import { SPACING } from '@presentation/theme/tokens';
 
 import { CountdownText, TimerStatusText } from './countdown-text';
+import { ExtraTimeButton } from './extra-time-button';
+import { useCancelTimer } from './use-cancel-timer';
+import { AppText } from '../base/app-text';
 import { Chip } from '../controls/chip';
 import { IconButton } from '../controls/icon-button';
 import { WrappingRow } from '../layout/rows';
-import { useOverlays } from '../overlays/overlay-store';
+
+interface Props {
+  readonly timer: StepTimer;
+  readonly isNameVisible?: boolean;
+}
 
 /** A started timer: large digits with its controls. */
-export function TimerPill({ timer }: { readonly timer: StepTimer }): ReactNode {
+export function TimerPill({ timer, isNameVisible = false }: Props): ReactNode {
+  const strings = useStrings();
   const styles = useStyles();
   const { timerStore, reportError } = useServices();
-  const { showUndoToast } = useOverlays();
-  const { extendTimer, pauseTimer, resumeTimer, cancelTimer, restoreTimer } = timerStore.getState();
+  const cancelTimer = useCancelTimer();
+  const { extendTimer, pauseTimer, resumeTimer } = timerStore.getState();
   const isFinished = timer.state === 'finished';
+  const isPaused = timer.state === 'paused';
+  const captionColor = isFinished ? 'warningText' : 'mutedText';
 
   function runAction(action: (timerId: string) => Promise<unknown>): void {
     action(timer.id).catch(reportError);
   }
 
-  async function cancelWithUndo(timerId: string): Promise<void> {
-    await cancelTimer(timerId);
-    showUndoToast(strings.timers.cancelled, () => void restoreTimer(timer).catch(reportError));
-  }
-
   return (
     <View style={[styles.pill, isFinished && styles.finished]}>
+      {isNameVisible && timer.name !== null && (
+        <AppText variant="captionBold" color={captionColor} numberOfLines={1} style={styles.name}>
+          {timer.name}
+        </AppText>
+      )}
       <View style={styles.time}>
         <CountdownText timer={timer} variant="countdown" color={isFinished ? 'warningText' : 'primary'} />
-        <TimerStatusText timer={timer} color={isFinished ? 'warningText' : 'mutedText'} />
+        <TimerStatusText timer={timer} color={captionColor} />
       </View>
       <WrappingRow>
         <Chip
@@ -42,23 +52,21 @@ export function TimerPill({ timer }: { readonly timer: StepTimer }): ReactNode {
           accessibilityHint={strings.timers.extendLabel}
           onPress={() => runAction(extendTimer)}
         />
-        {timer.state === 'running' && (
-          <IconButton icon="pause" label={strings.timers.pause} onPress={() => runAction(pauseTimer)} />
-        )}
-        {timer.state === 'paused' && (
-          <IconButton icon="play" label={strings.timers.resume} onPress={() => runAction(resumeTimer)} />
-        )}
-        {isFinished ? (
+        {!isFinished && (
           <IconButton
-            variant="filled"
-            icon="checkmark"
-            label={strings.timers.dismiss}
-            onPress={() => runAction(cancelTimer)}
+            icon={isPaused ? 'play' : 'pause'}
+            label={isPaused ? strings.timers.resume : strings.timers.pause}
+            onPress={() => runAction(isPaused ? resumeTimer : pauseTimer)}
           />
-        ) : (
-          <IconButton icon="close" label={strings.timers.cancel} onPress={() => runAction(cancelWithUndo)} />
         )}
+        <IconButton
+          variant={isFinished ? 'filled' : 'outlined'}
+          icon={isFinished ? 'checkmark' : 'close'}
+          label={isFinished ? strings.timers.dismiss : strings.timers.cancel}
+          onPress={() => void cancelTimer(timer).catch(reportError)}
+        />
       </WrappingRow>
+      <ExtraTimeButton timer={timer} style={styles.extraTime} />
     </View>
   );
 }
@@ -74,5 +82,7 @@ const useStyles = createStylesHook((colors) => ({
     padding: SPACING.sm,
   },
   finished: { backgroundColor: colors.warningFill },
+  name: { width: '100%', marginBottom: -SPACING.xs, paddingHorizontal: SPACING.md },
+  extraTime: { width: '100%' },
   time: { flexGrow: 1, paddingLeft: SPACING.md },
 }));

@@ -3,23 +3,59 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import type { StepTimer } from '@domain/timers/step-timer';
 import { useServices } from '@presentation/hooks/use-services';
-import { formatDuration } from '@presentation/i18n/format-time';
-import { strings } from '@presentation/i18n/strings';
-import { formatTimerName } from '@presentation/i18n/timer-text';
+import { joinDetails } from '@presentation/i18n/formatting/neutral-formats';
+import { formatTimerName, formatTimerSource, formatTimerTitle } from '@presentation/i18n/timer-text';
+import { useStrings } from '@presentation/i18n/use-strings';
 import { SPACING } from '@presentation/theme/tokens';
 
 import { AlertProblemNotice } from './alert-problem-notice';
+import { NewTimerSheet } from './new-timer-sheet';
 import { TimerPill } from './timer-pill';
 import { AppText } from '../base/app-text';
 import { Icon } from '../base/icon';
+import { Button } from '../controls/button';
 import { Touchable } from '../controls/touchable';
 import { useOverlays } from '../overlays/overlay-store';
 import { Sheet } from '../overlays/sheet';
 
-export function TimersSheet({ onOpenRecipe }: { readonly onOpenRecipe: (recipeId: string) => void }): ReactNode {
+interface Props {
+  readonly onOpenRecipe: (recipeId: string) => void;
+}
+
+function TimerHeading({ timer, onOpenRecipe }: Props & { readonly timer: StepTimer }): ReactNode {
+  const strings = useStrings();
+  const { recipeId, name, stepText, durationSeconds } = timer;
+  const detail = name === null ? stepText : formatTimerSource(timer, strings);
+  const texts = (
+    <View style={styles.texts}>
+      <AppText variant="bodyBold">{formatTimerName(timer, strings)}</AppText>
+      {(name !== null || recipeId !== null) && (
+        <AppText variant="caption" color="mutedText" numberOfLines={name === null ? 1 : 2}>
+          {joinDetails(strings.time.formatDuration(durationSeconds), detail)}
+        </AppText>
+      )}
+    </View>
+  );
+  if (recipeId === null) return <View style={styles.heading}>{texts}</View>;
+
+  return (
+    <Touchable
+      aria-label={formatTimerTitle(timer, strings)}
+      onPress={() => onOpenRecipe(recipeId)}
+      style={styles.heading}
+    >
+      {texts}
+      <Icon name="chevron-forward" color="mutedText" />
+    </Touchable>
+  );
+}
+
+export function TimersSheet({ onOpenRecipe }: Props): ReactNode {
+  const strings = useStrings();
   const timers = useStore(useServices().timerStore, (state) => state.timers);
-  const { closeSheet } = useOverlays();
+  const { openSheet, closeSheet } = useOverlays();
   const isEmpty = timers.length === 0;
   // The rows keep their initial order, so that a repeated tap on "+1 min" or pause reaches the same timer.
   const [initialIds] = useState(() => timers.map(({ id }) => id));
@@ -35,19 +71,21 @@ export function TimersSheet({ onOpenRecipe }: { readonly onOpenRecipe: (recipeId
   }
 
   return (
-    <Sheet title={strings.timers.title}>
+    <Sheet
+      title={strings.timers.title}
+      footer={
+        <Button
+          variant="secondary"
+          icon="add"
+          label={strings.timers.newTimer}
+          onPress={() => openSheet(<NewTimerSheet />)}
+        />
+      }
+    >
       <AlertProblemNotice hasHelp />
       {orderedTimers.map((timer) => (
         <View key={timer.id} style={styles.timer}>
-          <Touchable aria-label={formatTimerName(timer)} onPress={() => openRecipe(timer.recipeId)} style={styles.link}>
-            <View style={styles.texts}>
-              <AppText variant="bodyBold">{formatTimerName(timer)}</AppText>
-              <AppText variant="caption" color="mutedText" numberOfLines={1}>
-                {strings.timers.formatDetail(formatDuration(timer.durationSeconds), timer.stepText)}
-              </AppText>
-            </View>
-            <Icon name="chevron-forward" color="mutedText" />
-          </Touchable>
+          <TimerHeading timer={timer} onOpenRecipe={openRecipe} />
           <TimerPill timer={timer} />
         </View>
       ))}
@@ -57,6 +95,6 @@ export function TimersSheet({ onOpenRecipe }: { readonly onOpenRecipe: (recipeId
 
 const styles = StyleSheet.create({
   timer: { gap: SPACING.xs, paddingBottom: SPACING.sm },
-  link: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   texts: { flex: 1 },
 });

@@ -6,17 +6,18 @@ import logoImage from '@assets/images/logo.png';
 import { AppText } from '@presentation/components/base/app-text';
 import { ListRow } from '@presentation/components/controls/list-row';
 import { RowGroup } from '@presentation/components/layout/row-group';
-import { Screen } from '@presentation/components/layout/screen';
-import { StackHeader } from '@presentation/components/layout/screen-header';
-import { ScrollBody } from '@presentation/components/layout/scroll-body';
 import { Section } from '@presentation/components/layout/section';
+import { Screen } from '@presentation/components/screen/screen';
+import { StackHeader } from '@presentation/components/screen/screen-header';
+import { ScrollBody } from '@presentation/components/screen/scroll-body';
 import { FinishedTimerBanner } from '@presentation/components/timers/timer-banner';
 import { useServices } from '@presentation/hooks/use-services';
-import { strings } from '@presentation/i18n/strings';
+import { useStrings } from '@presentation/i18n/use-strings';
 import type { StackScreenProps } from '@presentation/navigation/routes';
 import { SPACING } from '@presentation/theme/tokens';
 
 export function AboutScreen({ navigation }: StackScreenProps<'About'>): ReactNode {
+  const strings = useStrings();
   const { system } = useServices();
   return (
     <Screen footer={<FinishedTimerBanner />}>

@@ -3,16 +3,16 @@ import type { ReactNode } from 'react';
 import licences from '@assets/licences.json';
 import { AppText } from '@presentation/components/base/app-text';
 import { ListRow } from '@presentation/components/controls/list-row';
-import { RowGroup } from '@presentation/components/layout/row-group';
 import { RowList } from '@presentation/components/layout/row-list';
-import { Screen } from '@presentation/components/layout/screen';
-import { StackHeader } from '@presentation/components/layout/screen-header';
 import { useOverlays } from '@presentation/components/overlays/overlay-store';
 import { Sheet } from '@presentation/components/overlays/sheet';
+import { Screen } from '@presentation/components/screen/screen';
+import { StackHeader } from '@presentation/components/screen/screen-header';
 import { FinishedTimerBanner } from '@presentation/components/timers/timer-banner';
-import { strings } from '@presentation/i18n/strings';
+import { useStrings } from '@presentation/i18n/use-strings';
 
 export function LicencesScreen(): ReactNode {
+  const strings = useStrings();
   const { openSheet } = useOverlays();
 
   function showLicence(packageName: string, paragraphIndexes: readonly number[]): void {
@@ -32,14 +32,12 @@ export function LicencesScreen(): ReactNode {
         groups={[{ title: strings.about.libraries, rows: licences.packages }]}
         getRowKey={({ name, version }) => `${name}@${version}`}
         renderRow={({ name, version, licence, paragraphIndexes }) => (
-          <RowGroup>
-            <ListRow
-              label={name}
-              help={`${version} · ${licence}`}
-              hasChevron
-              onPress={() => showLicence(name, paragraphIndexes)}
-            />
-          </RowGroup>
+          <ListRow
+            label={name}
+            help={`${version} · ${licence}`}
+            hasChevron
+            onPress={() => showLicence(name, paragraphIndexes)}
+          />
         )}
       />
     </Screen>

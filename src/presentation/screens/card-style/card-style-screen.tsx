@@ -5,14 +5,18 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getTotalMinutes, type Recipe } from '@domain/recipes/recipe';
 import { AppText } from '@presentation/components/base/app-text';
 import { Chip } from '@presentation/components/controls/chip';
-import { Screen } from '@presentation/components/layout/screen';
-import { StackHeader } from '@presentation/components/layout/screen-header';
-import { ScrollBody } from '@presentation/components/layout/scroll-body';
+import { DiscardSheet } from '@presentation/components/overlays/discard-sheet';
+import { useOverlays } from '@presentation/components/overlays/overlay-store';
 import { RecipeCard } from '@presentation/components/recipes/recipe-card';
 import { RecipeLoader } from '@presentation/components/recipes/recipe-loader';
+import { Screen } from '@presentation/components/screen/screen';
+import { StackHeader } from '@presentation/components/screen/screen-header';
+import { ScrollBody } from '@presentation/components/screen/scroll-body';
+import { useScreenExit } from '@presentation/components/screen/use-screen-exit';
 import { FinishedTimerBanner } from '@presentation/components/timers/timer-banner';
+import { useExclusiveAction } from '@presentation/hooks/use-exclusive-action';
 import { useServices } from '@presentation/hooks/use-services';
-import { strings } from '@presentation/i18n/strings';
+import { useStrings } from '@presentation/i18n/use-strings';
 import type { StackScreenProps } from '@presentation/navigation/routes';
 import { SPACING } from '@presentation/theme/tokens';
 
@@ -22,21 +26,30 @@ import { ColorPicker, PatternPicker } from './style-pickers';
 const PREVIEW_WIDTH = 188;
 
 function CardStyleForm({ recipe }: { readonly recipe: Recipe }): ReactNode {
-  const { recipeService, reportError } = useServices();
+  const strings = useStrings();
+  const { recipeService } = useServices();
   const navigation = useNavigation();
+  const { openSheet } = useOverlays();
   const { fontScale } = useWindowDimensions();
   const [cardColor, setCardColor] = useState(recipe.cardColor);
   const [cardPattern, setCardPattern] = useState(recipe.cardPattern);
+  const hasChanges = cardColor !== recipe.cardColor || cardPattern !== recipe.cardPattern;
 
-  async function saveStyle(): Promise<void> {
+  const exitScreen = useScreenExit({
+    hasChanges,
+    confirmDiscard: (resumeExit) =>
+      openSheet(<DiscardSheet message={strings.cardStyle.discardHelp} onConfirm={resumeExit} />),
+  });
+
+  const saveStyle = useExclusiveAction(async () => {
     await recipeService.setCardStyle(recipe.id, { cardColor, cardPattern });
-    if (navigation.isFocused()) navigation.goBack();
-  }
+    exitScreen(() => navigation.goBack());
+  });
 
   return (
     <Screen footer={<FinishedTimerBanner />}>
       <StackHeader title={strings.cardStyle.title}>
-        <Chip isPrimary label={strings.common.save} onPress={() => void saveStyle().catch(reportError)} />
+        <Chip isPrimary label={strings.common.save} onPress={saveStyle} />
       </StackHeader>
       <ScrollBody>
         <View style={styles.preview}>

@@ -13,7 +13,7 @@ import { Icon } from '@presentation/components/base/icon';
 import { Touchable } from '@presentation/components/controls/touchable';
 import { Section } from '@presentation/components/layout/section';
 import { CardPatternView } from '@presentation/components/recipes/card-pattern-view';
-import { strings } from '@presentation/i18n/strings';
+import { useStrings } from '@presentation/i18n/use-strings';
 import { createStylesHook, getSurfaceStyle } from '@presentation/theme/theme-context';
 import { RADII, SPACING } from '@presentation/theme/tokens';
 
@@ -25,6 +25,7 @@ interface ColorPickerProps {
 }
 
 export function ColorPicker({ cardColor, onChange }: ColorPickerProps): ReactNode {
+  const strings = useStrings();
   const styles = useStyles();
   return (
     <Section title={strings.cardStyle.colour}>
@@ -58,6 +59,7 @@ interface PatternPickerProps extends CardStyle {
 }
 
 export function PatternPicker({ cardColor, cardPattern, onChange }: PatternPickerProps): ReactNode {
+  const strings = useStrings();
   const styles = useStyles();
   return (
     <Section title={strings.cardStyle.pattern}>

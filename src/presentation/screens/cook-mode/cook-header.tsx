@@ -2,31 +2,37 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { CookingProgress } from '@domain/cooking/cooking-progress';
 import type { Recipe } from '@domain/recipes/recipe';
 import { IconButton } from '@presentation/components/controls/icon-button';
-import { StackHeader } from '@presentation/components/layout/screen-header';
-import { strings } from '@presentation/i18n/strings';
+import { StackHeader } from '@presentation/components/screen/screen-header';
+import { useStrings } from '@presentation/i18n/use-strings';
 import { SPACING } from '@presentation/theme/tokens';
 
 import { RecipeChips } from './recipe-chips';
 import { useCookLayout } from './use-cook-layout';
+import type { ActiveRecipe } from './use-cooking-controls';
+import { useMealMenu } from './use-meal-menu';
 
 interface Props {
   readonly recipe: Recipe;
-  readonly activeRecipes: readonly CookingProgress[];
+  readonly activeRecipes: readonly ActiveRecipe[];
   readonly onSwitchRecipe: (recipeId: string) => void;
   readonly onOpenIngredients: () => void;
 }
 
 /** The title and, with several recipes in progress, their chips. In a compact window the chips replace the title. */
 export function CookHeader({ recipe, activeRecipes, onSwitchRecipe, onOpenIngredients }: Props): ReactNode {
+  const strings = useStrings();
   const navigation = useNavigation();
   const { isCompact } = useCookLayout();
+  const openMealMenu = useMealMenu(recipe, activeRecipes, onSwitchRecipe);
   const hasChips = activeRecipes.length > 1;
   const chips = <RecipeChips activeRecipes={activeRecipes} currentRecipeId={recipe.id} onSelect={onSwitchRecipe} />;
-  const ingredientsButton = (
-    <IconButton icon="list" label={strings.cooking.allIngredients} onPress={onOpenIngredients} />
+  const buttons = (
+    <View style={styles.buttons}>
+      <IconButton icon="list" label={strings.cooking.allIngredients} onPress={onOpenIngredients} />
+      <IconButton icon="ellipsis-horizontal" label={strings.timeline.menu} onPress={openMealMenu} />
+    </View>
   );
 
   if (isCompact && hasChips) {
@@ -34,14 +40,14 @@ export function CookHeader({ recipe, activeRecipes, onSwitchRecipe, onOpenIngred
       <View style={styles.row}>
         <IconButton icon="close" label={strings.cooking.close} onPress={() => navigation.goBack()} />
         <View style={styles.chips}>{chips}</View>
-        {ingredientsButton}
+        {buttons}
       </View>
     );
   }
   return (
     <>
       <StackHeader title={recipe.title} closeLabel={strings.cooking.close}>
-        {ingredientsButton}
+        {buttons}
       </StackHeader>
       {hasChips && chips}
     </>
@@ -51,4 +57,5 @@ export function CookHeader({ recipe, activeRecipes, onSwitchRecipe, onOpenIngred
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
   chips: { flex: 1 },
+  buttons: { flexDirection: 'row', gap: SPACING.sm },
 });

@@ -5,27 +5,28 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import type { Recipe } from '@domain/recipes/recipe';
 import { ProgressBar } from '@presentation/components/base/progress-bar';
 import { getSwipeDirection } from '@presentation/components/base/swipe-direction';
-import { Screen } from '@presentation/components/layout/screen';
+import { PressScopeContext } from '@presentation/components/controls/press-guard-context';
 import { useOverlays } from '@presentation/components/overlays/overlay-store';
 import { RecipeLoader } from '@presentation/components/recipes/recipe-loader';
-import { TimerBanner } from '@presentation/components/timers/timer-banner';
+import { Screen } from '@presentation/components/screen/screen';
 import { useKeepScreenOn } from '@presentation/hooks/use-keep-screen-on';
-import { strings } from '@presentation/i18n/strings';
+import { useSuspendedBackups } from '@presentation/hooks/use-suspended-backups';
+import { useStrings } from '@presentation/i18n/use-strings';
 import type { StackScreenProps } from '@presentation/navigation/routes';
 import { SPACING } from '@presentation/theme/tokens';
 
+import { CookFooter } from './cook-footer';
 import { CookHeader } from './cook-header';
 import { CookStep } from './cook-step';
 import { IngredientsSheet } from './ingredients-sheet';
-import { StepButtons } from './step-buttons';
-import { useCookLayout } from './use-cook-layout';
-import { useCookMode } from './use-cook-mode';
+import { StepSchedule } from './step-schedule';
+import { useCookingControls } from './use-cooking-controls';
 
 function CookMode({ recipe }: { readonly recipe: Recipe }): ReactNode {
+  const strings = useStrings();
   const { step, stepIndex, stepCount, activeRecipes, moveStep, switchRecipe, finishRecipe, stopRecipe } =
-    useCookMode(recipe);
+    useCookingControls(recipe);
   const { openSheet } = useOverlays();
-  const { isCompact } = useCookLayout();
 
   useKeepScreenOn();
 
@@ -42,12 +43,14 @@ function CookMode({ recipe }: { readonly recipe: Recipe }): ReactNode {
   return (
     <Screen
       footer={
-        <View style={isCompact && styles.compactFooter}>
-          <TimerBanner shownStepId={step?.id} style={[styles.banner, isCompact && styles.compactBanner]} />
-          <View style={isCompact && styles.compactButtons}>
-            <StepButtons stepIndex={stepIndex} stepCount={stepCount} onMove={moveStep} onFinish={finishRecipe} />
-          </View>
-        </View>
+        <CookFooter
+          recipe={recipe}
+          step={step}
+          stepIndex={stepIndex}
+          stepCount={stepCount}
+          onMove={moveStep}
+          onFinish={finishRecipe}
+        />
       }
     >
       <CookHeader
@@ -56,8 +59,9 @@ function CookMode({ recipe }: { readonly recipe: Recipe }): ReactNode {
         onSwitchRecipe={switchRecipe}
         onOpenIngredients={() => openSheet(<IngredientsSheet recipe={recipe} onStop={stopRecipe} />)}
       />
+      <StepSchedule stepId={step?.id} />
       {step !== undefined && (
-        <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+        <GestureDetector gesture={swipeGesture}>
           <View collapsable={false} style={styles.stepArea}>
             <View style={styles.progress}>
               <ProgressBar
@@ -74,14 +78,20 @@ function CookMode({ recipe }: { readonly recipe: Recipe }): ReactNode {
 }
 
 export function CookModeScreen({ route }: StackScreenProps<'CookMode'>): ReactNode {
-  return <RecipeLoader recipeId={route.params.recipeId}>{(recipe) => <CookMode recipe={recipe} />}</RecipeLoader>;
+  useSuspendedBackups();
+
+  return (
+    <RecipeLoader recipeId={route.params.recipeId}>
+      {(recipe) => (
+        <PressScopeContext value={recipe.id}>
+          <CookMode recipe={recipe} />
+        </PressScopeContext>
+      )}
+    </RecipeLoader>
+  );
 }
 
 const styles = StyleSheet.create({
-  banner: { maxWidth: '100%', paddingHorizontal: SPACING.lg },
-  compactFooter: { flexDirection: 'row', alignItems: 'flex-end' },
-  compactBanner: { width: '50%', paddingRight: 0, paddingBottom: SPACING.lg },
-  compactButtons: { flex: 1 },
   stepArea: { flex: 1 },
   progress: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
 });

@@ -1,36 +1,38 @@
-import { type ReactNode, useEffect, useMemo } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { getShownIngredient } from '@domain/amounts/shown-ingredient';
-import { formatIngredientLine } from '@domain/ingredients/format-ingredient';
+import { formatIngredientLine } from '@domain/parsing/ingredient-line/format-ingredient';
 import type { Recipe, Step } from '@domain/recipes/recipe';
-import { createStepIngredientMatcher } from '@domain/step-ingredients/match-step-ingredients';
+import { getShownIngredient } from '@domain/recipes/view/shown-ingredient';
+import { listStepIngredients } from '@domain/recipes/view/step-ingredients';
 import { Badge } from '@presentation/components/base/badge';
 import { ScaleNotice } from '@presentation/components/cooking/scale-notice';
 import { StepPhotos } from '@presentation/components/cooking/step-photos';
 import { StepText } from '@presentation/components/cooking/step-text';
-import { useAmountView } from '@presentation/components/cooking/use-amount-view';
+import { useRecipeView } from '@presentation/components/cooking/use-amount-view';
+import { LatestNote } from '@presentation/components/cooking-notes/latest-note';
 import { WrappingRow } from '@presentation/components/layout/rows';
 import { Section } from '@presentation/components/layout/section';
-import { StepTimers } from '@presentation/components/timers/step-timers';
-import { strings } from '@presentation/i18n/strings';
+import { useAnnouncement } from '@presentation/hooks/use-announcement';
+import { joinDetails } from '@presentation/i18n/formatting/neutral-formats';
+import { useStrings } from '@presentation/i18n/use-strings';
 import { SPACING } from '@presentation/theme/tokens';
 
+import { CookTimers } from './cook-timers';
 import { useCookLayout } from './use-cook-layout';
 
 const PHOTO_HEIGHTS = { phone: 180, tablet: 320 };
 
-function StepIngredients({ recipe, stepId }: { readonly recipe: Recipe; readonly stepId: string }): ReactNode {
-  const amountView = useAmountView(recipe.id);
-  const matchIngredients = useMemo(() => createStepIngredientMatcher(recipe), [recipe]);
-  const matches = matchIngredients(stepId);
+function StepIngredients({ recipe, step }: { readonly recipe: Recipe; readonly step: Step }): ReactNode {
+  const recipeView = useRecipeView(recipe);
+  const matches = listStepIngredients(recipe, step);
   if (matches.length === 0) return null;
 
   return (
     <WrappingRow>
       {matches.map(({ ingredient, sectionTitle }) => {
-        const line = formatIngredientLine(getShownIngredient(ingredient, amountView));
-        return <Badge key={ingredient.id} size="large" text={strings.cooking.appendSection(line, sectionTitle)} />;
+        const line = formatIngredientLine(getShownIngredient(ingredient, recipeView), recipeView.decimalMark);
+        return <Badge key={ingredient.id} size="large" text={joinDetails(line, sectionTitle)} />;
       })}
     </WrappingRow>
   );
@@ -43,42 +45,51 @@ interface Props {
   readonly stepCount: number;
 }
 
-/** One step in large type. In landscape, its ingredients, timers and photos sit beside the text. */
+/** One step in large type. In landscape, its ingredients and photos scroll beside the text, above its timers. */
 export function CookStep({ recipe, step, stepNumber, stepCount }: Props): ReactNode {
+  const strings = useStrings();
   const { isLandscape, isTablet } = useCookLayout();
-  const columnStyle = [styles.column, isLandscape && styles.landscapeColumn];
   const sectionTitle = recipe.stepSections.find((section) => section.steps.includes(step))?.title ?? null;
   const position = strings.cooking.formatStepPosition(stepNumber, stepCount);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(position);
-  }, [position]);
+  useAnnouncement(position);
+
+  const text = (
+    <>
+      {stepNumber === 1 && <LatestNote recipe={recipe} size="large" />}
+      <Section title={joinDetails(position, sectionTitle)}>
+        <StepText recipe={recipe} step={step} variant="cookStep" style={isTablet && styles.tabletText} />
+      </Section>
+    </>
+  );
 
   return (
-    <ScrollView key={step.id} contentContainerStyle={[styles.content, isLandscape && styles.landscapeContent]}>
-      <View style={columnStyle}>
-        <Section title={strings.cooking.appendSection(position, sectionTitle)}>
-          <StepText recipeId={recipe.id} text={step.text} variant="cookStep" style={isTablet && styles.tabletText} />
-        </Section>
+    <View key={step.id} style={styles.columns}>
+      {isLandscape && (
+        <ScrollView style={styles.column} contentContainerStyle={styles.content}>
+          {text}
+        </ScrollView>
+      )}
+      <View style={styles.column}>
+        <ScrollView style={styles.column} contentContainerStyle={styles.content}>
+          {!isLandscape && text}
+          <StepIngredients recipe={recipe} step={step} />
+          <StepPhotos
+            photos={step.photos}
+            stepNumber={stepNumber}
+            height={isTablet ? PHOTO_HEIGHTS.tablet : PHOTO_HEIGHTS.phone}
+          />
+          <ScaleNotice recipe={recipe} />
+        </ScrollView>
+        {isLandscape && <CookTimers recipe={recipe} step={step} />}
       </View>
-      <View style={columnStyle}>
-        <StepIngredients recipe={recipe} stepId={step.id} />
-        <StepTimers recipeId={recipe.id} step={step} isLarge />
-        <StepPhotos
-          photos={step.photos}
-          stepNumber={stepNumber}
-          height={isTablet ? PHOTO_HEIGHTS.tablet : PHOTO_HEIGHTS.phone}
-        />
-        <ScaleNotice recipe={recipe} />
-      </View>
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.lg, padding: SPACING.lg },
-  landscapeContent: { flexDirection: 'row', gap: SPACING.xl },
-  column: { gap: SPACING.lg },
-  landscapeColumn: { flex: 1 },
+  columns: { flex: 1, flexDirection: 'row' },
+  column: { flex: 1 },
   tabletText: { fontSize: 36, lineHeight: 52 },
 });

@@ -3,10 +3,11 @@ import type { ReactNode } from 'react';
 import { listIngredients, type Recipe } from '@domain/recipes/recipe';
 import { AppText } from '@presentation/components/base/app-text';
 import { IngredientChecklist } from '@presentation/components/cooking/ingredient-checklist';
-import { ScaleNotice } from '@presentation/components/cooking/scale-notice';
 import { MenuItem } from '@presentation/components/overlays/menu-sheet';
+import { useOverlays } from '@presentation/components/overlays/overlay-store';
 import { Sheet } from '@presentation/components/overlays/sheet';
-import { strings } from '@presentation/i18n/strings';
+import { ScaleControls } from '@presentation/components/scaling/scale-controls';
+import { useStrings } from '@presentation/i18n/use-strings';
 
 interface Props {
   readonly recipe: Recipe;
@@ -14,9 +15,12 @@ interface Props {
 }
 
 export function IngredientsSheet({ recipe, onStop }: Props): ReactNode {
+  const strings = useStrings();
+  const { openSheet } = useOverlays();
+
   return (
     <Sheet title={strings.detail.ingredients}>
-      <ScaleNotice recipe={recipe} />
+      <ScaleControls recipe={recipe} onScaled={() => openSheet(<IngredientsSheet recipe={recipe} onStop={onStop} />)} />
       {listIngredients(recipe).length === 0 && <AppText color="mutedText">{strings.cooking.noIngredients}</AppText>}
       <IngredientChecklist recipe={recipe} />
       <MenuItem

@@ -7,7 +7,6 @@ import {
 } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { CookingProgress } from '@domain/cooking/cooking-progress';
 import { AppText } from '@presentation/components/base/app-text';
 import { Chip } from '@presentation/components/controls/chip';
 import { ScrollingRow } from '@presentation/components/layout/rows';
@@ -15,8 +14,10 @@ import { CountdownText } from '@presentation/components/timers/countdown-text';
 import { useServices } from '@presentation/hooks/use-services';
 import { SPACING } from '@presentation/theme/tokens';
 
+import type { ActiveRecipe } from './use-cooking-controls';
+
 interface Props {
-  readonly activeRecipes: readonly CookingProgress[];
+  readonly activeRecipes: readonly ActiveRecipe[];
   readonly currentRecipeId: string;
   readonly onSelect: (recipeId: string) => void;
 }

@@ -2,17 +2,20 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@presentation/components/controls/button';
-import { strings } from '@presentation/i18n/strings';
-import { SPACING } from '@presentation/theme/tokens';
+import { IconButton } from '@presentation/components/controls/icon-button';
+import { useStrings } from '@presentation/i18n/use-strings';
+import { RADII, SPACING } from '@presentation/theme/tokens';
 
-interface Props {
+export interface StepButtonsProps {
   readonly stepIndex: number;
   readonly stepCount: number;
   readonly onMove: (offset: number) => void;
   readonly onFinish: () => void;
+  readonly onNewTimer: () => void;
 }
 
-export function StepButtons({ stepIndex, stepCount, onMove, onFinish }: Props): ReactNode {
+export function StepButtons({ stepIndex, stepCount, onMove, onFinish, onNewTimer }: StepButtonsProps): ReactNode {
+  const strings = useStrings();
   return (
     <View style={styles.row}>
       <Button
@@ -21,6 +24,13 @@ export function StepButtons({ stepIndex, stepCount, onMove, onFinish }: Props): 
         disabled={stepIndex === 0}
         onPress={() => onMove(-1)}
         style={styles.button}
+      />
+      <IconButton
+        icon="timer-outline"
+        color="primary"
+        label={strings.timers.newTimer}
+        onPress={onNewTimer}
+        style={styles.timerButton}
       />
       {stepIndex < stepCount - 1 ? (
         <Button label={strings.cooking.nextStep} onPress={() => onMove(1)} style={styles.button} />
@@ -36,8 +46,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.xs,
+    paddingTop: SPACING.sm,
     paddingBottom: SPACING.md,
   },
   button: { flex: 1, minHeight: 60 },
+  timerButton: { width: 60, borderRadius: RADII.control },
 });

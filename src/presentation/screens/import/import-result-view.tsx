@@ -1,21 +1,22 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useEffect } from 'react';
-import { View } from 'react-native';
+import compact from 'lodash/compact';
+import { type ReactNode, useEffect, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import type { ImportResult } from '@domain/transfer/import-preview';
+import type { ImportResult } from '@domain/backup/import-preview';
 import { AppText } from '@presentation/components/base/app-text';
 import { Button } from '@presentation/components/controls/button';
 import { ActionBar } from '@presentation/components/layout/action-bar';
 import { Message, MessageView } from '@presentation/components/layout/message-view';
 import { RowList } from '@presentation/components/layout/row-list';
-import { Screen } from '@presentation/components/layout/screen';
-import { StackHeader } from '@presentation/components/layout/screen-header';
 import { useOverlays } from '@presentation/components/overlays/overlay-store';
+import { Screen } from '@presentation/components/screen/screen';
+import { StackHeader } from '@presentation/components/screen/screen-header';
 import { FinishedTimerBanner } from '@presentation/components/timers/timer-banner';
-import { strings } from '@presentation/i18n/strings';
-import { useStackNavigation } from '@presentation/navigation/routes';
-import { createStylesHook, getSurfaceStyle } from '@presentation/theme/theme-context';
-import { RADII, SPACING } from '@presentation/theme/tokens';
+import type { Strings } from '@presentation/i18n/strings';
+import { useStrings } from '@presentation/i18n/use-strings';
+import { type StackRoutes, useStackNavigation } from '@presentation/navigation/routes';
+import { SPACING } from '@presentation/theme/tokens';
 
 interface Omission {
   readonly key: string;
@@ -23,7 +24,10 @@ interface Omission {
   readonly reason: string;
 }
 
-function groupOmissions({ skippedRecipes, lostPhotos }: ImportResult): { title: string; rows: Omission[] }[] {
+function groupOmissions(
+  { skippedRecipes, lostPhotos }: ImportResult,
+  strings: Strings,
+): { title: string; rows: Omission[] }[] {
   const recipeRows = skippedRecipes.map(({ title, reason }, index) => ({
     key: `recipe ${index}`,
     title,
@@ -40,30 +44,57 @@ function groupOmissions({ skippedRecipes, lostPhotos }: ImportResult): { title: 
   ];
 }
 
-function formatResultTitle({ mode, recipeIds }: ImportResult): string {
-  if (mode === 'replace') return strings.import.formatRestored(recipeIds.length);
-  return recipeIds.length === 0 ? strings.import.nothingImported : strings.import.formatImported(recipeIds.length);
+function formatResult(result: ImportResult, strings: Strings): { title: string; help: string | null } {
+  const { mode, recipeIds, updatedRecipeCount, deletedRecipeCount, supplementedRecipeCount } = result;
+  if (mode === 'replace') return { title: strings.import.formatRestored(recipeIds.length), help: null };
+  const changes = compact([
+    updatedRecipeCount > 0 && strings.merge.formatUpdated(updatedRecipeCount),
+    deletedRecipeCount > 0 && strings.merge.formatDeleted(deletedRecipeCount),
+    supplementedRecipeCount > 0 && strings.merge.formatSupplemented(supplementedRecipeCount),
+    result.includesShoppingList && strings.merge.shoppingListMerged,
+    result.includesMealPlan && strings.merge.mealPlanMerged,
+  ]);
+  if (changes.length === 0) {
+    return {
+      title: recipeIds.length === 0 ? strings.import.nothingImported : strings.import.formatImported(recipeIds.length),
+      help: null,
+    };
+  }
+  if (recipeIds.length > 0) changes.unshift(strings.merge.formatAdded(recipeIds.length));
+  return { title: strings.merge.merged, help: changes.join('\n') };
+}
+
+/** Returns the screen of the one recipe that a file other than a backup has added, if that is all that it did. */
+function getDetailRoute({
+  kind,
+  recipeIds,
+  earlierRecipeId,
+  updatedRecipeCount,
+}: ImportResult): StackRoutes['RecipeDetail'] | null {
+  const [recipeId] = recipeIds;
+  if (kind === 'full' || recipeId === undefined || recipeIds.length > 1 || updatedRecipeCount > 0) return null;
+  return earlierRecipeId === null ? { recipeId } : { recipeId, earlierRecipeId };
 }
 
 /** Says what was imported and what was left out. One recipe that arrived whole opens at once instead. */
 export function ImportResultView({ result }: { readonly result: ImportResult }): ReactNode {
-  const styles = useStyles();
+  const strings = useStrings();
   const navigation = useStackNavigation();
   const isFocused = useIsFocused();
   const { showToast } = useOverlays();
-  const isSingleRecipe = result.kind !== 'full' && result.recipeIds.length === 1;
-  const singleRecipeId = isSingleRecipe ? result.recipeIds[0] : undefined;
+  const detailRoute = useMemo(() => getDetailRoute(result), [result]);
+  const { title, help } = formatResult(result, strings);
   const isComplete = result.skippedRecipes.length === 0 && result.lostPhotos.length === 0;
 
   useEffect(() => {
-    if (singleRecipeId === undefined || !isComplete || !isFocused) return;
-    navigation.replace('RecipeDetail', { recipeId: singleRecipeId });
+    if (detailRoute === null || !isComplete || !isFocused) return;
+    navigation.replace('RecipeDetail', detailRoute);
     showToast(strings.import.recipeAdded);
-  }, [singleRecipeId, isComplete, isFocused, navigation, showToast]);
+  }, [detailRoute, isComplete, isFocused, navigation, showToast, strings]);
 
   function closeScreen(): void {
     const isEditorOpen = navigation.getState().routes.some((route) => route.name === 'RecipeEditor');
-    if (singleRecipeId !== undefined) navigation.replace('RecipeDetail', { recipeId: singleRecipeId });
+    if (detailRoute !== null) navigation.replace('RecipeDetail', detailRoute);
     else if (isEditorOpen) navigation.goBack();
     else navigation.popTo('Tabs', { screen: 'Recipes' });
   }
@@ -84,13 +115,13 @@ export function ImportResultView({ result }: { readonly result: ImportResult }):
       {isComplete ? (
         <MessageView
           icon="checkmark"
-          title={formatResultTitle(result)}
-          help={result.recipeIds.length > 0 ? strings.import.resultHelp : null}
+          title={title}
+          help={help ?? (result.recipeIds.length > 0 ? strings.import.resultHelp : null)}
         />
       ) : (
         <RowList
-          header={<Message icon="checkmark" title={formatResultTitle(result)} />}
-          groups={groupOmissions(result)}
+          header={<Message icon="checkmark" title={title} help={help} />}
+          groups={groupOmissions(result, strings)}
           getRowKey={({ key }) => key}
           renderRow={({ title, reason }) => (
             <View accessible style={styles.omission}>
@@ -106,6 +137,4 @@ export function ImportResultView({ result }: { readonly result: ImportResult }):
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  omission: { ...getSurfaceStyle(colors, RADII.control), padding: SPACING.md },
-}));
+const styles = StyleSheet.create({ omission: { padding: SPACING.md } });

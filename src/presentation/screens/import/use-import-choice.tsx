@@ -1,35 +1,32 @@
-import type { ImportMode, ImportPreview } from '@domain/transfer/import-preview';
+import type { ImportChoice, ImportPreview } from '@domain/backup/import-preview';
 import { ConfirmSheet } from '@presentation/components/overlays/confirm-sheet';
 import { useOverlays } from '@presentation/components/overlays/overlay-store';
 import { useServices } from '@presentation/hooks/use-services';
-import { strings } from '@presentation/i18n/strings';
+import { useStrings } from '@presentation/i18n/use-strings';
 
 interface ImportChoiceActions {
-  /** Asks first if some of the selected recipes are already in the notebook. */
-  readonly mergeRecipes: () => void;
+  readonly startImport: (choice: ImportChoice) => void;
+  readonly confirmCopies: () => void;
   readonly confirmReplace: () => void;
 }
 
-export function useImportChoice(preview: ImportPreview, selectedIndexes: readonly number[]): ImportChoiceActions {
+export function useImportChoice(preview: ImportPreview): ImportChoiceActions {
+  const strings = useStrings();
   const { importStore } = useServices();
   const { openSheet } = useOverlays();
 
-  function startImport(mode: ImportMode, recipeIndexes: readonly number[]): void {
-    void importStore.getState().confirmImport({ mode, recipeIndexes });
+  function startImport(choice: ImportChoice): void {
+    void importStore.getState().confirmImport(choice);
   }
 
-  function mergeRecipes(): void {
-    const newIndexes = selectedIndexes.filter((index) => preview.recipes[index]?.isIdentical !== true);
-    if (newIndexes.length === selectedIndexes.length) return startImport('merge', selectedIndexes);
+  function confirmCopies(): void {
     openSheet(
       <ConfirmSheet
-        title={strings.import.formatIdentical(selectedIndexes.length - newIndexes.length)}
-        message={strings.import.identicalHelp}
-        declineLabel={strings.import.addCopies}
-        onDecline={() => startImport('merge', selectedIndexes)}
+        title={strings.merge.formatAddCopiesTitle(preview.recipes.length)}
+        message={strings.merge.addCopiesHelp}
         confirmVariant="primary"
-        confirmLabel={strings.import.skipIdentical}
-        onConfirm={() => startImport('merge', newIndexes)}
+        confirmLabel={strings.merge.addCopiesConfirm}
+        onConfirm={() => startImport({ mode: 'merge', recipeIndexes: [...preview.recipes.keys()] })}
       />,
     );
   }
@@ -43,10 +40,10 @@ export function useImportChoice(preview: ImportPreview, selectedIndexes: readonl
         title={strings.import.replaceTitle}
         message={paragraphs.join('\n\n')}
         confirmLabel={strings.import.replaceConfirm}
-        onConfirm={() => startImport('replace', [])}
+        onConfirm={() => startImport({ mode: 'replace', recipeIndexes: [] })}
       />,
     );
   }
 
-  return { mergeRecipes, confirmReplace };
+  return { startImport, confirmCopies, confirmReplace };
 }

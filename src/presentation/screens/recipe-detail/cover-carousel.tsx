@@ -1,24 +1,26 @@
 import { type ReactNode, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Carousel } from 'react-native-reanimated-carousel';
 
 import type { Recipe } from '@domain/recipes/recipe';
+import { GuardedPressable } from '@presentation/components/controls/guarded-pressable';
 import { PhotoCounter } from '@presentation/components/photos/photo-counter';
 import { PhotoImage } from '@presentation/components/photos/photo-image';
 import { CardPatternView } from '@presentation/components/recipes/card-pattern-view';
-import { strings } from '@presentation/i18n/strings';
+import { useStrings } from '@presentation/i18n/use-strings';
 import { useStackNavigation } from '@presentation/navigation/routes';
 import { SPACING } from '@presentation/theme/tokens';
-
-export const PANEL_OVERLAP = SPACING.xxl;
 
 interface Props {
   readonly recipe: Recipe;
   readonly width: number;
   readonly height: number;
+  /** The height that other content covers. */
+  readonly bottomInset?: number;
 }
 
-export function CoverCarousel({ recipe, width, height }: Props): ReactNode {
+export function CoverCarousel({ recipe, width, height, bottomInset = 0 }: Props): ReactNode {
+  const strings = useStrings();
   const navigation = useStackNavigation();
   const [currentIndex, setCurrentIndex] = useState(0);
   const photos = recipe.coverPhotos;
@@ -38,18 +40,18 @@ export function CoverCarousel({ recipe, width, height }: Props): ReactNode {
           onConfigurePanGesture={(gesture) => gesture.activeOffsetX([-SPACING.md, SPACING.md])}
           onSnapToItem={setCurrentIndex}
           renderItem={({ item: photo, index }) => (
-            <Pressable
+            <GuardedPressable
               role="button"
               aria-label={strings.photos.formatLabel(strings.photos.cover, index, photos.length)}
               onPress={() => navigation.navigate('PhotoViewer', { photos, initialIndex: index })}
               style={styles.photo}
             >
               <PhotoImage fileName={photo.fileName} />
-            </Pressable>
+            </GuardedPressable>
           )}
         />
       )}
-      <View style={styles.counter}>
+      <View style={[styles.counter, { bottom: bottomInset + SPACING.sm }]}>
         <PhotoCounter index={currentIndex} count={photos.length} />
       </View>
     </View>
@@ -58,5 +60,5 @@ export function CoverCarousel({ recipe, width, height }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   photo: { flex: 1 },
-  counter: { position: 'absolute', right: SPACING.lg, bottom: PANEL_OVERLAP + SPACING.md, pointerEvents: 'none' },
+  counter: { position: 'absolute', right: SPACING.lg, pointerEvents: 'none' },
 });

@@ -7,19 +7,25 @@ import type { Recipe } from '@domain/recipes/recipe';
 import { AppText, BarView } from '@presentation/components/base/app-text';
 import { IconButton } from '@presentation/components/controls/icon-button';
 import { FavouriteButton } from '@presentation/components/recipes/favourite-button';
-import { strings } from '@presentation/i18n/strings';
+import { useStrings } from '@presentation/i18n/use-strings';
 import { createStylesHook } from '@presentation/theme/theme-context';
-import { SPACING } from '@presentation/theme/tokens';
+import { SIZES, SPACING } from '@presentation/theme/tokens';
 
 import { useRecipeMenu } from './actions/use-recipe-menu';
+
+/** Without the status bar and the children. */
+export const TOP_BAR_HEIGHT = SIZES.touchTarget + 2 * SPACING.sm;
 
 interface Props {
   readonly recipe: Recipe;
   /** True once the cover has scrolled away: the bar then has a background and the title. */
   readonly isOpaque: boolean;
+  /** Content below the buttons. */
+  readonly children?: ReactNode;
 }
 
-export function DetailTopBar({ recipe, isOpaque }: Props): ReactNode {
+export function DetailTopBar({ recipe, isOpaque, children }: Props): ReactNode {
+  const strings = useStrings();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
@@ -40,6 +46,7 @@ export function DetailTopBar({ recipe, isOpaque }: Props): ReactNode {
         <FavouriteButton recipe={recipe} variant="outlined" />
         <IconButton icon="ellipsis-horizontal" label={strings.detail.menu} onPress={openMenu} />
       </BarView>
+      {children}
     </View>
   );
 }

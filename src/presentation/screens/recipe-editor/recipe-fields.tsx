@@ -1,20 +1,25 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import type { TextFields } from '@application/editor/form/recipe-to-form';
 import type { RecipeForm } from '@domain/drafts/recipe-draft';
-import type { TextFields } from '@domain/drafts/recipe-to-form';
 import type { TextFieldProps } from '@presentation/components/fields/text-field';
 import { Section } from '@presentation/components/layout/section';
-import { strings } from '@presentation/i18n/strings';
+import { useStrings } from '@presentation/i18n/use-strings';
 import { SPACING } from '@presentation/theme/tokens';
 import { TEXT_STYLES } from '@presentation/theme/typography';
 
 import { useEditor } from './form/editor-context';
-import { FormField } from './form/form-field';
-import { type FieldErrors, RECIPE_OWNER_ID } from './form/recipe-form-schema';
-import { PasteRecipeButton } from './paste/paste-recipe-button';
+import { RECIPE_OWNER_ID } from './form/field-order';
+import { FormField, PARAGRAPH_FIELD_PROPS } from './form/form-field';
+import type { FieldErrors } from './form/recipe-form-schema';
 import { CoverPhotosEditor } from './photos/cover-photos-editor';
 import { TagsEditor } from './tags-editor';
+
+const NUMBER_FIELD_NAMES = ['prepMinutes', 'cookMinutes', 'waitingMinutes', 'servings'] as const;
+
+/** An upper estimate at the default text size. Where the four labels do not fit side by side, the second pair wraps. */
+const LABEL_CHARACTER_WIDTH = 8;
 
 interface Props {
   readonly form: RecipeForm;
@@ -31,88 +36,78 @@ function selectField({ form, errors }: Props, name: keyof TextFields): FieldStat
   return { name, value: form[name], error: errors?.[name] };
 }
 
-const RecipeField = memo(function RecipeField({ name, ...fieldProps }: FieldState & TextFieldProps): ReactNode {
-  const { session, clearErrors } = useEditor();
-
-  function changeText(text: string): void {
-    session.updateForm((currentForm) => ({ ...currentForm, [name]: text }));
-    clearErrors(RECIPE_OWNER_ID, [name]);
-  }
-
+const RecipeField = memo(function RecipeField({
+  name,
+  ...fieldProps
+}: FieldState & Omit<TextFieldProps, 'label'>): ReactNode {
+  const strings = useStrings();
+  const { updateForm } = useEditor();
   return (
     <FormField
       ownerId={RECIPE_OWNER_ID}
       name={name}
-      isLabelVisible={fieldProps.isBorderless !== true}
-      onChangeText={changeText}
+      label={strings.editor.fields[name]}
+      isLabelVisible={fieldProps.variant !== 'cell'}
+      onChangeText={(text) => updateForm((form) => ({ ...form, [name]: text }))}
       {...fieldProps}
     />
   );
 });
 
-/** Everything above the ingredients. */
-export function MainFields({ sharedText, ...props }: Props & { readonly sharedText: string | undefined }): ReactNode {
-  const { session } = useEditor();
+/** The fields above the ingredients, after `children`. */
+export function MainFields({ children, ...props }: Props & { readonly children: ReactNode }): ReactNode {
+  const strings = useStrings();
   const { fontScale } = useWindowDimensions();
-  const numberProps = {
-    inputMode: 'numeric',
-    selectTextOnFocus: true,
-    containerStyle: { flex: 1, minWidth: 80 * fontScale },
-  } as const;
+  const labelLength = Math.max(...NUMBER_FIELD_NAMES.map((name) => strings.editor.fields[name].length));
+  const labelWidth = labelLength * LABEL_CHARACTER_WIDTH * fontScale;
+  const pairStyle = [styles.numberPair, { flexBasis: 2 * labelWidth + SPACING.sm }];
+  const numberProps = { inputMode: 'numeric', selectTextOnFocus: true, containerStyle: styles.number } as const;
 
   return (
     <View style={styles.mainFields}>
-      {session.isNewRecipe && <PasteRecipeButton sharedText={sharedText} />}
+      {children}
       <CoverPhotosEditor photos={props.form.coverPhotos} />
-      <View>
+      <View style={styles.heading}>
         <RecipeField
           {...selectField(props, 'title')}
-          label={strings.editor.title}
+          variant="cell"
           placeholder={strings.editor.titlePlaceholder}
-          isBorderless
           multiline
-          autoCapitalize="words"
+          autoCapitalize={strings.language === 'en' ? 'words' : 'sentences'}
           style={styles.title}
         />
         <RecipeField
           {...selectField(props, 'description')}
-          label={strings.editor.description}
+          {...PARAGRAPH_FIELD_PROPS}
+          variant="cell"
           placeholder={strings.editor.descriptionPlaceholder}
-          isBorderless
-          multiline
         />
       </View>
       <View style={styles.numbers}>
-        <RecipeField {...selectField(props, 'prepMinutes')} {...numberProps} label={strings.editor.prepMinutes} />
-        <RecipeField {...selectField(props, 'cookMinutes')} {...numberProps} label={strings.editor.cookMinutes} />
-        <RecipeField {...selectField(props, 'servings')} {...numberProps} label={strings.detail.servings} />
+        <View style={pairStyle}>
+          <RecipeField {...selectField(props, 'prepMinutes')} {...numberProps} />
+          <RecipeField {...selectField(props, 'cookMinutes')} {...numberProps} />
+        </View>
+        <View style={pairStyle}>
+          <RecipeField {...selectField(props, 'waitingMinutes')} {...numberProps} />
+          <RecipeField {...selectField(props, 'servings')} {...numberProps} />
+        </View>
       </View>
-      <TagsEditor tagIds={props.form.tagIds} />
+      <TagsEditor tagIds={props.form.tagIds} newTags={props.form.newTags} />
     </View>
   );
 }
 
 export function MoreFields(props: Props): ReactNode {
+  const strings = useStrings();
   return (
     <Section title={strings.editor.more}>
-      <RecipeField
-        {...selectField(props, 'yieldText')}
-        label={strings.detail.yield}
-        placeholder={strings.editor.yieldPlaceholder}
-      />
-      <RecipeField
-        {...selectField(props, 'source')}
-        label={strings.detail.source}
-        placeholder={strings.editor.sourcePlaceholder}
-        multiline
-      />
+      <RecipeField {...selectField(props, 'yieldText')} placeholder={strings.editor.yieldPlaceholder} />
+      <RecipeField {...selectField(props, 'source')} placeholder={strings.editor.sourcePlaceholder} multiline />
       <RecipeField
         {...selectField(props, 'notes')}
-        label={strings.detail.notes}
+        {...PARAGRAPH_FIELD_PROPS}
         placeholder={strings.editor.notesPlaceholder}
-        multiline
-        enterKeyHint="enter"
-        submitBehavior="newline"
         style={styles.notes}
       />
     </Section>
@@ -121,11 +116,14 @@ export function MoreFields(props: Props): ReactNode {
 
 const styles = StyleSheet.create({
   mainFields: { gap: SPACING.sm },
+  heading: { marginHorizontal: -SPACING.sm },
   title: {
     paddingVertical: SPACING.xs,
     fontFamily: TEXT_STYLES.title.fontFamily,
     fontSize: TEXT_STYLES.title.fontSize,
   },
   numbers: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginBottom: SPACING.xs },
+  numberPair: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', gap: SPACING.sm },
+  number: { flex: 1 },
   notes: { minHeight: 96, textAlignVertical: 'top' },
 });

@@ -1,68 +1,60 @@
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { RecipeListStore } from '@application/recipes/recipe-list-store';
-import { MAX_SEARCH_LENGTH } from '@domain/recipes/recipe-search';
+import { MAX_SEARCH_LENGTH } from '@domain/search/search-terms';
 import { Button } from '@presentation/components/controls/button';
-import { IconButton } from '@presentation/components/controls/icon-button';
 import { SearchField } from '@presentation/components/fields/search-field';
 import { LoadingView, MessageView, RetryView } from '@presentation/components/layout/message-view';
-import { TabHeader } from '@presentation/components/layout/screen-header';
-import { useSettingSheet } from '@presentation/components/overlays/choice-sheet';
-import { useServices } from '@presentation/hooks/use-services';
-import { strings } from '@presentation/i18n/strings';
+import { useNotebookEvents } from '@presentation/hooks/use-notebook-events';
+import { useSearchText } from '@presentation/hooks/use-search-text';
+import { useStrings } from '@presentation/i18n/use-strings';
 import { SPACING } from '@presentation/theme/tokens';
 
+import { FilterRow } from './filters/filter-row';
 import { getContentKind } from './list-selectors';
 import { RecipeGrid } from './recipe-grid';
-import { TagFilter } from './tag-filter';
-import { useSearchText } from './use-search-text';
+
+const IMPORT_EVENTS = ['notebookImported'] as const;
 
 interface Props {
   readonly store: RecipeListStore;
-  readonly title: string;
+  readonly header: ReactNode;
   readonly searchLabel: string;
   readonly notice?: ReactNode;
   readonly emptyView: ReactNode;
 }
 
-/** The title, search field, tag filter and grid that Recipes and Favourites share. */
-export function RecipeBrowser({ store, title, searchLabel, notice, emptyView }: Props): ReactNode {
-  const { notebookEvents } = useServices();
+/** The header, search field, filters and grid that Recipes and Favourites share. */
+export function RecipeBrowser({ store, header, searchLabel, notice, emptyView }: Props): ReactNode {
+  const strings = useStrings();
   const contentKind = useStore(store, getContentKind);
-  const [searchText, setSearchText] = useSearchText(store);
-  const sortSetting = useSettingSheet('sortOrder');
+  const suggestedText = useStore(store, (state) => state.suggestedText);
+  const { searchText, changeSearchText, submitSearchText } = useSearchText(store);
 
   function clearFilters(): void {
     void store.getState().clearFilters();
-    setSearchText('');
+    submitSearchText('');
   }
 
-  // A search or a tag from before an import would hide the imported recipes.
-  const handleImport = useEffectEvent(clearFilters);
-  useEffect(() => notebookEvents.subscribe(['notebookImported'], async () => handleImport()), [notebookEvents]);
+  // A search or a filter from before an import would hide the imported recipes.
+  useNotebookEvents(IMPORT_EVENTS, clearFilters);
 
   return (
     <>
-      <TabHeader title={title}>
-        <IconButton
-          icon="swap-vertical"
-          label={strings.grid.sort}
-          accessibilityHint={sortSetting.valueLabel}
-          onPress={sortSetting.openChoices}
-        />
-      </TabHeader>
+      {header}
       {notice}
       <View style={styles.search}>
         <SearchField
           label={searchLabel}
           value={searchText}
           maxLength={MAX_SEARCH_LENGTH}
-          onChangeText={setSearchText}
+          onFocus={() => void store.getState().prepareSearch()}
+          onChangeText={changeSearchText}
         />
       </View>
-      <TagFilter store={store} />
+      <FilterRow store={store} />
       {contentKind === 'grid' && <RecipeGrid store={store} />}
       {contentKind === 'loading' && <LoadingView />}
       {contentKind === 'empty' && emptyView}
@@ -71,6 +63,12 @@ export function RecipeBrowser({ store, title, searchLabel, notice, emptyView }: 
       )}
       {contentKind === 'noMatches' && (
         <MessageView icon="search-outline" title={strings.grid.noMatches} help={strings.grid.noMatchesHelp}>
+          {suggestedText !== null && (
+            <Button
+              label={strings.search.formatSuggestion(suggestedText)}
+              onPress={() => submitSearchText(suggestedText)}
+            />
+          )}
           <Button variant="secondary" label={strings.grid.clearFilters} onPress={clearFilters} />
         </MessageView>
       )}

@@ -1,31 +1,45 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@presentation/components/controls/button';
 import { IconButton } from '@presentation/components/controls/icon-button';
+import { TextButton } from '@presentation/components/controls/text-button';
+import { BrowserStepsSheet } from '@presentation/components/import/browser-steps-sheet';
 import { MessageView } from '@presentation/components/layout/message-view';
-import { Screen } from '@presentation/components/layout/screen';
+import { useOverlays } from '@presentation/components/overlays/overlay-store';
+import { Screen } from '@presentation/components/screen/screen';
 import { useServices } from '@presentation/hooks/use-services';
-import { strings } from '@presentation/i18n/strings';
+import { useStrings } from '@presentation/i18n/use-strings';
 import { useStackNavigation } from '@presentation/navigation/routes';
 import { SHADOWS, SIZES, SPACING } from '@presentation/theme/tokens';
 
-import { DraftNotice } from './draft-notice';
+import { BackupNotices } from './backup-notices';
+import { BrowserHeader } from './browser-header';
+import { DraftNotices } from './draft-notices';
 import { getContentKind } from './list-selectors';
 import { RecipeBrowser } from './recipe-browser';
+import { useIsSelecting } from './selection/use-recipe-selection';
+
+/** The share of the window's height past which the notices scroll. */
+const MAX_NOTICE_HEIGHT_FRACTION = 0.25;
 
 export function RecipesScreen(): ReactNode {
+  const strings = useStrings();
   const { recipeListStore, importStore } = useServices();
   const navigation = useStackNavigation();
+  const { openSheet } = useOverlays();
   const isEmpty = useStore(recipeListStore, (state) => getContentKind(state) === 'empty');
+  const isSelecting = useIsSelecting(recipeListStore);
+  const maxHeight = useWindowDimensions().height * MAX_NOTICE_HEIGHT_FRACTION;
   const addRecipe = (): void => navigation.navigate('RecipeEditor', {});
 
   return (
     <Screen
       unpaddedEdges={['bottom']}
       floatingButton={
-        !isEmpty && (
+        !isEmpty &&
+        !isSelecting && (
           <IconButton
             variant="filled"
             icon="add"
@@ -38,9 +52,19 @@ export function RecipesScreen(): ReactNode {
     >
       <RecipeBrowser
         store={recipeListStore}
-        title={strings.common.tabs.Recipes}
+        header={<BrowserHeader store={recipeListStore} tabName="Recipes" />}
         searchLabel={strings.grid.searchRecipes}
-        notice={<DraftNotice />}
+        notice={
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            style={[styles.notices, { maxHeight }]}
+            contentContainerStyle={styles.noticeContent}
+          >
+            <DraftNotices />
+            <BackupNotices />
+          </ScrollView>
+        }
         emptyView={
           <MessageView icon="book-outline" title={strings.grid.empty} help={strings.grid.emptyHelp}>
             <Button icon="add" label={strings.grid.addRecipe} onPress={addRecipe} />
@@ -50,6 +74,7 @@ export function RecipesScreen(): ReactNode {
               label={strings.grid.importRecipes}
               onPress={() => void importStore.getState().pickFile()}
             />
+            <TextButton label={strings.importOptions.browserTitle} onPress={() => openSheet(<BrowserStepsSheet />)} />
           </MessageView>
         }
       />
@@ -58,6 +83,8 @@ export function RecipesScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  notices: { flexGrow: 0, flexShrink: 0 },
+  noticeContent: { paddingHorizontal: SPACING.lg },
   addButton: {
     alignSelf: 'flex-end',
     width: SIZES.floatingButton,

@@ -1,52 +1,51 @@
 import type { ReactNode } from 'react';
 
-import type { ExportDestination } from '@application/transfer/export-store';
 import type { LastBackup } from '@domain/settings/settings';
+import { AutomaticBackupNotice } from '@presentation/components/backup/automatic-backup-notice';
+import { useBackupExport } from '@presentation/components/backup/use-backup-export';
 import { AppText } from '@presentation/components/base/app-text';
 import { ListRow } from '@presentation/components/controls/list-row';
 import { RowGroup } from '@presentation/components/layout/row-group';
 import { Section } from '@presentation/components/layout/section';
-import { useOverlays } from '@presentation/components/overlays/overlay-store';
-import { useMissingPhotosReport } from '@presentation/components/photos/use-missing-photos-report';
 import { useServices } from '@presentation/hooks/use-services';
 import { useSetting } from '@presentation/hooks/use-setting';
-import { formatDate } from '@presentation/i18n/format-time';
-import { strings } from '@presentation/i18n/strings';
+import type { Strings } from '@presentation/i18n/strings';
+import { useStrings } from '@presentation/i18n/use-strings';
 
-function formatLastBackup(lastBackup: LastBackup | null): string {
+import { AutomaticBackupRow } from './automatic-backup-row';
+
+function formatLastBackup(lastBackup: LastBackup | null, strings: Strings): string {
   if (lastBackup === null) return strings.settings.noBackup;
-  const date = formatDate(lastBackup.createdAt);
+  const date = strings.time.formatDate(lastBackup.createdAt);
   return lastBackup.outcome === 'saved'
     ? strings.settings.formatBackupSaved(date)
     : `${strings.settings.formatBackupPrepared(date)} ${strings.export.preparedHelp}`;
 }
 
 export function BackupSection(): ReactNode {
-  const { exportStore, importStore, reportError } = useServices();
-  const { showToast } = useOverlays();
-  const reportMissingPhotos = useMissingPhotosReport();
+  const strings = useStrings();
+  const { automaticBackupStore, importStore } = useServices();
+  const exportBackup = useBackupExport();
   const [lastBackup] = useSetting('lastBackup');
-
-  async function exportBackup(destination: ExportDestination): Promise<void> {
-    const result = await exportStore.getState().exportBackup(destination);
-    reportMissingPhotos(result);
-    if (result.outcome !== 'cancelled') showToast(strings.export.outcomes[result.outcome]);
-  }
 
   return (
     <Section title={strings.settings.backupGroup}>
+      {automaticBackupStore !== null && <AutomaticBackupNotice store={automaticBackupStore} />}
       <RowGroup>
+        {automaticBackupStore !== null && <AutomaticBackupRow store={automaticBackupStore} />}
         <ListRow
           icon="share-outline"
           label={strings.settings.shareBackup}
+          help={strings.settings.shareBackupHelp}
           hasChevron
-          onPress={() => void exportBackup('share').catch(reportError)}
+          onPress={() => exportBackup('share')}
         />
         <ListRow
           icon="save-outline"
           label={strings.settings.saveBackup}
+          help={strings.settings.saveBackupHelp}
           hasChevron
-          onPress={() => void exportBackup('directory').catch(reportError)}
+          onPress={() => exportBackup('saveDialog')}
         />
         <ListRow
           icon="refresh-outline"
@@ -56,7 +55,7 @@ export function BackupSection(): ReactNode {
         />
       </RowGroup>
       <AppText variant="caption" color="mutedText">
-        {formatLastBackup(lastBackup)}
+        {formatLastBackup(lastBackup, strings)}
       </AppText>
     </Section>
   );

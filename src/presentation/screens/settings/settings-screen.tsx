@@ -4,23 +4,25 @@ import { useStore } from 'zustand';
 
 import { ListRow } from '@presentation/components/controls/list-row';
 import { RowGroup } from '@presentation/components/layout/row-group';
-import { Screen } from '@presentation/components/layout/screen';
-import { TabHeader } from '@presentation/components/layout/screen-header';
-import { ScrollBody } from '@presentation/components/layout/scroll-body';
 import { Section } from '@presentation/components/layout/section';
-import { useSettingSheet } from '@presentation/components/overlays/choice-sheet';
+import { useSettingSheet } from '@presentation/components/overlays/use-setting-sheet';
+import { Screen } from '@presentation/components/screen/screen';
+import { TabHeader } from '@presentation/components/screen/screen-header';
+import { ScrollBody } from '@presentation/components/screen/scroll-body';
 import { useServices } from '@presentation/hooks/use-services';
-import { strings } from '@presentation/i18n/strings';
+import { useStrings } from '@presentation/i18n/use-strings';
 import { useStackNavigation } from '@presentation/navigation/routes';
 import { CONTENT_COLUMN } from '@presentation/theme/tokens';
 
 import { BackupSection } from './backup-section';
 
 export function SettingsScreen(): ReactNode {
+  const strings = useStrings();
   const { importStore, timerStore, reportError } = useServices();
   const navigation = useStackNavigation();
   const permissionStatus = useStore(timerStore, (state) => state.permissionStatus);
   const unitSetting = useSettingSheet('unitSystem');
+  const languageSetting = useSettingSheet('language');
   const appearanceSetting = useSettingSheet('appearance');
 
   return (
@@ -60,6 +62,12 @@ export function SettingsScreen(): ReactNode {
               label={strings.settings.notifications}
               value={strings.settings.permissionStatuses[permissionStatus]}
               onPress={() => void timerStore.getState().allowAlerts().catch(reportError)}
+            />
+            <ListRow
+              icon="language-outline"
+              label={strings.settings.language}
+              value={languageSetting.valueLabel}
+              onPress={languageSetting.openChoices}
             />
             <ListRow
               icon="contrast-outline"

@@ -1,30 +1,33 @@
-import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
+import { memo, type ReactNode } from 'react';
 
-import { formatShoppingItem, formatShoppingItemParts } from '@domain/shopping/format-shopping-item';
+import { joinIngredientParts } from '@domain/parsing/ingredient-line/format-ingredient';
+import { formatEntryParts } from '@domain/shopping/format-shopping-item';
+import { getPurchaseHint } from '@domain/shopping/purchase-hint';
 import type { ShoppingItem } from '@domain/shopping/shopping-item';
+import { summarizeItem } from '@domain/shopping/summarize-item';
 import { AppText } from '@presentation/components/base/app-text';
 import { CheckRow } from '@presentation/components/controls/check-row';
 import { IconButton } from '@presentation/components/controls/icon-button';
 import { IngredientText } from '@presentation/components/cooking/ingredient-text';
 import { useOverlays } from '@presentation/components/overlays/overlay-store';
+import { useRemovals } from '@presentation/components/shopping/use-removals';
 import { useServices } from '@presentation/hooks/use-services';
-import { strings } from '@presentation/i18n/strings';
+import { formatPurchaseHint } from '@presentation/i18n/purchase-hint-text';
+import { useStrings } from '@presentation/i18n/use-strings';
 
-import { EditItemSheet } from './edit-item-sheet';
+import { ItemSheet } from './sheets/item-sheet';
 import { SwipeToDelete } from './swipe-to-delete';
-import { useRemoveItems } from './use-remove-items';
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: strings.common.delete }];
-
-export function ShoppingRow({ item }: { readonly item: ShoppingItem }): ReactNode {
+/** Memoised, so that a tick renders only its own row. */
+export const ShoppingRow = memo(function ShoppingRow({ item }: { readonly item: ShoppingItem }): ReactNode {
+  const strings = useStrings();
   const { shoppingStore, system, reportError } = useServices();
   const { openSheet } = useOverlays();
-  const removeItems = useRemoveItems();
-  const sourceText = useStore(shoppingStore, ({ sourceTitles }) =>
-    item.sourceRecipeIds.flatMap((recipeId) => sourceTitles.get(recipeId) ?? []).join(', '),
-  );
-  const { amount, name, note } = formatShoppingItemParts(item);
+  const { removeItems } = useRemovals();
+  const summary = summarizeItem(item);
+  const parts = formatEntryParts(summary, strings.shopping.amountLabels);
+  const hint = item.checked ? null : getPurchaseHint(item);
+  const hintText = hint === null ? undefined : formatPurchaseHint(hint, strings);
   const deleteItem = (): void => removeItems([item]);
 
   function toggleItem(): void {
@@ -35,30 +38,30 @@ export function ShoppingRow({ item }: { readonly item: ShoppingItem }): ReactNod
   return (
     <SwipeToDelete itemId={item.id} onDelete={deleteItem}>
       <CheckRow
-        label={formatShoppingItem(item)}
-        accessibilityHint={sourceText}
+        label={joinIngredientParts(parts)}
+        accessibilityHint={hintText}
         isChecked={item.checked}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        accessibilityActions={[{ name: 'delete', label: strings.common.delete }]}
         onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && deleteItem()}
         onPress={toggleItem}
         accessory={
           !item.checked && (
             <IconButton
               variant="plain"
-              icon="create-outline"
-              label={strings.shopping.formatEdit(item.name)}
-              onPress={() => openSheet(<EditItemSheet item={item} onDelete={deleteItem} />)}
+              icon="ellipsis-horizontal"
+              label={strings.shopping.formatItemOptions(summary.name)}
+              onPress={() => openSheet(<ItemSheet item={item} />)}
             />
           )
         }
       >
-        <IngredientText parts={{ amount, name: `${name} ${note}`.trim(), note: '' }} isStruckThrough={item.checked} />
-        {sourceText !== '' && !item.checked && (
-          <AppText variant="caption" color="mutedText" numberOfLines={item.sourceRecipeIds.length > 1 ? 2 : 1}>
-            {sourceText}
+        <IngredientText parts={parts} isStruckThrough={item.checked} />
+        {hintText !== undefined && (
+          <AppText variant="caption" color="mutedText">
+            {hintText}
           </AppText>
         )}
       </CheckRow>
     </SwipeToDelete>
   );
-}
+});

@@ -1,90 +1,61 @@
-import partition from 'lodash/partition';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { formatShoppingList } from '@domain/shopping/format-shopping-item';
-import type { ShoppingItem } from '@domain/shopping/shopping-item';
-import { BarView } from '@presentation/components/base/app-text';
-import { Chip } from '@presentation/components/controls/chip';
-import { IconButton } from '@presentation/components/controls/icon-button';
-import { MessageView } from '@presentation/components/layout/message-view';
-import { RowList, type RowListRef } from '@presentation/components/layout/row-list';
-import { Screen } from '@presentation/components/layout/screen';
-import { TabHeader } from '@presentation/components/layout/screen-header';
-import { ConfirmSheet } from '@presentation/components/overlays/confirm-sheet';
-import { useOverlays } from '@presentation/components/overlays/overlay-store';
+import { SegmentedControl } from '@presentation/components/controls/segmented-control';
+import { useWeek } from '@presentation/components/planning/use-week';
+import { Screen } from '@presentation/components/screen/screen';
+import { TabHeader } from '@presentation/components/screen/screen-header';
 import { useServices } from '@presentation/hooks/use-services';
-import { strings } from '@presentation/i18n/strings';
+import { useStrings } from '@presentation/i18n/use-strings';
 import { CONTENT_COLUMN, SPACING } from '@presentation/theme/tokens';
 
-import { AddItemField } from './add-item-field';
-import { ShoppingRow } from './shopping-row';
-import { useRemoveItems } from './use-remove-items';
+import { ListHeaderActions } from './list-header-actions';
+import { ShoppingListView } from './shopping-list-view';
+import { MealPlanView } from '../meal-plan/meal-plan-view';
+import { PlanActionBar } from '../meal-plan/plan-action-bar';
+import { PlanHeaderActions } from '../meal-plan/plan-header-actions';
 
-export function ShoppingScreen(): ReactNode {
-  const { shoppingStore, sharing, reportError } = useServices();
-  const items = useStore(shoppingStore, (state) => state.items);
-  const { openSheet } = useOverlays();
-  const removeItems = useRemoveItems();
-  const listRef = useRef<RowListRef<ShoppingItem>>(null);
-  const [checkedItems, uncheckedItems] = partition(items, (item) => item.checked);
+type ViewName = 'list' | 'plan';
 
-  function confirmClearAll(): void {
-    openSheet(
-      <ConfirmSheet
-        title={strings.shopping.clearAllTitle}
-        message={strings.shopping.formatClearAllHelp(items.length)}
-        confirmLabel={strings.shopping.clearAll}
-        onConfirm={() => removeItems(items)}
-      />,
-    );
-  }
+interface ViewSwitchProps {
+  readonly viewName: ViewName;
+  readonly onSelect: (viewName: ViewName) => void;
+}
 
-  function shareList(): void {
-    sharing.shareText(formatShoppingList(items)).catch(reportError);
-  }
+function ViewSwitch({ viewName, onSelect }: ViewSwitchProps): ReactNode {
+  const strings = useStrings();
+  const { shoppingStore } = useServices();
+  const uncheckedCount = useStore(shoppingStore, ({ items }) => items.filter((item) => !item.checked).length);
+  const segments = [
+    { value: 'list', label: strings.plan.formatListSegment(uncheckedCount) },
+    { value: 'plan', label: strings.plan.title },
+  ] as const;
 
   return (
-    <Screen unpaddedEdges={['bottom']}>
+    <View style={styles.viewSwitch}>
+      <SegmentedControl segments={segments} selectedValue={viewName} onSelect={onSelect} />
+    </View>
+  );
+}
+
+export function ShoppingScreen(): ReactNode {
+  const strings = useStrings();
+  const [viewName, setViewName] = useState<ViewName>('list');
+  const week = useWeek();
+  const isPlanShown = viewName === 'plan';
+
+  return (
+    <Screen unpaddedEdges={['bottom']} footer={isPlanShown && <PlanActionBar week={week} />}>
       <View style={CONTENT_COLUMN}>
         <TabHeader title={strings.common.tabs.Shopping}>
-          {uncheckedItems.length > 0 && (
-            <IconButton icon="share-outline" label={strings.shopping.share} onPress={shareList} />
-          )}
+          {isPlanShown ? <PlanHeaderActions week={week} /> : <ListHeaderActions />}
         </TabHeader>
-        <View style={styles.controls}>
-          <AddItemField onAdd={() => listRef.current?.scrollToOffset({ offset: 0 })} />
-          {items.length > 0 && (
-            <BarView style={styles.clearButtons}>
-              <Chip
-                label={strings.shopping.clearChecked}
-                disabled={checkedItems.length === 0}
-                onPress={() => removeItems(checkedItems)}
-              />
-              <Chip label={strings.shopping.clearAll} color="danger" onPress={confirmClearAll} />
-            </BarView>
-          )}
-        </View>
+        <ViewSwitch viewName={viewName} onSelect={setViewName} />
       </View>
-      {items.length === 0 ? (
-        <MessageView icon="cart-outline" title={strings.shopping.empty} help={strings.shopping.emptyHelp} />
-      ) : (
-        <RowList
-          ref={listRef}
-          groups={[
-            { title: strings.shopping.toBuy, rows: uncheckedItems },
-            { title: strings.shopping.checked, rows: checkedItems },
-          ]}
-          getRowKey={(item) => item.id}
-          renderRow={(item) => <ShoppingRow item={item} />}
-        />
-      )}
+      {isPlanShown ? <MealPlanView week={week} /> : <ShoppingListView />}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  controls: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
-  clearButtons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACING.sm },
-});
+const styles = StyleSheet.create({ viewSwitch: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs } });

@@ -6,8 +6,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { Icon } from '@presentation/components/base/icon';
 import { getSwipeDirection } from '@presentation/components/base/swipe-direction';
+import { usePressGuard } from '@presentation/components/controls/press-guard-context';
 import { createStylesHook } from '@presentation/theme/theme-context';
-import { RADII, SPACING } from '@presentation/theme/tokens';
+import { SPACING } from '@presentation/theme/tokens';
 
 interface Props {
   readonly itemId: string;
@@ -19,9 +20,14 @@ interface Props {
 export function SwipeToDelete({ itemId, onDelete, children }: Props): ReactNode {
   const styles = useStyles();
   const dragOffset = useSharedValue(0);
+  const { claimSequence } = usePressGuard();
 
   // The list recycles this view for other items.
   useLayoutEffect(() => dragOffset.set(0), [itemId, dragOffset]);
+
+  function deleteItem(): void {
+    if (claimSequence()) onDelete();
+  }
 
   const swipeGesture = usePanGesture({
     testID: `swipe-${itemId}`,
@@ -31,7 +37,7 @@ export function SwipeToDelete({ itemId, onDelete, children }: Props): ReactNode 
       dragOffset.set(event.translationX);
     },
     onDeactivate: (event) => {
-      if (!event.canceled && getSwipeDirection(event.translationX, event.velocityX) !== 0) scheduleOnRN(onDelete);
+      if (!event.canceled && getSwipeDirection(event.translationX, event.velocityX) !== 0) scheduleOnRN(deleteItem);
       dragOffset.set(withTiming(0));
     },
   });
@@ -39,7 +45,7 @@ export function SwipeToDelete({ itemId, onDelete, children }: Props): ReactNode 
   const backdropStyle = useAnimatedStyle(() => ({ opacity: dragOffset.get() === 0 ? 0 : 1 }));
 
   return (
-    <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+    <GestureDetector gesture={swipeGesture}>
       <View collapsable={false}>
         <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}>
           <Icon name="trash-outline" color="onPrimary" />
@@ -57,7 +63,6 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingHorizontal: SPACING.lg,
-    borderRadius: RADII.control,
     backgroundColor: colors.danger,
   },
 }));

@@ -1,43 +1,51 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import type { Tag } from '@domain/tags/tag';
+import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
+import { findTagByName, type Tag } from '@domain/tags/tag';
 import { AppText } from '@presentation/components/base/app-text';
 import { Button } from '@presentation/components/controls/button';
 import { IconButton } from '@presentation/components/controls/icon-button';
-import { TextField } from '@presentation/components/fields/text-field';
 import { ConfirmSheet } from '@presentation/components/overlays/confirm-sheet';
 import { useOverlays } from '@presentation/components/overlays/overlay-store';
-import { Sheet } from '@presentation/components/overlays/sheet';
+import { RenameSheet } from '@presentation/components/overlays/rename-sheet';
+import { useShownTags } from '@presentation/components/tags/use-shown-tags';
 import { useServices } from '@presentation/hooks/use-services';
-import { strings } from '@presentation/i18n/strings';
-import { createStylesHook, getSurfaceStyle } from '@presentation/theme/theme-context';
-import { RADII, SPACING } from '@presentation/theme/tokens';
+import { useStrings } from '@presentation/i18n/use-strings';
+import { SPACING } from '@presentation/theme/tokens';
 
-import { useTagNameField } from './use-tag-name-field';
+import { MergeTagSheet } from './merge-tag-sheet';
+import { useMergeTag } from './use-merge-tag';
 
 function RenameTagSheet({ tag }: { readonly tag: Tag }): ReactNode {
+  const strings = useStrings();
   const { tagStore } = useServices();
-  const { closeSheet } = useOverlays();
-  const { fieldProps, submitName } = useTagNameField(tag.name, (name) =>
-    tagStore.getState().renameTag(tag.id, name).then(closeSheet),
-  );
+  const confirmMerge = useMergeTag(tag);
+  const otherTags = useShownTags().tags.filter(({ id }) => id !== tag.id);
+
+  function renderMergeButton(name: string): ReactNode {
+    const conflictingTag = findTagByName(otherTags, name);
+    if (conflictingTag === undefined) return null;
+    return (
+      <Button
+        variant="secondary"
+        icon="git-merge-outline"
+        label={strings.tags.formatMergeInto(conflictingTag.name)}
+        onPress={() => confirmMerge(conflictingTag)}
+      />
+    );
+  }
 
   return (
-    <Sheet
+    <RenameSheet
       title={strings.tags.rename}
-      hasUnsavedInput={fieldProps.value !== tag.name}
-      footer={<Button label={strings.common.save} onPress={submitName} />}
-    >
-      <TextField
-        {...fieldProps}
-        label={strings.tags.name}
-        autoFocus
-        autoCapitalize="none"
-        enterKeyHint="done"
-        onSubmitEditing={submitName}
-      />
-    </Sheet>
+      label={strings.tags.name}
+      initialName={tag.name}
+      maxLength={RECIPE_LIMITS.tagNameLength}
+      autoCapitalize="none"
+      onSave={(name) => tagStore.getState().renameTag(tag.id, name)}
+      renderDetail={renderMergeButton}
+    />
   );
 }
 
@@ -49,7 +57,7 @@ interface Props {
 }
 
 export function TagRow({ tag, recipeCount, isHidden }: Props): ReactNode {
-  const styles = useStyles();
+  const strings = useStrings();
   const { tagStore, reportError } = useServices();
   const { openSheet } = useOverlays();
   const details = [
@@ -96,6 +104,12 @@ export function TagRow({ tag, recipeCount, isHidden }: Props): ReactNode {
           />
           <IconButton
             variant="plain"
+            icon="git-merge-outline"
+            label={strings.tags.formatMerge(tag.name)}
+            onPress={() => openSheet(<MergeTagSheet tag={tag} />)}
+          />
+          <IconButton
+            variant="plain"
             icon="trash-outline"
             color="danger"
             label={strings.tags.formatDelete(tag.name)}
@@ -107,12 +121,7 @@ export function TagRow({ tag, recipeCount, isHidden }: Props): ReactNode {
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  row: {
-    ...getSurfaceStyle(colors, RADII.control),
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingRight: SPACING.xs,
-  },
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
   texts: { flex: 1, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
-}));
+});

@@ -19,6 +19,8 @@ const TEXT_PAIRS = [
   ['text', 'background'],
   ['text', 'surface'],
   ['text', 'primaryTint'],
+  ['text', 'selectedSegment'],
+  ['mutedText', 'segmentTrack'],
   ['mutedText', 'background'],
   ['mutedText', 'surface'],
   ['mutedText', 'primaryTint'],
@@ -46,6 +48,10 @@ it('computes a contrast ratio of 21 for black on white', () => {
 describe.each(Object.entries(COLORS_BY_SCHEME))('the %s scheme', (_scheme, colors) => {
   it.each(TEXT_PAIRS)('gives %s text on %s a contrast of 4.5', (foreground, background) => {
     expect(getContrastRatio(colors[foreground], colors[background])).toBeGreaterThanOrEqual(4.5);
+  });
+
+  it('makes the selected segment lighter than its track', () => {
+    expect(getLuminance(colors.selectedSegment)).toBeGreaterThan(getLuminance(colors.segmentTrack));
   });
 
   it.each(GRAPHIC_PAIRS)('gives a %s graphic on %s a contrast of 3', (foreground, background) => {

@@ -7,15 +7,16 @@ import { useCookingProgress } from '@presentation/components/cooking/use-amount-
 import { ActionBar } from '@presentation/components/layout/action-bar';
 import { useOverlays } from '@presentation/components/overlays/overlay-store';
 import { TimerBanner } from '@presentation/components/timers/timer-banner';
-import { strings } from '@presentation/i18n/strings';
+import { useStrings } from '@presentation/i18n/use-strings';
 import { useStackNavigation } from '@presentation/navigation/routes';
 
-import { AddToListSheet } from './add-to-list-sheet';
+import { AddRecipeSheet } from './add-recipe-sheet';
 
 /** In a narrower window, the two buttons fit on one row only without their icons. */
 const MIN_WIDTH_WITH_ICONS = 360;
 
 export function DetailActions({ recipe }: { readonly recipe: Recipe }): ReactNode {
+  const strings = useStrings();
   const navigation = useStackNavigation();
   const { openSheet } = useOverlays();
   const isCooking = useCookingProgress(recipe.id, (progress) => progress !== undefined && progress.stepId !== null);
@@ -32,7 +33,7 @@ export function DetailActions({ recipe }: { readonly recipe: Recipe }): ReactNod
             variant="secondary"
             icon={hasIcons ? 'cart-outline' : undefined}
             label={strings.shopping.addToList}
-            onPress={() => openSheet(<AddToListSheet recipe={recipe} />)}
+            onPress={() => openSheet(<AddRecipeSheet recipe={recipe} />)}
           />
         )}
         {hasSteps && (

@@ -1,7 +1,9 @@
-import type { Sections } from '@domain/drafts/form-sections';
-import type { RecipeForm } from '@domain/drafts/recipe-draft';
+import { hasTimerText, isIngredientRowEmpty, isStepRowEmpty } from '@application/editor/form/form-rows';
+import type { TextFields } from '@application/editor/form/recipe-to-form';
+import type { FormSection, IngredientRow, RecipeForm, StepRow } from '@domain/drafts/recipe-draft';
 
-import { RECIPE_OWNER_ID } from './recipe-form-schema';
+/** The owner of the fields that are in no row or section. */
+export const RECIPE_OWNER_ID = 'recipe';
 
 export interface FieldAddress {
   /** The id of a row or a section, or `RECIPE_OWNER_ID`. */
@@ -9,40 +11,63 @@ export interface FieldAddress {
   readonly name: string;
 }
 
-function listFields(ownerId: string, names: readonly string[]): FieldAddress[] {
-  return names.map((name) => ({ ownerId, name }));
+export interface FieldEntry extends FieldAddress {
+  readonly value: unknown;
+  readonly isInEmptyRow?: boolean;
+  /** True for a section's title, and for a note or a timer without text. Return does not move to these. */
+  readonly isSkipped?: boolean;
 }
 
-function listSectionFields<Row extends { readonly id: string }>(
-  sections: Sections<Row>,
-  listFieldNames: (row: Row) => string[],
-): FieldAddress[] {
-  return sections.flatMap(({ id, rows }) => [
-    { ownerId: id, name: 'title' },
-    ...rows.flatMap((row) => listFields(row.id, listFieldNames(row))),
-  ]);
+export function isSameField(field: FieldAddress | null, { ownerId, name }: FieldAddress): boolean {
+  return field?.ownerId === ownerId && field.name === name;
 }
 
-/** Returns the fields that the editor shows for `form`, from top to bottom. */
-export function listFormFields(form: RecipeForm): FieldAddress[] {
+function listRecipeFields(form: RecipeForm, names: readonly (keyof TextFields)[]): FieldEntry[] {
+  return names.map((name) => ({ ownerId: RECIPE_OWNER_ID, name, value: form[name] }));
+}
+
+function listIngredientFields(row: IngredientRow): FieldEntry[] {
+  const isInEmptyRow = isIngredientRowEmpty(row);
+  return (['quantity', 'unit', 'name', 'note'] as const).map((name) => ({
+    ownerId: row.id,
+    name,
+    value: row[name],
+    isInEmptyRow,
+    isSkipped: name === 'note' && row.note === '',
+  }));
+}
+
+function listStepFields(row: StepRow): FieldEntry[] {
+  const owner = { ownerId: row.id, isInEmptyRow: isStepRowEmpty(row) };
+  const timer = { ...owner, value: row.timer, isSkipped: !hasTimerText(row) };
   return [
-    ...listFields(RECIPE_OWNER_ID, ['title', 'description', 'prepMinutes', 'cookMinutes', 'servings']),
-    ...listSectionFields(form.ingredientSections, ({ note }) => [
-      'quantity',
-      'unit',
-      'name',
-      ...(note === null ? [] : ['note']),
-    ]),
-    ...listSectionFields(form.stepSections, ({ timer }) =>
-      timer === null ? ['text'] : ['text', 'timer', 'timerSeconds'],
-    ),
-    ...listFields(RECIPE_OWNER_ID, ['yieldText', 'source', 'notes']),
+    { ...owner, name: 'text', value: row.text },
+    { ...timer, name: 'timer' },
+    { ...timer, name: 'timerSeconds' },
   ];
 }
 
-/** Returns the field that Return moves to from `field`. It skips section titles, which are optional. */
+function getTitleField({ id, title }: FormSection<unknown>): FieldEntry {
+  return { ownerId: id, name: 'title', value: title, isSkipped: true };
+}
+
+/** Returns the fields of `form`, from top to bottom. */
+export function listFormFields(form: RecipeForm): FieldEntry[] {
+  return [
+    ...listRecipeFields(form, ['title', 'description', 'prepMinutes', 'cookMinutes', 'waitingMinutes', 'servings']),
+    ...form.ingredientSections.flatMap((section) => [
+      getTitleField(section),
+      ...section.rows.flatMap(listIngredientFields),
+      { ownerId: section.id, name: 'pendingLine', value: section.pendingLine },
+    ]),
+    ...form.stepSections.flatMap((section) => [getTitleField(section), ...section.rows.flatMap(listStepFields)]),
+    ...listRecipeFields(form, ['yieldText', 'source', 'notes']),
+  ];
+}
+
+/** Returns the field that Return moves to from `field`. */
 export function findNextField(form: RecipeForm, field: FieldAddress): FieldAddress | undefined {
   const fields = listFormFields(form);
-  const index = fields.findIndex(({ ownerId, name }) => ownerId === field.ownerId && name === field.name);
-  return fields.slice(index + 1).find(({ name }) => name !== 'title');
+  const index = fields.findIndex((entry) => isSameField(entry, field));
+  return fields.slice(index + 1).find(({ isSkipped }) => isSkipped !== true);
 }

@@ -5,24 +5,33 @@ import { useStore } from 'zustand';
 import { TextField, type TextFieldProps } from '@presentation/components/fields/text-field';
 
 import { useEditor } from './editor-context';
-import type { FieldAddress } from './field-order';
+import { type FieldAddress, isSameField } from './field-order';
+
+/** Makes Return insert a line break. */
+export const PARAGRAPH_FIELD_PROPS = { multiline: true, enterKeyHint: 'enter', submitBehavior: 'newline' } as const;
+
+/** Returns whether a field of `ownerId` that is in `names` has or is about to take the focus. */
+export function useIsFieldInUse(ownerId: string, ...names: readonly string[]): boolean {
+  return useStore(useEditor().viewStore, ({ activeField, requestedField }) =>
+    [activeField, requestedField].some((field) => names.some((name) => isSameField(field, { ownerId, name }))),
+  );
+}
 
 /** A field that takes the focus on request. Return moves to the next field unless `onSubmitEditing` is given. */
 export function FormField({ ownerId, name, ...fieldProps }: FieldAddress & TextFieldProps): ReactNode {
-  const { focusStore, focusNextField } = useEditor();
+  const { viewStore, focusNextField, activateField } = useEditor();
   const inputRef = useRef<TextInputInstance>(null);
-  const isFocusRequested = useStore(
-    focusStore,
-    ({ requestedField }) => requestedField?.ownerId === ownerId && requestedField.name === name,
-  );
+  const field = { ownerId, name };
+  const isFocusRequested = useStore(viewStore, ({ requestedField }) => isSameField(requestedField, field));
 
   useEffect(() => {
     if (!isFocusRequested) return;
     // focus() does nothing to an input that has the focus, which may have been scrolled out of view.
     inputRef.current?.blur();
     inputRef.current?.focus();
-    focusStore.setState({ requestedField: null });
-  }, [isFocusRequested, focusStore]);
+    // A phone reports the focus later, by when an optional field that is neither requested nor active would unmount.
+    activateField({ ownerId, name });
+  }, [isFocusRequested, activateField, ownerId, name]);
 
   return (
     <TextField
@@ -30,8 +39,8 @@ export function FormField({ ownerId, name, ...fieldProps }: FieldAddress & TextF
       isLabelVisible={false}
       enterKeyHint="next"
       submitBehavior="submit"
-      onSubmitEditing={() => focusNextField({ ownerId, name })}
-      onFocus={() => focusStore.setState({ activeField: { ownerId, name } })}
+      onSubmitEditing={() => focusNextField(field)}
+      onFocus={() => activateField(field)}
       {...fieldProps}
     />
   );

@@ -1,86 +1,101 @@
 import { useFormik } from 'formik';
-import omit from 'lodash/omit';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 
-import type { EditorSession } from '@application/drafts/editor-session';
+import type { EditorSession, FormAccess } from '@application/editor/editor-session';
 import type { RecipeForm } from '@domain/drafts/recipe-draft';
-import { splitTypedLines } from '@domain/drafts/split-typed-lines';
+import { useOverlays } from '@presentation/components/overlays/overlay-store';
+import { useExclusiveAction } from '@presentation/hooks/use-exclusive-action';
 import { useServices } from '@presentation/hooks/use-services';
+import { useStrings } from '@presentation/i18n/use-strings';
 
+import { createEditor } from './create-editor';
 import type { Editor } from './editor-context';
-import { findNextField, listFormFields } from './field-order';
-import { createFocusStore } from './focus-store';
-import { type FormErrors, validateRecipeForm } from './recipe-form-schema';
+import { listFormFields } from './field-order';
+import { pruneErrors } from './prune-errors';
+import { type FormErrors, getRowCountError, validateRecipeForm } from './recipe-form-schema';
 
 interface RecipeFormModel {
   readonly editor: Editor;
   readonly form: RecipeForm;
   readonly errors: FormErrors;
-  readonly isAddingPhotos: boolean;
   readonly isSaving: boolean;
-  readonly submitForm: () => void;
+  /** Saves the recipe and calls `onSaved`, or shows the form's errors. */
+  readonly submitForm: (onSaved: () => void) => void;
 }
 
-/** Changes go through `session`, which applies them in order and stores the draft. Formik renders and validates them. */
-export function useRecipeForm(session: EditorSession, onSaved: () => void): RecipeFormModel {
-  const { generateId, reportError } = useServices();
-  const [initialValues] = useState(session.getForm);
-  const [focusStore] = useState(createFocusStore);
-  const [pendingPickCount, setPendingPickCount] = useState(0);
+/** Both functions stay valid across renders. */
+function useFormAccess({ values, setFormikState }: ReturnType<typeof useFormik<RecipeForm>>): FormAccess {
+  const valuesRef = useRef(values);
+  useLayoutEffect(() => {
+    valuesRef.current = values;
+  }, [values]);
 
-  function validateOnSubmit(): FormErrors {
-    const form = session.getForm();
-    const errors = validateRecipeForm(form);
-    const firstField = listFormFields(form).find(({ ownerId, name }) => errors[ownerId]?.[name] !== undefined);
-    if (firstField !== undefined) {
-      // The scroll view follows the focus.
-      focusStore.setState({ requestedField: firstField });
-      AccessibilityInfo.announceForAccessibility(errors[firstField.ownerId]?.[firstField.name] ?? '');
-    }
-    return errors;
-  }
+  return {
+    getForm: useCallback(() => valuesRef.current, []),
+    // Formik's setValues passes its callback the values of the last render, which would lose one of two updates.
+    updateForm: (update) =>
+      setFormikState((state) => {
+        const form = update(state.values);
+        if (form === state.values) return state;
+        return { ...state, values: form, errors: pruneErrors(state.errors as FormErrors, state.values, form) };
+      }),
+  };
+}
 
-  const { values, errors, isSubmitting, setValues, setFormikState, submitForm } = useFormik<RecipeForm>({
-    initialValues,
+/** Formik owns the form's values and errors. `session` reads them to store the draft. */
+export function useRecipeForm(session: EditorSession): RecipeFormModel {
+  const strings = useStrings();
+  const { generateId } = useServices();
+  const { showToast } = useOverlays();
+  const [submitRequest, setSubmitRequest] = useState<{ readonly onSaved: () => void } | null>(null);
+
+  const formik = useFormik<RecipeForm>({
+    initialValues: session.initialForm,
     validateOnChange: false,
     validateOnBlur: false,
-    validate: validateOnSubmit,
-    onSubmit: () => {
+    validate: (form) => validateRecipeForm(form, strings),
+    onSubmit: (form) => {
       Keyboard.dismiss();
-      return session.saveRecipe().then(onSaved);
+      return session.saveRecipe(form).then(() => true);
     },
   });
+  const formAccess = useFormAccess(formik);
+  const [editor] = useState(() => createEditor(formAccess, session, generateId, strings.decimalMark));
 
-  useEffect(() => session.attachEditor((form) => void setValues(form)), [session, setValues]);
+  function focusFirstError(errors: FormErrors): void {
+    const field = listFormFields(editor.getForm()).find(({ ownerId, name }) => errors[ownerId]?.[name] !== undefined);
+    if (field === undefined) return;
+    // The scroll view follows the focus.
+    editor.focusField(field);
+    AccessibilityInfo.announceForAccessibility(errors[field.ownerId]?.[field.name] ?? '');
+  }
 
-  const [editor] = useState<Editor>({
-    session,
-    focusStore,
-    pickPhotos: (source, target) => {
-      setPendingPickCount((count) => count + 1);
-      return session.pickPhotos(source, target).finally(() => setPendingPickCount((count) => count - 1));
-    },
-    focusField: (field) => focusStore.setState({ requestedField: field }),
-    focusNextField: (field) => focusStore.setState({ requestedField: findNextField(session.getForm(), field) ?? null }),
-    clearErrors: (ownerId, fieldNames) =>
-      setFormikState((state) => {
-        const ownerErrors = (state.errors as FormErrors)[ownerId];
-        if (ownerErrors === undefined) return state;
-        return { ...state, errors: { ...state.errors, [ownerId]: omit(ownerErrors, fieldNames) } };
-      }),
-  });
+  const submitRenderedForm = useEffectEvent(
+    useExclusiveAction(async (onSaved: () => void) => {
+      const rowCountError = getRowCountError(formik.values, strings);
+      if (rowCountError !== undefined) return showToast(rowCountError);
+      // Formik resolves to the result of onSubmit, which it skips for an invalid form.
+      if ((await formik.submitForm()) === true) onSaved();
+      else focusFirstError((await formik.validateForm()) as FormErrors);
+    }),
+  );
+
+  useEffect(() => session.attachForm(editor), [session, editor]);
+  useEffect(() => session.scheduleDraft(), [session, formik.values]);
+  // Formik submits the values of the last render, so the submission waits for the render of the split lines.
+  useEffect(() => {
+    if (submitRequest !== null) submitRenderedForm(submitRequest.onSaved);
+  }, [submitRequest]);
 
   return {
     editor,
-    form: values,
-    errors: errors as FormErrors,
-    isAddingPhotos: pendingPickCount > 0,
-    isSaving: isSubmitting,
-    submitForm() {
-      // Save can be tapped while a name field still has the focus, before its blur has split the line.
-      session.updateForm((form) => splitTypedLines(form, generateId));
-      submitForm().catch(reportError);
+    form: formik.values,
+    errors: formik.errors as FormErrors,
+    isSaving: formik.isSubmitting,
+    submitForm(onSaved) {
+      editor.splitLines();
+      setSubmitRequest({ onSaved });
     },
   };
 }

@@ -1,32 +1,34 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@presentation/components/controls/button';
+import { Chip } from '@presentation/components/controls/chip';
 import { useOverlays } from '@presentation/components/overlays/overlay-store';
 import { useServices } from '@presentation/hooks/use-services';
-import { strings } from '@presentation/i18n/strings';
+import { useStrings } from '@presentation/i18n/use-strings';
 
-import { getRowCountError } from './paste-limits';
 import { PasteSheet } from './paste-sheet';
 import { useEditor } from '../form/editor-context';
-import type { ListKind } from '../sections/list-kinds';
+import type { ListKind } from '../form/list-kinds';
+import { getRowCountError } from '../form/recipe-form-schema';
 
 export function PasteListButton<Row>({ kind }: { readonly kind: ListKind<Row> }): ReactNode {
+  const strings = useStrings();
   const { generateId } = useServices();
-  const { session } = useEditor();
+  const { getForm, updateForm, splitLines } = useEditor();
   const { openSheet } = useOverlays();
 
   function appendText(text: string): string | undefined {
-    const form = kind.appendText(session.getForm(), text, generateId);
-    const rowCountError = getRowCountError(form);
-    if (rowCountError === undefined) session.updateForm(() => form);
+    const form = kind.appendText(getForm(), text, generateId, strings.decimalMark);
+    const rowCountError = getRowCountError(form, strings);
+    if (rowCountError === undefined) updateForm(() => form);
     return rowCountError;
   }
 
   function openPasteSheet(): void {
+    splitLines();
     openSheet(
       <PasteSheet
-        title={kind.labels.pasteList}
-        help={kind.labels.pasteHelp}
+        title={strings.editor.lists[kind.name].pasteList}
+        help={strings.editor.lists[kind.name].pasteHelp}
         submitLabel={strings.common.add}
         onSubmit={appendText}
       />,
@@ -34,11 +36,9 @@ export function PasteListButton<Row>({ kind }: { readonly kind: ListKind<Row> })
   }
 
   return (
-    <Button
-      variant="dashed"
-      icon="clipboard-outline"
+    <Chip
       label={strings.editor.pasteList}
-      aria-label={kind.labels.pasteList}
+      aria-label={strings.editor.lists[kind.name].pasteList}
       onPress={openPasteSheet}
     />
   );

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@presentation/components/base/app-text';
@@ -6,10 +6,12 @@ import { Button } from '@presentation/components/controls/button';
 import { ButtonRow } from '@presentation/components/controls/button-row';
 import { FieldError } from '@presentation/components/fields/field-error';
 import { TextField } from '@presentation/components/fields/text-field';
-import { useOverlays } from '@presentation/components/overlays/overlay-store';
+import { useFieldText } from '@presentation/components/fields/use-field-text';
+import { useCloseOwnSheet } from '@presentation/components/overlays/overlay-store';
 import { Sheet } from '@presentation/components/overlays/sheet';
+import { useExclusiveAction } from '@presentation/hooks/use-exclusive-action';
 import { useServices } from '@presentation/hooks/use-services';
-import { strings } from '@presentation/i18n/strings';
+import { useStrings } from '@presentation/i18n/use-strings';
 
 import { submitWithinLimits, type TextHandler } from './paste-limits';
 
@@ -22,25 +24,26 @@ interface Props {
   readonly onSubmit: TextHandler;
 }
 
+/** Appends `addedText` unless `text` already ends with those lines, as it does after the first tap of a double tap. */
+function appendLinesOnce(text: string, addedText: string): string {
+  if (text === '' || text === addedText) return addedText;
+  return text.endsWith(`\n${addedText}`) ? text : `${text}\n${addedText}`;
+}
+
 export function PasteSheet({ title, help, submitLabel, initialText = '', initialError, onSubmit }: Props): ReactNode {
-  const { system, reportError } = useServices();
-  const { closeSheet } = useOverlays();
-  const [text, setText] = useState(initialText);
-  const [error, setError] = useState(initialError);
+  const strings = useStrings();
+  const { system } = useServices();
+  const closeSheet = useCloseOwnSheet();
+  const { text, error, changeText, setError } = useFieldText(initialText, initialError);
 
-  function changeText(newText: string): void {
-    setText(newText);
-    setError(undefined);
-  }
-
-  async function pasteClipboard(): Promise<void> {
+  const pasteClipboard = useExclusiveAction(async () => {
     const clipboardText = await system.readClipboardText();
-    if (clipboardText === '') setError(strings.editor.emptyClipboard);
-    else changeText(text === '' || error !== undefined ? clipboardText : `${text}\n${clipboardText}`);
-  }
+    if (clipboardText === '') return setError(strings.editor.emptyClipboard);
+    changeText((currentText) => appendLinesOnce(currentText, clipboardText));
+  });
 
   function submitText(): void {
-    const message = text.trim() === '' ? strings.editor.nothingToAdd : submitWithinLimits(text, onSubmit);
+    const message = text.trim() === '' ? strings.editor.nothingToAdd : submitWithinLimits(text, onSubmit, strings);
     setError(message);
     if (message === undefined) closeSheet();
   }
@@ -57,7 +60,7 @@ export function PasteSheet({ title, help, submitLabel, initialText = '', initial
               variant="secondary"
               icon="clipboard-outline"
               label={strings.editor.pasteClipboard}
-              onPress={() => void pasteClipboard().catch(reportError)}
+              onPress={pasteClipboard}
             />
             <Button label={submitLabel} onPress={submitText} />
           </ButtonRow>

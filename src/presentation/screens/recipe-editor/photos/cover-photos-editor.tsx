@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import type { Photo } from '@domain/photos/photo';
 import { Button } from '@presentation/components/controls/button';
 import { PhotoThumbnails } from '@presentation/components/photos/photo-thumbnails';
-import { strings } from '@presentation/i18n/strings';
+import { useStrings } from '@presentation/i18n/use-strings';
 import { SIZES, SPACING } from '@presentation/theme/tokens';
 
 import { usePhotoMenus } from './use-photo-menus';
 
 export function CoverPhotosEditor({ photos }: { readonly photos: readonly Photo[] }): ReactNode {
+  const strings = useStrings();
   const { openSourceMenu, openPhotoMenu } = usePhotoMenus({ stepId: null }, strings.photos.cover);
   const addButton = (
     <Button

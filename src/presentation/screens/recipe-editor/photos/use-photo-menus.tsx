@@ -1,8 +1,8 @@
 import without from 'lodash/without';
 
-import type { PhotoSource } from '@application/drafts/editor-session';
-import { getTargetPhotos, updateTargetPhotos } from '@domain/drafts/form-photos';
-import { insertItem, moveItem } from '@domain/drafts/form-sections';
+import type { PhotoSource } from '@application/editor/editor-session';
+import { getTargetPhotos, updateTargetPhotos } from '@application/editor/form/form-photos';
+import { insertItem, moveItem } from '@application/editor/form/form-sections';
 import type { PhotoTarget } from '@domain/drafts/recipe-draft';
 import { PermissionDeniedError } from '@domain/errors/errors';
 import type { Photo } from '@domain/photos/photo';
@@ -11,21 +11,22 @@ import { ConfirmSheet } from '@presentation/components/overlays/confirm-sheet';
 import { MenuItem, MenuSheet } from '@presentation/components/overlays/menu-sheet';
 import { useOverlays } from '@presentation/components/overlays/overlay-store';
 import { useServices } from '@presentation/hooks/use-services';
-import { strings } from '@presentation/i18n/strings';
+import { useStrings } from '@presentation/i18n/use-strings';
 
 import { useEditor } from '../form/editor-context';
 
 interface PhotoMenus {
   /** Offers the camera and the library. */
   readonly openSourceMenu: () => void;
-  /** Offers to move or remove the photo at `index`. */
+  /** Offers to pin, move or remove the photo at `index`. */
   readonly openPhotoMenu: (index: number) => void;
 }
 
 export function usePhotoMenus(target: PhotoTarget, ownerName: string): PhotoMenus {
+  const strings = useStrings();
   const { system, reportError } = useServices();
-  const { session, pickPhotos } = useEditor();
-  const { openSheet, showToast, showUndoToast } = useOverlays();
+  const { viewStore, getForm, updateForm, pickPhotos } = useEditor();
+  const { openSheet, showToast, showRemovalToast } = useOverlays();
 
   function showPickError(error: unknown): void {
     if (!(error instanceof PermissionDeniedError)) return reportError(error);
@@ -46,7 +47,7 @@ export function usePhotoMenus(target: PhotoTarget, ownerName: string): PhotoMenu
   }
 
   function openSourceMenu(): void {
-    if (getTargetPhotos(session.getForm(), target).length >= RECIPE_LIMITS.photoCount) {
+    if (getTargetPhotos(getForm(), target).length >= RECIPE_LIMITS.photoCount) {
       showToast(strings.editor.formatPhotoLimit(RECIPE_LIMITS.photoCount));
       return;
     }
@@ -59,16 +60,16 @@ export function usePhotoMenus(target: PhotoTarget, ownerName: string): PhotoMenu
   }
 
   function updatePhotos(update: (photos: readonly Photo[]) => readonly Photo[]): void {
-    session.updateForm((form) => updateTargetPhotos(form, target, update));
+    updateForm((form) => updateTargetPhotos(form, target, update));
   }
 
   function removePhoto(photo: Photo, index: number): void {
     updatePhotos((photos) => without(photos, photo));
-    showUndoToast(strings.editor.photoRemoved, () => updatePhotos((photos) => insertItem(photos, index, photo)));
+    showRemovalToast(strings.editor.photoRemoved, () => updatePhotos((photos) => insertItem(photos, index, photo)));
   }
 
   function openPhotoMenu(index: number): void {
-    const photos = getTargetPhotos(session.getForm(), target);
+    const photos = getTargetPhotos(getForm(), target);
     const photo = photos[index];
     if (photo === undefined) return;
     const movePhoto = (offset: number): void =>
@@ -76,6 +77,11 @@ export function usePhotoMenus(target: PhotoTarget, ownerName: string): PhotoMenu
 
     openSheet(
       <MenuSheet title={strings.photos.formatLabel(ownerName, index, photos.length)}>
+        <MenuItem
+          icon="eye-outline"
+          label={strings.editor.pinPhoto}
+          onPress={() => viewStore.setState({ pinnedPhotoId: photo.id })}
+        />
         {index > 1 && (
           <MenuItem icon="play-skip-back-outline" label={strings.editor.moveFirst} onPress={() => movePhoto(-index)} />
         )}

@@ -1,60 +1,56 @@
-import { memo, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useStore } from 'zustand';
+import { createContext, memo, type ReactNode, useContext } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
-import { isIngredientRowEmpty } from '@domain/drafts/form-rows';
-import { replaceRow } from '@domain/drafts/form-sections';
+import { isIngredientRowEmpty } from '@application/editor/form/form-rows';
+import { hasLineInQuantity } from '@application/editor/form/split-typed-lines';
 import type { IngredientRow } from '@domain/drafts/recipe-draft';
-import { splitTypedLines } from '@domain/drafts/split-typed-lines';
-import { suggestUnits } from '@domain/quantities/suggest-units';
-import { Icon } from '@presentation/components/base/icon';
+import { suggestUnits } from '@domain/parsing/tokens/suggest-units';
 import { Chip } from '@presentation/components/controls/chip';
-import { FieldError } from '@presentation/components/fields/field-error';
 import { QUANTITY_INPUT_PROPS } from '@presentation/components/fields/quantity-input';
 import { ScrollingRow } from '@presentation/components/layout/rows';
 import { MenuItem } from '@presentation/components/overlays/menu-sheet';
-import { useServices } from '@presentation/hooks/use-services';
-import { strings } from '@presentation/i18n/strings';
+import { useStrings } from '@presentation/i18n/use-strings';
+import { createStylesHook } from '@presentation/theme/theme-context';
 import { SPACING } from '@presentation/theme/tokens';
+import { FONT_FAMILIES, TEXT_STYLES } from '@presentation/theme/typography';
 
-import { INGREDIENT_LIST } from './list-kinds';
-import { RowLayout } from './row-layout';
+import { MIN_COLUMN_WIDTHS } from './column-widths';
+import { RowDetail, RowError, RowLayout } from './row-layout';
 import { type RowEditorProps, useRowActions } from './use-row-actions';
-import { useSections } from './use-sections';
-import { useEditor } from '../form/editor-context';
-import { FormField } from '../form/form-field';
+import { useActiveFieldName, useEditor } from '../form/editor-context';
+import { FormField, useIsFieldInUse } from '../form/form-field';
+import { INGREDIENT_LIST } from '../form/list-kinds';
 import { getQuantityError } from '../form/recipe-form-schema';
 
-/** At the default text size. The quantity and the unit grow with their text, and the name wraps to the next line. */
-const MIN_FIELD_WIDTHS = { quantity: 58, unit: 64, name: 94 };
+export const UnitColumnWidthContext = createContext(MIN_COLUMN_WIDTHS.unit);
 
 export const IngredientRowEditor = memo(function IngredientRowEditor({
   row,
   rowNumber,
   errors,
 }: RowEditorProps<IngredientRow>): ReactNode {
-  const { generateId } = useServices();
-  const { session, focusStore, focusField } = useEditor();
-  const { updateSections } = useSections(INGREDIENT_LIST);
-  const { changeRow, focusNextRow, openMenu } = useRowActions(INGREDIENT_LIST, row.id);
+  const strings = useStrings();
+  const styles = useStyles();
+  const { viewStore, focusField, focusNextField } = useEditor();
+  const { changeRow, openMenu } = useRowActions(INGREDIENT_LIST, row.id);
   const { fontScale } = useWindowDimensions();
-  const activeFieldName = useStore(focusStore, ({ activeField }) =>
-    activeField?.ownerId === row.id ? activeField.name : null,
-  );
-  const rowName = INGREDIENT_LIST.labels.formatRow(rowNumber);
+  const unitColumnWidth = useContext(UnitColumnWidthContext);
+  const activeFieldName = useActiveFieldName(row.id);
+  const isNoteShown = useIsFieldInUse(row.id, 'note') || row.note !== '';
+  const rowName = strings.editor.lists.ingredient.formatRow(rowNumber);
   // Whether a quantity is ambiguous depends on its unit, so the check waits until the focus has left both fields.
   const isTypingAmount = activeFieldName === 'quantity' || activeFieldName === 'unit';
-  const quantityError = isTypingAmount && errors?.quantity === undefined ? undefined : getQuantityError(row);
+  const quantityError = isTypingAmount && errors?.quantity === undefined ? undefined : getQuantityError(row, strings);
+  const cellProps = { ownerId: row.id, variant: 'cell', autoCapitalize: 'none' } as const;
 
-  function splitName(): void {
-    session.updateForm((form) => splitTypedLines(form, generateId));
+  function changeName(name: string): void {
+    if (isIngredientRowEmpty(row)) viewStore.setState(({ newRowIds }) => ({ newRowIds: [...newRowIds, row.id] }));
+    changeRow({ name });
   }
 
-  function submitName(): void {
-    splitName();
-    // `row` is from before the split, so the focus skips a note that came from the typed line.
-    if (row.note === null) focusNextRow();
-    else focusField({ ownerId: row.id, name: 'note' });
+  function submitQuantity(): void {
+    // A whole line fills the row, so the focus continues after its last field.
+    focusNextField({ ownerId: row.id, name: hasLineInQuantity(row) ? 'note' : 'quantity' });
   }
 
   function chooseUnit(unit: string): void {
@@ -62,97 +58,94 @@ export const IngredientRowEditor = memo(function IngredientRowEditor({
     focusField({ ownerId: row.id, name: 'name' });
   }
 
-  function addNote(): void {
-    // Opening the menu blurs the name, which may have filled the note since the menu was built.
-    updateSections((sections) =>
-      replaceRow(sections, row.id, (currentRow) => [{ ...currentRow, note: currentRow.note ?? '' }]),
-    );
-    focusField({ ownerId: row.id, name: 'note' });
-  }
-
-  const noteItem = row.note === null && (
-    <MenuItem icon="document-text-outline" label={strings.editor.addNote} onPress={addNote} />
+  const noteItem = (
+    <MenuItem
+      icon="document-text-outline"
+      label={strings.editor.addNote}
+      onPress={() => focusField({ ownerId: row.id, name: 'note' })}
+    />
   );
 
   return (
-    <RowLayout rowName={rowName} onMenuPress={() => openMenu(rowName, noteItem)}>
-      <View style={styles.fields}>
+    <RowLayout rowName={rowName} onMenuPress={() => openMenu(rowName, row.note === '' && noteItem)}>
+      <FormField
+        {...QUANTITY_INPUT_PROPS}
+        {...cellProps}
+        name="quantity"
+        label={strings.editor.formatQuantityLabel(rowName)}
+        placeholder={strings.editor.quantity}
+        value={row.quantity}
+        isInvalid={quantityError !== undefined}
+        onChangeText={(quantity) => changeRow({ quantity })}
+        onSubmitEditing={submitQuantity}
+        containerStyle={styles.amountColumn}
+        style={[row.quantity !== '' && styles.quantity, { minWidth: MIN_COLUMN_WIDTHS.quantity * fontScale }]}
+      />
+      <View style={styles.divider} />
+      <FormField
+        {...cellProps}
+        name="unit"
+        label={strings.editor.formatUnitLabel(rowName)}
+        placeholder={strings.editor.unit}
+        value={row.unit}
+        isInvalid={errors?.unit !== undefined}
+        autoCorrect={false}
+        onChangeText={(unit) => changeRow({ unit })}
+        containerStyle={styles.amountColumn}
+        style={{ minWidth: unitColumnWidth }}
+      />
+      <View style={styles.divider} />
+      <View style={{ flex: 1, minWidth: MIN_COLUMN_WIDTHS.name * fontScale }}>
         <FormField
-          {...QUANTITY_INPUT_PROPS}
-          ownerId={row.id}
-          name="quantity"
-          label={strings.editor.formatQuantityLabel(rowName)}
-          placeholder={strings.editor.quantity}
-          value={row.quantity}
-          isInvalid={quantityError !== undefined}
-          onChangeText={(quantity) => changeRow({ quantity })}
-          containerStyle={styles.amountField}
-          style={[styles.input, { minWidth: MIN_FIELD_WIDTHS.quantity * fontScale }]}
-        />
-        <FormField
-          ownerId={row.id}
-          name="unit"
-          label={strings.editor.formatUnitLabel(rowName)}
-          placeholder={strings.editor.unit}
-          value={row.unit}
-          isInvalid={errors?.unit !== undefined}
-          autoCapitalize="none"
-          autoCorrect={false}
-          onChangeText={(unit) => changeRow({ unit })}
-          containerStyle={styles.amountField}
-          style={[styles.input, { minWidth: MIN_FIELD_WIDTHS.unit * fontScale }]}
-        />
-        <FormField
-          ownerId={row.id}
+          {...cellProps}
           name="name"
           label={strings.editor.formatNameLabel(rowName)}
           placeholder={strings.editor.ingredient}
           value={row.name}
           isInvalid={errors?.name !== undefined}
           multiline
-          autoCapitalize="none"
-          onChangeText={(name) => changeRow({ name, isNew: row.isNew || isIngredientRowEmpty(row) })}
-          onBlur={splitName}
-          onSubmitEditing={submitName}
-          containerStyle={{ flex: 1, minWidth: MIN_FIELD_WIDTHS.name * fontScale }}
-          style={styles.input}
+          onChangeText={changeName}
         />
-      </View>
-      <FieldError message={quantityError ?? errors?.unit ?? errors?.name} />
-      {activeFieldName === 'unit' && (
-        <ScrollingRow>
-          {suggestUnits(row.unit).map((unit) => (
-            <Chip key={unit} label={unit} onPress={() => chooseUnit(unit)} />
-          ))}
-        </ScrollingRow>
-      )}
-      {row.note !== null && (
-        <View style={styles.note}>
-          <Icon name="return-down-forward" color="mutedText" size="small" />
+        {isNoteShown && (
           <FormField
-            ownerId={row.id}
+            {...cellProps}
             name="note"
             label={strings.editor.formatNoteLabel(rowName)}
             placeholder={strings.editor.notePlaceholder}
             value={row.note}
-            error={errors?.note}
+            isInvalid={errors?.note !== undefined}
             multiline
-            autoCapitalize="none"
             onChangeText={(note) => changeRow({ note })}
-            onSubmitEditing={focusNextRow}
-            containerStyle={styles.noteField}
-            style={styles.input}
+            containerStyle={styles.noteContainer}
+            style={styles.note}
           />
-        </View>
+        )}
+      </View>
+      <RowError message={quantityError ?? errors?.unit ?? errors?.name ?? errors?.note} />
+      {activeFieldName === 'unit' && (
+        <RowDetail>
+          <ScrollingRow>
+            {suggestUnits(row.unit, strings.editor.commonUnits).map((unit) => (
+              <Chip key={unit} label={unit} onPress={() => chooseUnit(unit)} />
+            ))}
+          </ScrollingRow>
+        </RowDetail>
       )}
     </RowLayout>
   );
 });
 
-const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
-  amountField: { maxWidth: '100%' },
-  note: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingLeft: SPACING.sm },
-  noteField: { flex: 1 },
-  input: { paddingHorizontal: SPACING.sm },
-});
+const useStyles = createStylesHook((colors) => ({
+  amountColumn: { maxWidth: '100%' },
+  quantity: { fontFamily: FONT_FAMILIES.bold, color: colors.primary },
+  divider: { alignSelf: 'stretch', width: 1, marginVertical: SPACING.sm, backgroundColor: colors.cardOutline },
+  // The note takes over the name's bottom padding, so that the two read as one entry.
+  noteContainer: { marginTop: -SPACING.md },
+  note: {
+    paddingTop: 2,
+    paddingBottom: SPACING.sm,
+    fontSize: TEXT_STYLES.caption.fontSize,
+    color: colors.mutedText,
+    textAlignVertical: 'top',
+  },
+}));

@@ -1,19 +1,19 @@
 import type { ComponentType, ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { countRows, type Identified, type Sections } from '@domain/drafts/form-sections';
-import { Button } from '@presentation/components/controls/button';
-import { ButtonRow } from '@presentation/components/controls/button-row';
+import { countRows, type Identified, type Sections } from '@application/editor/form/form-sections';
+import { Chip } from '@presentation/components/controls/chip';
+import { RowGroup } from '@presentation/components/layout/row-group';
+import { WrappingRow } from '@presentation/components/layout/rows';
 import { Section } from '@presentation/components/layout/section';
 import { useServices } from '@presentation/hooks/use-services';
-import { strings } from '@presentation/i18n/strings';
-import { createStylesHook, getSurfaceStyle } from '@presentation/theme/theme-context';
-import { RADII, SPACING } from '@presentation/theme/tokens';
+import { useStrings } from '@presentation/i18n/use-strings';
 
-import type { ListKind } from './list-kinds';
+import type { SectionFooterProps } from './section-footers';
 import { SectionHeaderEditor } from './section-header-editor';
 import type { RowEditorProps } from './use-row-actions';
 import { useSections } from './use-sections';
+import { useEditor } from '../form/editor-context';
+import type { ListKind } from '../form/list-kinds';
 import type { FormErrors } from '../form/recipe-form-schema';
 import { PasteListButton } from '../paste/paste-list-button';
 
@@ -22,58 +22,48 @@ interface Props<Row> {
   readonly sections: Sections<Row>;
   readonly errors: FormErrors;
   readonly RowEditor: ComponentType<RowEditorProps<Row>>;
+  readonly SectionFooter: ComponentType<SectionFooterProps>;
 }
 
-export function SectionListEditor<Row extends Identified>({
-  kind,
-  sections,
-  errors,
-  RowEditor,
-}: Props<Row>): ReactNode {
-  const styles = useStyles();
+export function SectionListEditor<Row extends Identified>(props: Props<Row>): ReactNode {
+  const { kind, sections, errors, RowEditor, SectionFooter } = props;
+  const strings = useStrings();
+  const listStrings = strings.editor.lists[kind.name];
   const { generateId } = useServices();
-  const { updateSections, appendRow } = useSections(kind);
+  const { focusField } = useEditor();
+  const { updateSections } = useSections(kind);
 
   function addSection(): void {
-    updateSections((currentSections) => [...currentSections, { id: generateId(), title: '', rows: [] }]);
-    appendRow(sections.length);
+    const section = { id: generateId(), title: '', rows: [kind.createRow(generateId())] };
+    updateSections((currentSections) => [...currentSections, section]);
+    focusField({ ownerId: section.id, name: 'title' });
   }
 
   return (
-    <Section title={kind.labels.title}>
-      {sections.map(({ id, title, rows }, sectionIndex) => {
+    <Section title={listStrings.title}>
+      {sections.map(({ id, title, rows, pendingLine = '' }, sectionIndex) => {
         const firstRowNumber = countRows(sections.slice(0, sectionIndex)) + 1;
+        const sectionName = listStrings.formatSection(sectionIndex + 1);
         return (
-          <View key={id} style={styles.card}>
+          <RowGroup key={id}>
             <SectionHeaderEditor
               kind={kind}
               sectionId={id}
+              sectionName={sectionName}
               title={title}
               error={errors[id]?.title}
-              index={sectionIndex}
-              sectionCount={sections.length}
             />
             {rows.map((row, rowIndex) => (
               <RowEditor key={row.id} row={row} rowNumber={firstRowNumber + rowIndex} errors={errors[row.id]} />
             ))}
-            <Button variant="dashed" icon="add" label={kind.labels.addRow} onPress={() => appendRow(sectionIndex)} />
-          </View>
+            <SectionFooter sectionId={id} sectionName={sectionName} pendingLine={pendingLine} />
+          </RowGroup>
         );
       })}
-      <ButtonRow>
-        <Button
-          variant="dashed"
-          icon="add"
-          label={strings.editor.addSection}
-          aria-label={kind.labels.addSection}
-          onPress={addSection}
-        />
+      <WrappingRow>
+        <Chip label={strings.editor.addSection} aria-label={listStrings.addSection} onPress={addSection} />
         <PasteListButton kind={kind} />
-      </ButtonRow>
+      </WrappingRow>
     </Section>
   );
 }
-
-const useStyles = createStylesHook((colors) => ({
-  card: { ...getSurfaceStyle(colors, RADII.card), gap: SPACING.sm, padding: SPACING.md, paddingTop: SPACING.xs },
-}));

@@ -8,15 +8,14 @@ import {
   insertRow,
   moveRow,
   replaceRow,
-} from '@domain/drafts/form-sections';
+} from '@application/editor/form/form-sections';
 import { MenuItem, MenuSheet } from '@presentation/components/overlays/menu-sheet';
 import { useOverlays } from '@presentation/components/overlays/overlay-store';
-import { strings } from '@presentation/i18n/strings';
+import { useStrings } from '@presentation/i18n/use-strings';
 
-import type { ListKind } from './list-kinds';
 import { useSections } from './use-sections';
 import { useEditor } from '../form/editor-context';
-import { listFormFields } from '../form/field-order';
+import type { ListKind } from '../form/list-kinds';
 import type { FieldErrors } from '../form/recipe-form-schema';
 
 export interface RowEditorProps<Row> {
@@ -28,29 +27,17 @@ export interface RowEditorProps<Row> {
 
 interface RowActions<Row> {
   readonly changeRow: (changes: Partial<Row>) => void;
-  /** Moves the focus past this row. After the last filled row of a section, it adds a row. */
-  readonly focusNextRow: () => void;
-  readonly openMenu: (rowName: string, extraItem?: ReactNode) => void;
+  readonly openMenu: (rowName: string, extraItems?: ReactNode) => void;
 }
 
 export function useRowActions<Row extends Identified>(kind: ListKind<Row>, rowId: string): RowActions<Row> {
-  const { session, focusNextField, clearErrors } = useEditor();
-  const { getSections, updateSections, appendRow } = useSections(kind);
-  const { openSheet, showUndoToast } = useOverlays();
+  const strings = useStrings();
+  const { splitLines } = useEditor();
+  const { getSections, updateSections } = useSections(kind);
+  const { openSheet, showRemovalToast } = useOverlays();
 
   function changeRow(changes: Partial<Row>): void {
     updateSections((sections) => replaceRow(sections, rowId, (row) => [{ ...row, ...changes }]));
-    clearErrors(rowId, Object.keys(changes));
-  }
-
-  function focusNextRow(): void {
-    const row = findRow(getSections(), rowId);
-    const lastField = listFormFields(session.getForm()).findLast(({ ownerId }) => ownerId === rowId);
-    if (row === undefined || lastField === undefined) return;
-
-    const endedSectionIndex = getSections().findIndex(({ rows }) => rows.at(-1) === row);
-    if (endedSectionIndex !== -1 && !kind.isRowEmpty(row)) appendRow(endedSectionIndex);
-    else focusNextField(lastField);
   }
 
   function deleteRow(rowName: string): void {
@@ -58,23 +45,24 @@ export function useRowActions<Row extends Identified>(kind: ListKind<Row>, rowId
     const position = findRowPosition(getSections(), rowId);
     if (row === undefined || position === null) return;
     updateSections((sections) => replaceRow(sections, rowId, () => []));
-    showUndoToast(strings.common.formatRemoved(rowName.toLowerCase()), () =>
+    showRemovalToast(strings.editor.formatRemovedRow(rowName), () =>
       updateSections((sections) => insertRow(sections, position, row)),
     );
   }
 
-  function openMenu(rowName: string, extraItem?: ReactNode): void {
+  function openMenu(rowName: string, extraItems?: ReactNode): void {
+    splitLines();
     const canShiftRow = (direction: 1 | -1): boolean => findMoveTarget(getSections(), rowId, direction) !== null;
     const shiftRow = (direction: 1 | -1): void => updateSections((sections) => moveRow(sections, rowId, direction));
     openSheet(
       <MenuSheet title={rowName}>
         {canShiftRow(-1) && <MenuItem icon="arrow-up" label={strings.editor.moveUp} onPress={() => shiftRow(-1)} />}
         {canShiftRow(1) && <MenuItem icon="arrow-down" label={strings.editor.moveDown} onPress={() => shiftRow(1)} />}
-        {extraItem}
+        {extraItems}
         <MenuItem icon="trash-outline" label={strings.common.delete} isDestructive onPress={() => deleteRow(rowName)} />
       </MenuSheet>,
     );
   }
 
-  return { changeRow, focusNextRow, openMenu };
+  return { changeRow, openMenu };
 }

@@ -1,0 +1,2 @@
+/** Reverts all that an operation has changed. */
+export type UndoAction = () => Promise<void>;

@@ -1,0 +1,59 @@
+import type { FileReader, FileWriter } from '@domain/device/file-storage';
+import type { Photo, PhotoContent } from '@domain/photos/photo';
+import type { Sha256Hasher } from '@domain/photos/photo-ports';
+
+import type { ForeignLibrary } from './foreign-recipe';
+import type { Manifest, ManifestRecipe, WrittenRecipe } from './manifest';
+import type { ProgressReporter, YieldControl } from './transfer-task';
+
+/**
+ * Writes a Hobnote ZIP. Callers await each call before they make the next.
+ * A call rejects with `LimitExceededError` instead of writing an archive that the app would refuse to read.
+ */
+export interface ArchiveWriter {
+  readonly writePhoto: (photo: Photo, bytes: Uint8Array) => Promise<void>;
+  /** Writes `manifest` and the end of the archive. */
+  readonly finishArchive: (manifest: Manifest<WrittenRecipe>, reportProgress: ProgressReporter) => Promise<void>;
+}
+
+/** The caller closes `fileWriter`. `modificationTime` is in milliseconds since the Unix epoch. */
+export type ArchiveWriterFactory = (
+  fileWriter: FileWriter,
+  modificationTime: number,
+  computeSha256: Sha256Hasher,
+) => ArchiveWriter;
+
+export interface ArchivedPhoto extends Pick<Photo, 'width' | 'height' | 'crc32'> {
+  /** Returns the verified content and its digest. Rejects with `UnreadableFileError` if it is damaged. */
+  readonly readContent: () => Promise<PhotoContent>;
+}
+
+/** The `revisionId` of each `originId` whose text the caller already has. */
+export type KnownRevisions = ReadonlyMap<string, string>;
+
+export interface HobnoteArchive {
+  readonly format: 'hobnote';
+  /** A recipe of `KnownRevisions` is an outline: it has its fields and photos, but not all of its rows. */
+  readonly manifest: Manifest;
+  /** The size with which the manifest counts towards its limit. */
+  readonly manifestByteCount: number;
+  /** Returns the manifest's recipes with every row. Rejects with `UnreadableFileError` if one is invalid. */
+  readonly readWholeRecipes: () => Promise<readonly ManifestRecipe[]>;
+  /** The manifest's photos. One that is missing from the archive has no entry. */
+  readonly photosByFileName: ReadonlyMap<string, ArchivedPhoto>;
+}
+
+export type RecognisedFile = HobnoteArchive | { readonly format: 'foreign'; readonly library: ForeignLibrary };
+
+/**
+ * Recognises a file by its content: `fileName` only titles a recipe that has no title.
+ * The result reads from `reader` until the caller closes it.
+ * Rejects with `UnreadableFileError`, `NewerFileVersionError` or `LimitExceededError`.
+ */
+export type ImportFileReader = (
+  reader: FileReader,
+  computeSha256: Sha256Hasher,
+  yieldControl: YieldControl,
+  fileName?: string,
+  knownRevisions?: KnownRevisions,
+) => Promise<RecognisedFile>;

@@ -1,0 +1,53 @@
+import type { CardStyle } from '@domain/recipes/card-style';
+import type { RecipeIdentity } from '@domain/recipes/recipe-identity';
+
+import type { ForeignRecipe } from '../foreign-recipe';
+import type { PhotoReference, PortableRecipe } from '../manifest';
+
+interface ConversionOptions {
+  readonly id: string;
+  readonly identity: RecipeIdentity;
+  readonly photos: readonly PhotoReference[];
+  readonly cardStyle: CardStyle;
+  readonly timestamp: string;
+}
+
+/** A date before 1970 or in the future is an error of the other app, and may not fit the manifest's date format. */
+function getCreationTimestamp(createdAt: string | null, currentTimestamp: string): string {
+  if (createdAt === null) return currentTimestamp;
+  const creationTime = Date.parse(createdAt);
+  return creationTime >= 0 && creationTime <= Date.parse(currentTimestamp) ? createdAt : currentTimestamp;
+}
+
+export function convertForeignRecipe(
+  { content, isFavourite, rating, tagNames, createdAt, lacksCover }: ForeignRecipe,
+  { id, identity, photos, cardStyle, timestamp }: ConversionOptions,
+): PortableRecipe {
+  const { ingredientSections, stepSections, ...fields } = content;
+  const photoStep = lacksCover ? stepSections[0]?.steps[0] : undefined;
+  return {
+    ...fields,
+    ...cardStyle,
+    ...identity,
+    id,
+    isFavourite,
+    rating,
+    changeCounts: {},
+    earlierVersions: [],
+    cookingLog: [],
+    stepLengths: [],
+    createdAt: getCreationTimestamp(createdAt, timestamp),
+    updatedAt: timestamp,
+    lastCookedAt: null,
+    tags: tagNames,
+    coverPhotos: photoStep === undefined ? photos : [],
+    sections: [
+      ...ingredientSections.map((section) => ({ ...section, kind: 'ingredient' as const })),
+      ...stepSections.map(({ title, steps }) => ({
+        kind: 'step' as const,
+        title,
+        steps: steps.map((step) => ({ ...step, photos: step === photoStep ? photos : [] })),
+      })),
+    ],
+  };
+}

@@ -1,0 +1,68 @@
+import type { IdGenerator } from '@domain/ids/id-generator';
+import type { Photo } from '@domain/photos/photo';
+import { type CookingHistory, mergeCookingHistories } from '@domain/recipes/cooking-log';
+import { mergeCustomStepLengths } from '@domain/recipes/custom-step-lengths';
+import { type PhotoLists, setPhotoLists } from '@domain/recipes/photo-lists';
+import type { Recipe } from '@domain/recipes/recipe';
+import type { RecipeContent } from '@domain/recipes/recipe-content';
+import { applyVersion, extractRecipeContent } from '@domain/recipes/recipe-versions';
+
+import { getRecipeContent, getReferenceLists, type PhotoReference } from '../manifest';
+import { type CountedFields, mergeCountedFields, type TagCountKeys } from './merge-counted-fields';
+import { getMergedIdentity } from './merge-identity';
+import { findReusablePhotos, restorePhotos } from './merge-photos';
+import type { RemotePhotos } from './merge-sides';
+import type { RecipeMerge } from './recipe-changes';
+
+type PersonalFields = CountedFields & Pick<Recipe, 'stepLengths' | keyof CookingHistory>;
+
+/** Merges the fields that are outside a revision. */
+export function mergePersonalFields(local: Recipe, remote: PersonalFields, tagCountKeys: TagCountKeys): Recipe {
+  return {
+    ...local,
+    ...mergeCountedFields(local, remote, tagCountKeys),
+    ...mergeCookingHistories(local, remote),
+    stepLengths: mergeCustomStepLengths(local.stepLengths, remote.stepLengths),
+  };
+}
+
+/** Returns `local` with other text and photos. It and its matching rows keep their ids, which links and timers refer to. */
+export function replaceContent(
+  local: Recipe,
+  content: RecipeContent,
+  photoLists: PhotoLists,
+  generateId: IdGenerator,
+): Recipe {
+  return setPhotoLists(applyVersion(setPhotoLists(local, []), extractRecipeContent(content), generateId), photoLists);
+}
+
+interface MergeOptions {
+  /** The files that were created for `listRequiredPhotos`. */
+  readonly storedPhotos: ReadonlyMap<PhotoReference, Photo>;
+  readonly remotePhotos: RemotePhotos;
+  /** The ids of the remote recipe's tags. */
+  readonly tagIds: readonly string[];
+  readonly tagCountKeys: TagCountKeys;
+  readonly generateId: IdGenerator;
+}
+
+function mergeContent(merge: RecipeMerge, { storedPhotos, remotePhotos, generateId }: MergeOptions): Recipe {
+  const { localRecipe, remoteRecipe } = merge;
+  if (merge.resolution !== 'update') return restorePhotos(localRecipe, merge.lostPhotos, remoteRecipe, storedPhotos);
+
+  const photos = new Map([...findReusablePhotos(merge.intactPhotos, remoteRecipe, remotePhotos), ...storedPhotos]);
+  const photoLists = getReferenceLists(remoteRecipe).map((references) =>
+    references.flatMap((reference) => photos.get(reference) ?? []),
+  );
+  const recipe = replaceContent(localRecipe, getRecipeContent(remoteRecipe), photoLists, generateId);
+  return { ...recipe, updatedAt: remoteRecipe.updatedAt };
+}
+
+/** Returns the local recipe after `merge`. An updated one has the remote title, which may be taken. */
+export function applyMerge(merge: RecipeMerge, options: MergeOptions): Recipe {
+  const { tagIds, tagCountKeys, generateId } = options;
+  return {
+    ...mergePersonalFields(mergeContent(merge, options), { ...merge.remoteRecipe, tagIds }, tagCountKeys),
+    ...getMergedIdentity(merge, generateId),
+  };
+}

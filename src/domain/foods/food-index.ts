@@ -1,0 +1,84 @@
+import memoize from 'lodash/memoize';
+
+import type { Language } from '@domain/languages/language';
+import { getLexicon } from '@domain/languages/lexicon';
+import { foldText } from '@domain/text/fold-text';
+import { toLookupKey } from '@domain/text/lookup-key';
+
+import type { Food, FoodName } from './food';
+import { getFoodNames, getJoinedNames, listFoods } from './food-catalogue';
+import { declineAdjective } from './pluralise-name';
+
+export interface IndexEntry {
+  readonly food: Food;
+  readonly name: FoodName;
+}
+
+/** Entries by the lookup key of each inflected form. */
+export type FoodIndex = ReadonlyMap<string, IndexEntry>;
+
+interface Form {
+  readonly text: string;
+  readonly entry: IndexEntry;
+}
+
+const FORM_SEPARATOR = '|';
+
+/** Returns the key of a name that applies only with `measureKind`. */
+export function toHomonymKey(key: string, measureKind: string): string {
+  return `${key}@${measureKind}`;
+}
+
+/** Returns the forms in ascending priority: "peppers" is the plural of the vegetable rather than of the spice. */
+function listForms(language: Language): Form[] {
+  const lexicon = getLexicon(language).foods;
+  const variantEnding = lexicon.pluralVariantEnding ?? '';
+  const rarePlurals: Form[] = [];
+  const plurals: Form[] = [];
+  const singulars: Form[] = [];
+  listFoods().forEach((food) => {
+    getFoodNames(food.id, language).forEach((name) => {
+      const { singular, plural, requiredMeasureKind } = name;
+      const entry = { food, name };
+      singulars.push({ text: requiredMeasureKind ? toHomonymKey(singular, requiredMeasureKind) : singular, entry });
+      if (plural !== singular) (food.isCountable ? plurals : rarePlurals).push({ text: plural, entry });
+      if (food.isCountable && !plural.endsWith(variantEnding))
+        rarePlurals.push({ text: plural + variantEnding, entry });
+    });
+  });
+  const forms = rarePlurals.concat(plurals, singulars);
+  if (lexicon.adjectiveEndings === undefined) return forms;
+  const phrases = forms.filter(({ text }) => text.includes(' '));
+  return [
+    ...phrases.flatMap((form) => declineAdjective(form.text, lexicon).map((text) => ({ text, entry: form.entry }))),
+    ...forms,
+  ];
+}
+
+/** Builds the index of `language` on first use. */
+export const getFoodIndex = memoize((language: Language): FoodIndex => {
+  const forms = listForms(language);
+  // Folding all forms as one string is several times faster than folding each.
+  const keys = toLookupKey(forms.map(({ text }) => text).join(FORM_SEPARATOR)).split(FORM_SEPARATOR);
+  const foodIndex = new Map<string, IndexEntry>();
+  forms.forEach(({ entry }, index) => foodIndex.set(keys[index] ?? '', entry));
+  return foodIndex;
+});
+
+/** Returns whether `name` is a food in `language`. It builds the index only if the catalogue has each word of `name`. */
+export function isFoodName(name: string, language: Language): boolean {
+  const joinedNames = getJoinedNames(language);
+  const rules = [...getLexicon(language).foods.pluralRules.values()].flat();
+  const isKnownWord = (word: string): boolean =>
+    joinedNames.includes(word) ||
+    rules.some(
+      ({ singularEnding, pluralEnding }) =>
+        word.endsWith(foldText(pluralEnding)) &&
+        joinedNames.includes(word.slice(0, word.length - pluralEnding.length) + foldText(singularEnding)),
+    );
+  return (
+    foldText(name)
+      .split(/[\s'-]/)
+      .every(isKnownWord) && getFoodIndex(language).has(toLookupKey(name))
+  );
+}

@@ -1,0 +1,52 @@
+import {
+  type Aisle,
+  CUP_VARIANTS,
+  type CupVariant,
+  type Food,
+  FOOD_CATEGORIES,
+  PIECE_UNITS,
+  type PieceUnit,
+} from './food';
+
+type MutableFood = { -readonly [Key in keyof Food]: Food[Key] };
+
+function isOneOf<Value extends string>(values: readonly Value[], text: string): text is Value {
+  return (values as readonly string[]).includes(text);
+}
+
+/** Builds a food from the properties column of its catalogue row. */
+export function parseFood(id: string, aisle: Aisle, propertyList: string): Food {
+  const gramsPerCupByVariant: Partial<Record<CupVariant, number>> = {};
+  const gramsPerUnit: Partial<Record<PieceUnit, number>> = {};
+  const food: MutableFood = {
+    id,
+    aisle,
+    isCountable: false,
+    isLiquid: false,
+    isLongLife: false,
+    gramsPerCupByVariant,
+    gramsPerUnit,
+  };
+
+  for (const property of propertyList === '' ? [] : propertyList.split(' ')) {
+    const valueOffset = property.indexOf('=') + 1;
+    const name = valueOffset === 0 ? property : property.slice(0, valueOffset - 1);
+    const value = property.slice(valueOffset);
+    if (name === 'cup') food.gramsPerCup = Number(value);
+    else if (name === 'count') food.isCountable = true;
+    else if (name === 'liquid') food.isLiquid = true;
+    else if (name === 'longlife') food.isLongLife = true;
+    else if (name === 'kind') food.parentFoodId = value;
+    else if (name === 'usual') food.usualKindId = value;
+    else if (name === 'implied') food.impliedQualifierKeys = value.split(',');
+    else if (name === 'buy') food.purchaseFoodId = value;
+    else if (name === 'yield') food.gramsPerPurchasedPiece = Number(value);
+    else if (name === 'unit' && isOneOf(PIECE_UNITS, value)) food.countUnit = value;
+    else if (isOneOf(PIECE_UNITS, name)) gramsPerUnit[name] = Number(value);
+    else if (isOneOf(CUP_VARIANTS, name)) gramsPerCupByVariant[name] = Number(value);
+    else if (isOneOf(FOOD_CATEGORIES, name)) food.category = name;
+    else throw new Error(`Unknown property "${property}" in catalogue row "${id}"`);
+  }
+  if (gramsPerUnit.piece !== undefined) food.isCountable = true;
+  return food;
+}

@@ -1,0 +1,83 @@
+import type { PhraseList } from '@domain/text/phrase-index';
+
+/** Qualifiers that have one key in all languages, so that synonyms and inflections compare equal. */
+export type QualifierKey =
+  | 'fresh'
+  | 'frozen'
+  | 'tinned'
+  | 'pickled'
+  | 'dried'
+  | 'ground'
+  | 'small'
+  | 'medium'
+  | 'large'
+  | 'ripe'
+  | 'leaf'
+  | 'whole'
+  | 'raw'
+  | 'cooked'
+  | 'packed'
+  | 'sifted'
+  | 'grated'
+  | 'chopped'
+  | 'minced'
+  | 'sliced'
+  | 'mashed'
+  | 'red'
+  | 'green'
+  | 'yellow'
+  | 'white'
+  | 'black'
+  | 'boneless'
+  | 'skinless'
+  | 'smoked'
+  | 'salted'
+  | 'unsalted'
+  | 'unsweetened'
+  | 'lowFat'
+  | 'fatFree'
+  | 'fullFat'
+  | 'lowSalt'
+  | 'organic';
+
+/**
+ * The words and word order that surround a food name in one language. Case, accents, spaces and hyphens in a phrase
+ * are insignificant, and `rot(e|er)` stands for "rote" and "roter".
+ */
+export interface FoodWords {
+  /** Position of the head noun: last in "chicken stock", first in "bouillon de poulet". */
+  readonly headPosition: 'first' | 'last';
+  readonly qualifiers: Readonly<Record<QualifierKey, PhraseList>>;
+  /** Words that never distinguish two products. */
+  readonly neutralWords: PhraseList;
+  readonly conjunctions: PhraseList;
+  /** Words that end a noun phrase: "for" in "butter for the cake". */
+  readonly clauseWords: PhraseList;
+  /** Participles that begin a food's name but, after a comma, ask for work: "cream, whipped" is bought as cream. */
+  readonly instructionWords: PhraseList;
+  /** Words after an added amount that stand for the same food: "more" in "plus 20 g more". */
+  readonly sameFoodWords?: PhraseList;
+  /** Words that mark a comment, or a reference to the food before: "I" in "oil, I used canola". */
+  readonly commentWords?: PhraseList;
+  /** Words that turn the food name before them into an adjective: "free" in "sugar-free". */
+  readonly modifierSuffixes?: PhraseList;
+  /** Prepositions between a head noun and its modifier: "de" in "jus de citron". */
+  readonly linkWords?: PhraseList;
+  /** `singular>plural` word endings. The longest match applies, and an empty singular is the default. */
+  readonly pluralEndings: PhraseList;
+  /** Endings that authors put in brackets to cover both numbers: "pomme(s) de terre". */
+  readonly optionalEndings: PhraseList;
+  /** Endings of an adjective before its noun, where they vary by case. The first is that of the plural. */
+  readonly adjectiveEndings?: readonly string[];
+  /** Ending that may follow a plural: the dative "n" of "mit Eiern", or the optional "s" of "shrimps". */
+  readonly pluralVariantEnding?: PhraseList;
+  /** Present if the language writes compounds as one word. */
+  readonly compounds?: {
+    /** Final elements that name a portion of the food before them: "würfel" in "Schinkenwürfel". */
+    readonly portionSuffixes: PhraseList;
+    /** Letters that may join two elements. */
+    readonly interfixes: PhraseList;
+    /** Food names that also end unrelated words ("ei" in "dabei"), and so are never split off. */
+    readonly excludedHeads: PhraseList;
+  };
+}

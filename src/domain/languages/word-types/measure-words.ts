@@ -1,0 +1,34 @@
+import type { UnitKey } from '@domain/measures/unit';
+import type { PhraseList } from '@domain/text/phrase-index';
+
+/** The words that a language without a full lexicon has too. */
+export interface PartialMeasureWords {
+  /** The spellings of each unit. "cup/cups" is a singular with its plural. */
+  readonly units: Readonly<Partial<Record<UnitKey, PhraseList>>>;
+  /** Each phrase is followed by its value: "two 2, half 1/2". */
+  readonly numbers: PhraseList;
+  /** Numbers that multiply the one before them, in the notation of `numbers`: "dozen 12". */
+  readonly multipliers: PhraseList;
+}
+
+/** The words in which a language writes amounts. */
+export interface MeasureWords extends PartialMeasureWords {
+  /** Indefinite articles, which may stand for 1. */
+  readonly articles: PhraseList;
+  /** Endings of a fraction in digits: the "th" of "1/4th". */
+  readonly fractionSuffixes: PhraseList;
+  /** Words between a number and its unit: "heaped", "large". */
+  readonly unitModifiers: PhraseList;
+  /** Words between an amount and its food: "of". */
+  readonly partitives: PhraseList;
+  /** "To", between the bounds of a range. */
+  readonly rangeWords: PhraseList;
+  /** "Or". */
+  readonly alternativeWords: PhraseList;
+  /** "And". */
+  readonly conjunctions: PhraseList;
+  /** "Plus". */
+  readonly additionWords: PhraseList;
+  /** "About". */
+  readonly approximations: PhraseList;
+}

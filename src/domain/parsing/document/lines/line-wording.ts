@@ -1,0 +1,90 @@
+import { findFoodMentions } from '@domain/foods/find-food-mentions';
+import type { FoodMention } from '@domain/foods/food';
+import type { Language } from '@domain/languages/language';
+import { getLexicon } from '@domain/languages/lexicon';
+import { getTimeLexicon } from '@domain/languages/time-lexicon';
+import { type AmountSpan, readAmount } from '@domain/parsing/tokens/read-amount';
+import { hasPhraseAt } from '@domain/text/phrase-index';
+import { type Token, tokenize } from '@domain/text/tokenize';
+
+import { containsPhrase, listWords, countPhraseWords, endsWithWord, startsWithPhrase } from './phrases';
+import { endsSentence, isTitleCase, splitSentences, startsWithNumber, trimDecoration } from './text-features';
+
+/** The wording of a line shows in its start, so no more than this is read. */
+export const MAX_SAMPLE_LENGTH = 300;
+
+const MAX_AMOUNT_LENGTH = 40;
+const MAX_SIGN_OFF_WORD_COUNT = 12;
+const MIN_OPEN_SIGN_OFF_WORD_COUNT = 2;
+/** The buttons that scale a recipe, as in "1x2x3x". */
+const MULTIPLIER = /(?:1\/2|½|0\.5|[1-4])x/gi;
+const BREADCRUMB_SEPARATOR = /^ ?[»›>]|^ \/ /;
+
+export function findFirstFood(words: readonly Token[], language: Language): FoodMention | undefined {
+  const keys = words.map(({ key }) => key);
+  return findFoodMentions(keys, language)[0];
+}
+
+export function mentionsFood(text: string, language: Language): boolean {
+  return findFirstFood(listWords(text), language) !== undefined;
+}
+
+/** Returns the amount with which `text` starts. Digits and units are the same in every lexicon. */
+export function readLeadingAmount(text: string): AmountSpan | null {
+  return readAmount(tokenize(text.slice(0, MAX_AMOUNT_LENGTH)), 0, getLexicon('en'));
+}
+
+export function isTimeUnit(word: Token): boolean {
+  return hasPhraseAt([word], 0, getTimeLexicon().units);
+}
+
+/** Returns true when `text` opens with a command, such as "Finely chop the onion" or "Alles verrühren". */
+export function isInstruction(text: string): boolean {
+  const [sentence = ''] = splitSentences(text.slice(0, MAX_SAMPLE_LENGTH));
+  const words = listWords(sentence);
+  // "Öl zum Braten" is an ingredient.
+  const endsWithVerb = words.some(
+    (word, index) =>
+      countPhraseWords(words, 'finalVerbs', index) > 0 &&
+      countPhraseWords(words, 'sectionOpeners', index - 1) === 0 &&
+      (sentence[word.end] !== ' ' || countPhraseWords(words, 'conjunctions', index + 1) > 0),
+  );
+  if (startsWithNumber(text)) return endsWithVerb && endsSentence(sentence);
+  if (endsWithVerb || startsWithPhrase(words, 'cookingVerbs')) return true;
+  return startsWithPhrase(words, 'instructionOpeners') && containsPhrase(words, 'cookingVerbs');
+}
+
+/** Returns true for the opening of a message, and false for a dish that starts like one: "Hello Dolly Bars". */
+export function isGreeting(text: string, words: readonly Token[]): boolean {
+  const wordCount = countPhraseWords(words, 'greetings');
+  if (wordCount === 0) return false;
+  const isChat =
+    !isTitleCase(text) &&
+    (containsPhrase(words, 'narrativeWords') ||
+      containsPhrase(words, 'clauseWords') ||
+      endsWithWord(words, 'listOpeners'));
+  return wordCount === words.length || /[,!:]/.test(text) || isChat;
+}
+
+/** Returns true for "Thanks!", "Love, Mum" and "Let me know how it goes", and false for "Best eaten warm". */
+export function isSignOff(text: string, words: readonly Token[]): boolean {
+  const wordCount = countPhraseWords(words, 'signOffs');
+  if (wordCount === 0 || words.length > MAX_SIGN_OFF_WORD_COUNT) return false;
+  const remainingWords = words.slice(wordCount);
+  if (wordCount >= MIN_OPEN_SIGN_OFF_WORD_COUNT || remainingWords.length === 0) return true;
+  const isClosed = /[,!]/.test(text.charAt(words[0]?.end ?? 0)) && !containsPhrase(remainingWords, 'cookingVerbs');
+  return isClosed || startsWithPhrase(remainingWords, 'signOffs');
+}
+
+/** Returns true when `text` holds only the captions of a page's buttons, or is its trail of breadcrumbs. */
+export function isControl(text: string): boolean {
+  const caption = trimDecoration(text.slice(0, MAX_SAMPLE_LENGTH)).replace(MULTIPLIER, ' ');
+  const words = listWords(caption);
+  let index = 0;
+  while (index < words.length) {
+    const wordCount = countPhraseWords(words, 'controls', index);
+    if (wordCount === 0) return index > 0 && BREADCRUMB_SEPARATOR.test(caption.slice(words[index - 1]?.end));
+    index += wordCount;
+  }
+  return caption !== '';
+}

@@ -1,0 +1,47 @@
+import type { Token } from '@domain/text/tokenize';
+
+import { endsWithWord, isPhrase, listWords, countPhraseWords } from './phrases';
+import { hasPlainBullet, type TextLine } from './text-line';
+
+const PARTS = ['ingredient', 'step', 'description', 'note', 'tip', 'aside'] as const;
+
+/** A main part of a recipe, which a heading such as "Ingredients" opens. */
+export type Part = (typeof PARTS)[number];
+
+const MAX_HEADING_LENGTH = 50;
+const MAX_TIP_HEADING_WORD_COUNT = 2;
+
+/** Returns the longest heading with which `words` start. */
+export function matchPartHeading(words: readonly Token[]): { part: Part; wordCount: number } | null {
+  const wordCounts = PARTS.map((part) => countPhraseWords(words, `${part}Headings`));
+  const wordCount = Math.max(...wordCounts);
+  const part = PARTS[wordCounts.indexOf(wordCount)];
+  return wordCount === 0 || part === undefined ? null : { part, wordCount };
+}
+
+/** Returns false for an item of a list, unless its style sets it apart. */
+export function canBePartHeading(line: TextLine): boolean {
+  return line.marker !== 'number' && (!hasPlainBullet(line) || line.isEmphasised || /[:-]$/.test(line.text));
+}
+
+/** Returns the part that `line` heads, or null if it has any other word. */
+export function findHeadedPart(line: TextLine): Part | null {
+  if (line.text.length > MAX_HEADING_LENGTH || !canBePartHeading(line)) return null;
+  const words = listWords(line.text);
+  // "Jo's tips"
+  if (words.length <= MAX_TIP_HEADING_WORD_COUNT && words[0]?.key.endsWith("'s") && endsWithWord(words, 'tipHeadings'))
+    return 'tip';
+  // A page's heading has a whole part under it, where a note's "Tip" labels one line.
+  if (
+    line.region !== undefined &&
+    line.marker === 'heading' &&
+    isPhrase(words, 'remarkLabels') &&
+    !isPhrase(words, 'noteHeadings') &&
+    !isPhrase(words, 'asideHeadings')
+  )
+    return 'tip';
+  const heading = matchPartHeading(words);
+  // "Process." is a step.
+  const isCommand = line.text.endsWith('.') && isPhrase(words, 'cookingVerbs');
+  return heading?.wordCount === words.length && !isCommand ? heading.part : null;
+}

@@ -1,0 +1,107 @@
+import { isAmount, isProse, type PageLine } from './page-evidence';
+import { type Component, readComponent } from './read-component';
+import { getMatchRatio } from '../lines/text-features';
+import { isListItem, type LineRole } from '../lines/text-line';
+import { type AnalysedLine, hasEvidence } from '../roles/analyse-lines';
+
+/** Room for a caption, a name, a field and a heading between two components, in lines. */
+const MAX_COMPONENT_DISTANCE = 5;
+/** A cake and its icing may share some rows. */
+const MIN_COPIED_ROW_RATIO = 0.7;
+const ROW_KEY_WORD_COUNT = 4;
+
+/** Returns a key that a row shares with its copies elsewhere on the page. */
+export function getRowKey({ words }: AnalysedLine): string {
+  return words
+    .slice(0, ROW_KEY_WORD_COUNT)
+    .map(({ key }) => key)
+    .join(' ');
+}
+
+function canBeName(analysis: PageLine | undefined): boolean {
+  if (analysis?.insertion !== null || isListItem(analysis.line)) return false;
+  if (hasEvidence(analysis, 'markedHeading', 'sectionPhrase')) return true;
+  return hasEvidence(analysis, 'fewWords') && !hasEvidence(analysis, 'sentence', 'instruction', 'measure', 'count');
+}
+
+/** Returns the index of the line that names the list at `listIndex`, above or in place of its heading, or -1. */
+function findNameIndex(lines: readonly PageLine[], listIndex: number): number {
+  const index = lines[listIndex - 1]?.evidence.includes('ingredientsHeading') ? listIndex - 2 : listIndex - 1;
+  return canBeName(lines[index]) ? index : -1;
+}
+
+/** Returns 0, and the index of each heading with which ingredients follow the steps of earlier ingredients. */
+function listSegmentStarts(lines: readonly PageLine[]): number[] {
+  const startIndexes = [0];
+  let segment = { hasAmounts: false, hasSteps: false };
+  lines.forEach((analysis, index) => {
+    const isNamedList = analysis.pageEvidence.includes('sectionHeading') && isAmount(lines[index + 1]);
+    if (segment.hasSteps && (analysis.headedPart === 'ingredient' || isNamedList)) {
+      const nameIndex = findNameIndex(lines, index + 1);
+      startIndexes.push(nameIndex === -1 ? index : nameIndex);
+      segment = { hasAmounts: false, hasSteps: false };
+    }
+    segment.hasSteps ||=
+      segment.hasAmounts && isProse(analysis) && (analysis.position === 'step' || hasEvidence(analysis, 'instruction'));
+    segment.hasAmounts ||= isAmount(analysis);
+  });
+  return startIndexes;
+}
+
+function listRows(lines: readonly PageLine[], component: Component, rowRole: LineRole): PageLine[] {
+  return [...component].flatMap(([index, role]) => (role === rowRole ? (lines[index] ?? []) : []));
+}
+
+/** Any line can be the best list of its segment, so a lone ingredient needs an amount and a heading. */
+function isWhole(lines: readonly PageLine[], component: Component): boolean {
+  const ingredients = listRows(lines, component, 'ingredient');
+  const hasList = ingredients.length > 1 || ingredients.some((row) => isAmount(row) && row.position === 'ingredient');
+  return hasList && listRows(lines, component, 'step').length > 0;
+}
+
+/** Returns true if both components are whole and adjacent, and neither repeats a list of the other. */
+function isContinuation(lines: readonly PageLine[], previous: Component, next: Component): boolean {
+  function isCopied(role: LineRole): boolean {
+    const [rows, nextRows] = [listRows(lines, previous, role), listRows(lines, next, role)];
+    const [shorterRows, longerRows] = rows.length < nextRows.length ? [rows, nextRows] : [nextRows, rows];
+    const keys = new Set(longerRows.map(getRowKey));
+    return getMatchRatio(shorterRows, (row) => keys.has(getRowKey(row))) >= MIN_COPIED_ROW_RATIO;
+  }
+
+  const isAdjacent = Math.min(...next.keys()) - Math.max(...previous.keys()) <= MAX_COMPONENT_DISTANCE;
+  return isAdjacent && isWhole(lines, previous) && isWhole(lines, next) && !isCopied('ingredient') && !isCopied('step');
+}
+
+/** Returns the run of components around the best list of ingredients, as for a pastry and its filling. */
+function findComponents(lines: readonly PageLine[]): Component[] {
+  const bestComponent = readComponent(lines);
+  const startIndexes = listSegmentStarts(lines);
+  if (startIndexes.length === 1) return [bestComponent];
+
+  const runs: Component[][] = [];
+  for (const [index, startIndex] of startIndexes.entries()) {
+    const component = readComponent(lines, startIndex, startIndexes[index + 1]);
+    const previous = runs.at(-1)?.at(-1);
+    if (previous === undefined || !isContinuation(lines, previous, component)) runs.push([]);
+    runs.at(-1)?.push(component);
+  }
+  const hasBestIngredient = (component: Component): boolean =>
+    [...component.keys()].some((index) => bestComponent.get(index) === 'ingredient');
+  return runs.find((run) => run.length > 1 && run.some(hasBestIngredient)) ?? [bestComponent];
+}
+
+/** Returns the roles of the lines in a page's lists and, if it has several components, the indexes of their names. */
+export function findListRoles(lines: readonly PageLine[]): {
+  rolesByIndex: ReadonlyMap<number, LineRole>;
+  nameIndexes: ReadonlySet<number>;
+} {
+  const components = findComponents(lines);
+  const nameIndexes = components.map((component) => {
+    const startIndex = Math.min(...component.keys());
+    return components.length === 1 || component.get(startIndex) === 'heading' ? -1 : findNameIndex(lines, startIndex);
+  });
+  return {
+    rolesByIndex: new Map(components.flatMap((component) => [...component])),
+    nameIndexes: new Set(nameIndexes),
+  };
+}

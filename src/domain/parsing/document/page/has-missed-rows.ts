@@ -1,0 +1,28 @@
+import { getRowKey } from './find-components';
+import { type AssignedLine, hasEvidence } from '../roles/analyse-lines';
+
+/** How far outside the lists a missed row is looked for, in lines. An article further away paraphrases the recipe. */
+const MAX_ROW_DISTANCE = 8;
+const MIN_MISSED_ROW_COUNT = 2;
+
+function isRow({ role }: AssignedLine): boolean {
+  return role === 'ingredient' || role === 'step';
+}
+
+function hasRowWording(line: AssignedLine): boolean {
+  const { region } = line.line;
+  const isMeasuredFood = hasEvidence(line, 'measure') && hasEvidence(line, 'food') && region !== 'aside';
+  const isIngredient = isMeasuredFood || (region === 'ingredient' && hasEvidence(line, 'measure', 'count'));
+  const isStep =
+    hasEvidence(line, 'instruction') && hasEvidence(line, 'sentence') && !hasEvidence(line, 'narrative', 'fewWords');
+  return line.insertion === null && (isIngredient || isStep);
+}
+
+/** Returns true if left-out lines beside the lists read as ingredients or steps that the lists lack. */
+export function hasMissedRows(lines: readonly AssignedLine[]): boolean {
+  const rowKeys = new Set(lines.filter(isRow).map(getRowKey));
+  const missedRows = lines
+    .slice(Math.max(lines.findIndex(isRow) - MAX_ROW_DISTANCE, 0), lines.findLastIndex(isRow) + 1 + MAX_ROW_DISTANCE)
+    .filter((line) => line.role === 'leftOut' && hasRowWording(line) && !rowKeys.has(getRowKey(line)));
+  return missedRows.length >= MIN_MISSED_ROW_COUNT;
+}

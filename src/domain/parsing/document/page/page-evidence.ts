@@ -1,0 +1,207 @@
+import pickBy from 'lodash/pickBy';
+import takeWhile from 'lodash/takeWhile';
+import uniqBy from 'lodash/uniqBy';
+
+import { markScaledCopies } from './mark-scaled-copies';
+import type { PageEvidence } from './page-weights';
+import { isAmountCell } from '../layout/join-cells';
+import { matchPartHeading, type Part } from '../lines/part-headings';
+import { containsPhrase, listStems, startsWithPhrase } from '../lines/phrases';
+import { getMatchRatio, startsWithLowerCase } from '../lines/text-features';
+import { type AnalysedLine, hasEvidence } from '../roles/analyse-lines';
+import { scoreLine } from '../roles/find-best-path';
+import { listPositions, type Position, POSITION_EVIDENCE } from '../roles/positions';
+
+export interface PageLine extends AnalysedLine {
+  readonly position: Position;
+  /** `evidence`, and what the rest of the page says about the line. */
+  readonly pageEvidence: readonly string[];
+}
+
+/** Distances in lines. */
+const NEAR_DISTANCE = 10;
+const MAX_PART_LENGTH = 45;
+const MAX_MEASURE_DISTANCE = 5;
+const MIN_COPY_LENGTH = 3;
+const MAX_CAPTION_WORD_COUNT = 12;
+const MIN_KNOWN_FOOD_RATIO = 0.4;
+
+function listTrueKeys(flags: Partial<Record<PageEvidence, boolean>>): string[] {
+  return Object.keys(pickBy(flags));
+}
+
+export function isAmount(analysis: AnalysedLine | undefined): boolean {
+  return analysis?.insertion === null && hasEvidence(analysis, 'measure', 'count');
+}
+
+export function isProse(analysis: AnalysedLine | undefined): boolean {
+  return (
+    analysis?.insertion === null && !isAmount(analysis) && hasEvidence(analysis, 'manyWords', 'sentence', 'number')
+  );
+}
+
+/** Returns false for a label such as "Tip: freezing", whose text follows it. */
+export function isWholeRemark(analysis: AnalysedLine | undefined): boolean {
+  return analysis?.insertion === 'remark' && hasEvidence(analysis, 'sentence');
+}
+
+/** Also accepts "How to make leek soup" and "Leek soup ingredients". A heading above no content is a menu item. */
+function findOpenedPart(
+  analysis: AnalysedLine,
+  previousLine: AnalysedLine | undefined,
+  nextLines: readonly AnalysedLine[],
+): Part | null {
+  // Of the tabs "Ingredients" and "Nutrition", the first is open.
+  if (previousLine && hasEvidence(previousLine, 'ingredientsHeading', 'stepsHeading') && !isProse(nextLines[0]))
+    return null;
+  const { words, headedPart, insertion } = analysis;
+  const isCaption =
+    insertion === null &&
+    words.length <= MAX_CAPTION_WORD_COUNT &&
+    !hasEvidence(analysis, 'sentence', 'bullet', 'number', 'measure', 'count', 'timing', 'withinStep');
+  const namedPart = isCaption ? (matchPartHeading(words) ?? matchPartHeading(words.slice(-1)))?.part : null;
+  // "Mix the dry ingredients" is the caption of a step.
+  if (namedPart === 'ingredient' && (hasEvidence(analysis, 'instruction') || startsWithPhrase(words, 'stepLabels')))
+    return null;
+  // "Sign up for baking tips" ends a list, but heads none of the recipe's notes.
+  const part = headedPart ?? (namedPart === 'note' || namedPart === 'tip' ? 'aside' : namedPart);
+  return part && nextLines.some((next) => isProse(next) || /\d/.test(next.line.text)) ? part : null;
+}
+
+/**
+ * Marks each run of lines that repeats a list from its start, as a layout for another screen size does. Lines are
+ * compared only since the last one for which `startsScope` is true.
+ */
+function markCopies(lines: readonly AnalysedLine[], startsScope: (analysis: AnalysedLine) => boolean): boolean[] {
+  const startFlagsByText = new Map<string, boolean>();
+  let isListStart = true;
+  let runLength = 0;
+  const runLengths = lines.map((analysis) => {
+    if (startsScope(analysis)) startFlagsByText.clear();
+    const repeatsStart = startFlagsByText.get(analysis.line.text);
+    runLength = repeatsStart === true || (repeatsStart === false && runLength > 0) ? runLength + 1 : 0;
+    isListStart ||= analysis.headedPart !== null || startsScope(analysis);
+    if (repeatsStart !== true) startFlagsByText.set(analysis.line.text, isListStart);
+    isListStart &&= !isAmount(analysis) && !isProse(analysis);
+    return runLength;
+  });
+  return lines.map((_line, index) => Math.max(...runLengths.slice(index, index + MIN_COPY_LENGTH)) >= MIN_COPY_LENGTH);
+}
+
+function listWordingEvidence(analysis: AnalysedLine): string[] {
+  const { line, words, evidence, insertion, headedPart } = analysis;
+  const isCaption = !hasEvidence(analysis, 'manyWords', 'food');
+  return listTrueKeys({
+    any: true,
+    insertion: insertion !== null,
+    numberedStep: hasEvidence(analysis, 'number') && hasEvidence(analysis, 'instruction'),
+    partHeading: headedPart !== null || hasEvidence(analysis, 'ingredientsHeading', 'otherHeading'),
+    sectionHeading: headedPart === null && scoreLine(evidence, 'ingredientHeading') > 0,
+    nameless: isCaption && (isAmountCell(line) || containsPhrase(words, 'nutrientNames')),
+    controlWord: isCaption && containsPhrase(words, 'controls'),
+    lowerCase: startsWithLowerCase(line.text),
+    exclamation: line.text.includes('!'),
+  });
+}
+
+/** Adds to each line the evidence in its neighbours, in the heading above it and in the elements around it. */
+export function analysePage(analysedLines: readonly AnalysedLine[]): PageLine[] {
+  const lines = analysedLines.map((analysis, index) => ({
+    ...analysis,
+    headedPart: findOpenedPart(
+      analysis,
+      analysedLines[index - 1],
+      analysedLines.slice(index + 1, index + NEAR_DISTANCE),
+    ),
+  }));
+  const positions = listPositions(lines);
+  // A recipe card is no copy of the article above it.
+  const copyFlags = markCopies(lines, ({ headedPart }) => headedPart === 'step');
+  const scaledCopyFlags = markScaledCopies(lines);
+  const measureFlags = lines.map((analysis) => hasEvidence(analysis, 'measure'));
+  const knownFoodRatio = getMatchRatio(
+    lines.filter((_analysis, index) => measureFlags[index]),
+    (analysis) => hasEvidence(analysis, 'food'),
+  );
+  // An element's name counts only if the wording bears it out, since "preparation" may also name a time.
+  const hasIngredientRegion = lines.filter((other) => other.line.region === 'ingredient' && isAmount(other)).length > 1;
+  const hasStepRegion = lines.some((other) => other.line.region === 'step' && isProse(other));
+  let part = { startIndex: 0, amountCount: 0, proseCount: 0, isAboveSteps: false };
+
+  return lines.map((analysis, index) => {
+    const { line, headedPart } = analysis;
+    if (headedPart !== null) {
+      const nextHeading = lines
+        .slice(index + 1, index + MAX_PART_LENGTH)
+        .find((other) => other.headedPart === 'step' || hasEvidence(other, 'ingredientsHeading'));
+      part = { startIndex: index, amountCount: 0, proseCount: 0, isAboveSteps: nextHeading?.headedPart === 'step' };
+    }
+    const offset = index - part.startIndex;
+    const position = (offset <= MAX_PART_LENGTH || positions[index] === 'end' ? positions[index] : null) ?? 'start';
+    const [isUnderIngredients, isUnderSteps] = [position === 'ingredient', position === 'step'];
+    const previousLines = lines.slice(Math.max(index - NEAR_DISTANCE, 0), index);
+    const hasStyle = line.depth !== undefined || line.marker !== null;
+    const hasSameStyle = ({ line: other }: AnalysedLine): boolean =>
+      other.marker === line.marker && other.depth === line.depth;
+    const contextEvidence = listTrueKeys({
+      sameStyle: hasStyle && previousLines.slice(-1).some(hasSameStyle),
+      newStyle: !previousLines.slice(-3).some(hasSameStyle),
+      afterAmount: isAmount(lines[index - 1]),
+      afterProse: isProse(lines[index - 1]),
+      remarkAboveStep: isWholeRemark(analysis) && lines[index + 1]?.evidence.includes('instruction'),
+      belowFields: previousLines.some(({ fields }) => fields.length > 0),
+      farFromMeasure:
+        !(isUnderIngredients && offset <= NEAR_DISTANCE) &&
+        !measureFlags.slice(Math.max(index - MAX_MEASURE_DISTANCE, 0), index + MAX_MEASURE_DISTANCE).includes(true),
+      copiedIngredient: copyFlags[index],
+      scaledCopy: scaledCopyFlags[index],
+      copiedHeading: copyFlags[index] && headedPart !== null,
+      startsIngredients: isUnderIngredients && part.amountCount === 0 && part.proseCount <= 1,
+      nearStepsHeading: isUnderIngredients && part.isAboveSteps,
+      startsSteps: isUnderSteps && part.proseCount === 0,
+      // Stands in for the foods and verbs that no lexicon has.
+      unknownLanguage:
+        knownFoodRatio < MIN_KNOWN_FOOD_RATIO && (isUnderIngredients || isUnderSteps || measureFlags[index]),
+      inIngredientRegion: hasIngredientRegion && line.region === 'ingredient',
+      outsideIngredientRegion: hasIngredientRegion && line.region !== 'ingredient',
+      inStepRegion: hasStepRegion && line.region === 'step',
+      outsideStepRegion: hasStepRegion && line.region !== 'step' && line.region !== 'ingredient',
+    });
+    part.amountCount += Number(isAmount(analysis));
+    part.proseCount += Number(isProse(analysis));
+    const regionPosition = line.region === 'note' || line.region === 'aside' ? line.region : position;
+    const pageEvidence = listWordingEvidence(analysis).concat(
+      analysis.evidence,
+      contextEvidence,
+      POSITION_EVIDENCE[regionPosition] ?? [],
+    );
+    return { ...analysis, position: regionPosition, pageEvidence };
+  });
+}
+
+/** Adds to each of `lines` the evidence in how it relates to the ingredients, which span `startIndex` to `endIndex`. */
+export function addStepEvidence(lines: readonly PageLine[], startIndex: number, endIndex: number): PageLine[] {
+  const ingredientStems = new Set(lines.slice(startIndex, endIndex).flatMap(({ words }) => listStems(words)));
+  const nextLines = lines.slice(endIndex, endIndex + MAX_PART_LENGTH);
+  const leadingLines = takeWhile(nextLines, (other) => !isProse(other) || !hasEvidence(other, 'instruction', 'number'));
+  const headingOffset = leadingLines.findIndex(({ headedPart }) => headedPart === 'step');
+  const copyFlags = markCopies(lines, (other) => other === lines[endIndex]);
+  const firstProseLines = new Set(uniqBy(lines.slice(endIndex).filter(isProse), 'line.text'));
+  const proseOffset = nextLines.findIndex(isProse);
+  return lines.map((analysis, index) => {
+    const offset = index - endIndex;
+    const stepEvidence = listTrueKeys({
+      copiedStep: copyFlags[index],
+      repeatedStep: offset >= 0 && isProse(analysis) && !firstProseLines.has(analysis),
+      aboveIngredients: offset < 0,
+      aboveStepsHeading: headingOffset !== -1 && offset < headingOffset,
+      followsIngredients: offset >= 0 && offset <= proseOffset,
+      farFromIngredients: offset > MAX_PART_LENGTH || index < startIndex - MAX_PART_LENGTH,
+      namesIngredient:
+        !hasEvidence(analysis, 'fewWords') && listStems(analysis.words).some((stem) => ingredientStems.has(stem)),
+      // Some pages list the ingredients of each step beside it.
+      stepIngredient: hasEvidence(analysis, 'measure', 'count', 'onlyFood') && !hasEvidence(analysis, 'sentence'),
+    });
+    return { ...analysis, pageEvidence: analysis.pageEvidence.concat(stepEvidence) };
+  });
+}

@@ -1,0 +1,144 @@
+import once from 'lodash/once';
+import partition from 'lodash/partition';
+
+import { detectLanguage } from '@domain/languages/detect-locale';
+import type { Language } from '@domain/languages/language';
+
+import { splitInlineLists } from './layout/inline-lists';
+import { joinCells } from './layout/join-cells';
+import { joinWrappedLines } from './layout/join-lines';
+import { splitRunOnLines, splitUnseparatedList } from './layout/run-on-lines';
+import { markStepNumbers } from './layout/step-numbers';
+import {
+  countWords,
+  endsSentence,
+  getMatchRatio,
+  isUpperCase,
+  removeParentheses,
+  startsWithNumber,
+} from './lines/text-features';
+import { assertLineCount } from './lines/text-limits';
+import type { DocumentLine, TextLine } from './lines/text-line';
+import { assignPageRoles } from './page/assign-page-roles';
+import { hasMissedRows } from './page/has-missed-rows';
+import { isWholePage } from './page/is-whole-page';
+import { analyseLines, type AssignedLine, hasEvidence } from './roles/analyse-lines';
+import { assignNoteRoles } from './roles/assign-note-roles';
+import { scoreLine } from './roles/find-best-path';
+import { getTextStyle, listLineEvidence } from './roles/line-evidence';
+import { createNeighbourAnalyser } from './roles/neighbour-evidence';
+import type { Evidence } from './roles/scores';
+
+export interface RecipeDocument {
+  /** Every word of the input, in order. A wrapped sentence is one line, and a list within a line is several. */
+  readonly lines: readonly DocumentLine[];
+  /** True when a list is missing or seems incomplete, or when the wording of many lines does not support their roles. */
+  readonly isWeak: boolean;
+  /** False when nothing shows that the text is about cooking. */
+  readonly isRecipe: boolean;
+}
+
+const MAX_DOUBTFUL_ROW_RATIO = 0.2;
+const MIN_PLAUSIBLE_INGREDIENT_RATIO = 0.25;
+const MIN_MEASURE_COUNT = 2;
+const MAX_HEADING_LENGTH = 100;
+const MAX_HEADING_WORD_COUNT = 9;
+
+function detectLineLanguage(lines: readonly TextLine[]): Language {
+  // The start of the text decides, and that of a page is its menu.
+  const [recipeLines, otherLines] = partition(lines, ({ text }) => startsWithNumber(text) || endsSentence(text));
+  return detectLanguage([...recipeLines, ...otherLines].map(({ text }) => text).join('\n'));
+}
+
+/** Any document may have a list and commands, so a recipe needs foods, measures or a heading above its ingredients. */
+function isRecipe(lines: readonly AssignedLine[]): boolean {
+  const ingredients = lines.filter(({ role }) => role === 'ingredient');
+  if (ingredients.length > 0 && lines.some(({ headedPart }) => headedPart === 'ingredient')) return true;
+  const plausibleRatio = getMatchRatio(ingredients, (line) => hasEvidence(line, 'food', 'measure', 'knownIngredient'));
+  const measureCount = ingredients.filter((line) => hasEvidence(line, 'measure', 'knownIngredient')).length;
+  const hasSteps = lines.some(
+    (line) => line.role === 'step' && hasEvidence(line, 'instruction', 'laterInstruction', 'timing', 'underSteps'),
+  );
+  return (
+    plausibleRatio >= MIN_PLAUSIBLE_INGREDIENT_RATIO &&
+    (hasSteps || measureCount >= MIN_MEASURE_COUNT || (measureCount > 0 && ingredients.length > MIN_MEASURE_COUNT))
+  );
+}
+
+/** Returns true for an ingredient or a step that owes its role to its neighbours. */
+function isAmbiguous({ role, evidence }: AssignedLine): boolean {
+  const [ingredientScore, stepScore] = [scoreLine(evidence, 'ingredient'), scoreLine(evidence, 'step')];
+  return role === 'step' ? stepScore <= Math.max(0, ingredientScore) : ingredientScore <= Math.max(0, stepScore);
+}
+
+function splitWithinRegion(line: TextLine, language: Language): TextLine[] {
+  return splitInlineLists(line)
+    .flatMap((item) => splitUnseparatedList(item, language))
+    .map((item) => ({ ...item, region: line.region, depth: line.depth }));
+}
+
+/** Returns the lines of `sourceLines`, split and joined into one for each item, with their evidence and roles. */
+export function classifyLines(sourceLines: readonly TextLine[]): AssignedLine[] {
+  assertLineCount(sourceLines.length);
+  const language = detectLineLanguage(sourceLines);
+  const itemLines = sourceLines.flatMap((line) => splitWithinRegion(line, language));
+  const lines = splitRunOnLines(joinWrappedLines(joinCells(markStepNumbers(itemLines), language)), language);
+  assertLineCount(lines.length);
+  const analysedLines = analyseLines(lines, language);
+  // Without a list, nothing shows which lines of a page could be left out.
+  return (isWholePage(analysedLines) ? assignPageRoles(analysedLines) : null) ?? assignNoteRoles(analysedLines);
+}
+
+/**
+ * Gives a role to each line of one recipe in any layout. `sourceLines` are the result of `parseMarkup`, or the visible
+ * lines of a web page with their markers. Throws `LimitExceededError` if they exceed the limit of `assertLineCount`.
+ */
+export function readDocument(sourceLines: readonly TextLine[]): RecipeDocument {
+  return buildDocument(classifyLines(sourceLines));
+}
+
+export function buildDocument(lines: readonly AssignedLine[]): RecipeDocument {
+  const rows = lines.filter(({ role }) => role === 'ingredient' || role === 'step');
+  const hasBothLists = new Set(rows.map(({ role }) => role)).size > 1;
+  const isAboutCooking = isRecipe(lines);
+  return {
+    lines: lines.map(({ line, role }) => ({ ...line, role })),
+    isWeak:
+      !isAboutCooking ||
+      !hasBothLists ||
+      getMatchRatio(rows, isAmbiguous) > MAX_DOUBTFUL_ROW_RATIO ||
+      hasMissedRows(lines),
+    isRecipe: isAboutCooking,
+  };
+}
+
+/** A heading is a name, unless its markup or a list below it sets it apart. */
+function canBeHeading({ text, isEmphasised, marker }: TextLine, nextLine: TextLine | undefined): boolean {
+  if (nextLine === undefined || text.length > MAX_HEADING_LENGTH || startsWithNumber(text)) return false;
+  const name = removeParentheses(text);
+  const isSetApart = isEmphasised || text.endsWith(':') || isUpperCase(name) || marker !== nextLine.marker;
+  return isSetApart || (!/[,.]/.test(name) && countWords(name) <= MAX_HEADING_WORD_COUNT);
+}
+
+/** Gives each line of one list either `rowRole` or the role of a heading. */
+export function readList(
+  sourceLines: readonly TextLine[],
+  rowRole: 'ingredient' | 'step',
+  language: Language,
+): DocumentLine[] {
+  const lines = joinWrappedLines(rowRole === 'step' ? markStepNumbers(sourceLines) : joinCells(sourceLines, language));
+  // Many lists have no line that can be a heading.
+  const getStyle = once(() => getTextStyle(lines, language));
+  const getNeighbourAnalyser = once(() => createNeighbourAnalyser(lines, false));
+  return lines.map((line, index) => {
+    if (line.role !== undefined || line.marker === 'heading') return { ...line, role: line.role ?? 'heading' };
+    if (!canBeHeading(line, lines[index + 1])) return { ...line, role: rowRole };
+    const evidence: Evidence[] = [
+      'inList',
+      ...listLineEvidence(line, getStyle()),
+      ...getNeighbourAnalyser()(line, index),
+    ];
+    const isHeading = scoreLine(evidence, `${rowRole}Heading`) > scoreLine(evidence, rowRole);
+    return { ...line, role: isHeading ? 'heading' : rowRole };
+  });
+}

@@ -1,0 +1,55 @@
+import takeWhile from 'lodash/takeWhile';
+
+import type { AnalysedLine, AssignedLine } from './analyse-lines';
+import { findBestPath } from './find-best-path';
+import { findNoteTitle, isPreamble } from './find-title';
+import { listPositionEvidence, listPositions, type Position } from './positions';
+import type { State } from './scores';
+import type { LineRole } from '../lines/text-line';
+
+const LIST_ROLES: Partial<Record<State, LineRole>> = {
+  ingredientHeading: 'heading',
+  ingredient: 'ingredient',
+  stepHeading: 'heading',
+  step: 'step',
+};
+
+/** Returns the role of a line that is in neither list. */
+function getOtherRole(
+  { insertion, fields, headedPart }: AnalysedLine,
+  position: Position,
+  isAboveLists: boolean,
+): LineRole {
+  if (insertion === 'control') return 'leftOut';
+  if (fields.length > 0 && (isAboveLists || insertion === 'field')) return 'field';
+  if (headedPart !== null && headedPart !== 'tip' && headedPart !== 'aside') return 'heading';
+  const isNote = insertion === 'remark' || (position !== 'start' && position !== 'end');
+  return position === 'description' || (isAboveLists && !isNote) ? 'description' : 'note';
+}
+
+/** Chooses the roles that suit the lines of a note or a chat best as a whole. Only buttons are left out. */
+export function assignNoteRoles(analysedLines: readonly AnalysedLine[]): AssignedLine[] {
+  const positions = listPositions(analysedLines);
+  const positionEvidence = listPositionEvidence(analysedLines, positions);
+  const titleIndex = findNoteTitle(analysedLines);
+  const bodyIndex = Math.max(titleIndex + 1, takeWhile(analysedLines, isPreamble).length);
+  const lines = analysedLines.map((analysis, index): AnalysedLine => {
+    const isKnown = analysis.line.role === 'ingredient';
+    return {
+      ...analysis,
+      evidence: isKnown ? ['knownIngredient'] : [...analysis.evidence, ...(positionEvidence[index] ?? [])],
+    };
+  });
+  const searchedLines = lines.filter(
+    ({ line, insertion }, index) =>
+      line.role === 'ingredient' || (line.role === undefined && insertion === null && index >= bodyIndex),
+  );
+  const states = findBestPath(searchedLines.map(({ evidence }) => evidence));
+  const listRolesByLine = new Map(states.map((state, index) => [searchedLines[index], LIST_ROLES[state]]));
+  const headerLength = takeWhile(lines, (analysis) => listRolesByLine.get(analysis) === undefined).length;
+  return lines.map((analysis, index) => {
+    const otherRole =
+      index === titleIndex ? 'title' : getOtherRole(analysis, positions[index] ?? 'start', index < headerLength);
+    return { ...analysis, role: analysis.line.role ?? listRolesByLine.get(analysis) ?? otherRole };
+  });
+}

@@ -1,0 +1,152 @@
+import compact from 'lodash/compact';
+
+import type { Language } from '@domain/languages/language';
+import { readDuration } from '@domain/parsing/step-text/read-duration';
+import { findAmountGroups } from '@domain/parsing/tokens/find-amounts';
+import { createTokenLine, scanSpans, type TokenLine } from '@domain/parsing/tokens/token-line';
+import { hasPhraseAt, hasPhraseBetween } from '@domain/text/phrase-index';
+import type { Token } from '@domain/text/tokenize';
+
+import type { Evidence } from './scores';
+import { findFirstFood, isInstruction, MAX_SAMPLE_LENGTH } from '../lines/line-wording';
+import { containsPhrase, endsWithWord, listWords, startsWithPhrase } from '../lines/phrases';
+import {
+  countWords,
+  endsSentence,
+  getMatchRatio,
+  isTitleCase,
+  isUpperCase,
+  removeParentheses,
+  splitSentences,
+  startsWithNumber,
+} from '../lines/text-features';
+import { hasPlainBullet, type TextLine } from '../lines/text-line';
+
+/** What the lines of one text have in common. A style marks a heading only where most lines lack it. */
+export interface TextStyle {
+  readonly language: Language;
+  readonly isUpperCase: boolean;
+  readonly isEmphasised: boolean;
+}
+
+const MAX_HEADING_STYLE_RATIO = 0.7;
+const MAX_FEW_WORD_COUNT = 5;
+const MAX_SOME_WORD_COUNT = 9;
+/** Shorter words in upper case are abbreviations or conjunctions, such as "MSG" and "OR". */
+const MIN_UPPER_CASE_LENGTH = 4;
+
+/** A time of day or a temperature. */
+const LEADING_SETTING = /^\d{1,2}(?::\d\d| ?[ap]m)\b|^\d{3} ?(?:°|[cf]\b)/i;
+/** A number that may be a temperature without its unit. */
+const OVEN_SETTING = /\b[1-4]\d[05][cf]?\b/i;
+
+export function getTextStyle(lines: readonly TextLine[], language: Language): TextStyle {
+  return {
+    language,
+    isUpperCase: getMatchRatio(lines, ({ text }) => isUpperCase(text)) > MAX_HEADING_STYLE_RATIO,
+    isEmphasised: getMatchRatio(lines, ({ isEmphasised }) => isEmphasised) > MAX_HEADING_STYLE_RATIO,
+  };
+}
+
+/** Returns the amount at the start of a sentence or, unless that has a verb, anywhere in it. */
+function findAmountEvidence({ text, tokens, lexicon }: TokenLine, hasVerb: boolean): Evidence | undefined {
+  const hasLeadingNumber = startsWithNumber(text);
+  if (hasVerb && !hasLeadingNumber) return undefined;
+  const amounts = findAmountGroups(tokens, lexicon).map((group) => group.amounts[0]);
+  const isProse = !hasLeadingNumber && endsSentence(text);
+  const measures = amounts.filter(({ unit }) => unit !== null && unit.kind !== 'length');
+  if (measures.some(({ start }) => start === 0 || !isProse)) return 'measure';
+  const hasNumberWord = amounts[0]?.start === 0 && amounts[0].notation === 'words' && !isProse;
+  return hasLeadingNumber || hasNumberWord ? 'count' : undefined;
+}
+
+/** Returns true when the numbers of `sentence` are times or temperatures, as in "350 for 12 min" and "9am feed it". */
+function isTiming(sentence: TokenLine, amountEvidence: Evidence | undefined, hasFood: boolean): boolean {
+  const { text } = sentence;
+  const [duration] = scanSpans(sentence, readDuration);
+  if (duration?.start === 0 || LEADING_SETTING.test(text)) return true;
+  if (amountEvidence !== undefined && hasFood) return false;
+  const hasTemperature = text.includes('°') || (!hasFood && OVEN_SETTING.test(text));
+  return duration !== undefined || (hasTemperature && amountEvidence !== 'measure');
+}
+
+function findSectionEvidence({ text }: TextLine, name: string, words: readonly Token[]): Evidence | undefined {
+  if (words.length > MAX_SOME_WORD_COUNT || /[,.]|: /.test(name)) return undefined;
+  if (startsWithPhrase(words, 'sectionOpeners')) return 'sectionPhrase';
+  // "Salt for seasoning" is an ingredient, as is a "Dressing" whose contents follow in brackets.
+  if (countWords(text) > MAX_SOME_WORD_COUNT) return undefined;
+  if (words.length > 1 && (isInstruction(name) || endsWithWord(words.slice(0, -1), 'purposeWords'))) return undefined;
+  if (endsWithWord(words, 'sectionNouns')) return 'sectionNoun';
+  return endsWithWord(words, 'componentNouns') ? 'componentNoun' : undefined;
+}
+
+function getLengthEvidence(wordCount: number): Evidence {
+  if (wordCount <= MAX_FEW_WORD_COUNT) return 'fewWords';
+  return wordCount <= MAX_SOME_WORD_COUNT ? 'someWords' : 'manyWords';
+}
+
+/** Returns the evidence in how `line` is written. `name` is its text without brackets, or null if that is no name. */
+function listMarkupEvidence(line: TextLine, name: string | null, style: TextStyle): Evidence[] {
+  const isEmphasised = line.isEmphasised && !style.isEmphasised && !hasPlainBullet(line);
+  const isCapitals = name !== null && isUpperCase(name);
+  return compact<Evidence>([
+    (line.marker === 'heading' || (name !== null && isEmphasised)) && 'markedHeading',
+    name !== null && line.text.endsWith(':') && 'colon',
+    isCapitals && !style.isUpperCase && name.length >= MIN_UPPER_CASE_LENGTH && 'upperCase',
+    name?.includes(' ') === true && !isCapitals && isTitleCase(name) && 'titleCase',
+    line.text.endsWith('?') && 'question',
+    hasPlainBullet(line) && 'bullet',
+    line.marker === 'number' && 'number',
+  ]);
+}
+
+/** Returns the evidence in the wording, the shape and the markup of `line`. */
+export function listLineEvidence(line: TextLine, style: TextStyle): Evidence[] {
+  const sample = line.text.slice(0, MAX_SAMPLE_LENGTH);
+  const fullText = removeParentheses(sample).trim() || sample;
+  const [firstSentence = '', ...otherSentences] = splitSentences(fullText);
+  const sentence = createTokenLine(firstSentence, style.language);
+  const { clauseWords, narrativeWords } = sentence.lexicon.document;
+  const firstWords = sentence.tokens.filter(({ kind }) => kind !== 'symbol');
+
+  // The first verb of "Brown mince, add onion, simmer" could also be an adjective.
+  const laterClauses = line.marker === null && !startsWithNumber(sample) ? firstSentence.split(', ').slice(1) : [];
+  const isCommand = isInstruction(firstSentence) || laterClauses.filter(isInstruction).length > 1;
+  const hasLaterCommand = otherSentences.some(isInstruction);
+  const isClause = hasPhraseBetween(firstWords, 0, firstWords.length, clauseWords);
+  const food = findFirstFood(firstWords.slice(0, MAX_SOME_WORD_COUNT), style.language);
+  const amountEvidence = findAmountEvidence(sentence, isCommand || isClause);
+  const hasTiming = isTiming(sentence, amountEvidence, food !== undefined);
+  const hasAmount = amountEvidence !== undefined && !hasTiming;
+  const startsLikeItem =
+    hasPlainBullet(line) || food?.startIndex === 0 || startsWithPhrase(firstWords, 'ingredientQualifiers');
+  const isNounPhrase = hasAmount || (!isCommand && (!isClause || startsLikeItem));
+  const isQualified = isNounPhrase && !hasLaterCommand && containsPhrase(listWords(sample), 'ingredientQualifiers');
+  // Sentences after an ingredient are advice on buying it.
+  const isIngredient = hasAmount || isQualified;
+  const words = isIngredient || otherSentences.length === 0 ? firstWords : listWords(fullText);
+  const sectionEvidence = hasAmount ? undefined : findSectionEvidence(line, fullText, words);
+  const narrativeWordCount = words.filter((_word, index) => hasPhraseAt(words, index, narrativeWords)).length;
+  const isName = words.length <= MAX_SOME_WORD_COUNT && !startsWithNumber(fullText);
+
+  const stepEvidence = compact<Evidence>([
+    isCommand ? 'instruction' : hasLaterCommand && 'laterInstruction',
+    !isCommand && (containsPhrase(words, 'cookingVerbs') || containsPhrase(words, 'finalVerbs')) && 'cookingVerb',
+    containsPhrase(words, 'kitchenWords') && 'kitchenWord',
+  ]);
+  const wordingEvidence = compact<Evidence>([
+    hasTiming ? 'timing' : amountEvidence,
+    sectionEvidence,
+    sectionEvidence && words.length === 1 && 'singleNoun',
+    food && (isNounPhrase || (!isClause && words.length <= MAX_FEW_WORD_COUNT)) && 'food',
+    sectionEvidence === undefined && food?.startIndex === 0 && food.endIndex === words.length && 'onlyFood',
+    isQualified && 'qualifier',
+    narrativeWordCount > 0 && 'narrative',
+    narrativeWordCount > 1 && !isCommand && 'muchNarrative',
+    getLengthEvidence(words.filter(({ kind }) => kind === 'word').length),
+    isClause && 'clause',
+    (endsSentence(line.text) || otherSentences.length > 0) && 'sentence',
+  ]);
+  const markupEvidence = listMarkupEvidence(line, isName ? fullText : null, style);
+  return [...wordingEvidence, ...(isIngredient ? [] : stepEvidence), ...markupEvidence];
+}

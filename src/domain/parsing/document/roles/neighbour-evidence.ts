@@ -1,0 +1,106 @@
+import compact from 'lodash/compact';
+import countBy from 'lodash/countBy';
+import takeWhile from 'lodash/takeWhile';
+
+import type { Evidence } from './scores';
+import { findHeadedPart } from '../lines/part-headings';
+import { endsWithWord, isPhrase, listWords } from '../lines/phrases';
+import {
+  endsSentence,
+  getMatchRatio,
+  isTitleCase,
+  startsWithLowerCase,
+  startsWithNumber,
+} from '../lines/text-features';
+import { hasPlainBullet, isListItem, type TextLine } from '../lines/text-line';
+
+const MIN_LOWER_CASE_RATIO = 0.5;
+
+/** Returns the lines that are indented under a numbered item, or that stand between its number and the next. */
+export function findNestedLines(lines: readonly TextLine[]): Set<TextLine> {
+  const itemIndexes = lines.flatMap(({ marker }, index) => (marker === 'number' ? index : []));
+  return new Set(
+    itemIndexes.flatMap((itemIndex, index) => {
+      const [item, ...otherLines] = lines.slice(itemIndex, itemIndexes[index + 1]);
+      if (item === undefined || lines[itemIndex + 1 + otherLines.length]?.markerValue === item.markerValue + 1)
+        return otherLines;
+      return takeWhile(
+        otherLines,
+        (line, lineIndex) =>
+          line.indentWidth > item.indentWidth ||
+          (item.text.endsWith(':') && (line.marker === 'bullet' || lineIndex === 0)),
+      );
+    }),
+  );
+}
+
+function isCapitalisedName({ text, marker }: TextLine): boolean {
+  return marker === null && !startsWithLowerCase(text) && !endsSentence(text) && !/[\d,]/.test(text);
+}
+
+/** Returns true for a name in title case above two amounts, such as "Marinated Pork". */
+function isPartName(lines: readonly TextLine[], index: number): boolean {
+  const [line, nextLine, laterLine] = lines.slice(index, index + 3);
+  if (line === undefined || nextLine === undefined || laterLine === undefined) return false;
+  const isAboveAmounts = startsWithNumber(nextLine.text) && startsWithNumber(laterLine.text);
+  return isAboveAmounts && isCapitalisedName(line) && isTitleCase(line.text);
+}
+
+function endsWithPartNoun({ text }: TextLine): boolean {
+  const words = listWords(text);
+  return endsWithWord(words, 'sectionNouns') || isPhrase(words, 'componentNouns');
+}
+
+/** A capitalised food heads a section only in a list that starts with such a name, and has other foods in lower case. */
+function hasNamedParts(lines: readonly TextLine[]): boolean {
+  const openingIndex = lines.findIndex(({ text }) => startsWithNumber(text)) - 1;
+  const openingLine = lines[openingIndex];
+  if (openingLine === undefined || !isPartName(lines, openingIndex) || findHeadedPart(openingLine) !== null)
+    return false;
+  const measuredLines = lines.filter(({ text }) => startsWithNumber(text));
+  return getMatchRatio(measuredLines, ({ text }) => text === text.toLowerCase()) >= MIN_LOWER_CASE_RATIO;
+}
+
+/** Returns a function that lists the evidence in how one of `lines` differs from those around it. */
+export function createNeighbourAnalyser(
+  lines: readonly TextLine[],
+  hasTitle: boolean,
+): (line: TextLine, index: number) => Evidence[] {
+  const nestedLines = findNestedLines(lines);
+  const opensWithPartName = hasNamedParts(hasTitle ? lines.slice(1) : lines);
+  // A page repeats the photographer's name under each step.
+  const captionCounts = countBy(
+    lines.filter(
+      (line, index) => isCapitalisedName(line) && endsSentence(lines[index - 1]?.text ?? '') && isTitleCase(line.text),
+    ),
+    'text',
+  );
+  return (line, index) => {
+    const [previousLine, nextLine] = [lines[index - 1], lines[index + 1]];
+    const isName = isCapitalisedName(line);
+    const isAboveAmount = isName && startsWithNumber(nextLine?.text ?? '');
+    const isAboveList = !isListItem(line) && isListItem(nextLine) && (nextLine?.markerValue ?? 0) <= 1;
+    const isLastRow = previousLine?.marker === null && [previousLine, line].every(({ text }) => /\d/.test(text));
+    const isAboveSublist =
+      hasPlainBullet(line) && isListItem(nextLine) && (nextLine?.indentWidth ?? 0) > line.indentWidth;
+    const isBesideList = previousLine?.marker === 'number' || [previousLine, nextLine].some(hasPlainBullet);
+    const isOutsideList = line.marker === null && line.indentWidth === 0 && isBesideList;
+    return compact<Evidence>([
+      isAboveList && !endsSentence(line.text) && !isLastRow && 'aboveList',
+      isAboveSublist && line.isEmphasised && 'markedHeading',
+      [previousLine, line].every(hasPlainBullet) &&
+        nextLine?.marker === 'number' &&
+        nextLine.markerValue === 1 &&
+        'lastBullet',
+      isAboveAmount && 'aboveAmount',
+      isPartName(lines, index) && (opensWithPartName || endsWithPartNoun(line)) && 'partName',
+      isName && endsSentence(nextLine?.text ?? '') && 'aboveSentence',
+      isName && (captionCounts[line.text] ?? 0) > 1 && 'repeated',
+      isOutsideList && (endsSentence(line.text) ? 'unlistedSentence' : 'outsideList'),
+      endsSentence(line.text) &&
+        ![previousLine, nextLine].some((other) => endsSentence(other?.text ?? '')) &&
+        'loneSentence',
+      nestedLines.has(line) && 'withinStep',
+    ]);
+  };
+}

@@ -1,0 +1,90 @@
+import compact from 'lodash/compact';
+
+import { type AnalysedLine, hasEvidence } from './analyse-lines';
+import type { Evidence } from './scores';
+import type { Part } from '../lines/part-headings';
+import type { TextLine } from '../lines/text-line';
+
+/** The part whose heading a line stands under. `end` follows a sign that the steps are over. */
+export type Position = Part | 'start' | 'end';
+
+export const POSITION_EVIDENCE: Partial<Record<Position, Evidence>> = {
+  ingredient: 'underIngredients',
+  step: 'underSteps',
+  note: 'underNotes',
+  tip: 'underNotes',
+  aside: 'underAside',
+  end: 'afterEnd',
+};
+
+function hasAmount(line: AnalysedLine | undefined): boolean {
+  return line?.insertion === null && hasEvidence(line, 'measure', 'count') && hasEvidence(line, 'food');
+}
+
+/** Returns true for what follows the last numbered step, and for a heading that is not below that of the steps. */
+function endsSteps(
+  analysis: AnalysedLine,
+  previousLine: AnalysedLine | undefined,
+  heading: TextLine | undefined,
+): boolean {
+  const { marker, markerValue } = analysis.line;
+  if (marker === 'heading') return heading?.marker === 'heading' && markerValue <= heading.markerValue;
+  const isAfterNumbers =
+    previousLine !== undefined &&
+    hasEvidence(previousLine, 'number', 'withinStep') &&
+    hasEvidence(previousLine, 'sentence');
+  return isAfterNumbers && marker === null && !hasEvidence(analysis, 'withinStep', 'instruction');
+}
+
+/** Returns true for a line such as "Video" between the heading of the steps and the first of them. */
+function precedesFirstStep(lines: readonly AnalysedLine[], index: number): boolean {
+  const nextLines = lines.slice(index + 1, index + 3);
+  return lines[index - 1]?.headedPart === 'step' && nextLines.some((next) => hasEvidence(next, 'instruction'));
+}
+
+export function listPositions(lines: readonly AnalysedLine[]): Position[] {
+  let position: Position = 'start';
+  let heading: TextLine | undefined;
+  let stepNumber = NaN;
+  return lines.map((analysis, index) => {
+    const { line, headedPart, insertion } = analysis;
+    const isFooter = hasEvidence(analysis, 'footer') && !precedesFirstStep(lines, index);
+    const isEnd = insertion === 'signOff' || (isFooter && (insertion === null || position !== 'start'));
+    if (headedPart !== null) {
+      if (headedPart !== position || line.marker === 'heading') heading = line;
+      position = headedPart;
+    } else if (line.marker === 'number' && position !== 'ingredient') {
+      // The next step number resumes the steps after any interruption.
+      if (position === 'end' || (position !== 'start' && line.markerValue === stepNumber + 1)) position = 'step';
+      stepNumber = position === 'step' || position === 'start' ? line.markerValue : NaN;
+    } else if (position === 'end' && hasAmount(analysis)) {
+      position = 'start';
+    } else if (
+      isEnd
+        ? position !== 'ingredient'
+        : (position === 'step' || position === 'start') && endsSteps(analysis, lines[index - 1], heading)
+    ) {
+      position = 'end';
+    }
+    return position;
+  });
+}
+
+/** Returns, for each line, the evidence in where it stands among the headings. */
+export function listPositionEvidence(lines: readonly AnalysedLine[], positions: readonly Position[]): Evidence[][] {
+  // An article may discuss the ingredients under the same heading as the list that follows it.
+  const amountIndex = lines.findIndex(
+    (line, index) => positions[index] === 'ingredient' && !hasEvidence(line, 'sentence', 'ingredientsHeading'),
+  );
+  const firstIndex = positions.indexOf('ingredient');
+  const listIndex = lines.findLastIndex(({ headedPart }, index) => headedPart === 'ingredient' && index < amountIndex);
+  const ingredientsIndex = lines.slice(firstIndex, Math.max(firstIndex, listIndex)).some(hasAmount)
+    ? firstIndex
+    : Math.max(firstIndex, listIndex);
+  const stepsIndex = positions.indexOf('step');
+  return positions.map((position, index): Evidence[] => {
+    if (index < ingredientsIndex && position !== 'step')
+      return position === 'ingredient' ? ['otherHeading'] : ['aboveHeadings'];
+    return compact<Evidence>([index < stepsIndex && 'aboveStepsHeading', POSITION_EVIDENCE[position]]);
+  });
+}

@@ -1,0 +1,176 @@
+import { SHARED_TEXT_LABELS } from '@domain/languages/shared-text-labels';
+import { splitLines } from '@domain/text/split-lines';
+
+import { parseMarkup } from './layout/parse-markup';
+import { parseFieldLine } from './lines/fields';
+import { findHeadedPart, matchPartHeading } from './lines/part-headings';
+import { containsPhrase, endsWithWord, isPhrase, listWords, startsWithPhrase } from './lines/phrases';
+import { endsSentence, isTitleCase } from './lines/text-features';
+import { assertLineCount } from './lines/text-limits';
+import type { TextLine } from './lines/text-line';
+import { readDocument } from './read-document';
+import { type AssignedLine, hasEvidence } from './roles/analyse-lines';
+import { canBeTitle } from './roles/find-title';
+
+type Chunk = readonly TextLine[];
+
+const TITLE_LEVELS = [1, 2, 3];
+/** Fewer subheadings with lists of their own are the components of one dish. */
+const MIN_SUBHEADED_RECIPE_COUNT = 4;
+/** A horizontal rule that no subheading follows. */
+const RULE = /^[-=*_]{3,200}\n(?!\n*##)/m;
+/** The start of YAML front matter that has a title. */
+const FRONT_MATTER = /^(?=---\n(?:(?!---).+\n){0,20}title:)/m;
+const SIGNATURES = Object.values(SHARED_TEXT_LABELS).map(({ signature }) => signature);
+const SIGNATURE_LINE = new RegExp(`^(?:${SIGNATURES.join('|')})\\n+(?=.)`, 'm');
+
+function splitAt(lines: Chunk, startIndexes: readonly number[]): Chunk[] {
+  return [0, ...startIndexes].map((startIndex, index) => lines.slice(startIndex, startIndexes[index]));
+}
+
+/**
+ * Joins each of `chunks` that is no recipe to the one before it, or to the first recipe as left out. Returns no recipes
+ * if only the last has steps, because the others are then the sections of its ingredients.
+ */
+function mergeIntoRecipes(chunks: readonly Chunk[]): Chunk[] {
+  assertLineCount(chunks.length);
+  const recipes: { lines: TextLine[]; isWhole: boolean }[] = [];
+  const preface: TextLine[] = [];
+  for (const chunk of chunks) {
+    const { lines, isRecipe } = readDocument(chunk);
+    const parts = lines.map(findHeadedPart);
+    const hasTitle = lines[0]?.role === 'field' || lines.some(({ role }) => role === 'title');
+    if (hasTitle && (isRecipe || parts.includes('step'))) {
+      recipes.push({
+        lines: [],
+        isWhole: isRecipe && (parts.includes('ingredient') || lines.some(({ role }) => role === 'step')),
+      });
+    }
+    if (recipes.length === 0 && isRecipe) return [];
+    (recipes.at(-1)?.lines ?? preface).push(...chunk);
+  }
+  recipes[0]?.lines.push(...preface.map((line): TextLine => ({ ...line, role: 'leftOut' })));
+  return recipes.slice(0, -1).some(({ isWhole }) => isWhole) ? recipes.map(({ lines }) => lines) : [];
+}
+
+function splitAtPattern(text: string, pattern: RegExp): Chunk[] {
+  const texts = splitLines(text).join('\n').split(pattern);
+  return texts.length > 1 ? mergeIntoRecipes(texts.map(parseMarkup)) : [];
+}
+
+function isTitleHeading({ marker, markerValue, text }: TextLine, maxLevel: number): boolean {
+  if (marker !== 'heading' || markerValue > maxLevel) return false;
+  const words = listWords(text);
+  const namesSection = startsWithPhrase(words, 'purposeWords') || isPhrase(words, 'sectionNouns');
+  return !namesSection && matchPartHeading(words)?.wordCount !== words.length;
+}
+
+function isFrontMatterTitle({ role, text }: TextLine): boolean {
+  return role === 'field' && parseFieldLine(text).some(({ name }) => name === 'title');
+}
+
+/** Splits at the level of Markdown headings that titles the recipes. A deeper level must find twice as many. */
+function splitAtHeadings(lines: Chunk): Chunk[] {
+  return TITLE_LEVELS.reduce<Chunk[]>((bestRecipes, level) => {
+    const titleIndexes = lines.flatMap((line, index) => (isTitleHeading(line, level) ? index : []));
+    const parents = lines.filter((line) => isTitleHeading(line, level - 1));
+    // The headings below "Ingredients" name its sections.
+    const isWithinPart = lines.some(
+      (line) => line.marker === 'heading' && line.markerValue < level && findHeadedPart(line) === 'ingredient',
+    );
+    if (isWithinPart || titleIndexes.length - parents.length < 2) return bestRecipes;
+    const recipes = mergeIntoRecipes(splitAt(lines, titleIndexes));
+    const isCollection =
+      recipes.length >= MIN_SUBHEADED_RECIPE_COUNT ||
+      [...parents, ...lines.filter((line) => level > 1 && isFrontMatterTitle(line))].every(({ text }) =>
+        containsPhrase(listWords(text), 'collectionNouns'),
+      );
+    return isCollection && recipes.length >= 2 * bestRecipes.length ? recipes : bestRecipes;
+  }, []);
+}
+
+function isCertainStep(line: AssignedLine): boolean {
+  return hasEvidence(line, 'number') || (hasEvidence(line, 'instruction') && endsSentence(line.line.text));
+}
+
+/** "Lemon sauce" may be part of the recipe above it, unlike "Leek soup". */
+function canBeComponent(line: AssignedLine): boolean {
+  const isDish = line.words.length > 1 && endsWithWord(line.words, 'dishNouns');
+  return hasEvidence(line, 'sectionPhrase', 'sectionNoun', 'colon') || (hasEvidence(line, 'componentNoun') && !isDish);
+}
+
+/** Returns the index in `lines`, which lead from a step to an ingredient, of a name that is not a component's, or -1. */
+function findNextTitle(lines: readonly AssignedLine[]): number {
+  const hasOwnHeader = lines.some(({ headedPart, insertion }) => headedPart === 'ingredient' || insertion === 'field');
+  const isTitle = (line: AssignedLine): boolean => {
+    if (line.fields.some(({ name }) => name === 'title')) return true;
+    const isName =
+      !endsSentence(line.line.text) && (!hasEvidence(line, 'sentence', 'manyWords') || isTitleCase(line.line.text));
+    if (line.insertion !== null || line.line.marker === 'heading' || !canBeTitle(line) || !isName) return false;
+    return hasOwnHeader
+      ? !isPhrase(line.words, 'sectionNouns')
+      : !canBeComponent(line) && !hasEvidence(line, 'clause', 'timing');
+  };
+  const headingIndex = lines.findIndex(({ headedPart }) => headedPart === 'ingredient');
+  const names = lines.slice(0, headingIndex === -1 ? undefined : headingIndex).filter(isTitle);
+  // A name below the title is its subtitle, or an ingredient without an amount.
+  const title =
+    names.findLast((line) => hasEvidence(line, 'titleCase', 'upperCase') || line.fields.length > 0) ?? names.at(-1);
+  return title === undefined ? -1 : lines.indexOf(title);
+}
+
+/** Splits text without markup where a title and further ingredients follow the steps. */
+function splitAtTitles(lines: readonly AssignedLine[]): Chunk[] {
+  const firstIngredientIndex = lines.findIndex(({ role }) => role === 'ingredient');
+  const titleIndexes: number[] = [];
+  let stepsEndIndex: number | null = null;
+  lines.forEach((line, index) => {
+    if (index < firstIngredientIndex) return;
+    if (line.role === 'step' && (isCertainStep(line) || stepsEndIndex === null)) stepsEndIndex = index + 1;
+    if (
+      line.role !== 'ingredient' ||
+      stepsEndIndex === null ||
+      !hasEvidence(line, 'measure', 'count', 'bullet', 'underIngredients')
+    )
+      return;
+    const titleOffset = findNextTitle(lines.slice(stepsEndIndex, index));
+    if (titleOffset !== -1) titleIndexes.push(stepsEndIndex + titleOffset);
+    stepsEndIndex = null;
+  });
+  // A recipe that names its first component continues with others.
+  const nameIndex = lines
+    .slice(0, firstIngredientIndex)
+    .findIndex(({ role, headedPart }) => role === 'heading' && headedPart === null);
+  const [headingIndex = -1, laterHeadingIndex] = lines.flatMap(({ headedPart }, index) =>
+    headedPart === 'ingredient' ? index : [],
+  );
+  const hasComponents = nameIndex !== -1 && (laterHeadingIndex === undefined || nameIndex < headingIndex);
+  if (hasComponents || titleIndexes.length === 0) return [];
+  return mergeIntoRecipes(
+    splitAt(
+      lines.map(({ line }) => line),
+      titleIndexes,
+    ),
+  );
+}
+
+/**
+ * Returns the lines of each recipe in `text`, for `readDocument`. Recipes are divided by front matter, signatures,
+ * headings, rules or only their titles. Throws `LimitExceededError` if one exceeds the limit of `assertLineCount`.
+ * `classifyText` returns the lines of the whole text, which the caller also needs if it is one recipe.
+ */
+export function splitCollection(text: string, classifyText: () => readonly AssignedLine[]): Chunk[] {
+  const lines = parseMarkup(text);
+  const splitters = [
+    () => splitAtPattern(text, FRONT_MATTER),
+    () => splitAtPattern(text, SIGNATURE_LINE),
+    () => splitAtHeadings(lines),
+    () => splitAtPattern(text, RULE),
+    () => splitAtTitles(classifyText()),
+  ];
+  for (const split of splitters) {
+    const recipes = split();
+    if (recipes.length > 1) return recipes;
+  }
+  return [lines];
+}

@@ -1,0 +1,133 @@
+import compact from 'lodash/compact';
+
+import type { Aisle, FoodMatch } from '@domain/foods/food';
+import { isKindOf } from '@domain/foods/food-catalogue';
+import { getProductKey } from '@domain/foods/product';
+import type { Language } from '@domain/languages/language';
+import { toLookupKey } from '@domain/text/lookup-key';
+import { hasPhraseAt, skipPhrase } from '@domain/text/phrase-index';
+
+import { createUnparsedIngredient } from './ingredient';
+import { findIngredientFood } from './ingredient-food';
+import { isVerbForm, listWordSpans, type WordRole, type WordSpan } from './word-spans';
+import { readSimpleAmount } from '../tokens/read-amount';
+import { readUnit } from '../tokens/read-unit';
+import { createTokenLine, getLineText, type TokenLine } from '../tokens/token-line';
+
+/** A clause of a note that matters in the shop. */
+interface ProductRemark {
+  readonly text: string;
+  /** A `qualifier` makes it another product: "dark". A `suggestion` is only shown: "or courgette". */
+  readonly kind: 'qualifier' | 'suggestion';
+}
+
+/** The point after a single letter, as in "e.g.", is none. */
+const CLAUSE_BOUNDARY = /[;:()[\]*]|(?:,|(?<!(?:^|[ .(;])[a-z])\.)(?!\d)| [-–—] /i;
+const QUALIFIER_ROLES = new Set<WordRole>(['name', 'qualifier', 'processing', 'conjunction']);
+/** A longer clause is a sentence about the dish. */
+const MAX_QUALIFIER_WORD_COUNT = 3;
+/** Apart from dairy, the foods that are sold by a percentage of fat, cocoa or acid. */
+const GRADED_FOOD_ID = /chocolate|mince|vinegar/;
+/** In these aisles, and for an unknown food, "hot" is a variety. */
+const SPICY_AISLES = new Set<Aisle | undefined>(['spices', 'condiments', undefined]);
+
+export function findTextFood(text: string, language: Language): FoodMatch | null {
+  return findIngredientFood(createUnparsedIngredient(text), language);
+}
+
+/** "Scallions" is a synonym of "spring onions", and so is the "all-purpose" after "plain flour". */
+function isSynonym(clause: string, name: string, language: Language): boolean {
+  const product = findTextFood(name, language);
+  if (product === null) return false;
+  const nounStart = name.lastIndexOf(' ') + 1;
+  const modifiedNoun = `${clause} ${name.slice(nounStart)}`;
+  const productKeys = [product.food.id, getProductKey(product)];
+  return [clause, modifiedNoun, name.slice(0, nounStart) + modifiedNoun]
+    .map((text) => findTextFood(text, language))
+    .some((match) => match !== null && productKeys.includes(getProductKey(match)));
+}
+
+/** Returns whether `clause` narrows a general food down: "chicken (breast or thigh meat)". */
+function namesKind(clause: string, name: string, language: Language): boolean {
+  const foodId = findTextFood(name, language)?.food.id ?? '';
+  return [clause, `${name} ${clause}`].some((text) => {
+    const match = findTextFood(text, language);
+    return match !== null && isKindOf(match.food, foodId);
+  });
+}
+
+/** Tells the content of a product, as in "milk (2%)" and "flour (12% protein)", from its share of the recipe. */
+function isGrade({ tokens, lexicon }: TokenLine, name: string): boolean {
+  const { id = '', aisle } = findTextFood(name, lexicon.language)?.food ?? {};
+  if (aisle === 'dairy' || GRADED_FOOD_ID.test(id)) return true;
+  return (aisle === 'meat' || aisle === 'baking') && tokens.some(({ kind }) => kind === 'word');
+}
+
+/** Returns whether `line` is an amount of another food than `name`: "bouquet garni (2 bay leaves)". */
+function measuresOtherFood(line: TokenLine, name: string): boolean {
+  const { language } = line.lexicon;
+  const amount = readSimpleAmount(line.tokens, 0, line.lexicon);
+  const match = amount?.notation === 'digits' ? findTextFood(getLineText(line, amount.endIndex), language) : null;
+  return match !== null && match.startIndex <= 1 && match.food !== findTextFood(name, language)?.food;
+}
+
+function classifyClause(line: TokenLine, words: readonly WordSpan[], name: string): ProductRemark['kind'] | null {
+  const { text: clause, tokens, lexicon } = line;
+  const { language } = lexicon;
+  if (
+    hasPhraseAt(tokens, 0, lexicon.measures.alternativeWords) ||
+    hasPhraseAt(tokens, 0, lexicon.ingredients.exampleOpeners)
+  ) {
+    return findTextFood(clause, language) === null ? null : 'suggestion';
+  }
+  if (tokens.some(({ key }) => lexicon.foods.commentWords.has(key))) return null;
+  if (tokens.some(({ key }) => key === '%')) return isGrade(line, name) ? 'qualifier' : null;
+  if (measuresOtherFood(line, name)) return 'suggestion';
+  if (words.length > MAX_QUALIFIER_WORD_COUNT)
+    return !words.some(isVerbForm) && namesKind(clause, name, language) ? 'suggestion' : null;
+  if (words[0]?.role === 'conjunction') return null;
+  if (words.every(({ role }) => QUALIFIER_ROLES.has(role))) {
+    const unitIndex = skipPhrase(
+      tokens,
+      skipPhrase(tokens, 0, lexicon.measures.articles),
+      lexicon.ingredients.vagueAmounts,
+    );
+    if (readUnit(tokens, unitIndex, lexicon)?.endIndex === tokens.length) return null;
+    return isSynonym(clause, name, language) ? 'suggestion' : 'qualifier';
+  }
+  if (words.length > 1) return null;
+
+  // "Minced" is work to do on garlic, and the product itself on beef.
+  const plainProduct = findTextFood(name, language);
+  const product = findTextFood(`${name}, ${clause}`, language);
+  if (product?.food !== plainProduct?.food || product?.state !== plainProduct?.state) return 'qualifier';
+  if (words[0]?.role === 'temperature') return SPICY_AISLES.has(product?.food.aisle) ? 'qualifier' : null;
+  if (words[0]?.role !== 'participle') return null;
+  return lexicon.foods.qualifierKeys.has(toLookupKey(clause)) ? 'qualifier' : 'suggestion';
+}
+
+/** Returns the clauses of `note` that describe the product `name`, without those on its preparation, amount or use. */
+export function listProductRemarks(name: string, note: string, language: Language): ProductRemark[] {
+  const remarks: ProductRemark[] = [];
+  let followsPreparation = false;
+  let previousText = '';
+  let previousKind: ProductRemark['kind'] | null = null;
+  for (const text of compact(note.split(CLAUSE_BOUNDARY).map((clause) => clause.trim()))) {
+    const line = createTokenLine(text, language);
+    const words = listWordSpans(line);
+    // "Rinsed, dried" is work at home, whereas "thyme, dried" is the product.
+    if (followsPreparation && line.lexicon.foods.qualifierKeys.get(toLookupKey(text)) === 'dried') continue;
+    let kind = classifyClause(line, words, name);
+    // A food after a food continues its list: "such as cod, hake, cooked prawns", "add more lime, soy sauce".
+    const isListItem =
+      kind === null &&
+      (words[0]?.role === 'conjunction' || isVerbForm(words[0])) &&
+      words.length <= MAX_QUALIFIER_WORD_COUNT;
+    const mayContinueList = (kind === 'qualifier' || isListItem) && note.includes(`${previousText}, ${text}`);
+    if (mayContinueList && [previousText, text].every((clause) => findTextFood(clause, language))) kind = previousKind;
+    [previousText, previousKind] = [text, kind];
+    if (kind !== null) remarks.push({ text, kind });
+    followsPreparation = words.some(isVerbForm);
+  }
+  return remarks;
+}

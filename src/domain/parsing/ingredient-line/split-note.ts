@@ -1,0 +1,92 @@
+import { MAX_NAME_WORD_COUNT } from '@domain/foods/phrase';
+import { getDocumentPhrases } from '@domain/languages/document-lexicon';
+import { skipPhrase } from '@domain/text/phrase-index';
+
+import { isProductWord, isVerbForm, listWordSpans, type WordSpan } from './word-spans';
+import { readAmount, skipSumLink } from '../tokens/read-amount';
+import { getLineText, listLineFoods, sliceLine, type TokenLine } from '../tokens/token-line';
+
+interface NameAndNote {
+  readonly name: TokenLine;
+  readonly note: string | null;
+}
+
+/** Bounds the look-ahead at each comma. */
+const MAX_LIST_WORD_COUNT = 24;
+
+function isComma({ tokens }: TokenLine, word: WordSpan | undefined): boolean {
+  return word !== undefined && tokens[word.startIndex]?.key === ',';
+}
+
+function isRemark(listItem: readonly WordSpan[]): boolean {
+  const isAlternative = listItem[0]?.role === 'conjunction';
+  return (
+    (isVerbForm(listItem[0]) && listItem[0]?.role !== 'processing') ||
+    isVerbForm(listItem.at(-1)) ||
+    listItem.some(({ role }) => role === 'number' || role === 'connector' || (role === 'foodPart' && !isAlternative))
+  );
+}
+
+/** Returns whether `words`, which follow a comma, continue a list of products: "corn, peanut or vegetable oil". */
+function continuesProductList(line: TokenLine, words: readonly WordSpan[]): boolean {
+  const endIndex = words.findIndex(({ role }) => role === 'separator' || role === 'brackets' || role === 'noteStart');
+  const listItem = (endIndex === -1 ? words : words.slice(0, endIndex)).filter(({ role }) => role !== 'symbol');
+  if (isRemark(listItem)) return false;
+  if (listItem.some(({ role }) => role === 'conjunction')) return isProductWord(listItem.at(-1));
+  return isComma(line, words[endIndex]) && continuesProductList(line, words.slice(endIndex + 1));
+}
+
+/** Returns whether the token at `index` is the colon of a leading "Garnish:" or "Topping:". */
+export function endsSectionLabel({ tokens }: TokenLine, index: number): boolean {
+  return tokens[index]?.key === ':' && skipPhrase(tokens, 0, getDocumentPhrases('sectionNouns')) === index;
+}
+
+/** Returns whether `line` consists of headings from `startIndex` on: "Equipment", "Optional toppings". */
+export function isHeading(line: TokenLine, startIndex = 0): boolean {
+  return (['sectionNouns', 'asideHeadings'] as const).some((kind) => {
+    const endIndex = skipPhrase(line.tokens, startIndex, getDocumentPhrases(kind));
+    return endIndex > startIndex && (endIndex === line.tokens.length || isHeading(line, endIndex));
+  });
+}
+
+/** Returns whether the token at `index` joins a head noun to the rest of its name, as in "sauce pour pâtes". */
+function linksFoodName(line: TokenLine, index: number): boolean {
+  if (line.lexicon.foods.headPosition === 'last') return false;
+  const startIndex = Math.max(0, index - MAX_NAME_WORD_COUNT);
+  const mentions = listLineFoods(sliceLine(line, startIndex, index + MAX_NAME_WORD_COUNT));
+  return mentions.some((mention) => mention.startIndex < index - startIndex && index - startIndex < mention.endIndex);
+}
+
+function startsNote(line: TokenLine, words: readonly WordSpan[], index: number): boolean {
+  const { role, startIndex = 0 } = words[index] ?? {};
+  if (role !== 'separator') return role === 'noteStart' && !linksFoodName(line, startIndex);
+  if (index === words.length - 1) return false;
+  if (!isComma(line, words[index])) return !endsSectionLabel(line, startIndex);
+  const separatesQualifiers =
+    words[index - 1]?.role === 'qualifier' &&
+    words[index + 1]?.role === 'qualifier' &&
+    words[index + 2]?.role === 'name';
+  return !separatesQualifiers && !continuesProductList(line, words.slice(index + 1, index + MAX_LIST_WORD_COUNT));
+}
+
+/**
+ * Splits the text after an ingredient's amount where its note starts: at punctuation, at a phrase such as
+ * "to taste", or at brackets that no more of the name follows. A note keeps its brackets.
+ */
+export function splitNote(line: TokenLine): NameAndNote {
+  const words = listWordSpans(line);
+  // The name of "plus 2 tsp, olive oil" does not end at the comma.
+  const termIndex = skipSumLink(line.tokens, 0, line.lexicon);
+  const nameIndex = termIndex > 0 ? (readAmount(line.tokens, termIndex, line.lexicon)?.endIndex ?? 0) : 0;
+  let boundaryIndex = words.findIndex((word) => word.startIndex >= nameIndex && isProductWord(word));
+  if (boundaryIndex === -1) return { name: line, note: null };
+  while (boundaryIndex < words.length && !startsNote(line, words, boundaryIndex)) boundaryIndex++;
+  while (words[boundaryIndex - 1]?.role === 'brackets') boundaryIndex--;
+
+  const boundary = words[boundaryIndex];
+  if (boundary === undefined) return { name: line, note: null };
+  return {
+    name: sliceLine(line, 0, boundary.startIndex),
+    note: getLineText(line, boundary.role === 'separator' ? boundary.endIndex : boundary.startIndex),
+  };
+}

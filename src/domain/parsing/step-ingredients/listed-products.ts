@@ -1,0 +1,112 @@
+import memoize from 'lodash/memoize';
+
+import { findFood } from '@domain/foods/find-food';
+import type { FoodMatch } from '@domain/foods/food';
+import { getFoodNames } from '@domain/foods/food-catalogue';
+import type { Language } from '@domain/languages/language';
+import { getLexicon } from '@domain/languages/lexicon';
+import { hasPhraseAt } from '@domain/text/phrase-index';
+import { type Token, tokenize } from '@domain/text/tokenize';
+
+import { formatNote } from '../ingredient-line/format-ingredient';
+import type { IngredientContent } from '../ingredient-line/ingredient';
+import { findIngredientFood } from '../ingredient-line/ingredient-food';
+import { isProductWord, listWordSpans, type WordRole } from '../ingredient-line/word-spans';
+import { listNameWords } from '../step-text/find-foods';
+import { isBoundaryWord, isListSeparator } from '../step-text/span-context';
+import { readUnit } from '../tokens/read-unit';
+import { createTokenLine, listKeys, listLineFoods, sliceLine, type TokenLine } from '../tokens/token-line';
+
+/** The words of a name in the singular, ordered so that the head noun is last in every language. */
+export type NameWords = readonly string[];
+
+/** One product that an ingredient lists. "Salt and pepper" and "butter or oil" each list two. */
+export interface ListedProduct {
+  readonly ingredient: IngredientContent;
+  readonly match: FoodMatch | null;
+  /** Every word of the product as written. */
+  readonly words: NameWords;
+  /** Those of `words` that can name a food, as opposed to describing one. */
+  readonly nouns: NameWords;
+  /** The catalogue's synonyms, and `nouns` if the catalogue lacks their head. */
+  readonly names: readonly NameWords[];
+  /** True for "turkey jus", which is made of its `match` and may be another product. */
+  readonly hasUnknownHead: boolean;
+}
+
+/** These limits bound the work for a paragraph that was pasted as an ingredient. */
+const MAX_PRODUCT_COUNT = 8;
+const MAX_TOKEN_COUNT = 40;
+
+const LIST_ROLES = new Set<WordRole>(['name', 'qualifier', 'separator', 'conjunction']);
+const REMARK_ROLES = new Set<WordRole>(['noteStart', 'separator']);
+
+export function orderHeadLast(words: readonly string[], language: Language): NameWords {
+  return getLexicon(language).foods.headPosition === 'last' ? words : [...words].reverse();
+}
+
+const listSynonyms = memoize(
+  (foodId: string, language: Language): NameWords[] =>
+    getFoodNames(foodId, language).map(({ singular }) => orderHeadLast(listNameWords(tokenize(singular)), language)),
+  (foodId, language) => `${language} ${foodId}`,
+);
+
+/** The note holds products if the name has none, or if it continues a list such as "dill, parsley, chives". */
+function readProductLine({ quantity, name, note }: IngredientContent, language: Language): TokenLine {
+  const nameLine = createTokenLine(name, language);
+  const isList =
+    quantity === null && listWordSpans(createTokenLine(note ?? '', language)).every(({ role }) => LIST_ROLES.has(role));
+  const includesNote = note !== null && (isList || !listWordSpans(nameLine).some(isProductWord));
+  return sliceLine(includesNote ? createTokenLine(name + formatNote(note), language) : nameLine, 0, MAX_TOKEN_COUNT);
+}
+
+/** Splits `line` at each "and", "or" and comma outside a food's name, and leaves out brackets and a closing remark. */
+function splitAlternatives(line: TokenLine): TokenLine[] {
+  const mentions = listLineFoods(line);
+  const products: Token[][] = [[]];
+  let hasNoun = false;
+  for (const word of listWordSpans(line)) {
+    const { role, startIndex, endIndex } = word;
+    const isInName = mentions.some((mention) => mention.startIndex <= startIndex && startIndex < mention.endIndex);
+    if (!isInName && (isListSeparator(line, startIndex) || line.tokens[startIndex]?.key === '/')) products.push([]);
+    else if (!isInName && hasNoun && (REMARK_ROLES.has(role) || isBoundaryWord(line, startIndex))) break;
+    else if (role !== 'brackets') products.at(-1)?.push(...line.tokens.slice(startIndex, endIndex));
+    const isUnit = readUnit(line.tokens, startIndex, line.lexicon) !== null;
+    hasNoun ||= isInName ? role !== 'foodPart' : role === 'name' && !isUnit;
+  }
+  return products.slice(0, MAX_PRODUCT_COUNT).map((tokens) => ({ ...line, tokens }));
+}
+
+function listNouns(line: TokenLine): string[] {
+  const { tokens, lexicon } = line;
+  const { determiners, boundaryWords } = lexicon.steps;
+  const isNoun = (index: number): boolean =>
+    readUnit(tokens, index, lexicon) === null &&
+    ![determiners, boundaryWords, lexicon.measures.numbers].some((phrases) => hasPhraseAt(tokens, index, phrases));
+  const words = listWordSpans(line).filter(
+    (word) => isProductWord(word) && word.endIndex === word.startIndex + 1 && isNoun(word.startIndex),
+  );
+  return listNameWords(words.flatMap(({ startIndex }) => tokens[startIndex] ?? []));
+}
+
+export function listProducts(ingredient: IngredientContent, language: Language): ListedProduct[] {
+  const productLines = splitAlternatives(readProductLine(ingredient, language));
+  const matches = productLines.map((line) => findFood(listKeys(line), language));
+  // Without a match, the brackets or the note may name the food: "Haferflocken (oats)".
+  const firstMatchIndex = Math.max(
+    0,
+    matches.findIndex((match) => match !== null),
+  );
+
+  return productLines.flatMap((line, index) => {
+    // The whole ingredient says more about its first food: "chicken or beef stock", "1 pepper", "flour, self-raising".
+    const match = index === firstMatchIndex ? findIngredientFood(ingredient, language) : (matches[index] ?? null);
+    const nouns = orderHeadLast(listNouns(line), language);
+    const knownWords = listNameWords(line.tokens.slice(matches[index]?.startIndex ?? 0, matches[index]?.endIndex ?? 0));
+    const hasUnknownHead = nouns.length > 0 && !knownWords.includes(nouns.at(-1) ?? '');
+    const synonyms = match === null ? [] : listSynonyms(match.food.id, language);
+    const names = hasUnknownHead ? [...synonyms, nouns] : synonyms;
+    const words = orderHeadLast(listNameWords(line.tokens), language);
+    return names.length === 0 ? [] : [{ ingredient, match, words, nouns, names, hasUnknownHead }];
+  });
+}

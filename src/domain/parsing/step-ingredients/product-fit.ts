@@ -1,0 +1,115 @@
+import { listAncestorIds } from '@domain/foods/food-catalogue';
+import { getFoodIndex } from '@domain/foods/food-index';
+import type { Lexicon } from '@domain/languages/lexicon';
+
+import { type ListedProduct, type NameWords, orderHeadLast } from './listed-products';
+import type { FoodSpan } from '../step-text/find-foods';
+
+/** How directly a step names a product. A lower rank has priority. */
+export const FIT_RANKS = {
+  sameFood: 0,
+  /** "The oil" for olive oil. */
+  headNoun: 1,
+  /** "The chicken" for chicken thighs. */
+  withoutForm: 2,
+  /** "The pasta" for spaghetti. */
+  generalFood: 3,
+  /** "The lemon juice" for lemons, and "the olive oil" for oil. */
+  relatedFood: 4,
+} as const;
+
+export interface ProductFit {
+  readonly product: ListedProduct;
+  readonly rank: number;
+}
+
+/**
+ * The products of a recipe, by each key under which a step may name them: one of `listFoodKeys`, or the joined words
+ * of a name, so that "bread crumbs" and "breadcrumbs" are one key.
+ */
+export type ProductIndex = ReadonlyMap<string, readonly ProductFit[]>;
+
+function listFoodKeys(...foodIds: readonly (string | undefined)[]): string[] {
+  return foodIds.flatMap((foodId) => (foodId === undefined ? [] : `#${foodId}`));
+}
+
+/** Returns "extra virgin olive oil", "virgin olive oil", "olive oil" and "oil", and the "öl" of "Olivenöl". */
+function listHeadKeys(name: NameWords, { language, steps, foods }: Lexicon): string[] {
+  const head = foods.hasCompounds ? (name.at(-1) ?? '') : '';
+  const compoundHeads = Array.from(head, (_, index) => head.slice(index + 1)).filter(
+    (key) => !foods.excludedHeads.has(key) && getFoodIndex(language).has(key),
+  );
+  const keys = [...name.map((_, index) => name.slice(index).join('')), ...compoundHeads];
+  // In a script without spaces a word is one character, which names no product.
+  return keys.filter((key, index) => index === 0 || (key.length > 1 && !steps.genericWords.has(key)));
+}
+
+/** Returns "chicken" and "thigh" for "chicken thigh fillet", and "hähnchen" for "Hähnchenbrust". */
+function listFormlessKeys(name: NameWords, lexicon: Lexicon): string[] {
+  const { formWords, boundaryWords } = lexicon.steps;
+  // "Chipotles in adobo".
+  const linkIndex = lexicon.foods.headPosition === 'last' ? name.findIndex((word) => boundaryWords.has(word)) : -1;
+  if (linkIndex > 0) return listHeadKeys(name.slice(0, linkIndex), lexicon);
+
+  const endIndex = name.findLastIndex((word) => !formWords.has(word) && !lexicon.measures.partitives.has(word)) + 1;
+  if (endIndex === 0) return [];
+  const innerForms = name.slice(endIndex, -1).filter((word) => formWords.has(word));
+  if (endIndex < name.length) return [...listHeadKeys(name.slice(0, endIndex), lexicon), ...innerForms];
+  const head = lexicon.foods.hasCompounds ? (name.at(-1) ?? '') : '';
+  return [...formWords.keys()].filter((form) => head.endsWith(form)).map((form) => head.slice(0, -form.length));
+}
+
+/** Returns the keys of `product` in the order of `FIT_RANKS`. */
+function listKeysByRank(product: ListedProduct, lexicon: Lexicon, stepWords: ReadonlySet<string>): string[][] {
+  const { names, nouns, match, hasUnknownHead } = product;
+  const { derivedWords, genericWords } = lexicon.steps;
+  const foodKeys = match === null ? [nouns.join('')] : listFoodKeys(match.food.id);
+  const headKeys = names.flatMap((name) => listHeadKeys(name, lexicon));
+  const formlessKeys = [...names, nouns].flatMap((name) => listFormlessKeys(name, lexicon));
+  // If no step says "seaweed", the steps call "dulse seaweed" by its other word. "Chicken stock" is never "chicken".
+  const isNamed = [...headKeys, ...formlessKeys].some((key) => stepWords.has(key));
+  const [usualName = []] = names;
+  const isDerived = derivedWords.has(usualName.at(-1) ?? '') || (match !== null && usualName.length > 1);
+  const modifierKeys = (isNamed ? [] : nouns.slice(0, -1)).filter(
+    (noun) => noun.length > 2 && !genericWords.has(noun) && !(isDerived && getFoodIndex(lexicon.language).has(noun)),
+  );
+  return [
+    match !== null && hasUnknownHead ? [] : foodKeys,
+    headKeys,
+    [...foodKeys, ...formlessKeys, ...listFoodKeys(match?.food.purchaseFoodId)],
+    [...modifierKeys, ...listFoodKeys(...listAncestorIds(match && match.food))],
+  ];
+}
+
+/** `stepWords` holds the singular of every word in the recipe's steps. */
+export function indexProducts(products: ListedProduct[], lexicon: Lexicon, stepWords: Set<string>): ProductIndex {
+  const fitsByKey = new Map<string, ProductFit[]>();
+  for (const product of products) {
+    for (const [rank, keys] of listKeysByRank(product, lexicon, stepWords).entries()) {
+      for (const key of keys) {
+        const fits = fitsByKey.get(key) ?? [];
+        if (fits.at(-1)?.product !== product) fits.push({ product, rank });
+        fitsByKey.set(key, fits);
+      }
+    }
+  }
+  return fitsByKey;
+}
+
+/** Returns every product that the food or the words of `span` may mean. A product may occur with several ranks. */
+export function listProductFits(index: ProductIndex, { food, words }: FoodSpan, lexicon: Lexicon): ProductFit[] {
+  const listFits = (keys: readonly string[]): ProductFit[] => keys.flatMap((key) => index.get(key) ?? []);
+  const name = orderHeadLast(words, lexicon.language);
+  const fits = listFits([...listFoodKeys(food?.id), name.join('')]);
+  if (fits.length > 0 || lexicon.steps.genericWords.has(name.at(-1) ?? '')) return fits;
+
+  // Olive oil is an oil, but a spring onion is no onion.
+  const headKeys = food?.aisle === 'produce' ? [] : listHeadKeys(name, lexicon);
+  const headFoodIds = headKeys.map((key) => getFoodIndex(lexicon.language).get(key)?.food.id);
+  return [
+    ...listFits(listFoodKeys(food?.purchaseFoodId, food?.parentFoodId, ...headFoodIds)),
+    // The first word of "kosher/sea salt" is a product of its own.
+    ...listFits(name).filter(({ product }) => product.match === null),
+    ...listFits(listFormlessKeys(name, lexicon).slice(0, 1)),
+  ].flatMap(({ product, rank }) => (rank <= FIT_RANKS.withoutForm ? [{ product, rank: FIT_RANKS.relatedFood }] : []));
+}

@@ -1,0 +1,88 @@
+import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
+
+import { getFoodIndex } from '@domain/foods/food-index';
+
+import type { ListedProduct } from './listed-products';
+import { FIT_RANKS, listProductFits, type ProductFit, type ProductIndex } from './product-fit';
+import type { IngredientContent } from '../ingredient-line/ingredient';
+import { type FoodSpan, listNameWords } from '../step-text/find-foods';
+import type { ParsedStep } from '../step-text/parse-step';
+
+/** A parsed step, with what its recipe adds. */
+export interface RecipeStep extends ParsedStep {
+  readonly productIndex: ProductIndex;
+  /** The ingredients of the sections that are named like the step's own section. */
+  readonly preferredIngredients: ReadonlySet<IngredientContent>;
+}
+
+const MAX_QUALIFIER_COUNT = 3;
+/** The most tokens between two foods of one list: "salt, and pepper". */
+const MAX_LIST_GAP = 2;
+
+/** Returns the `items` that satisfy `predicate`, or all of them if none does. */
+export function filterWithFallback<T>(items: readonly T[], predicate: (item: T) => boolean): readonly T[] {
+  const filteredItems = items.filter(predicate);
+  return filteredItems.length > 0 ? filteredItems : items;
+}
+
+function filterMinimal<T>(items: readonly T[], getCost: (item: T) => number): readonly T[] {
+  const costs = items.map(getCost);
+  const minCost = Math.min(...costs);
+  return items.filter((_, index) => costs[index] === minCost);
+}
+
+/** A spice and a vegetable may share a name: "salt and pepper" is no bell pepper, and "the peppers" no black pepper. */
+function isHomonym({ foods }: ParsedStep, spanIndex: number, { product: { match, words }, rank }: ProductFit): boolean {
+  const span = foods[spanIndex];
+  if (span?.food?.aisle === 'produce' && match?.food.aisle === 'spices') {
+    // "Garlic" is the head of a synonym of garlic powder, but not of its written name.
+    const isSynonymHead = rank === FIT_RANKS.headNoun && !span.words.includes(words.at(-1) ?? '');
+    return isSynonymHead || (span.isPlural && !match.food.isCountable);
+  }
+  if (span?.food?.aisle !== 'spices' || match?.food.aisle !== 'produce') return false;
+  return [foods[spanIndex - 1], foods[spanIndex + 1]].some(
+    (other) =>
+      other?.food?.aisle === 'spices' &&
+      Math.max(other.startIndex - span.endIndex, span.startIndex - other.endIndex) <= MAX_LIST_GAP,
+  );
+}
+
+/** Counts the words of `span`, and those directly before it, that `product` is written with: 2 for "red onion". */
+function countSharedWords({ tokens }: ParsedStep, { startIndex, endIndex }: FoodSpan, product: ListedProduct): number {
+  const qualifiers = tokens.slice(Math.max(0, startIndex - MAX_QUALIFIER_COUNT), startIndex);
+  const qualifierCount = qualifiers.length - 1 - qualifiers.findLastIndex(({ key }) => !product.words.includes(key));
+  return (
+    qualifierCount +
+    listNameWords(tokens.slice(startIndex, endIndex)).filter((word) => product.words.includes(word)).length
+  );
+}
+
+/** "The sauce" is not the steak sauce, although the catalogue has no closer food for that. */
+function isTooGeneric(step: ParsedStep, span: FoodSpan, product: ListedProduct): boolean {
+  const { language, steps } = step.lexicon;
+  if (!steps.genericWords.has(span.words.join('')) || countSharedWords(step, span, product) > 1) return false;
+  return product.nouns.filter((noun) => getFoodIndex(language).has(noun)).length > 1;
+}
+
+/** Returns the products that `step.foods[spanIndex]` fits best. */
+export function resolveFoodSpan(step: RecipeStep, spanIndex: number): readonly ProductFit[] {
+  const span = step.foods[spanIndex];
+  if (span === undefined || span.role === 'verb' || span.role === 'incidental') return [];
+  const [nextWord = ''] = listNameWords(step.tokens.slice(span.endIndex, span.endIndex + 2));
+  const candidates = listProductFits(step.productIndex, span, step.lexicon).filter(
+    (fit) =>
+      (span.role !== 'modifier' || fit.product.words.includes(nextWord)) &&
+      !isHomonym(step, spanIndex, fit) &&
+      !isTooGeneric(step, span, fit.product),
+  );
+  const fits = filterWithFallback(
+    uniqBy(sortBy(candidates, 'rank'), ({ product }) => product),
+    ({ product }) => step.preferredIngredients.has(product.ingredient),
+  );
+  if (fits.length <= 1) return fits;
+  // "Sugar" means the ingredient of exactly that name, and "the sugars" every kind.
+  const minRank = span.isPlural ? FIT_RANKS.headNoun : FIT_RANKS.sameFood;
+  const bestFits = filterMinimal(fits, ({ rank }) => Math.max(rank, minRank));
+  return filterMinimal(bestFits, ({ product }) => -countSharedWords(step, span, product));
+}

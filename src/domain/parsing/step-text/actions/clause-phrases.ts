@@ -1,0 +1,95 @@
+import dropRightWhile from 'lodash/dropRightWhile';
+import takeWhile from 'lodash/takeWhile';
+
+import type { TokenLine } from '@domain/parsing/tokens/token-line';
+import { hasPhraseAt, type PhraseIndex } from '@domain/text/phrase-index';
+
+import type { TaggedWord, WordTag } from './tag-words';
+
+export type Words = readonly TaggedWord[];
+
+/** The parts of "Put the dough in a bowl until doubled" or "Den Teig in eine Schüssel geben". Each may be empty. */
+export interface ClausePhrases {
+  /** "Put the dough", "Den Teig". */
+  readonly head: Words;
+  /** A second object: "and the butter". */
+  readonly coordination: Words;
+  /** "In a bowl", where the verb needs it or has no object. */
+  readonly complement: Words;
+  /** True if the verb is meaningless without `complement`: "Place", "Transfer". */
+  readonly needsComplement: boolean;
+  /** "Geben". */
+  readonly finalVerbs: Words;
+  /** "Until doubled". */
+  readonly condition: Words;
+  readonly hasObject: boolean;
+}
+
+const PHRASE_TAGS: readonly WordTag[] = ['content', 'determiner', 'particle', 'verb'];
+const LAST_WORD_TAGS: readonly WordTag[] = ['content', 'gerund', 'particle', 'verb'];
+
+function dropTrailingFunctionWords(words: Words): Words {
+  return dropRightWhile(words, ({ tag }) => !LAST_WORD_TAGS.includes(tag));
+}
+
+/** Returns `words` from the first that has `tag`, or nothing. */
+function sliceFromTag(words: Words, tag: WordTag): Words {
+  const startIndex = words.findIndex((word) => word.tag === tag);
+  return startIndex === -1 ? [] : words.slice(startIndex);
+}
+
+/** Returns the first of `words`, such as a verb or a preposition, with the noun phrase that follows it. */
+export function readPhrase(words: Words): Words {
+  return dropTrailingFunctionWords(takeWhile(words, ({ tag }, index) => index === 0 || PHRASE_TAGS.includes(tag)));
+}
+
+/** Like `readPhrase`, but continues past the comma between two adjectives: "in a large, heavy pan". */
+function readPrepositionalPhrase(words: Words): Words {
+  const phrase = readPhrase(words);
+  const rest = words.slice(phrase.length);
+  const endsInAdjective =
+    phrase.at(-2)?.tag === 'determiner' && rest[0]?.tag === 'punctuation' && rest[1]?.tag === 'content';
+  return endsInAdjective ? [...phrase, ...readPhrase(rest)] : phrase;
+}
+
+function hasVerb({ tokens }: TokenLine, words: Words, verbs: PhraseIndex): boolean {
+  const verb = sliceFromTag(words, 'finalVerb')[0] ?? words[0];
+  return verb !== undefined && hasPhraseAt(tokens, verb.startIndex, verbs);
+}
+
+function readComplement(step: TokenLine, words: Words, head: Words, hasObject: boolean): Words {
+  const rest = takeWhile(words.slice(head.length), ({ tag }) => tag !== 'endCondition' && tag !== 'finalVerb');
+  if (hasVerb(step, words, step.lexicon.clauses.motionVerbs)) {
+    return readPrepositionalPhrase(sliceFromTag(rest, 'preposition'));
+  }
+  const isAwaitingVerb =
+    hasVerb(step, words, step.lexicon.timing.causativeVerbs) && !head.slice(1).some(({ tag }) => tag === 'verb');
+  // An infinitive follows an object too: "Allow the dough to rise".
+  return rest[0]?.tag === 'preposition' && (!hasObject || isAwaitingVerb || rest[1]?.tag === 'verb')
+    ? readPrepositionalPhrase(rest)
+    : [];
+}
+
+/** Leaves out amounts, which scaling would make wrong. */
+export function readClausePhrases(step: TokenLine, clauseWords: Words): ClausePhrases {
+  const words = clauseWords.filter(
+    ({ tag }, index) => tag !== 'amount' && tag !== 'sequenceWord' && (index > 0 || tag !== 'setting'),
+  );
+  const finalVerbs = takeWhile(sliceFromTag(words, 'finalVerb'), ({ tag }) => tag === 'finalVerb');
+  const head = readPhrase(takeWhile(words, ({ tag }) => tag !== 'finalVerb'));
+  const hasObject = head.slice(finalVerbs.length > 0 ? 0 : 1).some(({ tag }) => tag === 'content');
+  const condition = takeWhile(
+    sliceFromTag(words, 'endCondition'),
+    ({ tag }) => tag !== 'punctuation' && tag !== 'setting',
+  );
+  return {
+    head,
+    coordination: words[head.length]?.tag === 'conjunction' ? readPhrase(words.slice(head.length)) : [],
+    complement: readComplement(step, words, head, hasObject),
+    needsComplement: !hasObject && hasVerb(step, words, step.lexicon.clauses.motionVerbs),
+    finalVerbs,
+    // Where verbs come last, so does that of the condition, and no shorter part of it can stand alone.
+    condition: finalVerbs.length > 0 ? [] : dropTrailingFunctionWords(condition),
+    hasObject,
+  };
+}

@@ -1,0 +1,85 @@
+import { detectTokenLanguage } from '@domain/languages/detect-locale';
+import { getLexicon, type Lexicon } from '@domain/languages/lexicon';
+import { type DecimalMark, formatQuantityRange } from '@domain/measures/format-quantity';
+import type { Measure, QuantityRange } from '@domain/measures/measure';
+import type { Unit } from '@domain/measures/unit';
+import { copyLetterCase } from '@domain/text/letter-case';
+import { memoizeRecent } from '@domain/text/memoize-recent';
+import { skipToken, tokenize } from '@domain/text/tokenize';
+
+import { readUnit, type UnitMatch } from './read-unit';
+
+/** A quantity with its unit as the cook wrote it. */
+export interface WrittenAmount extends QuantityRange {
+  readonly unit: string | null;
+  /** See `formatQuantityRange`. */
+  readonly isTyped?: boolean;
+}
+
+/** The unit that ends a text, as "tin" does in "× 400 g tin". */
+interface FinalUnit extends UnitMatch {
+  /** The offset of the token at `spellingIndex`. */
+  readonly spellingStart: number;
+}
+
+/** The smallest quantity that is not shown as "1". */
+const MIN_PLURAL_QUANTITY = 1.005;
+const INCH_MARK = /^["”″]/;
+
+function readFinalUnit(unitText: string, recipeLexicon: Lexicon | undefined): FinalUnit | null {
+  const tokens = tokenize(unitText);
+  // Every lexicon has all units, but only its own modifiers.
+  const lexicon = recipeLexicon ?? getLexicon(tokens.length > 1 ? detectTokenLanguage(tokens) : 'en');
+  const firstMatch = readUnit(tokens, 0, lexicon);
+  const isWhole = firstMatch !== null && skipToken(tokens, firstMatch.endIndex, '.') === tokens.length;
+  const match = isWhole ? firstMatch : readUnit(tokens, tokens.length - 1, lexicon);
+  return match && { ...match, spellingStart: tokens[match.spellingIndex]?.start ?? 0 };
+}
+
+/** Memoised, because each shown line asks several times about one of a few dozen spellings. */
+const getFinalUnit = memoizeRecent(readFinalUnit, (unitText, lexicon) => `${lexicon?.language} ${unitText}`);
+
+/** Returns the unit that all of `unitText` denotes, such as "Tbsp." or "heaped teaspoons", or null. */
+export function findUnit(unitText: string | null, lexicon?: Lexicon): Unit | null {
+  const match = unitText === null ? null : getFinalUnit(unitText, lexicon);
+  return match?.startIndex === 0 ? match.unit : null;
+}
+
+export function isPluralQuantity(quantity: number): boolean {
+  return quantity > MIN_PLURAL_QUANTITY;
+}
+
+/**
+ * Returns `unitText` in the number that agrees with `quantity`. An unknown unit is returned unchanged. Without `lexicon`,
+ * so is one whose plural depends on the language, such as "liter".
+ */
+export function inflectUnit(unitText: string, quantity: number, lexicon?: Lexicon): string {
+  const match = getFinalUnit(unitText, lexicon);
+  if (match === null) return unitText;
+  const { singular, plural, isPlural } = match.spelling;
+  if (isPlural === isPluralQuantity(quantity) || singular === plural) return unitText;
+  if (lexicon === undefined && !isPlural && getLexicon('en').measures.foreignInvariableUnits.has(singular))
+    return unitText;
+  const start = match.spellingStart;
+  return unitText.slice(0, start) + copyLetterCase(unitText.slice(start), isPlural ? singular : plural);
+}
+
+/** Returns quantity and unit for reading, with the unit exactly as `amount` spells it. */
+export function joinQuantityAndUnit(amount: WrittenAmount, decimalMark?: DecimalMark, lexicon?: Lexicon): string {
+  const { quantity, unit } = amount;
+  if (quantity === null || unit === null) return unit ?? formatQuantityRange(amount, null, decimalMark);
+  return formatQuantityRange(amount, findUnit(unit, lexicon), decimalMark) + (INCH_MARK.test(unit) ? unit : ` ${unit}`);
+}
+
+/** Like `joinQuantityAndUnit`, with the unit inflected as by `inflectUnit`. */
+export function formatWrittenAmount(amount: WrittenAmount, decimalMark?: DecimalMark, lexicon?: Lexicon): string {
+  const { quantity, quantityMax } = amount;
+  const unit =
+    amount.unit && quantity !== null ? inflectUnit(amount.unit, quantityMax ?? quantity, lexicon) : amount.unit;
+  return joinQuantityAndUnit({ quantity, quantityMax, unit }, decimalMark, lexicon);
+}
+
+/** Returns a computed `measure` for reading, such as "250 g" or "2 cups". */
+export function formatMeasure({ quantity, quantityMax, unit }: Measure, decimalMark?: DecimalMark): string {
+  return formatWrittenAmount({ quantity, quantityMax, unit: unit.key }, decimalMark);
+}

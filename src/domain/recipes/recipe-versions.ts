@@ -1,0 +1,103 @@
+import isEqual from 'lodash/isEqual';
+
+import { assertAtMost } from '@domain/errors/limit-assertions';
+import type { IdGenerator } from '@domain/ids/id-generator';
+import type { IngredientContent } from '@domain/parsing/ingredient-line/ingredient';
+
+import { listIngredients, listSteps, type Recipe, type RecipeVersion } from './recipe';
+import type { RecipeContent } from './recipe-content';
+import { RECIPE_LIMITS } from './recipe-limits';
+
+/** Returns `ingredient` without its id. */
+function extractIngredientContent(ingredient: IngredientContent): IngredientContent {
+  const { quantity, quantityMax, unit, name, note } = ingredient;
+  return { quantity, quantityMax, unit, name, note };
+}
+
+/** Returns only the text and numbers of `recipe`. */
+export function extractRecipeContent(recipe: RecipeContent): RecipeContent {
+  return {
+    title: recipe.title,
+    description: recipe.description,
+    source: recipe.source,
+    notes: recipe.notes,
+    prepMinutes: recipe.prepMinutes,
+    cookMinutes: recipe.cookMinutes,
+    waitingMinutes: recipe.waitingMinutes,
+    servings: recipe.servings,
+    hasServingCount: recipe.hasServingCount,
+    yieldText: recipe.yieldText,
+    ingredientSections: recipe.ingredientSections.map(({ title, ingredients }) => ({
+      title,
+      ingredients: ingredients.map(extractIngredientContent),
+    })),
+    stepSections: recipe.stepSections.map(({ title, steps }) => ({
+      title,
+      steps: steps.map(({ text, timerSeconds }) => ({ text, timerSeconds })),
+    })),
+  };
+}
+
+/** Returns the earlier versions of `storedRecipe` once `newContent` has replaced its text. */
+export function listVersionsAfterEdit(storedRecipe: Recipe, newContent: RecipeContent): readonly RecipeVersion[] {
+  const { updatedAt: savedAt, earlierVersions } = storedRecipe;
+  const content = extractRecipeContent(storedRecipe);
+  if (isEqual(content, extractRecipeContent(newContent))) return earlierVersions;
+  return [{ savedAt, content }, ...earlierVersions].slice(0, RECIPE_LIMITS.versionCount);
+}
+
+/** Maps each of `rows` to the one of `currentRows` with an equal key, and the remaining rows to each other in order. */
+function matchRows<Row, CurrentRow extends Row>(
+  rows: readonly Row[],
+  currentRows: readonly CurrentRow[],
+  getKey: (row: Row) => string,
+): { matches: Map<Row, CurrentRow>; unmatchedRows: CurrentRow[] } {
+  const matches = new Map<Row, CurrentRow>();
+  const unmatchedRows = new Set(currentRows);
+
+  function matchWhere(isMatch: (row: Row, currentRow: Row) => boolean): void {
+    for (const row of rows.filter((candidate) => !matches.has(candidate))) {
+      const currentRow = [...unmatchedRows].find((candidate) => isMatch(row, candidate));
+      if (currentRow === undefined) continue;
+      matches.set(row, currentRow);
+      unmatchedRows.delete(currentRow);
+    }
+  }
+
+  matchWhere((row, currentRow) => getKey(row) === getKey(currentRow));
+  matchWhere(() => true);
+  return { matches, unmatchedRows: [...unmatchedRows] };
+}
+
+/**
+ * Returns `recipe` with the text of `content`. A matching row keeps its id, and so its timers and photos.
+ * The photos of a step that `content` lacks follow the cover photos. Throws `LimitExceededError` if they do not fit.
+ */
+export function applyVersion(recipe: Recipe, content: RecipeContent, generateId: IdGenerator): Recipe {
+  const versionIngredients = content.ingredientSections.flatMap((section) => section.ingredients);
+  const versionSteps = content.stepSections.flatMap((section) => section.steps);
+  const ingredientMatches = matchRows(versionIngredients, listIngredients(recipe), ({ name }) => name).matches;
+  const { matches: stepMatches, unmatchedRows: removedSteps } = matchRows(
+    versionSteps,
+    listSteps(recipe),
+    ({ text }) => text,
+  );
+  const coverPhotos = [...recipe.coverPhotos, ...removedSteps.flatMap((step) => step.photos)];
+  assertAtMost('coverPhotos.length', coverPhotos.length, Math.max(RECIPE_LIMITS.photoCount, recipe.coverPhotos.length));
+
+  return {
+    ...recipe,
+    ...content,
+    coverPhotos,
+    ingredientSections: content.ingredientSections.map(({ title, ingredients }) => ({
+      id: generateId(),
+      title,
+      ingredients: ingredients.map((row) => ({ id: generateId(), ...ingredientMatches.get(row), ...row })),
+    })),
+    stepSections: content.stepSections.map(({ title, steps }) => ({
+      id: generateId(),
+      title,
+      steps: steps.map((row) => ({ id: generateId(), photos: [], ...stepMatches.get(row), ...row })),
+    })),
+  };
+}

@@ -1,0 +1,258 @@
+import * as fc from 'fast-check';
+
+import { type AmountView, UNIT_SYSTEMS, type UnitSystem } from '@domain/measures/amount-view';
+import { listSteps } from '@domain/recipes/recipe';
+import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
+import { buildRecipe } from '@test/builders/recipe-builders';
+
+import { getRecipeView } from '../recipe-view';
+import { getStepTextSegments, type StepTextSegment } from '../shown-step';
+
+function listSegments(text: string, view: AmountView, ingredientNames: string[] = []) {
+  const recipe = buildRecipe({ ingredients: ingredientNames.map((name) => ({ name })), steps: [{ text }] });
+  return getStepTextSegments(recipe, listSteps(recipe)[0], getRecipeView(recipe, view));
+}
+
+/** Annotates `markedText` without its parts in braces, and returns it with the actual annotations in braces. */
+function annotateText(markedText: string, unitSystem: UnitSystem, scaleFactor = 1, ingredientNames: string[] = []) {
+  return listSegments(markedText.replace(/\{.*?\}/g, ''), { scaleFactor, unitSystem }, ingredientNames)
+    .map(({ text, isAnnotation }) => (isAnnotation ? `{${text.slice(2, -1)}}` : text))
+    .join('');
+}
+
+function joinWrittenText(segments: StepTextSegment[]) {
+  return segments.map(({ text, isAnnotation }) => (isAnnotation ? '' : text)).join('');
+}
+
+describe('getStepTextSegments', () => {
+  it('returns one segment as written at factor 1', () => {
+    const text = 'Bake 100 g at 350°F.';
+    expect(listSegments(text, { scaleFactor: 1, unitSystem: 'asWritten' })).toEqual([{ text, isAnnotation: false }]);
+  });
+
+  it.each(['Beat one{2} egg with 50 g{100 g} sugar.', 'Add one{2} onion.', 'Break one egg into a cup.'])(
+    'doubles "one" only where it counts: "%s"',
+    (markedText) => {
+      expect(annotateText(markedText, 'asWritten', 2)).toBe(markedText);
+    },
+  );
+
+  it.each(['Add two{4} 400 g tins of beans.', 'Add 2{4} x 400 g cans tomatoes.', 'Pour into two 500 ml jars.'])(
+    'doubles a count of packs of food, and not their size: "%s"',
+    (markedText) => {
+      expect(annotateText(markedText, 'asWritten', 2)).toBe(markedText);
+    },
+  );
+
+  it.each(['Add 2{4} thyme sprigs and 8{16} basil leaves.', 'Roll out 1 dough ball.'])(
+    'doubles a count whose unit follows its food, unless the steps make it: "%s"',
+    (markedText) => {
+      expect(annotateText(markedText, 'asWritten', 2, ['dough'])).toBe(markedText);
+    },
+  );
+
+  it.each(['Add salt 5 g{10 g} and stir.', 'Make the cookies 70 g big.', 'Use potatoes about 200 g in weight.'])(
+    'doubles a weight that directly follows its food: "%s"',
+    (markedText) => {
+      expect(annotateText(markedText, 'asWritten', 2)).toBe(markedText);
+    },
+  );
+
+  it.each(['Add another 100 g{200 g} flour.', 'Add a ½ cup{1 cup} milk.', 'Truss a 2 kg chicken.'])(
+    'tells an amount from a size after an article: "%s"',
+    (markedText) => {
+      expect(annotateText(markedText, 'asWritten', 2)).toBe(markedText);
+    },
+  );
+
+  it.each(['Slice the salmon into 4 fillets.', 'Cut it into 6 lemon wedges.'])(
+    'keeps the number of pieces in "%s"',
+    (text) => {
+      expect(annotateText(text, 'asWritten', 2, ['salmon fillets', 'lemon'])).toBe(text);
+    },
+  );
+
+  it('converts a portion whose number is an article, and does not scale it', () => {
+    const markedText = 'Pour a cup{240 ml} of stock into each bowl.';
+    expect(annotateText(markedText, 'metric', 2)).toBe(markedText);
+  });
+
+  it('reads a step in the language of the view', () => {
+    const recipe = buildRecipe({ ingredients: [], steps: [{ text: 'Umluft 20 Grad weniger.' }] });
+    const view = { language: 'de', region: null, scaleFactor: 1, unitSystem: 'us' } as const;
+    expect(getStepTextSegments(recipe, listSteps(recipe)[0], view)).toContainEqual({
+      text: ' (36°F)',
+      isAnnotation: true,
+    });
+  });
+
+  it('puts the scaled amount after the written one', () => {
+    expect(listSegments('Add 100 g of the sugar.', { scaleFactor: 2, unitSystem: 'asWritten' })).toEqual([
+      { text: 'Add 100 g', isAnnotation: false },
+      { text: ' (200 g)', isAnnotation: true },
+      { text: ' of the sugar.', isAnnotation: false },
+    ]);
+  });
+
+  it.each([
+    'Weigh out 100\u00a0g{200 g}. Stir.',
+    'Add 1 tbsp.{2 tbsp.} oil and fry for 2 minutes on each side.',
+    'Add 1 to 2 cups{2–4 cups} of stock.',
+    'Add two cups{4 cups} of water and half a teaspoon{1 teaspoon} of salt.',
+    'Add a cup and a half{3 cups} of milk.',
+    'Add a 1/4 cup{½ cup} milk.',
+    'Add 1 lb 2 oz{2 lb 4 oz} flour.',
+    'Add 1 lb 12 oz{3 lb 8 oz} flour.',
+    'Add 1 cup plus 3 tbsp{2 cups plus 6 tbsp} milk.',
+    'Add 2 lb-2 lb 4 oz{4–4½ lb} of beef.',
+    'Add 1 cup (250 ml){2 cups / 500 ml} of milk.',
+    'Add 1 cup{2 cups} milk, 250 ml{500 ml} water and stir.',
+    'Add 1 tsp{2 tsp} each of salt and pepper.',
+    'Add 3 cups{6 cups} of flour, 1 cup at a time.',
+    'Pour 2 cups{4 cups} water into a 3-quart pan.',
+    'Sift 2 C{4 C} flour.',
+    'Add one or two cups{2–4 cups} of milk.',
+    'Add between 1 and 2 cups{2–4 cups} of milk.',
+    'Add 14 oz-1 lb{28–32 oz} of beef.',
+    'Cut the butter into 200 g{400 g} flour.',
+    'Thaw 500 g{1000 g} pizza dough.',
+    'Beat 2{4} eggs with 100 g{200 g} sugar.',
+    'Add 2 sticks{4 sticks} of butter and three{6} large onions.',
+    'Add 2{4} eggs, one at a time.',
+    'Add 2 cans{4 cans} (400 g) of tomatoes.',
+    'Cut each potato in half and boil in 2 litres{4 litres} of water.',
+    'Rub in the butter (100 g{200 g}).',
+    'Reserve 1 cup{2 cups} pan juices.',
+    '2{4} Eier mit 100 g{200 g} Zucker in der Schüssel schlagen.',
+    'Battre 2{4} œufs avec 100 g{200 g} de sucre.',
+    'Batir 2{4} huevos con 100 g{200 g} de azúcar y la leche.',
+    'Sbattere 2{4} uova con 100 g{200 g} di zucchero.',
+    'Klop 2{4} eieren met 100 g{200 g} suiker in een kom.',
+  ])('doubles "%s"', (expected) => {
+    expect(annotateText(expected, 'asWritten', 2)).toBe(expected);
+  });
+
+  it.each([
+    'Bake for 20 minutes at 180 C in a 20 cm tin.',
+    'Chill to 4 C overnight.',
+    'Butter a 900 g (2 lb) loaf tin.',
+    'Use a 1.5 litre ovenproof dish.',
+    'Use a pot that holds at least 4 litres.',
+    'Add the 400 g tin of tomatoes.',
+    'Season two 6 oz fillets.',
+    'Season five 6 oz chicken breasts.',
+    'Grill the ⅓-pound burgers.',
+    'Shape into 50 g balls.',
+    'Divide into 8 pieces (about 90 g each).',
+    'Top each with 1 tbsp jam and 2 tbsp cream.',
+    'Put 1 tbsp jam and 2 tbsp cream on each scone.',
+    'Allow 100 g pasta per person and boil it.',
+    'Pour ¼ cup batter onto the griddle.',
+    'Crack the egg into a cup and stir with a teaspoon.',
+    'Allow 24 minutes if your chicken is four pounds.',
+    'If you have 2 kg of plums, use a wider pan.',
+    'The rolls should weigh around 60 g.',
+    'Our cooker is the largest size (8 quarts).',
+    'Add half the onions, 1/3 of the apples and a pinch of salt.',
+    'Add 1 egg at a time.',
+    'Fry 2 tortillas. Repeat with the rest.',
+    'Shape into 12 meatballs.',
+    'Repeat step 2 using apples.',
+    'For each drink, pour 50 ml gin over ice.',
+    'Alles in eine 2 l Auflaufform geben.',
+    'Jeweils 1 EL Marmelade auf die Kekse geben.',
+    'Mettre 20 g de beurre dans chaque ramequin.',
+    'Poner 20 g de queso en cada tortilla y el resto encima.',
+    'Versare il latte in una pentola da 2 litri.',
+    'Reken 100 g pasta per persoon voor het diner.',
+  ])('scales nothing in "%s"', (text) => {
+    expect(annotateText(text, 'asWritten', 2)).toBe(text);
+  });
+
+  it.each([
+    'Heat the oven to 350°F{180°C}.',
+    'Bake at 425 degrees F{220°C}, then at 325F{160°C}.',
+    'Heat the oven to 375 degrees{190°C}.',
+    'Preheat oven to 400{200°C}.',
+    'Bake at 350-375°F{180–190°C}.',
+    'Roast until a thermometer reads 165°F{74°C}.',
+    'Boil the syrup to 240°F{116°C}.',
+    'Heat the oven to 350°F (175°C).',
+    'Heat the oven to 200°C/180°C fan/400°F.',
+    'Rotate the tray 360 degrees and bake on.',
+    'Fold in 1/3 of the cream and 20 of the berries.',
+    'Add 1 cup{240 ml} of milk, 1 lb{450 g} of beef and 1 tsp salt.',
+    'Add 1 cup of milk (250 ml).',
+    'Pour in 8 oz{240 ml} beef stock.',
+    'Grease a 12-cup muffin tin.',
+    'Reduce the oven temperature by 25°F{14°C}.',
+    'Reduce the oven temperature to 325°F{160°C}.',
+    'Add 2 cups{≈ 250 g} flour and 1 stick{113 g} butter.',
+    'Add 1 cup flour (140 g).',
+    'Simmer until reduced to 1 cup{240 ml}.',
+  ])('converts "%s" to metric', (expected) => {
+    expect(annotateText(expected, 'metric')).toBe(expected);
+  });
+
+  it.each([
+    'Heat the oven to 180°C{350°F}.',
+    'Heat the oven to 220C{425°F}/200C{400°F} fan/gas 7.',
+    'Den Ofen auf 170 Grad{340°F} vorheizen.',
+    'Bake at 180 degrees{350°F}.',
+    'Bake at 200 degrees.',
+    'Cool to 43°C{109°F}, then freeze at -18°C{0°F}.',
+    'Heat the oven to 180°C (350°F).',
+    'Add 200g/7oz flour and 100 g{≈ ½ cup} sugar.',
+    'Lower the temperature by 20°C{36°F} for a fan oven.',
+    'A fan oven runs 10-20°C{18–36°F} hotter.',
+    'Die Temperatur um 20 Grad{36°F} senken und den Kuchen backen.',
+    'Préchauffer le four à 180°{350°F} puis le baisser de 20°C{36°F}.',
+    'Verwarm de oven voor op 200 graden{400°F} en bak het brood.',
+  ])('converts "%s" to US units', (expected) => {
+    expect(annotateText(expected, 'us')).toBe(expected);
+  });
+
+  it.each([
+    'Add 1 cup{480 ml} milk and 1 tsp{2 tsp} salt, and bake at 350°F{180°C}.',
+    'Add 1 cup (250 ml){500 ml} of milk.',
+    'Shape into 4-ounce{115 g} patties.',
+  ])('doubles and converts "%s"', (expected) => {
+    expect(annotateText(expected, 'metric', 2)).toBe(expected);
+  });
+
+  it('weighs a food as the ingredient that the step refers to', () => {
+    const expected = 'Add 1 cup{≈ 160 g} of the flour.';
+    expect(annotateText(expected, 'metric', 1, ['rice flour'])).toBe(expected);
+  });
+
+  it('scales a listed ingredient that the catalogue lacks', () => {
+    const expected = 'Peel 200 g{400 g} skirrets.';
+    expect(annotateText(expected, 'asWritten', 2, ['skirrets'])).toBe(expected);
+  });
+
+  it('keeps any text intact and adds only valid annotations', async () => {
+    const fragment = fc.constantFrom(...'1|0|350|½|/|.|,|-| | (|)|g|oz|lb| cup|°|C|F| to |half a| of|İ|\n'.split('|'));
+    await fc.assert(
+      fc.property(
+        fc.oneof(fc.string({ unit: fragment, size: 'medium' }), fc.string({ unit: 'binary' })),
+        fc.record({ scaleFactor: fc.constantFrom(1 / 99, 1, 2, 99), unitSystem: fc.constantFrom(...UNIT_SYSTEMS) }),
+        (text, view) => {
+          const segments = listSegments(text, view);
+          expect(joinWrittenText(segments)).toBe(text);
+          expect(segments.filter((segment) => segment.isAnnotation && /NaN|Infinity|\(0 /.test(segment.text))).toEqual(
+            [],
+          );
+        },
+      ),
+      { seed: 1, numRuns: 3000 },
+    );
+  });
+
+  it.each(['1', '1 g ', '1 g/1 oz/', '1 lb 1 oz ', '350°F ', ' cup', '(', 'each '])(
+    'keeps a step of the maximum length that repeats "%s"',
+    (unit) => {
+      const text = ''.padEnd(RECIPE_LIMITS.stepTextLength, unit);
+      expect(joinWrittenText(listSegments(text, { scaleFactor: 2, unitSystem: 'metric' }))).toBe(text);
+    },
+  );
+});

@@ -1,0 +1,167 @@
+import * as fc from 'fast-check';
+
+import { listSteps } from '@domain/recipes/recipe';
+import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
+import {
+  buildIngredient,
+  buildIngredientSection,
+  buildRecipe,
+  buildStep,
+  buildStepSection,
+} from '@test/builders/recipe-builders';
+
+import { listStepIngredients } from '../step-ingredients';
+
+function matchNames(text: string, names: string[]) {
+  const recipe = buildRecipe({ ingredients: names.map((name) => ({ name })), steps: [{ id: 'step', text }] });
+  return listStepIngredients(recipe, listSteps(recipe)[0]).map(({ ingredient }) => ingredient.name);
+}
+
+function matchCakeStep(text: string, stepSectionTitle: string | null) {
+  const buildSection = (title: string, names: string[]) =>
+    buildIngredientSection(
+      names.map((name) => buildIngredient({ id: `${title}: ${name}`, name })),
+      title,
+    );
+  const recipe = buildRecipe({
+    ingredientSections: [
+      buildSection('Sponge', ['butter', 'sugar', 'eggs']),
+      buildSection('For the icing', ['butter', 'icing sugar']),
+    ],
+    stepSections: [buildStepSection([buildStep({ id: 'step', text })], stepSectionTitle)],
+  });
+  return listStepIngredients(recipe, listSteps(recipe)[0]).map(({ ingredient, sectionTitle }) => [
+    ingredient.id,
+    sectionTitle,
+  ]);
+}
+
+describe('listStepIngredients', () => {
+  it('lists each ingredient once, in order of mention', () => {
+    expect(matchNames('Fry the leek, add rice and stir the leek.', ['rice', 'salt', 'leek'])).toEqual(['leek', 'rice']);
+  });
+
+  it.each([
+    ['Heat the oil.', 'olive oil'],
+    ['Add the TOMATO.', 'tomatoes'],
+    ['Remove the bay leaves.', 'bay leaf'],
+    ['Add the jalapenos.', 'jalapeño'],
+    ['Add the chiles.', 'red chillies'],
+    ['Add the bread crumbs.', 'breadcrumbs'],
+    ['Add the breadcrumbs.', 'bread crumbs'],
+    ['Brown the chicken.', 'boneless chicken thighs'],
+    ['Whisk the whites.', 'egg whites'],
+    ['Add the balsamic.', 'balsamic vinegar'],
+    ['Beat in the vanilla.', 'vanilla bean paste'],
+    ['Add the tamarind.', 'tamarind water'],
+    ['Sift the icing sugar.', 'icing (powdered) sugar'],
+    ['Drain the pasta.', 'spaghetti'],
+    ['Soak the wakame.', 'wakame seaweed'],
+    ['Slice the skirrets.', 'young skirret'],
+    ['Season with pepper.', 'salt and pepper'],
+    ['Melt the butter.', 'butter or olive oil'],
+    ['Grate the ginger.', 'Ginger 1tbsp'],
+    ['Add the half-and-half.', 'half and half'],
+    ["Chauffer l'huile.", "huile d'olive"],
+    ['玉ねぎを切る', '玉ねぎ'],
+  ])('finds in "%s" the ingredient "%s"', (text, name) => {
+    expect(matchNames(text, [name])).toEqual([name]);
+  });
+
+  it.each([
+    ['Bring to the boil.', 'oil'],
+    ['Use a large pan.', 'large eggs'],
+    ['Line a baking tray.', 'baking powder'],
+    ['Add the chicken.', 'chicken stock'],
+    ['Add the chicken stock.', 'chicken thighs'],
+    ['Crush the garlic.', 'garlic powder'],
+    ['Simmer the sauce.', 'soy sauce'],
+    ['Fold in the flour mixture.', 'flour'],
+    ['Cream the butter.', 'double cream'],
+    ['Save some pasta water.', 'water'],
+    ['Rinse in cold water.', 'water'],
+    ['Add a little water.', 'rose water'],
+    ['Add salt and pepper.', 'red bell pepper'],
+    ['Slice the peppers.', 'black pepper'],
+    ['Add the red wine.', 'white wine'],
+    ['Crush a clove of garlic.', 'ground cloves'],
+  ])('does not find in "%s" the ingredient "%s"', (text, name) => {
+    expect(matchNames(text, [name])).toEqual([]);
+  });
+
+  it.each([
+    ['Add the brown sugar.', ['sugar', 'brown sugar'], ['brown sugar']],
+    ['Add the sugar.', ['sugar', 'brown sugar'], ['sugar']],
+    ['Add both sugars.', ['sugar', 'brown sugar'], ['sugar', 'brown sugar']],
+    ['Add the caster and brown sugar.', ['brown sugar', 'caster sugar'], ['caster sugar', 'brown sugar']],
+    ['Add the chicken.', ['chicken or beef stock', 'chicken legs'], ['chicken legs']],
+    ['Heat the olive oil until the oil smokes.', ['sesame oil', 'olive oil'], ['olive oil']],
+  ])('chooses for "%s" among %j', (text, names, expected) => {
+    expect(matchNames(text, names)).toEqual(expected);
+  });
+
+  it('shows both ingredients that fit with their sections, and others without', () => {
+    expect(matchCakeStep('Beat the butter and eggs.', null)).toEqual([
+      ['Sponge: butter', 'Sponge'],
+      ['For the icing: butter', 'For the icing'],
+      ['Sponge: eggs', null],
+    ]);
+  });
+
+  it.each(['Icing', 'Make the icing:'])('prefers the ingredient section named like "%s"', (title) => {
+    expect(matchCakeStep('Beat the butter, sugar and an egg.', title)).toEqual([
+      ['For the icing: butter', null],
+      ['For the icing: icing sugar', null],
+      ['Sponge: eggs', null],
+    ]);
+  });
+
+  it('finds a product that the note lists', () => {
+    const recipe = buildRecipe({
+      ingredients: [{ name: 'sage', note: 'thyme, mint' }],
+      steps: [{ id: 'step', text: 'Add mint.' }],
+    });
+    expect(listStepIngredients(recipe, listSteps(recipe)[0])).toMatchObject([{ ingredient: { name: 'sage' } }]);
+  });
+
+  it.each([
+    ['Das Öl erhitzen und das Hähnchen mit den Eiern braten.', ['Olivenöl', 'Hähnchenbrust', 'Eier'], 'Hühnerbrühe'],
+    [
+      "Faire revenir les oignons et le poulet dans l'huile.",
+      ['oignon', 'blancs de poulet', "huile d'olive"],
+      'bouillon de poulet',
+    ],
+    [
+      'Sofríe la cebolla y el pollo con el aceite.',
+      ['cebollas', 'pechugas de pollo', 'aceite de oliva'],
+      'caldo de pollo',
+    ],
+    ['Scolare la pasta e mescolare con le uova e il formaggio.', ['spaghetti', 'uovo', 'pecorino'], 'sale'],
+    ['Bak de uien met het gehakt in de olie.', ['ui', 'rundergehakt', 'olijfolie'], 'zout'],
+  ])('reads "%s" in its own language', (text, expectedNames, otherName) => {
+    expect(matchNames(text, [otherName, ...expectedNames])).toEqual(expectedNames);
+  });
+
+  it('returns distinct ingredients for any text', async () => {
+    const fragment = fc.constantFrom(
+      ...'oil |olive |and |or |of |pepper |white |egg |(|, |1 |constructor |玉'.split('|'),
+    );
+    const text = fc.oneof(fc.string({ unit: fragment }), fc.string({ unit: 'binary' }));
+    await fc.assert(
+      fc.property(text, fc.uniqueArray(text), (stepText, names) => {
+        const matchedNames = matchNames(stepText, names);
+        expect(matchedNames).toEqual([...new Set(matchedNames)]);
+      }),
+      { seed: 1, numRuns: 2000 },
+    );
+  });
+
+  it('matches a step of the maximum length against the maximum number of ingredients', () => {
+    const names = Array.from({ length: RECIPE_LIMITS.rowCount }, () => 'olive oil');
+    expect(matchNames(''.padEnd(RECIPE_LIMITS.stepTextLength, 'oil, '), names)).toEqual(names);
+  });
+});
+
+it('matches a food that an ingredient names only in brackets', () => {
+  expect(matchNames('Stir in the oats.', ['Quaker (rolled oats)', 'milk'])).toEqual(['Quaker (rolled oats)']);
+});

@@ -1,0 +1,74 @@
+import intersection from 'lodash/intersection';
+import memoize from 'lodash/memoize';
+
+import type { Language } from '@domain/languages/language';
+import { getLexicon, type Lexicon } from '@domain/languages/lexicon';
+import { listProducts } from '@domain/parsing/step-ingredients/listed-products';
+import { indexProducts } from '@domain/parsing/step-ingredients/product-fit';
+import { filterWithFallback, type RecipeStep } from '@domain/parsing/step-ingredients/resolve-food-span';
+import { listNameWords } from '@domain/parsing/step-text/find-foods';
+import { parseStep } from '@domain/parsing/step-text/parse-step';
+import { createTokenLine } from '@domain/parsing/tokens/token-line';
+import { tokenize } from '@domain/text/tokenize';
+
+import type { IngredientSectionContent, RecipeContent, StepContent } from '../recipe-content';
+import { getRecipeLocale } from './recipe-view';
+
+type StepReader = (step: StepContent) => RecipeStep;
+
+const readersByRecipe = new WeakMap<RecipeContent, (language: Language) => StepReader>();
+
+/** "For the sauce" and "Making the sauce" have the same words. */
+function listTitleWords(title: string | null, { steps }: Lexicon): string[] {
+  const fillers = [steps.titleFillers, steps.determiners, steps.boundaryWords];
+  return listNameWords(tokenize(title ?? '').filter(({ key }) => !fillers.some((words) => words.has(key))));
+}
+
+/** Returns the `sections` named `title`, or else those whose name contains it or is contained in it. */
+function findSectionsByTitle(
+  sections: readonly IngredientSectionContent[],
+  title: string | null,
+  lexicon: Lexicon,
+): IngredientSectionContent[] {
+  const titleWords = listTitleWords(title, lexicon);
+  const candidates = sections.flatMap((section) => {
+    const words = listTitleWords(section.title, lexicon);
+    const sharedCount = intersection(words, titleWords).length;
+    const isContained = sharedCount > 0 && sharedCount === Math.min(words.length, titleWords.length);
+    return isContained ? { section, isEqual: words.length === titleWords.length } : [];
+  });
+  return filterWithFallback(candidates, ({ isEqual }) => isEqual).map(({ section }) => section);
+}
+
+function createStepReader(recipe: RecipeContent, language: Language): StepReader {
+  const { ingredientSections, stepSections } = recipe;
+  const lexicon = getLexicon(language);
+  const getStepTokens = memoize((step: StepContent) => createTokenLine(step.text, language));
+  const stepWords = new Set(
+    stepSections.flatMap(({ steps }) => steps.flatMap((step) => listNameWords(getStepTokens(step).tokens))),
+  );
+  const products = ingredientSections.flatMap(({ ingredients }) =>
+    ingredients.flatMap((ingredient) => listProducts(ingredient, language)),
+  );
+  const productIndex = indexProducts(products, lexicon, stepWords);
+  const ingredientWords = new Set(productIndex.keys());
+
+  return memoize((step: StepContent) => {
+    const sectionTitle = stepSections.find(({ steps }) => steps.includes(step))?.title ?? null;
+    const sections = findSectionsByTitle(ingredientSections, sectionTitle, lexicon);
+    const preferredIngredients = new Set(sections.flatMap(({ ingredients }) => ingredients));
+    return { ...parseStep(getStepTokens(step), ingredientWords), productIndex, preferredIngredients };
+  });
+}
+
+/** Returns the spans of `step`, one of the steps of `recipe`. They depend on no view, so each step is parsed once. */
+export function readRecipeStep(
+  recipe: RecipeContent,
+  step: StepContent,
+  language: Language = getRecipeLocale(recipe).language,
+): RecipeStep {
+  const getReader =
+    readersByRecipe.get(recipe) ?? memoize((readerLanguage: Language) => createStepReader(recipe, readerLanguage));
+  readersByRecipe.set(recipe, getReader);
+  return getReader(language)(step);
+}

@@ -1,0 +1,131 @@
+import { APPROXIMATION_SIGN } from '@domain/foods/convert-food-measure';
+import type { RecipeView } from '@domain/languages/detect-locale';
+import type { Language } from '@domain/languages/language';
+import { type QuantityBounds, scaleRange } from '@domain/measures/measure';
+import { followsApproximation, type IngredientLine } from '@domain/parsing/ingredient-line/amount-role';
+import { findCountedNoun } from '@domain/parsing/ingredient-line/counted-noun';
+import { formatIngredientLine, formatNote } from '@domain/parsing/ingredient-line/format-ingredient';
+import {
+  type AmountMarks,
+  type IngredientContent,
+  MAX_INGREDIENT_LINE_LENGTH,
+} from '@domain/parsing/ingredient-line/ingredient';
+import {
+  type IngredientAmount,
+  type IngredientSpans,
+  isScalable,
+  readIngredientSpans,
+} from '@domain/parsing/ingredient-line/ingredient-spans';
+import { parseIngredientLine } from '@domain/parsing/ingredient-line/parse-ingredient-line';
+import { skipFruitParts } from '@domain/parsing/ingredient-line/word-spans';
+import { inflectUnit, isPluralQuantity } from '@domain/parsing/tokens/unit-text';
+import { applyTextEdits, type TextEdit } from '@domain/text/text-edits';
+import { skipToken } from '@domain/text/tokenize';
+
+import { type AmountRewrite, formatRemainder, formatShownAmount, listAmountRewrites } from './amount-rewrites';
+
+/** The spans do not depend on the scale or the unit system, so a change of either does not read the text again. */
+const spansByIngredient = new WeakMap<IngredientContent, IngredientSpans>();
+
+function getIngredientSpans(ingredient: IngredientContent, language: Language): IngredientSpans {
+  const cachedSpans = spansByIngredient.get(ingredient);
+  if (cachedSpans?.line.lexicon.language === language) return cachedSpans;
+  const spans = readIngredientSpans(ingredient, language);
+  spansByIngredient.set(ingredient, spans);
+  return spans;
+}
+
+/** Returns the edit that makes the noun from `tokens[index]` on agree with `count`, if it does not already. */
+function inflectCountedNoun(
+  line: IngredientLine,
+  index: number,
+  writtenCount: QuantityBounds,
+  count: QuantityBounds,
+): TextEdit[] {
+  const isPlural = isPluralQuantity(count.quantityMax ?? count.quantity);
+  if (isPlural === isPluralQuantity(writtenCount.quantityMax ?? writtenCount.quantity)) return [];
+  const noun = findCountedNoun(line, index);
+  return noun === null ? [] : [{ start: noun.start, end: noun.end, text: isPlural ? noun.plural : noun.singular }];
+}
+
+/** Returns the edits for an amount inside the name or the note. */
+function listInnerEdits(
+  line: IngredientLine,
+  { span, amount }: AmountRewrite,
+  mainEndIndex: number,
+  view: RecipeView,
+): TextEdit[] {
+  const { start, end } = span;
+  let text = formatShownAmount(line, amount, view);
+  if (amount.droppedModifier) text = `${text} ${amount.droppedModifier}`;
+  if (amount.estimateOf !== undefined) {
+    text = `${followsApproximation(line, span) ? '' : `${APPROXIMATION_SIGN} `}${text}/${formatShownAmount(line, amount.estimateOf, view)}`;
+  }
+  // Brackets and "×" keep two numbers apart: "1 (1.8 kg) chicken", "12 × 3 oz fillets".
+  if (line.hasQuantity && span.unit !== null && span.startIndex === skipToken(line.tokens, mainEndIndex, '/')) {
+    return [{ start: line.tokens[mainEndIndex]?.start ?? start, end, text: `(${text})` }];
+  }
+  if (span.unit === null && line.tokens[span.endIndex]?.kind === 'number') text = `${text} ×`;
+  return [{ start, end, text }, ...(span.unit === null ? inflectCountedNoun(line, span.endIndex, span, amount) : [])];
+}
+
+/** A bare number in the note, as in "see page 15", is no amount. A leading length, as in "9 inch crust", may be one. */
+function hasUnreadAmount(amounts: readonly IngredientAmount[], nameEnd: number): boolean {
+  return (
+    !amounts.some(({ role }) => isScalable(role)) &&
+    amounts.some(
+      ({ role, spans: [{ start, unit }] }) =>
+        role === 'size' || (role === 'unknown' && start < nameEnd) || (unit?.kind === 'length' && start === 0),
+    )
+  );
+}
+
+function rewriteIngredient(ingredient: IngredientContent, view: RecipeView): IngredientContent & AmountMarks {
+  const { line, nameStart, amounts } = getIngredientSpans(ingredient, view.language);
+  const rewrites = amounts.flatMap((amount) => listAmountRewrites(line, amount, view));
+  const mainEndIndex = nameStart === 0 ? 0 : (amounts[0]?.spans[0].endIndex ?? 0);
+  const edits = rewrites.flatMap((rewrite) =>
+    rewrite.span.start < nameStart
+      ? [{ start: 0, end: rewrite.span.end, text: '' }]
+      : listInnerEdits(line, rewrite, mainEndIndex, view),
+  );
+
+  let main = rewrites.find(({ span }) => span.start < nameStart)?.amount;
+  if (nameStart === 0 && ingredient.quantity !== null) {
+    const count = { quantity: ingredient.quantity, quantityMax: ingredient.quantityMax };
+    main = { ...scaleRange(count, view.scaleFactor), unit: ingredient.unit };
+    if (ingredient.unit === null) edits.push(...inflectCountedNoun(line, skipFruitParts(line), count, main));
+  }
+
+  const { quantity, quantityMax } = main ?? ingredient;
+  const name = applyTextEdits(ingredient.name, edits, nameStart).trimStart();
+  const note = ingredient.note && applyTextEdits(ingredient.note, edits, line.text.length - ingredient.note.length);
+  const writtenAmount = main?.estimateOf && `(${formatShownAmount(line, main.estimateOf, view)})`;
+  // After "sugar or 60 g honey", the written amount would read as the honey's.
+  const nameEnd = nameStart + ingredient.name.length;
+  const hasAlternative = amounts.some(({ role, spans }) => role === 'alternative' && spans[0].start < nameEnd);
+  const remainderText = main?.remainder && formatRemainder(line, main, view).trimStart();
+  const namePrefix = remainderText ?? (hasAlternative ? writtenAmount : undefined);
+  const notePrefix = main?.droppedModifier ?? (hasAlternative ? undefined : writtenAmount);
+  const isUnscaled = view.scaleFactor !== 1 && quantity === null && hasUnreadAmount(amounts, ingredient.name.length);
+  return {
+    quantity,
+    quantityMax,
+    unit: main?.unit ? inflectUnit(main.unit, main.quantityMax ?? main.quantity, line.lexicon) : ingredient.unit,
+    name: namePrefix ? `${namePrefix} ${name}` : name,
+    note: notePrefix ? notePrefix + formatNote(note) : note,
+    ...(view.scaleFactor !== 1 && quantity !== null && { isScaled: true }),
+    ...(main?.estimateOf && { isApproximate: true }),
+    ...(isUnscaled && { unscaledMark: view.unscaledMark }),
+  };
+}
+
+/** Returns the stored `ingredient` with the amounts that `view` asks for. Every screen, list and export takes them from here. */
+export function getShownIngredient<T extends IngredientContent>(ingredient: T, view: RecipeView): T & AmountMarks {
+  if (view.scaleFactor === 1 && view.unitSystem === 'asWritten') return ingredient;
+  if (ingredient.name.length > MAX_INGREDIENT_LINE_LENGTH) return ingredient;
+  // Release 1.0 stored "1 + ½ cups water" as a count of "+ ½ cups water".
+  const isSplitNumber = ingredient.quantity !== null && ingredient.unit === null && ingredient.name.startsWith('+');
+  const content = isSplitNumber ? parseIngredientLine(formatIngredientLine(ingredient), view.language) : ingredient;
+  return { ...ingredient, ...rewriteIngredient(content, view) };
+}

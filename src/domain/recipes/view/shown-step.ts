@@ -1,0 +1,92 @@
+import { APPROXIMATION_SIGN } from '@domain/foods/convert-food-measure';
+import { findFood } from '@domain/foods/find-food';
+import { CUP_VARIANTS, type Product } from '@domain/foods/food';
+import { parseFood } from '@domain/foods/parse-food';
+import type { RecipeView } from '@domain/languages/detect-locale';
+import { convertDegrees } from '@domain/measures/temperature';
+import { FIT_RANKS } from '@domain/parsing/step-ingredients/product-fit';
+import { type RecipeStep, resolveFoodSpan } from '@domain/parsing/step-ingredients/resolve-food-span';
+import type { StepAmountSpan } from '@domain/parsing/step-text/find-amounts';
+import type { TemperatureSpan } from '@domain/parsing/step-text/find-temperatures';
+import { listKeys } from '@domain/parsing/tokens/token-line';
+
+import { findTargetForm, formatShownAmount, scaleSpan } from './amount-rewrites';
+import type { RecipeContent, StepContent } from '../recipe-content';
+import { readRecipeStep } from './recipe-steps';
+
+export interface StepTextSegment {
+  readonly text: string;
+  /** True for text that the view adds, such as " (200 g)". */
+  readonly isAnnotation: boolean;
+}
+
+/** Text to show in brackets at the offset `end`. It is empty where the step already says what the view asks for. */
+interface Annotation {
+  readonly end: number;
+  readonly text: string;
+}
+
+/** The product of an amount that names no food, so that "reduce to 1 cup" converts as a volume. */
+const UNNAMED_MIXTURE: Product = { food: parseFood('mixture', 'other', 'liquid'), state: null, qualifiers: [] };
+
+/** "1 cup of the sugar" weighs what the listed packed brown sugar does, unless the step says "sifted" or the like. */
+function findMeasuredProduct(step: RecipeStep, { amounts, subject: { food, phrase } }: StepAmountSpan): Product | null {
+  if (food === null) return amounts[0].unit?.kind === 'volume' ? UNNAMED_MIXTURE : null;
+  const keys = listKeys(step, Math.min(phrase.startIndex, food.startIndex), food.endIndex);
+  const writtenProduct = findFood(keys, step.lexicon.language);
+  if (writtenProduct?.qualifiers.some(({ key }) => CUP_VARIANTS.some((variant) => variant === key)))
+    return writtenProduct;
+  const [fit] = resolveFoodSpan(step, step.foods.indexOf(food));
+  return fit === undefined || fit.rank === FIT_RANKS.relatedFood ? writtenProduct : fit.product.match;
+}
+
+function formatAmountAnnotation(step: RecipeStep, span: StepAmountSpan, view: RecipeView): string {
+  if (span.role === 'equipment') return '';
+  const scaleFactor = span.role === 'total' ? view.scaleFactor : 1;
+  const amount = { spans: span.amounts, getProduct: () => findMeasuredProduct(step, span) };
+  const target = findTargetForm(step, amount, { ...view, scaleFactor });
+  if (scaleFactor === 1 && (target === null || target.isWritten)) return '';
+
+  const forms = target === null ? span.amounts.map((form) => scaleSpan(step, form, scaleFactor)) : [target.amount];
+  const text = forms.map((form) => formatShownAmount(step, form, view)).join(' / ');
+  return target?.amount.estimateOf === undefined ? text : `${APPROXIMATION_SIGN} ${text}`;
+}
+
+function formatTemperatureAnnotation(
+  { degrees, scale, role, isRestated }: TemperatureSpan,
+  { unitSystem }: RecipeView,
+): string {
+  const targetScale = unitSystem === 'metric' ? 'C' : 'F';
+  if (unitSystem === 'asWritten' || scale === targetScale || isRestated) return '';
+  const values = new Set(degrees.map((value) => convertDegrees(value, scale, role)));
+  return `${[...values].join('–')}°${targetScale}`;
+}
+
+function listAnnotations(step: RecipeStep, view: RecipeView): Annotation[] {
+  return [
+    ...step.amounts.map((span) => ({ end: span.end, text: formatAmountAnnotation(step, span, view) })),
+    ...step.temperatures.map((span) => ({ end: span.end, text: formatTemperatureAnnotation(span, view) })),
+  ]
+    .filter(({ text }) => text !== '')
+    .sort((first, second) => first.end - second.end);
+}
+
+/**
+ * Splits the text of `step` after each amount and temperature that `view` changes, and inserts the changed value there.
+ * The segments that are not annotations concatenate to `step.text`.
+ */
+export function getStepTextSegments(recipe: RecipeContent, step: StepContent, view: RecipeView): StepTextSegment[] {
+  const { text } = step;
+  const isAsWritten = view.scaleFactor === 1 && view.unitSystem === 'asWritten';
+  const segments: StepTextSegment[] = [];
+  let offset = 0;
+  for (const annotation of isAsWritten ? [] : listAnnotations(readRecipeStep(recipe, step, view.language), view)) {
+    segments.push(
+      { text: text.slice(offset, annotation.end), isAnnotation: false },
+      { text: ` (${annotation.text})`, isAnnotation: true },
+    );
+    offset = annotation.end;
+  }
+  if (offset < text.length || segments.length === 0) segments.push({ text: text.slice(offset), isAnnotation: false });
+  return segments;
+}

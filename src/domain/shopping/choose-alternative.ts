@@ -1,0 +1,55 @@
+import compact from 'lodash/compact';
+import sortBy from 'lodash/sortBy';
+
+import { STAPLE_FOOD_IDS } from '@domain/foods/catalogue/staples';
+import { getProductKey } from '@domain/foods/product';
+import type { Language } from '@domain/languages/language';
+import { findTextFood } from '@domain/parsing/ingredient-line/product-remarks';
+import { createTokenLine, getLineText, listLineFoods, type TokenLine } from '@domain/parsing/tokens/token-line';
+import { hasPhraseAt } from '@domain/text/phrase-index';
+
+/** Returns no text if `line` offers no choice. A comma separates alternatives only after a food. */
+function splitAlternatives(line: TokenLine): string[] {
+  const { tokens, lexicon } = line;
+  const wordIndexes = [...tokens.keys()].filter((index) =>
+    tokens[index]?.key === '/'
+      ? tokens[index - 1]?.kind === 'word'
+      : hasPhraseAt(tokens, index, lexicon.measures.alternativeWords),
+  );
+  if (wordIndexes.length === 0) return [];
+  const commaIndexes = listLineFoods(line)
+    .map(({ endIndex }) => endIndex)
+    .filter((index) => tokens[index]?.key === ',');
+  const endIndexes = sortBy([...wordIndexes, ...commaIndexes]);
+  return compact([-1, ...endIndexes].map((index, position) => getLineText(line, index + 1, endIndexes[position])));
+}
+
+/**
+ * Returns one of the products that `name` offers, in full: "chicken stock" for "chicken or vegetable stock". Returns
+ * `name` if it offers no choice, or if its first food may be a modifier, as in "duck or goose legs".
+ */
+export function chooseAlternative(name: string, language: Language): string {
+  const [firstText, ...laterTexts] = splitAlternatives(createTokenLine(name, language));
+  const [secondText] = laterTexts;
+  if (firstText === undefined || secondText === undefined) return name;
+  const product = findTextFood(name, language);
+  if (product === null) return name;
+
+  // A liquid or a fat is no modifier. Water starts unselected, which would hide the stock of "water or stock".
+  const { id, aisle, category, isLiquid } = product.food;
+  const isHeadNoun = category === 'fat' || (isLiquid && !STAPLE_FOOD_IDS.includes(id));
+  // In "pork belly or shoulder", the alternatives share a modifier.
+  const modifier = firstText.slice(0, firstText.lastIndexOf(' ') + 1);
+  const isFirstComplete = laterTexts.every((text) =>
+    [text, modifier + text]
+      .map((fullText) => findTextFood(fullText, language))
+      .some((match) => match && getProductKey(match) === match.food.id && (isHeadNoun || match.food.aisle === aisle)),
+  );
+  const sharedNoun = secondText.slice(secondText.lastIndexOf(' ') + 1);
+  const candidates = [...(isFirstComplete ? [firstText] : []), `${firstText} ${sharedNoun}`, ...laterTexts];
+  const alternative = candidates.find((text) => {
+    const match = findTextFood(text, language);
+    return match?.food === product.food && match.state === product.state;
+  });
+  return alternative ?? name;
+}

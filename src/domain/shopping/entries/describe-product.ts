@@ -1,0 +1,118 @@
+import uniq from 'lodash/uniq';
+
+import type { Aisle } from '@domain/foods/food';
+import type { Language } from '@domain/languages/language';
+import { formatNote } from '@domain/parsing/ingredient-line/format-ingredient';
+import type { IngredientContent } from '@domain/parsing/ingredient-line/ingredient';
+import { findIngredientFood } from '@domain/parsing/ingredient-line/ingredient-food';
+import { endsInFood } from '@domain/parsing/ingredient-line/line-amount';
+import { findTextFood, listProductRemarks } from '@domain/parsing/ingredient-line/product-remarks';
+import { getShoppingName } from '@domain/parsing/ingredient-line/shopping-name';
+import { splitNote } from '@domain/parsing/ingredient-line/split-note';
+import { containsProduct, findLengthEnd } from '@domain/parsing/ingredient-line/text-queries';
+import { listWordSpans, type WordRole, type WordSpan } from '@domain/parsing/ingredient-line/word-spans';
+import { createTokenLine, getLineText, type TokenLine } from '@domain/parsing/tokens/token-line';
+import { cleanLine } from '@domain/text/clean-text';
+import { memoizeRecent } from '@domain/text/memoize-recent';
+
+import { removeOuterBrackets } from './extra-amounts';
+import type { ShoppingEntry } from '../shopping-item';
+
+type Description = Pick<ShoppingEntry, 'name' | 'remark'>;
+
+/** In these aisles a cooked food is sold as such, or measures very differently from the raw one. */
+const COOKED_FOOD_AISLES: readonly Aisle[] = ['meat', 'fish', 'grains'];
+
+const CLAUSE_ROLES = new Set<WordRole>(['connector', 'conjunction', 'noteStart', 'separator', 'number']);
+
+const BRACKETS = /\([^()]*\)/g;
+/** Brackets inside a name, and the note that a name from the editor may still hold. */
+const NAME_REMARKS = /\([^()]*\)|,.*/g;
+
+/** Returns the length that starts `text`, without which a piece of ginger is no amount: "(2-inch), peeled". */
+function listLengthRemarks(text: string, start: number, endPattern: RegExp): string[] {
+  const end = start + (/[\d¼-¾]/.test(text.charAt(start)) ? findLengthEnd(text.slice(start)) : 0);
+  return end > start && endPattern.test(text.charAt(end)) ? [text.slice(start, end)] : [];
+}
+
+/** Removes the "+ more" of "salt + more", which would read as an amount of the row. */
+function trimConnectors(line: TokenLine): string {
+  const isKept = ({ role, startIndex }: WordSpan): boolean =>
+    role !== 'connector' && line.tokens[startIndex]?.key !== '+';
+  return getLineText(line, 0, listWordSpans(line).findLast(isKept)?.endIndex);
+}
+
+/** Returns what a shorter wording of `ingredient` must preserve. */
+function getFoodKey(ingredient: IngredientContent, language: Language): string | null {
+  const product = findIngredientFood(ingredient, language);
+  if (product === null) return null;
+  const isCooked =
+    COOKED_FOOD_AISLES.includes(product.food.aisle) &&
+    product.qualifiers.some(({ key, isTrailing }) => key === 'cooked' && !isTrailing);
+  return [product.food.id, product.state, isCooked].join();
+}
+
+/** Moves the product out of the note if the name only leads up to it: "thick, smoky" before "bacon, chopped". */
+function completeName(ingredient: IngredientContent, language: Language): IngredientContent {
+  if (ingredient.note === null || containsProduct(ingredient.name)) return ingredient;
+  const { name, note } = splitNote(createTokenLine(ingredient.name + formatNote(ingredient.note), language));
+  return { ...ingredient, name: getLineText(name), note };
+}
+
+/** Rejoins an adjective that the lexicon lacks with the food after its comma: "rustic, seeded bread". */
+function joinAdjective({ name, remark }: Description, note: string, language: Language): Description {
+  if (remark === '' || findTextFood(name, language) !== null) return { name, remark };
+  const parts = splitNote(createTokenLine(remark, language));
+  const foodText = getLineText(parts.name);
+  const words = listWordSpans(parts.name);
+  const isDescribedFood =
+    words.length > 1 && words.every(({ role }) => !CLAUSE_ROLES.has(role)) && endsInFood(parts.name);
+  return isDescribedFood && note.startsWith(foodText)
+    ? { name: `${name}, ${foodText}`, remark: removeOuterBrackets(parts.note ?? '') }
+    : { name, remark };
+}
+
+/** Returns the choice that `fullName` offers after the food `name`: "or 2 tbsp cream", "like parsley". */
+function listNameSuggestions(name: string, fullName: string, language: Language): string[] {
+  const rest = fullName.split(name).slice(1).join(name);
+  return listProductRemarks(name, rest, language)
+    .filter(({ kind }) => kind === 'suggestion')
+    .map(({ text }) => text);
+}
+
+function shortenLine(fields: IngredientContent, language: Language): Description {
+  const ingredient = completeName(fields, language);
+  const name = trimConnectors(createTokenLine(getShoppingName(ingredient, language), language));
+  const note = ingredient.note ?? '';
+  if (name === ingredient.name + formatNote(note)) return { name, remark: '' };
+
+  const fullName = cleanLine(ingredient.name.replace(BRACKETS, '')) || name;
+  // In "2 long or 4 short cucumbers" the food follows the "or".
+  const isFood = findIngredientFood({ ...ingredient, name, note: null }, language) !== null;
+  const droppedTexts = [...(ingredient.name.match(NAME_REMARKS) ?? []), note];
+  const remarks = uniq([
+    ...listLengthRemarks(ingredient.name, 0, / /),
+    ...(note.startsWith('(') ? listLengthRemarks(note, 1, /[)/]/) : []),
+    ...(isFood ? listNameSuggestions(name, fullName, language) : []),
+    ...listProductRemarks(name, droppedTexts.join(';'), language).map(({ text }) => text),
+  ]);
+  const addRemarks = (shownName: string): Description => ({
+    name: shownName,
+    remark: remarks.filter((text) => !shownName.includes(text)).join(', '),
+  });
+
+  const fullNote = removeOuterBrackets(note);
+  const expectedKey = getFoodKey(ingredient, language);
+  const description = [addRemarks(name), addRemarks(fullName), { name, remark: fullNote }].find(
+    (words) => getFoodKey({ ...ingredient, name: words.name, note: words.remark }, language) === expectedKey,
+  );
+  return joinAdjective(description ?? { name: ingredient.name, remark: fullNote }, note, language);
+}
+
+/**
+ * Returns the words of a recipe's line that say what to buy. They name the same food as the whole line does.
+ * Memoised, because a line is read for the add sheet, for the addition and for each change of servings.
+ */
+export const describeProduct = memoizeRecent(shortenLine, ({ quantity, unit, name, note }, language) =>
+  JSON.stringify([language, quantity === null, unit, name, note]),
+);

@@ -1,0 +1,148 @@
+import groupBy from 'lodash/groupBy';
+import maxBy from 'lodash/maxBy';
+import partition from 'lodash/partition';
+import sumBy from 'lodash/sumBy';
+
+import { getFoodNames } from '@domain/foods/food-catalogue';
+import type { Language } from '@domain/languages/language';
+import { findCountedNoun } from '@domain/parsing/ingredient-line/counted-noun';
+import { findMeasuresEnd } from '@domain/parsing/ingredient-line/text-queries';
+import { createTokenLine } from '@domain/parsing/tokens/token-line';
+import { isPluralQuantity } from '@domain/parsing/tokens/unit-text';
+import { applyTextEdits } from '@domain/text/text-edits';
+
+import { type IdentifiableEntry, identifyContributions, identifyEntry, type ProductIdentity } from './identify-product';
+import { getItemKey } from './item-key';
+import { isBareCount, type ShoppingAmount, splitUnit, sumAmounts } from './shopping-amount';
+import type { Contribution, ShoppingEntry, ShoppingItem } from './shopping-item';
+import { roundUpPieceCount, weighAmounts } from './weigh-amounts';
+
+/** The total need for one part of a product, such as the yolks of the eggs. */
+interface PartTotal extends ShoppingEntry {
+  /** The number of whole pieces that yield it. */
+  readonly pieceCount: number;
+  /** True for a cut such as a wedge, which leaves nothing of its pieces for the other parts. */
+  readonly isCut: boolean;
+}
+
+/** What a row shows. The first of `amounts` stands before the name, and the others follow it. */
+export interface ItemSummary extends ShoppingEntry {
+  readonly identity: ProductIdentity;
+  readonly parts: readonly PartTotal[];
+  /** True if `amounts` counts the whole pieces for `parts`, and false if the row shows its only part as written. */
+  readonly includesParts: boolean;
+}
+
+const REMARK_SEPARATOR = '; ';
+
+/** A tick keeps an item's contributions, and so its summary. */
+const summariesByContributions = new WeakMap<readonly Contribution[], ItemSummary>();
+
+/** Returns `name` in the number that agrees with `amount`, if that is a count and the catalogue has the noun. */
+export function inflectName(name: string, amount: ShoppingAmount | undefined, language: Language): string {
+  const noun = amount && isBareCount(amount) ? findCountedNoun(createTokenLine(name, language), 0) : null;
+  if (noun === null) return name;
+  return applyTextEdits(name, [
+    { ...noun, text: isPluralQuantity(amount?.quantity ?? 1) ? noun.plural : noun.singular },
+  ]);
+}
+
+/** Returns the first name, inflected for `total`. For a noun that the catalogue lacks, a longer spelling is its plural. */
+function chooseName(entries: readonly ShoppingEntry[], total: ShoppingAmount | undefined, language: Language): string {
+  const [name = '', ...laterNames] = entries.map((entry) => entry.name);
+  const inflectedName = inflectName(name, total, language);
+  if (total === undefined || !isBareCount(total) || !isPluralQuantity(total.quantity ?? 1)) return inflectedName;
+  const spellings = laterNames.filter((other) => other.length > name.length && getItemKey(other) === getItemKey(name));
+  return maxBy([inflectedName, ...spellings], 'length') ?? name;
+}
+
+/** A repeated remark is kept once, unless it is an amount, as in "1 cup sugar (200 g)". */
+function joinRemarks(entries: readonly ShoppingEntry[]): string {
+  const remarks: string[] = [];
+  for (const { remark } of entries.filter((entry) => entry.remark !== '')) {
+    remarks.push(
+      ...remark.split(REMARK_SEPARATOR).filter((text) => !remarks.includes(text) || findMeasuresEnd(text) > 0),
+    );
+  }
+  return remarks.join(REMARK_SEPARATOR);
+}
+
+/** The amounts and the name of a single line stay as they are written. */
+function sumEntries(entries: readonly ShoppingEntry[], language: Language): ShoppingEntry {
+  const remark = joinRemarks(entries);
+  const writtenAmounts = entries.flatMap((entry) => entry.amounts);
+  const [first] = entries;
+  if (first?.amounts.length === writtenAmounts.length) return { name: first.name, remark, amounts: writtenAmounts };
+  const amounts = sumAmounts(writtenAmounts);
+  return { name: chooseName(entries, amounts[0], language), remark, amounts };
+}
+
+/** Rewrites "1 Knoblauchzehe" in the words of "2 Zehen Knoblauch", so that the two sum. */
+function applyCountUnit(entries: readonly ShoppingEntry[], { product }: ProductIdentity): readonly ShoppingEntry[] {
+  const model = entries.find(
+    ({ amounts: [amount] }) => amount && splitUnit(amount.unit).key === product?.food.countUnit,
+  );
+  if (model === undefined) return entries;
+  const unit = model.amounts[0]?.unit ?? null;
+  return entries.map((entry) =>
+    entry.amounts.some(isBareCount)
+      ? {
+          ...entry,
+          name: model.name,
+          amounts: entry.amounts.map((amount) => (isBareCount(amount) ? { ...amount, unit } : amount)),
+        }
+      : entry,
+  );
+}
+
+function sumPart(contributions: readonly IdentifiableEntry[], language: Language): PartTotal {
+  const { part, product } = identifyContributions(contributions);
+  const pieceCount = sumBy(
+    contributions.flatMap(({ amounts }) => amounts),
+    (amount) => {
+      const grams = weighAmounts([amount], part);
+      // A count without a weight is one of whole pieces: "2 lemon zests".
+      if (grams === null) return isBareCount(amount) ? (amount.quantity ?? 0) : 0;
+      return grams / (part?.food.gramsPerPurchasedPiece ?? 1);
+    },
+  );
+  const isCut = part?.food.parentFoodId === product?.food.id;
+  return { ...sumEntries(contributions, language), pieceCount: roundUpPieceCount(pieceCount), isCut };
+}
+
+/** Different parts come from the same pieces: three yolks and three whites are three eggs. */
+export function countWholePieces(parts: readonly PartTotal[], { product, language }: ProductIdentity): ShoppingEntry {
+  const [cuts, sharedParts] = partition(parts, 'isCut');
+  const quantity = sumBy(cuts, 'pieceCount') + Math.max(0, ...sharedParts.map(({ pieceCount }) => pieceCount));
+  const [foodName] = getFoodNames(product?.food.id ?? '', language);
+  const name = foodName?.[isPluralQuantity(quantity) ? 'plural' : 'singular'] ?? '';
+  return { name, remark: '', amounts: [{ quantity, unit: null }] };
+}
+
+export function summarizeContributions(allContributions: readonly IdentifiableEntry[]): ItemSummary {
+  // The words of "chicken or vegetable stock" would be wrong for a row that also holds "chicken stock".
+  const contributions = partition(allContributions, (entry) => !entry.source || !identifyEntry(entry).isChoice).flat();
+  const identity = identifyContributions(allContributions);
+  const [partContributions, wholeContributions] = partition(contributions, (contribution) => {
+    if (!contribution.source || contribution.amounts.length === 0) return false;
+    const { part, product } = identifyEntry(contribution);
+    return part !== null && product?.food === identity.product?.food;
+  });
+  const partGroups = groupBy(partContributions, (contribution) => identifyEntry(contribution).part?.food.id);
+  const parts = Object.values(partGroups).map((group) => sumPart(group, identity.language));
+
+  const hasWholeAmount = wholeContributions.some(({ amounts }) => amounts.length > 0);
+  const includesParts = parts.some(({ amounts }, index) => hasWholeAmount || index > 0 || amounts.some(isBareCount));
+  const entries = includesParts ? [...wholeContributions, countWholePieces(parts, identity)] : contributions;
+  return { ...sumEntries(applyCountUnit(entries, identity), identity.language), identity, parts, includesParts };
+}
+
+export function summarizeItem(item: ShoppingItem): ItemSummary {
+  const summary = summariesByContributions.get(item.contributions) ?? summarizeContributions(item.contributions);
+  summariesByContributions.set(item.contributions, summary);
+  return summary;
+}
+
+export function getItemProductKey(item: ShoppingItem): string {
+  return summarizeItem(item).identity.key;
+}

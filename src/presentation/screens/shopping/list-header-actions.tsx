@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+
+import { formatShoppingList } from '@domain/shopping/format-shopping-item';
+import { IconButton } from '@presentation/components/controls/icon-button';
+import { useOverlays } from '@presentation/components/overlays/overlay-store';
+import { useExclusiveAction } from '@presentation/hooks/use-exclusive-action';
+import { useServices } from '@presentation/hooks/use-services';
+import { useSetting } from '@presentation/hooks/use-setting';
+import { useStrings } from '@presentation/i18n/use-strings';
+
+import { ListMenuSheet } from './sheets/list-menu-sheet';
+import { useItemGroups } from './use-item-groups';
+
+export function ListHeaderActions(): ReactNode {
+  const { shopping } = useStrings();
+  const { sharing } = useServices();
+  const { openSheet } = useOverlays();
+  const [order] = useSetting('shoppingOrder');
+  const groups = useItemGroups();
+
+  const shareList = useExclusiveAction(() => {
+    // The checkboxes already say what is left to buy, so only aisles need headings.
+    const sharedGroups = order === 'aisle' ? groups : groups.map(({ rows }) => ({ title: null, rows }));
+    return sharing.shareText(formatShoppingList(sharedGroups, shopping.amountLabels));
+  });
+
+  return (
+    <>
+      {groups.some(({ rows }) => rows.length > 0) && (
+        <IconButton icon="share-outline" label={shopping.share} onPress={shareList} />
+      )}
+      <IconButton icon="ellipsis-horizontal" label={shopping.menu} onPress={() => openSheet(<ListMenuSheet />)} />
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+
+import type { Timeline, TimelineRow } from '@domain/timeline/build-timeline';
+import { getMealName } from '@domain/timeline/serving-time';
+import { Button } from '@presentation/components/controls/button';
+import { IconButton } from '@presentation/components/controls/icon-button';
+import { useFinishCooking } from '@presentation/components/cooking-notes/use-finish-cooking';
+import { ActionBar } from '@presentation/components/layout/action-bar';
+import { useOverlays } from '@presentation/components/overlays/overlay-store';
+import { Screen } from '@presentation/components/screen/screen';
+import { StackHeader } from '@presentation/components/screen/screen-header';
+import { useExitWhenObsolete } from '@presentation/components/screen/use-screen-exit';
+import { AddDishSheet } from '@presentation/components/timeline/add-dish-sheet';
+import { useLastTimeline, useTimeline } from '@presentation/components/timeline/use-timeline';
+import { NewTimerSheet } from '@presentation/components/timers/new-timer-sheet';
+import { TimerBanner } from '@presentation/components/timers/timer-banner';
+import { useExclusiveAction } from '@presentation/hooks/use-exclusive-action';
+import { useKeepScreenOn } from '@presentation/hooks/use-keep-screen-on';
+import { useServices } from '@presentation/hooks/use-services';
+import { useSuspendedBackups } from '@presentation/hooks/use-suspended-backups';
+import { useStrings } from '@presentation/i18n/use-strings';
+import { useStackNavigation } from '@presentation/navigation/routes';
+
+import { ServingHeader } from './serving-header';
+import { TimelineList } from './timeline-list';
+
+function TimelineView({ timeline }: { readonly timeline: Timeline }): ReactNode {
+  const strings = useStrings();
+  const { timelineService, cookingStore, reportError } = useServices();
+  const { openSheet } = useOverlays();
+  const navigation = useStackNavigation();
+  const finishCooking = useFinishCooking(timeline.dishes.map(({ recipe }) => recipe));
+  const { currentRow } = timeline;
+
+  useKeepScreenOn();
+  useSuspendedBackups();
+
+  function showStep({ dish: { recipe }, plan }: TimelineRow): void {
+    cookingStore.getState().setCurrentStep(recipe, plan.step.id).catch(reportError);
+    navigation.navigate('CookMode', { recipeId: recipe.id });
+  }
+
+  const finishMeal = useExclusiveAction(() => finishCooking(() => navigation.navigate('Timeline')).then(openSheet));
+
+  return (
+    <Screen
+      unpaddedEdges={['bottom']}
+      footer={
+        <>
+          <TimerBanner />
+          <ActionBar>
+            <Button
+              variant="secondary"
+              icon="timer-outline"
+              label={strings.timers.newTimer}
+              onPress={() => openSheet(<NewTimerSheet />)}
+            />
+            {currentRow === null ? (
+              <Button icon="checkmark" label={strings.cooking.finish} onPress={finishMeal} />
+            ) : (
+              <Button icon="play" label={strings.timeline.goToStep} onPress={() => showStep(currentRow)} />
+            )}
+          </ActionBar>
+        </>
+      }
+    >
+      <StackHeader
+        title={strings.timeline.mealNames[getMealName(timeline.serveAt ?? timeline.readyAt)]}
+        closeLabel={strings.timeline.close}
+      >
+        <IconButton
+          icon="add"
+          label={strings.timeline.addDish}
+          onPress={() => openSheet(<AddDishSheet onAdd={(recipeId) => timelineService.addDishes([recipeId])} />)}
+        />
+      </StackHeader>
+      <ServingHeader timeline={timeline} />
+      <TimelineList timeline={timeline} onShowStep={showStep} />
+    </Screen>
+  );
+}
+
+/** Leaves when the timeline ends. */
+export function TimelineScreen(): ReactNode {
+  const timeline = useLastTimeline();
+  useExitWhenObsolete(useTimeline() === null);
+  return timeline !== null && <TimelineView timeline={timeline} />;
+}

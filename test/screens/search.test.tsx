@@ -1,0 +1,44 @@
+import { screen } from '@testing-library/react-native';
+
+import { launchWithRecipes } from '@test/support/render-app';
+import { listCardTitles, pressButtons, pressReturn, typeText } from '@test/support/screen-actions';
+
+const RECIPES = [
+  { title: 'Paella', lines: ['2 chicken thighs', '200 g rice', '1 pinch saffron'], cookMinutes: 50 },
+  { title: 'Satay', lines: ['1 chicken breast', '2 tbsp peanut butter'], cookMinutes: 20 },
+  { title: 'Scones', lines: ['200 g flour'], cookMinutes: 15 },
+];
+
+it('offers a respelling, whose results say where they matched', async () => {
+  await launchWithRecipes(...RECIPES);
+
+  await typeText('Search recipes', 'chiken');
+  expect(await screen.findByText('No matches')).toBeOnTheScreen();
+  await pressButtons('Did you mean chicken?');
+
+  expect(screen.getByText('2 chicken thighs')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Search recipes')).toHaveDisplayValue('chicken');
+});
+
+it('shows a filter as a chip that removes it', async () => {
+  await launchWithRecipes(...RECIPES);
+  await pressButtons('Filters', 'Under 15 min', 'Show 1 recipe');
+  expect(listCardTitles()).toEqual(['Scones']);
+
+  await pressButtons('Remove filter: Under 15 min');
+
+  expect(listCardTitles()).toHaveLength(3);
+});
+
+it('filters by foods, including one that was typed but not added', async () => {
+  await launchWithRecipes(...RECIPES);
+  await pressButtons('Filters');
+  await typeText('Foods I have', 'chicken, rice');
+  await pressReturn('Foods I have');
+  await typeText('Foods to avoid', 'peanuts');
+
+  await pressButtons('Done');
+
+  expect(listCardTitles()).toEqual(['Paella']);
+  expect(screen.getByText('Missing 1: saffron')).toBeOnTheScreen();
+});
