@@ -15,7 +15,7 @@ import { expoDeviceLocale } from '@infrastructure/expo/expo-device-locale';
 import { computeSha256 } from '@infrastructure/expo/expo-digest';
 import { getRandomBytes } from '@infrastructure/expo/expo-random';
 import { expoSystemServices } from '@infrastructure/expo/expo-system-services';
-import { androidDirectories } from '@infrastructure/expo/files/android-directories';
+import { createAndroidDirectories } from '@infrastructure/expo/files/android-directories';
 import { createExpoDocumentPicker } from '@infrastructure/expo/files/expo-document-picker';
 import { expoFileStorage } from '@infrastructure/expo/files/expo-file-storage';
 import { expoIncomingItems } from '@infrastructure/expo/files/expo-incoming-items';
@@ -33,7 +33,7 @@ const deviceServices: DeviceServices = {
   databaseDirectory: expoDatabaseDirectory,
   keyValueStorage: AsyncStorage,
   fileStorage: expoFileStorage,
-  externalDirectories: Platform.OS === 'android' ? androidDirectories : null,
+  externalDirectories: Platform.OS === 'android' ? createAndroidDirectories(systemClock) : null,
   clock: systemClock,
   deviceLocale: expoDeviceLocale,
   getRandomBytes,

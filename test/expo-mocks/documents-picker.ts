@@ -8,7 +8,12 @@ import { createSystemDialog } from './system-dialog';
 
 type DialogAnswer = 'accepted' | 'cancelled' | 'longTermAccessDenied';
 
-export const errorCodes = { OPERATION_CANCELED: 'OPERATION_CANCELED' };
+export const errorCodes = {
+  OPERATION_CANCELED: 'OPERATION_CANCELED',
+  IN_PROGRESS: 'ASYNC_OP_IN_PROGRESS',
+  UNABLE_TO_OPEN_FILE_TYPE: 'UNABLE_TO_OPEN_FILE_TYPE',
+  NULL_PRESENTER: 'NULL_PRESENTER',
+};
 
 const PICKED_DIRECTORY_URI = 'content://com.android.externalstorage.documents/tree/primary%3ADocuments%2FMy%20Sync';
 

@@ -45,5 +45,10 @@ export function installImagePickerModule() {
     pickImages: (images: Uint8Array[]) => picker.deliverResult(images),
 
     cancelPicker: () => picker.deliverResult(null),
+
+    /** `AppContext.onDestroy` cancels the coroutine of `launchCameraAsync`, whose `finally` deletes the camera's file. */
+    destroyModule(): void {
+      if (cameraFile.exists) cameraFile.delete();
+    },
   };
 }

@@ -13,7 +13,7 @@ import { createChannelAlarm } from '@infrastructure/expo/alerts/channel-alarm';
 import { createExpoAlarm } from '@infrastructure/expo/alerts/expo-alarm';
 import { createExpoTimerAlerts } from '@infrastructure/expo/alerts/expo-timer-alerts';
 import { appLifecycle } from '@infrastructure/expo/app-lifecycle';
-import { androidDirectories } from '@infrastructure/expo/files/android-directories';
+import { createAndroidDirectories } from '@infrastructure/expo/files/android-directories';
 import { createExpoDocumentPicker } from '@infrastructure/expo/files/expo-document-picker';
 import { expoFileStorage } from '@infrastructure/expo/files/expo-file-storage';
 import { expoIncomingItems } from '@infrastructure/expo/files/expo-incoming-items';
@@ -68,7 +68,7 @@ async function startProcess(device: TestDevice) {
   const { services, terminateProcess } = createTestProcess({
     ...device,
     fileStorage: expoFileStorage,
-    externalDirectories: Platform.OS === 'android' ? androidDirectories : null,
+    externalDirectories: Platform.OS === 'android' ? createAndroidDirectories(device.clock) : null,
     photoPicker,
     imageConverter: copyingImageConverter,
     timerAlerts: createExpoTimerAlerts(),

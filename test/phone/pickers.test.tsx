@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-import { PRESENTATION_TIMEOUT_MS } from '@infrastructure/expo/files/expo-document-picker';
+import { PRESENTATION_TIMEOUT_MS } from '@infrastructure/expo/files/guard-picker';
 import { buildHobnoteZip, buildRecipeRecord } from '@test/builders/archive-builders';
 import { createFile } from '@test/expo-mocks/file-system';
 import { listCardTitles, openTab, pressButtons, runAndFlush, typeText } from '@test/support/screen-actions';
@@ -167,6 +167,20 @@ describe('the photo picker', () => {
       await recreateActivity();
 
       expect(reloadApp).toHaveBeenCalledTimes(1);
+    });
+
+    it("recovers the photo after that reload, which deletes the camera's file", async () => {
+      const { imagePicker, recreateActivity, reloadApp, killApp, launchApp } = await openSourceMenu();
+      reloadApp.mockImplementationOnce(async () => imagePicker.destroyModule());
+      await pressButtons('Take a photo');
+      imagePicker.capturePhoto(FIRST_IMAGE);
+
+      await recreateActivity();
+      await killApp();
+      await launchApp();
+      await pressButtons('Continue');
+
+      expect(readShownPhotos()).toEqual([FIRST_IMAGE]);
     });
 
     it('recovers the photo of a call that never settles at the next launch', async () => {

@@ -100,6 +100,16 @@ describe('the save dialog', () => {
     expect(screen.getByText(/^No backup yet/)).toBeOnTheScreen();
   });
 
+  it('gives the next backup to the share sheet if its call never settles', async () => {
+    const { sharing } = await startBackup('Save backup as…');
+    await pressButtons('Cancel', 'Save backup as…');
+    let receivedFile;
+
+    await runAndFlush(() => (receivedFile = sharing.chooseReceiver()));
+
+    expect(listArchivedTitles(receivedFile)).toEqual([DAL.title]);
+  });
+
   if (Platform.OS === 'android') {
     it('reports a location that denies the write, and leaves no file there', async () => {
       const { documentDialogs } = await startBackup('Save backup as…');

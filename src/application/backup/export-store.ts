@@ -7,7 +7,7 @@ import { removePersonalFields } from '@domain/backup/conversion/build-manifest';
 import { getBackupFileName, getCollectionFileName, getRecipeFileName } from '@domain/backup/export-file-name';
 import { type ProgressReporter, scaleProgress, TransferCancelledError } from '@domain/backup/transfer-task';
 import { getTimestamp } from '@domain/device/clock';
-import type { Sharing } from '@domain/device/file-exchange';
+import { SaveDialogUnavailableError, type Sharing } from '@domain/device/file-exchange';
 import type { FileStorage, StoredFile } from '@domain/device/file-storage';
 import { type AppLifecycle, waitForForeground } from '@domain/device/system-services';
 import type { RecipeLabels } from '@domain/recipes/content/recipe-labels';
@@ -70,8 +70,13 @@ export function createExportStore(dependencies: Dependencies): ExportStore {
     await waitForForeground(dependencies.appLifecycle);
     if (destination === 'saveDialog') {
       const reportCopyProgress = scaleProgress(task.reportProgress, COPY_START_PROGRESS, 1);
-      const isSaved = await task.raceCancellation(sharing.saveZipFile(file, reportCopyProgress));
-      return isSaved ? 'saved' : 'cancelled';
+      try {
+        const isSaved = await task.raceCancellation(sharing.saveZipFile(file, reportCopyProgress));
+        return isSaved ? 'saved' : 'cancelled';
+      } catch (error) {
+        // The share sheet is another native module, and also reaches the phone's files and cloud drives.
+        if (!(error instanceof SaveDialogUnavailableError)) throw error;
+      }
     }
     setProgress(null);
     await sharing.shareZipFile(file);

@@ -1,5 +1,10 @@
 import type { StoredFile } from './file-storage';
 
+/** The system cannot show its save dialog. */
+export class SaveDialogUnavailableError extends Error {
+  override readonly name = 'SaveDialogUnavailableError';
+}
+
 export interface Sharing {
   /** Opens the share sheet. Resolves alike on success, cancellation and timeout. The receiver may read `file` later. */
   readonly shareZipFile: (file: StoredFile) => Promise<void>;
@@ -7,6 +12,7 @@ export interface Sharing {
   /**
    * Copies `file` to the location that the user chooses in the system's save dialog. Returns false if the dialog is
    * cancelled. If the copy fails or `reportProgress` rejects, the partial copy is deleted.
+   * Rejects with `SaveDialogUnavailableError` if the dialog cannot open.
    */
   readonly saveZipFile: (file: StoredFile, reportProgress: (progress: number) => Promise<void>) => Promise<boolean>;
   /** Opens the print dialog, which can also save a PDF. Cancellation is not an error. */

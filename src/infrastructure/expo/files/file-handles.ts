@@ -6,7 +6,8 @@ import { mapDiskFullError } from './disk-full';
 
 export function openFileReader(file: File): FileReader {
   const handle = file.open(FileMode.ReadOnly);
-  const byteCount = file.size;
+  // `file.size` is a document provider's metadata, which is optional and may not yet include the last write.
+  const byteCount = handle.size ?? file.size;
 
   return {
     byteCount,

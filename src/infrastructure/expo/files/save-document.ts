@@ -3,20 +3,29 @@ import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import type { ProgressReporter } from '@domain/backup/transfer-task';
+import { SaveDialogUnavailableError } from '@domain/device/file-exchange';
 import type { FileWriter, StoredFile } from '@domain/device/file-storage';
 
-import { catchCancellation } from '../error-code';
+import { catchCancellation, hasErrorCode } from '../error-code';
 import { mapDiskFullError } from './disk-full';
 import { expoFileStorage } from './expo-file-storage';
 import { openFileWriter } from './file-handles';
 
 const CHUNK_BYTE_COUNT = 1024 * 1024;
 
+/** An earlier call has never settled, Android has no app for the dialog, or there is no window to present it in. */
+const UNAVAILABLE_CODES = [errorCodes.IN_PROGRESS, errorCodes.UNABLE_TO_OPEN_FILE_TYPE, errorCodes.NULL_PRESENTER];
+
 /** Returns the URI of the copy of `sourceUri` that the save dialog creates, or null on cancellation. */
 async function openSaveDialog(sourceUri: string, fileName: string, mimeType: string): Promise<string | null> {
-  const dialog = saveDocuments({ sourceUris: [sourceUri], fileName, mimeType, copy: true });
-  const documents = await catchCancellation(dialog, errorCodes.OPERATION_CANCELED);
-  return documents?.[0].uri ?? null;
+  try {
+    const dialog = saveDocuments({ sourceUris: [sourceUri], fileName, mimeType, copy: true });
+    const documents = await catchCancellation(dialog, errorCodes.OPERATION_CANCELED);
+    return documents?.[0].uri ?? null;
+  } catch (cause) {
+    const isUnavailable = UNAVAILABLE_CODES.some((code) => hasErrorCode(cause, code));
+    throw isUnavailable ? new SaveDialogUnavailableError('The save dialog cannot open', { cause }) : cause;
+  }
 }
 
 /** `File.copy` cannot fill an existing Android document: it deletes the document before it writes. */
@@ -43,14 +52,17 @@ async function saveOnAndroid(source: StoredFile, mimeType: string, reportProgres
   if (targetUri === null) return false;
 
   const target = new File(targetUri);
-  // Outside the `try`, so that an existing document that cannot be opened is not deleted.
-  const writer = openFileWriter(target);
+  let writer: FileWriter | undefined;
   try {
+    // Rejects if the export was cancelled behind the dialog, before an existing document is truncated.
+    await reportProgress(0);
+    writer = openFileWriter(target);
     await copyContent(source, writer, reportProgress).finally(writer.close);
     return true;
   } catch (error) {
-    // A partial file would look like a usable backup.
-    if (target.exists) target.delete();
+    // An empty or partial file would look like a usable backup.
+    const isIntact = writer === undefined && target.size > 0;
+    if (target.exists && !isIntact) target.delete();
     throw error;
   }
 }

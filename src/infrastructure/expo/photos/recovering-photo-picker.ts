@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import { Directory, File, Paths } from 'expo-file-system';
 import once from 'lodash/once';
 import sortBy from 'lodash/sortBy';
@@ -8,6 +9,8 @@ import { expoPhotoPicker } from './expo-photo-picker';
 
 export interface RecoveringPhotoPicker extends PhotoPicker {
   readonly hasUnsettledPick: () => boolean;
+  /** Reloads the app, which replaces the native module. The launch recovers the photo of an unsettled pick. */
+  readonly resetPicker: () => Promise<void>;
 }
 
 /** expo-image-picker has the camera write here, and copies library images here. */
@@ -47,5 +50,11 @@ export function createRecoveringPhotoPicker(): RecoveringPhotoPicker {
     },
 
     hasUnsettledPick: () => unsettledPickCount > 0,
+
+    async resetPicker() {
+      // The reload cancels the coroutine of `launchCameraAsync`, which then deletes the camera's file by its path.
+      for (const file of listOutputFiles()) file.rename(`pending-${file.name}`);
+      await reloadAppAsync();
+    },
   };
 }

@@ -1,4 +1,3 @@
-import { reloadAppAsync } from 'expo';
 import { type ComponentType, useEffect, useState, useSyncExternalStore } from 'react';
 
 import { appLifecycle } from '../app-lifecycle';
@@ -6,7 +5,7 @@ import type { RecoveringPhotoPicker } from './recovering-photo-picker';
 
 /**
  * The root mounts during a pick only if Android has destroyed the activity behind the picker. That pick never settles,
- * and the native module cancels every later one. A reload replaces the module, and the launch recovers the photo.
+ * and the native module cancels every later one until it is reset.
  */
 export function withPickerReset(App: ComponentType, photoPicker: RecoveringPhotoPicker): ComponentType {
   return function PickerResetRoot() {
@@ -15,7 +14,7 @@ export function withPickerReset(App: ComponentType, photoPicker: RecoveringPhoto
 
     useEffect(() => {
       // A reload needs a resumed activity. If it fails, everything but the photo picker still works.
-      if (isReloadPending && isInForeground) reloadAppAsync().catch(() => setIsReloadPending(false));
+      if (isReloadPending && isInForeground) photoPicker.resetPicker().catch(() => setIsReloadPending(false));
     }, [isReloadPending, isInForeground]);
 
     return isReloadPending ? null : <App />;

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import type { AutomaticBackupStore } from '@application/backup/automatic-backup-store';
 import { DirectoryUnavailableError } from '@domain/backup/automatic/backup-directory';
 import { DiskFullError } from '@domain/errors/errors';
-import { useExclusiveAction } from '@presentation/hooks/use-exclusive-action';
+import { useServices } from '@presentation/hooks/use-services';
 import { formatErrorMessage } from '@presentation/i18n/error-messages';
 import type { Strings } from '@presentation/i18n/strings';
 import { useStrings } from '@presentation/i18n/use-strings';
@@ -28,7 +28,7 @@ interface Props {
 export function AutomaticBackupNotice({ store, style }: Props): ReactNode {
   const strings = useStrings();
   const { failure, missingPhotoRecipeTitles, runDueBackup, chooseDirectory, dismissMissingPhotos } = useStore(store);
-  const openDirectoryPicker = useExclusiveAction(chooseDirectory);
+  const { reportError } = useServices();
   const reportMissingPhotos = useMissingPhotosReport();
 
   function showMissingPhotos(): void {
@@ -47,7 +47,11 @@ export function AutomaticBackupNotice({ store, style }: Props): ReactNode {
         style={style}
       >
         <TextButton label={strings.common.retry} color="warningText" onPress={() => void runDueBackup()} />
-        <TextButton label={strings.backup.chooseDirectory} color="warningText" onPress={openDirectoryPicker} />
+        <TextButton
+          label={strings.backup.chooseDirectory}
+          color="warningText"
+          onPress={() => void chooseDirectory().catch(reportError)}
+        />
       </Notice>
     );
   }

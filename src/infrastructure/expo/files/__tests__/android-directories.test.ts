@@ -1,14 +1,17 @@
 import { pickDirectory } from '@react-native-documents/picker';
+import { File } from 'expo-file-system';
 
 import { DirectoryUnavailableError } from '@domain/backup/automatic/backup-directory';
 import { createCodedError } from '@test/expo-mocks/coded-error';
-import { EXTERNAL_DIRECTORY, resetFileSystem } from '@test/expo-mocks/file-system';
+import { createFile, EXTERNAL_DIRECTORY, resetFileSystem } from '@test/expo-mocks/file-system';
 
-import { androidDirectories } from '../android-directories';
+import { createAndroidDirectories } from '../android-directories';
 
 jest.mock('@react-native-documents/picker', () => jest.requireActual('@test/expo-mocks/documents-picker'));
 
 const PROVIDER_URI = 'content://org.example.documents/tree/a81f';
+
+const androidDirectories = createAndroidDirectories({ getNow: () => 0 });
 
 beforeEach(resetFileSystem);
 
@@ -48,6 +51,13 @@ it('reads back a file that it created and wrote', async () => {
   const reader = await androidDirectories.openReader(uri);
 
   expect([...(await reader.readBytes(0, reader.byteCount))]).toEqual([1, 2, 3]);
+});
+
+it('reads the whole of a file whose provider still reports it as empty', async () => {
+  const { uri } = createFile(`${EXTERNAL_DIRECTORY.uri}/backup.zip`, Uint8Array.of(1, 2, 3));
+  jest.spyOn(File.prototype, 'size', 'get').mockReturnValue(0);
+
+  expect((await androidDirectories.openReader(uri)).byteCount).toBe(3);
 });
 
 it('reports a deleted directory as not accessible', async () => {

@@ -2,6 +2,7 @@ import { saveDocuments } from '@react-native-documents/picker';
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
+import { SaveDialogUnavailableError } from '@domain/device/file-exchange';
 import { DiskFullError } from '@domain/errors/errors';
 import { createCodedError } from '@test/expo-mocks/coded-error';
 import { createFile, EXTERNAL_DIRECTORY, failHandleWrites, resetFileSystem } from '@test/expo-mocks/file-system';
@@ -45,17 +46,28 @@ it('returns false when the dialog is cancelled', async () => {
   expect(await saveZipFile()).toBe(false);
 });
 
-it('rejects when the dialog cannot open', async () => {
-  jest.mocked(saveDocuments).mockRejectedValueOnce(createCodedError('NULL_PRESENTER'));
+it.each(['ASYNC_OP_IN_PROGRESS', 'UNABLE_TO_OPEN_FILE_TYPE', 'NULL_PRESENTER'])(
+  'reports the dialog as unavailable after %s',
+  async (code) => {
+    jest.mocked(saveDocuments).mockRejectedValueOnce(createCodedError(code));
 
-  await expect(saveZipFile()).rejects.toThrow('NULL_PRESENTER');
-});
+    await expect(saveZipFile()).rejects.toThrow(SaveDialogUnavailableError);
+  },
+);
 
 if (Platform.OS === 'android') {
   it('leaves no partial file when reportProgress rejects', async () => {
     await expect(saveZipFile(() => Promise.reject(new Error('Cancelled')))).rejects.toThrow('Cancelled');
 
     expect(EXTERNAL_DIRECTORY.list()).toEqual([]);
+  });
+
+  it('keeps an existing document if the export was cancelled behind the dialog', async () => {
+    createFile(getSavedFile().uri, Uint8Array.of(9));
+
+    await expect(saveZipFile(() => Promise.reject(new Error('Cancelled')))).rejects.toThrow('Cancelled');
+
+    expect(getSavedFile().bytesSync()).toEqual(Uint8Array.of(9));
   });
 
   it('leaves no partial file on a full disk', async () => {
