@@ -6,7 +6,8 @@ import uniq from 'lodash/uniq';
 
 import { PLAN_LIMITS } from '@domain/planning/plan-limits';
 import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
-import { MANIFEST_SCHEMA, RECIPE_SCHEMA } from '@infrastructure/backup-format/manifest-schema';
+import { MANIFEST_SCHEMA } from '@infrastructure/backup-format/manifest-schema';
+import { parseRecipe } from '@infrastructure/backup-format/parse-recipe';
 import { createNotebookRepository } from '@infrastructure/sqlite/transfer/notebook-repository';
 import { readManifest } from '@test/builders/archive-builders';
 import { createTransferApp, importFile, readNotebook, shareBackup } from '@test/transfer/transfer-app';
@@ -41,7 +42,7 @@ function removeField(value: unknown, [name, ...otherNames]: string[]): unknown {
 
 function parseWholeManifest(json: unknown) {
   const { recipes, ...header } = MANIFEST_SCHEMA.parse(json, { mode: 'strict' });
-  return { ...header, recipes: recipes.map((recipe) => RECIPE_SCHEMA.parse(recipe, { mode: 'strict' })) };
+  return { ...header, recipes: recipes.map(parseRecipe) };
 }
 
 describe('a backup of format version 2', () => {

@@ -19,9 +19,7 @@ export interface ImportContent extends Pick<ForeignRecipe, 'roleGuess'> {
   readonly exportedAt: string | null;
   /** Null for another app's file. */
   readonly manifestByteCount: number | null;
-  /** One whose revision the notebook has may lack rows. Only the result of `readWholeRecipes` may be stored. */
   readonly recipes: readonly PortableRecipe[];
-  readonly readWholeRecipes: () => Promise<readonly PortableRecipe[]>;
   readonly skippedRecipes: readonly SkippedRecipeSummary[];
   readonly tags: readonly ManifestTag[];
   readonly shoppingItems: readonly ManifestShoppingItem[];

@@ -1,7 +1,6 @@
 import attempt from 'lodash/attempt';
 import isError from 'lodash/isError';
 import once from 'lodash/once';
-import zipWith from 'lodash/zipWith';
 
 import type { TemporaryFiles } from '@application/backup/temporary-files';
 import { createTransferTask, type TransferTaskDependencies } from '@application/backup/transfer-task';
@@ -55,16 +54,6 @@ function getFileName(uri: string): string {
   // A plain path may hold a percent sign that is no escape.
   const decodedUri = attempt(decodeURIComponent, uri);
   return (isError(decodedUri) ? uri : decodedUri).split(/[/:]/).at(-1) ?? '';
-}
-
-/** Adds the rows that the preview did not need. */
-async function readWholeFile({ source, preview }: PreviewedFile): Promise<PreviewedFile> {
-  const recipes = await source.readWholeRecipes();
-  const comparisons = zipWith(preview.recipes, recipes, (comparison, remoteRecipe) => ({
-    ...comparison,
-    remoteRecipe,
-  }));
-  return { source: { ...source, recipes }, preview: { ...preview, recipes: comparisons } };
 }
 
 export function createImportSession(
@@ -130,7 +119,6 @@ export function createImportSession(
       reader = await fileStorage.openReader(copy);
       await task.reportProgress(COPY_END_PROGRESS);
       const reportSourceProgress = scaleProgress(task.reportProgress, COPY_END_PROGRESS, SOURCE_END_PROGRESS);
-      const { recipes: storedRecipes } = await dependencies.notebookRepository.readIndex();
       const source = await readImportContent(
         dependencies,
         reader,
@@ -138,7 +126,6 @@ export function createImportSession(
         fileScope,
         task.yieldControl,
         reportSourceProgress,
-        new Map(storedRecipes.map(({ originId, revisionId }) => [originId, revisionId])),
       );
       return previewSource(source, scaleProgress(task.reportProgress, SOURCE_END_PROGRESS, 1));
     });
@@ -158,11 +145,10 @@ export function createImportSession(
 
     return task.runStage(showProgress, async (): Promise<ImportPhase> => {
       if (previewedFile === null) throw new Error('The import was confirmed before its file was read');
-      const wholeFile = await readWholeFile(previewedFile);
-      const outcome = await commitImport(dependencies, wholeFile, copy.fileName, choice, task.reportProgress);
+      const outcome = await commitImport(dependencies, previewedFile, copy.fileName, choice, task.reportProgress);
       if (outcome.isCommitted) return { status: 'done', result: outcome.result };
 
-      const source = removePhotos(wholeFile.source, outcome.damagedFileNames);
+      const source = removePhotos(previewedFile.source, outcome.damagedFileNames);
       return previewSource(source, task.yieldControl);
     });
   }

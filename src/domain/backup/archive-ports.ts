@@ -3,7 +3,7 @@ import type { Photo, PhotoContent } from '@domain/photos/photo';
 import type { Sha256Hasher } from '@domain/photos/photo-ports';
 
 import type { ForeignLibrary } from './foreign-recipe';
-import type { Manifest, ManifestRecipe, WrittenRecipe } from './manifest';
+import type { Manifest, WrittenRecipe } from './manifest';
 import type { ProgressReporter, YieldControl } from './transfer-task';
 
 /**
@@ -28,17 +28,11 @@ export interface ArchivedPhoto extends Pick<Photo, 'width' | 'height' | 'crc32'>
   readonly readContent: () => Promise<PhotoContent>;
 }
 
-/** The `revisionId` of each `originId` whose text the caller already has. */
-export type KnownRevisions = ReadonlyMap<string, string>;
-
 export interface HobnoteArchive {
   readonly format: 'hobnote';
-  /** A recipe of `KnownRevisions` is an outline: it has its fields and photos, but not all of its rows. */
   readonly manifest: Manifest;
   /** The size with which the manifest counts towards its limit. */
   readonly manifestByteCount: number;
-  /** Returns the manifest's recipes with every row. Rejects with `UnreadableFileError` if one is invalid. */
-  readonly readWholeRecipes: () => Promise<readonly ManifestRecipe[]>;
   /** The manifest's photos. One that is missing from the archive has no entry. */
   readonly photosByFileName: ReadonlyMap<string, ArchivedPhoto>;
 }
@@ -55,5 +49,4 @@ export type ImportFileReader = (
   computeSha256: Sha256Hasher,
   yieldControl: YieldControl,
   fileName?: string,
-  knownRevisions?: KnownRevisions,
 ) => Promise<RecognisedFile>;

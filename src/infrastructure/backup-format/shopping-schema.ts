@@ -10,6 +10,7 @@ import { SHOPPING_LIMITS } from '@domain/shopping/shopping-limits';
 import { MAX_ADDED_MEAL_COUNT, MAX_RECENT_NAME_COUNT, type ShoppingProfile } from '@domain/shopping/shopping-profile';
 import { assertValidShoppingItem } from '@domain/validation/record-assertions';
 import {
+  addParser,
   addRules,
   allowNull,
   createArraySchema,
@@ -17,7 +18,7 @@ import {
   TIMESTAMP_SCHEMA,
 } from '@infrastructure/validation/schemas';
 
-import { INGREDIENT_SCHEMA } from './row-schemas';
+import { parseIngredient } from './parse-recipe';
 
 const AMOUNT_FIELDS = { quantity: allowNull(v.number()), unit: allowNull(v.string()) };
 const ITEM_STATE_FIELDS = { checked: v.boolean(), addedAt: TIMESTAMP_SCHEMA, checkedAt: allowNull(TIMESTAMP_SCHEMA) };
@@ -30,7 +31,7 @@ const NAME_SCHEMA = v
   );
 
 const SOURCE_SCHEMA = v.object({
-  ingredient: INGREDIENT_SCHEMA,
+  ingredient: addParser(v.record(), parseIngredient),
   view: v.object({
     scaleFactor: v.number(),
     unitSystem: createEnumSchema(UNIT_SYSTEMS),

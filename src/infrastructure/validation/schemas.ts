@@ -14,16 +14,27 @@ export function validateValue<Output>(schema: v.Type<Output>, value: unknown): v
   return schema.try(value, { mode: 'strip' });
 }
 
-/** Adds the domain's rules to `schema`, which checks only types. Arrays also have a maximum length, to fail early. */
-export function addRules<Output>(schema: v.Type<Output>, assertValid: (value: Output) => void): v.Type<Output> {
+export function isRecordError(error: unknown): error is InvalidRecordError | LimitExceededError {
+  return error instanceof InvalidRecordError || error instanceof LimitExceededError;
+}
+
+/** Maps the values of `schema` with `parseValue`. An error that `isRecordError` accepts becomes an issue. */
+export function addParser<Input, Output>(schema: v.Type<Input>, parseValue: (value: Input) => Output): v.Type<Output> {
   return schema.chain((value) => {
     try {
-      assertValid(value);
-      return v.ok(value);
+      return v.ok(parseValue(value));
     } catch (error) {
-      if (error instanceof InvalidRecordError || error instanceof LimitExceededError) return v.err(error.message);
+      if (isRecordError(error)) return v.err(error.message);
       throw error;
     }
+  });
+}
+
+/** Adds the domain's rules to `schema`, which checks only types. Arrays also have a maximum length, to fail early. */
+export function addRules<Output>(schema: v.Type<Output>, assertValid: (value: Output) => void): v.Type<Output> {
+  return addParser(schema, (value) => {
+    assertValid(value);
+    return value;
   });
 }
 
@@ -44,7 +55,7 @@ export function addFallback<Output>(schema: v.Type<Output>, fallback: Output): v
 }
 
 /** Returns the first issue of `error` as one of the record that holds its value at `key`. */
-export function nestFirstIssue(error: v.Err, key: string | number): v.Err {
+function nestFirstIssue(error: v.Err, key: string | number): v.Err {
   const [{ message, path }] = error.issues;
   return v.err({ message, path: [key, ...path] });
 }
@@ -61,14 +72,6 @@ export function createArraySchema<Item>(itemSchema: v.Type<Item>, maxCount = Inf
     }
     return v.ok(items);
   });
-}
-
-/** For a `maxCount` that bounds the issues. It copies no valid array, and so not the record that holds one either. */
-export function createShortArraySchema<Item>(itemSchema: v.Type<Item>, maxCount: number): v.Type<Item[]> {
-  return v
-    .array()
-    .assert((values) => values.length <= maxCount, `Expected at most ${maxCount} items`)
-    .chain(v.array(itemSchema));
 }
 
 export function createEnumSchema<const Value extends string>(values: readonly Value[]): v.Type<Value> {
