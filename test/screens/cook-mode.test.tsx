@@ -2,40 +2,25 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { registerCleanup } from '@test/support/cleanups';
+import { CAKE, expectTexts, openCake, RICE } from '@test/support/cooking-actions';
 import { launchApp, launchWithRecipes } from '@test/support/render-app';
 import {
   listCheckboxLabels,
-  openTab,
   performGesture,
   pressButtons,
   pressControl,
   runAndFlush,
-  typeText,
 } from '@test/support/screen-actions';
 
 const MINUTE_MS = 60_000;
 
-const CAKE = {
-  title: 'Cake',
-  lines: ['4 eggs', '200 g sugar', '1 cup milk'],
-  steps: [
-    { text: 'Whisk the eggs with 100 g of the sugar.' },
-    { text: 'Bake in a 20 cm tin at 350°F for 30 to 35 minutes.' },
-    { text: 'Turn out.' },
-  ],
-};
 const CURRY = {
   title: 'Curry',
   lines: ['2 onions', '400 ml stock'],
   steps: [{ text: 'Fry the onions for 8 minutes.' }, { text: 'Simmer with the stock.', timerSeconds: 1200 }],
 };
-const RICE = { title: 'Rice', lines: ['300 g rice'], steps: [{ text: 'Steam for twelve minutes.' }] };
 
 const swipeStep = (translationX: number) => performGesture('step-swipe', { translationX });
-
-function expectTexts(...texts: (string | RegExp)[]): void {
-  for (const text of texts) expect(screen.getByText(text)).toBeOnTheScreen();
-}
 
 function expectChips(...texts: string[]): void {
   const chips = screen.queryAllByTestId('recipe-chip');
@@ -45,12 +30,6 @@ function expectChips(...texts: string[]): void {
 
 function pressChip(index: number): Promise<void> {
   return runAndFlush(() => fireEvent.press(screen.getAllByTestId('recipe-chip')[index]));
-}
-
-async function openCake(...buttonNames: string[]) {
-  const app = await launchWithRecipes(CAKE, RICE);
-  await pressButtons('Cake', ...buttonNames);
-  return app;
 }
 
 describe('three recipes with four timers', () => {
@@ -244,90 +223,5 @@ describe('cook mode', () => {
     }
 
     expect(requestCounts).toEqual([0, 1, 1, 1, 0]);
-  });
-});
-
-describe('scaling', () => {
-  it.each([
-    ['½×', 2, ['2 eggs', '100 g sugar', '½ cup milk']],
-    ['3×', 12, ['12 eggs', '600 g sugar', '3 cups milk']],
-  ])('applies and marks %s', async (multiple, expectedServings, expectedLines) => {
-    await openCake('Scale', multiple);
-
-    expectTexts(`Scaled to ${multiple}`);
-    expect(screen.getByLabelText(`Servings: ${expectedServings}`)).toBeOnTheScreen();
-    expect(listCheckboxLabels()).toEqual(expectedLines);
-  });
-
-  it('resets with one tap', async () => {
-    await openCake('Scale', '3×');
-
-    await pressButtons('Reset');
-
-    expect(screen.queryByText(/Scaled to/)).toBeNull();
-    expect(listCheckboxLabels()).toEqual(CAKE.lines);
-  });
-
-  it('refuses an available amount that is not one number', async () => {
-    await openCake('Scale', 'I have…', '4 eggs');
-
-    await typeText('How many do you have?', 'some');
-    await pressButtons('Scale recipe');
-
-    expectTexts(/Use one number/);
-  });
-
-  it('scales by an ingredient', async () => {
-    await openCake('Scale', 'I have…', '4 eggs');
-
-    await typeText('How many do you have?', '3');
-    await pressButtons('Scale recipe');
-
-    expect(listCheckboxLabels()).toEqual(['3 eggs', '150 g sugar', '¾ cup milk']);
-  });
-
-  it('scales by the whole of an amount in pounds and ounces', async () => {
-    await launchWithRecipes({ title: 'Mash', lines: ['1 lb 12 oz potatoes', '1 egg'] });
-    await pressButtons('Mash', 'Scale', 'I have…', '1 lb 12 oz potatoes');
-
-    await typeText('How much do you have (lb)?', '3.5');
-    await pressButtons('Scale recipe');
-
-    expect(listCheckboxLabels()).toEqual(['3 lb 8 oz potatoes', '2 eggs']);
-  });
-
-  it('offers preset factors and no stepper for a recipe without a serving count', async () => {
-    await launchWithRecipes({ ...RICE, servings: 1, hasServingCount: false, yieldText: '1 pot' });
-
-    await pressButtons('Rice', 'Scale', '2×');
-
-    expect(screen.queryByRole('button', { name: 'More servings' })).toBeNull();
-    expectTexts('Yield: 2 × 1 pot', '600 g rice');
-  });
-});
-
-describe('units', () => {
-  it('converts amounts and oven temperatures, and returns to the written ones', async () => {
-    await openCake('Units: As written');
-    await pressControl('radio', 'Metric');
-    expect(listCheckboxLabels()).toEqual(['4 eggs', '200 g sugar', '240 ml milk']);
-    expectTexts(/at 350°F \(180°C\) for/);
-
-    await pressButtons('Units: Metric');
-    await pressControl('radio', 'As written');
-    expect(listCheckboxLabels()).toEqual(CAKE.lines);
-  });
-
-  it('shows the same amount on Recipe detail, in cook mode and on the shopping list', async () => {
-    await openCake('Scale', '2×', 'Units: As written');
-    await pressControl('radio', 'US');
-    expectTexts(/^≈ 2 cups sugar/);
-
-    await pressButtons('Cook');
-    expectTexts(/^≈ 2 cups sugar/);
-
-    await pressButtons('Close cook mode', 'Add to shopping list', /^Add 3/, 'Back');
-    await openTab('Shopping');
-    expectTexts(/^≈ 2 cups sugar/);
   });
 });

@@ -1,16 +1,20 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { launchApp, launchWithRecipes } from '@test/support/render-app';
 import { openTab, pressButtons, pressControl, runAndFlush, typeText } from '@test/support/screen-actions';
-import type { TestDevice } from '@test/support/test-device';
+import {
+  advanceTime,
+  EGGS,
+  getTimerBanner,
+  launchWithEggTimer,
+  listAlertMinutes,
+  listCountdowns,
+  MINUTE_MS,
+  openTimersSheet,
+  pressFirstButton,
+} from '@test/support/timer-actions';
 
-const MINUTE_MS = 60_000;
-const PERMISSION_MESSAGE = /Timer alerts need permission/;
-
-const EGGS = { title: 'Eggs', steps: [{ text: 'Boil.', timerSeconds: 360 }] };
-const TOAST = { title: 'Toast', steps: [{ text: 'Grill for 6 minutes.' }] };
-const RICE = { title: 'Rice', steps: [{ text: 'Boil for 9 minutes.' }, { text: 'Rest for 10 minutes.' }] };
 const MASH = {
   title: 'Mash',
   steps: [{ text: 'Fry the bacon until crisp.' }, { text: 'Fill a pan. Boil the potatoes for 20 to 25 minutes.' }],
@@ -20,50 +24,21 @@ const STEW = {
   steps: Array.from({ length: 11 }, (_, index) => ({ text: 'Stir.', timerSeconds: (index + 1) * 60 })),
 };
 
-const getBanner = () => screen.getByTestId('timer-banner');
-const listCountdowns = () => screen.queryAllByRole('timer').map(({ children }) => children.join(''));
-
-const advanceTime = (device: TestDevice, durationMs: number) => runAndFlush(() => device.clock.advanceTime(durationMs));
-
-function listAlertMinutes({ timerAlerts, clock }: TestDevice): number[] {
-  return timerAlerts.getScheduledAlerts().map(({ endsAt }) => (endsAt - clock.getNow()) / MINUTE_MS);
-}
-
-function openTimersSheet(): Promise<void> {
-  return runAndFlush(() => fireEvent.press(screen.getByHintText('Show timers')));
-}
-
-function pressFirstButton(name: string): Promise<void> {
-  return runAndFlush(() => fireEvent.press(screen.getAllByRole('button', { name })[0]));
-}
-
-async function launchWithEggTimer() {
-  const app = await launchWithRecipes(EGGS, TOAST);
-  await pressButtons('Eggs', 'Start 6 min timer');
-  return app;
-}
-
 async function launchWithTenTimers() {
   const app = await launchWithRecipes(STEW);
   await pressButtons('Stew', ...Array.from({ length: 10 }, (_, index) => `Start ${index + 1} min timer`));
   return app;
 }
 
-async function returnFromSettings({ appLifecycle, timerAlerts }: TestDevice): Promise<void> {
-  await runAndFlush(() => appLifecycle.setInForeground(false));
-  timerAlerts.permissionStatus = 'granted';
-  await runAndFlush(() => appLifecycle.setInForeground(true));
-}
-
 describe('running timers', () => {
   it('shows the banner on Recipe detail and on every tab', async () => {
     await launchWithEggTimer();
-    expect(getBanner()).toHaveTextContent(/Eggs · step 1.*6:00/);
+    expect(getTimerBanner()).toHaveTextContent(/Eggs · step 1.*6:00/);
 
     await pressButtons('Back');
     for (const tabName of ['Favourites', 'Shopping', 'Settings', 'Recipes']) {
       await openTab(tabName);
-      expect(getBanner()).toHaveTextContent(/Eggs · step 1.*6:00/);
+      expect(getTimerBanner()).toHaveTextContent(/Eggs · step 1.*6:00/);
     }
   });
 
@@ -89,7 +64,7 @@ describe('running timers', () => {
     await pressButtons('Start 11 min timer');
 
     expect(screen.getByText(/You can have up to 10 timers at once/)).toBeOnTheScreen();
-    expect(getBanner()).toHaveTextContent(/1:00\+9/);
+    expect(getTimerBanner()).toHaveTextContent(/1:00\+9/);
     expect(listAlertMinutes(device)).toHaveLength(10);
   });
 
@@ -117,7 +92,7 @@ describe('running timers', () => {
     await pressButtons('Save');
 
     expect(await screen.findByRole('button', { name: 'Start 4 min timer' })).toBeOnTheScreen();
-    expect(getBanner()).toHaveTextContent(/Soft eggs · step 1.*5:00/);
+    expect(getTimerBanner()).toHaveTextContent(/Soft eggs · step 1.*5:00/);
     expect(device.timerAlerts.getScheduledAlerts()).toMatchObject([{ title: 'Boil · Soft eggs' }]);
   });
 
@@ -131,77 +106,6 @@ describe('running timers', () => {
     await openTimersSheet();
     expect(listCountdowns()).toEqual(['6:00']);
     expect(device.timerAlerts.getScheduledAlerts()).toMatchObject([{ title: 'Boil · Eggs' }]);
-  });
-});
-
-describe('the Timers sheet', () => {
-  async function pauseAfterTwoMinutes() {
-    const { device } = await launchWithEggTimer();
-    await openTimersSheet();
-    await advanceTime(device, 2 * MINUTE_MS);
-    await pressButtons('Pause timer');
-    return device;
-  }
-
-  it("shows a timer's duration, recipe and step", async () => {
-    await launchWithEggTimer();
-
-    await openTimersSheet();
-
-    expect(screen.getByText('6 min · Eggs · step 1')).toBeOnTheScreen();
-  });
-
-  it('stops the countdown and the alert of a paused timer', async () => {
-    const device = await pauseAfterTwoMinutes();
-
-    await advanceTime(device, 10 * MINUTE_MS);
-
-    expect(screen.getByText('Paused')).toBeOnTheScreen();
-    expect([listCountdowns(), listAlertMinutes(device)]).toEqual([['4:00'], []]);
-  });
-
-  it('extends a timer both while it is paused and after it resumes', async () => {
-    const device = await pauseAfterTwoMinutes();
-    await advanceTime(device, 10 * MINUTE_MS);
-
-    await pressButtons('+1 min', 'Resume timer', '+1 min');
-
-    expect([listCountdowns(), listAlertMinutes(device)]).toEqual([['6:00'], [6]]);
-  });
-
-  it('closes and stops the tick when the last timer is cancelled', async () => {
-    const { device } = await launchWithEggTimer();
-    await openTimersSheet();
-
-    await pressButtons('Cancel timer');
-
-    expect(screen.getByRole('button', { name: 'Start 6 min timer' })).toBeOnTheScreen();
-    expect(screen.queryByTestId('timer-banner')).toBeNull();
-    expect([listAlertMinutes(device), device.clock.getTimeoutCount()]).toEqual([[], 0]);
-  });
-
-  it('restores a cancelled timer with its end time on Undo', async () => {
-    const { device } = await launchWithEggTimer();
-    await openTimersSheet();
-    await pressButtons('Cancel timer');
-    await advanceTime(device, 6000);
-
-    await pressButtons('Undo');
-
-    expect(getBanner()).toHaveTextContent(/5:54/);
-    expect(listAlertMinutes(device)).toEqual([5.9]);
-  });
-
-  it('keeps its row order while a timer is extended past another', async () => {
-    await launchWithRecipes(RICE);
-    await pressButtons('Rice');
-    await pressControl('link', '10 minutes');
-    await pressControl('link', '9 minutes');
-    await openTimersSheet();
-
-    for (let tapCount = 0; tapCount < 3; tapCount++) await pressFirstButton('+1 min');
-
-    expect(listCountdowns()).toEqual(['12:00', '10:00']);
   });
 });
 
@@ -241,7 +145,7 @@ describe('finished timers', () => {
 
     await pressButtons('+1 min');
 
-    expect(getBanner()).toHaveTextContent(/1:00/);
+    expect(getTimerBanner()).toHaveTextContent(/1:00/);
     expect([listAlertMinutes(device), device.alarm.isRinging]).toEqual([[1], false]);
   });
 
@@ -255,7 +159,7 @@ describe('finished timers', () => {
 
     await launchApp(device);
 
-    expect(getBanner()).toHaveTextContent(expectedText);
+    expect(getTimerBanner()).toHaveTextContent(expectedText);
     expect(device.alarm.isRinging).toBe(false);
   });
 
@@ -286,7 +190,7 @@ it('names a range after its clause, rings at its lower bound and then offers the
   await advanceTime(device, 20 * MINUTE_MS);
   await pressButtons('Not ready? Add 5 min');
 
-  expect(getBanner()).toHaveTextContent(/Boil the potatoes.*Mash · step 2.*5:00/);
+  expect(getTimerBanner()).toHaveTextContent(/Boil the potatoes.*Mash · step 2.*5:00/);
   expect([listAlertMinutes(device), device.alarm.isRinging]).toEqual([[5], false]);
 });
 
@@ -310,7 +214,7 @@ describe('New timer', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/5 seconds to 24 hours/);
 
     await pressButtons('Fewer hours', 'Start for 23 h 5 min');
-    expect(getBanner()).toHaveTextContent(/Tea.*23:05:00/);
+    expect(getTimerBanner()).toHaveTextContent(/Tea.*23:05:00/);
     expect(device.timerAlerts.getScheduledAlerts()).toMatchObject([{ title: 'Tea', body: 'Your timer is done.' }]);
   });
 
@@ -324,83 +228,6 @@ describe('New timer', () => {
     await launchApp(device);
     await pressButtons('New timer', 'Start 1 min timer');
 
-    expect(getBanner()).toHaveTextContent(/1 min timer.*Done.*\+1/);
-  });
-});
-
-describe('alert permission', () => {
-  async function startDeniedTimer() {
-    const { device } = await launchWithRecipes(EGGS);
-    device.timerAlerts.promptAnswer = 'denied';
-    await pressButtons('Eggs', 'Start 6 min timer');
-    await screen.findByText(PERMISSION_MESSAGE);
-    return device;
-  }
-
-  it('links to the system settings when denied', async () => {
-    const device = await startDeniedTimer();
-
-    await pressButtons('Open settings');
-
-    expect(device.system.openSettingsCount).toBe(1);
-  });
-
-  it('reschedules on return from granting it in the system settings', async () => {
-    const device = await startDeniedTimer();
-    const scheduleSpy = jest.spyOn(device.timerAlerts, 'beforeSchedule');
-
-    await returnFromSettings(device);
-
-    expect(getBanner()).not.toHaveTextContent(PERMISSION_MESSAGE);
-    expect(scheduleSpy).toHaveBeenCalled();
-  });
-
-  it('keeps counting when scheduling throws, and schedules on return', async () => {
-    const { device } = await launchWithRecipes(EGGS);
-    const scheduleSpy = jest
-      .spyOn(device.timerAlerts, 'beforeSchedule')
-      .mockRejectedValue(new Error('Injected failure'));
-    await pressButtons('Eggs', 'Start 6 min timer');
-    await advanceTime(device, MINUTE_MS);
-    expect(getBanner()).toHaveTextContent(PERMISSION_MESSAGE);
-    expect(within(getBanner()).getByRole('timer')).toHaveTextContent('5:00');
-
-    scheduleSpy.mockRestore();
-    await returnFromSettings(device);
-
-    expect(getBanner()).not.toHaveTextContent(PERMISSION_MESSAGE);
-    expect(listAlertMinutes(device)).toEqual([5]);
-  });
-
-  it('warns of late alerts until exact alarms are allowed', async () => {
-    const { device } = await launchWithRecipes(EGGS);
-    device.timerAlerts.promptAnswer = 'inexact';
-    await pressButtons('Eggs', 'Start 6 min timer');
-    expect(getBanner()).toHaveTextContent(/may be late/);
-
-    await pressButtons('Allow');
-
-    expect(getBanner()).not.toHaveTextContent(/may be late/);
-  });
-
-  it('prompts first from its row in Settings, and then opens the system settings', async () => {
-    const { device } = await launchApp();
-    device.timerAlerts.promptAnswer = 'denied';
-    await openTab('Settings');
-    expect(device.timerAlerts.promptCount).toBe(0);
-
-    await pressButtons('Timer alerts, Not set up', 'Timer alerts, Not allowed');
-
-    expect([device.timerAlerts.promptCount, device.system.openSettingsCount]).toEqual([1, 1]);
-  });
-
-  it('updates its row in Settings on return from the system settings', async () => {
-    const { device } = await launchApp();
-    await openTab('Settings');
-    await screen.findByRole('button', { name: 'Timer alerts, Not set up' });
-
-    await returnFromSettings(device);
-
-    expect(screen.getByRole('button', { name: 'Timer alerts, Allowed' })).toBeOnTheScreen();
+    expect(getTimerBanner()).toHaveTextContent(/1 min timer.*Done.*\+1/);
   });
 });
