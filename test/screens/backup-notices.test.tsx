@@ -6,6 +6,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { CHECK_INTERVAL_MS } from '@application/backup/automatic-backup-store';
 import { DiskFullError } from '@domain/errors/errors';
 import { MILLISECONDS_PER_DAY } from '@domain/measures/time-units';
+import { buildHobnoteZip, writeExternalFile } from '@test/builders/archive-builders';
+import { listPageNumbers, zeroPage } from '@test/storage/damage-database';
 import { createSeededDevice, launchApp, launchWithRecipes } from '@test/support/render-app';
 import { pressButtons, runAndFlush } from '@test/support/screen-actions';
 import type { TestDevice } from '@test/support/test-device';
@@ -17,6 +19,14 @@ function countBackups(device: TestDevice) {
   return fs.readdirSync(path.join(device.rootDirectory, 'Sync')).length;
 }
 
+/** Makes the first automatic backup, and changes a recipe on the next day. That recipe stays open. */
+async function launchWithDueBackup() {
+  const app = await launchWithRecipes(...RECIPES);
+  await pressButtons('Back up', 'Back up automatically', /^Soup 0/, /favourite/i);
+  app.device.clock.shiftWallClock(MILLISECONDS_PER_DAY);
+  return app;
+}
+
 it('turns on automatic backups from the reminder', async () => {
   const { device } = await launchWithRecipes(...RECIPES);
 
@@ -24,6 +34,21 @@ it('turns on automatic backups from the reminder', async () => {
 
   expect(countBackups(device)).toBe(1);
   expect(screen.queryByText(REMINDER_TEXT)).toBeNull();
+});
+
+it('says that it is backing up until the first automatic backup is verified', async () => {
+  const { device } = await launchWithRecipes(...RECIPES);
+  const { promise, resolve } = Promise.withResolvers<void>();
+  const { openReader } = device.externalDirectories!;
+  jest
+    .spyOn(device.externalDirectories!, 'openReader')
+    .mockImplementation((uri) => promise.then(() => openReader(uri)));
+
+  await pressButtons('Back up', 'Back up automatically');
+  expect(screen.getByText('Backing up…')).toBeVisible();
+  await runAndFlush(resolve);
+
+  expect(screen.queryByText('Backing up…')).toBeNull();
 });
 
 it('saves one backup from the reminder on a phone that cannot keep a directory', async () => {
@@ -68,12 +93,33 @@ it.each([
   ['cook mode', []],
   ['the timeline', ['Dishes and serving time', 'Set a serving time', /^Serve at/]],
 ])('writes no backup in %s', async (_screenName, buttonNames) => {
-  const { device } = await launchWithRecipes(...RECIPES);
-  await pressButtons('Back up', 'Back up automatically', /^Soup 0/, /favourite/i);
-  device.clock.shiftWallClock(MILLISECONDS_PER_DAY);
+  const { device } = await launchWithDueBackup();
   await pressButtons('Cook', ...buttonNames);
 
   await runAndFlush(() => device.clock.advanceTime(CHECK_INTERVAL_MS));
 
   expect(countBackups(device)).toBe(1);
+});
+
+it('writes no backup during an import', async () => {
+  const { device } = await launchWithDueBackup();
+  const uri = writeExternalFile(await buildHobnoteZip());
+  await runAndFlush(() => device.incomingItems.deliverItem({ kind: 'file', uri }));
+
+  await runAndFlush(() => device.clock.advanceTime(CHECK_INTERVAL_MS));
+
+  expect(countBackups(device)).toBe(1);
+});
+
+it('writes no backup of a damaged notebook until its report is dismissed', async () => {
+  const { device, killApp } = await launchWithDueBackup();
+  await killApp();
+  zeroPage(device, listPageNumbers(device, 'recipes')[0]);
+
+  await launchApp(device);
+  await runAndFlush(() => device.clock.advanceTime(CHECK_INTERVAL_MS));
+  expect(countBackups(device)).toBe(1);
+  await pressButtons('Go to my notebook');
+
+  expect(countBackups(device)).toBe(2);
 });

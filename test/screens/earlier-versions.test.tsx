@@ -3,9 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { extractRecipeContent } from '@domain/recipes/recipe-versions';
 import { buildRecipe } from '@test/builders/recipe-builders';
 import { createSeededDevice, launchApp } from '@test/support/render-app';
-import { pressButtons } from '@test/support/screen-actions';
+import { pressButtons, runAndFlush, typeText } from '@test/support/screen-actions';
 
-async function openVersions(uses24HourClock = true) {
+async function launchWithVersion(uses24HourClock = true) {
   const content = extractRecipeContent(
     buildRecipe({ title: 'Soup', steps: [{ text: 'Chop.' }, { text: 'Boil hard.' }] }),
   );
@@ -17,7 +17,11 @@ async function openVersions(uses24HourClock = true) {
     },
   ]);
   device.deviceLocale.uses24HourClock = () => uses24HourClock;
-  await launchApp(device);
+  return launchApp(device);
+}
+
+async function openVersions(uses24HourClock?: boolean) {
+  await launchWithVersion(uses24HourClock);
   await pressButtons(/^Soup/, 'Recipe menu', 'Earlier versions');
 }
 
@@ -48,4 +52,24 @@ it('shows the text of a restored version on the recipe page', async () => {
 
   await screen.findByText('Version restored');
   expect(screen.getByText('Boil hard.')).toBeVisible();
+});
+
+it("keeps the recipe's draft when a version is restored", async () => {
+  const { device, relaunchApp } = await launchWithVersion();
+  await pressButtons(/^Soup/, 'Recipe menu', 'Edit');
+  await typeText('Title', 'Leek soup');
+  await runAndFlush(() => device.appLifecycle.setInForeground(false));
+  await relaunchApp();
+
+  await pressButtons(
+    /^Soup/,
+    'Recipe menu',
+    'Earlier versions',
+    /Dec 2026/,
+    'Restore this version',
+    'Back',
+    'Continue',
+  );
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Leek soup');
 });

@@ -104,6 +104,37 @@ describe('the preview of a Merge', () => {
   });
 });
 
+describe('one answer for all conflicts', () => {
+  async function previewConflicts(flanPhotoCount: number): Promise<void> {
+    const { device } = await launchWithRecipes(buildIdentity('Dal', 'local'), {
+      ...buildIdentity('Flan', 'local'),
+      photoCount: flanPhotoCount,
+    });
+    const recipes = [RENAMED_DAL, buildRecipeRecord({ ...buildIdentity('Flan', 'remote'), title: 'Egg flan' })];
+    const uri = writeExternalFile(await buildHobnoteZip({ formatVersion: 2, recipes }));
+    await runAndFlush(() => device.incomingItems.deliverItem({ kind: 'file', uri }));
+  }
+
+  it.each([
+    ['Keep mine', ['Dal', 'Flan']],
+    ['Use the file’s', ['Egg flan', 'Red dal']],
+  ])('applies "%s" to each', async (answer, expectedTitles) => {
+    await previewConflicts(0);
+
+    await pressButtons(answer, 'Merge', 'Done');
+
+    expect(listCardTitles().sort()).toEqual(expectedTitles);
+  });
+
+  it('keeps both where an update would delete a photo', async () => {
+    await previewConflicts(1);
+
+    await pressButtons('Use the file’s', 'Merge', 'Done');
+
+    expect(listCardTitles().sort()).toEqual(['Egg flan', 'Flan', 'Red dal']);
+  });
+});
+
 it.each([
   [
     ['Update the earlier one', 'Update'],

@@ -208,6 +208,15 @@ describe('retention', () => {
     expect(listFileDays(app)).toEqual([1, 7, 10, 11, 12]);
   });
 
+  it('continues to back up if an expired file cannot be deleted', async () => {
+    const app = await createBackedUpApp();
+    jest.spyOn(app.device.externalDirectories!, 'deleteFile').mockRejectedValue(new Error('Injected refusal'));
+
+    await backUpDaily(app, 5);
+
+    expect(listFileDays(app)).toEqual([7, 8, 9, 10, 11, 12]);
+  });
+
   it('leaves the files when automatic backups are turned off', async () => {
     const app = await createBackedUpApp();
     await getState(app).clearDirectory();

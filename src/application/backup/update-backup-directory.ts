@@ -51,7 +51,12 @@ export async function updateBackupDirectory(
 
   async function deleteExpiredFiles(): Promise<void> {
     for (const expiredFile of listExpiredFiles(directory.files)) {
-      await externalDirectories.deleteFile(expiredFile.uri);
+      try {
+        await externalDirectories.deleteFile(expiredFile.uri);
+      } catch {
+        // A file that the provider refuses to delete must not prevent new backups. The next call tries again.
+        continue;
+      }
       await saveDirectory({ files: directory.files.filter((file) => file !== expiredFile) });
     }
   }

@@ -18,7 +18,7 @@ import { copyRecipe } from '@domain/recipes/copy-recipe';
 import { keepEditedStepLengths } from '@domain/recipes/custom-step-lengths';
 import { type RecipeInput, listPhotos, listSteps, type Recipe } from '@domain/recipes/recipe';
 import { createChildRevision, createIdentity } from '@domain/recipes/recipe-identity';
-import type { RecipePatch, RecipeRepository } from '@domain/recipes/recipe-repository';
+import type { RecipePatch, RecipeRepository, SaveOptions } from '@domain/recipes/recipe-repository';
 import type { Tag } from '@domain/tags/tag';
 import { cleanText } from '@domain/text/clean-text';
 
@@ -26,7 +26,7 @@ export interface RecipeService {
   readonly findRecipe: (recipeId: string) => Promise<Recipe | null>;
   readonly findRecipes: RecipeRepository['findRecipes'];
   /** Stores a recipe with its `newTags`, and deletes its draft and the files of the photos that it no longer has. */
-  readonly saveRecipe: (editedRecipe: RecipeInput, newTags?: readonly Tag[]) => Promise<void>;
+  readonly saveRecipe: (editedRecipe: RecipeInput, newTags?: readonly Tag[], options?: SaveOptions) => Promise<void>;
   /** Returns the id of the copy. */
   readonly duplicateRecipe: (recipe: Recipe, titleSuffix: string) => Promise<string>;
   /** Deletes the recipes and their drafts in one transaction, and then the photo files of both. */
@@ -68,8 +68,8 @@ export function createRecipeService(dependencies: Dependencies): RecipeService {
     return publishAfter('recipePatched', recipeRepository.updateCookingHistory(recipeId, getHistory));
   }
 
-  function storeRecipe(recipe: Recipe, newTags?: readonly Tag[]): Promise<void> {
-    return publishAfter('recipeSaved', recipeRepository.saveRecipe(recipe, newTags));
+  function storeRecipe(recipe: Recipe, newTags?: readonly Tag[], options?: SaveOptions): Promise<void> {
+    return publishAfter('recipeSaved', recipeRepository.saveRecipe(recipe, newTags, options));
   }
 
   return {
@@ -77,7 +77,7 @@ export function createRecipeService(dependencies: Dependencies): RecipeService {
 
     findRecipes: recipeRepository.findRecipes,
 
-    async saveRecipe(editedRecipe, newTags) {
+    async saveRecipe(editedRecipe, newTags, options) {
       const timestamp = getTimestamp(clock);
       const storedRecipe = await recipeRepository.findRecipe(editedRecipe.id);
       const otherFields = storedRecipe ?? {
@@ -96,7 +96,11 @@ export function createRecipeService(dependencies: Dependencies): RecipeService {
         storedRecipe === null
           ? []
           : keepEditedStepLengths(storedRecipe.stepLengths, listSteps(storedRecipe), listSteps(editedRecipe));
-      await storeRecipe({ ...otherFields, ...editedRecipe, ...revision, stepLengths, updatedAt: timestamp }, newTags);
+      await storeRecipe(
+        { ...otherFields, ...editedRecipe, ...revision, stepLengths, updatedAt: timestamp },
+        newTags,
+        options,
+      );
       if (isRevised) await dependencies.onRecipeRevised?.(storedRecipe);
       if (storedRecipe !== null) await photoStorage.deleteUnreferencedFiles(listFileNames(listPhotos(storedRecipe)));
     },

@@ -16,6 +16,11 @@ export interface RecipeSummary extends CardStyle {
 /** The fields that change outside the editor. */
 export type RecipePatch = Partial<Pick<Recipe, 'isFavourite' | 'rating' | 'cardColor' | 'cardPattern'>>;
 
+export interface SaveOptions {
+  /** For a change from outside the editor, which does not include the draft's changes. */
+  readonly keepsDraft?: boolean;
+}
+
 export interface RecipeRepository {
   readonly findRecipe: (recipeId: string) => Promise<Recipe | null>;
   /** Returns the recipes that exist, in the order of `recipeIds`. */
@@ -24,7 +29,7 @@ export interface RecipeRepository {
    * Inserts or replaces `recipe`, inserts `newTags` and deletes the recipe's draft, in one transaction. A stored tag
    * replaces a new one of the same name, and unknown ids in `tagIds` are ignored.
    */
-  readonly saveRecipe: (recipe: Recipe, newTags?: readonly Tag[]) => Promise<void>;
+  readonly saveRecipe: (recipe: Recipe, newTags?: readonly Tag[], options?: SaveOptions) => Promise<void>;
   /** Applies `patch` to each recipe, in one transaction. */
   readonly patchRecipes: (recipeIds: readonly string[], patch: RecipePatch) => Promise<void>;
   /** Returns those of `recipeIds` that belong to favourites. */

@@ -40,12 +40,12 @@ export function createRecipeRepository(database: Database): RecipeRepository {
 
     findRecipes,
 
-    saveRecipe: (recipe, newTags = []) =>
+    saveRecipe: (recipe, newTags = [], { keepsDraft = false } = {}) =>
       database.runTransaction(async (connection) => {
         await insertMissingTags(connection, newTags);
         const tagIds = await findStoredTagIds(connection, recipe.tagIds, newTags);
         await upsertRecipe(connection, { ...recipe, tagIds });
-        await connection.runStatement(DELETE_DRAFTS_SQL, [JSON.stringify([recipe.id])]);
+        if (!keepsDraft) await connection.runStatement(DELETE_DRAFTS_SQL, [JSON.stringify([recipe.id])]);
       }),
 
     patchRecipes: (recipeIds, { isFavourite, rating, cardColor, cardPattern }) =>

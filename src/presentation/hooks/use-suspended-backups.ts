@@ -2,9 +2,12 @@ import { useEffect } from 'react';
 
 import { useServices } from './use-services';
 
-/** Prevents automatic backups while the calling screen is mounted. */
-export function useSuspendedBackups(): void {
+/** Prevents automatic backups while the caller is mounted and `isSuspended` is true. */
+export function useSuspendedBackups(isSuspended = true): void {
   const { automaticBackupStore } = useServices();
 
-  useEffect(() => automaticBackupStore?.getState().suspendBackups(), [automaticBackupStore]);
+  useEffect(
+    () => (isSuspended ? automaticBackupStore?.getState().suspendBackups() : undefined),
+    [automaticBackupStore, isSuspended],
+  );
 }

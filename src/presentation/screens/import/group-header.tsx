@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { RecipeComparison } from '@domain/backup/import-preview';
 import { AppText } from '@presentation/components/base/app-text';
 import { Chip } from '@presentation/components/controls/chip';
 import { SelectionHeader } from '@presentation/components/controls/selection-header';
@@ -10,29 +11,80 @@ import { useStrings } from '@presentation/i18n/use-strings';
 import { SPACING } from '@presentation/theme/tokens';
 
 import type { PreviewGroup } from './preview-groups';
-import { isAdded, type MergeSelectionProps, type UpdateResolution } from './use-merge-selection';
+import {
+  type ConflictResolution,
+  getConflictResolution,
+  isAdded,
+  type MergeSelectionProps,
+  type UpdateResolution,
+} from './use-merge-selection';
 
 const UPDATE_RESOLUTIONS: readonly UpdateResolution[] = ['update', 'keepBoth', 'skip'];
+const CONFLICT_RESOLUTIONS: readonly ConflictResolution[] = ['keepBoth', 'keepLocal', 'update'];
 
 interface ControlProps extends MergeSelectionProps {
   readonly group: PreviewGroup;
 }
 
+function ChoiceRow({ children }: { readonly children: ReactNode }): ReactNode {
+  return (
+    <View style={styles.choices}>
+      <WrappingRow>{children}</WrappingRow>
+    </View>
+  );
+}
+
 function UpdateControl({ selection, updateSelection }: MergeSelectionProps): ReactNode {
   const strings = useStrings();
   return (
-    <View style={styles.choices}>
-      <WrappingRow>
-        {UPDATE_RESOLUTIONS.map((updateResolution) => (
-          <Chip
-            key={updateResolution}
-            label={strings.merge.updateChoices[updateResolution]}
-            isSelected={updateResolution === selection.updateResolution}
-            onPress={() => updateSelection(() => ({ updateResolution }))}
-          />
-        ))}
-      </WrappingRow>
-    </View>
+    <ChoiceRow>
+      {UPDATE_RESOLUTIONS.map((updateResolution) => (
+        <Chip
+          key={updateResolution}
+          label={strings.merge.updateChoices[updateResolution]}
+          isSelected={updateResolution === selection.updateResolution}
+          onPress={() => updateSelection(() => ({ updateResolution }))}
+        />
+      ))}
+    </ChoiceRow>
+  );
+}
+
+/** An update that deletes a photo can be chosen only in the recipe's own sheet, which says so. */
+function getSafeResolution(comparison: RecipeComparison, resolution: ConflictResolution): ConflictResolution {
+  const deletesPhotos = resolution === 'update' && comparison.localRecipe !== null && comparison.droppedPhotoCount > 0;
+  return deletesPhotos ? 'keepBoth' : resolution;
+}
+
+function ConflictControl({ group, selection, updateSelection }: ControlProps): ReactNode {
+  const strings = useStrings();
+  const rows = group.rows.filter((row) => row.kind === 'comparison');
+
+  function isResolvedAs(resolution: ConflictResolution): boolean {
+    return rows.every(
+      ({ comparison, index }) =>
+        getConflictResolution(selection, comparison, index) === getSafeResolution(comparison, resolution),
+    );
+  }
+
+  function resolveAll(resolution: ConflictResolution): void {
+    const overrides = rows.map(({ comparison, index }) => [index, getSafeResolution(comparison, resolution)] as const);
+    updateSelection(({ conflictOverrides }) => ({ conflictOverrides: new Map([...conflictOverrides, ...overrides]) }));
+  }
+
+  if (rows.length === 1) return null;
+  const selectedResolution = CONFLICT_RESOLUTIONS.find(isResolvedAs);
+  return (
+    <ChoiceRow>
+      {CONFLICT_RESOLUTIONS.map((resolution) => (
+        <Chip
+          key={resolution}
+          label={strings.merge.conflictChoices[resolution]}
+          isSelected={resolution === selectedResolution}
+          onPress={() => resolveAll(resolution)}
+        />
+      ))}
+    </ChoiceRow>
   );
 }
 
@@ -85,6 +137,7 @@ export function GroupHeader({ onExpand, ...controlProps }: Props): ReactNode {
         )}
       </View>
       {key === 'remotelyChanged' && <UpdateControl {...controlProps} />}
+      {(key === 'conflict' || key === 'legacyImport') && <ConflictControl {...controlProps} />}
       {key === 'remotelyDeleted' && <DeletionControl {...controlProps} />}
       {(key === 'new' || key === 'locallyDeleted') && <AdditionControl {...controlProps} />}
     </View>

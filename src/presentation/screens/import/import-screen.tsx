@@ -12,6 +12,7 @@ import { Screen } from '@presentation/components/screen/screen';
 import { StackHeader } from '@presentation/components/screen/screen-header';
 import { FinishedTimerBanner } from '@presentation/components/timers/timer-banner';
 import { useServices } from '@presentation/hooks/use-services';
+import { useSuspendedBackups } from '@presentation/hooks/use-suspended-backups';
 import { getErrorMessage } from '@presentation/i18n/error-messages';
 import { useStrings } from '@presentation/i18n/use-strings';
 import { useStackNavigation } from '@presentation/navigation/routes';
@@ -75,6 +76,8 @@ export function ImportScreen(): ReactNode {
   const { phase, sessionId, closeImport } = useStore(useServices().importStore);
   const navigation = useStackNavigation();
   const { key: routeKey } = useRoute();
+
+  useSuspendedBackups();
 
   useEffect(
     () => () => {

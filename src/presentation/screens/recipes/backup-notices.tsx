@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
+import type { AutomaticBackupStore } from '@application/backup/automatic-backup-store';
 import { AutomaticBackupNotice } from '@presentation/components/backup/automatic-backup-notice';
 import { useBackupExport } from '@presentation/components/backup/use-backup-export';
 import { Notice } from '@presentation/components/base/notice';
@@ -60,11 +61,21 @@ function BackupReminder(): ReactNode {
   );
 }
 
+/** Replaces the reminder until the first backup is verified, because closing the app before then leaves none. */
+function FirstBackupNotice({ store }: { readonly store: AutomaticBackupStore }): ReactNode {
+  const strings = useStrings();
+  const isWriting = useStore(store, (state) => state.isWriting);
+  const [backupDirectory] = useSetting('backupDirectory');
+  if (!isWriting || backupDirectory?.files.length !== 0) return null;
+  return <Notice isQuiet icon="sync-outline" message={strings.backup.writing} style={styles.notice} />;
+}
+
 export function BackupNotices(): ReactNode {
   const { automaticBackupStore } = useServices();
   return (
     <>
       {automaticBackupStore !== null && <AutomaticBackupNotice store={automaticBackupStore} style={styles.notice} />}
+      {automaticBackupStore !== null && <FirstBackupNotice store={automaticBackupStore} />}
       <BackupReminder />
     </>
   );

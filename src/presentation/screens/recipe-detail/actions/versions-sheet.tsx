@@ -32,7 +32,7 @@ function VersionSheet({ recipe, version: { savedAt, content }, onBack }: Version
 
   const restoreVersion = useExclusiveAction(async () => {
     closeSheet();
-    await recipeService.saveRecipe(applyVersion(recipe, content, generateId));
+    await recipeService.saveRecipe(applyVersion(recipe, content, generateId), [], { keepsDraft: true });
     showToast(strings.versions.restored);
   });
 
