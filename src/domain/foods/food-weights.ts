@@ -1,6 +1,6 @@
 import { UNITS } from '@domain/measures/unit';
 
-import { CUP_VARIANTS, type CupVariant, type Food, type PieceUnit, type Product, type Qualifier } from './food';
+import type { CupVariant, Food, PieceUnit, Product } from './food';
 import { getFood } from './food-catalogue';
 import { getAisle } from './product';
 
@@ -10,7 +10,35 @@ const SIZE_FACTORS: ReadonlyMap<string, number> = new Map([
   ['large', 1.35],
 ]);
 
-const CUTS: readonly string[] = ['mashed', 'grated', 'chopped', 'sliced'] satisfies CupVariant[];
+type VariantWeights = Food['gramsPerCupByVariant'];
+
+/** The first variant that applies decides the weight: "mashed cooked potato" is mashed, "cooked ground beef" cooked. */
+const VARIANTS_BY_PRIORITY: readonly CupVariant[] = [
+  'mashed',
+  'cooked',
+  'dried',
+  'ground',
+  'frozen',
+  'tinned',
+  'chopped',
+  'packed',
+  'sifted',
+  'grated',
+  'sliced',
+  'whole',
+];
+
+/** Grams per cup of produce whose row and general foods lack the variant. Model-labelled. */
+const DEFAULT_PRODUCE_WEIGHTS = {
+  vegetable: { mashed: 240, cooked: 160, tinned: 160 },
+  fruit: { mashed: 240, cooked: 220, tinned: 230, dried: 140 },
+  herb: { mashed: 240, dried: 40, ground: 90 },
+} satisfies Record<string, VariantWeights>;
+
+/** States that exclude each other. Only `Product.state` applies: "fresh or frozen spinach" is fresh. */
+const EXCLUSIVE_STATES: readonly string[] = ['dried', 'frozen', 'tinned'] satisfies CupVariant[];
+
+const CUTS: readonly string[] = ['mashed', 'chopped', 'sliced'] satisfies CupVariant[];
 /** Heavier pieces do not fill a cup unless they are cut. */
 const MAX_UNCUT_PIECE_GRAMS = 30;
 
@@ -19,29 +47,50 @@ function isDehydrated({ food, state }: Product): boolean {
   return food.aisle === 'produce' ? state === 'dried' || state === 'ground' : food.isLiquid && state === 'ground';
 }
 
-/** Returns `food` if it has a cup weight, else its nearest general food in the same aisle that has one. */
-function findWeighedKind(food: Food): Food {
-  const parent = food.gramsPerCup === undefined ? getFood(food.parentFoodId ?? '') : null;
-  return parent?.aisle === food.aisle ? findWeighedKind(parent) : food;
+/** Returns `food` and its general foods in the same aisle, the nearest first. */
+function listWeightSources(food: Food): Food[] {
+  const parent = getFood(food.parentFoodId ?? '');
+  return parent?.aisle === food.aisle ? [food, ...listWeightSources(parent)] : [food];
 }
 
-/** "1 cup rice, cooked" is measured raw, whereas "1 cup cabbage, shredded" cannot be measured before it is cut. */
-function precedesMeasuring({ key, isTrailing }: Qualifier, { gramsPerUnit }: Food): boolean {
-  return !isTrailing || key === 'packed' || (CUTS.includes(key) && (gramsPerUnit.piece ?? 0) > MAX_UNCUT_PIECE_GRAMS);
+function getDefaultWeights({ aisle, category, isLiquid }: Food): VariantWeights {
+  if (aisle !== 'produce' || isLiquid) return {};
+  return DEFAULT_PRODUCE_WEIGHTS[category === 'fruit' || category === 'herb' ? category : 'vegetable'];
+}
+
+/** Returns the cup weight of each variant of `food`, from the nearest source that has it. */
+function getVariantWeights(food: Food): VariantWeights {
+  return listWeightSources(food).reduceRight(
+    (weights, source) => ({ ...weights, ...source.gramsPerCupByVariant }),
+    getDefaultWeights(food),
+  );
+}
+
+/**
+ * Returns whether the qualifier `key` describes `food` as it is measured although it follows the name. "1 cup rice,
+ * cooked" is measured raw, whereas "1 cup onion, sliced" cannot be measured before it is cut.
+ */
+function precedesMeasuring(key: string, { gramsPerUnit }: Food): boolean {
+  if (key === 'packed' || key === 'grated') return true;
+  return CUTS.includes(key) && (gramsPerUnit.piece ?? 0) > MAX_UNCUT_PIECE_GRAMS;
+}
+
+/** Returns the state and the qualifier keys that hold for `product` when it is measured. */
+function listMeasuredKeys({ food, state, qualifiers }: Product): string[] {
+  const keys = qualifiers
+    .map(({ key, isTrailing }) => ({ key: key === 'minced' ? 'chopped' : key, isTrailing }))
+    .filter(({ key, isTrailing }) => !EXCLUSIVE_STATES.includes(key) && (!isTrailing || precedesMeasuring(key, food)))
+    .map(({ key }) => key);
+  return state === null ? keys : [state, ...keys];
 }
 
 function getGramsPerCup(product: Product): number | undefined {
-  const { food, state, qualifiers } = product;
-  const { gramsPerCup, gramsPerCupByVariant } = findWeighedKind(food);
-  const variants = { ...gramsPerCupByVariant, ...food.gramsPerCupByVariant };
-  const keys = qualifiers
-    .filter((qualifier) => precedesMeasuring(qualifier, food))
-    .map(({ key }) => (key === 'minced' ? 'chopped' : key));
-  const variant = CUP_VARIANTS.find(
-    (candidate) => candidate in variants && (candidate === state || keys.includes(candidate)),
-  );
-  if (variant) return variants[variant];
-  return isDehydrated(product) ? undefined : gramsPerCup;
+  const weights = getVariantWeights(product.food);
+  if (isDehydrated(product)) return product.state === 'dried' ? weights.dried : weights.ground;
+  const keys = listMeasuredKeys(product);
+  const variant = VARIANTS_BY_PRIORITY.find((candidate) => candidate in weights && keys.includes(candidate));
+  if (variant) return weights[variant];
+  return listWeightSources(product.food).find(({ gramsPerCup }) => gramsPerCup !== undefined)?.gramsPerCup;
 }
 
 /** Returns the density of the product as it is measured (packed, grated, cooked…), or null if it is unknown. */

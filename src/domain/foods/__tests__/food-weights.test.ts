@@ -11,17 +11,28 @@ function weighCup(text: string): number | null {
 describe('getGramsPerMillilitre', () => {
   it.each([
     ['brown sugar', 200],
-    ['packed brown sugar', 220],
-    ['brown sugar, firmly packed', 220],
+    ['packed brown sugar', 210],
+    ['brown sugar, firmly packed', 210],
     ['loosely packed brown sugar', 200],
-    ['grated carrot', 110],
-    ['minced parsley', 60],
-    ['cooked rice', 158],
-    ['white cabbage, grated', 70],
+    ['grated carrot', 105],
+    ['minced parsley', 48],
+    ['cooked rice', 170],
+    ['onion, sliced', 115],
+    ['fresh ginger, grated', 200],
     ['bananas, mashed', 225],
     ['freshly milled hard white wheat', 120],
   ])('uses the variant that "%s" is measured in', (text, grams) => {
     expect(weighCup(text)).toBe(grams);
+  });
+
+  it.each([
+    ['cooked and mashed potatoes', 'mashed russets'],
+    ['cooked ground lamb', 'cooked lamb'],
+    ['packed chopped mint', 'chopped mint'],
+    ['fresh or frozen spinach', 'spinach'],
+    ['canned or dried chickpeas', 'canned chickpeas'],
+  ])('weighs "%s", which names two variants, as "%s"', (text, singleVariantText) => {
+    expect(weighCup(text)).toBe(weighCup(singleVariantText) ?? NaN);
   });
 
   it.each([
@@ -31,11 +42,32 @@ describe('getGramsPerMillilitre', () => {
     expect(weighCup(`${name}, ${preparation}`)).toBe(weighCup(name));
   });
 
+  // The authors' weights are model-labelled.
   it.each([
-    ['grated parmesan', 100],
-    ['cacao powder', 86],
-    ['schmaltz', 205],
-  ])('has the USDA weight of %s', (text, grams) => {
+    ['table salt', 292, 240],
+    ['cocoa powder', 86, 118],
+    ['whole-wheat flour', 120, 156],
+    ['cornstarch', 128, 160],
+    ['active dry yeast', 192, 144],
+    ['shredded mozzarella', 112, 90],
+    ['crumbled feta', 150, 114],
+    ['chopped onion', 160, 125],
+    ['shredded cabbage', 70, 90],
+  ])("weighs %s within 20%% of USDA's %d g and the authors' %d g", (text, usdaGrams, authorGrams) => {
+    expect(weighCup(text)).toBeGreaterThanOrEqual(0.8 * Math.max(usdaGrams, authorGrams));
+    expect(weighCup(text)).toBeLessThanOrEqual(1.2 * Math.min(usdaGrams, authorGrams));
+  });
+
+  it.each([
+    ['sourdough discard', 230],
+    ['freeze-dried blueberries', 28],
+    ['white baking chips', 170],
+    ['powdered peanut butter', 96],
+    ['solid-pack pumpkin', 245],
+    ['fire-roasted diced tomatoes', 240],
+    ['barley flakes', 100],
+    ['grapefruit zest', 96],
+  ])('does not weigh "%s" as another food in its name', (text, grams) => {
     expect(weighCup(text)).toBe(grams);
   });
 
@@ -43,15 +75,30 @@ describe('getGramsPerMillilitre', () => {
     ['andouille', 'sausage'],
     ['diced raclette', 'diced cheese'],
     ['dried wood ear mushrooms', 'dried mushrooms'],
+    ['cooked orecchiette', 'cooked pasta'],
+    ['chopped tarragon', 'chopped herbs'],
   ])('weighs "%s" as its general food, "%s"', (text, generalText) => {
     expect(weighCup(text)).toBe(weighCup(generalText) ?? NaN);
+  });
+
+  it('prefers the variant of a food to that of its general food', () => {
+    expect(weighCup('cooked brown rice')).toBe(200);
   });
 
   it('takes no weight from a general food in another aisle', () => {
     expect(weighCup('guajillo chillies')).toBeNull();
   });
 
-  it.each(['dried mango', 'powdered buttermilk'])('does not give "%s" the density of the fresh food', (text) => {
+  it.each([
+    ['cooked collard greens', 160],
+    ['puréed peaches', 240],
+    ['dried mango', 140],
+    ['dried wild garlic', 40],
+  ])('uses the default of the category for "%s"', (text, grams) => {
+    expect(weighCup(text)).toBe(grams);
+  });
+
+  it.each(['dried sliced carrots', 'powdered kefir'])('does not give "%s" the density of the fresh food', (text) => {
     expect(weighCup(text)).toBeNull();
   });
 

@@ -33,7 +33,7 @@ import { listTinsRows } from './tins';
  * - `buy=lemon` for `purchaseFoodId`, `yield=48` for `gramsPerPurchasedPiece`
  *
  * Names and aisles are model-labelled. Weights are based on the USDA National Nutrient Database for Standard
- * Reference, release 28, where it has the food, and are otherwise model-labelled.
+ * Reference, release 28. Those that it lacks, or that differ from it to agree with recipe authors, are model-labelled.
  */
 export const CATALOGUE_TABLES = {
   produce: listProduceRows,

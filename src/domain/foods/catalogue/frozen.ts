@@ -1,6 +1,6 @@
 // prettier-ignore
 export const listFrozenRows = (): string[][] => [
-  ['pea', 'cup=145 count vegetable', 'pea, garden pea, green pea, petits pois, English pea, sweet pea', 'Erbse, grüne Erbse', 'petit pois, pois', 'guisante, chícharo, arveja', 'pisello, pisellino', 'doperwt, erwt, doperwtje, erwtje, tuinerwt'],
+  ['pea', 'cup=145 mashed=240 count vegetable', 'pea, garden pea, green pea, petits pois, English pea, sweet pea', 'Erbse, grüne Erbse', 'petit pois, pois', 'guisante, chícharo, arveja', 'pisello, pisellino', 'doperwt, erwt, doperwtje, erwtje, tuinerwt'],
   ['edamame', 'cup=155 kind=bean vegetable', 'edamame, edamame beans', 'Edamame', 'edamame', 'edamame', 'edamame', 'edamame, edamameboontjes'],
   ['oven-chips', '', 'oven chips, French fries, fries', 'Pommes frites, Pommes', 'frites', 'patatas fritas congeladas, papas a la francesa', 'patatine fritte', 'friet, patat, frites, frietjes'],
   ['hash-browns', 'cup=159 frozen=210', 'hash browns, hash brown potatoes', 'Rösti, Kartoffelpuffer', 'rösti', 'rösti', 'rösti', 'rösti'],
@@ -13,6 +13,7 @@ export const listFrozenRows = (): string[][] => [
   ['ice-cream', 'cup=132', 'ice cream, gelato', 'Eiscreme, Eis, Speiseeis', 'glace, crème glacée', 'helado', 'gelato', 'ijs, roomijs'],
   ['vanilla-ice-cream', 'cup=132', 'vanilla ice cream', 'Vanilleeis', 'glace à la vanille, glace vanille', 'helado de vainilla', 'gelato alla vaniglia', 'vanille-ijs, vanilleroomijs'],
   ['sorbet', 'cup=170', 'sorbet, sherbet', 'Sorbet', 'sorbet', 'sorbete', 'sorbetto', 'sorbet'],
+  ['frozen-yoghurt', 'cup=175', 'frozen yoghurt, frozen yogurt', 'Joghurteis', 'yaourt glacé', 'yogur helado', 'gelato allo yogurt', 'yoghurtijs'],
   ['whipped-topping', 'cup=75', 'whipped topping, Cool Whip', 'Schlagcreme', 'garniture fouettée', 'cobertura batida', 'panna vegetale montata', 'opgeklopte topping'],
-  ['ice', 'cup=140', 'ice, ice cube, crushed ice', 'Eiswürfel, Crushed Ice', 'glaçons, glaçon, glace pilée', 'hielo, cubitos de hielo', 'ghiaccio, cubetti di ghiaccio', 'ijsblokjes, ijsklontjes'],
+  ['ice', 'cup=150', 'ice, ice cube, crushed ice', 'Eiswürfel, Crushed Ice', 'glaçons, glaçon, glace pilée', 'hielo, cubitos de hielo', 'ghiaccio, cubetti di ghiaccio', 'ijsblokjes, ijsklontjes'],
 ];
