@@ -11,7 +11,7 @@ import { hasUnit } from '@domain/parsing/tokens/read-amount';
  * a pack, and that over the catalogue's figures. A range counts as its lower bound.
  */
 export function getIngredientGrams(ingredient: IngredientContent, { language, region }: RecipeLocale): number | null {
-  const { line, amounts, getProduct } = readIngredientSpans(ingredient, language);
+  const { mainUnit, amounts, getProduct } = readIngredientSpans(ingredient, language);
   const listMeasures = (...roles: IngredientAmount['role'][]): Measure[] =>
     amounts.flatMap(({ role, spans }) => (roles.includes(role) ? spans.filter(hasUnit) : []));
   const findBestWeight = (measures: readonly Measure[]): number | null => {
@@ -23,7 +23,7 @@ export function getIngredientGrams(ingredient: IngredientContent, { language, re
 
   const totals = listMeasures('main', 'equivalent');
   const measuredGrams = findBestWeight(totals.filter(({ unit }) => isWeightOrVolume(unit)));
-  if (measuredGrams !== null || ingredient.quantity === null || isWeightOrVolume(line.mainUnit)) return measuredGrams;
+  if (measuredGrams !== null || ingredient.quantity === null || isWeightOrVolume(mainUnit)) return measuredGrams;
   const pieceGrams = findBestWeight(listMeasures('size').filter(({ unit }) => isWeightOrVolume(unit)));
   if (pieceGrams !== null) return ingredient.quantity * pieceGrams;
   return findBestWeight(

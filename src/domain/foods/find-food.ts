@@ -81,7 +81,11 @@ export function findFood(words: readonly string[], language: Language, measureKi
   const phrase = createPhrase(words, language);
   const mentions = scanMentions(phrase);
   // After a count, a food's name may be a size: "2 fat or 4 slim leeks".
-  const startsWithSize = measureKind === 'count' && getLexicon(language).measures.unitModifiers.has(words[0] ?? '');
+  const startsWithSize =
+    measureKind === 'count' &&
+    getLexicon(language)
+      .getPhrases('unitModifiers')
+      .has(words[0] ?? '');
   if (startsWithSize && mentions[0]?.endIndex === 1) mentions.shift();
   const head = findHead(phrase, mentions);
   if (!head) return null;

@@ -4,7 +4,7 @@ import type { AmountView } from '@domain/measures/amount-view';
 import type { DecimalMark } from '@domain/measures/format-quantity';
 import type { Region } from '@domain/measures/unit';
 import { foldText } from '@domain/text/fold-text';
-import { createPhraseSet, hasPhraseAt } from '@domain/text/phrase-index';
+import { createPhraseSet, matchPhrase } from '@domain/text/phrase-index';
 import { type Token, tokenize } from '@domain/text/tokenize';
 
 import { type Language, LANGUAGES } from './language';
@@ -59,7 +59,7 @@ export function detectLanguage(text: string): Language {
 
 function detectWordingRegion(tokens: readonly Token[]): Region | null {
   const [usScore = 0, ukScore = 0, auScore = 0] = getRegionPhrases().map(
-    (phrases) => tokens.filter((_, index) => hasPhraseAt(tokens, index, phrases)).length,
+    (phrases) => tokens.filter((_, index) => matchPhrase(tokens, index, phrases) !== null).length,
   );
   if (usScore === Math.max(ukScore, auScore)) return null;
   if (usScore > Math.max(ukScore, auScore)) return 'us';

@@ -1,60 +1,56 @@
-import mapValues from 'lodash/mapValues';
 import memoize from 'lodash/memoize';
+import uniq from 'lodash/uniq';
 
-import { createPhraseSet, type PhraseIndex } from '@domain/text/phrase-index';
+import { createPhraseIndex, indexPhrases, type PhraseIndex } from '@domain/text/phrase-index';
 
-import { buildClauseLexicon, type ClauseLexicon } from './clause-lexicon';
-import { buildDocumentLexicon, type DocumentLexicon } from './document-lexicon';
 import { buildFoodLexicon, type FoodLexicon } from './food-lexicon';
-import { buildIngredientLexicon, type IngredientLexicon } from './ingredient-lexicon';
 import type { Language } from './language';
-import { buildMeasureLexicon, type MeasureLexicon } from './measure-lexicon';
-import { buildStepLexicon, type StepLexicon } from './step-lexicon';
-import { getTimeLexicon, type TimeLexicon } from './time-lexicon';
-import type { TimingWords } from './word-types/timing-words';
+import { ALL_WORDS, listTermPhrases, type Term } from './word-lists';
+import type { WordRoles } from './word-types/ingredient-words';
+import type { LanguageWords } from './word-types/language-words';
+import {
+  listNumberEntries,
+  listTableEntries,
+  listUnitEntries,
+  type NumberWord,
+  type UnitSpelling,
+} from './word-values';
 import { WORDS_BY_LANGUAGE } from './words-by-language';
 
-/** The words of one language, with one part for each reader. A part is indexed on first use. */
+/** The words of one language. Each list and table is indexed on first use. */
 export interface Lexicon {
   readonly language: Language;
-  readonly clauses: ClauseLexicon;
-  readonly document: DocumentLexicon;
+  readonly words: LanguageWords;
+  readonly getPhrases: (term: Term) => PhraseIndex;
+  /** `units` and `numbers` include every language, because recipes mix them. The lexicon's own words have priority. */
+  readonly units: PhraseIndex<UnitSpelling>;
+  readonly numbers: PhraseIndex<NumberWord>;
+  readonly roles: PhraseIndex<keyof WordRoles>;
   readonly foods: FoodLexicon;
-  readonly ingredients: IngredientLexicon;
-  readonly measures: MeasureLexicon;
-  readonly steps: StepLexicon;
-  readonly times: TimeLexicon;
-  readonly timing: Readonly<Record<keyof TimingWords, PhraseIndex>>;
 }
 
 function createLexicon(language: Language): Lexicon {
   const words = WORDS_BY_LANGUAGE[language];
-  const parts: { -readonly [Part in keyof Lexicon]?: Lexicon[Part] } = {};
+  const allWords = uniq([words, ...ALL_WORDS]);
+  const phrasesByTerm: Partial<Record<Term, PhraseIndex>> = {};
+  const tables: { -readonly [Name in keyof Lexicon]?: Lexicon[Name] } = {};
   return {
     language,
-    get clauses() {
-      return (parts.clauses ??= buildClauseLexicon(words.clauses, words.document));
+    words,
+    getPhrases: (term) => (phrasesByTerm[term] ??= indexPhrases(listTermPhrases(words, term))),
+    get units() {
+      return (tables.units ??= createPhraseIndex(allWords.flatMap(listUnitEntries)));
     },
-    get document() {
-      return (parts.document ??= buildDocumentLexicon(words.document));
+    get numbers() {
+      return (tables.numbers ??= createPhraseIndex(
+        allWords.flatMap((other) => listNumberEntries(other, other !== words)),
+      ));
+    },
+    get roles() {
+      return (tables.roles ??= createPhraseIndex(listTableEntries(words.roles)));
     },
     get foods() {
-      return (parts.foods ??= buildFoodLexicon(words.foods));
-    },
-    get ingredients() {
-      return (parts.ingredients ??= buildIngredientLexicon(words.ingredients));
-    },
-    get measures() {
-      return (parts.measures ??= buildMeasureLexicon(words.measures));
-    },
-    get steps() {
-      return (parts.steps ??= buildStepLexicon(words.steps));
-    },
-    get times() {
-      return getTimeLexicon();
-    },
-    get timing() {
-      return (parts.timing ??= mapValues(words.timing, (phraseList) => createPhraseSet(phraseList)));
+      return (tables.foods ??= buildFoodLexicon(words.foods));
     },
   };
 }

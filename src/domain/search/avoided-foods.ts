@@ -9,13 +9,11 @@ import { getFoodNames, isKindOf, listFoods } from '@domain/foods/food-catalogue'
 import { getFoodIndex } from '@domain/foods/food-index';
 import { detectLanguage } from '@domain/languages/detect-locale';
 import type { Language } from '@domain/languages/language';
-import { getLexicon } from '@domain/languages/lexicon';
 import { findIngredientFood } from '@domain/parsing/ingredient-line/ingredient-food';
+import { createTokenLine } from '@domain/parsing/tokens/token-line';
 import { foldText } from '@domain/text/fold-text';
 import { removeSeparators } from '@domain/text/lookup-key';
 import { memoizeRecent } from '@domain/text/memoize-recent';
-import { hasPhraseAt } from '@domain/text/phrase-index';
-import { tokenize } from '@domain/text/tokenize';
 import { getWordPattern, listMinimalPhrases } from '@domain/text/word-pattern';
 
 import { type FilterFood, listIncludedFoodIds, listIncludedNames, parseFilterFoods } from './filter-food';
@@ -104,7 +102,7 @@ export function hasAvoidedFood({ ingredients, steps }: SearchContent, avoidedFoo
   function hasName(name: string, language: Language): boolean {
     if (!recipeText.includes(name)) return false;
     // In a step, "toast" and "mince" are not foods.
-    const isVerb = !name.includes(' ') && hasPhraseAt(tokenize(name), 0, getLexicon(language).clauses.verbs);
+    const isVerb = !name.includes(' ') && createTokenLine(name, language).hasAt(0, 'verbs');
     return (
       getWordPattern([name]).test(isVerb ? ingredientText : recipeText) ||
       ingredientWords.some((word) => isCompoundOf(word, name) && !isUnprocessedFood(word, language))

@@ -1,27 +1,25 @@
 import compact from 'lodash/compact';
+import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 
 import { STAPLE_FOOD_IDS } from '@domain/foods/catalogue/staples';
 import { getProductKey } from '@domain/foods/product';
 import type { Language } from '@domain/languages/language';
 import { findTextFood } from '@domain/parsing/ingredient-line/product-remarks';
-import { createTokenLine, getLineText, listLineFoods, type TokenLine } from '@domain/parsing/tokens/token-line';
-import { hasPhraseAt } from '@domain/text/phrase-index';
+import { createTokenLine, type TokenLine } from '@domain/parsing/tokens/token-line';
 
 /** Returns no text if `line` offers no choice. A comma separates alternatives only after a food. */
 function splitAlternatives(line: TokenLine): string[] {
-  const { tokens, lexicon } = line;
-  const wordIndexes = [...tokens.keys()].filter((index) =>
-    tokens[index]?.key === '/'
-      ? tokens[index - 1]?.kind === 'word'
-      : hasPhraseAt(tokens, index, lexicon.measures.alternativeWords),
+  const wordIndexes = range(line.length).filter((index) =>
+    line.hasAt(index, '/') ? line.isWord(index - 1) : line.hasAt(index, 'alternativeWords'),
   );
   if (wordIndexes.length === 0) return [];
-  const commaIndexes = listLineFoods(line)
+  const commaIndexes = line
+    .listFoods()
     .map(({ endIndex }) => endIndex)
-    .filter((index) => tokens[index]?.key === ',');
+    .filter((index) => line.hasAt(index, ','));
   const endIndexes = sortBy([...wordIndexes, ...commaIndexes]);
-  return compact([-1, ...endIndexes].map((index, position) => getLineText(line, index + 1, endIndexes[position])));
+  return compact([-1, ...endIndexes].map((index, position) => line.getText(index + 1, endIndexes[position])));
 }
 
 /**

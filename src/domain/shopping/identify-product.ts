@@ -41,7 +41,7 @@ function detectNameLanguage(name: string, unit: string | null): Language {
 /** Returns whether a qualifier is work for the cook. "Hot" is that in "hot milk", and a variety in "hot paprika". */
 function isPreparation({ key }: Qualifier, match: FoodMatch, language: Language): boolean {
   const { aisle, isLiquid } = match.food;
-  const role = getLexicon(language).ingredients.roles.get(key)?.value;
+  const role = getLexicon(language).roles.get(key)?.value;
   if (role === 'temperature') return aisle === 'dairy' || (isLiquid && aisle !== 'condiments');
   return (role === 'preparation' || role === 'adverb') && match.state === 'fresh';
 }

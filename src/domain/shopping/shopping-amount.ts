@@ -5,7 +5,7 @@ import uniq from 'lodash/uniq';
 import { type Unit, UNITS } from '@domain/measures/unit';
 import { findMeasuresEnd, readInitialAmount } from '@domain/parsing/ingredient-line/text-queries';
 import { readUnit } from '@domain/parsing/tokens/read-unit';
-import { createTokenLine, getLineText } from '@domain/parsing/tokens/token-line';
+import { createTokenLine } from '@domain/parsing/tokens/token-line';
 import { findUnit } from '@domain/parsing/tokens/unit-text';
 import { memoizeRecent } from '@domain/text/memoize-recent';
 
@@ -64,10 +64,10 @@ export const splitUnit = memoizeRecent(
     const knownUnit = findUnit(unitText, line.lexicon);
     if (knownUnit === null) return { knownUnit, key: getItemKey(unitText), sizeKey, spelling: unitText };
 
-    const spellingIndex = readUnit(line.tokens, 0, line.lexicon)?.spellingIndex ?? 0;
+    const spellingIndex = readUnit(line, 0)?.spellingIndex ?? 0;
     // A large tin and a small tin are different packs, whereas a large bunch and a small bunch are two bunches.
-    const modifierKey = knownUnit.kind === 'container' ? getItemKey(getLineText(line, 0, spellingIndex)) : '';
-    return { knownUnit, key: modifierKey + knownUnit.key, sizeKey, spelling: getLineText(line, spellingIndex) };
+    const modifierKey = knownUnit.kind === 'container' ? getItemKey(line.getText(0, spellingIndex)) : '';
+    return { knownUnit, key: modifierKey + knownUnit.key, sizeKey, spelling: line.getText(spellingIndex) };
   },
   (unit) => (unit === null ? '' : ` ${unit}`),
 );

@@ -1,6 +1,6 @@
 import { isJoiningHyphen, type Token, tokenize } from './tokenize';
 
-/** Words or phrases, separated by commas: "to taste, as needed". */
+/** Words or phrases, separated by commas: "to taste, as needed". A bar separates the forms of one: "bake|baked". */
 export type PhraseList = string;
 
 interface PhraseNode<T> {
@@ -9,7 +9,7 @@ interface PhraseNode<T> {
 }
 
 /** A trie of token keys. Letter case, accents, and the hyphens and full stops inside a phrase do not matter. */
-export type PhraseIndex<T = true> = ReadonlyMap<string, PhraseNode<T>>;
+export type PhraseIndex<T = string> = ReadonlyMap<string, PhraseNode<T>>;
 
 export interface PhraseMatch<T> {
   readonly value: T;
@@ -17,7 +17,7 @@ export interface PhraseMatch<T> {
   readonly endIndex: number;
 }
 
-export function splitPhraseList(phraseList: PhraseList): string[] {
+export function splitPhraseList(phraseList: PhraseList = ''): string[] {
   return phraseList
     .split(',')
     .map((phrase) => phrase.trim())
@@ -45,8 +45,14 @@ export function createPhraseIndex<T>(entries: readonly (readonly [phrase: string
   return index;
 }
 
-export function createPhraseSet(...phraseLists: readonly PhraseList[]): PhraseIndex {
-  return createPhraseIndex(phraseLists.flatMap(splitPhraseList).map((phrase) => [phrase, true]));
+/** Indexes each form of each of `phrases`, with the first form as its value. */
+export function indexPhrases(phrases: readonly string[]): PhraseIndex {
+  const formLists = phrases.map((phrase) => phrase.split('|'));
+  return createPhraseIndex(formLists.flatMap((forms) => forms.map((form) => [form, forms[0] ?? form] as const)));
+}
+
+export function createPhraseSet(phraseList: PhraseList): PhraseIndex {
+  return indexPhrases(splitPhraseList(phraseList));
 }
 
 /** Returns the longest of `phrases` that starts at `tokens[startIndex]`. */
@@ -65,40 +71,4 @@ export function matchPhrase<T>(
     node = node.children.get(tokens[index]?.key ?? '');
   }
   return match;
-}
-
-/** Returns the index after the longest of `phrases` that starts at `index`, or `index` if none does. */
-export function skipPhrase(tokens: readonly Token[], index: number, phrases: PhraseIndex<unknown>): number {
-  return matchPhrase(tokens, index, phrases)?.endIndex ?? index;
-}
-
-export function hasPhraseAt(tokens: readonly Token[], index: number, phrases: PhraseIndex<unknown>): boolean {
-  return matchPhrase(tokens, index, phrases) !== null;
-}
-
-const MAX_PHRASE_TOKEN_COUNT = 4;
-
-/** Returns the index of the longest of `phrases` that ends before `endIndex`, or `endIndex` if none does. */
-export function skipPhraseBackward(tokens: readonly Token[], endIndex: number, phrases: PhraseIndex<unknown>): number {
-  for (let index = Math.max(endIndex - MAX_PHRASE_TOKEN_COUNT, 0); index < endIndex; index++) {
-    if (matchPhrase(tokens, index, phrases)?.endIndex === endIndex) return index;
-  }
-  return endIndex;
-}
-
-/** Returns whether one of `phrases` starts at an index from `startIndex` up to, but not including, `endIndex`. */
-export function hasPhraseBetween(
-  tokens: readonly Token[],
-  startIndex: number,
-  endIndex: number,
-  phrases: PhraseIndex<unknown>,
-): boolean {
-  for (let index = startIndex; index < endIndex; index++) {
-    if (matchPhrase(tokens, index, phrases) !== null) return true;
-  }
-  return false;
-}
-
-export function hasPhraseBefore(tokens: readonly Token[], index: number, phrases: PhraseIndex<unknown>): boolean {
-  return skipPhraseBackward(tokens, index, phrases) < index;
 }

@@ -57,17 +57,8 @@ export function tokenize(text: string): Token[] {
   return tokens;
 }
 
-export function createTokenSpan(tokens: readonly Token[], startIndex: number, endIndex: number): TokenSpan {
-  return { startIndex, endIndex, start: tokens[startIndex]?.start ?? 0, end: tokens[endIndex - 1]?.end ?? 0 };
-}
-
 /** Returns whether the token at `index` is a hyphen with no space on either side, as in "T-bone" and "15-ounce". */
 export function isJoiningHyphen(tokens: readonly Token[], index: number): boolean {
   const token = tokens[index];
   return token?.key === '-' && token.isAttached && tokens[index + 1]?.isAttached === true;
-}
-
-/** Returns the index after the token at `index` if its key is `key`, else `index`. */
-export function skipToken(tokens: readonly Token[], index: number, key: string): number {
-  return tokens[index]?.key === key ? index + 1 : index;
 }

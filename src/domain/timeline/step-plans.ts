@@ -4,7 +4,7 @@ import sumBy from 'lodash/sumBy';
 import type { Language } from '@domain/languages/language';
 import type { OvenTemperature } from '@domain/measures/temperature';
 import { SECONDS_PER_MINUTE } from '@domain/measures/time-units';
-import { startsWithPhrase } from '@domain/parsing/step-text/actions/instruction-words';
+import { startsWithTerm } from '@domain/parsing/step-text/actions/instruction-words';
 import { readStepTiming, type StepTiming } from '@domain/parsing/step-text/actions/step-timing';
 import { createTokenLine } from '@domain/parsing/tokens/token-line';
 import { listStepKeys } from '@domain/recipes/custom-step-lengths';
@@ -58,7 +58,7 @@ const readStepText = memoizeRecent(
 function listNoteSteps({ stepSections }: Recipe, language: Language): Step[] {
   return stepSections.slice(1).flatMap(({ title, steps }) => {
     const titleLine = createTokenLine(title ?? '', language);
-    return startsWithPhrase(titleLine, titleLine.lexicon.timing.noteTitles) ? steps : [];
+    return startsWithTerm(titleLine, 'noteTitles') ? steps : [];
   });
 }
 

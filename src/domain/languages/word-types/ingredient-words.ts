@@ -22,7 +22,7 @@ export interface WordRoles {
 }
 
 /** The words in which a language writes ingredient lines. A list that a language has no use for is left out. */
-export interface IngredientPhrases {
+interface IngredientPhrases {
   /** Amounts without a number: "a few". */
   readonly vagueAmounts: PhraseList;
   /** Words between an amount and its food that a shown line does without: "of". */
@@ -71,9 +71,8 @@ export interface IngredientPhrases {
   readonly foodsByLength: PhraseList;
 }
 
-export interface IngredientWords {
+export interface IngredientWords extends Partial<IngredientPhrases> {
   readonly roles: Partial<WordRoles>;
-  readonly phrases: Partial<IngredientPhrases>;
   /** The regular endings by which a word that no list has is known. */
   readonly endings?: { readonly participle?: RegExp; readonly plural?: RegExp };
   /** The words that the reader adds to a recipe's own text, for "~", for the size of one piece and in "juice 1 lemon". */

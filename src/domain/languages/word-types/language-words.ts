@@ -6,16 +6,10 @@ import type { MeasureWords } from './measure-words';
 import type { StepWords, TimeWords } from './step-words';
 import type { TimingWords } from './timing-words';
 
-/** All words of one language, with one part for each reader. */
-export interface LanguageWords {
+/** All words of one language. */
+export interface LanguageWords
+  extends MeasureWords, IngredientWords, TimeWords, StepWords, ClauseWords, TimingWords, DocumentWords {
   /** The words that its recipes use most, separated by white space. A word may mark several languages. */
   readonly markers: string;
-  readonly measures: MeasureWords;
-  readonly ingredients: IngredientWords;
   readonly foods: FoodWords;
-  readonly times: TimeWords;
-  readonly steps: StepWords;
-  readonly clauses: ClauseWords;
-  readonly timing: TimingWords;
-  readonly document: DocumentWords;
 }

@@ -1,18 +1,15 @@
 import type { UnitKey } from '@domain/measures/unit';
 import type { PhraseList } from '@domain/text/phrase-index';
 
-/** The words that a language without a full lexicon has too. */
-export interface PartialMeasureWords {
+/** The words in which a language writes amounts. */
+export interface MeasureWords {
   /** The spellings of each unit. "cup/cups" is a singular with its plural. */
   readonly units: Readonly<Partial<Record<UnitKey, PhraseList>>>;
   /** Each phrase is followed by its value: "two 2, half 1/2". */
   readonly numbers: PhraseList;
   /** Numbers that multiply the one before them, in the notation of `numbers`: "dozen 12". */
   readonly multipliers: PhraseList;
-}
 
-/** The words in which a language writes amounts. */
-export interface MeasureWords extends PartialMeasureWords {
   /** Indefinite articles, which may stand for 1. */
   readonly articles: PhraseList;
   /** Endings of a fraction in digits: the "th" of "1/4th". */

@@ -1,16 +1,16 @@
 import type { TimeUnit } from '@domain/measures/time-units';
 import type { PhraseList } from '@domain/text/phrase-index';
 
-/** The words in which a language writes durations. A language without a full lexicon has these too. */
+/** The words in which a language writes durations. Each list is read in all languages at once. */
 export interface TimeWords {
-  readonly units: Readonly<Partial<Record<TimeUnit, PhraseList>>>;
+  readonly timeUnits: Readonly<Partial<Record<TimeUnit, PhraseList>>>;
   /** Spellings that have another meaning unless digits precede them: "a second batch". */
-  readonly unitsAfterDigits: Readonly<Partial<Record<TimeUnit, PhraseList>>>;
+  readonly timeUnitsAfterDigits: Readonly<Partial<Record<TimeUnit, PhraseList>>>;
   /** Words between a number and its unit: "5 more minutes". */
-  readonly fillers: PhraseList;
-  readonly rangeSeparators: PhraseList;
+  readonly timeFillers: PhraseList;
+  readonly timeRangeWords: PhraseList;
   /** "And", between hours and minutes. */
-  readonly termSeparators: PhraseList;
+  readonly timeConjunctions: PhraseList;
   /** "And a half", after a unit. */
   readonly halfSuffixes: PhraseList;
   /** After a unit, these make it part of another word: "七分熟". */

@@ -1,4 +1,11 @@
+import type { ClauseWords } from '../word-types/clause-words';
+import type { DocumentWords } from '../word-types/document-words';
+import type { FoodWords } from '../word-types/food-words';
+import type { IngredientWords } from '../word-types/ingredient-words';
 import type { LanguageWords } from '../word-types/language-words';
+import type { MeasureWords } from '../word-types/measure-words';
+import type { StepWords, TimeWords } from '../word-types/step-words';
+import type { TimingWords } from '../word-types/timing-words';
 
 const MARKERS = `en met de het een of voor van tot op in naar aan toe uit ongeveer voeg laat el tl eetlepel eetlepels
   theelepel theelepels snufje teen teentje teentjes blik zakje bosje plakjes grote kleine verse geraspte gemalen zout
@@ -6,7 +13,7 @@ const MARKERS = `en met de het een of voor van tot op in naar aan toe uit ongeve
   kaas minuten uur oven twee drie vier vijf tien halve half aardappel appel appels citroenen eidooiers gesneden
   gesnipperd kip komkommer peterselie prei rijst rode sjalot sjalotten slagroom tenen tomaat wortel wortels`;
 
-const MEASURE_WORDS: LanguageWords['measures'] = {
+const MEASURE_WORDS: MeasureWords = {
   units: {
     g: 'gram',
     hg: 'ons',
@@ -55,7 +62,7 @@ const MEASURE_WORDS: LanguageWords['measures'] = {
   approximations: 'ongeveer, ca, circa, plm, minstens, ±, ~, ≈',
 };
 
-const INGREDIENT_WORDS: LanguageWords['ingredients'] = {
+const INGREDIENT_WORDS: IngredientWords = {
   roles: {
     noteStart: 'voor, om, naar smaak, optioneel, op kamertemperatuur, zoals',
     preparation: `gehakte, fijngehakt, fijngehakte, gesneden, fijngesneden, gesnipperd, gesnipperde, geschild,
@@ -67,30 +74,28 @@ const INGREDIENT_WORDS: LanguageWords['ingredients'] = {
     conjunction: 'en, of, &',
     connector: 'in, met, zonder, uit, van, ongeveer, plus',
   },
-  phrases: {
-    vagueAmounts: 'beetje, wat, paar, enkele',
-    pluralMarkers: '(s), (en)',
-    sideSeparators: 'bij',
-    dimensions: 'dik, lang, breed',
-    sizePrefixes: 'à, elk, per, stukken van, porties van',
-    sizeSuffixes: 'elk, per',
-    totals: 'totaal',
-    additionLinks: 'met, in',
-    additionVerbs: 'losgeklopt, geklopt, gemengd, aangelengd, opgelost, geweekt, geweld, gemarineerd, gebakken',
-    packingVerbs: 'gemarineerd',
-    foodGroups: 'kruiden, kaas, vlees, vis, noten, groente, groenten, fruit, specerijen',
-    fruitParts: 'sap, het sap, rasp, schil',
-    fruitPartLinks: 'van',
-    instructionLinks: 'in, en',
-    exampleOpeners: 'zoals, bijv, bijvoorbeeld, liefst',
-    amountLikeProducts: 'vier kazen, drie kazen, vijf kruiden, vier seizoenen, bouquet garni',
-    numberedModifiers: 'granen, minuten, seizoenen',
-    foodsByLength: 'gember, gemberwortel, laos, kurkuma, prei',
-  },
+  vagueAmounts: 'beetje, wat, paar, enkele',
+  pluralMarkers: '(s), (en)',
+  sideSeparators: 'bij',
+  dimensions: 'dik, lang, breed',
+  sizePrefixes: 'à, elk, per, stukken van, porties van',
+  sizeSuffixes: 'elk, per',
+  totals: 'totaal',
+  additionLinks: 'met, in',
+  additionVerbs: 'losgeklopt, geklopt, gemengd, aangelengd, opgelost, geweekt, geweld, gemarineerd, gebakken',
+  packingVerbs: 'gemarineerd',
+  foodGroups: 'kruiden, kaas, vlees, vis, noten, groente, groenten, fruit, specerijen',
+  fruitParts: 'sap, het sap, rasp, schil',
+  fruitPartLinks: 'van',
+  instructionLinks: 'in, en',
+  exampleOpeners: 'zoals, bijv, bijvoorbeeld, liefst',
+  amountLikeProducts: 'vier kazen, drie kazen, vijf kruiden, vier seizoenen, bouquet garni',
+  numberedModifiers: 'granen, minuten, seizoenen',
+  foodsByLength: 'gember, gemberwortel, laos, kurkuma, prei',
   remarks: { about: 'ongeveer', each: 'per stuk', of: 'van' },
 };
 
-const FOOD_WORDS: LanguageWords['foods'] = {
+const FOOD_WORDS: FoodWords = {
   headPosition: 'last',
   qualifiers: {
     fresh: 'vers(|e)',
@@ -151,8 +156,8 @@ const FOOD_WORDS: LanguageWords['foods'] = {
   },
 };
 
-const TIME_WORDS: LanguageWords['times'] = {
-  units: {
+const TIME_WORDS: TimeWords = {
+  timeUnits: {
     second: 'seconden',
     minute: 'minuut, minuten, minuutje, minuutjes',
     quarterHour: 'kwartier, kwartiertje',
@@ -162,14 +167,14 @@ const TIME_WORDS: LanguageWords['times'] = {
     week: 'week, weken',
     month: 'maand, maanden',
   },
-  unitsAfterDigits: {},
-  fillers: 'klein, kleine',
-  rangeSeparators: 'tot, à',
-  termSeparators: 'en',
+  timeUnitsAfterDigits: {},
+  timeFillers: 'klein, kleine',
+  timeRangeWords: 'tot, à',
+  timeConjunctions: 'en',
   halfSuffixes: '',
 };
 
-const STEP_WORDS: LanguageWords['steps'] = {
+const STEP_WORDS: StepWords = {
   boundaryWords: 'in, met, zonder, op, over, onder, voor, aan, bij, door, uit, na, per, toe, is, zijn, een',
   sequenceWords: 'dan, daarna, vervolgens, tot, totdat, terwijl, zodra',
   determiners: 'de, het, je',
@@ -230,23 +235,23 @@ const STEP_WORDS: LanguageWords['steps'] = {
     vlokken, blokjes, reepjes, extract, kaas`,
 };
 
-const CLAUSE_WORDS: LanguageWords['clauses'] = {
-  verbs: 'blancheer, braad, frituur, gril, marineer, mix, roerbak, smoor, stoof, stoom, wacht, week, wok',
-  finalVerbs: `afkoelen, gaar, garen, goudbruin, inkoken, marineren, opstijven, pruttelen, rijzen, rusten, staan, stoven,
+const CLAUSE_WORDS: ClauseWords = {
+  otherVerbs: 'blancheer, braad, frituur, gril, marineer, mix, roerbak, smoor, stoof, stoom, wacht, week, wok',
+  otherFinalVerbs: `afkoelen, gaar, garen, goudbruin, inkoken, marineren, opstijven, pruttelen, rijzen, rusten, staan, stoven,
     sudderen, toe, trekken, uitlekken, weken, wellen`,
   finalVerbEndings: '',
   motionVerbs: 'breng, doe, giet, leg, schenk, zet',
-  timedActions: `bak/bakken/baktijd, braad/braden, kneed/kneden, kook/koken/kooktijd, marineer/marineren, roerbak,
-    rooster, stoof/stoven, stoom/stomen`,
+  timedActions: `bak|bakken|baktijd, braad|braden, kneed|kneden, kook|koken|kooktijd, marineer|marineren, roerbak,
+    rooster, stoof|stoven, stoom|stomen`,
   gerunds: 'al roerend',
   endConditionWords: 'tot, totdat',
-  adverbs: 'afgedekt, even, goed, nog, rustig, voorzichtig, zachtjes',
+  otherAdverbs: 'afgedekt, even, goed, nog, rustig, voorzichtig, zachtjes',
   particles: 'af, alles, dit, mee, ze',
   adjunctOpeners: 'als, gedurende, terwijl, zodra',
   statementWords: 'dat, deze, er, ik, we',
 };
 
-const TIMING_WORDS: LanguageWords['timing'] = {
+const TIMING_WORDS: TimingWords = {
   concurrentOpeners: 'ondertussen, intussen, terwijl, in de tussentijd, tegelijkertijd',
   nonConcurrentOpeners: 'terwijl je roert, terwijl je klopt',
   noteOpeners: 'tip, tips, opmerking, variatie, variatietip, bewaartip, voedingswaarden',
@@ -296,7 +301,7 @@ const TIMING_WORDS: LanguageWords['timing'] = {
   causativeVerbs: '',
 };
 
-const DOCUMENT_WORDS: LanguageWords['document'] = {
+const DOCUMENT_WORDS: DocumentWords = {
   ingredientHeadings: `ingrediënten, de ingrediënten, benodigdheden, boodschappenlijst, dit heb je nodig,
     wat heb je nodig, je hebt nodig, boodschappen, wat je nodig hebt`,
   stepHeadings: `bereiding, bereidingswijze, bereiden, werkwijze, instructies, stappen, aan de slag, zo maak je het,
@@ -359,12 +364,12 @@ const DOCUMENT_WORDS: LanguageWords['document'] = {
 
 export const DUTCH_WORDS: LanguageWords = {
   markers: MARKERS,
-  measures: MEASURE_WORDS,
-  ingredients: INGREDIENT_WORDS,
   foods: FOOD_WORDS,
-  times: TIME_WORDS,
-  steps: STEP_WORDS,
-  clauses: CLAUSE_WORDS,
-  timing: TIMING_WORDS,
-  document: DOCUMENT_WORDS,
+  ...MEASURE_WORDS,
+  ...INGREDIENT_WORDS,
+  ...TIME_WORDS,
+  ...STEP_WORDS,
+  ...CLAUSE_WORDS,
+  ...TIMING_WORDS,
+  ...DOCUMENT_WORDS,
 };

@@ -1,4 +1,11 @@
+import type { ClauseWords } from '../word-types/clause-words';
+import type { DocumentWords } from '../word-types/document-words';
+import type { FoodWords } from '../word-types/food-words';
+import type { IngredientWords } from '../word-types/ingredient-words';
 import type { LanguageWords } from '../word-types/language-words';
+import type { MeasureWords } from '../word-types/measure-words';
+import type { StepWords, TimeWords } from '../word-types/step-words';
+import type { TimingWords } from '../word-types/timing-words';
 
 const MARKERS = `the and with of to or for into until then about from a an in on at if is it add cup cups tbsp tsp
   tablespoon tablespoons teaspoon teaspoons oz ounce ounces lb lbs pound pounds pinch clove cloves can cans tin bunch
@@ -7,7 +14,7 @@ const MARKERS = `the and with of to or for into until then about from a an in on
   serve serving taste garnish optional plus more as needed finely thinly roughly peeled minced drained melted zest
   apples bacon beans beef bread carrot carrots leaves lemon mushrooms parsley pork potatoes rice stock tomato tomatoes`;
 
-const MEASURE_WORDS: LanguageWords['measures'] = {
+const MEASURE_WORDS: MeasureWords = {
   units: {
     mg: 'mg, milligram/milligrams',
     g: 'g, gr, grs, gm, gms, gram/grams, gramme/grammes',
@@ -115,7 +122,7 @@ const MEASURE_WORDS: LanguageWords['measures'] = {
   approximations: 'about, around, roughly, approx, approximately, up to, at least, ca, circa, ~, ≈',
 };
 
-const INGREDIENT_WORDS = {
+const INGREDIENT_WORDS: IngredientWords = {
   roles: {
     noteStart: `for, to taste, to serve, to garnish, to decorate, to finish, to cover, to dust, to glaze, to drizzle,
       to sprinkle, to season, to coat, to grease, to fry, to saute, to top, as needed, as required, as desired, as liked, as necessary,
@@ -150,62 +157,60 @@ const INGREDIENT_WORDS = {
     foodPart: `bones, core, flesh, juice, part, parts, peel, rind, skin, skins, stalks, stems, tails, tops, zest,
       whites`,
   },
-  phrases: {
-    vagueAmounts: `few, little, little bit, bit, couple, lot, lots, plenty, several, some, additional, more, enough, each,
-      good few, worth`,
-    omittedLinks: 'of, of a, of an, a, an',
-    pluralMarkers: '(s), (es)',
-    sideSeparators: 'by',
-    dimensions: 'thick, long, wide, round',
-    sizePrefixes: 'each, into, per, every',
-    sizeSuffixes:
-      'each, ea, apiece, a piece, a slice, per, size, sized, capacity, portion, portions, at a time, increments',
-    totals: 'total, in all, altogether',
-    additionLinks: 'with, in, minus',
-    additionVerbs: `beaten, whisked, mixed, blended, combined, dissolved, diluted, thinned, slaked, soaked, steeped,
-      marinated, tossed, brushed, rubbed, crushed, pounded, seasoned, fried, sautéed, boiled`,
-    packingVerbs: 'marinated',
-    foodGroups: 'herbs, cheese, cheeses, meat, fish, nuts, vegetables, veg, veggies, fruit, fruits, spices',
-    fruitParts: 'juice, zest, rind, peel, seeds',
-    fruitPartLinks: 'of, from',
-    instructionLinks: 'in, into, with, on, to, and, until, lengthwise, lengthways, crosswise, fine, thin, overnight',
-    exampleOpeners: 'such, like, either, alternatively, preferably, ideally, aka, e g',
-    productEnds: `plus, like, in a, in an, in the, in its, in their, with a, with an, with the, with its, with their,
-      from a, from an, from the, from its, from their, or half a, and half a, from half a, adjust,
-      including, stems and seeds, choose, i prefer, leave out, make sure, makes, reduce, see, until, weighed, you`,
-    amountLikeProducts: `5 spice, 7 spice, five spice, seven spice, 7 up, seven up, 12 grain, 1000 island, 10x sugar,
-      10x powdered, 10x icing, 10x confectioners, 10x confectioner's, 15 bean soup, 5 a day, 1st class, half and half,
-      half & half, half n half, half fat, half cream, quarter pounder, quarter pounders, hundred and thousands,
-      little gem, rib eye, rib steak, rib steaks, rib chop, rib chops, rib roast, rib lamb, rib pork, strip steak,
-      strip steaks, strip loin, cube steak, cube steaks, leaf lettuce, stem ginger, glass jar, glass jars, glass bottle,
-      glass bottles, glass bowl, glass bowls, glass dish, square dish, square tin, square pan, square inch,
-      square inches, loaf tin, loaf tins, loaf pan, loaf pans, sheet pan, sheet pans, four seasons, bouquet garni,
-      bouquets garnis`,
-    numberedModifiers:
-      'cheese, bean, grain, seed, berry, herb, spice, layer, minute, hour, month, year, percent, per cent',
-    productsWithUnit: `garlic clove, garlic cloves, garlic bulb, garlic bulbs, garlic head, garlic heads, celery stalk,
-      celery stalks, celery stick, celery sticks, celery rib, celery ribs, lemongrass stalk, lemongrass stalks,
-      lemongrass stick, lemongrass sticks, lemongrass stem, lemongrass stems, lemon grass stalk, lemon grass stalks,
-      rhubarb stalk, rhubarb stalks, rhubarb stick, rhubarb sticks, fennel bulb, fennel bulbs, asparagus spear,
-      asparagus spears, asparagus stalks, gelatin leaf, gelatin leaves, gelatin sheet, gelatin sheets, gelatine leaf,
-      gelatine leaves, gelatine sheet, gelatine sheets`,
-    preparedProducts: `minced lean, minced beef, minced lamb, minced pork, minced veal, minced turkey, minced chicken,
-      minced meat, minced steak, minced venison, crushed red, crushed chile, crushed chiles, crushed chili,
-      crushed chilies, crushed chilli, crushed chillies, crushed tomato, crushed tomatoes, crushed pineapple, crushed ice,
-      toasted sesame oil, cracked wheat, cooked ham, cooked prawns, cooked beetroot, shredded coconut, shredded sweetened,
-      shredded unsweetened, shredded suet, shredded wheat, sliced bread, sliced white bread, sliced brown bread,
-      pressed tofu, boiled sweets, mashed potato, mashed potatoes`,
-    weighedPreparedProducts: `chopped tomatoes, diced tomatoes, peeled tomatoes, chopped plum tomatoes,
-      peeled plum tomatoes`,
-    foodsByLength: `ginger, gingerroot, galangal, turmeric, horseradish, cinnamon, lemongrass, cucumber, daikon, kombu,
-      carrot, leek, chorizo, vanilla, peel`,
-  },
+  vagueAmounts: `few, little, little bit, bit, couple, lot, lots, plenty, several, some, additional, more, enough, each,
+    good few, worth`,
+  omittedLinks: 'of, of a, of an, a, an',
+  pluralMarkers: '(s), (es)',
+  sideSeparators: 'by',
+  dimensions: 'thick, long, wide, round',
+  sizePrefixes: 'each, into, per, every',
+  sizeSuffixes:
+    'each, ea, apiece, a piece, a slice, per, size, sized, capacity, portion, portions, at a time, increments',
+  totals: 'total, in all, altogether',
+  additionLinks: 'with, in, minus',
+  additionVerbs: `beaten, whisked, mixed, blended, combined, dissolved, diluted, thinned, slaked, soaked, steeped,
+    marinated, tossed, brushed, rubbed, crushed, pounded, seasoned, fried, sautéed, boiled`,
+  packingVerbs: 'marinated',
+  foodGroups: 'herbs, cheese, cheeses, meat, fish, nuts, vegetables, veg, veggies, fruit, fruits, spices',
+  fruitParts: 'juice, zest, rind, peel, seeds',
+  fruitPartLinks: 'of, from',
+  instructionLinks: 'in, into, with, on, to, and, until, lengthwise, lengthways, crosswise, fine, thin, overnight',
+  exampleOpeners: 'such, like, either, alternatively, preferably, ideally, aka, e g',
+  productEnds: `plus, like, in a, in an, in the, in its, in their, with a, with an, with the, with its, with their,
+    from a, from an, from the, from its, from their, or half a, and half a, from half a, adjust,
+    including, stems and seeds, choose, i prefer, leave out, make sure, makes, reduce, see, until, weighed, you`,
+  amountLikeProducts: `5 spice, 7 spice, five spice, seven spice, 7 up, seven up, 12 grain, 1000 island, 10x sugar,
+    10x powdered, 10x icing, 10x confectioners, 10x confectioner's, 15 bean soup, 5 a day, 1st class, half and half,
+    half & half, half n half, half fat, half cream, quarter pounder, quarter pounders, hundred and thousands,
+    little gem, rib eye, rib steak, rib steaks, rib chop, rib chops, rib roast, rib lamb, rib pork, strip steak,
+    strip steaks, strip loin, cube steak, cube steaks, leaf lettuce, stem ginger, glass jar, glass jars, glass bottle,
+    glass bottles, glass bowl, glass bowls, glass dish, square dish, square tin, square pan, square inch,
+    square inches, loaf tin, loaf tins, loaf pan, loaf pans, sheet pan, sheet pans, four seasons, bouquet garni,
+    bouquets garnis`,
+  numberedModifiers:
+    'cheese, bean, grain, seed, berry, herb, spice, layer, minute, hour, month, year, percent, per cent',
+  productsWithUnit: `garlic clove, garlic cloves, garlic bulb, garlic bulbs, garlic head, garlic heads, celery stalk,
+    celery stalks, celery stick, celery sticks, celery rib, celery ribs, lemongrass stalk, lemongrass stalks,
+    lemongrass stick, lemongrass sticks, lemongrass stem, lemongrass stems, lemon grass stalk, lemon grass stalks,
+    rhubarb stalk, rhubarb stalks, rhubarb stick, rhubarb sticks, fennel bulb, fennel bulbs, asparagus spear,
+    asparagus spears, asparagus stalks, gelatin leaf, gelatin leaves, gelatin sheet, gelatin sheets, gelatine leaf,
+    gelatine leaves, gelatine sheet, gelatine sheets`,
+  preparedProducts: `minced lean, minced beef, minced lamb, minced pork, minced veal, minced turkey, minced chicken,
+    minced meat, minced steak, minced venison, crushed red, crushed chile, crushed chiles, crushed chili,
+    crushed chilies, crushed chilli, crushed chillies, crushed tomato, crushed tomatoes, crushed pineapple, crushed ice,
+    toasted sesame oil, cracked wheat, cooked ham, cooked prawns, cooked beetroot, shredded coconut, shredded sweetened,
+    shredded unsweetened, shredded suet, shredded wheat, sliced bread, sliced white bread, sliced brown bread,
+    pressed tofu, boiled sweets, mashed potato, mashed potatoes`,
+  weighedPreparedProducts: `chopped tomatoes, diced tomatoes, peeled tomatoes, chopped plum tomatoes,
+    peeled plum tomatoes`,
+  foodsByLength: `ginger, gingerroot, galangal, turmeric, horseradish, cinnamon, lemongrass, cucumber, daikon, kombu,
+    carrot, leek, chorizo, vanilla, peel`,
   // The first excludes "red", "seed" and "jelly".
   endings: { participle: /(?:.[^e]ed|[^l]ly)$/, plural: /s$/ },
   remarks: { about: 'about', each: 'each', of: 'of' },
-} satisfies LanguageWords['ingredients'];
+};
 
-const FOOD_WORDS: LanguageWords['foods'] = {
+const FOOD_WORDS: FoodWords = {
   headPosition: 'last',
   qualifiers: {
     fresh: 'fresh',
@@ -268,8 +273,8 @@ const FOOD_WORDS: LanguageWords['foods'] = {
     potato>potatoes, mango>mangoes, leaf>leaves, loaf>loaves, half>halves, chilli>chillies, chili>chilies`,
 };
 
-const TIME_WORDS: LanguageWords['times'] = {
-  units: {
+const TIME_WORDS: TimeWords = {
+  timeUnits: {
     second: 'seconds, secs',
     minute: 'minute, minutes, mins',
     hour: 'hour, hours, hr, hrs',
@@ -277,14 +282,14 @@ const TIME_WORDS: LanguageWords['times'] = {
     week: 'week, weeks',
     month: 'month, months',
   },
-  unitsAfterDigits: { second: 's, sec, second', minute: 'm, min', hour: 'h, hs', day: 'd', week: 'wk, wks' },
-  fillers: '+, more, additional, extra, further, full, whole, good, final, total, or so, or more, or less',
-  rangeSeparators: 'to, or, up to, and up to, or up to, ~',
-  termSeparators: 'and, &',
+  timeUnitsAfterDigits: { second: 's, sec, second', minute: 'm, min', hour: 'h, hs', day: 'd', week: 'wk, wks' },
+  timeFillers: '+, more, additional, extra, further, full, whole, good, final, total, or so, or more, or less',
+  timeRangeWords: 'to, or, up to, and up to, or up to, ~',
+  timeConjunctions: 'and, &',
   halfSuffixes: 'and a half',
 };
 
-const STEP_WORDS: LanguageWords['steps'] = {
+const STEP_WORDS: StepWords = {
   boundaryWords: `to, in, into, with, without, over, under, for, from, on, onto, at, as, by, per, each, if, that, which, is,
     are, will, should, between, among, across, around, through, inside, but, so, before, after, a, an, plus, about, it, you`,
   sequenceWords: 'then, until, till, while, when, once, meanwhile',
@@ -369,30 +374,30 @@ const STEP_WORDS: LanguageWords['steps'] = {
     paste, pulp, concentrate`,
 };
 
-const CLAUSE_WORDS: LanguageWords['clauses'] = {
-  verbs: `air-fry, barbecue, blind bake, braise, brine, caramelise, caramelize, char, continue baking, continue cooking,
+const CLAUSE_WORDS: ClauseWords = {
+  otherVerbs: `air-fry, barbecue, blind bake, braise, brine, caramelise, caramelize, char, continue baking, continue cooking,
     continue stirring, continue whisking, deep-fry, defrost, dry-fry, ferment, hold, infuse, keep cooking,
     keep stirring, keep whisking, macerate, pan-fry, pressure cook, proof, release, rise, rotate, shallow-fry, sit,
     smoke, stand, stir-fry, sweat, wilt, bubble, continue roasting, continue simmering, cure, dehydrate, dock, hang,
     mature, natural pressure release, natural release, slow cook, switch, settle, air-dry, come, continue beating,
     continue mixing, continue swirling, continue tossing, continue turning, full natural release`,
-  finalVerbs: '',
+  otherFinalVerbs: '',
   finalVerbEndings: '',
   motionVerbs: 'bring, divide, lay, move, place, pop, pour, put, return, tip, transfer',
-  timedActions: `air-fry/air-fried/air-frying, bake/baked/baking, beat/beating, blanch/blanched/blanching,
-    blend/blending, boil/boiled/boiling/boils, braise/braised/braising, broil/broiled/broiling, chill/chilling,
-    cook/cooked/cooking/cooks, cool/cooling, cure/curing, ferment/fermenting/fermentation, freeze/freezing,
-    fry/fried/frying, grill/grilled/grilling, knead/kneaded/kneading, marinate/marinated/marinating, mix/mixing,
-    natural release/natural pressure release/naturally release/npr, poach/poached/poaching,
-    pressure cook/pressure cooking/high pressure/low pressure/manual button/manual mode/manual setting, proof/proofing,
-    prove/proving, refrigerate/refrigerated, reheat/reheated, rest/rested/resting, rise/rising, roast/roasted/roasting,
-    sauté/sautéed/sautéing, sear/seared/searing, simmer/simmered/simmering/simmers, slow cook/slow cooker,
-    soak/soaked/soaking, steam/steamed/steaming, steep/steeped/steeping, stir-fry/stir-frying, toast/toasting,
-    whip/whipping, whisk, come to pressure/to come to pressure/to come up to pressure/to reach pressure`,
+  timedActions: `air-fry|air-fried|air-frying, bake|baked|baking, beat|beating, blanch|blanched|blanching,
+    blend|blending, boil|boiled|boiling|boils, braise|braised|braising, broil|broiled|broiling, chill|chilling,
+    cook|cooked|cooking|cooks, cool|cooling, cure|curing, ferment|fermenting|fermentation, freeze|freezing,
+    fry|fried|frying, grill|grilled|grilling, knead|kneaded|kneading, marinate|marinated|marinating, mix|mixing,
+    natural release|natural pressure release|naturally release|npr, poach|poached|poaching,
+    pressure cook|pressure cooking|high pressure|low pressure|manual button|manual mode|manual setting, proof|proofing,
+    prove|proving, refrigerate|refrigerated, reheat|reheated, rest|rested|resting, rise|rising, roast|roasted|roasting,
+    sauté|sautéed|sautéing, sear|seared|searing, simmer|simmered|simmering|simmers, slow cook|slow cooker,
+    soak|soaked|soaking, steam|steamed|steaming, steep|steeped|steeping, stir-fry|stir-frying, toast|toasting,
+    whip|whipping, whisk, come to pressure|to come to pressure|to come up to pressure|to reach pressure`,
   gerunds: `adding, basting, breaking, checking, flipping, folding, pressing, rotating, scraping, shaking,
     skimming, stirring, swirling, tossing, turning, whisking`,
   endConditionWords: 'until, till',
-  adverbs: `additional, again, almost, also, alternatively, another, briefly, completely, constantly, continually,
+  otherAdverbs: `additional, again, almost, also, alternatively, another, briefly, completely, constantly, continually,
     continuously, covered, directly, either, frequently, fully, further, halfway, ideally, least, loosely, more,
     naturally, occasionally, often, okay, only, otherwise, partially, preferably, relatively, simply, slightly, tightly,
     uncovered, undisturbed, usually, very, vigorously, well, a couple of times, a few times, a good, a total of,
@@ -409,7 +414,7 @@ const CLAUSE_WORDS: LanguageWords['clauses'] = {
     set the time, set time, takes, that's, was, were, would, it'll, keeps, lasts, set the cooking time, they'll`,
 };
 
-const TIMING_WORDS: LanguageWords['timing'] = {
+const TIMING_WORDS: TimingWords = {
   concurrentOpeners: `meanwhile, in the meantime, in the mean time, in the meanwhile, meantime, while, whilst,
     at the same time, during this time`,
   nonConcurrentOpeners: `while still, while hot, while warm, while stirring, while whisking, while mixing,
@@ -496,7 +501,7 @@ const TIMING_WORDS: LanguageWords['timing'] = {
   causativeVerbs: 'let, letting, allow',
 };
 
-const DOCUMENT_WORDS: LanguageWords['document'] = {
+const DOCUMENT_WORDS: DocumentWords = {
   ingredientHeadings: `ingredients, ingredient, ingrediants, ingredient list, ingredients list, ingredients needed,
     ingredients required, ingredients used, recipe ingredients, the ingredients, you need, you'll need, you will need,
     what you need, what you'll need, what you will need, things you need, things you'll need, all you need,
@@ -615,14 +620,14 @@ const DOCUMENT_WORDS: LanguageWords['document'] = {
   sumLabels: 'total, totals, grand total, sum',
 };
 
-export const ENGLISH_WORDS = {
+export const ENGLISH_WORDS: LanguageWords = {
   markers: MARKERS,
-  measures: MEASURE_WORDS,
-  ingredients: INGREDIENT_WORDS,
   foods: FOOD_WORDS,
-  times: TIME_WORDS,
-  steps: STEP_WORDS,
-  clauses: CLAUSE_WORDS,
-  timing: TIMING_WORDS,
-  document: DOCUMENT_WORDS,
-} satisfies LanguageWords;
+  ...MEASURE_WORDS,
+  ...INGREDIENT_WORDS,
+  ...TIME_WORDS,
+  ...STEP_WORDS,
+  ...CLAUSE_WORDS,
+  ...TIMING_WORDS,
+  ...DOCUMENT_WORDS,
+};

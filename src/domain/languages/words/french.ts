@@ -1,4 +1,11 @@
+import type { ClauseWords } from '../word-types/clause-words';
+import type { DocumentWords } from '../word-types/document-words';
+import type { FoodWords } from '../word-types/food-words';
+import type { IngredientWords } from '../word-types/ingredient-words';
 import type { LanguageWords } from '../word-types/language-words';
+import type { MeasureWords } from '../word-types/measure-words';
+import type { StepWords, TimeWords } from '../word-types/step-words';
+import type { TimingWords } from '../word-types/timing-words';
 
 const MARKERS = `et avec le la les un une des du de d' l' ou pour dans au aux en sur puis jusqu' environ ajouter ajoutez
   faire laisser cuillère cuillères soupe café pincée gousse gousses tranches botte brin frais haché moulu sel poivre
@@ -6,7 +13,7 @@ const MARKERS = `et avec le la les un une des du de d' l' ou pour dans au aux en
   minute heure heures deux trois quatre dix demi demie carotte carottes chou choux citrons échalote échalotes émincé
   émincés hachée jaunes persil poireau poireaux poivron poivrons pomme poulet râpé riz tomate`;
 
-const MEASURE_WORDS: LanguageWords['measures'] = {
+const MEASURE_WORDS: MeasureWords = {
   units: {
     tsp: `cuillère à café/cuillères à café, cuillerée à café/cuillerées à café, cuillère à thé/cuillères à thé, c à café,
       cuil à café, c à thé, c à c, càc, cc, cuillère(s) à café`,
@@ -53,7 +60,7 @@ const MEASURE_WORDS: LanguageWords['measures'] = {
   approximations: "environ, env, à peu près, au moins, jusqu'à, ~, ≈",
 };
 
-const INGREDIENT_WORDS: LanguageWords['ingredients'] = {
+const INGREDIENT_WORDS: IngredientWords = {
   roles: {
     noteStart: 'pour, au goût, selon, facultatif, à température ambiante, au besoin',
     preparation: `émincé, émincée, émincés, émincées, ciselé, ciselée, ciselés, ciselées, coupé, coupée, coupés,
@@ -68,32 +75,30 @@ const INGREDIENT_WORDS: LanguageWords['ingredients'] = {
     connector: 'avec, dans, en, environ, plus, sans',
     foodPart: 'jaune, jaunes, blanc, blancs',
   },
-  phrases: {
-    vagueAmounts: 'peu, quelques',
-    pluralMarkers: '(s), (x)',
-    sideSeparators: 'sur, par',
-    sizePrefixes: 'chacun, chacune, chaque, morceaux de, portions de',
-    sizeSuffixes: 'chacun, chacune, par, à la fois',
-    totals: 'total, en tout',
-    additionLinks: 'avec, dans',
-    additionVerbs: `battu, battus, mélangé, mélangée, délayé, délayée, dilué, diluée, dissous, dissoute, trempé, trempée,
-      trempés, trempées, macérés, macérées`,
-    packingVerbs: 'macérés, macérées',
-    foodGroups: 'herbes, fromage, fromages, viande, poisson, légumes, fruits, épices',
-    fruitParts: 'jus, le jus, zeste, le zeste, zestes',
-    fruitPartLinks: "de, d'",
-    instructionLinks: 'en, et, dans',
-    exampleOpeners: 'de préférence, par exemple, type',
-    amountLikeProducts: `quatre épices, 4 épices, cinq épices, 5 épices, cinq baies, cinq parfums, quatre fromages,
-      quatre quarts, bouquet garni, bouquets garnis`,
-    foodsByLength: 'gingembre, galanga, curcuma, cannelle',
-  },
+  vagueAmounts: 'peu, quelques',
+  pluralMarkers: '(s), (x)',
+  sideSeparators: 'sur, par',
+  sizePrefixes: 'chacun, chacune, chaque, morceaux de, portions de',
+  sizeSuffixes: 'chacun, chacune, par, à la fois',
+  totals: 'total, en tout',
+  additionLinks: 'avec, dans',
+  additionVerbs: `battu, battus, mélangé, mélangée, délayé, délayée, dilué, diluée, dissous, dissoute, trempé, trempée,
+    trempés, trempées, macérés, macérées`,
+  packingVerbs: 'macérés, macérées',
+  foodGroups: 'herbes, fromage, fromages, viande, poisson, légumes, fruits, épices',
+  fruitParts: 'jus, le jus, zeste, le zeste, zestes',
+  fruitPartLinks: "de, d'",
+  instructionLinks: 'en, et, dans',
+  exampleOpeners: 'de préférence, par exemple, type',
+  amountLikeProducts: `quatre épices, 4 épices, cinq épices, 5 épices, cinq baies, cinq parfums, quatre fromages,
+    quatre quarts, bouquet garni, bouquets garnis`,
+  foodsByLength: 'gingembre, galanga, curcuma, cannelle',
   remarks: { about: 'environ', each: 'par pièce', of: 'de' },
 };
 
 const ENDING = '(|e|s|es)';
 
-const FOOD_WORDS: LanguageWords['foods'] = {
+const FOOD_WORDS: FoodWords = {
   headPosition: 'first',
   qualifiers: {
     fresh: 'frais, fraîche(|s)',
@@ -145,8 +150,8 @@ const FOOD_WORDS: LanguageWords['foods'] = {
   pluralEndings: '>s, s>s, x>x, z>z, au>aux, eu>eux, chou>choux, nature>nature',
 };
 
-const TIME_WORDS: LanguageWords['times'] = {
-  units: {
+const TIME_WORDS: TimeWords = {
+  timeUnits: {
     second: 'secondes',
     minute: 'minute, minutes',
     hour: 'heure, heures',
@@ -154,14 +159,14 @@ const TIME_WORDS: LanguageWords['times'] = {
     week: 'semaine, semaines',
     month: 'mois',
   },
-  unitsAfterDigits: { minute: 'mn, mns' },
-  fillers: "bonne, bonnes, petite, petites, de, d'",
-  rangeSeparators: 'à, ou',
-  termSeparators: 'et',
+  timeUnitsAfterDigits: { minute: 'mn, mns' },
+  timeFillers: "bonne, bonnes, petite, petites, de, d'",
+  timeRangeWords: 'à, ou',
+  timeConjunctions: 'et',
   halfSuffixes: 'et demi, et demie',
 };
 
-const STEP_WORDS: LanguageWords['steps'] = {
+const STEP_WORDS: StepWords = {
   boundaryWords: 'dans, avec, sans, sur, sous, pour, par, en, au, aux, pendant, avant, après, est, sont, un, une, qui',
   sequenceWords: "puis, ensuite, jusqu', quand, lorsque",
   determiners: "le, la, les, l', votre, vos, du, des",
@@ -222,25 +227,25 @@ const STEP_WORDS: LanguageWords['steps'] = {
     épaule, rôti, bâton, flocon, tranche, extrait, pépite, fromage`,
 };
 
-const CLAUSE_WORDS: LanguageWords['clauses'] = {
-  verbs: `attendez, attendre, blanchir, blanchissez, continuer, continuez, dorer, dorez, frire, griller, grillez, mijoter,
+const CLAUSE_WORDS: ClauseWords = {
+  otherVerbs: `attendez, attendre, blanchir, blanchissez, continuer, continuez, dorer, dorez, frire, griller, grillez, mijoter,
     mixer, passer, passez, patienter, patientez, pocher, pochez, poursuivez, poursuivre, prolonger, prolongez,
     réchauffer, réchauffez, réfrigérer, réfrigérez, remettez, remettre, rôtir, saisir, saisissez`,
-  finalVerbs: '',
+  otherFinalVerbs: '',
   finalVerbEndings: '',
   motionVerbs: `déposer, déposez, mets, mettez, mettre, placer, placez, plonger, plongez, porter, portez, verser,
     versez`,
-  timedActions: `bouillir, cuire/cuisez/temps de cuisson, dorer/dorez, enfourner/enfournez, fondre, griller/grillez,
-    lever, mariner, mijoter, pétrir/pétrissez/pétrissage, refroidir, reposer/repos, revenir, tremper`,
+  timedActions: `bouillir, cuire|cuisez|temps de cuisson, dorer|dorez, enfourner|enfournez, fondre, griller|grillez,
+    lever, mariner, mijoter, pétrir|pétrissez|pétrissage, refroidir, reposer|repos, revenir, tremper`,
   gerunds: 'en arrosant, en fouettant, en mélangeant, en remuant, en retournant',
   endConditionWords: "jusqu'",
-  adverbs: 'à couvert, à découvert, à nouveau, alors, délicatement, doucement, encore, finement, légèrement',
+  otherAdverbs: 'à couvert, à découvert, à nouveau, alors, délicatement, doucement, encore, finement, légèrement',
   particles: 'le tout, y',
   adjunctOpeners: 'à, afin, durant, lorsque, quand',
   statementWords: "c', ce, cela, elle, elles, il, ils, je, on, si, vous",
 };
 
-const TIMING_WORDS: LanguageWords['timing'] = {
+const TIMING_WORDS: TimingWords = {
   concurrentOpeners: `pendant ce temps, pendant que, pendant qu', pendant la cuisson, entre-temps, en attendant,
     en parallèle, parallèlement, dans le même temps`,
   nonConcurrentOpeners: 'pendant que vous fouettez, pendant que vous mélangez',
@@ -293,7 +298,7 @@ const TIMING_WORDS: LanguageWords['timing'] = {
   causativeVerbs: '',
 };
 
-const DOCUMENT_WORDS: LanguageWords['document'] = {
+const DOCUMENT_WORDS: DocumentWords = {
   ingredientHeadings: `ingrédients, les ingrédients, liste des ingrédients, il vous faut, il te faut,
     ingrédients de la recette, liste de courses`,
   stepHeadings: `préparation, la préparation, étapes, les étapes, étapes de préparation, réalisation, instructions,
@@ -365,12 +370,12 @@ const DOCUMENT_WORDS: LanguageWords['document'] = {
 
 export const FRENCH_WORDS: LanguageWords = {
   markers: MARKERS,
-  measures: MEASURE_WORDS,
-  ingredients: INGREDIENT_WORDS,
   foods: FOOD_WORDS,
-  times: TIME_WORDS,
-  steps: STEP_WORDS,
-  clauses: CLAUSE_WORDS,
-  timing: TIMING_WORDS,
-  document: DOCUMENT_WORDS,
+  ...MEASURE_WORDS,
+  ...INGREDIENT_WORDS,
+  ...TIME_WORDS,
+  ...STEP_WORDS,
+  ...CLAUSE_WORDS,
+  ...TIMING_WORDS,
+  ...DOCUMENT_WORDS,
 };

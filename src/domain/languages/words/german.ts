@@ -1,4 +1,11 @@
+import type { ClauseWords } from '../word-types/clause-words';
+import type { DocumentWords } from '../word-types/document-words';
+import type { FoodWords } from '../word-types/food-words';
+import type { IngredientWords } from '../word-types/ingredient-words';
 import type { LanguageWords } from '../word-types/language-words';
+import type { MeasureWords } from '../word-types/measure-words';
+import type { StepWords, TimeWords } from '../word-types/step-words';
+import type { TimingWords } from '../word-types/timing-words';
 
 const MARKERS = `und mit der die das den dem ein eine einen einem einer oder für von vom zum zur bis auf aus im in nach
   etwas etwa dann lassen geben el tl esslöffel teelöffel prise bund dose päckchen pck stück zehe zehen scheiben becher
@@ -8,7 +15,7 @@ const MARKERS = `und mit der die das den dem ein eine einen einem einer oder fü
   karotte karotten kartoffel lauch möhre möhren nudeln petersilie quark rote schnittlauch stange stangen tomate
   zitronen`;
 
-const MEASURE_WORDS: LanguageWords['measures'] = {
+const MEASURE_WORDS: MeasureWords = {
   units: {
     g: 'gramm',
     dag: 'dag, dkg',
@@ -64,7 +71,7 @@ const MEASURE_WORDS: LanguageWords['measures'] = {
   approximations: 'ca, circa, etwa, ungefähr, knapp, gut, mindestens, bis zu, ~, ≈',
 };
 
-const INGREDIENT_WORDS: LanguageWords['ingredients'] = {
+const INGREDIENT_WORDS: IngredientWords = {
   roles: {
     noteStart: 'für, zum, zur, nach geschmack, nach belieben, nach bedarf, optional, alternativ, z b',
     preparation: `gehackt, gehackte, gehackter, gewürfelt, gewürfelte, geschält, geschnitten, geschnittene, gerieben,
@@ -78,33 +85,31 @@ const INGREDIENT_WORDS: LanguageWords['ingredients'] = {
     conjunction: 'und, oder, &',
     connector: 'aus, ca, etwa, in, im, mit, ohne, plus, vom, von, je, davon',
   },
-  phrases: {
-    vagueAmounts: 'etwas, einige, paar, wenig, bisschen, evtl',
-    pluralMarkers: '(n), (en), (e), /n, /en, /e, (er), (s), /er, /s',
-    sideSeparators: 'mal',
-    dimensions: 'dick, lang, breit',
-    sizePrefixes: 'je, à, pro, jeweils',
-    sizeSuffixes: 'pro, je, inhalt',
-    totals: 'insgesamt, gesamt',
-    additionLinks: 'mit, in',
-    additionVerbs: 'verquirlt, verrührt, angerührt, vermischt, gemischt, aufgelöst, eingeweicht, mariniert, gebraten',
-    packingVerbs: 'mariniert',
-    foodGroups: 'kräuter, käse, fleisch, fisch, nüsse, gemüse, obst, früchte, gewürze',
-    fruitParts: 'saft, schale, abrieb',
-    fruitPartLinks: 'von',
-    instructionLinks: 'und',
-    exampleOpeners: 'z b, zb, am besten, alternativ',
-    preparedProducts: 'gehackte tomaten, gehackte mandeln, geschälte tomaten',
-    amountLikeProducts: 'vier käse, drei käse, fünf gewürze, 5 gewürze, acht kräuter, 8 kräuter, bouquet garni',
-    numberedModifiers: 'korn, minuten',
-    foodsByLength: 'ingwer, galgant, kurkuma, meerrettich, lauch, gurke',
-  },
+  vagueAmounts: 'etwas, einige, paar, wenig, bisschen, evtl',
+  pluralMarkers: '(n), (en), (e), /n, /en, /e, (er), (s), /er, /s',
+  sideSeparators: 'mal',
+  dimensions: 'dick, lang, breit',
+  sizePrefixes: 'je, à, pro, jeweils',
+  sizeSuffixes: 'pro, je, inhalt',
+  totals: 'insgesamt, gesamt',
+  additionLinks: 'mit, in',
+  additionVerbs: 'verquirlt, verrührt, angerührt, vermischt, gemischt, aufgelöst, eingeweicht, mariniert, gebraten',
+  packingVerbs: 'mariniert',
+  foodGroups: 'kräuter, käse, fleisch, fisch, nüsse, gemüse, obst, früchte, gewürze',
+  fruitParts: 'saft, schale, abrieb',
+  fruitPartLinks: 'von',
+  instructionLinks: 'und',
+  exampleOpeners: 'z b, zb, am besten, alternativ',
+  preparedProducts: 'gehackte tomaten, gehackte mandeln, geschälte tomaten',
+  amountLikeProducts: 'vier käse, drei käse, fünf gewürze, 5 gewürze, acht kräuter, 8 kräuter, bouquet garni',
+  numberedModifiers: 'korn, minuten',
+  foodsByLength: 'ingwer, galgant, kurkuma, meerrettich, lauch, gurke',
   remarks: { about: 'ca.', each: 'pro Stück', of: 'von' },
 };
 
 const ENDING = '(|e|er|es|en|em)';
 
-const FOOD_WORDS: LanguageWords['foods'] = {
+const FOOD_WORDS: FoodWords = {
   headPosition: 'last',
   qualifiers: {
     fresh: `frisch${ENDING}`,
@@ -171,8 +176,8 @@ const FOOD_WORDS: LanguageWords['foods'] = {
   },
 };
 
-const TIME_WORDS: LanguageWords['times'] = {
-  units: {
+const TIME_WORDS: TimeWords = {
+  timeUnits: {
     second: 'sekunden',
     minute: 'minute, minuten',
     quarterHour: 'viertelstunde',
@@ -182,14 +187,14 @@ const TIME_WORDS: LanguageWords['times'] = {
     week: 'woche, wochen',
     month: 'monat, monate, monaten',
   },
-  unitsAfterDigits: { second: 'sek', hour: 'std, stdn', day: 'tag' },
-  fillers: 'weitere, gute, knappe',
-  rangeSeparators: 'bis, oder',
-  termSeparators: 'und',
+  timeUnitsAfterDigits: { second: 'sek', hour: 'std, stdn', day: 'tag' },
+  timeFillers: 'weitere, gute, knappe',
+  timeRangeWords: 'bis, oder',
+  timeConjunctions: 'und',
   halfSuffixes: '',
 };
 
-const STEP_WORDS: LanguageWords['steps'] = {
+const STEP_WORDS: StepWords = {
   boundaryWords: `in, im, ins, mit, ohne, auf, über, unter, für, zu, zum, zur, aus, an, am, bei, nach, vor, pro, je, ist,
     sind, ein, eine, einen, einem, einer`,
   sequenceWords: 'dann, danach, anschließend, bis, während, sobald',
@@ -256,26 +261,26 @@ const STEP_WORDS: LanguageWords['steps'] = {
     filet, steak, fleisch, stange, flocken, würfel, scheibe, extrakt, käse, nudeln`,
 };
 
-const CLAUSE_WORDS: LanguageWords['clauses'] = {
-  verbs: 'dünste, gare, grille, köchle, mariniere, röste, schlage, schmore',
-  finalVerbs: `abbacken, anrösten, aufgehen, auskühlen, blanchieren, bräunen, dämpfen, durchziehen, einkochen, einweichen,
+const CLAUSE_WORDS: ClauseWords = {
+  otherVerbs: 'dünste, gare, grille, köchle, mariniere, röste, schlage, schmore',
+  otherFinalVerbs: `abbacken, anrösten, aufgehen, auskühlen, blanchieren, bräunen, dämpfen, durchziehen, einkochen, einweichen,
     erkalten, fertigbacken, frittieren, gehen, karamellisieren, kühlen, quellen, reduzieren, ruhen, simmern, stehen, stocken,
     mitbraten, mitdünsten, mitgaren, mitkochen, mitrösten, überbacken, warten, weiterbacken, weiterbraten, weitergaren,
     weiterkochen, weiterköcheln, ziehen`,
   finalVerbEndings: 'en, eln, ern',
   motionVerbs: 'bringen, füllen, geben, gib, gießen, lege, legen, nehmen, stelle, stellen, verteilen',
-  timedActions: `backen/Backzeit/gebacken, garen/Garzeit/gegart, kochen/Kochzeit/gekocht, ruhen/Ruhezeit,
-    kühlen/Kühlzeit, braten/Bratzeit/gebraten`,
+  timedActions: `backen|Backzeit|gebacken, garen|Garzeit|gegart, kochen|Kochzeit|gekocht, ruhen|Ruhezeit,
+    kühlen|Kühlzeit, braten|Bratzeit|gebraten`,
   gerunds: '',
   endConditionWords: 'bis',
-  adverbs: `abgedeckt, dabei, darin, ebenfalls, erneut, gegebenenfalls, ggf, gut, in der zwischenzeit, kurz,
+  otherAdverbs: `abgedeckt, dabei, darin, ebenfalls, erneut, gegebenenfalls, ggf, gut, in der zwischenzeit, kurz,
     lang, noch, nochmals, offen, sanft, vorsichtig, weitere, zugedeckt`,
   particles: 'alles, es, ihn, sie',
   adjunctOpeners: 'dass, falls, sobald, sodass, vom, von, während, wenn',
   statementWords: 'ich, man, wer, wir',
 };
 
-const TIMING_WORDS: LanguageWords['timing'] = {
+const TIMING_WORDS: TimingWords = {
   concurrentOpeners: `inzwischen, währenddessen, in der zwischenzeit, zwischenzeitlich, derweil, unterdessen, während,
     gleichzeitig, nebenbei`,
   nonConcurrentOpeners: 'während des rührens',
@@ -331,7 +336,7 @@ const TIMING_WORDS: LanguageWords['timing'] = {
   causativeVerbs: '',
 };
 
-const DOCUMENT_WORDS: LanguageWords['document'] = {
+const DOCUMENT_WORDS: DocumentWords = {
   ingredientHeadings: `zutaten, die zutaten, zutatenliste, einkaufsliste, du brauchst, das brauchst du, man nehme,
     sie brauchen, das brauchen sie, das braucht ihr, ihr braucht, du benötigst, das brauchts`,
   stepHeadings: `zubereitung, die zubereitung, zubereitungsart, zubereitungsschritte, anleitung, anleitungen,
@@ -410,12 +415,12 @@ const DOCUMENT_WORDS: LanguageWords['document'] = {
 
 export const GERMAN_WORDS: LanguageWords = {
   markers: MARKERS,
-  measures: MEASURE_WORDS,
-  ingredients: INGREDIENT_WORDS,
   foods: FOOD_WORDS,
-  times: TIME_WORDS,
-  steps: STEP_WORDS,
-  clauses: CLAUSE_WORDS,
-  timing: TIMING_WORDS,
-  document: DOCUMENT_WORDS,
+  ...MEASURE_WORDS,
+  ...INGREDIENT_WORDS,
+  ...TIME_WORDS,
+  ...STEP_WORDS,
+  ...CLAUSE_WORDS,
+  ...TIMING_WORDS,
+  ...DOCUMENT_WORDS,
 };

@@ -1,4 +1,11 @@
+import type { ClauseWords } from '../word-types/clause-words';
+import type { DocumentWords } from '../word-types/document-words';
+import type { FoodWords } from '../word-types/food-words';
+import type { IngredientWords } from '../word-types/ingredient-words';
 import type { LanguageWords } from '../word-types/language-words';
+import type { MeasureWords } from '../word-types/measure-words';
+import type { StepWords, TimeWords } from '../word-types/step-words';
+import type { TimingWords } from '../word-types/timing-words';
 
 const MARKERS = `con il la lo le gli un una un' di d' del della per in al nel nella fino poi circa qb aggiungere
   aggiungete cucchiaio cucchiai cucchiaino cucchiaini pizzico spicchio spicchi bustina fresco tritato grattugiato sale
@@ -6,7 +13,7 @@ const MARKERS = `con il la lo le gli un una un' di d' del della per in al nel ne
   ora ore due tre quattro dieci mezzo mezza albumi basilico brodo carota carote lievito limoni melanzane mele panna
   peperoni pomodoro prezzemolo riso scalogno sedano tritata tuorli tuorlo zucchine`;
 
-const MEASURE_WORDS: LanguageWords['measures'] = {
+const MEASURE_WORDS: MeasureWords = {
   units: {
     g: 'grammo/grammi',
     hg: 'hg, etto/etti',
@@ -49,7 +56,7 @@ const MEASURE_WORDS: LanguageWords['measures'] = {
   approximations: 'circa, ca, almeno, fino a, ~, ≈',
 };
 
-const INGREDIENT_WORDS: LanguageWords['ingredients'] = {
+const INGREDIENT_WORDS: IngredientWords = {
   roles: {
     noteStart: 'per, q b, qb, quanto basta, a piacere, facoltativo, a temperatura ambiente',
     preparation: `tritato, tritata, tritati, tritate, tagliato, tagliata, tagliati, tagliate, sbucciato, sbucciata,
@@ -62,30 +69,28 @@ const INGREDIENT_WORDS: LanguageWords['ingredients'] = {
     conjunction: 'e, o, oppure, &',
     connector: 'con, in, senza, circa, più, da',
   },
-  phrases: {
-    vagueAmounts: "po', poco, qualche, filo",
-    sideSeparators: 'per',
-    sizePrefixes: 'da, ogni',
-    sizeSuffixes: "ciascuno, ciascuna, l'uno, l'una, al pezzo, alla volta",
-    totals: 'totale, in tutto',
-    additionLinks: 'con, in',
-    additionVerbs: `sbattuto, sbattuti, sbattute, mescolato, mescolata, sciolto, sciolta, diluito, diluita, ammollato,
-      ammollata, ammollati, ammollate`,
-    foodGroups: 'erbe, formaggio, formaggi, carne, pesce, verdure, frutta, spezie',
-    fruitParts: 'succo, il succo, scorza, la scorza, buccia',
-    fruitPartLinks: 'di',
-    instructionLinks: 'a, e, in',
-    exampleOpeners: 'preferibilmente, ad esempio',
-    amountLikeProducts: 'quattro formaggi, cinque spezie, cinque cereali, 5 cereali, bouquet garni',
-    foodsByLength: 'zenzero, curcuma, cannella',
-  },
+  vagueAmounts: "po', poco, qualche, filo",
+  sideSeparators: 'per',
+  sizePrefixes: 'da, ogni',
+  sizeSuffixes: "ciascuno, ciascuna, l'uno, l'una, al pezzo, alla volta",
+  totals: 'totale, in tutto',
+  additionLinks: 'con, in',
+  additionVerbs: `sbattuto, sbattuti, sbattute, mescolato, mescolata, sciolto, sciolta, diluito, diluita, ammollato,
+    ammollata, ammollati, ammollate`,
+  foodGroups: 'erbe, formaggio, formaggi, carne, pesce, verdure, frutta, spezie',
+  fruitParts: 'succo, il succo, scorza, la scorza, buccia',
+  fruitPartLinks: 'di',
+  instructionLinks: 'a, e, in',
+  exampleOpeners: 'preferibilmente, ad esempio',
+  amountLikeProducts: 'quattro formaggi, cinque spezie, cinque cereali, 5 cereali, bouquet garni',
+  foodsByLength: 'zenzero, curcuma, cannella',
   remarks: { about: 'circa', each: 'al pezzo', of: 'di' },
 };
 
 const ENDING = '(o|a|i|e)';
 const HARD_ENDING = '(o|a|hi|he)';
 
-const FOOD_WORDS: LanguageWords['foods'] = {
+const FOOD_WORDS: FoodWords = {
   headPosition: 'first',
   qualifiers: {
     fresh: `fresc${HARD_ENDING}`,
@@ -138,8 +143,8 @@ const FOOD_WORDS: LanguageWords['foods'] = {
     '>, o>i, a>e, e>i, io>i, co>chi, go>ghi, ca>che, ga>ghe, cia>ce, asparago>asparagi, tico>tici, viola>viola',
 };
 
-const TIME_WORDS: LanguageWords['times'] = {
-  units: {
+const TIME_WORDS: TimeWords = {
+  timeUnits: {
     second: 'secondi',
     minute: 'minuto, minuti',
     hour: 'ora, ore, oretta',
@@ -147,14 +152,14 @@ const TIME_WORDS: LanguageWords['times'] = {
     week: 'settimana, settimane',
     month: 'mese, mesi',
   },
-  unitsAfterDigits: {},
-  fillers: "di, d'",
-  rangeSeparators: 'a, o',
-  termSeparators: 'e',
+  timeUnitsAfterDigits: {},
+  timeFillers: "di, d'",
+  timeRangeWords: 'a, o',
+  timeConjunctions: 'e',
   halfSuffixes: 'e mezza, e mezzo',
 };
 
-const STEP_WORDS: LanguageWords['steps'] = {
+const STEP_WORDS: StepWords = {
   boundaryWords: 'in, nel, nella, con, senza, su, sul, sulla, per, a, al, alla, prima, sono, un, una, che, ogni',
   sequenceWords: 'poi, quindi, dopo, finché, fino, quando, mentre',
   determiners: "il, lo, la, i, gli, le, l', del, della, delle, dei, degli",
@@ -216,25 +221,25 @@ const STEP_WORDS: LanguageWords['steps'] = {
     stecca, bacca, fiocco, fetta, estratto, goccia, formaggio`,
 };
 
-const CLAUSE_WORDS: LanguageWords['clauses'] = {
-  verbs: `arrostire, aspettate, attendere, attendete, continua, continuare, continuate, friggi, grigliare, impasta,
+const CLAUSE_WORDS: ClauseWords = {
+  otherVerbs: `arrostire, aspettate, attendere, attendete, continua, continuare, continuate, friggi, grigliare, impasta,
     lavorare, lavorate, lessate, marinare, porta, portare, portate, prosegui, proseguire, proseguite, riponete, riporre,
     rosola, saltare, saltate, sbollentare, sbollentate, soffriggete, soffriggi, tostare, tostate`,
-  finalVerbs: '',
+  otherFinalVerbs: '',
   finalVerbEndings: '',
   motionVerbs: `metti, mettere, mettete, ponete, porta, portare, portate, riponete, riporre, trasferire,
     trasferite`,
-  timedActions: `bollire, cuocere/cuocete/cuoci/tempo di cottura, friggere/friggete, impastare/impastate,
-    infornare/infornate, lievitare/lievitazione, marinare, raffreddare, riposare/riposo, rosolare/rosolate`,
+  timedActions: `bollire, cuocere|cuocete|cuoci|tempo di cottura, friggere|friggete, impastare|impastate,
+    infornare|infornate, lievitare|lievitazione, marinare, raffreddare, riposare|riposo, rosolare|rosolate`,
   gerunds: 'aggiungendo, bagnando, girando, mescolando',
   endConditionWords: 'finché, fino',
-  adverbs: 'altra, altre, altri, altro, ancora, bene, delicatamente, dolcemente, finemente, lentamente',
+  otherAdverbs: 'altra, altre, altri, altro, ancora, bene, delicatamente, dolcemente, finemente, lentamente',
   particles: 'il tutto, tutto',
   adjunctOpeners: 'ad, da, mentre, quando',
   statementWords: 'io, non, questa, questo, se, si',
 };
 
-const TIMING_WORDS: LanguageWords['timing'] = {
+const TIMING_WORDS: TimingWords = {
   concurrentOpeners: 'nel frattempo, intanto, frattanto, mentre, nel mentre, contemporaneamente',
   nonConcurrentOpeners: 'mentre mescolate, mentre mescoli, mentre montate',
   noteOpeners: 'nota, note, consiglio, consigli, variante, conservazione',
@@ -289,7 +294,7 @@ const TIMING_WORDS: LanguageWords['timing'] = {
   causativeVerbs: '',
 };
 
-const DOCUMENT_WORDS: LanguageWords['document'] = {
+const DOCUMENT_WORDS: DocumentWords = {
   ingredientHeadings: `ingredienti, gli ingredienti, lista degli ingredienti, occorrente, cosa serve, cosa ti serve,
     lista della spesa`,
   stepHeadings: `preparazione, procedimento, istruzioni, passaggi, esecuzione, come si prepara, come si fa,
@@ -357,12 +362,12 @@ const DOCUMENT_WORDS: LanguageWords['document'] = {
 
 export const ITALIAN_WORDS: LanguageWords = {
   markers: MARKERS,
-  measures: MEASURE_WORDS,
-  ingredients: INGREDIENT_WORDS,
   foods: FOOD_WORDS,
-  times: TIME_WORDS,
-  steps: STEP_WORDS,
-  clauses: CLAUSE_WORDS,
-  timing: TIMING_WORDS,
-  document: DOCUMENT_WORDS,
+  ...MEASURE_WORDS,
+  ...INGREDIENT_WORDS,
+  ...TIME_WORDS,
+  ...STEP_WORDS,
+  ...CLAUSE_WORDS,
+  ...TIMING_WORDS,
+  ...DOCUMENT_WORDS,
 };

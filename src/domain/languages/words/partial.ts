@@ -1,8 +1,6 @@
-import type { DocumentWords } from '../word-types/document-words';
-import type { PartialMeasureWords } from '../word-types/measure-words';
-import type { TimeWords } from '../word-types/step-words';
+import type { LanguageWords } from '../word-types/language-words';
 
-const PORTUGUESE_MEASURE_WORDS: PartialMeasureWords = {
+const PORTUGUESE_MEASURE_WORDS: Partial<LanguageWords> = {
   units: {
     g: 'grama/gramas',
     tsp: 'colher de chá/colheres de chá, c de chá',
@@ -13,10 +11,9 @@ const PORTUGUESE_MEASURE_WORDS: PartialMeasureWords = {
   },
   numbers: `um 1, uma 1, dois 2, duas 2, quatro 4, sete 7, oito 8, dez 10, doze 12, vinte 20, trinta 30, quarenta 40,
     cinquenta 50, sessenta 60, meia 1/2`,
-  multipliers: '',
 };
 
-const NORDIC_MEASURE_WORDS: PartialMeasureWords = {
+const NORDIC_MEASURE_WORDS: Partial<LanguageWords> = {
   units: {
     krm: 'krm, kryddmått',
     tsp: 'tsk, tesked/teskedar, ts',
@@ -32,39 +29,27 @@ const NORDIC_MEASURE_WORDS: PartialMeasureWords = {
     sprig: 'kvist/kvistar',
   },
   numbers: 'halv 1/2',
-  multipliers: '',
 };
 
-const POLISH_MEASURE_WORDS: PartialMeasureWords = {
+const POLISH_MEASURE_WORDS: Partial<LanguageWords> = {
   units: { tsp: 'łyżeczka, łyżeczki, łyżeczek', tbsp: 'łyżka, łyżki, łyżek', piece: 'szt', pinch: 'szczypta' },
   numbers: 'pół 1/2',
-  multipliers: '',
 };
 
-const RUSSIAN_MEASURE_WORDS: PartialMeasureWords = {
+const RUSSIAN_MEASURE_WORDS: Partial<LanguageWords> = {
   units: { mg: 'мг', g: 'г, гр', kg: 'кг', ml: 'мл', l: 'л', tsp: 'ч л', tbsp: 'ст л', piece: 'шт' },
   numbers: 'полтора 3/2',
-  multipliers: '',
 };
 
-const EAST_ASIAN_MEASURE_WORDS: PartialMeasureWords = {
-  units: {},
+const EAST_ASIAN_MEASURE_WORDS: Partial<LanguageWords> = {
   numbers:
     '一 1, 二 2, 两 2, 兩 2, 三 3, 四 4, 五 5, 六 6, 七 7, 八 8, 九 9, 半 1/2, 一个半 3/2, 一個半 3/2, 两个半 5/2, 한 1, 반 1/2',
   multipliers: '十 10',
 };
 
-export const PARTIAL_MEASURE_WORDS: readonly PartialMeasureWords[] = [
-  PORTUGUESE_MEASURE_WORDS,
-  NORDIC_MEASURE_WORDS,
-  POLISH_MEASURE_WORDS,
-  RUSSIAN_MEASURE_WORDS,
-  EAST_ASIAN_MEASURE_WORDS,
-];
-
 /** Portuguese, the Nordic languages, Polish, Czech, Hungarian, Turkish, Greek and Russian. */
-const EUROPEAN_TIME_WORDS: TimeWords = {
-  units: {
+const EUROPEAN_TIME_WORDS: Partial<LanguageWords> = {
+  timeUnits: {
     second: 'sekunder, sekund, sekundy, секунд, секунды',
     minute: `minut, minuter, minutt, minutter, minuty, minutę, minuuttia, dakika, минута, минуту, минуты, минут, λεπτά`,
     hour: `timme, timmar, godzina, godzinę, godziny, godzin, hodinu, hodiny, hodin, tunti, tuntia, saat, час, часа, часов,
@@ -72,32 +57,28 @@ const EUROPEAN_TIME_WORDS: TimeWords = {
     day: 'dagar, dzień, dni, день, дня, дней',
     week: 'vecka, veckor',
   },
-  unitsAfterDigits: { second: 'сек', minute: 'dk, perc, percig, мин', hour: 'tim, timer, godz, hod, ч' },
-  fillers: '',
-  rangeSeparators: 'till, til, do, до',
-  termSeparators: 'och, og, i, и',
+  timeUnitsAfterDigits: { second: 'сек', minute: 'dk, perc, percig, мин', hour: 'tim, timer, godz, hod, ч' },
+  timeRangeWords: 'till, til, do, до',
+  timeConjunctions: 'och, og, i, и',
   halfSuffixes: 'e meia, e meio',
 };
 
-const EAST_ASIAN_TIME_WORDS: TimeWords = {
-  units: {
+const EAST_ASIAN_TIME_WORDS: Partial<LanguageWords> = {
+  timeUnits: {
     second: '秒, 秒钟, 秒鐘, 秒間',
     minute: '分钟, 分鐘, 分間',
     hour: '小时, 小時, 钟头, 鐘頭, 時間, 시간',
     week: '週間',
   },
-  unitsAfterDigits: { second: '초', minute: '分, 분', day: '天, 日, 일', week: '周, 週, 주' },
-  fillers: '个, 個',
-  rangeSeparators: '〜, 到, 至',
-  termSeparators: '',
+  timeUnitsAfterDigits: { second: '초', minute: '分, 분', day: '天, 日, 일', week: '周, 週, 주' },
+  timeFillers: '个, 個',
+  timeRangeWords: '〜, 到, 至',
   halfSuffixes: '半, 반',
   nonTimeSuffixes: 'の1, の2, の3, 의 1, 의 2, 의 3, 之, 目, 立, 熟, 满, 滿, 죽',
 };
 
-export const PARTIAL_TIME_WORDS: readonly TimeWords[] = [EUROPEAN_TIME_WORDS, EAST_ASIAN_TIME_WORDS];
-
 /** Portuguese and the Nordic languages, and mainly the headings of other European and East Asian ones. */
-export const PARTIAL_DOCUMENT_WORDS: Partial<DocumentWords> = {
+const DOCUMENT_WORDS: Partial<LanguageWords> = {
   ingredientHeadings: `ingredienser, składniki, ингредиенты, 材料, det här behöver du, du behöver, du trenger,
     dette trenger du, det skal du bruge, ainekset, ainesosat, suroviny, ingredience, ingrediencie, hozzávalók,
     ingrediente, sastojci, sestavine, malzemeler, υλικά, інгредієнти, 用料, 食材, 재료`,
@@ -135,3 +116,15 @@ export const PARTIAL_DOCUMENT_WORDS: Partial<DocumentWords> = {
   controls: `compartilhar, salvar, salvar receita, receitas, entrar, publicidade, skriv ut, spara, logga in, logg inn,
     oppskrifter, opskrifter, drukuj, przepisy`,
 };
+
+/** The words of the languages that have no full lexicon. */
+export const PARTIAL_WORDS: readonly Partial<LanguageWords>[] = [
+  PORTUGUESE_MEASURE_WORDS,
+  NORDIC_MEASURE_WORDS,
+  POLISH_MEASURE_WORDS,
+  RUSSIAN_MEASURE_WORDS,
+  EAST_ASIAN_MEASURE_WORDS,
+  EUROPEAN_TIME_WORDS,
+  EAST_ASIAN_TIME_WORDS,
+  DOCUMENT_WORDS,
+];

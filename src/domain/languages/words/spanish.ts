@@ -1,4 +1,11 @@
+import type { ClauseWords } from '../word-types/clause-words';
+import type { DocumentWords } from '../word-types/document-words';
+import type { FoodWords } from '../word-types/food-words';
+import type { IngredientWords } from '../word-types/ingredient-words';
 import type { LanguageWords } from '../word-types/language-words';
+import type { MeasureWords } from '../word-types/measure-words';
+import type { StepWords, TimeWords } from '../word-types/step-words';
+import type { TimingWords } from '../word-types/timing-words';
 
 const MARKERS = `y con el la los las un una unos de del para en al por que hasta poco gusto añadir cucharada cucharadas
   cucharadita cucharaditas taza tazas pizca diente dientes puñado fresco picado picada molida sal pimienta azúcar harina
@@ -6,7 +13,7 @@ const MARKERS = `y con el la los las un una unos de del para en al por que hasta
   minutos hora horas dos tres cuatro diez medio media ajos arroz calabacín caldo limones manzana manzanas patata perejil
   picadas picados pimiento pimientos puerro puerros rallado tomate yemas zanahoria zanahorias`;
 
-const MEASURE_WORDS: LanguageWords['measures'] = {
+const MEASURE_WORDS: MeasureWords = {
   units: {
     g: 'gramo/gramos',
     kg: 'kilogramo/kilogramos',
@@ -53,7 +60,7 @@ const MEASURE_WORDS: LanguageWords['measures'] = {
   approximations: 'aproximadamente, aprox, unos, unas, alrededor de, al menos, ~, ≈',
 };
 
-const INGREDIENT_WORDS: LanguageWords['ingredients'] = {
+const INGREDIENT_WORDS: IngredientWords = {
   roles: {
     noteStart: 'para, al gusto, o al gusto, opcional, a temperatura ambiente',
     preparation: `cortado, cortada, cortados, cortadas, pelado, pelada, pelados, peladas, troceado, troceada, troceados,
@@ -66,30 +73,28 @@ const INGREDIENT_WORDS: LanguageWords['ingredients'] = {
     conjunction: 'y, o, &',
     connector: 'con, en, sin, más, aproximadamente',
   },
-  phrases: {
-    vagueAmounts: 'poco, poquito, unos, unas, algunos, algunas',
-    pluralMarkers: '(s), (es)',
-    sideSeparators: 'por',
-    sizePrefixes: 'cada, trozos de, porciones de',
-    sizeSuffixes: 'cada, por, a la vez',
-    totals: 'total',
-    additionLinks: 'con, en',
-    additionVerbs: `batido, batida, batidos, batidas, mezclado, mezclada, disuelto, disuelta, diluido, diluida, remojado,
-      remojada, remojados, remojadas`,
-    foodGroups: 'hierbas, queso, quesos, carne, pescado, verduras, fruta, frutas, especias',
-    fruitParts: 'zumo, el zumo, jugo, el jugo, ralladura, la ralladura, piel, la piel',
-    fruitPartLinks: 'de',
-    instructionLinks: 'en, y',
-    exampleOpeners: 'preferiblemente, por ejemplo, tipo',
-    amountLikeProducts: 'cuatro quesos, tres quesos, cinco especias, 5 especias, tres delicias, bouquet garni',
-    foodsByLength: 'jengibre, cúrcuma, canela',
-  },
+  vagueAmounts: 'poco, poquito, unos, unas, algunos, algunas',
+  pluralMarkers: '(s), (es)',
+  sideSeparators: 'por',
+  sizePrefixes: 'cada, trozos de, porciones de',
+  sizeSuffixes: 'cada, por, a la vez',
+  totals: 'total',
+  additionLinks: 'con, en',
+  additionVerbs: `batido, batida, batidos, batidas, mezclado, mezclada, disuelto, disuelta, diluido, diluida, remojado,
+    remojada, remojados, remojadas`,
+  foodGroups: 'hierbas, queso, quesos, carne, pescado, verduras, fruta, frutas, especias',
+  fruitParts: 'zumo, el zumo, jugo, el jugo, ralladura, la ralladura, piel, la piel',
+  fruitPartLinks: 'de',
+  instructionLinks: 'en, y',
+  exampleOpeners: 'preferiblemente, por ejemplo, tipo',
+  amountLikeProducts: 'cuatro quesos, tres quesos, cinco especias, 5 especias, tres delicias, bouquet garni',
+  foodsByLength: 'jengibre, cúrcuma, canela',
   remarks: { about: 'aprox.', each: 'por pieza', of: 'de' },
 };
 
 const ENDING = '(o|a|os|as)';
 
-const FOOD_WORDS: LanguageWords['foods'] = {
+const FOOD_WORDS: FoodWords = {
   headPosition: 'first',
   qualifiers: {
     fresh: `fresc${ENDING}`,
@@ -142,8 +147,8 @@ const FOOD_WORDS: LanguageWords['foods'] = {
     '>es, a>as, e>es, i>is, o>os, u>us, á>ás, é>és, y>y, s>s, z>ces, ón>ones, ín>ines, án>anes, ún>unes, t>ts, k>ks',
 };
 
-const TIME_WORDS: LanguageWords['times'] = {
-  units: {
+const TIME_WORDS: TimeWords = {
+  timeUnits: {
     second: 'segundos',
     minute: 'minuto, minutos, minutitos',
     hour: 'hora, horas',
@@ -151,14 +156,14 @@ const TIME_WORDS: LanguageWords['times'] = {
     week: 'semana, semanas',
     month: 'mes, meses',
   },
-  unitsAfterDigits: { second: 'seg' },
-  fillers: 'de',
-  rangeSeparators: 'a, o, u',
-  termSeparators: 'y',
+  timeUnitsAfterDigits: { second: 'seg' },
+  timeFillers: 'de',
+  timeRangeWords: 'a, o, u',
+  timeConjunctions: 'y',
   halfSuffixes: 'y media, y medio',
 };
 
-const STEP_WORDS: LanguageWords['steps'] = {
+const STEP_WORDS: StepWords = {
   boundaryWords: 'en, con, sin, sobre, para, por, a, al, durante, antes, es, son, un, una, que, cada',
   sequenceWords: 'luego, después, hasta, cuando, mientras',
   determiners: 'el, la, los, las, del',
@@ -219,26 +224,26 @@ const STEP_WORDS: LanguageWords['steps'] = {
     chuleta, costilla, carne, copo, loncha, extracto, esencia, queso`,
 };
 
-const CLAUSE_WORDS: LanguageWords['clauses'] = {
-  verbs: `amasamos, asa, asamos, asar, cocemos, continuar, continúa, dora, doramos, enfriar, enfría,
+const CLAUSE_WORDS: ClauseWords = {
+  otherVerbs: `amasamos, asa, asamos, asar, cocemos, continuar, continúa, dora, doramos, enfriar, enfría,
     espera, esperar, hervimos, hierva, lleva, llevamos, llevar, marina, marinar, mete, metemos, meter, pocha,
     pochamos, pochar, refrigera, refrigerar, rehogue, remoja, remojar, salteamos, sofreímos, sofría, tapamos, tostar,
     triture, tuesta`,
-  finalVerbs: '',
+  otherFinalVerbs: '',
   finalVerbEndings: '',
   motionVerbs: `coloca, colocamos, colocar, coloque, lleva, llevamos, llevar, mete, metemos, meter, pon, ponemos,
     poner, ponga`,
-  timedActions: `amasar/amasa/amasado, cocer/cuece/tiempo de cocción, cocinar/cocina, dorar/dora, enfriar, freír/fríe,
-    hervir/hierve, hornear/hornea/horneado, marinar, reposar/reposo, sofreír/sofríe`,
+  timedActions: `amasar|amasa|amasado, cocer|cuece|tiempo de cocción, cocinar|cocina, dorar|dora, enfriar, freír|fríe,
+    hervir|hierve, hornear|hornea|horneado, marinar, reposar|reposo, sofreír|sofríe`,
   gerunds: 'mezclando, regando, removiendo, revolviendo, volteando',
   endConditionWords: 'hasta',
-  adverbs: 'bien, finamente, lentamente, ligeramente, más, otra, otras, otro, otros, tapado',
+  otherAdverbs: 'bien, finamente, lentamente, ligeramente, más, otra, otras, otro, otros, tapado',
   particles: 'todo',
   adjunctOpeners: 'cuando, excepto, mientras',
   statementWords: 'esta, este, esto, no, si, yo',
 };
 
-const TIMING_WORDS: LanguageWords['timing'] = {
+const TIMING_WORDS: TimingWords = {
   concurrentOpeners: 'mientras, mientras tanto, entretanto, entre tanto, al mismo tiempo, a la vez',
   nonConcurrentOpeners: 'mientras remueves, mientras bates, mientras removemos, mientras batimos',
   noteOpeners: 'nota, notas, consejo, consejos, truco, variante, conservación',
@@ -290,7 +295,7 @@ const TIMING_WORDS: LanguageWords['timing'] = {
   causativeVerbs: '',
 };
 
-const DOCUMENT_WORDS: LanguageWords['document'] = {
+const DOCUMENT_WORDS: DocumentWords = {
   ingredientHeadings: `ingredientes, los ingredientes, lista de ingredientes, necesitas, necesitarás, qué necesitas,
     qué necesitamos, vas a necesitar`,
   stepHeadings: `preparación, elaboración, instrucciones, pasos, pasos a seguir, paso a paso, procedimiento,
@@ -361,12 +366,12 @@ const DOCUMENT_WORDS: LanguageWords['document'] = {
 
 export const SPANISH_WORDS: LanguageWords = {
   markers: MARKERS,
-  measures: MEASURE_WORDS,
-  ingredients: INGREDIENT_WORDS,
   foods: FOOD_WORDS,
-  times: TIME_WORDS,
-  steps: STEP_WORDS,
-  clauses: CLAUSE_WORDS,
-  timing: TIMING_WORDS,
-  document: DOCUMENT_WORDS,
+  ...MEASURE_WORDS,
+  ...INGREDIENT_WORDS,
+  ...TIME_WORDS,
+  ...STEP_WORDS,
+  ...CLAUSE_WORDS,
+  ...TIMING_WORDS,
+  ...DOCUMENT_WORDS,
 };

@@ -1,13 +1,11 @@
+import range from 'lodash/range';
+
 import { getAisle } from '@domain/foods/product';
 import type { Language } from '@domain/languages/language';
-import { hasPhraseAt, hasPhraseBefore } from '@domain/text/phrase-index';
 
-import { formatNote } from './format-ingredient';
+import { joinNameAndNote } from './format-ingredient';
 import type { IngredientContent } from './ingredient';
 import { findIngredientFood } from './ingredient-food';
-import { createTokenLine, getLineText } from '../tokens/token-line';
-
-const CLAUSE_BOUNDARIES = new Set(',;()');
 
 function isTinned(ingredient: IngredientContent, language: Language): boolean {
   const product = findIngredientFood(ingredient, language);
@@ -19,28 +17,19 @@ function isTinned(ingredient: IngredientContent, language: Language): boolean {
  * "1 egg, beaten with 1 tbsp milk". The verb may also end the clause: "mit 1 EL Milch verquirlt".
  */
 export function findAddedIngredientText(ingredient: IngredientContent, language: Language): string {
-  const line = createTokenLine(ingredient.name + formatNote(ingredient.note), language);
-  const { tokens } = line;
-  const { additionLinks, additionVerbs, packingVerbs } = line.lexicon.ingredients;
-  let verbIndex = -1;
-  let linkIndex = -1;
-  let lastLinkIndex = -1;
-  for (let index = 0; index <= tokens.length; index++) {
-    if (CLAUSE_BOUNDARIES.has(tokens[index]?.key ?? ',')) {
-      // A verb that starts the name describes the product: "mixed beans in chilli sauce".
-      if (verbIndex > 0 && linkIndex > 0) {
-        if (hasPhraseAt(tokens, verbIndex, packingVerbs) && isTinned(ingredient, language)) return '';
-        const endIndex = verbIndex > linkIndex ? verbIndex : index;
-        // "In a spice grinder" names no food.
-        const endsInEquipment = hasPhraseBefore(tokens, endIndex, line.lexicon.steps.equipmentWords);
-        return getLineText(line, linkIndex + 1, endsInEquipment ? lastLinkIndex : endIndex);
-      }
-      [verbIndex, linkIndex] = [-1, -1];
-    }
-    if (verbIndex <= 0 && hasPhraseAt(tokens, index, additionVerbs)) verbIndex = index;
-    if (!hasPhraseAt(tokens, index, additionLinks)) continue;
-    if (linkIndex < 0) linkIndex = index;
-    lastLinkIndex = index;
+  const line = joinNameAndNote(ingredient, language);
+  for (let startIndex = 0, endIndex = 0; endIndex <= line.length; endIndex++) {
+    if (endIndex < line.length && !line.hasAt(endIndex, ',;()')) continue;
+    // A verb that starts the name describes the product: "mixed beans in chilli sauce".
+    const verbIndex = line.indexOf('additionVerbs', Math.max(startIndex, 1), endIndex);
+    const linkIndex = line.indexOf('additionLinks', startIndex, endIndex);
+    startIndex = endIndex;
+    if (verbIndex === -1 || linkIndex < 1) continue;
+    if (line.hasAt(verbIndex, 'packingVerbs') && isTinned(ingredient, language)) return '';
+    const foodEndIndex = verbIndex > linkIndex ? verbIndex : endIndex;
+    const lastLinkIndex = range(linkIndex, endIndex).findLast((index) => line.hasAt(index, 'additionLinks'));
+    // "In a spice grinder" names no food.
+    return line.getText(linkIndex + 1, line.hasBefore(foodEndIndex, 'equipmentWords') ? lastLinkIndex : foodEndIndex);
   }
   return '';
 }

@@ -1,7 +1,13 @@
-import { isCountUnit, isWeightOrVolume, type Unit } from '@domain/measures/unit';
-import { hasPhraseAt, hasPhraseBefore, hasPhraseBetween, type PhraseIndex } from '@domain/text/phrase-index';
-import { isJoiningHyphen, skipToken } from '@domain/text/tokenize';
+import type { WordRange } from '@domain/foods/food';
+import type { Term } from '@domain/languages/word-lists';
+import { getTimeUnits } from '@domain/languages/word-values';
+import { isWeightOrVolume, type Unit } from '@domain/measures/unit';
+import { matchPhrase } from '@domain/text/phrase-index';
 
+import { type AmountGroup, skipApproximationBackward } from '../tokens/find-amounts';
+import { type AmountSpan, hasUnit, type MeasureSpan } from '../tokens/read-amount';
+import { readCountUnit } from '../tokens/read-unit';
+import type { TokenLine } from '../tokens/token-line';
 import { findCountedNoun, isCountOf, startsProductName } from './counted-noun';
 import {
   findLengthEndIndex,
@@ -13,10 +19,6 @@ import {
   skipSizedUnit,
 } from './sizes';
 import { readWordSpan } from './word-spans';
-import type { AmountGroup } from '../tokens/find-amounts';
-import { type AmountSpan, hasUnit, type MeasureSpan } from '../tokens/read-amount';
-import { readUnit } from '../tokens/read-unit';
-import { listLineFoods, skipApproximationBackward, sliceLine, type TokenLine } from '../tokens/token-line';
 
 /**
  * What a number in an ingredient states.
@@ -32,20 +34,14 @@ import { listLineFoods, skipApproximationBackward, sliceLine, type TokenLine } f
 export type AmountRole = 'main' | 'equivalent' | 'addition' | 'alternative' | 'size' | 'fixed' | 'unknown';
 
 /** An ingredient's fields, joined into one line. */
-export interface IngredientLine extends TokenLine {
+export interface JoinedFields {
+  readonly line: TokenLine;
   /** The index of the name's first token. */
   readonly nameIndex: number;
   readonly hasQuantity: boolean;
   readonly mainUnit: Unit | null;
 }
 
-/** The tokens around an amount, as far as the nearest bracket or separator. */
-interface Clause {
-  readonly startIndex: number;
-  readonly endIndex: number;
-}
-
-const CLAUSE_SEPARATORS = new Set('()[];,');
 const MAX_CLAUSE_TOKEN_COUNT = 12;
 /** From this quantity on, "C" means degrees Celsius and not cups. */
 const MIN_CELSIUS = 20;
@@ -53,11 +49,10 @@ const MIN_CELSIUS = 20;
 const MAX_EQUIPMENT_OFFSET = 4;
 const MAX_FOOD_OFFSET = 3;
 
-export function findClause({ tokens }: TokenLine, group: AmountGroup): Clause {
-  const isInClause = (index: number): boolean => {
-    const token = tokens[index];
-    return token !== undefined && !CLAUSE_SEPARATORS.has(token.key) && (token.key !== '-' || token.isAttached);
-  };
+/** Returns the tokens around `group`, as far as the nearest bracket or separator. */
+export function findClause(line: TokenLine, group: AmountGroup): WordRange {
+  const isInClause = (index: number): boolean =>
+    line.getKey(index) !== '' && !line.hasAt(index, line.isAttached(index) ? '()[];,' : '()[];,-');
   let { startIndex, endIndex } = group;
   while (isInClause(startIndex - 1) && group.startIndex - startIndex < MAX_CLAUSE_TOKEN_COUNT) startIndex--;
   while (isInClause(endIndex) && endIndex - group.endIndex < MAX_CLAUSE_TOKEN_COUNT) endIndex++;
@@ -68,89 +63,86 @@ export function followsApproximation(line: TokenLine, { startIndex }: AmountSpan
   return skipApproximationBackward(line, startIndex) < startIndex;
 }
 
-function isFixed(line: IngredientLine, group: AmountGroup, clause: Clause): boolean {
-  const { tokens, lexicon } = line;
+/** The count of the line itself is not among the tokens. */
+function isSizeAfterCount({ line, nameIndex, hasQuantity, mainUnit }: JoinedFields, group: AmountGroup): boolean {
+  const startsName = group.startIndex === line.skip(nameIndex, '(');
+  return startsName ? hasQuantity && mainUnit === null : followsCount(line, group);
+}
+
+function isFixed(fields: JoinedFields, group: AmountGroup, clause: WordRange): boolean {
+  const { line } = fields;
   const [amount] = group.amounts;
   const { endIndex, unit, notation } = amount;
   if (notation === 'foreignWords' || startsProductName(line, amount)) return true;
-  if (findLengthEndIndex(line, amount) !== null) return line.hasQuantity || !isAmountByLength(line, amount);
+  if (findLengthEndIndex(line, amount) !== null) return fields.hasQuantity || !isAmountByLength(line, amount);
   if (notation === 'article' && !(isWeightOrVolume(unit) && followsApproximation(line, amount))) return true;
   // The fraction of "2 half chickens" is the size of each.
   const isPieceFraction = notation === 'words' && amount.quantity < 1 && !isWeightOrVolume(unit);
-  if (isPieceFraction && isSizeAfterCount(line, group)) return true;
-  if (unit === null) {
-    const hasOtherUnit =
-      hasPhraseAt(tokens, endIndex, lexicon.times.units) || /^[%°]/.test(tokens[endIndex]?.key ?? '');
-    return hasOtherUnit || isJoiningHyphen(tokens, endIndex);
+  if (isPieceFraction && isSizeAfterCount(fields, group)) return true;
+  if (!hasUnit(amount)) {
+    const isTime = matchPhrase(line.tokens, endIndex, getTimeUnits()) !== null;
+    return isTime || /^[%°]/.test(line.getKey(endIndex)) || line.isJoiningHyphen(endIndex);
   }
   // "In one piece" is a manner of speaking.
-  if (notation === 'words' && unit.key === 'piece' && endIndex === clause.endIndex) return true;
-  if (amount.quantity >= MIN_CELSIUS && tokens[amount.unitMatch?.spellingIndex ?? 0]?.key === 'c') return true;
+  if (notation === 'words' && amount.unit.key === 'piece' && endIndex === clause.endIndex) return true;
+  if (amount.quantity >= MIN_CELSIUS && line.getKey(amount.unitMatch.spellingIndex) === 'c') return true;
   const searchEndIndex = Math.min(clause.endIndex, group.endIndex + MAX_EQUIPMENT_OFFSET);
-  return (
-    isSizeAfterCount(line, group) &&
-    !isCountUnit(readUnit(tokens, skipToken(tokens, group.endIndex, ')'), lexicon)?.unit) &&
-    hasPhraseBetween(tokens, group.endIndex, searchEndIndex, lexicon.steps.equipmentAndTinWords)
-  );
+  const isEquipment = line.includes('equipmentAndTinWords', group.endIndex, searchEndIndex);
+  return isEquipment && isSizeAfterCount(fields, group) && readCountUnit(line, line.skip(group.endIndex, ')')) === null;
 }
 
 /** Returns whether a number without a unit counts food, as opposed to minutes, degrees or a grade. */
-function isFoodCount(line: IngredientLine, count: AmountSpan, clause: Clause): boolean {
-  const { tokens, lexicon } = line;
-  const { endIndex } = count;
+function isFoodCount(
+  { line, nameIndex, hasQuantity, mainUnit }: JoinedFields,
+  count: AmountSpan,
+  clause: WordRange,
+): boolean {
+  const { startIndex, endIndex } = count;
   const isInDigits = count.notation === 'digits';
   const skipCountedSize = count.notation === 'words' ? skipSize : skipSizedUnit;
   if (skipCountedSize(line, endIndex) > endIndex) return true;
   // The brackets of "240 g (8) egg whites" stand between the count and its noun.
-  if (count.startIndex === line.nameIndex + 1 && isWeightOrVolume(line.mainUnit) && tokens[endIndex]?.key === ')')
+  if (startIndex === nameIndex + 1 && isWeightOrVolume(mainUnit) && line.hasAt(endIndex, ')'))
     return findCountedNoun(line, endIndex + 1) !== null;
   if (endIndex === clause.endIndex) return followsApproximation(line, count) && (isInDigits || count.quantity >= 1);
-  if (tokens[endIndex]?.isAttached || !isCountOf(count, sliceLine(line, endIndex, clause.endIndex))) return false;
+  const rest = line.slice(endIndex, clause.endIndex);
+  if (line.isAttached(endIndex) || !isCountOf(count, rest)) return false;
   if (readWordSpan(line, endIndex).role === 'size' || findCountedNoun(line, endIndex) !== null) return true;
+
   // What joins or replaces a count is a count: "2 eggs plus 2 whites". So is the "1 more" after any amount.
-  const { additionWords, alternativeWords, conjunctions } = lexicon.measures;
-  const links = isInDigits ? [additionWords, alternativeWords, conjunctions] : [additionWords];
-  const isLinked = links.some((phrases) => hasPhraseBefore(tokens, count.startIndex, phrases));
-  const hasMainUnit = line.mainUnit === null || lexicon.foods.sameFoodWords.has(tokens[endIndex]?.key ?? '');
-  if (isLinked && line.hasQuantity && hasMainUnit) return true;
-  const nextWords = sliceLine(line, endIndex, Math.min(clause.endIndex, endIndex + MAX_FOOD_OFFSET));
+  const links: Term[] = isInDigits ? ['sumLinks', 'alternativeWords'] : ['additionWords'];
+  const hasMainUnit = mainUnit === null || line.lexicon.foods.sameFoodWords.has(rest.getKey(0));
+  if (line.hasBefore(startIndex, ...links) && hasQuantity && hasMainUnit) return true;
   // A grade such as "55 flour" is never a fraction.
-  return isInDigits && listLineFoods(nextWords).some(({ food }) => food.isCountable || count.quantity < 1);
+  const nextFoods = isInDigits ? rest.slice(0, MAX_FOOD_OFFSET).listFoods() : [];
+  return nextFoods.some(({ food }) => food.isCountable || count.quantity < 1);
 }
 
-/** The count of the line itself is not among the tokens. */
-function isSizeAfterCount(line: IngredientLine, group: AmountGroup): boolean {
-  const startsName = group.startIndex === skipToken(line.tokens, line.nameIndex, '(');
-  return startsName ? line.hasQuantity && line.mainUnit === null : followsCount(line, group);
-}
-
-function isPieceSize(line: IngredientLine, group: AmountGroup, amount: MeasureSpan): boolean {
-  if (!isWeightOrVolume(amount.unit)) return isMultipack(line, amount);
+function isPieceSize(fields: JoinedFields, group: AmountGroup, amount: MeasureSpan): boolean {
+  if (!isWeightOrVolume(amount.unit)) return isMultipack(fields.line, amount);
   // In "200 g (7 oz) cubes of beef" the brackets restate the main amount.
-  const restatesMain = isWeightOrVolume(line.mainUnit) && group.startIndex <= line.nameIndex + 1;
-  return !restatesMain && (isAttributive(line, group) || isSizeAfterCount(line, group));
+  const restatesMain = isWeightOrVolume(fields.mainUnit) && group.startIndex <= fields.nameIndex + 1;
+  return !restatesMain && (isAttributive(fields.line, group) || isSizeAfterCount(fields, group));
 }
 
-/** Returns the role of `group`, which is in the name or the note of `line`. */
-export function getAmountRole(line: IngredientLine, group: AmountGroup): AmountRole {
-  const { tokens, lexicon } = line;
-  const { totals, sizePrefixes, sizeSuffixes, additionLinks } = lexicon.ingredients;
+/** Returns the role of `group`, which is in the name or the note of `fields`. */
+export function getAmountRole(fields: JoinedFields, group: AmountGroup): AmountRole {
+  const { line, hasQuantity, mainUnit } = fields;
   const [amount] = group.amounts;
   const clause = findClause(line, group);
-  const isAfter = (phrases: PhraseIndex): boolean =>
-    hasPhraseBetween(tokens, clause.startIndex, group.startIndex, phrases);
-  const isBefore = (phrases: PhraseIndex): boolean =>
-    hasPhraseBetween(tokens, group.endIndex, clause.endIndex, phrases);
+  const isAfter = (term: Term): boolean => line.includes(term, clause.startIndex, group.startIndex);
+  const isBefore = (term: Term): boolean => line.includes(term, group.endIndex, clause.endIndex);
 
-  if (isFixed(line, group, clause)) return 'fixed';
-  if (isAfter(totals) || isBefore(totals)) return 'equivalent';
-  if (!hasUnit(amount) && !isFoodCount(line, amount, clause)) return amount.notation === 'digits' ? 'unknown' : 'fixed';
+  if (isFixed(fields, group, clause)) return 'fixed';
+  if (isAfter('totals') || isBefore('totals')) return 'equivalent';
+  if (!hasUnit(amount) && !isFoodCount(fields, amount, clause))
+    return amount.notation === 'digits' ? 'unknown' : 'fixed';
   // In "je 1 TL Salz und Pfeffer", the prefix refers to the foods.
-  const hasSizePrefix = isAfter(sizePrefixes) && (line.hasQuantity || group.startIndex > 1);
-  if (hasSizePrefix || isBefore(sizeSuffixes) || (hasUnit(amount) && isPieceSize(line, group, amount))) return 'size';
-  if (isAfter(lexicon.measures.alternativeWords)) return 'alternative';
-  if (isAfter(lexicon.measures.additionWords) || isAfter(lexicon.measures.conjunctions) || isAfter(additionLinks))
-    return 'addition';
-  if (line.mainUnit?.kind === 'container') return 'size';
-  return line.hasQuantity ? 'equivalent' : 'main';
+  const hasSizePrefix = isAfter('sizePrefixes') && (hasQuantity || group.startIndex > 1);
+  if (hasSizePrefix || isBefore('sizeSuffixes') || (hasUnit(amount) && isPieceSize(fields, group, amount)))
+    return 'size';
+  if (isAfter('alternativeWords')) return 'alternative';
+  if (isAfter('sumLinks') || isAfter('additionLinks')) return 'addition';
+  if (mainUnit?.kind === 'container') return 'size';
+  return hasQuantity ? 'equivalent' : 'main';
 }

@@ -1,11 +1,12 @@
 import { APPROXIMATION_SIGN } from '@domain/foods/convert-food-measure';
+import type { Language } from '@domain/languages/language';
 import { getLexicon } from '@domain/languages/lexicon';
 import type { DecimalMark } from '@domain/measures/format-quantity';
 
+import { createTokenLine, type TokenLine } from '../tokens/token-line';
+import { findUnit, joinQuantityAndUnit } from '../tokens/unit-text';
 import type { AmountMarks, IngredientContent } from './ingredient';
 import { skipFruitParts } from './word-spans';
-import { createTokenLine, getLineText } from '../tokens/token-line';
-import { findUnit, joinQuantityAndUnit } from '../tokens/unit-text';
 
 export interface IngredientParts {
   /** Quantity and unit, or an empty string when there is neither. */
@@ -23,10 +24,17 @@ export function formatNote(note: string | null): string {
   return /^[([]/.test(note) ? ` ${note}` : `, ${note}`;
 }
 
+export function joinNameAndNote(
+  { name, note }: Pick<IngredientContent, 'name' | 'note'>,
+  language: Language,
+): TokenLine {
+  return createTokenLine(name + formatNote(note), language);
+}
+
 /** Restores the "of" of "pinch of salt". Only a unit that is spelt like its key is known to be English. */
 function formatStandaloneUnit(unitText: string, name: string): string {
   const unit = findUnit(unitText);
-  const partitive = getLexicon('en').ingredients.remarks.of;
+  const partitive = getLexicon('en').words.remarks.of;
   const takesPartitive = unit?.isStandalone && unitText.toLowerCase().endsWith(unit.key);
   return takesPartitive && !name.toLowerCase().startsWith(`${partitive} `) ? `${unitText} ${partitive}` : unitText;
 }
@@ -44,7 +52,7 @@ function formatAmountAndName(
   const fruitIndex = skipFruitParts(line);
   return fruitIndex === 0
     ? { amount, name }
-    : { amount: `${getLineText(line, 0, fruitIndex)} ${amount}`, name: getLineText(line, fruitIndex) };
+    : { amount: `${line.getText(0, fruitIndex)} ${amount}`, name: line.getText(fruitIndex) };
 }
 
 /** Returns the parts of `ingredient` for display. Shown in order, with a space after `amount`, they read as a line. */

@@ -1,15 +1,14 @@
 import { findFood } from '@domain/foods/find-food';
 import type { FoodMatch, MeasureKind } from '@domain/foods/food';
 import type { Language } from '@domain/languages/language';
-import { getLexicon } from '@domain/languages/lexicon';
 import { isCountUnit, type UnitKey } from '@domain/measures/unit';
 import { memoizeRecent } from '@domain/text/memoize-recent';
-import { tokenize } from '@domain/text/tokenize';
 
-import { formatNote } from './format-ingredient';
-import type { IngredientContent } from './ingredient';
 import { findAmountGroups } from '../tokens/find-amounts';
 import { readUnit } from '../tokens/read-unit';
+import { createTokenLine } from '../tokens/token-line';
+import { formatNote } from './format-ingredient';
+import type { IngredientContent } from './ingredient';
 
 /** Brackets that interrupt a name, as in "icing (powdered) sugar". Groups: the text before, the brackets, the rest. */
 const INNER_BRACKETS = /^([^()]+) (\([^()]*\)) ([^()\d+]+)$/;
@@ -36,10 +35,10 @@ const MEASURE_KINDS: Readonly<Partial<Record<UnitKey, MeasureKind>>> = {
 /** Memoised, because scaling, conversion and the shopping list each ask about the same line. */
 const findMeasuredFood = memoizeRecent(
   (text: string, language: Language, measureKind: MeasureKind | undefined): FoodMatch | null => {
-    const tokens = tokenize(text);
-    const words = tokens.map(({ key }) => key);
+    const line = createTokenLine(text, language);
+    const words = line.listKeys();
     // `findFood` ignores an empty word, so a measure does not become a qualifier.
-    for (const { amounts } of findAmountGroups(tokens, getLexicon(language))) {
+    for (const { amounts } of findAmountGroups(line)) {
       for (const { unit, startIndex, endIndex } of amounts) {
         if (unit !== null && !isCountUnit(unit)) words.fill('', startIndex, endIndex);
       }
@@ -56,8 +55,8 @@ export function findIngredientFood(
 ): FoodMatch | null {
   const text = name.replace(INNER_BRACKETS, '$1 $3 $2') + formatNote(note);
   if (unit === null) return findMeasuredFood(text, language, quantity === null ? undefined : 'count');
-  const unitTokens = tokenize(unit);
-  const unitMatch = readUnit(unitTokens, 0, getLexicon(language));
-  const modifiers = unit.slice(0, unitTokens[unitMatch?.spellingIndex ?? 0]?.start);
+  const unitLine = createTokenLine(unit, language);
+  const unitMatch = readUnit(unitLine, 0);
+  const modifiers = unit.slice(0, unitLine.tokens[unitMatch?.spellingIndex ?? 0]?.start);
   return findMeasuredFood(modifiers + text, language, unitMatch ? MEASURE_KINDS[unitMatch.unit.key] : undefined);
 }

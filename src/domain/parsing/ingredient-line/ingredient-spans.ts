@@ -1,22 +1,20 @@
 import once from 'lodash/once';
 
-import { findFood } from '@domain/foods/find-food';
 import type { FoodMatch, Product } from '@domain/foods/food';
 import type { Language } from '@domain/languages/language';
 import { getLexicon } from '@domain/languages/lexicon';
 import { isValidQuantity } from '@domain/measures/measure';
-import { hasPhraseAt, hasPhraseBefore } from '@domain/text/phrase-index';
 import { tokenize } from '@domain/text/tokenize';
 
-import { type AmountRole, findClause, getAmountRole, type IngredientLine } from './amount-role';
+import { type AmountGroup, findAmountGroups, skipApproximationBackward } from '../tokens/find-amounts';
+import { type AmountSpan, readAmount } from '../tokens/read-amount';
+import { createTokenLine, type TokenLine } from '../tokens/token-line';
+import { findUnit } from '../tokens/unit-text';
+import { type AmountRole, findClause, getAmountRole, type JoinedFields } from './amount-role';
 import { formatNote } from './format-ingredient';
 import type { IngredientContent } from './ingredient';
 import { findIngredientFood } from './ingredient-food';
 import { isProductWord, listWordSpans, type WordSpan } from './word-spans';
-import { type AmountGroup, findAmountGroups } from '../tokens/find-amounts';
-import { type AmountSpan, readAmount } from '../tokens/read-amount';
-import { listKeys, skipApproximationBackward, sliceLine, type TokenLine } from '../tokens/token-line';
-import { findUnit } from '../tokens/unit-text';
 
 /** One amount of an ingredient, in each of the units that the line gives for it. */
 export interface IngredientAmount {
@@ -26,9 +24,8 @@ export interface IngredientAmount {
   readonly getProduct: () => Product | null;
 }
 
-export interface IngredientSpans {
-  /** The text that the spans refer to: the quantity if it has a known unit, that unit, the name and the note. */
-  readonly line: IngredientLine;
+/** Its `line` holds the quantity if that has a known unit, the unit, the name and the note. */
+export interface IngredientSpans extends JoinedFields {
   /** The offset of the name in `line.text`. */
   readonly nameStart: number;
   /** In text order. A main count without a unit is not among them. */
@@ -43,35 +40,50 @@ function formatExactAmount({ quantity, quantityMax, unit }: IngredientContent): 
 }
 
 /** Returns the words that say what `group` measures. They end at "for", "in total", "at a time" and the like. */
-function sliceSubject(line: IngredientLine, group: AmountGroup): TokenLine {
-  const { totals, sizeSuffixes } = line.lexicon.ingredients;
-  const clause = sliceLine(line, group.endIndex, findClause(line, group).endIndex);
+function sliceSubject(line: TokenLine, group: AmountGroup): TokenLine {
+  const clause = line.slice(group.endIndex, findClause(line, group).endIndex);
   const endsSubject = ({ role, startIndex }: WordSpan): boolean =>
-    role === 'noteStart' ||
-    clause.tokens[startIndex]?.key === '.' ||
-    [totals, sizeSuffixes].some((phrases) => hasPhraseAt(clause.tokens, startIndex, phrases));
-  return sliceLine(clause, 0, listWordSpans(clause).find(endsSubject)?.startIndex);
+    role === 'noteStart' || clause.hasAt(startIndex, '.', 'totals', 'sizeSuffixes');
+  return clause.slice(0, listWordSpans(clause).find(endsSubject)?.startIndex);
 }
 
 /**
  * An amount in a note measures the food that it names: "or ⅓ cup oil". Without one it measures `mainProduct`, unless it
  * has a noun that the catalogue lacks, or is what the food goes into: "1 cup of the liquid", "soaked in 3 cups".
  */
-function findMeasuredProduct(line: IngredientLine, group: AmountGroup, mainProduct: FoodMatch | null): Product | null {
-  const { lexicon, nameIndex, hasQuantity } = line;
+function findMeasuredProduct(fields: JoinedFields, group: AmountGroup, mainProduct: FoodMatch | null): Product | null {
+  const { line, nameIndex, hasQuantity } = fields;
   if (group.startIndex <= nameIndex + 1) return mainProduct;
   const subject = sliceSubject(line, group);
-  const namedProduct = findFood(listKeys(subject), lexicon.language);
+  const namedProduct = subject.findFood();
   if (namedProduct !== null || mainProduct === null || !hasQuantity) return namedProduct ?? mainProduct;
 
   const words = listWordSpans(subject);
-  const startIndex = skipApproximationBackward(line, group.startIndex);
-  const isMedium = hasPhraseBefore(line.tokens, startIndex, lexicon.ingredients.additionLinks);
+  const isMedium = line.hasBefore(skipApproximationBackward(line, group.startIndex), 'additionLinks');
   const isPrepared = words.at(-1)?.role === 'preparation';
   if (isMedium || (words.some(isProductWord) && !isPrepared)) return null;
   // "(3 cups cooked)" is the same food in another state.
-  const nameKeys = tokenize(mainProduct.name.singular).map(({ key }) => key);
-  return isPrepared ? findFood([...listKeys(subject), ...nameKeys], lexicon.language) : mainProduct;
+  return isPrepared
+    ? subject.withTokens([...subject.tokens, ...tokenize(mainProduct.name.singular)]).findFood()
+    : mainProduct;
+}
+
+/** Returns whether an amount with `role` grows with the recipe. */
+export function isScalable(role: AmountRole): boolean {
+  return role !== 'size' && role !== 'fixed' && role !== 'unknown';
+}
+
+/** Returns whether `amount` gives `total` in another unit, as in "1 cup flour (120 g)". */
+function isRestatement(line: TokenLine, amount: IngredientAmount, total: IngredientAmount): boolean {
+  // No food stands between the amounts of "1 cup or 240 ml milk".
+  const previousEndIndex = total.spans.at(-1)?.endIndex ?? 0;
+  const wordIndex = line.isSymbol(previousEndIndex) ? previousEndIndex + 1 : previousEndIndex;
+  const isAdjacent = amount.spans[0].startIndex <= wordIndex + 1;
+  return (
+    (amount.role === 'equivalent' || amount.role === 'main' || (amount.role === 'alternative' && isAdjacent)) &&
+    amount.spans.every(({ unit }) => unit !== null && total.spans.every((span) => span.unit !== unit)) &&
+    (total.role !== 'main' || isAdjacent || [undefined, total.getProduct()?.food].includes(amount.getProduct()?.food))
+  );
 }
 
 /**
@@ -79,21 +91,19 @@ function findMeasuredProduct(line: IngredientLine, group: AmountGroup, mainProdu
  * range or an equivalent of the main amount continues in the name: "+ 2 tbsp flour", "(7oz) sugar".
  */
 export function readIngredientSpans(ingredient: IngredientContent, language: Language): IngredientSpans {
-  const lexicon = getLexicon(language);
-  const mainUnit = findUnit(ingredient.unit, lexicon);
+  const mainUnit = findUnit(ingredient.unit, getLexicon(language));
   const amountText = mainUnit === null ? '' : formatExactAmount(ingredient);
-  const text = amountText + ingredient.name + formatNote(ingredient.note);
-  const tokens = tokenize(text);
-  const nameIndex = tokens.findIndex(({ start }) => start >= amountText.length);
-  const line = { text, tokens, lexicon, nameIndex, hasQuantity: ingredient.quantity !== null, mainUnit };
+  const line = createTokenLine(amountText + ingredient.name + formatNote(ingredient.note), language);
+  const nameIndex = line.tokens.findIndex(({ start }) => start >= amountText.length);
+  const fields = { line, nameIndex, hasQuantity: ingredient.quantity !== null, mainUnit };
   const getProduct = once(() => findIngredientFood(ingredient, language));
 
-  const main = amountText === '' ? null : readAmount(tokens, 0, lexicon);
+  const main = amountText === '' ? null : readAmount(line, 0);
   const amounts: IngredientAmount[] = main === null ? [] : [{ role: 'main', spans: [main], getProduct }];
   let lastTotalIndex = amounts.length - 1;
-  for (const group of findAmountGroups(tokens, lexicon, main?.endIndex)) {
-    const role = getAmountRole(line, group);
-    const getOwnProduct = once(() => findMeasuredProduct(line, group, getProduct()));
+  for (const group of findAmountGroups(line, main?.endIndex)) {
+    const role = getAmountRole(fields, group);
+    const getOwnProduct = once(() => findMeasuredProduct(fields, group, getProduct()));
     const amount = { role, spans: group.amounts, getProduct: getOwnProduct };
     const total = amounts[lastTotalIndex];
     if (total !== undefined && isRestatement(line, amount, total)) {
@@ -103,23 +113,5 @@ export function readIngredientSpans(ingredient: IngredientContent, language: Lan
       amounts.push(amount);
     }
   }
-  return { line, nameStart: amountText.length, amounts, getProduct };
-}
-
-/** Returns whether an amount with `role` grows with the recipe. */
-export function isScalable(role: AmountRole): boolean {
-  return role !== 'size' && role !== 'fixed' && role !== 'unknown';
-}
-
-/** Returns whether `amount` gives `total` in another unit, as in "1 cup flour (120 g)". */
-function isRestatement({ tokens }: IngredientLine, amount: IngredientAmount, total: IngredientAmount): boolean {
-  // No food stands between the amounts of "1 cup or 240 ml milk".
-  const previousEndIndex = total.spans.at(-1)?.endIndex ?? 0;
-  const wordIndex = tokens[previousEndIndex]?.kind === 'symbol' ? previousEndIndex + 1 : previousEndIndex;
-  const isAdjacent = amount.spans[0].startIndex <= wordIndex + 1;
-  return (
-    (amount.role === 'equivalent' || amount.role === 'main' || (amount.role === 'alternative' && isAdjacent)) &&
-    amount.spans.every(({ unit }) => unit !== null && total.spans.every((span) => span.unit !== unit)) &&
-    (total.role !== 'main' || isAdjacent || [undefined, total.getProduct()?.food].includes(amount.getProduct()?.food))
-  );
+  return { ...fields, nameStart: amountText.length, amounts, getProduct };
 }

@@ -1,11 +1,12 @@
 import type { Language } from '@domain/languages/language';
 import { cleanLine } from '@domain/text/clean-text';
 
+import { createTokenLine } from '../tokens/token-line';
 import { formatNote } from './format-ingredient';
 import { createUnparsedIngredient, type IngredientContent, MAX_INGREDIENT_LINE_LENGTH } from './ingredient';
-import { splitLineAmount, splitTrailingUnit } from './line-amount';
+import { splitLineAmount } from './line-amount';
 import { splitNote } from './split-note';
-import { createTokenLine, getLineText } from '../tokens/token-line';
+import { splitTrailingUnit } from './trailing-amount';
 
 /**
  * Splits `line` into quantity, range, unit, name and note. Without `language`, it is detected from `line`.
@@ -23,7 +24,7 @@ export function parseIngredientLine(line: string, language?: Language): Ingredie
   );
   const { name, note } = splitNote(rest);
   const trailingUnit = quantity !== null && unit === null ? splitTrailingUnit(name) : null;
-  const nameText = trailingUnit?.name ?? getLineText(name);
+  const nameText = trailingUnit?.name ?? name.getText();
   return {
     quantity,
     quantityMax,

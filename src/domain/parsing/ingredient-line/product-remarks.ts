@@ -5,14 +5,13 @@ import { isKindOf } from '@domain/foods/food-catalogue';
 import { getProductKey } from '@domain/foods/product';
 import type { Language } from '@domain/languages/language';
 import { toLookupKey } from '@domain/text/lookup-key';
-import { hasPhraseAt, skipPhrase } from '@domain/text/phrase-index';
 
+import { readSimpleAmount } from '../tokens/read-amount';
+import { readUnit } from '../tokens/read-unit';
+import { createTokenLine, type TokenLine } from '../tokens/token-line';
 import { createUnparsedIngredient } from './ingredient';
 import { findIngredientFood } from './ingredient-food';
 import { isVerbForm, listWordSpans, type WordRole, type WordSpan } from './word-spans';
-import { readSimpleAmount } from '../tokens/read-amount';
-import { readUnit } from '../tokens/read-unit';
-import { createTokenLine, getLineText, type TokenLine } from '../tokens/token-line';
 
 /** A clause of a note that matters in the shop. */
 interface ProductRemark {
@@ -66,20 +65,15 @@ function isGrade({ tokens, lexicon }: TokenLine, name: string): boolean {
 /** Returns whether `line` is an amount of another food than `name`: "bouquet garni (2 bay leaves)". */
 function measuresOtherFood(line: TokenLine, name: string): boolean {
   const { language } = line.lexicon;
-  const amount = readSimpleAmount(line.tokens, 0, line.lexicon);
-  const match = amount?.notation === 'digits' ? findTextFood(getLineText(line, amount.endIndex), language) : null;
+  const amount = readSimpleAmount(line, 0);
+  const match = amount?.notation === 'digits' ? findTextFood(line.getText(amount.endIndex), language) : null;
   return match !== null && match.startIndex <= 1 && match.food !== findTextFood(name, language)?.food;
 }
 
 function classifyClause(line: TokenLine, words: readonly WordSpan[], name: string): ProductRemark['kind'] | null {
   const { text: clause, tokens, lexicon } = line;
   const { language } = lexicon;
-  if (
-    hasPhraseAt(tokens, 0, lexicon.measures.alternativeWords) ||
-    hasPhraseAt(tokens, 0, lexicon.ingredients.exampleOpeners)
-  ) {
-    return findTextFood(clause, language) === null ? null : 'suggestion';
-  }
+  if (line.hasAt(0, 'alternativeWords', 'exampleOpeners')) return findTextFood(clause, language) && 'suggestion';
   if (tokens.some(({ key }) => lexicon.foods.commentWords.has(key))) return null;
   if (tokens.some(({ key }) => key === '%')) return isGrade(line, name) ? 'qualifier' : null;
   if (measuresOtherFood(line, name)) return 'suggestion';
@@ -87,12 +81,7 @@ function classifyClause(line: TokenLine, words: readonly WordSpan[], name: strin
     return !words.some(isVerbForm) && namesKind(clause, name, language) ? 'suggestion' : null;
   if (words[0]?.role === 'conjunction') return null;
   if (words.every(({ role }) => QUALIFIER_ROLES.has(role))) {
-    const unitIndex = skipPhrase(
-      tokens,
-      skipPhrase(tokens, 0, lexicon.measures.articles),
-      lexicon.ingredients.vagueAmounts,
-    );
-    if (readUnit(tokens, unitIndex, lexicon)?.endIndex === tokens.length) return null;
+    if (readUnit(line, line.skip(0, 'articles', 'vagueAmounts'))?.endIndex === line.length) return null;
     return isSynonym(clause, name, language) ? 'suggestion' : 'qualifier';
   }
   if (words.length > 1) return null;

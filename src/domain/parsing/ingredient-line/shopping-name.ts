@@ -3,8 +3,10 @@ import dropRightWhile from 'lodash/dropRightWhile';
 import { detectLanguage } from '@domain/languages/detect-locale';
 import type { Language } from '@domain/languages/language';
 import { type Unit, UNITS } from '@domain/measures/unit';
-import { hasPhraseAt, skipPhrase } from '@domain/text/phrase-index';
 
+import { readUnit } from '../tokens/read-unit';
+import { createTokenLine, type TokenLine } from '../tokens/token-line';
+import { findUnit } from '../tokens/unit-text';
 import { type IngredientContent, MAX_INGREDIENT_LINE_LENGTH } from './ingredient';
 import { skipMeasures } from './sizes';
 import { splitNote } from './split-note';
@@ -17,10 +19,6 @@ import {
   type WordRole,
   type WordSpan,
 } from './word-spans';
-import { isMultiplicationSign } from '../tokens/find-amounts';
-import { readUnit } from '../tokens/read-unit';
-import { createTokenLine, listLineFoods, sliceLine, type TokenLine } from '../tokens/token-line';
-import { findUnit } from '../tokens/unit-text';
 
 const OUTER_PUNCTUATION = /^[ ,;:.–—-]+|[ ,;:.]$/g;
 const LINK_ROLES = new Set<WordRole | undefined>(['connector', 'conjunction', 'symbol']);
@@ -29,34 +27,30 @@ function removeBracketsAndFootnoteMarks(line: TokenLine): TokenLine {
   const tokens = listWordSpans(line).flatMap(({ role, startIndex, endIndex }) =>
     role === 'brackets' ? [] : line.tokens.slice(startIndex, endIndex),
   );
-  return { ...line, tokens: tokens.filter(({ key }) => key !== '*') };
+  return line.withTokens(tokens.filter(({ key }) => key !== '*'));
 }
 
 /** Removes a label, a second amount, a size or a vague amount, with its unit: "plus 1 tbsp", "a few sprigs of". */
 function removeLeadingAmount(line: TokenLine): TokenLine {
-  const { tokens, lexicon } = line;
   const firstWord = readWordSpan(line, 0);
-  if (firstWord.role === 'noteStart' && tokens[firstWord.endIndex]?.key === ':')
-    return sliceLine(line, firstWord.endIndex + 1);
+  if (firstWord.role === 'noteStart' && line.hasAt(firstWord.endIndex, ':')) return line.slice(firstWord.endIndex + 1);
 
-  const measureIndex = LINK_ROLES.has(firstWord.role) || isMultiplicationSign(tokens[0]) ? firstWord.endIndex : 0;
+  const measureIndex = LINK_ROLES.has(firstWord.role) || line.isMultiplicationSign(0) ? firstWord.endIndex : 0;
   let endIndex = skipMeasures(line, measureIndex);
   if (endIndex === measureIndex) {
-    const wordIndex = skipPhrase(tokens, 0, lexicon.measures.articles);
-    endIndex = skipPhrase(tokens, wordIndex, lexicon.ingredients.vagueAmounts);
-    if (endIndex === wordIndex || hasPhraseAt(tokens, wordIndex, lexicon.ingredients.amountLikeProducts)) return line;
+    const wordIndex = line.skip(0, 'articles');
+    endIndex = line.skip(wordIndex, 'vagueAmounts');
+    if (endIndex === wordIndex || line.hasAt(wordIndex, 'amountLikeProducts')) return line;
   }
-  const unitIndex = skipPhrase(tokens, endIndex, lexicon.measures.partitives);
-  const unitEndIndex = readUnit(tokens, unitIndex, lexicon)?.endIndex ?? unitIndex;
-  if (unitEndIndex === tokens.length) return sliceLine(line, unitIndex);
-  return sliceLine(line, skipPhrase(tokens, unitEndIndex, lexicon.measures.partitives));
+  const unitIndex = line.skip(endIndex, 'partitives');
+  const unitEndIndex = readUnit(line, unitIndex)?.endIndex ?? unitIndex;
+  return line.slice(unitEndIndex === line.length ? unitIndex : line.skip(unitEndIndex, 'partitives'));
 }
 
 /** Returns whether the product that starts at `word` is bought already prepared, as a tin of chopped tomatoes is. */
-function isSoldPrepared({ tokens, lexicon }: TokenLine, { startIndex }: WordSpan, unit: Unit | null): boolean {
-  const { preparedProducts, weighedPreparedProducts } = lexicon.ingredients;
-  if (unit?.kind === 'container' || hasPhraseAt(tokens, startIndex, preparedProducts)) return true;
-  return unit?.kind === 'mass' && hasPhraseAt(tokens, startIndex, weighedPreparedProducts);
+function isSoldPrepared(line: TokenLine, { startIndex }: WordSpan, unit: Unit | null): boolean {
+  if (unit?.kind === 'container' || line.hasAt(startIndex, 'preparedProducts')) return true;
+  return unit?.kind === 'mass' && line.hasAt(startIndex, 'weighedPreparedProducts');
 }
 
 /** Returns the index of the first of `words` that is neither a size nor preparation. */
@@ -86,33 +80,26 @@ function findProductStart(line: TokenLine, words: readonly WordSpan[], unit: Uni
 
 /** Returns whether an instruction, another amount or a description starts at `words[index]`, without a comma. */
 function startsRemark(line: TokenLine, words: readonly WordSpan[], index: number): boolean {
-  const { tokens, lexicon } = line;
   const [previousWord, word, nextWord] = [words[index - 1], words[index], words[index + 1]];
-  if (word === undefined || hasPhraseAt(tokens, word.startIndex, lexicon.ingredients.productEnds)) return true;
+  if (word === undefined || line.hasAt(word.startIndex, 'productEnds')) return true;
   if (word.role === 'number') {
-    const { partitives, rangeWords } = lexicon.measures;
-    const nextKey = tokens[word.endIndex]?.key;
+    const nextKey = line.getKey(word.endIndex);
     const isLinked =
       previousWord?.role === 'conjunction' ||
-      tokens[word.startIndex - 1]?.key === '+' ||
-      (previousWord?.role === 'connector' &&
-        ![partitives, rangeWords].some((links) => hasPhraseAt(tokens, previousWord.startIndex, links)));
-    return (isLinked && nextKey !== '%') || nextKey === '°' || skipMeasures(line, word.startIndex) === tokens.length;
+      line.hasBefore(word.startIndex, '+') ||
+      (previousWord?.role === 'connector' && !line.hasAt(previousWord.startIndex, 'partitives', 'rangeWords'));
+    return (isLinked && nextKey !== '%') || nextKey === '°' || skipMeasures(line, word.startIndex) === line.length;
   }
-  if (nextWord === undefined && word.role === 'conjunction') return true;
-  const precedesLastPreparation = nextWord?.role === 'preparation' && index === words.length - 2;
-  if (nextWord === undefined || nextWord.role === 'adverb' || precedesLastPreparation)
-    return word.role === 'preparation';
-  return (
-    isVerbForm(word) &&
-    skipPhrase(tokens, nextWord.startIndex, lexicon.ingredients.instructionLinks) === nextWord.endIndex
-  );
+  if (nextWord === undefined) return word.role === 'conjunction' || word.role === 'preparation';
+  const precedesLastPreparation = nextWord.role === 'preparation' && index === words.length - 2;
+  if (nextWord.role === 'adverb' || precedesLastPreparation) return word.role === 'preparation';
+  return isVerbForm(word) && line.skip(nextWord.startIndex, 'instructionLinks') === nextWord.endIndex;
 }
 
-function canEndProduct({ tokens, lexicon }: TokenLine, word: WordSpan): boolean {
-  const links = [lexicon.measures.partitives, lexicon.ingredients.sizePrefixes];
-  const isLink = links.some((phrases) => hasPhraseAt(tokens, word.startIndex, phrases));
-  return !isLink && (isProductWord(word) || word.role === 'qualifier');
+function canEndProduct(line: TokenLine, word: WordSpan): boolean {
+  return (
+    !line.hasAt(word.startIndex, 'partitives', 'sizePrefixes') && (isProductWord(word) || word.role === 'qualifier')
+  );
 }
 
 /** Returns `words` up to the remark after their product, without the words that lead up to it: "yolk (mixed with) 1 tsp". */
@@ -123,26 +110,22 @@ function removeTrailingRemark(line: TokenLine, words: readonly WordSpan[]): read
   if (endIndex === words.length) return words;
   // The participle of "carne picada" is part of the food's name.
   const startIndex = words[endIndex]?.startIndex ?? 0;
-  const food = listLineFoods(line).find((mention) => mention.startIndex < startIndex && startIndex < mention.endIndex);
+  const food = line.listFoods().find((mention) => mention.startIndex < startIndex && startIndex < mention.endIndex);
   if (food !== undefined) return words.filter((word) => word.startIndex < food.endIndex);
   return dropRightWhile(words.slice(0, endIndex), (word) => !canEndProduct(line, word));
 }
 
 /** Returns the product to buy for `ingredient`: its name without amounts, sizes, preparation and remarks. */
-export function getShoppingName(ingredient: IngredientContent, language?: Language): string {
+export function getShoppingName(ingredient: IngredientContent, knownLanguage?: Language): string {
   if (ingredient.name.length > MAX_INGREDIENT_LINE_LENGTH) return ingredient.name;
-  const fullName = createTokenLine(
-    ingredient.name,
-    language ?? detectLanguage([ingredient.unit, ingredient.name, ingredient.note].join(' ')),
-  );
-  const { lexicon } = fullName;
+  const language = knownLanguage ?? detectLanguage([ingredient.unit, ingredient.name, ingredient.note].join(' '));
   // A name that was typed into the editor may still hold its note.
-  const name = removeBracketsAndFootnoteMarks(splitNote(fullName).name);
-  const linkEndIndex = ingredient.unit === null ? 0 : skipPhrase(name.tokens, 0, lexicon.measures.partitives);
-  const line = removeLeadingAmount(sliceLine(name, Math.max(linkEndIndex, skipFruitParts(name))));
-
+  const name = removeBracketsAndFootnoteMarks(splitNote(createTokenLine(ingredient.name, language)).name);
+  const linkEndIndex = ingredient.unit === null ? 0 : name.skip(0, 'partitives');
+  const line = removeLeadingAmount(name.slice(Math.max(linkEndIndex, skipFruitParts(name))));
   // "2 x 400g chopped tomatoes" implies a container.
-  const unit = isMultiplicationSign(name.tokens[0]) ? UNITS.pack : findUnit(ingredient.unit, lexicon);
+  const unit = name.isMultiplicationSign(0) ? UNITS.pack : findUnit(ingredient.unit, name.lexicon);
+
   const words = listWordSpans(line);
   const productWords = removeTrailingRemark(line, words.slice(findProductStart(line, words, unit)));
   const productTokens = line.tokens.slice(productWords[0]?.startIndex, productWords.at(-1)?.endIndex);

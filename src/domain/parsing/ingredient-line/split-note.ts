@@ -1,10 +1,8 @@
 import { MAX_NAME_WORD_COUNT } from '@domain/foods/phrase';
-import { getDocumentPhrases } from '@domain/languages/document-lexicon';
-import { skipPhrase } from '@domain/text/phrase-index';
 
+import { readAmount } from '../tokens/read-amount';
+import type { TokenLine } from '../tokens/token-line';
 import { isProductWord, isVerbForm, listWordSpans, type WordSpan } from './word-spans';
-import { readAmount, skipSumLink } from '../tokens/read-amount';
-import { getLineText, listLineFoods, sliceLine, type TokenLine } from '../tokens/token-line';
 
 interface NameAndNote {
   readonly name: TokenLine;
@@ -14,8 +12,8 @@ interface NameAndNote {
 /** Bounds the look-ahead at each comma. */
 const MAX_LIST_WORD_COUNT = 24;
 
-function isComma({ tokens }: TokenLine, word: WordSpan | undefined): boolean {
-  return word !== undefined && tokens[word.startIndex]?.key === ',';
+function isComma(line: TokenLine, word: WordSpan | undefined): boolean {
+  return word !== undefined && line.hasAt(word.startIndex, ',');
 }
 
 function isRemark(listItem: readonly WordSpan[]): boolean {
@@ -37,23 +35,22 @@ function continuesProductList(line: TokenLine, words: readonly WordSpan[]): bool
 }
 
 /** Returns whether the token at `index` is the colon of a leading "Garnish:" or "Topping:". */
-export function endsSectionLabel({ tokens }: TokenLine, index: number): boolean {
-  return tokens[index]?.key === ':' && skipPhrase(tokens, 0, getDocumentPhrases('sectionNouns')) === index;
+export function endsSectionLabel(line: TokenLine, index: number): boolean {
+  return line.hasAt(index, ':') && line.skip(0, 'sectionNouns') === index;
 }
 
 /** Returns whether `line` consists of headings from `startIndex` on: "Equipment", "Optional toppings". */
 export function isHeading(line: TokenLine, startIndex = 0): boolean {
-  return (['sectionNouns', 'asideHeadings'] as const).some((kind) => {
-    const endIndex = skipPhrase(line.tokens, startIndex, getDocumentPhrases(kind));
-    return endIndex > startIndex && (endIndex === line.tokens.length || isHeading(line, endIndex));
-  });
+  return [line.skip(startIndex, 'sectionNouns'), line.skip(startIndex, 'asideHeadings')].some(
+    (endIndex) => endIndex > startIndex && (endIndex === line.length || isHeading(line, endIndex)),
+  );
 }
 
 /** Returns whether the token at `index` joins a head noun to the rest of its name, as in "sauce pour pâtes". */
 function linksFoodName(line: TokenLine, index: number): boolean {
   if (line.lexicon.foods.headPosition === 'last') return false;
   const startIndex = Math.max(0, index - MAX_NAME_WORD_COUNT);
-  const mentions = listLineFoods(sliceLine(line, startIndex, index + MAX_NAME_WORD_COUNT));
+  const mentions = line.slice(startIndex, index + MAX_NAME_WORD_COUNT).listFoods();
   return mentions.some((mention) => mention.startIndex < index - startIndex && index - startIndex < mention.endIndex);
 }
 
@@ -76,8 +73,8 @@ function startsNote(line: TokenLine, words: readonly WordSpan[], index: number):
 export function splitNote(line: TokenLine): NameAndNote {
   const words = listWordSpans(line);
   // The name of "plus 2 tsp, olive oil" does not end at the comma.
-  const termIndex = skipSumLink(line.tokens, 0, line.lexicon);
-  const nameIndex = termIndex > 0 ? (readAmount(line.tokens, termIndex, line.lexicon)?.endIndex ?? 0) : 0;
+  const termIndex = line.skip(0, 'sumLinks');
+  const nameIndex = termIndex > 0 ? (readAmount(line, termIndex)?.endIndex ?? 0) : 0;
   let boundaryIndex = words.findIndex((word) => word.startIndex >= nameIndex && isProductWord(word));
   if (boundaryIndex === -1) return { name: line, note: null };
   while (boundaryIndex < words.length && !startsNote(line, words, boundaryIndex)) boundaryIndex++;
@@ -85,8 +82,6 @@ export function splitNote(line: TokenLine): NameAndNote {
 
   const boundary = words[boundaryIndex];
   if (boundary === undefined) return { name: line, note: null };
-  return {
-    name: sliceLine(line, 0, boundary.startIndex),
-    note: getLineText(line, boundary.role === 'separator' ? boundary.endIndex : boundary.startIndex),
-  };
+  const { role, startIndex, endIndex } = boundary;
+  return { name: line.slice(0, startIndex), note: line.getText(role === 'separator' ? endIndex : startIndex) };
 }

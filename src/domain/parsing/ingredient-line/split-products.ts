@@ -1,22 +1,20 @@
-import { findFood } from '@domain/foods/find-food';
 import { isKindOf } from '@domain/foods/food-catalogue';
 import { getProductKey } from '@domain/foods/product';
 import type { Language } from '@domain/languages/language';
 import type { QualifierKey } from '@domain/languages/word-types/food-words';
-import { hasPhraseAt, hasPhraseBefore, skipPhrase } from '@domain/text/phrase-index';
 import { applyTextEdits } from '@domain/text/text-edits';
-import { skipToken, type Token } from '@domain/text/tokenize';
+import type { Token } from '@domain/text/tokenize';
 
+import { readSimpleAmount } from '../tokens/read-amount';
+import { createTokenLine, type TokenLine } from '../tokens/token-line';
 import { moveDistributiveAfterAmount } from './distributive-amount';
-import { formatNote } from './format-ingredient';
+import { joinNameAndNote } from './format-ingredient';
 import type { IngredientContent } from './ingredient';
-import { hasAmount, isAdditionWord, listSegments, namesFood, opensList, type Segment } from './line-segments';
+import { hasAmount, isSegmentBoundary, listSegments, namesFood, opensList, type Segment } from './line-segments';
 import { parseIngredientLine } from './parse-ingredient-line';
 import { endsSectionLabel, isHeading, splitNote } from './split-note';
 import { containsProduct } from './text-queries';
 import { isProductWord, listWordSpans, type WordRole, type WordSpan } from './word-spans';
-import { readSimpleAmount } from '../tokens/read-amount';
-import { createTokenLine, getLineText, listKeys, sliceLine, type TokenLine } from '../tokens/token-line';
 
 const COLOUR_KEYS = new Set<unknown>(['red', 'green', 'yellow', 'white', 'black'] satisfies QualifierKey[]);
 const NAME_ROLES = new Set<WordRole>(['name', 'qualifier', 'size', 'brackets']);
@@ -29,13 +27,12 @@ function findColour({ tokens, lexicon }: TokenLine): Token | undefined {
 function mayBeOneName(line: TokenLine, first: Segment, second: Segment): boolean {
   const [modifier, head] = second.mentions;
   if (second.followsConjunction && modifier?.endIndex === head?.startIndex) return true;
-  const findFoodUpTo = ({ endIndex }: Segment): unknown =>
-    findFood(listKeys(line, first.startIndex, endIndex), line.lexicon.language)?.food;
-  return findFoodUpTo(first) !== findFoodUpTo(second);
+  const { startIndex, endIndex } = first;
+  return line.findFood(startIndex, endIndex)?.food !== line.findFood(startIndex, second.endIndex)?.food;
 }
 
 function hasColour(line: TokenLine, segment: Segment | undefined): boolean {
-  return segment !== undefined && findColour(sliceLine(line, segment.startIndex, segment.endIndex)) !== undefined;
+  return segment !== undefined && findColour(line.slice(segment.startIndex, segment.endIndex)) !== undefined;
 }
 
 /** Returns whether `segment` counts the food of `group` in another colour: "1 red pepper and 1 green". */
@@ -46,11 +43,10 @@ function isOtherColour(line: TokenLine, group: readonly Segment[], segment: Segm
 }
 
 /** Returns whether `segment` is an amount of a product that the catalogue lacks: "and 2 tbsp shio koji". */
-function measuresUnknownFood({ tokens, lexicon }: TokenLine, { startIndex, words }: Segment): boolean {
-  const amount = readSimpleAmount(tokens, startIndex, lexicon);
+function measuresUnknownFood(line: TokenLine, { startIndex, words }: Segment): boolean {
+  const amount = readSimpleAmount(line, startIndex);
   // After "plus" it is a part of the same food: "plus 1 tbsp sediment".
-  if (amount?.notation !== 'digits' || !hasPhraseBefore(tokens, startIndex, lexicon.measures.conjunctions))
-    return false;
+  if (amount?.notation !== 'digits' || !line.hasBefore(startIndex, 'conjunctions')) return false;
   const roles = words.filter((word) => word.startIndex >= amount.endIndex).map(({ role }) => role);
   return roles.includes('name') && roles.every((role) => NAME_ROLES.has(role));
 }
@@ -77,8 +73,7 @@ function isProductList(line: TokenLine, segments: readonly Segment[]): boolean {
     .slice(1)
     .every(
       ({ words, startIndex, followsConjunction }) =>
-        line.tokens[startIndex - 1]?.key !== '-' &&
-        (followsConjunction || words.every(({ role }) => role !== 'conjunction')),
+        !line.hasBefore(startIndex, '-') && (followsConjunction || words.every(({ role }) => role !== 'conjunction')),
     );
 }
 
@@ -106,10 +101,10 @@ function groupSegments(
  * line has a comma for that colon, so the words must tell it from the lists "herbs, lemon" and "sugar, brown sugar".
  */
 function isFoodLabel(line: TokenLine, label: Segment, next: Segment): boolean {
-  const product = findFood(listKeys(line, label.startIndex, label.endIndex), line.lexicon.language);
+  const product = line.findFood(label.startIndex, label.endIndex);
   const nextFood = next.mentions[0]?.food;
   if (!product || !nextFood || getProductKey(product) !== product.food.id) return false;
-  const isGroup = hasPhraseAt(line.tokens, label.endIndex - 1, line.lexicon.ingredients.foodGroups);
+  const isGroup = line.hasAt(label.endIndex - 1, 'foodGroups');
   const isMeasured = hasAmount(line, next);
   return isKindOf(nextFood, product.food.id)
     ? isGroup || isMeasured
@@ -124,9 +119,9 @@ function removeLabel(line: TokenLine, segments: readonly Segment[]): readonly Se
     first.words[0]?.role === 'noteStart' ||
     endsSectionLabel(line, first.endIndex) ||
     (first.mentions.length === 0 &&
-      isHeading(sliceLine(line, 0, first.endIndex)) &&
+      isHeading(line.slice(0, first.endIndex)) &&
       rest.every((segment) => namesFood(line, segment))) ||
-    (first.mentions.length === 0 ? line.tokens[first.endIndex]?.key === ':' : isFoodLabel(line, first, rest[0]));
+    (first.mentions.length === 0 ? line.hasAt(first.endIndex, ':') : isFoodLabel(line, first, rest[0]));
   const labelsFoods = isLabel && isProductList(line, rest) && rest.some((segment) => namesFood(line, segment));
   return labelsFoods ? removeLabel(line, rest) : segments;
 }
@@ -146,9 +141,9 @@ function completeColours(products: readonly IngredientContent[], language: Langu
 /** In "50 g dark and 50 g milk chocolate" and in "1 tbsp (about) plus 1 tsp mirin", the first product has the noun of the next. */
 function completeName(name: TokenLine, nextName: string): string {
   const words = listWordSpans(name);
-  if (words.some(isProductWord)) return getLineText(name);
+  if (words.some(isProductWord)) return name.getText();
   const noun = words.some(({ role }) => role !== 'brackets') ? nextName.slice(nextName.indexOf(' ') + 1) : nextName;
-  return `${getLineText(name)} ${noun}`.trim();
+  return `${name.getText()} ${noun}`.trim();
 }
 
 /**
@@ -157,15 +152,14 @@ function completeName(name: TokenLine, nextName: string): string {
  */
 export function splitProducts(fields: IngredientContent, language: Language): IngredientContent[] {
   const ingredient = moveDistributiveAfterAmount(fields, language);
-  const wholeLine = createTokenLine(ingredient.name + formatNote(ingredient.note), language);
-  const { tokens, lexicon } = wholeLine;
+  const wholeLine = joinNameAndNote(ingredient, language);
   const hasLineAmount = ingredient.quantity !== null || ingredient.unit !== null;
   // In "1 tsp each: cumin, thyme" the amount applies to every product.
-  const eachEndIndex = hasLineAmount ? skipPhrase(tokens, 0, lexicon.ingredients.sizeSuffixes) : 0;
+  const eachEndIndex = hasLineAmount ? wholeLine.skip(0, 'sizeSuffixes') : 0;
   const isDistributive = eachEndIndex > 0;
-  const line = sliceLine(wholeLine, skipToken(tokens, eachEndIndex, ':'));
+  const line = wholeLine.slice(wholeLine.skip(eachEndIndex, ':'));
   const words = listWordSpans(line);
-  if (!words.some((word) => word.role === 'separator' || isAdditionWord(line, word))) return [fields];
+  if (!words.some((word) => isSegmentBoundary(line, word))) return [fields];
 
   const allSegments = listSegments(line, words);
   const segments = hasLineAmount ? allSegments : removeLabel(line, allSegments);
@@ -174,8 +168,8 @@ export function splitProducts(fields: IngredientContent, language: Language): In
   const groups = groupSegments(line, segments, isList, isDistributive);
   if (groups.length <= 1 && segments === allSegments) return [fields];
 
-  const parts = groups.map((group) => sliceLine(line, group[0]?.startIndex ?? 0, group.at(-1)?.endIndex));
-  const products = parts.map((part) => parseIngredientLine(getLineText(part), language));
+  const parts = groups.map((group) => line.slice(group[0]?.startIndex ?? 0, group.at(-1)?.endIndex));
+  const products = parts.map((part) => parseIngredientLine(part.getText(), language));
   if (!hasLineAmount) return products;
   const measuredProducts = parts.slice(0, isDistributive ? undefined : 1).map((part, index) => {
     const { name, note } = splitNote(part);

@@ -16,11 +16,11 @@ interface InitialAmount extends QuantityBounds {
 
 /** Returns the number or range in digits that starts `text`, with its unit. */
 export function readInitialAmount(text: string): InitialAmount | null {
-  const { tokens, lexicon } = createTokenLine(text);
-  const amount = readSimpleAmount(tokens, 0, lexicon);
+  const line = createTokenLine(text);
+  const amount = readSimpleAmount(line, 0);
   if (amount?.notation !== 'digits') return null;
-  const quantityEnd = tokens[(amount.unitMatch?.startIndex ?? amount.endIndex) - 1]?.end ?? 0;
-  return { ...amount, unitText: getUnitText(text, tokens, amount), quantityEnd };
+  const quantityEnd = line.tokens[(amount.unitMatch?.startIndex ?? amount.endIndex) - 1]?.end ?? 0;
+  return { ...amount, unitText: getUnitText(line, amount), quantityEnd };
 }
 
 /** Returns whether `text` is one amount and nothing else, such as "200 g". */
@@ -37,7 +37,7 @@ export function findMeasuresEnd(text: string): number {
 /** Returns the offset after the length that starts `text`, or 0. */
 export function findLengthEnd(text: string): number {
   const line = createTokenLine(text);
-  const amount = readAmount(line.tokens, 0, line.lexicon);
+  const amount = readAmount(line, 0);
   const endIndex = amount && findLengthEndIndex(line, amount);
   return endIndex === null ? 0 : (line.tokens[endIndex - 1]?.end ?? 0);
 }

@@ -1,21 +1,18 @@
+import type { WordRange } from '@domain/foods/food';
 import type { WordRoles } from '@domain/languages/word-types/ingredient-words';
-import { hasPhraseAt, matchPhrase, skipPhrase } from '@domain/text/phrase-index';
-import { isJoiningHyphen } from '@domain/text/tokenize';
+import { matchPhrase } from '@domain/text/phrase-index';
 
 import { readWrittenNumber } from '../tokens/read-number';
-import { scanSpans, skipBrackets, type TokenLine } from '../tokens/token-line';
+import type { TokenLine } from '../tokens/token-line';
 
 /** A `participle` is known only by its ending. A `name` is any word that the lexicon lacks. */
 export type WordRole = keyof WordRoles | 'participle' | 'name' | 'number' | 'brackets' | 'separator' | 'symbol';
 
 /** A word with its hyphens and its "(s)", a phrase of the lexicon, a pair of brackets with their content, or a symbol. */
-export interface WordSpan {
+export interface WordSpan extends WordRange {
   readonly role: WordRole;
-  readonly startIndex: number;
-  readonly endIndex: number;
 }
 
-const SEPARATORS = new Set(',;:');
 const PRODUCT_ROLES = new Set<WordRole | undefined>(['name', 'foodPart', 'number']);
 const VERB_ROLES = new Set<WordRole | undefined>(['preparation', 'processing', 'participle', 'adverb']);
 const MAX_FRUIT_PREFIX_TOKEN_COUNT = 10;
@@ -30,61 +27,51 @@ export function isVerbForm(word: WordSpan | undefined): boolean {
 }
 
 /** "Taco-size" is a size and "finely-chopped" preparation, but "steel-cut" is part of a product. */
-function getUnlistedWordRole({ tokens, lexicon }: TokenLine, startIndex: number, endIndex: number): WordRole {
+function getUnlistedWordRole(line: TokenLine, startIndex: number, endIndex: number): WordRole {
   if (endIndex > startIndex + 1) {
-    const firstRole = matchPhrase(tokens, startIndex, lexicon.ingredients.roles)?.value;
-    const lastRole = matchPhrase(tokens, endIndex - 1, lexicon.ingredients.roles)?.value;
+    const firstRole = matchPhrase(line.tokens, startIndex, line.lexicon.roles)?.value;
+    const lastRole = matchPhrase(line.tokens, endIndex - 1, line.lexicon.roles)?.value;
     if (lastRole === 'size') return 'size';
     if (firstRole === 'adverb' && VERB_ROLES.has(lastRole)) return 'preparation';
   }
-  if (tokens[startIndex]?.kind === 'number') return 'number';
-  return lexicon.ingredients.endings.participle?.test(tokens[endIndex - 1]?.key ?? '') ? 'participle' : 'name';
+  if (line.isNumber(startIndex)) return 'number';
+  return line.lexicon.words.endings?.participle?.test(line.getKey(endIndex - 1)) ? 'participle' : 'name';
 }
 
 function readSymbol(line: TokenLine, startIndex: number): WordSpan {
-  const { tokens } = line;
-  const bracketsEndIndex = skipBrackets(line, startIndex);
+  const bracketsEndIndex = line.skipBrackets(startIndex);
   if (bracketsEndIndex > startIndex) return { role: 'brackets', startIndex, endIndex: bracketsEndIndex };
-
-  const { key = '', isAttached = false } = tokens[startIndex] ?? {};
-  const endIndex = key === '-' && tokens[startIndex + 1]?.key === '-' ? startIndex + 2 : startIndex + 1;
-  const nextToken = tokens[endIndex];
-  const isDash = key === '-' && !isAttached && !nextToken?.isAttached;
-  const isRatio = key === ':' && nextToken?.kind === 'number' && nextToken.isAttached;
-  return { role: isDash || (SEPARATORS.has(key) && !isRatio) ? 'separator' : 'symbol', startIndex, endIndex };
+  const endIndex = Math.max(line.skip(startIndex, '-', '-'), startIndex + 1);
+  const isDash = line.hasAt(startIndex, '-') && !line.isAttached(startIndex) && !line.isAttached(endIndex);
+  const isRatio = line.hasAt(startIndex, ':') && line.isNumber(endIndex) && line.isAttached(endIndex);
+  return { role: isDash || (line.hasAt(startIndex, ',;:') && !isRatio) ? 'separator' : 'symbol', startIndex, endIndex };
 }
 
 export function readWordSpan(line: TokenLine, startIndex: number): WordSpan {
-  const { tokens, lexicon } = line;
-  const match = matchPhrase(tokens, startIndex, lexicon.ingredients.roles);
-  if (match !== null && !isJoiningHyphen(tokens, match.endIndex))
+  const match = matchPhrase(line.tokens, startIndex, line.lexicon.roles);
+  if (match && !line.isJoiningHyphen(match.endIndex))
     return { role: match.value, startIndex, endIndex: match.endIndex };
-  if (tokens[startIndex]?.kind === 'symbol') return readSymbol(line, startIndex);
+  if (line.isSymbol(startIndex)) return readSymbol(line, startIndex);
 
   let endIndex = startIndex + 1;
-  while (isJoiningHyphen(tokens, endIndex) && tokens[endIndex + 1]?.kind !== 'symbol') endIndex += 2;
+  while (line.isJoiningHyphen(endIndex) && !line.isSymbol(endIndex + 1)) endIndex += 2;
   const role = getUnlistedWordRole(line, startIndex, endIndex);
-  if (tokens[endIndex]?.isAttached) endIndex = skipPhrase(tokens, endIndex, lexicon.ingredients.pluralMarkers);
-  return { role, startIndex, endIndex };
+  return { role, startIndex, endIndex: line.isAttached(endIndex) ? line.skip(endIndex, 'pluralMarkers') : endIndex };
 }
 
 /** Returns the spans that cover `line`, in order. */
 export function listWordSpans(line: TokenLine): WordSpan[] {
-  return scanSpans(line, readWordSpan);
+  return line.scanSpans(readWordSpan);
 }
 
 /** Returns the index after a leading "grated zest and juice of", or 0. */
-export function skipFruitParts({ tokens, lexicon }: TokenLine): number {
-  const { fruitParts, fruitPartLinks, roles } = lexicon.ingredients;
+export function skipFruitParts(line: TokenLine): number {
   for (let index = 0; index < MAX_FRUIT_PREFIX_TOKEN_COUNT;) {
-    const partEndIndex = skipPhrase(tokens, index, fruitParts);
-    if (
-      partEndIndex > index &&
-      (hasPhraseAt(tokens, partEndIndex, fruitPartLinks) || readWrittenNumber(tokens, partEndIndex, lexicon) !== null)
-    ) {
-      return skipPhrase(tokens, partEndIndex, fruitPartLinks);
-    }
-    const endIndex = Math.max(partEndIndex, skipPhrase(tokens, index, roles));
+    const linkIndex = line.skip(index, 'fruitParts');
+    const countIndex = line.skip(linkIndex, 'fruitPartLinks');
+    if (linkIndex > index && (countIndex > linkIndex || readWrittenNumber(line, countIndex) !== null))
+      return countIndex;
+    const endIndex = Math.max(linkIndex, matchPhrase(line.tokens, index, line.lexicon.roles)?.endIndex ?? index);
     if (endIndex === index) break;
     index = endIndex;
   }

@@ -5,7 +5,7 @@ import type { FoodMatch } from '@domain/foods/food';
 import { getFoodNames } from '@domain/foods/food-catalogue';
 import type { Language } from '@domain/languages/language';
 import { getLexicon } from '@domain/languages/lexicon';
-import { hasPhraseAt } from '@domain/text/phrase-index';
+import { matchPhrase } from '@domain/text/phrase-index';
 import { type Token, tokenize } from '@domain/text/tokenize';
 
 import { formatNote } from '../ingredient-line/format-ingredient';
@@ -13,9 +13,9 @@ import type { IngredientContent } from '../ingredient-line/ingredient';
 import { findIngredientFood } from '../ingredient-line/ingredient-food';
 import { isProductWord, listWordSpans, type WordRole } from '../ingredient-line/word-spans';
 import { listNameWords } from '../step-text/find-foods';
-import { isBoundaryWord, isListSeparator } from '../step-text/span-context';
+import { isListSeparator } from '../step-text/span-context';
 import { readUnit } from '../tokens/read-unit';
-import { createTokenLine, listKeys, listLineFoods, sliceLine, type TokenLine } from '../tokens/token-line';
+import { createTokenLine, type TokenLine } from '../tokens/token-line';
 
 /** The words of a name in the singular, ordered so that the head noun is last in every language. */
 export type NameWords = readonly string[];
@@ -57,32 +57,32 @@ function readProductLine({ quantity, name, note }: IngredientContent, language: 
   const isList =
     quantity === null && listWordSpans(createTokenLine(note ?? '', language)).every(({ role }) => LIST_ROLES.has(role));
   const includesNote = note !== null && (isList || !listWordSpans(nameLine).some(isProductWord));
-  return sliceLine(includesNote ? createTokenLine(name + formatNote(note), language) : nameLine, 0, MAX_TOKEN_COUNT);
+  return includesNote ? createTokenLine(name + formatNote(note), language) : nameLine.slice(0, MAX_TOKEN_COUNT);
 }
 
 /** Splits `line` at each "and", "or" and comma outside a food's name, and leaves out brackets and a closing remark. */
 function splitAlternatives(line: TokenLine): TokenLine[] {
-  const mentions = listLineFoods(line);
+  const mentions = line.listFoods();
   const products: Token[][] = [[]];
   let hasNoun = false;
   for (const word of listWordSpans(line)) {
     const { role, startIndex, endIndex } = word;
     const isInName = mentions.some((mention) => mention.startIndex <= startIndex && startIndex < mention.endIndex);
     if (!isInName && (isListSeparator(line, startIndex) || line.tokens[startIndex]?.key === '/')) products.push([]);
-    else if (!isInName && hasNoun && (REMARK_ROLES.has(role) || isBoundaryWord(line, startIndex))) break;
+    else if (!isInName && hasNoun && (REMARK_ROLES.has(role) || line.hasAt(startIndex, 'phraseBoundaries'))) break;
     else if (role !== 'brackets') products.at(-1)?.push(...line.tokens.slice(startIndex, endIndex));
-    const isUnit = readUnit(line.tokens, startIndex, line.lexicon) !== null;
+    const isUnit = readUnit(line, startIndex) !== null;
     hasNoun ||= isInName ? role !== 'foodPart' : role === 'name' && !isUnit;
   }
-  return products.slice(0, MAX_PRODUCT_COUNT).map((tokens) => ({ ...line, tokens }));
+  return products.slice(0, MAX_PRODUCT_COUNT).map((tokens) => line.withTokens(tokens));
 }
 
 function listNouns(line: TokenLine): string[] {
   const { tokens, lexicon } = line;
-  const { determiners, boundaryWords } = lexicon.steps;
   const isNoun = (index: number): boolean =>
-    readUnit(tokens, index, lexicon) === null &&
-    ![determiners, boundaryWords, lexicon.measures.numbers].some((phrases) => hasPhraseAt(tokens, index, phrases));
+    readUnit(line, index) === null &&
+    !line.hasAt(index, 'determiners', 'boundaryWords') &&
+    matchPhrase(tokens, index, lexicon.numbers) === null;
   const words = listWordSpans(line).filter(
     (word) => isProductWord(word) && word.endIndex === word.startIndex + 1 && isNoun(word.startIndex),
   );
@@ -91,7 +91,7 @@ function listNouns(line: TokenLine): string[] {
 
 export function listProducts(ingredient: IngredientContent, language: Language): ListedProduct[] {
   const productLines = splitAlternatives(readProductLine(ingredient, language));
-  const matches = productLines.map((line) => findFood(listKeys(line), language));
+  const matches = productLines.map((line) => findFood(line.listKeys(), language));
   // Without a match, the brackets or the note may name the food: "Haferflocken (oats)".
   const firstMatchIndex = Math.max(
     0,

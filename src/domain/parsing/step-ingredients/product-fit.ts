@@ -34,24 +34,26 @@ function listFoodKeys(...foodIds: readonly (string | undefined)[]): string[] {
 }
 
 /** Returns "extra virgin olive oil", "virgin olive oil", "olive oil" and "oil", and the "öl" of "Olivenöl". */
-function listHeadKeys(name: NameWords, { language, steps, foods }: Lexicon): string[] {
+function listHeadKeys(name: NameWords, { language, getPhrases, foods }: Lexicon): string[] {
   const head = foods.hasCompounds ? (name.at(-1) ?? '') : '';
   const compoundHeads = Array.from(head, (_, index) => head.slice(index + 1)).filter(
     (key) => !foods.excludedHeads.has(key) && getFoodIndex(language).has(key),
   );
   const keys = [...name.map((_, index) => name.slice(index).join('')), ...compoundHeads];
   // In a script without spaces a word is one character, which names no product.
-  return keys.filter((key, index) => index === 0 || (key.length > 1 && !steps.genericWords.has(key)));
+  return keys.filter((key, index) => index === 0 || (key.length > 1 && !getPhrases('genericWords').has(key)));
 }
 
 /** Returns "chicken" and "thigh" for "chicken thigh fillet", and "hähnchen" for "Hähnchenbrust". */
 function listFormlessKeys(name: NameWords, lexicon: Lexicon): string[] {
-  const { formWords, boundaryWords } = lexicon.steps;
+  const formWords = lexicon.getPhrases('formWords');
+  const boundaryWords = lexicon.getPhrases('boundaryWords');
   // "Chipotles in adobo".
   const linkIndex = lexicon.foods.headPosition === 'last' ? name.findIndex((word) => boundaryWords.has(word)) : -1;
   if (linkIndex > 0) return listHeadKeys(name.slice(0, linkIndex), lexicon);
 
-  const endIndex = name.findLastIndex((word) => !formWords.has(word) && !lexicon.measures.partitives.has(word)) + 1;
+  const endIndex =
+    name.findLastIndex((word) => !formWords.has(word) && !lexicon.getPhrases('partitives').has(word)) + 1;
   if (endIndex === 0) return [];
   const innerForms = name.slice(endIndex, -1).filter((word) => formWords.has(word));
   if (endIndex < name.length) return [...listHeadKeys(name.slice(0, endIndex), lexicon), ...innerForms];
@@ -62,7 +64,8 @@ function listFormlessKeys(name: NameWords, lexicon: Lexicon): string[] {
 /** Returns the keys of `product` in the order of `FIT_RANKS`. */
 function listKeysByRank(product: ListedProduct, lexicon: Lexicon, stepWords: ReadonlySet<string>): string[][] {
   const { names, nouns, match, hasUnknownHead } = product;
-  const { derivedWords, genericWords } = lexicon.steps;
+  const derivedWords = lexicon.getPhrases('derivedWords');
+  const genericWords = lexicon.getPhrases('genericWords');
   const foodKeys = match === null ? [nouns.join('')] : listFoodKeys(match.food.id);
   const headKeys = names.flatMap((name) => listHeadKeys(name, lexicon));
   const formlessKeys = [...names, nouns].flatMap((name) => listFormlessKeys(name, lexicon));
@@ -101,7 +104,7 @@ export function listProductFits(index: ProductIndex, { food, words }: FoodSpan, 
   const listFits = (keys: readonly string[]): ProductFit[] => keys.flatMap((key) => index.get(key) ?? []);
   const name = orderHeadLast(words, lexicon.language);
   const fits = listFits([...listFoodKeys(food?.id), name.join('')]);
-  if (fits.length > 0 || lexicon.steps.genericWords.has(name.at(-1) ?? '')) return fits;
+  if (fits.length > 0 || lexicon.getPhrases('genericWords').has(name.at(-1) ?? '')) return fits;
 
   // Olive oil is an oil, but a spring onion is no onion.
   const headKeys = food?.aisle === 'produce' ? [] : listHeadKeys(name, lexicon);

@@ -3,11 +3,12 @@ import uniqBy from 'lodash/uniqBy';
 
 import { getFoodIndex } from '@domain/foods/food-index';
 
-import type { ListedProduct } from './listed-products';
-import { FIT_RANKS, listProductFits, type ProductFit, type ProductIndex } from './product-fit';
 import type { IngredientContent } from '../ingredient-line/ingredient';
 import { type FoodSpan, listNameWords } from '../step-text/find-foods';
 import type { ParsedStep } from '../step-text/parse-step';
+import type { TokenLine } from '../tokens/token-line';
+import type { ListedProduct } from './listed-products';
+import { FIT_RANKS, listProductFits, type ProductFit, type ProductIndex } from './product-fit';
 
 /** A parsed step, with what its recipe adds. */
 export interface RecipeStep extends ParsedStep {
@@ -49,7 +50,7 @@ function isHomonym({ foods }: ParsedStep, spanIndex: number, { product: { match,
 }
 
 /** Counts the words of `span`, and those directly before it, that `product` is written with: 2 for "red onion". */
-function countSharedWords({ tokens }: ParsedStep, { startIndex, endIndex }: FoodSpan, product: ListedProduct): number {
+function countSharedWords({ tokens }: TokenLine, { startIndex, endIndex }: FoodSpan, product: ListedProduct): number {
   const qualifiers = tokens.slice(Math.max(0, startIndex - MAX_QUALIFIER_COUNT), startIndex);
   const qualifierCount = qualifiers.length - 1 - qualifiers.findLastIndex(({ key }) => !product.words.includes(key));
   return (
@@ -59,9 +60,9 @@ function countSharedWords({ tokens }: ParsedStep, { startIndex, endIndex }: Food
 }
 
 /** "The sauce" is not the steak sauce, although the catalogue has no closer food for that. */
-function isTooGeneric(step: ParsedStep, span: FoodSpan, product: ListedProduct): boolean {
-  const { language, steps } = step.lexicon;
-  if (!steps.genericWords.has(span.words.join('')) || countSharedWords(step, span, product) > 1) return false;
+function isTooGeneric(step: TokenLine, span: FoodSpan, product: ListedProduct): boolean {
+  const { language, getPhrases } = step.lexicon;
+  if (!getPhrases('genericWords').has(span.words.join('')) || countSharedWords(step, span, product) > 1) return false;
   return product.nouns.filter((noun) => getFoodIndex(language).has(noun)).length > 1;
 }
 
@@ -69,12 +70,12 @@ function isTooGeneric(step: ParsedStep, span: FoodSpan, product: ListedProduct):
 export function resolveFoodSpan(step: RecipeStep, spanIndex: number): readonly ProductFit[] {
   const span = step.foods[spanIndex];
   if (span === undefined || span.role === 'verb' || span.role === 'incidental') return [];
-  const [nextWord = ''] = listNameWords(step.tokens.slice(span.endIndex, span.endIndex + 2));
-  const candidates = listProductFits(step.productIndex, span, step.lexicon).filter(
+  const [nextWord = ''] = listNameWords(step.line.tokens.slice(span.endIndex, span.endIndex + 2));
+  const candidates = listProductFits(step.productIndex, span, step.line.lexicon).filter(
     (fit) =>
       (span.role !== 'modifier' || fit.product.words.includes(nextWord)) &&
       !isHomonym(step, spanIndex, fit) &&
-      !isTooGeneric(step, span, fit.product),
+      !isTooGeneric(step.line, span, fit.product),
   );
   const fits = filterWithFallback(
     uniqBy(sortBy(candidates, 'rank'), ({ product }) => product),
@@ -84,5 +85,5 @@ export function resolveFoodSpan(step: RecipeStep, spanIndex: number): readonly P
   // "Sugar" means the ingredient of exactly that name, and "the sugars" every kind.
   const minRank = span.isPlural ? FIT_RANKS.headNoun : FIT_RANKS.sameFood;
   const bestFits = filterMinimal(fits, ({ rank }) => Math.max(rank, minRank));
-  return filterMinimal(bestFits, ({ product }) => -countSharedWords(step, span, product));
+  return filterMinimal(bestFits, ({ product }) => -countSharedWords(step.line, span, product));
 }

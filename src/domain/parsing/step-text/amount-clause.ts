@@ -1,66 +1,64 @@
-import { hasPhraseAt, hasPhraseBetween, skipPhrase } from '@domain/text/phrase-index';
 import type { TokenSpan } from '@domain/text/tokenize';
 
-import { findAmountSubject, type StepWithFoods } from './amount-subject';
-import { findSentenceEnd, findSentenceStart, isListSeparator } from './span-context';
 import { readAmountGroup } from '../tokens/find-amounts';
 import type { TokenLine } from '../tokens/token-line';
+import { findAmountSubject, type FoodsByIndex } from './amount-subject';
+import { findSentenceEnd, findSentenceStart, isListSeparator } from './span-context';
 
 /** A list of foods continues past "and": "top each with 1 tbsp jam and 2 tbsp cream". */
-function isClauseBoundary(step: StepWithFoods, index: number): boolean {
-  const { tokens, lexicon, foodsByIndex } = step;
-  if (hasPhraseAt(tokens, index, lexicon.steps.sequenceWords)) return true;
+function isClauseBoundary(step: TokenLine, foods: FoodsByIndex, index: number): boolean {
+  if (step.hasAt(index, 'sequenceWords')) return true;
   if (!isListSeparator(step, index) || isListSeparator(step, index + 1)) return false;
-  const group = readAmountGroup(tokens, skipPhrase(tokens, index + 1, lexicon.measures.approximations), lexicon);
-  if (group === null) return foodsByIndex[index + 1]?.role !== 'ingredient';
-  return group.amounts[0].notation !== 'digits' && findAmountSubject(step, group).food === null;
+  const group = readAmountGroup(step, step.skip(index + 1, 'approximations'));
+  if (group === null) return foods[index + 1]?.role !== 'ingredient';
+  return group.amounts[0].notation !== 'digits' && findAmountSubject(step, foods, group).food === null;
 }
 
-/** A remark in brackets before `amount` is about an earlier amount, and so ends the search too. */
-function findClauseStart(step: StepWithFoods, amount: TokenSpan): number {
+/** Returns the index of the "each" or "at a time" after the amount at `index`, or null if there is none. */
+function findPortionEnd(step: TokenLine, index: number): number | null {
+  const group = readAmountGroup(step, index);
+  return group !== null && step.hasAt(group.endIndex, 'distributiveWords') ? group.endIndex : null;
+}
+
+function findClauseStart(step: TokenLine, foods: FoodsByIndex, amount: TokenSpan): number {
   const minIndex = findSentenceStart(step, amount);
-  let index = amount.startIndex;
-  while (index > minIndex && step.tokens[index - 1]?.key !== ')' && !isClauseBoundary(step, index - 1)) index--;
-  return index;
+  // A remark in brackets is about an earlier amount.
+  const isBoundary = (index: number): boolean => step.hasAt(index, ')') || isClauseBoundary(step, foods, index);
+  let { startIndex } = amount;
+  while (startIndex > minIndex && !isBoundary(startIndex - 1)) startIndex--;
+  // The "each" of an earlier "½ tsp each salt and pepper" belongs to that amount.
+  for (let index = startIndex; index < amount.startIndex; index++) {
+    const portionEndIndex = findPortionEnd(step, index);
+    if (portionEndIndex !== null) startIndex = portionEndIndex + 1;
+  }
+  return startIndex;
 }
 
 /** The clause of a total ends before its own portion: "add 3 cups of flour 1 cup at a time". */
-function findClauseEnd(step: StepWithFoods, phrase: TokenSpan): number {
+function findClauseEnd(step: TokenLine, foods: FoodsByIndex, phrase: TokenSpan): number {
   const maxIndex = findSentenceEnd(step, phrase);
   for (let index = phrase.startIndex; index < maxIndex; index++) {
-    if (startsPortion(step, index) || (index >= phrase.endIndex && isClauseBoundary(step, index))) return index;
+    const isBoundary = index >= phrase.endIndex && isClauseBoundary(step, foods, index);
+    if (isBoundary || findPortionEnd(step, index) !== null) return index;
   }
   return maxIndex;
 }
 
-function startsPortion({ tokens, lexicon }: TokenLine, index: number): boolean {
-  const group = readAmountGroup(tokens, index, lexicon);
-  return group !== null && hasPhraseAt(tokens, group.endIndex, lexicon.steps.distributiveWords);
-}
-
-function hasDistributiveBetween({ tokens, lexicon }: TokenLine, startIndex: number, endIndex: number): boolean {
-  const { distributiveWords, nonDistributivePhrases } = lexicon.steps;
+function hasDistributiveBetween(step: TokenLine, startIndex: number, endIndex: number): boolean {
   for (let index = startIndex; index < endIndex;) {
-    const phraseEndIndex = skipPhrase(tokens, index, nonDistributivePhrases);
-    if (phraseEndIndex === index && hasPhraseAt(tokens, index, distributiveWords)) return true;
+    const phraseEndIndex = step.skip(index, 'nonDistributivePhrases');
+    if (phraseEndIndex === index && step.hasAt(index, 'distributiveWords')) return true;
     index = Math.max(phraseEndIndex, index + 1);
   }
   return false;
 }
 
 /** Returns whether `amount`, with the noun `phrase` after it, applies to each of several pieces or additions. */
-export function isDistributed(step: StepWithFoods, amount: TokenSpan, phrase: TokenSpan): boolean {
-  const { tokens, lexicon } = step;
-  const sentenceStartIndex = findSentenceStart(step, amount);
-  const openerEndIndex = Math.min(sentenceStartIndex + 2, amount.startIndex);
-  let startIndex = findClauseStart(step, amount);
-  // The "each" of an earlier "½ tsp each salt and pepper" belongs to that amount.
-  for (let index = startIndex; index < amount.startIndex; index++) {
-    if (startsPortion(step, index)) startIndex = (readAmountGroup(tokens, index, lexicon)?.endIndex ?? index) + 1;
-  }
+export function isDistributed(step: TokenLine, foods: FoodsByIndex, amount: TokenSpan, phrase: TokenSpan): boolean {
+  const sentenceIndex = findSentenceStart(step, amount);
   return (
-    hasPhraseBetween(tokens, sentenceStartIndex, openerEndIndex, lexicon.steps.distributiveOpeners) ||
-    hasDistributiveBetween(step, startIndex, amount.startIndex) ||
-    hasDistributiveBetween(step, phrase.startIndex, findClauseEnd(step, phrase))
+    step.includes('distributiveOpeners', sentenceIndex, Math.min(sentenceIndex + 2, amount.startIndex)) ||
+    hasDistributiveBetween(step, findClauseStart(step, foods, amount), amount.startIndex) ||
+    hasDistributiveBetween(step, phrase.startIndex, findClauseEnd(step, foods, phrase))
   );
 }

@@ -1,15 +1,14 @@
 import type { Aisle } from '@domain/foods/food';
 import { getFoodNames } from '@domain/foods/food-catalogue';
-import { isCountUnit, isWeightOrVolume, type UnitKey } from '@domain/measures/unit';
-import { hasPhraseAt, hasPhraseBefore, hasPhraseBetween } from '@domain/text/phrase-index';
+import { isWeightOrVolume, type UnitKey } from '@domain/measures/unit';
 
-import { isDistributed } from './amount-clause';
-import type { AmountSubject, StepWithFoods } from './amount-subject';
-import { findSentenceStart, followsPhrase, hasPhraseEarlierInSentence, hasPhraseInSentence } from './span-context';
 import { followsCount, isAttributive, skipSizedUnit } from '../ingredient-line/sizes';
 import type { AmountGroup } from '../tokens/find-amounts';
-import { readUnit } from '../tokens/read-unit';
+import { readCountUnit } from '../tokens/read-unit';
 import type { TokenLine } from '../tokens/token-line';
+import { isDistributed } from './amount-clause';
+import type { AmountSubject, FoodsByIndex } from './amount-subject';
+import { findSentenceStart, followsTerm, hasEarlierInSentence, hasInSentence } from './span-context';
 
 /**
  * Only a `total` grows with the recipe. A `portion` (per piece or per addition), a `condition` and an `unknown` amount
@@ -26,63 +25,48 @@ const MAX_PORTION_BASE_AMOUNT = 250;
 /** The most tokens from a count to the "repeat" that makes it one of several rounds. */
 const MAX_REPETITION_DISTANCE = 120;
 const PACK_UNIT_KEYS = new Set<UnitKey | undefined>(['bag', 'block', 'bottle', 'can', 'pack', 'sachet', 'stick']);
-const CONDITION_END_MARKS = new Set(',:)');
 /** A food of another aisle that the ingredients do not list is what the steps make: "cook 3 pancakes at once". */
 const RAW_FOOD_AISLES = new Set<Aisle | undefined>(['produce', 'dairy', 'spices']);
 
 /** "A 4 lb chicken" and "50 g portions" give a size, but "a ½ cup milk" does not. */
 function isPieceSize(step: TokenLine, amount: StepAmount): boolean {
   const { phrase, isPartitive } = amount.subject;
-  if (isAttributive(step, amount) || hasPhraseAt(step.tokens, phrase.startIndex, step.lexicon.steps.pieceWords))
-    return true;
-  const isInBrackets = step.tokens[amount.endIndex]?.key === ')';
+  if (isAttributive(step, amount) || step.hasAt(phrase.startIndex, 'pieceWords')) return true;
+  const isInBrackets = step.hasAt(amount.endIndex, ')');
   return followsCount(step, amount) && amount.amounts[0].quantity >= 1 && (!isPartitive || isInBrackets);
 }
 
 /** "Cut into 8 lemon wedges" and "divide into 60 g". */
 function isResultOfDividing(step: TokenLine, amount: StepAmount): boolean {
-  const { resultPrepositions, dividingVerbs } = step.lexicon.steps;
-  const isIngredient = amount.subject.kind === 'food' && isWeightOrVolume(amount.amounts[0].unit);
-  return (
-    !isIngredient &&
-    followsPhrase(step, amount.startIndex, resultPrepositions) &&
-    hasPhraseInSentence(step, amount, dividingVerbs)
-  );
+  if (amount.subject.kind === 'food' && isWeightOrVolume(amount.amounts[0].unit)) return false;
+  return followsTerm(step, amount.startIndex, 'resultPrepositions') && hasInSentence(step, amount, 'dividingVerbs');
 }
 
 /** A larger batch has more pancakes or dumplings, not larger ones: "pour ¼ cup batter into the pan". */
 function isPortionOfMixture(step: TokenLine, amount: StepAmount): boolean {
-  const { portionedWords, portioningVerbs, shareWords } = step.lexicon.steps;
   const { quantity, unit } = amount.amounts[0];
   const { kind, phrase } = amount.subject;
   if (quantity * (unit?.baseAmount ?? 1) > MAX_PORTION_BASE_AMOUNT) return false;
-  if (followsPhrase(step, amount.startIndex, shareWords)) return false;
+  if (followsTerm(step, amount.startIndex, 'shareWords')) return false;
   return (
-    hasPhraseBetween(step.tokens, phrase.startIndex, phrase.endIndex, portionedWords) ||
-    (kind !== 'food' && hasPhraseEarlierInSentence(step, amount, portioningVerbs))
+    step.includes('portionedWords', phrase.startIndex, phrase.endIndex) ||
+    (kind !== 'food' && hasEarlierInSentence(step, amount, 'portioningVerbs'))
   );
 }
 
 function isCondition(step: TokenLine, amount: StepAmount): boolean {
-  const { conditionWords, measuringVerbs } = step.lexicon.steps;
-  const sentenceStartIndex = findSentenceStart(step, amount);
-  const markOffset = step.tokens
-    .slice(sentenceStartIndex, amount.startIndex)
-    .findLastIndex(({ key }) => CONDITION_END_MARKS.has(key));
-  const startIndex = sentenceStartIndex + markOffset + 1;
-  return (
-    hasPhraseBetween(step.tokens, startIndex, amount.startIndex, conditionWords) &&
-    !hasPhraseBetween(step.tokens, startIndex, amount.startIndex, measuringVerbs)
-  );
+  const minIndex = findSentenceStart(step, amount);
+  let index = amount.startIndex;
+  while (index > minIndex && !step.hasAt(index - 1, ',:)')) index--;
+  const clause = step.slice(index, amount.startIndex);
+  return clause.includes('conditionWords') && !clause.includes('measuringVerbs');
 }
 
 /** A weight or volume measures a food that it names, or one that the sentence leaves out: "reserve 1 cup". */
 function measuresFood(step: TokenLine, { startIndex, amounts: [{ unit, notation }], subject }: StepAmount): boolean {
-  const { shareWords, measuringVerbs } = step.lexicon.steps;
   if (subject.kind === 'food' || subject.kind === 'mixture' || subject.isPartitive) return true;
-  if (notation === 'article') return false;
   const isSpoon = unit?.system === null;
-  return isSpoon || followsPhrase(step, startIndex, shareWords) || followsPhrase(step, startIndex, measuringVerbs);
+  return notation !== 'article' && (isSpoon || followsTerm(step, startIndex, 'shareWords', 'measuringVerbs'));
 }
 
 /**
@@ -92,51 +76,43 @@ function measuresFood(step: TokenLine, { startIndex, amounts: [{ unit, notation 
 function isCountInWords(step: TokenLine, { startIndex, amounts: [count], subject }: StepAmount): boolean {
   if (PACK_UNIT_KEYS.has(count.unit?.key) && subject.isPartitive && subject.food?.isListed) return true;
   if (count.notation !== 'words') return false;
-  if (count.quantity < 1) return hasPhraseBefore(step.tokens, count.endIndex, step.lexicon.measures.articles);
+  if (count.quantity < 1) return step.hasBefore(count.endIndex, 'articles');
   if (count.quantity > 1 || count.unit !== null) return count.quantity > 1;
-  return (
-    followsPhrase(step, startIndex, step.lexicon.steps.measuringVerbs) ||
-    step.tokens[subject.phrase.endIndex + 1]?.kind === 'number'
-  );
+  return followsTerm(step, startIndex, 'measuringVerbs') || step.isNumber(subject.phrase.endIndex + 1);
 }
 
 /** "2 eggs" and "two 400 g tins of beans" count a food. "Half the butter", "a pinch of salt" and "step 2" do not. */
 function countsFood(step: TokenLine, amount: StepAmount): boolean {
-  const { tokens, lexicon } = step;
   const [count] = amount.amounts;
   const { food, phrase, isPartitive } = amount.subject;
-  if (food === null || followsPhrase(step, count.startIndex, lexicon.steps.labelWords)) return false;
+  if (food === null || followsTerm(step, count.startIndex, 'labelWords')) return false;
   if (count.notation !== 'article' && skipSizedUnit(step, count.endIndex) > count.endIndex) return true;
   if (count.notation !== 'digits' && !isCountInWords(step, amount)) return false;
   if (count.unit !== null) return true;
   // The number of "4 Transfer the potatoes" is that of the step.
-  if (count.startIndex === 0 && hasPhraseAt(tokens, count.endIndex, lexicon.clauses.verbs)) return false;
+  if (count.startIndex === 0 && step.hasAt(count.endIndex, 'verbs')) return false;
   if (!food.isListed && !RAW_FOOD_AISLES.has(food.food?.aisle)) return false;
 
-  const hasUnitAfterFood =
-    isCountUnit(readUnit(tokens, food.endIndex, lexicon)?.unit) &&
-    !hasPhraseAt(tokens, food.endIndex, lexicon.steps.pieceWords);
+  const hasUnitAfterFood = readCountUnit(step, food.endIndex) !== null && !step.hasAt(food.endIndex, 'pieceWords');
   const isCountable = food.food?.isCountable !== false || food.food.countUnit !== undefined || hasUnitAfterFood;
   if (!isCountable || (count.quantity < 1 && isPartitive)) return false;
   // Another noun before the food is what is counted: "2 layers of potatoes".
-  const hasOtherNoun = hasPhraseBetween(tokens, phrase.startIndex + 1, food.startIndex, lexicon.measures.partitives);
-  const [name] = getFoodNames(food.food?.id ?? '', lexicon.language);
+  const hasOtherNoun = step.includes('partitives', phrase.startIndex + 1, food.startIndex);
+  const [name] = getFoodNames(food.food?.id ?? '', step.lexicon.language);
   const isInvariable = name !== undefined && name.plural === name.singular;
   const isPlural = food.isPlural || isInvariable || hasUnitAfterFood;
-  const agreesInNumber = isPlural || (count.quantityMax ?? count.quantity) < 2 || lexicon.language !== 'en';
-  return !hasOtherNoun && agreesInNumber && !hasPhraseAt(tokens, phrase.startIndex, lexicon.steps.determiners);
+  const agreesInNumber = isPlural || (count.quantityMax ?? count.quantity) < 2 || step.lexicon.language !== 'en';
+  return !hasOtherNoun && agreesInNumber && !step.hasAt(phrase.startIndex, 'determiners');
 }
 
-export function getStepAmountRole(step: StepWithFoods, amount: StepAmount): StepAmountRole {
+export function getStepAmountRole(step: TokenLine, foods: FoodsByIndex, amount: StepAmount): StepAmountRole {
   const isMeasure = isWeightOrVolume(amount.amounts[0].unit);
   if (!isMeasure && !countsFood(step, amount)) return 'unknown';
   if (amount.subject.kind === 'equipment') return 'equipment';
-
-  const { repetitionWords } = step.lexicon.steps;
   const isPortion = isMeasure
     ? isPieceSize(step, amount) || isPortionOfMixture(step, amount)
-    : hasPhraseBetween(step.tokens, amount.endIndex, amount.endIndex + MAX_REPETITION_DISTANCE, repetitionWords);
-  if (isPortion || isResultOfDividing(step, amount) || isDistributed(step, amount, amount.subject.phrase))
+    : step.includes('repetitionWords', amount.endIndex, amount.endIndex + MAX_REPETITION_DISTANCE);
+  if (isPortion || isResultOfDividing(step, amount) || isDistributed(step, foods, amount, amount.subject.phrase))
     return 'portion';
   if (isCondition(step, amount)) return 'condition';
   return !isMeasure || measuresFood(step, amount) ? 'total' : 'unknown';

@@ -1,55 +1,54 @@
 import { areEquivalent } from '@domain/measures/measure';
 import { isWeightOrVolume } from '@domain/measures/unit';
-import { createTokenSpan, skipToken, type TokenSpan } from '@domain/text/tokenize';
+import type { TokenSpan } from '@domain/text/tokenize';
 
+import { type AmountGroup, findAmountGroups, skipApproximationBackward } from '../tokens/find-amounts';
+import { hasUnit } from '../tokens/read-amount';
+import type { TokenLine } from '../tokens/token-line';
 import { getStepAmountRole, type StepAmount, type StepAmountRole } from './amount-role';
 import { findAmountSubject } from './amount-subject';
 import type { FoodSpan } from './find-foods';
-import { type AmountGroup, findAmountGroups } from '../tokens/find-amounts';
-import { hasUnit } from '../tokens/read-amount';
-import { skipApproximationBackward, type TokenLine } from '../tokens/token-line';
 
 export interface StepAmountSpan extends StepAmount {
   readonly role: StepAmountRole;
 }
 
 /** Returns the span of `spans` that covers each token. */
-function indexSpans<Span extends TokenSpan>({ tokens }: TokenLine, spans: readonly Span[]): (Span | undefined)[] {
-  const spansByIndex = new Array<Span | undefined>(tokens.length).fill(undefined);
+function indexSpans<Span extends TokenSpan>(step: TokenLine, spans: readonly Span[]): (Span | undefined)[] {
+  const spansByIndex = new Array<Span | undefined>(step.length).fill(undefined);
   for (const span of spans) spansByIndex.fill(span, span.startIndex, span.endIndex);
   return spansByIndex;
 }
 
 /** The weight in "2 cans (400 g)" is the size of one can, and no equivalent of the count. */
-function splitContainerSize({ tokens }: TokenLine, group: AmountGroup): AmountGroup[] {
+function splitContainerSize(step: TokenLine, group: AmountGroup): AmountGroup[] {
   const [count, size, ...equivalents] = group.amounts;
   if (count.unit?.kind !== 'container' || size === undefined) return [group];
-  const sizeSpan = createTokenSpan(tokens, size.startIndex, (equivalents.at(-1) ?? size).endIndex);
   return [
     { ...count, amounts: [count] },
-    { ...sizeSpan, amounts: [size, ...equivalents] },
+    { ...step.getSpan(size.startIndex, (equivalents.at(-1) ?? size).endIndex), amounts: [size, ...equivalents] },
   ];
 }
 
 /** Returns whether `amount` gives `previous` again, after its food: "1 cup of milk (250 ml)". */
 function isRestatement(step: TokenLine, amount: StepAmount, previous: StepAmount): boolean {
   const [measure] = amount.amounts;
+  if (!hasUnit(measure) || !isWeightOrVolume(measure.unit)) return false;
   const markIndex = skipApproximationBackward(step, amount.startIndex) - 1;
-  if (markIndex !== previous.subject.phrase.endIndex || !hasUnit(measure) || !isWeightOrVolume(measure.unit))
-    return false;
-  const previousMeasures = previous.amounts.filter(hasUnit).filter(({ unit }) => isWeightOrVolume(unit));
-  const isInBrackets = step.tokens[markIndex]?.key === '(' && step.tokens[amount.endIndex]?.key === ')';
-  if (!isInBrackets && (step.tokens[markIndex]?.key !== ',' || amount.subject.kind !== 'none')) return false;
-  return previousMeasures.some(
-    (other) => areEquivalent(other, measure) || (isInBrackets && other.unit.kind !== measure.unit.kind),
-  );
+  const isInBrackets = step.hasAt(markIndex, '(') && step.hasAt(amount.endIndex, ')');
+  const followsComma = step.hasAt(markIndex, ',') && amount.subject.kind === 'none';
+  if (markIndex !== previous.subject.phrase.endIndex || !(isInBrackets || followsComma)) return false;
+  return previous.amounts
+    .filter(hasUnit)
+    .filter(({ unit }) => isWeightOrVolume(unit))
+    .some((other) => areEquivalent(other, measure) || (isInBrackets && other.unit.kind !== measure.unit.kind));
 }
 
 /** Without a food, "a cup" is a vessel and "4 C" a temperature. */
-function isPlausibleAmount({ tokens }: TokenLine, { role, amounts: [amount], subject }: StepAmountSpan): boolean {
+function isPlausibleAmount(step: TokenLine, { role, amounts: [amount], subject }: StepAmountSpan): boolean {
   if (role === 'total' || (hasUnit(amount) && (subject.kind === 'food' || subject.kind === 'mixture'))) return true;
   const isNumber = amount.notation === 'digits' || amount.notation === 'words';
-  return isNumber && hasUnit(amount) && tokens[amount.unitMatch.spellingIndex]?.key !== 'c';
+  return isNumber && hasUnit(amount) && step.getKey(amount.unitMatch.spellingIndex) !== 'c';
 }
 
 /** Returns the weights, volumes and counts of food in `step`. A number within `otherSpans` is no amount. */
@@ -58,24 +57,21 @@ export function findAmountSpans(
   foods: readonly FoodSpan[],
   otherSpans: readonly TokenSpan[],
 ): StepAmountSpan[] {
-  const { tokens, lexicon } = step;
-  const stepWithFoods = { ...step, foodsByIndex: indexSpans(step, foods) };
+  const foodsByIndex = indexSpans(step, foods);
   const otherSpansByIndex = indexSpans(step, [...otherSpans, ...foods.filter(({ food }) => food !== null)]);
-  const groups = findAmountGroups(tokens, lexicon)
-    .filter(
-      ({ startIndex, amounts }) => otherSpansByIndex[startIndex] === undefined && amounts[0].unit?.kind !== 'length',
-    )
+  const groups = findAmountGroups(step)
+    .filter(({ startIndex, amounts }) => !otherSpansByIndex[startIndex] && amounts[0].unit?.kind !== 'length')
     .flatMap((group) => splitContainerSize(step, group));
 
   const spans: StepAmountSpan[] = [];
   for (const group of groups) {
-    const amount = { ...group, subject: findAmountSubject(stepWithFoods, group) };
+    const amount = { ...group, subject: findAmountSubject(step, foodsByIndex, group) };
     const previous = spans.at(-1);
     if (previous !== undefined && isRestatement(step, amount, previous)) {
-      const span = createTokenSpan(tokens, previous.startIndex, skipToken(tokens, amount.endIndex, ')'));
+      const span = step.getSpan(previous.startIndex, step.skip(amount.endIndex, ')'));
       spans[spans.length - 1] = { ...previous, ...span, amounts: [...previous.amounts, ...amount.amounts] };
     } else {
-      spans.push({ ...amount, role: getStepAmountRole(stepWithFoods, amount) });
+      spans.push({ ...amount, role: getStepAmountRole(step, foodsByIndex, amount) });
     }
   }
   return spans.filter((span) => isPlausibleAmount(step, span));

@@ -1,9 +1,10 @@
 import type { Language } from '@domain/languages/language';
-import { hasPhraseAt, hasPhraseBetween } from '@domain/text/phrase-index';
+import type { Term } from '@domain/languages/word-lists';
 
+import { skipApproximationBackward } from '../tokens/find-amounts';
+import { createTokenLine, type TokenLine } from '../tokens/token-line';
 import { type Duration, readDuration } from './read-duration';
-import { findSentenceEnd, findSentenceStart, followsPhrase, hasPhraseEarlierInSentence } from './span-context';
-import { createTokenLine, scanSpans, skipApproximationBackward, type TokenLine } from '../tokens/token-line';
+import { findSentenceEnd, findSentenceStart, followsTerm, hasEarlierInSentence } from './span-context';
 
 /**
  * Only a `wait` adds to the length of its step. An `interval` recurs ("every 10 minutes"), an `offset` counts from
@@ -23,27 +24,23 @@ export interface DurationSpan extends Duration {
 const MAX_QUALIFIER_DISTANCE = 6;
 
 function getDurationRole(step: TokenLine, duration: Duration): DurationRole {
-  const { tokens } = step;
   const { startIndex, endIndex } = duration;
-  const words = step.lexicon.steps;
   // "30 minutes before baking" is an offset at the start of a sentence, but not in "rest 30 minutes before baking".
+  const phraseIndex = skipApproximationBackward(step, startIndex);
   const isLeadTime =
-    hasPhraseAt(tokens, endIndex, words.leadTimeSuffixes) &&
-    (tokens[skipApproximationBackward(step, startIndex) - 1]?.key ?? '.') === '.';
-  if (isLeadTime || hasPhraseAt(tokens, endIndex, words.offsetSuffixes)) return 'offset';
+    step.hasAt(endIndex, 'leadTimeSuffixes') && (phraseIndex === 0 || step.hasBefore(phraseIndex, '.'));
+  if (isLeadTime || step.hasAt(endIndex, 'offsetSuffixes')) return 'offset';
 
   const isShelfLife =
-    followsPhrase(step, startIndex, words.deadlineWords) ||
-    hasPhraseEarlierInSentence(step, duration, words.shelfLifeWords) ||
-    (followsPhrase(step, startIndex, words.limitWords) &&
-      hasPhraseEarlierInSentence(step, duration, words.storageVerbs));
+    followsTerm(step, startIndex, 'deadlineWords') ||
+    hasEarlierInSentence(step, duration, 'shelfLifeWords') ||
+    (followsTerm(step, startIndex, 'limitWords') && hasEarlierInSentence(step, duration, 'storageVerbs'));
   if (isShelfLife) return 'shelfLife';
-  return followsPhrase(step, startIndex, words.intervalWords) ? 'interval' : 'wait';
+  return followsTerm(step, startIndex, 'intervalWords') ? 'interval' : 'wait';
 }
 
 export function findDurationSpans(step: TokenLine): DurationSpan[] {
-  const { tokens, lexicon } = step;
-  return scanSpans(step, readDuration).map((duration, index, durations) => {
+  return step.scanSpans(readDuration).map((duration, index, durations) => {
     const { startIndex, endIndex } = duration;
     const sentenceStartIndex = findSentenceStart(step, duration);
     const previousEndIndex = durations[index - 1]?.endIndex ?? -1;
@@ -51,24 +48,17 @@ export function findDurationSpans(step: TokenLine): DurationSpan[] {
     const minIndex = Math.max(sentenceStartIndex, previousEndIndex, startIndex - MAX_QUALIFIER_DISTANCE);
     const nextStartIndex = durations[index + 1]?.startIndex ?? Infinity;
     const maxIndex = Math.min(findSentenceEnd(step, duration), nextStartIndex, endIndex + MAX_QUALIFIER_DISTANCE);
+    const isAfter = (term: Term): boolean => step.includes(term, minIndex, startIndex);
     return {
       ...duration,
       role: getDurationRole(step, duration),
-      isPerSide: hasPhraseBetween(
-        tokens,
-        isFirstInSentence ? minIndex : endIndex,
-        maxIndex,
-        lexicon.steps.perSidePhrases,
-      ),
-      isAlternative:
-        !isFirstInSentence &&
-        hasPhraseBetween(tokens, minIndex, startIndex, lexicon.measures.alternativeWords) &&
-        !hasPhraseBetween(tokens, minIndex, startIndex, lexicon.steps.sequenceWords),
+      isPerSide: step.includes('perSidePhrases', isFirstInSentence ? minIndex : endIndex, maxIndex),
+      isAlternative: !isFirstInSentence && isAfter('alternativeWords') && !isAfter('sequenceWords'),
     };
   });
 }
 
 /** Returns every duration that `text` writes with a unit. "55", "1:30" and "PT20M" have none. */
 export function findDurations(text: string, language?: Language): Duration[] {
-  return scanSpans(createTokenLine(text, language), readDuration);
+  return createTokenLine(text, language).scanSpans(readDuration);
 }

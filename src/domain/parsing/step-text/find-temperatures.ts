@@ -1,10 +1,9 @@
 import { convertToCelsius, type TemperatureRole, type TemperatureScale } from '@domain/measures/temperature';
-import { hasPhraseAt } from '@domain/text/phrase-index';
 import type { TokenSpan } from '@domain/text/tokenize';
 
+import type { TokenLine } from '../tokens/token-line';
 import { readDegrees, type WrittenDegrees } from './read-degrees';
-import { endsNounPhrase, followsPhrase, hasPhraseEarlierInSentence, hasPhraseInSentence } from './span-context';
-import { scanSpans, type TokenLine } from '../tokens/token-line';
+import { endsNounPhrase, followsTerm, hasEarlierInSentence, hasInSentence } from './span-context';
 
 interface Temperature extends TokenSpan, Pick<WrittenDegrees, 'degrees'> {
   readonly scale: TemperatureScale;
@@ -33,45 +32,39 @@ const MAX_RESTATEMENT_DISTANCE = 30;
 
 /** Returns the scale of `written`, which names none, or null where it is ambiguous or is no temperature. */
 function inferScale(step: TokenLine, written: WrittenDegrees): TemperatureScale | null {
-  const words = step.lexicon.steps;
   const { hasDegreeSign, startIndex, endIndex } = written;
   const degrees = Math.max(...written.degrees);
   if (!hasDegreeSign && (degrees < MIN_OVEN_CELSIUS || !endsNounPhrase(step, endIndex))) return null;
   // Of the six languages, only English is written by cooks with Fahrenheit ovens.
   if (hasDegreeSign && step.lexicon.language !== 'en' && degrees <= MIN_IMPLIED_FAHRENHEIT) {
-    return hasPhraseInSentence(step, written, words.angleWords) ? null : 'C';
+    return hasInSentence(step, written, 'angleWords') ? null : 'C';
   }
 
-  const isSetting = followsPhrase(step, startIndex, words.settingPrepositions);
-  const isOven =
-    hasPhraseAt(step.tokens, endIndex, words.ovenWords) ||
-    (isSetting && hasPhraseEarlierInSentence(step, written, words.ovenWords));
-  const isHeat = isSetting && hasDegreeSign && hasPhraseEarlierInSentence(step, written, words.heatWords);
+  const isSetting = followsTerm(step, startIndex, 'settingPrepositions');
+  const isOven = step.hasAt(endIndex, 'ovenWords') || (isSetting && hasEarlierInSentence(step, written, 'ovenWords'));
+  const isHeat = isSetting && hasDegreeSign && hasEarlierInSentence(step, written, 'heatWords');
   if (degrees >= MIN_IMPLIED_FAHRENHEIT) return isOven || isHeat ? 'F' : null;
-  const isReading = hasPhraseEarlierInSentence(step, written, words.thermometerWords);
+  const isReading = hasEarlierInSentence(step, written, 'thermometerWords');
   return isOven && !isReading && IMPLIED_CELSIUS.has(degrees) ? 'C' : null;
 }
 
 /** "Lower the oven by 20°C", "reduce the heat 25°F", "subtract 20°C" and "20°C hotter". */
 function isDifference(step: TokenLine, written: WrittenDegrees): boolean {
-  const { comparatives, differencePrepositions, settingPrepositions, heatWords, changeVerbs } = step.lexicon.steps;
   const { degrees, startIndex, endIndex } = written;
   if (Math.max(...degrees) > MAX_DIFFERENCE_DEGREES) return false;
-  if (hasPhraseAt(step.tokens, endIndex, comparatives)) return true;
-  if (followsPhrase(step, startIndex, step.lexicon.steps.differenceOpeners) && endsNounPhrase(step, endIndex))
-    return true;
+  if (step.hasAt(endIndex, 'comparatives')) return true;
+  if (followsTerm(step, startIndex, 'differenceOpeners') && endsNounPhrase(step, endIndex)) return true;
   return (
-    !followsPhrase(step, startIndex, settingPrepositions) &&
-    (followsPhrase(step, startIndex, differencePrepositions) || followsPhrase(step, startIndex, heatWords)) &&
-    hasPhraseInSentence(step, written, changeVerbs)
+    !followsTerm(step, startIndex, 'settingPrepositions') &&
+    followsTerm(step, startIndex, 'differencePrepositions', 'heatWords') &&
+    hasInSentence(step, written, 'changeVerbs')
   );
 }
 
 function getTemperatureRole(step: TokenLine, written: WrittenDegrees, scale: TemperatureScale): TemperatureRole {
-  const { ovenWords, thermometerWords } = step.lexicon.steps;
   if (isDifference(step, written)) return 'difference';
-  if (hasPhraseEarlierInSentence(step, written, thermometerWords)) return 'reading';
-  const minOvenCelsius = hasPhraseInSentence(step, written, ovenWords) ? MIN_OVEN_CELSIUS : MAX_THERMOMETER_CELSIUS;
+  if (hasEarlierInSentence(step, written, 'thermometerWords')) return 'reading';
+  const minOvenCelsius = hasInSentence(step, written, 'ovenWords') ? MIN_OVEN_CELSIUS : MAX_THERMOMETER_CELSIUS;
   return convertToCelsius(Math.max(...written.degrees), scale) >= minOvenCelsius ? 'ovenSetting' : 'reading';
 }
 
@@ -98,7 +91,7 @@ function isRestatedBy(temperature: Temperature, other: Temperature): boolean {
 const MAX_NEIGHBOUR_COUNT = 3;
 
 export function findTemperatureSpans(step: TokenLine): TemperatureSpan[] {
-  return scanSpans(step, readTemperature).map((temperature, index, temperatures) => {
+  return step.scanSpans(readTemperature).map((temperature, index, temperatures) => {
     const neighbours = temperatures.slice(Math.max(0, index - MAX_NEIGHBOUR_COUNT), index + MAX_NEIGHBOUR_COUNT + 1);
     return { ...temperature, isRestated: neighbours.some((other) => isRestatedBy(temperature, other)) };
   });

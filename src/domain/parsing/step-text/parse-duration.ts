@@ -1,13 +1,13 @@
 import { parse as parseIsoDuration, toSeconds } from 'iso8601-duration';
 
+import { getTimeUnits } from '@domain/languages/word-values';
 import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '@domain/measures/time-units';
 import { cleanLine } from '@domain/text/clean-text';
-import { matchPhrase, skipPhrase } from '@domain/text/phrase-index';
-import { skipToken } from '@domain/text/tokenize';
+import { matchPhrase } from '@domain/text/phrase-index';
 
-import { readDuration } from './read-duration';
 import { readDigits } from '../tokens/read-number';
-import { createTokenLine, scanSpans, type TokenLine } from '../tokens/token-line';
+import { createTokenLine, type TokenLine } from '../tokens/token-line';
+import { readDuration } from './read-duration';
 
 const ISO_DATE_PART = /(?:\d{1,4}Y)?(?:\d{1,4}M)?(?:\d{1,4}W)?(?:\d{1,4}D)?/;
 const ISO_TIME_PART = /T(?:\d{1,7}H)?(?:\d{1,7}M)?(?:\d{1,9}(?:[.,]\d+)?S)?/;
@@ -24,11 +24,11 @@ const BOUND_SIGNS = new Set('<>±');
 const MINUTE_SUFFIXES = new Set("+'");
 
 /** Reads "1:30" as hours and minutes, and "1:30 min" as minutes and seconds. */
-function parseClockTime(field: string, { tokens, lexicon }: TokenLine): number | null {
+function parseClockTime(field: string, { tokens }: TokenLine): number | null {
   const [clockText, first, second, third] = CLOCK_TIME.exec(field) ?? [];
   if (clockText === undefined) return null;
   const unitTokens = tokens.filter(({ start, key }) => start >= clockText.length && key !== '.');
-  const unit = matchPhrase(unitTokens, 0, lexicon.times.units);
+  const unit = matchPhrase(unitTokens, 0, getTimeUnits());
   if ((unit?.endIndex ?? 0) < unitTokens.length) return null;
 
   return unit?.value.seconds === SECONDS_PER_MINUTE && third === undefined
@@ -37,13 +37,12 @@ function parseClockTime(field: string, { tokens, lexicon }: TokenLine): number |
 }
 
 /** Reads a number or a range without a unit, such as "~20" or "15-20". */
-function parseBareMinutes({ tokens, lexicon }: TokenLine): number | null {
-  const startIndex = BOUND_SIGNS.has(tokens[0]?.key ?? '') ? 1 : skipPhrase(tokens, 0, lexicon.measures.approximations);
-  const lower = readDigits(tokens, skipToken(tokens, startIndex, '.'));
+function parseBareMinutes(line: TokenLine): number | null {
+  const lower = readDigits(line, BOUND_SIGNS.has(line.getKey(0)) ? 1 : line.skip(0, 'approximations', '.'));
   if (lower === null || !Number.isFinite(lower.value)) return null;
-  const upperIndex = skipPhrase(tokens, skipToken(tokens, lower.endIndex, '-'), lexicon.times.rangeSeparators);
-  const { endIndex } = (upperIndex > lower.endIndex ? readDigits(tokens, upperIndex) : null) ?? lower;
-  const isWholeField = tokens.slice(endIndex).every(({ key }) => MINUTE_SUFFIXES.has(key));
+  const upperIndex = line.skip(lower.endIndex, '-', 'timeRangeWords');
+  const { endIndex } = (upperIndex > lower.endIndex ? readDigits(line, upperIndex) : null) ?? lower;
+  const isWholeField = line.listKeys(endIndex).every((key) => MINUTE_SUFFIXES.has(key));
   return isWholeField ? Math.round(lower.value * SECONDS_PER_MINUTE) : null;
 }
 
@@ -69,7 +68,7 @@ export function parseDurationField(text: string): number | null {
   return (
     parseClockTime(plainField, fieldTokens) ??
     parseBareMinutes(fieldTokens) ??
-    scanSpans(fieldTokens, readDuration)[0]?.seconds ??
+    fieldTokens.scanSpans(readDuration)[0]?.seconds ??
     null
   );
 }

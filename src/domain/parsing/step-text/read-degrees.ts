@@ -1,6 +1,5 @@
 import type { TemperatureScale } from '@domain/measures/temperature';
-import { hasPhraseAt, skipPhrase } from '@domain/text/phrase-index';
-import { createTokenSpan, isJoiningHyphen, skipToken, type TokenSpan } from '@domain/text/tokenize';
+import type { TokenSpan } from '@domain/text/tokenize';
 
 import { skipRangeSeparator } from '../tokens/read-amount';
 import type { TokenLine } from '../tokens/token-line';
@@ -24,24 +23,22 @@ const ATTACHED_SCALE_SYMBOL = /^([°o])?([cf])$/;
 /** Above this, a range spans less than a factor of two: the 4 of "gas 4 - 180°C" is no bound. */
 const MAX_WIDE_RANGE_DEGREES = 90;
 
-function readDegreeNumber({ tokens }: TokenLine, index: number): number | null {
-  const token = tokens[index];
-  return token?.kind === 'number' && DEGREE_NUMBER.test(token.key) ? Number(token.key.replace(',', '.')) : null;
+function readDegreeNumber(step: TokenLine, index: number): number | null {
+  const key = step.getKey(index);
+  return step.isNumber(index) && DEGREE_NUMBER.test(key) ? Number(key.replace(',', '.')) : null;
 }
 
-function readDegreeUnit({ tokens, lexicon }: TokenLine, index: number): DegreeUnit {
-  const { degreeWords, celsiusWords, fahrenheitWords } = lexicon.steps;
-  const signIndex = isJoiningHyphen(tokens, index) ? index + 1 : index;
-  const signEndIndex = DEGREE_SIGNS.has(tokens[signIndex]?.text ?? '')
-    ? signIndex + 1
-    : skipPhrase(tokens, signIndex, degreeWords);
+function readDegreeUnit(step: TokenLine, index: number): DegreeUnit {
+  const signIndex = step.isJoiningHyphen(index) ? index + 1 : index;
+  const isSign = DEGREE_SIGNS.has(step.tokens[signIndex]?.text ?? '');
+  const signEndIndex = isSign ? signIndex + 1 : step.skip(signIndex, 'degreeWords');
   const hasDegreeSign = signEndIndex > signIndex;
-  const scaleIndex = hasDegreeSign ? signEndIndex : skipToken(tokens, index, '*');
 
-  const { key = '', isAttached = false } = tokens[scaleIndex] ?? {};
-  const [, symbolSign, scaleLetter] = (isAttached ? ATTACHED_SCALE_SYMBOL : SCALE_SYMBOL).exec(key) ?? [];
-  const isCelsius = scaleLetter === 'c' || hasPhraseAt(tokens, scaleIndex, celsiusWords);
-  const isFahrenheit = scaleLetter === 'f' || hasPhraseAt(tokens, scaleIndex, fahrenheitWords);
+  const scaleIndex = hasDegreeSign ? signEndIndex : step.skip(index, '*');
+  const symbolPattern = step.isAttached(scaleIndex) ? ATTACHED_SCALE_SYMBOL : SCALE_SYMBOL;
+  const [, symbolSign, scaleLetter] = symbolPattern.exec(step.getKey(scaleIndex)) ?? [];
+  const isCelsius = scaleLetter === 'c' || step.hasAt(scaleIndex, 'celsiusWords');
+  const isFahrenheit = scaleLetter === 'f' || step.hasAt(scaleIndex, 'fahrenheitWords');
   if (!isCelsius && !isFahrenheit)
     return { hasDegreeSign, scale: null, endIndex: hasDegreeSign ? signEndIndex : index };
   const scale = isCelsius ? 'C' : 'F';
@@ -49,28 +46,25 @@ function readDegreeUnit({ tokens, lexicon }: TokenLine, index: number): DegreeUn
 }
 
 /** The sign of "at -18°C", as opposed to the hyphen of "170°C -180°C". */
-function followsMinusSign({ tokens }: TokenLine, index: number): boolean {
-  const signToken = tokens[index - 1];
-  if (signToken?.key !== '-' || !tokens[index]?.isAttached) return false;
-  const { kind, key = '(' } = tokens[index - 2] ?? {};
-  return key === '(' || (!signToken.isAttached && kind === 'word' && key.length > 1);
+function followsMinusSign(step: TokenLine, index: number): boolean {
+  if (!step.hasAt(index - 1, '-') || !step.isAttached(index)) return false;
+  const followsWord = !step.isAttached(index - 1) && step.isWord(index - 2) && step.getKey(index - 2).length > 1;
+  return index === 1 || step.hasAt(index - 2, '(') || followsWord;
 }
 
 export function readDegrees(step: TokenLine, startIndex: number): WrittenDegrees | null {
-  const { tokens, lexicon } = step;
   const magnitude = readDegreeNumber(step, startIndex);
   if (magnitude === null) return null;
   const lower = magnitude < MAX_WIDE_RANGE_DEGREES && followsMinusSign(step, startIndex) ? -magnitude : magnitude;
   const lowerUnit = readDegreeUnit(step, startIndex + 1);
-
+  const linkIndex = lowerUnit.endIndex;
   const upperIndex = Math.max(
-    skipRangeSeparator(tokens, lowerUnit.endIndex, lexicon),
-    skipPhrase(tokens, lowerUnit.endIndex, lexicon.measures.alternativeWords),
-    skipPhrase(tokens, lowerUnit.endIndex, lexicon.measures.conjunctions),
+    skipRangeSeparator(step, linkIndex),
+    step.skip(linkIndex, 'conjunctions', 'alternativeWords'),
   );
-  const upper = lowerUnit.scale === null && upperIndex > lowerUnit.endIndex ? readDegreeNumber(step, upperIndex) : null;
+  const upper = lowerUnit.scale === null && upperIndex > linkIndex ? readDegreeNumber(step, upperIndex) : null;
+
   const isRange = upper !== null && lower < upper && (upper < MAX_WIDE_RANGE_DEGREES || lower > upper / 2);
   const unit = isRange ? readDegreeUnit(step, upperIndex + 1) : lowerUnit;
-  const degrees = isRange ? ([lower, upper] as const) : ([lower] as const);
-  return { ...unit, degrees, ...createTokenSpan(tokens, startIndex, unit.endIndex) };
+  return { ...unit, degrees: isRange ? [lower, upper] : [lower], ...step.getSpan(startIndex, unit.endIndex) };
 }

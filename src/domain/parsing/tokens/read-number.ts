@@ -1,7 +1,6 @@
-import type { Lexicon } from '@domain/languages/lexicon';
-import type { MeasureLexicon } from '@domain/languages/measure-lexicon';
-import { hasPhraseAt, hasPhraseBefore, matchPhrase, skipPhrase } from '@domain/text/phrase-index';
-import { isJoiningHyphen, skipToken, type Token } from '@domain/text/tokenize';
+import { matchPhrase } from '@domain/text/phrase-index';
+
+import type { TokenLine } from './token-line';
 
 /** An `article` ("a") and `foreignWords` (the Spanish "quince" in English text) are numbers only on further evidence. */
 export type NumberNotation = 'digits' | 'words' | 'article' | 'foreignWords';
@@ -22,15 +21,12 @@ const THOUSANDS = /^[1-9]\d{0,2}(?:,\d{3}|\.\d\d0)$/;
 const THOUSANDS_GROUP = /^0\d\d$/;
 /** A mixed number that has lost its space, as "11/2" for "1 1/2". Groups: the whole number and the fraction. */
 const UNSPACED_MIXED_NUMBER = /^([1-9]\d?)(1\/[2348]|2\/3|3\/[48]|[57]\/8)$/;
+/** Bounds the work on text such as "dozen dozen dozen". */
+const MAX_NUMBER_WORD_COUNT = 4;
 
-/** Returns whether `readWrittenNumber` takes the separator of `token`, such as "1,250" or "1.000", to group thousands. */
-export function hasThousandsSeparator(token: Token | undefined): boolean {
-  return token !== undefined && token.key.length > 4 && THOUSANDS.test(token.key);
-}
-
-/** Returns whether `token` can be part of a number, a range or a sum. At any other token, those readers stop. */
-export function isNumberPart(token: Token | undefined, words: MeasureLexicon): boolean {
-  return token !== undefined && (token.kind === 'number' || words.numberPartKeys.has(token.key));
+/** Returns whether `readWrittenNumber` takes the separator of `key`, such as "1,250" or "1.000", to group thousands. */
+export function hasThousandsSeparator(key: string): boolean {
+  return key.length > 4 && THOUSANDS.test(key);
 }
 
 function evaluateFraction(fractionText: string): number {
@@ -39,44 +35,38 @@ function evaluateFraction(fractionText: string): number {
 }
 
 /** Reads "½" or "1/2". */
-function readFraction(tokens: readonly Token[], index: number): NumberMatch | null {
-  const token = tokens[index];
-  if (token?.kind !== 'number') return null;
+function readFraction(line: TokenLine, index: number): NumberMatch | null {
+  if (!line.isNumber(index)) return null;
+  const key = line.getKey(index);
   // The key of "½" is "1/2".
-  if (token.key.includes('/')) return { value: evaluateFraction(token.key), notation: 'digits', endIndex: index + 1 };
-  if (tokens[index + 1]?.key !== '/') return null;
-
-  const text = `${token.key}/${tokens[index + 2]?.key ?? ''}`;
-  if (!/^\d{1,3}\/\d{1,3}$/.test(text)) return null;
+  if (key.includes('/')) return { value: evaluateFraction(key), notation: 'digits', endIndex: index + 1 };
+  const text = `${key}/${line.getKey(index + 2)}`;
+  if (!line.hasAt(index + 1, '/') || !/^\d{1,3}\/\d{1,3}$/.test(text)) return null;
   const [, wholeText = '0', fractionText = text] = UNSPACED_MIXED_NUMBER.exec(text) ?? [];
   return { value: Number(wholeText) + evaluateFraction(fractionText), notation: 'digits', endIndex: index + 3 };
 }
 
 /** Reads "2", "1.5", "1,000", "¾", "1½" and "1-1/2". The value of "1/0" is infinite. */
-export function readDigits(tokens: readonly Token[], index: number): NumberMatch | null {
-  const token = tokens[index];
-  if (token?.kind !== 'number') return null;
-  const fraction = readFraction(tokens, index);
+export function readDigits(line: TokenLine, index: number): NumberMatch | null {
+  if (!line.isNumber(index)) return null;
+  const fraction = readFraction(line, index);
   if (fraction !== null) return fraction;
-
-  if (!INTEGER.test(token.key)) {
-    if (!DECIMAL_NUMBER.test(token.key)) return null;
-    const value = Number(token.key.replace(/[.,]/, hasThousandsSeparator(token) ? '' : '.'));
-    return { value, notation: 'digits', endIndex: index + 1 };
+  const key = line.getKey(index);
+  if (!INTEGER.test(key)) {
+    const value = Number(key.replace(/[.,]/, hasThousandsSeparator(key) ? '' : '.'));
+    return DECIMAL_NUMBER.test(key) ? { value, notation: 'digits', endIndex: index + 1 } : null;
   }
-  const whole = Number(token.key);
-  const nextToken = tokens[index + 1];
-  if (nextToken?.kind === 'number' && THOUSANDS_GROUP.test(nextToken.key)) {
-    return { value: Number(token.key + nextToken.key), notation: 'digits', endIndex: index + 2 };
+  if (line.isNumber(index + 1) && THOUSANDS_GROUP.test(line.getKey(index + 1))) {
+    return { value: Number(key + line.getKey(index + 1)), notation: 'digits', endIndex: index + 2 };
   }
-  const part = readFraction(tokens, nextToken?.key === '-' ? index + 2 : index + 1);
+  const part = readFraction(line, line.skip(index + 1, '-'));
   return part !== null && part.value < 1
-    ? { value: whole + part.value, notation: 'digits', endIndex: part.endIndex }
-    : { value: whole, notation: 'digits', endIndex: index + 1 };
+    ? { value: Number(key) + part.value, notation: 'digits', endIndex: part.endIndex }
+    : { value: Number(key), notation: 'digits', endIndex: index + 1 };
 }
 
-function readNumberWord(tokens: readonly Token[], index: number, words: MeasureLexicon): NumberMatch | null {
-  const match = matchPhrase(tokens, index, words.numbers);
+function readNumberWord({ tokens, lexicon }: TokenLine, index: number): NumberMatch | null {
+  const match = matchPhrase(tokens, index, lexicon.numbers);
   if (match === null) return null;
   const { value, kind, isForeign } = match.value;
   const notation = isForeign ? 'foreignWords' : kind === 'article' ? 'article' : 'words';
@@ -84,36 +74,9 @@ function readNumberWord(tokens: readonly Token[], index: number, words: MeasureL
 }
 
 /** Extends a fraction over the article of "half a" and "a quarter of an". */
-function appendArticle(tokens: readonly Token[], number: NumberMatch, words: MeasureLexicon): NumberMatch | null {
-  if (number.value >= 1) return null;
-  const index = skipPhrase(tokens, skipToken(tokens, number.endIndex, '-'), words.partitives);
-  const article = matchPhrase(tokens, index, words.numbers);
-  return article?.value.value === 1 && !article.value.isForeign ? { ...number, endIndex: article.endIndex } : null;
-}
-
-/** Extends `number` over the next word of "two dozen", "three quarters" and "twenty-five". */
-function appendWord(tokens: readonly Token[], number: NumberMatch, lexicon: Lexicon): NumberMatch | null {
-  const words = lexicon.measures;
-  const wordIndex = isJoiningHyphen(tokens, number.endIndex) ? number.endIndex + 1 : number.endIndex;
-  const match = matchPhrase(tokens, wordIndex, words.numbers);
-  if (match === null || match.value.isForeign !== (number.notation === 'foreignWords')) return null;
-  if (hasPhraseAt(tokens, wordIndex, lexicon.ingredients.amountLikeProducts)) return null;
-
-  const { value: word, endIndex } = match;
-  const notation = number.notation === 'article' ? 'words' : number.notation;
-  // "3 quarters of an hour" and "1 half lemon" are one number each, and "4 quarter chickens" is not.
-  const isFraction =
-    word.value < 1 &&
-    number.value >= 1 &&
-    number.value <= 3 &&
-    (notation !== 'digits' || number.value === 1 || hasPhraseAt(tokens, endIndex, words.partitives));
-  const value = number.value * word.value;
-  // The "de" of "une douzaine de moules" belongs to the number.
-  if (word.kind === 'multiplier') return { value, notation, endIndex: skipPhrase(tokens, endIndex, words.partitives) };
-  if (isFraction) return { value, notation, endIndex };
-  return fillsZeros(number, word.value) && word.kind === 'number'
-    ? { value: number.value + word.value, notation, endIndex }
-    : null;
+function appendArticle(line: TokenLine, number: NumberMatch): NumberMatch | null {
+  const article = number.value < 1 ? readNumberWord(line, line.skip(number.endIndex, '-', 'partitives')) : null;
+  return article?.value === 1 && article.notation !== 'foreignWords' ? { ...number, endIndex: article.endIndex } : null;
 }
 
 /** Returns whether `addend` fills the final zeros of `number`: "twenty-five", "two hundred and fifty". */
@@ -122,39 +85,49 @@ function fillsZeros(number: NumberMatch, addend: number): boolean {
   return number.notation !== 'digits' && number.value % modulus === 0 && Number.isInteger(addend) && addend < modulus;
 }
 
-/** Returns whether an article and a fraction in digits meet at `index`. The article of "a ½ cup" is no count. */
-export function isFractionAfterArticle(tokens: readonly Token[], index: number, { measures }: Lexicon): boolean {
-  return hasPhraseBefore(tokens, index, measures.articles) && (readDigits(tokens, index)?.value ?? 1) < 1;
+/** An article that more of a number follows is a number word: "a dozen". */
+function extendNumber({ notation }: NumberMatch, value: number, endIndex: number): NumberMatch {
+  return { value, notation: notation === 'article' ? 'words' : notation, endIndex };
 }
 
-/** Bounds the work on text such as "dozen dozen dozen". */
-const MAX_NUMBER_WORD_COUNT = 4;
+/** Extends `number` over the next word of "two dozen", "three quarters" and "twenty-five". */
+function appendWord(line: TokenLine, number: NumberMatch): NumberMatch | null {
+  const wordIndex = line.isJoiningHyphen(number.endIndex) ? number.endIndex + 1 : number.endIndex;
+  const match = matchPhrase(line.tokens, wordIndex, line.lexicon.numbers);
+  if (match === null || match.value.isForeign !== (number.notation === 'foreignWords')) return null;
+  if (line.hasAt(wordIndex, 'amountLikeProducts')) return null;
 
-function readTerm(tokens: readonly Token[], index: number, lexicon: Lexicon): NumberMatch | null {
-  const words = lexicon.measures;
-  let number = readDigits(tokens, index) ?? readNumberWord(tokens, index, words);
+  const { value, notation } = number;
+  const { value: word, endIndex } = match;
+  // The "de" of "une douzaine de moules" belongs to the number.
+  if (word.kind === 'multiplier') return extendNumber(number, value * word.value, line.skip(endIndex, 'partitives'));
+  // "3 quarters of an hour" and "1 half lemon" are one number each, and "4 quarter chickens" is not.
+  const isNumerator =
+    value === 1 || (value > 1 && value <= 3 && (notation !== 'digits' || line.hasAt(endIndex, 'partitives')));
+  if (word.value < 1 && isNumerator) return extendNumber(number, value * word.value, endIndex);
+  return word.kind === 'number' && fillsZeros(number, word.value)
+    ? extendNumber(number, value + word.value, endIndex)
+    : null;
+}
+
+function readTerm(line: TokenLine, index: number): NumberMatch | null {
+  let number = readDigits(line, index) ?? readNumberWord(line, index);
   for (let wordCount = 1; number !== null && wordCount < MAX_NUMBER_WORD_COUNT; wordCount++) {
-    if (!isNumberPart(tokens[number.endIndex], words)) break;
-    const longerNumber = appendArticle(tokens, number, words) ?? appendWord(tokens, number, lexicon);
+    const longerNumber = appendArticle(line, number) ?? appendWord(line, number);
     if (longerNumber === null) break;
     number = longerNumber;
   }
   return number;
 }
 
-/** Returns the number, in digits or in words, that starts at `tokens[index]`: "1½", "1 + ½", "one and a half". */
-export function readWrittenNumber(tokens: readonly Token[], index: number, lexicon: Lexicon): NumberMatch | null {
-  const words = lexicon.measures;
-  const number = isNumberPart(tokens[index], words) ? readTerm(tokens, index, lexicon) : null;
-  if (number === null || !isNumberPart(tokens[number.endIndex], words) || !Number.isInteger(number.value))
-    return number;
-
-  const linkIndex = skipToken(tokens, number.endIndex, '-');
-  const addendIndex = skipPhrase(tokens, skipPhrase(tokens, linkIndex, words.conjunctions), words.additionWords);
-  if (addendIndex === linkIndex) return number;
-  const addend = readTerm(tokens, skipToken(tokens, addendIndex, '-'), lexicon);
+/** Returns the number, in digits or in words, that starts at `index`: "1½", "1 + ½", "one and a half". */
+export function readWrittenNumber(line: TokenLine, index: number): NumberMatch | null {
+  const number = readTerm(line, index);
+  if (number === null || !Number.isInteger(number.value)) return number;
+  const linkIndex = line.skip(number.endIndex, '-');
+  if (!line.hasAt(linkIndex, 'sumLinks')) return number;
+  const addend = readTerm(line, line.skip(linkIndex, 'conjunctions', 'additionWords', '-'));
   if (addend === null) return number;
   const isOneNumber = addend.value < 1 || (addend.notation === 'words' && fillsZeros(number, addend.value));
-  const notation = number.notation === 'article' ? 'words' : number.notation;
-  return isOneNumber ? { value: number.value + addend.value, notation, endIndex: addend.endIndex } : number;
+  return isOneNumber ? extendNumber(number, number.value + addend.value, addend.endIndex) : number;
 }

@@ -1,8 +1,8 @@
-import type { Lexicon } from '@domain/languages/lexicon';
-import type { UnitSpelling } from '@domain/languages/measure-lexicon';
-import { type Unit, UNITS } from '@domain/measures/unit';
+import type { UnitSpelling } from '@domain/languages/word-values';
+import { isCountUnit, type Unit, UNITS } from '@domain/measures/unit';
 import { matchPhrase } from '@domain/text/phrase-index';
-import { isJoiningHyphen, skipToken, type Token } from '@domain/text/tokenize';
+
+import type { TokenLine } from './token-line';
 
 export interface UnitMatch {
   readonly unit: Unit;
@@ -19,38 +19,43 @@ const MAX_ABBREVIATION_LENGTH = 5;
 const SENTENCE_START = /^[A-ZÀ-Þ]/;
 
 /** The point of "tbsp. oil" belongs to the unit, and the point of "Add 200 g. Stir" to the sentence. */
-function skipAbbreviationPoint(tokens: readonly Token[], index: number, { singular, plural }: UnitSpelling): number {
-  if (tokens[index]?.key !== '.' || (tokens[index - 1]?.text.length ?? 0) > MAX_ABBREVIATION_LENGTH) return index;
-  const nextToken = tokens[index + 1];
+function skipAbbreviationPoint(line: TokenLine, index: number, { singular, plural }: UnitSpelling): number {
+  if (!line.hasAt(index, '.') || line.getKey(index - 1).length > MAX_ABBREVIATION_LENGTH) return index;
+  const nextToken = line.tokens[index + 1];
   // Text that starts with a number is an ingredient or a numbered step. Only a unit with a plural is a whole word.
-  const mayEndSentence = tokens[0]?.kind !== 'number' || singular !== plural;
+  const mayEndSentence = !line.isNumber(0) || singular !== plural;
   return nextToken === undefined || (mayEndSentence && SENTENCE_START.test(nextToken.text)) ? index : index + 1;
 }
 
-/** Returns the unit, with the modifiers before it, that starts at `tokens[startIndex]`. */
-export function readUnit(tokens: readonly Token[], startIndex: number, lexicon: Lexicon): UnitMatch | null {
-  const { units, unitModifiers } = lexicon.measures;
+/** Returns the unit, with the modifiers before it, that starts at `startIndex`. */
+export function readUnit(line: TokenLine, startIndex: number): UnitMatch | null {
   let spellingIndex = startIndex;
-  let match = matchPhrase(tokens, spellingIndex, units);
+  let match = matchPhrase(line.tokens, spellingIndex, line.lexicon.units);
   for (let modifierCount = 0; match === null; modifierCount++) {
-    const modifier = matchPhrase(tokens, spellingIndex, unitModifiers);
-    if (modifier === null || modifierCount === MAX_MODIFIER_COUNT) return null;
-    spellingIndex = skipToken(tokens, modifier.endIndex, '.');
-    match = matchPhrase(tokens, spellingIndex, units);
+    if (!line.hasAt(spellingIndex, 'unitModifiers') || modifierCount === MAX_MODIFIER_COUNT) return null;
+    spellingIndex = line.skip(spellingIndex, 'unitModifiers', '.');
+    match = matchPhrase(line.tokens, spellingIndex, line.lexicon.units);
   }
 
-  const { unit, isPlural } = match.value;
+  const { value: spelling, endIndex } = match;
+  const { unit } = spelling;
   // "T-bone" and "cup-shaped" are words. "1-inch-thick" and "75ml-110ml" have units.
-  const startsCompound = isJoiningHyphen(tokens, match.endIndex) && tokens[match.endIndex + 1]?.kind === 'word';
-  if (startsCompound && unit.kind !== 'length' && !isJoiningHyphen(tokens, startIndex - 1)) return null;
+  const startsCompound = line.isJoiningHyphen(endIndex) && line.isWord(endIndex + 1);
+  if (startsCompound && unit.kind !== 'length' && !line.isJoiningHyphen(startIndex - 1)) return null;
   // The apostrophe of "3 pounds' worth" belongs to the unit.
-  const isPossessive = isPlural && tokens[match.endIndex]?.key === "'" && !tokens[match.endIndex + 1]?.isAttached;
+  const isPossessive = spelling.isPlural && line.hasAt(endIndex, "'") && !line.isAttached(endIndex + 1);
   return {
     // A capital T is a tablespoon and a small t a teaspoon. Letter case matters nowhere else.
-    unit: unit.key === 'tsp' && tokens[spellingIndex]?.text === 'T' ? UNITS.tbsp : unit,
+    unit: unit.key === 'tsp' && line.tokens[spellingIndex]?.text === 'T' ? UNITS.tbsp : unit,
     startIndex,
     spellingIndex,
-    endIndex: isPossessive ? match.endIndex + 1 : skipAbbreviationPoint(tokens, match.endIndex, match.value),
-    spelling: match.value,
+    endIndex: isPossessive ? endIndex + 1 : skipAbbreviationPoint(line, endIndex, spelling),
+    spelling,
   };
+}
+
+/** Like `readUnit`, for a container or a portion only. */
+export function readCountUnit(line: TokenLine, startIndex: number): UnitMatch | null {
+  const match = readUnit(line, startIndex);
+  return isCountUnit(match?.unit) ? match : null;
 }

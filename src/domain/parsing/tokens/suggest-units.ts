@@ -10,6 +10,6 @@ export function suggestUnits(typedText: string, commonUnits: readonly string[]):
   const prefix = foldText(typedText.trim());
   const matches = commonUnits.filter((unitText) => foldText(unitText).startsWith(prefix));
   if (matches.length > 0) return matches.slice(0, MAX_SUGGESTION_COUNT);
-  const spellings = [...getLexicon('en').measures.units].filter(([key]) => key.startsWith(prefix));
+  const spellings = [...getLexicon('en').units].filter(([key]) => key.startsWith(prefix));
   return commonUnits.filter((unitText) => spellings.some(([, { value }]) => value?.unit === findUnit(unitText)));
 }

@@ -1,13 +1,17 @@
-import { detectTokenLanguage } from '@domain/languages/detect-locale';
+import once from 'lodash/once';
+
 import { getLexicon, type Lexicon } from '@domain/languages/lexicon';
+import { ALL_WORDS } from '@domain/languages/word-lists';
+import { listUnitEntries } from '@domain/languages/word-values';
 import { type DecimalMark, formatQuantityRange } from '@domain/measures/format-quantity';
 import type { Measure, QuantityRange } from '@domain/measures/measure';
 import type { Unit } from '@domain/measures/unit';
 import { copyLetterCase } from '@domain/text/letter-case';
 import { memoizeRecent } from '@domain/text/memoize-recent';
-import { skipToken, tokenize } from '@domain/text/tokenize';
+import { tokenize } from '@domain/text/tokenize';
 
 import { readUnit, type UnitMatch } from './read-unit';
+import { createTokenLine } from './token-line';
 
 /** A quantity with its unit as the cook wrote it. */
 export interface WrittenAmount extends QuantityRange {
@@ -26,14 +30,19 @@ interface FinalUnit extends UnitMatch {
 const MIN_PLURAL_QUANTITY = 1.005;
 const INCH_MARK = /^["”″]/;
 
+/** The spellings that have no plural in another language than English: "2 Liter", "250 gram". */
+const getForeignInvariableUnits = once((): ReadonlySet<string> => {
+  const entries = ALL_WORDS.filter((words) => words !== getLexicon('en').words).flatMap(listUnitEntries);
+  return new Set(entries.filter(([, { singular, plural }]) => singular === plural).map(([spelling]) => spelling));
+});
+
 function readFinalUnit(unitText: string, recipeLexicon: Lexicon | undefined): FinalUnit | null {
-  const tokens = tokenize(unitText);
   // Every lexicon has all units, but only its own modifiers.
-  const lexicon = recipeLexicon ?? getLexicon(tokens.length > 1 ? detectTokenLanguage(tokens) : 'en');
-  const firstMatch = readUnit(tokens, 0, lexicon);
-  const isWhole = firstMatch !== null && skipToken(tokens, firstMatch.endIndex, '.') === tokens.length;
-  const match = isWhole ? firstMatch : readUnit(tokens, tokens.length - 1, lexicon);
-  return match && { ...match, spellingStart: tokens[match.spellingIndex]?.start ?? 0 };
+  const line = createTokenLine(unitText, recipeLexicon?.language ?? (tokenize(unitText).length > 1 ? undefined : 'en'));
+  const firstMatch = readUnit(line, 0);
+  const isWhole = firstMatch !== null && line.skip(firstMatch.endIndex, '.') === line.length;
+  const match = isWhole ? firstMatch : readUnit(line, line.length - 1);
+  return match && { ...match, spellingStart: line.tokens[match.spellingIndex]?.start ?? 0 };
 }
 
 /** Memoised, because each shown line asks several times about one of a few dozen spellings. */
@@ -58,8 +67,7 @@ export function inflectUnit(unitText: string, quantity: number, lexicon?: Lexico
   if (match === null) return unitText;
   const { singular, plural, isPlural } = match.spelling;
   if (isPlural === isPluralQuantity(quantity) || singular === plural) return unitText;
-  if (lexicon === undefined && !isPlural && getLexicon('en').measures.foreignInvariableUnits.has(singular))
-    return unitText;
+  if (lexicon === undefined && !isPlural && getForeignInvariableUnits().has(singular)) return unitText;
   const start = match.spellingStart;
   return unitText.slice(0, start) + copyLetterCase(unitText.slice(start), isPlural ? singular : plural);
 }

@@ -1,14 +1,13 @@
 import { isInRange } from '@domain/errors/number-range';
-import { detectTokenLanguage } from '@domain/languages/detect-locale';
-import { getLexicon } from '@domain/languages/lexicon';
 import { containsPhrase, countPhraseWords, isPhrase, listWords } from '@domain/parsing/document/lines/phrases';
 import { removeParentheses } from '@domain/parsing/document/lines/text-features';
 import { findAmountGroups } from '@domain/parsing/tokens/find-amounts';
 import type { AmountSpan } from '@domain/parsing/tokens/read-amount';
+import { createTokenLine } from '@domain/parsing/tokens/token-line';
 import { createServingFields, type RecipeYield } from '@domain/recipes/recipe-content';
 import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 import { cleanLine } from '@domain/text/clean-text';
-import { type Token, tokenize } from '@domain/text/tokenize';
+import type { Token } from '@domain/text/tokenize';
 
 /** A number in a yield, with the words around it. For a range, `quantity` is the lower bound. */
 interface YieldCount extends AmountSpan {
@@ -18,12 +17,12 @@ interface YieldCount extends AmountSpan {
 }
 
 function listCounts(text: string): YieldCount[] {
-  const tokens = tokenize(text);
-  const amounts = findAmountGroups(tokens, getLexicon(detectTokenLanguage(tokens))).flatMap((group) => group.amounts);
+  const line = createTokenLine(text);
+  const amounts = findAmountGroups(line).flatMap((group) => group.amounts);
   return amounts
     .filter(({ notation }) => notation !== 'article')
     .map((amount) => {
-      const numberEnd = amount.unitMatch === null ? amount.end : tokens[amount.unitMatch.spellingIndex]?.start;
+      const numberEnd = amount.unitMatch === null ? amount.end : line.tokens[amount.unitMatch.spellingIndex]?.start;
       const [phrase = ''] = removeParentheses(text.slice(numberEnd)).split(/[,|;+]/, 1);
       return { ...amount, previousWords: listWords(text.slice(0, amount.start)), nextWords: listWords(phrase) };
     });

@@ -6,7 +6,7 @@ import { normalizeSum } from '@domain/measures/normalize-sum';
 import { getRegionalUnit, isWeightOrVolume } from '@domain/measures/unit';
 import { type IngredientAmount, isScalable } from '@domain/parsing/ingredient-line/ingredient-spans';
 import { type AmountSpan, getUnitText, hasUnit, type MeasureSpan } from '@domain/parsing/tokens/read-amount';
-import { getLineText, type TokenLine } from '@domain/parsing/tokens/token-line';
+import type { TokenLine } from '@domain/parsing/tokens/token-line';
 import { formatWrittenAmount } from '@domain/parsing/tokens/unit-text';
 
 /** An amount as it is shown. */
@@ -38,7 +38,7 @@ export function scaleSpan(line: TokenLine, span: AmountSpan, scaleFactor: number
   const attachUnit = ({ quantity, quantityMax }: QuantityBounds, term: AmountSpan): ShownAmount => ({
     quantity,
     quantityMax,
-    unit: getUnitText(line.text, line.tokens, term),
+    unit: getUnitText(line, term),
   });
   if (span.terms === null) return attachUnit(scaleRange(span, scaleFactor), span);
 
@@ -82,7 +82,7 @@ export function findTargetForm(
   const { span, measure, isApproximate } = conversion;
   const origin = isApproximate
     ? { estimateOf: scaleSpan(line, span, scaleFactor) }
-    : { droppedModifier: getLineText(line, span.unitMatch.startIndex, span.unitMatch.spellingIndex) };
+    : { droppedModifier: line.getText(span.unitMatch.startIndex, span.unitMatch.spellingIndex) };
   return { span, amount: { ...measure, unit: measure.unit.key, ...origin }, isWritten: false };
 }
 

@@ -19,8 +19,8 @@ type StepReader = (step: StepContent) => RecipeStep;
 const readersByRecipe = new WeakMap<RecipeContent, (language: Language) => StepReader>();
 
 /** "For the sauce" and "Making the sauce" have the same words. */
-function listTitleWords(title: string | null, { steps }: Lexicon): string[] {
-  const fillers = [steps.titleFillers, steps.determiners, steps.boundaryWords];
+function listTitleWords(title: string | null, { getPhrases }: Lexicon): string[] {
+  const fillers = [getPhrases('titleFillers'), getPhrases('determiners'), getPhrases('boundaryWords')];
   return listNameWords(tokenize(title ?? '').filter(({ key }) => !fillers.some((words) => words.has(key))));
 }
 

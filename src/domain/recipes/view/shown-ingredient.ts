@@ -2,7 +2,7 @@ import { APPROXIMATION_SIGN } from '@domain/foods/convert-food-measure';
 import type { RecipeView } from '@domain/languages/detect-locale';
 import type { Language } from '@domain/languages/language';
 import { type QuantityBounds, scaleRange } from '@domain/measures/measure';
-import { followsApproximation, type IngredientLine } from '@domain/parsing/ingredient-line/amount-role';
+import { followsApproximation } from '@domain/parsing/ingredient-line/amount-role';
 import { findCountedNoun } from '@domain/parsing/ingredient-line/counted-noun';
 import { formatIngredientLine, formatNote } from '@domain/parsing/ingredient-line/format-ingredient';
 import {
@@ -18,9 +18,9 @@ import {
 } from '@domain/parsing/ingredient-line/ingredient-spans';
 import { parseIngredientLine } from '@domain/parsing/ingredient-line/parse-ingredient-line';
 import { skipFruitParts } from '@domain/parsing/ingredient-line/word-spans';
+import type { TokenLine } from '@domain/parsing/tokens/token-line';
 import { inflectUnit, isPluralQuantity } from '@domain/parsing/tokens/unit-text';
 import { applyTextEdits, type TextEdit } from '@domain/text/text-edits';
-import { skipToken } from '@domain/text/tokenize';
 
 import { type AmountRewrite, formatRemainder, formatShownAmount, listAmountRewrites } from './amount-rewrites';
 
@@ -37,7 +37,7 @@ function getIngredientSpans(ingredient: IngredientContent, language: Language): 
 
 /** Returns the edit that makes the noun from `tokens[index]` on agree with `count`, if it does not already. */
 function inflectCountedNoun(
-  line: IngredientLine,
+  line: TokenLine,
   index: number,
   writtenCount: QuantityBounds,
   count: QuantityBounds,
@@ -50,9 +50,8 @@ function inflectCountedNoun(
 
 /** Returns the edits for an amount inside the name or the note. */
 function listInnerEdits(
-  line: IngredientLine,
+  { line, nameStart, amounts, hasQuantity }: IngredientSpans,
   { span, amount }: AmountRewrite,
-  mainEndIndex: number,
   view: RecipeView,
 ): TextEdit[] {
   const { start, end } = span;
@@ -61,11 +60,12 @@ function listInnerEdits(
   if (amount.estimateOf !== undefined) {
     text = `${followsApproximation(line, span) ? '' : `${APPROXIMATION_SIGN} `}${text}/${formatShownAmount(line, amount.estimateOf, view)}`;
   }
+  const mainEndIndex = nameStart === 0 ? 0 : (amounts[0]?.spans[0].endIndex ?? 0);
   // Brackets and "×" keep two numbers apart: "1 (1.8 kg) chicken", "12 × 3 oz fillets".
-  if (line.hasQuantity && span.unit !== null && span.startIndex === skipToken(line.tokens, mainEndIndex, '/')) {
+  if (hasQuantity && span.unit !== null && span.startIndex === line.skip(mainEndIndex, '/')) {
     return [{ start: line.tokens[mainEndIndex]?.start ?? start, end, text: `(${text})` }];
   }
-  if (span.unit === null && line.tokens[span.endIndex]?.kind === 'number') text = `${text} ×`;
+  if (span.unit === null && line.isNumber(span.endIndex)) text = `${text} ×`;
   return [{ start, end, text }, ...(span.unit === null ? inflectCountedNoun(line, span.endIndex, span, amount) : [])];
 }
 
@@ -81,13 +81,13 @@ function hasUnreadAmount(amounts: readonly IngredientAmount[], nameEnd: number):
 }
 
 function rewriteIngredient(ingredient: IngredientContent, view: RecipeView): IngredientContent & AmountMarks {
-  const { line, nameStart, amounts } = getIngredientSpans(ingredient, view.language);
+  const spans = getIngredientSpans(ingredient, view.language);
+  const { line, nameStart, amounts } = spans;
   const rewrites = amounts.flatMap((amount) => listAmountRewrites(line, amount, view));
-  const mainEndIndex = nameStart === 0 ? 0 : (amounts[0]?.spans[0].endIndex ?? 0);
   const edits = rewrites.flatMap((rewrite) =>
     rewrite.span.start < nameStart
       ? [{ start: 0, end: rewrite.span.end, text: '' }]
-      : listInnerEdits(line, rewrite, mainEndIndex, view),
+      : listInnerEdits(spans, rewrite, view),
   );
 
   let main = rewrites.find(({ span }) => span.start < nameStart)?.amount;

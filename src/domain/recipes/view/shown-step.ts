@@ -1,5 +1,4 @@
 import { APPROXIMATION_SIGN } from '@domain/foods/convert-food-measure';
-import { findFood } from '@domain/foods/find-food';
 import { CUP_VARIANTS, type Product } from '@domain/foods/food';
 import { parseFood } from '@domain/foods/parse-food';
 import type { RecipeView } from '@domain/languages/detect-locale';
@@ -8,10 +7,9 @@ import { FIT_RANKS } from '@domain/parsing/step-ingredients/product-fit';
 import { type RecipeStep, resolveFoodSpan } from '@domain/parsing/step-ingredients/resolve-food-span';
 import type { StepAmountSpan } from '@domain/parsing/step-text/find-amounts';
 import type { TemperatureSpan } from '@domain/parsing/step-text/find-temperatures';
-import { listKeys } from '@domain/parsing/tokens/token-line';
 
-import { findTargetForm, formatShownAmount, scaleSpan } from './amount-rewrites';
 import type { RecipeContent, StepContent } from '../recipe-content';
+import { findTargetForm, formatShownAmount, scaleSpan } from './amount-rewrites';
 import { readRecipeStep } from './recipe-steps';
 
 export interface StepTextSegment {
@@ -32,8 +30,7 @@ const UNNAMED_MIXTURE: Product = { food: parseFood('mixture', 'other', 'liquid')
 /** "1 cup of the sugar" weighs what the listed packed brown sugar does, unless the step says "sifted" or the like. */
 function findMeasuredProduct(step: RecipeStep, { amounts, subject: { food, phrase } }: StepAmountSpan): Product | null {
   if (food === null) return amounts[0].unit?.kind === 'volume' ? UNNAMED_MIXTURE : null;
-  const keys = listKeys(step, Math.min(phrase.startIndex, food.startIndex), food.endIndex);
-  const writtenProduct = findFood(keys, step.lexicon.language);
+  const writtenProduct = step.line.findFood(Math.min(phrase.startIndex, food.startIndex), food.endIndex);
   if (writtenProduct?.qualifiers.some(({ key }) => CUP_VARIANTS.some((variant) => variant === key)))
     return writtenProduct;
   const [fit] = resolveFoodSpan(step, step.foods.indexOf(food));
@@ -44,11 +41,11 @@ function formatAmountAnnotation(step: RecipeStep, span: StepAmountSpan, view: Re
   if (span.role === 'equipment') return '';
   const scaleFactor = span.role === 'total' ? view.scaleFactor : 1;
   const amount = { spans: span.amounts, getProduct: () => findMeasuredProduct(step, span) };
-  const target = findTargetForm(step, amount, { ...view, scaleFactor });
+  const target = findTargetForm(step.line, amount, { ...view, scaleFactor });
   if (scaleFactor === 1 && (target === null || target.isWritten)) return '';
 
-  const forms = target === null ? span.amounts.map((form) => scaleSpan(step, form, scaleFactor)) : [target.amount];
-  const text = forms.map((form) => formatShownAmount(step, form, view)).join(' / ');
+  const forms = target === null ? span.amounts.map((form) => scaleSpan(step.line, form, scaleFactor)) : [target.amount];
+  const text = forms.map((form) => formatShownAmount(step.line, form, view)).join(' / ');
   return target?.amount.estimateOf === undefined ? text : `${APPROXIMATION_SIGN} ${text}`;
 }
 

@@ -19,8 +19,8 @@ export interface StepIngredient {
 
 /** Returns the caster sugar of "caster and brown sugar", where `span` is the brown sugar. */
 function resolveSharedHead(step: RecipeStep, { startIndex, words }: FoodSpan): readonly ProductFit[] {
-  if (words.length < 2 || !isListSeparator(step, startIndex - 1)) return [];
-  return step.productIndex.get(`${step.tokens[startIndex - 2]?.key}${words.at(-1)}`) ?? [];
+  if (words.length < 2 || !isListSeparator(step.line, startIndex - 1)) return [];
+  return step.productIndex.get(`${step.line.getKey(startIndex - 2)}${words.at(-1)}`) ?? [];
 }
 
 /** Returns the ingredients that each mention in `step` may mean. */

@@ -1,39 +1,31 @@
 import type { Language } from '@domain/languages/language';
 import { isCountUnit, isWeightOrVolume } from '@domain/measures/unit';
 import { findAddedIngredientText } from '@domain/parsing/ingredient-line/added-ingredient';
-import { formatNote } from '@domain/parsing/ingredient-line/format-ingredient';
+import { joinNameAndNote } from '@domain/parsing/ingredient-line/format-ingredient';
 import {
   type AmountMarks,
   createUnparsedIngredient,
   type IngredientContent,
 } from '@domain/parsing/ingredient-line/ingredient';
 import { readIngredientSpans } from '@domain/parsing/ingredient-line/ingredient-spans';
-import { splitTrailingUnit } from '@domain/parsing/ingredient-line/line-amount';
 import { parseIngredientLine } from '@domain/parsing/ingredient-line/parse-ingredient-line';
 import { findTextFood } from '@domain/parsing/ingredient-line/product-remarks';
 import { isHeading } from '@domain/parsing/ingredient-line/split-note';
 import { splitProducts } from '@domain/parsing/ingredient-line/split-products';
 import { containsProduct } from '@domain/parsing/ingredient-line/text-queries';
+import { splitTrailingUnit } from '@domain/parsing/ingredient-line/trailing-amount';
 import { readWordSpan, skipFruitParts } from '@domain/parsing/ingredient-line/word-spans';
-import { getUnitText, readSimpleAmount, skipSumLink } from '@domain/parsing/tokens/read-amount';
-import {
-  createTokenLine,
-  getLineText,
-  skipBrackets,
-  sliceLine,
-  type TokenLine,
-} from '@domain/parsing/tokens/token-line';
+import { getUnitText, readSimpleAmount } from '@domain/parsing/tokens/read-amount';
+import { createTokenLine, type TokenLine } from '@domain/parsing/tokens/token-line';
 import { findUnit } from '@domain/parsing/tokens/unit-text';
-import { hasPhraseAt, skipPhrase } from '@domain/text/phrase-index';
-import { skipToken } from '@domain/text/tokenize';
 
-import { describeProduct } from './describe-product';
-import { removeOuterBrackets } from './extra-amounts';
-import { moveSizeToUnit } from './pack-size';
 import { isBareCount, type ShoppingAmount, splitUnit, sumAmounts, UNSPECIFIED_AMOUNT } from '../shopping-amount';
 import type { ShoppingEntry } from '../shopping-item';
 import { SHOPPING_LIMITS } from '../shopping-limits';
 import { inflectName } from '../summarize-item';
+import { describeProduct } from './describe-product';
+import { removeOuterBrackets } from './extra-amounts';
+import { moveSizeToUnit } from './pack-size';
 
 const LEADING_BRACKETS = /^\(([^()]*)\) /;
 
@@ -55,10 +47,10 @@ function getMainAmount({
 
 /** Reads the amount in digits that starts at `index`. */
 function readAddition(line: TokenLine, index: number): { amount: ShoppingAmount; rest: TokenLine } | null {
-  const span = readSimpleAmount(line.tokens, index, line.lexicon);
+  const span = readSimpleAmount(line, index);
   if (span?.notation !== 'digits') return null;
-  const amount = { quantity: span.quantityMax ?? span.quantity, unit: getUnitText(line.text, line.tokens, span) };
-  return { amount, rest: sliceLine(line, span.endIndex) };
+  const amount = { quantity: span.quantityMax ?? span.quantity, unit: getUnitText(line, span) };
+  return { amount, rest: line.slice(span.endIndex) };
 }
 
 /** Returns each term of "1 cup plus 1 tbsp milk" or "1 lb 2 oz flour", and the name without them. */
@@ -68,12 +60,12 @@ function splitAmounts(ingredient: IngredientContent, language?: Language): Pick<
   if (unit === null) return { name, amounts };
 
   const line = createTokenLine(name, language);
-  const index = skipSumLink(line.tokens, 0, line.lexicon);
+  const index = line.skip(0, 'sumLinks');
   const addition = readAddition(line, index);
   if (!addition?.amount.unit) return { name, amounts };
-  const rest = sliceLine(addition.rest, skipToken(addition.rest.tokens, 0, ','));
+  const rest = addition.rest.slice(addition.rest.skip(0, ','));
   const isPoundsAndOunces = splitUnit(unit).key === 'lb' && splitUnit(addition.amount.unit).key === 'oz';
-  const product = getLineText(rest, skipPhrase(rest.tokens, 0, line.lexicon.measures.partitives));
+  const product = rest.getText(rest.skip(0, 'partitives'));
   if ((index === 0 && !isPoundsAndOunces) || product === '' || rest.tokens[0]?.isAttached) return { name, amounts };
   const remainder = splitAmounts({ ...createUnparsedIngredient(product), ...addition.amount }, language);
   return { name: remainder.name, amounts: [...amounts, ...remainder.amounts] };
@@ -82,15 +74,14 @@ function splitAmounts(ingredient: IngredientContent, language?: Language): Pick<
 /** Returns the amount of "plus 20 g for the tin" or "plus 2 whites", and nothing for "plus 2 tbsp of their juice". */
 function findNoteAmounts(ingredient: IngredientContent, language: Language): ShoppingAmount[] {
   const isCount = isBareCount(ingredient);
-  const note = createTokenLine(ingredient.name + formatNote(ingredient.note), language);
-  const { additionWords } = note.lexicon.measures;
-  const wordIndex = note.tokens.findIndex((_, index) => hasPhraseAt(note.tokens, index, additionWords));
-  const addition = wordIndex === -1 ? null : readAddition(note, skipPhrase(note.tokens, wordIndex, additionWords));
+  const note = joinNameAndNote(ingredient, language);
+  const wordIndex = note.tokens.findIndex((_, index) => note.hasAt(index, 'additionWords'));
+  const addition = wordIndex === -1 ? null : readAddition(note, note.skip(wordIndex, 'additionWords'));
   // In "50 ml (3 tbsp + 1 tsp)" and "9 tbsp (1 stick plus 1 tbsp)" the sum restates the amount.
   const previousUnit = findUnit(note.tokens[wordIndex - 1]?.text ?? null, note.lexicon);
   const followsCount = previousUnit !== null && note.tokens[wordIndex - 2]?.kind === 'number';
   if (addition === null || followsCount || isWeightOrVolume(previousUnit)) return [];
-  const rest = sliceLine(addition.rest, skipBrackets(addition.rest, 0));
+  const rest = addition.rest.slice(addition.rest.skipBrackets(0));
   const { role, endIndex } = readWordSpan(rest, 0);
   const isOtherCount = isBareCount(addition.amount);
   if (isOtherCount && !isCount) return [];
@@ -105,10 +96,10 @@ function findNoteAmounts(ingredient: IngredientContent, language: Language): Sho
 /** In "2 tbsp juice from 1 lime" the lime is what to buy. */
 function resolveCountedFruit(ingredient: IngredientContent, language: Language): IngredientContent {
   const line = createTokenLine(ingredient.name, language);
-  const countIndex = skipFruitParts(sliceLine(line, skipBrackets(line, 0)));
-  const fruit = sliceLine(line, skipBrackets(line, 0) + countIndex);
+  const countIndex = skipFruitParts(line.slice(line.skipBrackets(0)));
+  const fruit = line.slice(line.skipBrackets(0) + countIndex);
   return countIndex > 0 && fruit.tokens[0]?.kind === 'number'
-    ? parseIngredientLine(getLineText(fruit), language)
+    ? parseIngredientLine(fruit.getText(), language)
     : ingredient;
 }
 
@@ -120,7 +111,7 @@ function findTextAmount(ingredient: IngredientContent, description: string, lang
   const [span] = amount.spans;
   const isLabel = getProduct() === null || readWordSpan(createTokenLine(description, language), 0).role === 'noteStart';
   if (isLabel || description.includes(line.text.slice(span.start, span.end))) return null;
-  return { quantity: span.quantityMax ?? span.quantity, unit: getUnitText(line.text, line.tokens, span) };
+  return { quantity: span.quantityMax ?? span.quantity, unit: getUnitText(line, span) };
 }
 
 function createRecipeEntry(fields: IngredientContent, language: Language, isSplit: boolean): ShoppingEntry {

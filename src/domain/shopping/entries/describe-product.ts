@@ -2,21 +2,21 @@ import uniq from 'lodash/uniq';
 
 import type { Aisle } from '@domain/foods/food';
 import type { Language } from '@domain/languages/language';
-import { formatNote } from '@domain/parsing/ingredient-line/format-ingredient';
+import { formatNote, joinNameAndNote } from '@domain/parsing/ingredient-line/format-ingredient';
 import type { IngredientContent } from '@domain/parsing/ingredient-line/ingredient';
 import { findIngredientFood } from '@domain/parsing/ingredient-line/ingredient-food';
-import { endsInFood } from '@domain/parsing/ingredient-line/line-amount';
 import { findTextFood, listProductRemarks } from '@domain/parsing/ingredient-line/product-remarks';
 import { getShoppingName } from '@domain/parsing/ingredient-line/shopping-name';
 import { splitNote } from '@domain/parsing/ingredient-line/split-note';
 import { containsProduct, findLengthEnd } from '@domain/parsing/ingredient-line/text-queries';
+import { endsInFood } from '@domain/parsing/ingredient-line/trailing-amount';
 import { listWordSpans, type WordRole, type WordSpan } from '@domain/parsing/ingredient-line/word-spans';
-import { createTokenLine, getLineText, type TokenLine } from '@domain/parsing/tokens/token-line';
+import { createTokenLine, type TokenLine } from '@domain/parsing/tokens/token-line';
 import { cleanLine } from '@domain/text/clean-text';
 import { memoizeRecent } from '@domain/text/memoize-recent';
 
-import { removeOuterBrackets } from './extra-amounts';
 import type { ShoppingEntry } from '../shopping-item';
+import { removeOuterBrackets } from './extra-amounts';
 
 type Description = Pick<ShoppingEntry, 'name' | 'remark'>;
 
@@ -39,7 +39,7 @@ function listLengthRemarks(text: string, start: number, endPattern: RegExp): str
 function trimConnectors(line: TokenLine): string {
   const isKept = ({ role, startIndex }: WordSpan): boolean =>
     role !== 'connector' && line.tokens[startIndex]?.key !== '+';
-  return getLineText(line, 0, listWordSpans(line).findLast(isKept)?.endIndex);
+  return line.getText(0, listWordSpans(line).findLast(isKept)?.endIndex);
 }
 
 /** Returns what a shorter wording of `ingredient` must preserve. */
@@ -55,15 +55,15 @@ function getFoodKey(ingredient: IngredientContent, language: Language): string |
 /** Moves the product out of the note if the name only leads up to it: "thick, smoky" before "bacon, chopped". */
 function completeName(ingredient: IngredientContent, language: Language): IngredientContent {
   if (ingredient.note === null || containsProduct(ingredient.name)) return ingredient;
-  const { name, note } = splitNote(createTokenLine(ingredient.name + formatNote(ingredient.note), language));
-  return { ...ingredient, name: getLineText(name), note };
+  const { name, note } = splitNote(joinNameAndNote(ingredient, language));
+  return { ...ingredient, name: name.getText(), note };
 }
 
 /** Rejoins an adjective that the lexicon lacks with the food after its comma: "rustic, seeded bread". */
 function joinAdjective({ name, remark }: Description, note: string, language: Language): Description {
   if (remark === '' || findTextFood(name, language) !== null) return { name, remark };
   const parts = splitNote(createTokenLine(remark, language));
-  const foodText = getLineText(parts.name);
+  const foodText = parts.name.getText();
   const words = listWordSpans(parts.name);
   const isDescribedFood =
     words.length > 1 && words.every(({ role }) => !CLAUSE_ROLES.has(role)) && endsInFood(parts.name);

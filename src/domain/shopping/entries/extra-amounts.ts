@@ -3,7 +3,6 @@ import { AMOUNT_LABELS } from '@domain/languages/shared-text-labels';
 import { readInitialAmount } from '@domain/parsing/ingredient-line/text-queries';
 import { createTokenLine } from '@domain/parsing/tokens/token-line';
 import { inflectUnit } from '@domain/parsing/tokens/unit-text';
-import { skipPhrase } from '@domain/text/phrase-index';
 
 import { type ShoppingAmount, UNSPECIFIED_AMOUNT } from '../shopping-amount';
 import { SHOPPING_LIMITS } from '../shopping-limits';
@@ -21,11 +20,9 @@ const OUTER_BRACKETS = /^\(((?:[^()]|\([^()]*\))*)\)$/;
 /** Accepts "some", "etwas" and "un peu", since a list may be shared in any language. */
 function isVagueAmount(text: string): boolean {
   return LANGUAGES.some((language) => {
-    const { tokens, lexicon } = createTokenLine(text, language);
-    const wordIndex = skipPhrase(tokens, 0, lexicon.measures.articles);
-    return (
-      wordIndex < tokens.length && skipPhrase(tokens, wordIndex, lexicon.ingredients.vagueAmounts) === tokens.length
-    );
+    const line = createTokenLine(text, language);
+    const wordIndex = line.skip(0, 'articles');
+    return wordIndex < line.length && line.skip(wordIndex, 'vagueAmounts') === line.length;
   });
 }
 

@@ -13,17 +13,16 @@ import { findTextFood } from '@domain/parsing/ingredient-line/product-remarks';
 import { splitProducts } from '@domain/parsing/ingredient-line/split-products';
 import { containsProduct, isBareAmount } from '@domain/parsing/ingredient-line/text-queries';
 import { isVerbForm, listWordSpans } from '@domain/parsing/ingredient-line/word-spans';
-import { createTokenLine, getLineText } from '@domain/parsing/tokens/token-line';
+import { createTokenLine } from '@domain/parsing/tokens/token-line';
 import { cleanLine } from '@domain/text/clean-text';
-import { hasPhraseAt } from '@domain/text/phrase-index';
 import { splitLines } from '@domain/text/split-lines';
 
-import { createTypedEntry } from './create-entries';
-import { splitExtraAmounts } from './extra-amounts';
 import { isSharedList } from '../format-shopping-item';
 import { type ShoppingAmount, splitUnit } from '../shopping-amount';
 import type { ShoppingEntry } from '../shopping-item';
 import { assertShoppingLimit, SHOPPING_LIMITS } from '../shopping-limits';
+import { createTypedEntry } from './create-entries';
+import { splitExtraAmounts } from './extra-amounts';
 
 export interface TypedEntry extends ShoppingEntry {
   readonly checked: boolean;
@@ -48,13 +47,11 @@ function isHeading({ marker, text }: TextLine): boolean {
 
 function isProduct(text: string): boolean {
   const line = createTokenLine(text);
-  const words = listWordSpans(line).filter(
-    ({ startIndex }) => !hasPhraseAt(line.tokens, startIndex, line.lexicon.measures.partitives),
-  );
+  const words = listWordSpans(line).filter(({ startIndex }) => !line.hasAt(startIndex, 'partitives'));
   const isRemark =
     words.some(({ role }) => role === 'connector' || role === 'noteStart') ||
     words[0]?.role === 'foodPart' ||
-    words.some(({ startIndex }) => hasPhraseAt(line.tokens, startIndex, line.lexicon.measures.alternativeWords)) ||
+    words.some(({ startIndex }) => line.hasAt(startIndex, 'alternativeWords')) ||
     isVerbForm(words.at(-1));
   return !isRemark && !/[()]/.test(text) && !isBareAmount(text) && containsProduct(text);
 }
@@ -77,8 +74,8 @@ function areTwoFoods(first: string, second: string): boolean {
 /** Splits "eggs and bread", and leaves "cheese and onion crisps" whole. */
 function splitGroceryPair(text: string): string[] {
   const line = createTokenLine(text);
-  const isPair = line.tokens.length === 3 && hasPhraseAt(line.tokens, 1, line.lexicon.measures.conjunctions);
-  const names = [getLineText(line, 0, 1), getLineText(line, 2)];
+  const isPair = line.tokens.length === 3 && line.hasAt(1, 'conjunctions');
+  const names = [line.getText(0, 1), line.getText(2)];
   return isPair && names.every((name) => findTypedFood(name) !== null) ? names : [text];
 }
 

@@ -1,57 +1,60 @@
 import memoize from 'lodash/memoize';
 
-import type { PhraseKind } from '@domain/languages/document-lexicon';
+import type { ListName } from '@domain/languages/word-lists';
 import { isTimeUnit } from '@domain/parsing/document/lines/line-wording';
 import { isPhrase, listWords } from '@domain/parsing/document/lines/phrases';
-import { createPhraseSet, type PhraseList, skipPhrase } from '@domain/text/phrase-index';
+import { createPhraseSet, matchPhrase, type PhraseList } from '@domain/text/phrase-index';
 
 interface FieldVocabulary {
   /** The headings and labels with which a recipe's text names the field. */
-  readonly kinds: readonly PhraseKind[];
+  readonly listNames: readonly ListName[];
   /** The names that only a column or a metadata key has, in English, German, French, Spanish, Italian and Dutch. */
   readonly names: PhraseList;
 }
 
 const VOCABULARIES = {
   title: {
-    kinds: ['titleLabels'],
+    listNames: ['titleLabels'],
     names: `recipe title, dish, dish name, rezeptname, rezepttitel, gericht, nom, nom de la recette, plat, nombre,
       nombre de la receta, plato, nome, nome ricetta, nome della ricetta, piatto, naam, receptnaam, gerecht`,
   },
-  description: { kinds: ['descriptionHeadings'], names: 'intro, headnote' },
-  yieldText: { kinds: ['servingsLabels', 'yieldLabels'], names: 'recipe yield, quantity, people, cantidad, quantità' },
-  prepTime: { kinds: ['prepTimeLabels'], names: 'time prep, working time' },
-  cookTime: { kinds: ['cookTimeLabels'], names: 'time cook' },
-  waitingTime: { kinds: ['otherTimeLabels'], names: 'waiting, rest, resting' },
+  description: { listNames: ['descriptionHeadings'], names: 'intro, headnote' },
+  yieldText: {
+    listNames: ['servingsLabels', 'yieldLabels'],
+    names: 'recipe yield, quantity, people, cantidad, quantità',
+  },
+  prepTime: { listNames: ['prepTimeLabels'], names: 'time prep, working time' },
+  cookTime: { listNames: ['cookTimeLabels'], names: 'time cook' },
+  waitingTime: { listNames: ['otherTimeLabels'], names: 'waiting, rest, resting' },
   totalTime: {
-    kinds: ['totalTimeLabels'],
+    listNames: ['totalTimeLabels'],
     names: 'time required, duration, zeit, dauer, temps, durée, tiempo, duración, tempo, durata, tijd, duur',
   },
-  ingredients: { kinds: ['ingredientHeadings'], names: 'recipe ingredient, zutat, ingrediente' },
-  steps: { kinds: ['stepHeadings', 'stepLabels'], names: 'recipe, rezept, recette, receta, ricetta, recept' },
+  ingredients: { listNames: ['ingredientHeadings'], names: 'recipe ingredient, zutat, ingrediente' },
+  steps: { listNames: ['stepHeadings', 'stepLabels'], names: 'recipe, rezept, recette, receta, ricetta, recept' },
   notes: {
-    kinds: ['noteHeadings'],
+    listNames: ['noteHeadings'],
     names: `note, comment, comments, remarks, notiz, bemerkung, bemerkungen, kommentar, commentaire, commentaires, nota,
       notas, comentarios, commenti, notitie, opmerking`,
   },
   source: {
-    kinds: ['sourceLabels', 'authorLabels'],
+    listNames: ['sourceLabels', 'authorLabels'],
     // Beside "Recipe name", "Name" is that of the cook.
     names: 'source name, source author, website, recipe url, submitted by, your name, name, nom, nombre, nome, naam',
   },
   tags: {
-    kinds: ['tagsLabels'],
+    listNames: ['tagsLabels'],
     names: `keywords, labels, meal type, cookbook, section, schlagwörter, mots clés, étiquettes, etiquetas, etichette,
       categorieën, trefwoorden`,
   },
   rating: {
-    kinds: [],
+    listNames: [],
     names: `rating, my rating, stars, bewertung, sterne, évaluation, étoiles, valoración, puntuación, estrellas,
       valutazione, voto, stelle, beoordeling, waardering, sterren`,
   },
-  favourite: { kinds: [], names: 'favourite, favorite, favorit, favori, favorito, favorita, preferito, favoriet' },
+  favourite: { listNames: [], names: 'favourite, favorite, favorit, favori, favorito, favorita, preferito, favoriet' },
   image: {
-    kinds: [],
+    listNames: [],
     names: `image, images, photo, photos, picture, pictures, image url, photo url, original picture, bild, foto, imagen,
       immagine, afbeelding`,
   },
@@ -80,8 +83,8 @@ export function parseFieldLabel(text: string): FieldLabel {
     (word) => word.kind !== 'number' && word.text !== timeUnit,
   );
   const isFieldName = (fieldName: LabelledFieldName): boolean =>
-    skipPhrase(words, 0, getNameSet(fieldName)) === words.length ||
-    VOCABULARIES[fieldName].kinds.some((kind) => isPhrase(words, kind));
+    matchPhrase(words, 0, getNameSet(fieldName))?.endIndex === words.length ||
+    VOCABULARIES[fieldName].listNames.some((listName) => isPhrase(words, listName));
   const fieldNames = words.length === 0 ? [] : (Object.keys(VOCABULARIES) as LabelledFieldName[]).filter(isFieldName);
   return { text: text.trim(), fieldNames, timeUnit };
 }

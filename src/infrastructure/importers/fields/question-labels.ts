@@ -1,5 +1,5 @@
 import { listWords } from '@domain/parsing/document/lines/phrases';
-import { createPhraseSet, hasPhraseBetween, type PhraseList } from '@domain/text/phrase-index';
+import { createPhraseSet, matchPhrase, type PhraseIndex, type PhraseList } from '@domain/text/phrase-index';
 
 import type { FieldLabel, LabelledFieldName } from './field-labels';
 
@@ -43,7 +43,9 @@ const MIN_REQUEST_WORD_COUNT = 3;
 function findAskedField(text: string): LabelledFieldName | undefined {
   const words = listWords(text.replace(/\(.*/, ''));
   if (words.length < MIN_REQUEST_WORD_COUNT && !text.includes('?')) return undefined;
-  return KEYWORDS.find(([, phrases]) => hasPhraseBetween(words, 0, words.length, createPhraseSet(phrases)))?.[0];
+  const hasKeyword = (phrases: PhraseIndex): boolean =>
+    words.some((_word, index) => matchPhrase(words, index, phrases));
+  return KEYWORDS.find(([, phraseList]) => hasKeyword(createPhraseSet(phraseList)))?.[0];
 }
 
 /** Gives each field that none of `labels` names to the first that asks for it, as a form's "How do you make it?" does. */

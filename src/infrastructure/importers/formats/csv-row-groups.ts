@@ -3,7 +3,7 @@ import uniq from 'lodash/uniq';
 import unzip from 'lodash/unzip';
 
 import { listWords } from '@domain/parsing/document/lines/phrases';
-import { createPhraseSet, hasPhraseAt, type PhraseList } from '@domain/text/phrase-index';
+import { createPhraseSet, matchPhrase, type PhraseList } from '@domain/text/phrase-index';
 
 import type { FieldLabel, LabelledFieldName } from '../fields/field-labels';
 
@@ -35,7 +35,7 @@ export function joinRecipeRows(rows: readonly Row[], labels: readonly FieldLabel
   const [titleIndex, ingredientIndex] = [findColumnIndex(labels, 'title'), findColumnIndex(labels, 'ingredients')];
   if (titleIndex === -1 || ingredientIndex === -1) return rows;
   const amountIndexes = AMOUNT_COLUMN_NAMES.map((names) => createPhraseSet(names)).map((names) =>
-    labels.findIndex(({ text }) => hasPhraseAt(listWords(text), 0, names)),
+    labels.findIndex(({ text }) => matchPhrase(listWords(text), 0, names) !== null),
   );
 
   function continuesRecipe(row: Row, firstRow: Row): boolean {

@@ -1,13 +1,13 @@
 import { findFoodMentions } from '@domain/foods/find-food-mentions';
 import type { FoodMention } from '@domain/foods/food';
 import type { Language } from '@domain/languages/language';
-import { getLexicon } from '@domain/languages/lexicon';
-import { getTimeLexicon } from '@domain/languages/time-lexicon';
+import { getTimeUnits } from '@domain/languages/word-values';
 import { type AmountSpan, readAmount } from '@domain/parsing/tokens/read-amount';
-import { hasPhraseAt } from '@domain/text/phrase-index';
-import { type Token, tokenize } from '@domain/text/tokenize';
+import { matchPhrase } from '@domain/text/phrase-index';
+import type { Token } from '@domain/text/tokenize';
 
-import { containsPhrase, listWords, countPhraseWords, endsWithWord, startsWithPhrase } from './phrases';
+import { createTokenLine } from '../../tokens/token-line';
+import { containsPhrase, countPhraseWords, endsWithWord, listWords, startsWithPhrase } from './phrases';
 import { endsSentence, isTitleCase, splitSentences, startsWithNumber, trimDecoration } from './text-features';
 
 /** The wording of a line shows in its start, so no more than this is read. */
@@ -31,11 +31,11 @@ export function mentionsFood(text: string, language: Language): boolean {
 
 /** Returns the amount with which `text` starts. Digits and units are the same in every lexicon. */
 export function readLeadingAmount(text: string): AmountSpan | null {
-  return readAmount(tokenize(text.slice(0, MAX_AMOUNT_LENGTH)), 0, getLexicon('en'));
+  return readAmount(createTokenLine(text.slice(0, MAX_AMOUNT_LENGTH), 'en'), 0);
 }
 
 export function isTimeUnit(word: Token): boolean {
-  return hasPhraseAt([word], 0, getTimeLexicon().units);
+  return matchPhrase([word], 0, getTimeUnits()) !== null;
 }
 
 /** Returns true when `text` opens with a command, such as "Finely chop the onion" or "Alles verrühren". */

@@ -1,8 +1,15 @@
-import { getDocumentPhrases, type PhraseKind } from '@domain/languages/document-lexicon';
-import { hasPhraseBetween, skipPhrase } from '@domain/text/phrase-index';
+import { listMultilingualPhrases, type ListName } from '@domain/languages/word-lists';
+import { indexPhrases, matchPhrase, type PhraseIndex } from '@domain/text/phrase-index';
 import { type Token, tokenize } from '@domain/text/tokenize';
 
 const STEM_LENGTH = 4;
+
+const phrasesByListName: Partial<Record<ListName, PhraseIndex>> = {};
+
+/** Holds all languages, because a page's labels are often not in that of its recipe. */
+function getPhrases(listName: ListName): PhraseIndex {
+  return (phrasesByListName[listName] ??= indexPhrases(listMultilingualPhrases(listName)));
+}
 
 /** Returns the words and numbers of `text`, so that a phrase matches regardless of markup and punctuation. */
 export function listWords(text: string): Token[] {
@@ -14,23 +21,24 @@ export function listStems(words: readonly Token[]): string[] {
   return words.filter(({ key }) => key.length >= STEM_LENGTH).map(({ key }) => key.slice(0, STEM_LENGTH));
 }
 
-/** Returns the word count of the longest phrase of `kind` at `startIndex` in `words`, or 0 if there is none. */
-export function countPhraseWords(words: readonly Token[], kind: PhraseKind, startIndex = 0): number {
-  return skipPhrase(words, startIndex, getDocumentPhrases(kind)) - startIndex;
+/** Returns the word count of the longest phrase of `listName` at `startIndex` in `words`, or 0 if there is none. */
+export function countPhraseWords(words: readonly Token[], listName: ListName, startIndex = 0): number {
+  return (matchPhrase(words, startIndex, getPhrases(listName))?.endIndex ?? startIndex) - startIndex;
 }
 
-export function isPhrase(words: readonly Token[], kind: PhraseKind): boolean {
-  return words.length > 0 && countPhraseWords(words, kind) === words.length;
+export function isPhrase(words: readonly Token[], listName: ListName): boolean {
+  return words.length > 0 && countPhraseWords(words, listName) === words.length;
 }
 
-export function startsWithPhrase(words: readonly Token[], kind: PhraseKind): boolean {
-  return countPhraseWords(words, kind) > 0;
+export function startsWithPhrase(words: readonly Token[], listName: ListName): boolean {
+  return countPhraseWords(words, listName) > 0;
 }
 
-export function endsWithWord(words: readonly Token[], kind: PhraseKind): boolean {
-  return countPhraseWords(words, kind, words.length - 1) > 0;
+export function endsWithWord(words: readonly Token[], listName: ListName): boolean {
+  return countPhraseWords(words, listName, words.length - 1) > 0;
 }
 
-export function containsPhrase(words: readonly Token[], kind: PhraseKind): boolean {
-  return hasPhraseBetween(words, 0, words.length, getDocumentPhrases(kind));
+export function containsPhrase(words: readonly Token[], listName: ListName): boolean {
+  const phrases = getPhrases(listName);
+  return words.some((_word, index) => matchPhrase(words, index, phrases) !== null);
 }

@@ -3,11 +3,9 @@ import compact from 'lodash/compact';
 import type { Language } from '@domain/languages/language';
 import { readDuration } from '@domain/parsing/step-text/read-duration';
 import { findAmountGroups } from '@domain/parsing/tokens/find-amounts';
-import { createTokenLine, scanSpans, type TokenLine } from '@domain/parsing/tokens/token-line';
-import { hasPhraseAt, hasPhraseBetween } from '@domain/text/phrase-index';
+import { createTokenLine, type TokenLine } from '@domain/parsing/tokens/token-line';
 import type { Token } from '@domain/text/tokenize';
 
-import type { Evidence } from './scores';
 import { findFirstFood, isInstruction, MAX_SAMPLE_LENGTH } from '../lines/line-wording';
 import { containsPhrase, endsWithWord, listWords, startsWithPhrase } from '../lines/phrases';
 import {
@@ -21,6 +19,7 @@ import {
   startsWithNumber,
 } from '../lines/text-features';
 import { hasPlainBullet, type TextLine } from '../lines/text-line';
+import type { Evidence } from './scores';
 
 /** What the lines of one text have in common. A style marks a heading only where most lines lack it. */
 export interface TextStyle {
@@ -49,10 +48,11 @@ export function getTextStyle(lines: readonly TextLine[], language: Language): Te
 }
 
 /** Returns the amount at the start of a sentence or, unless that has a verb, anywhere in it. */
-function findAmountEvidence({ text, tokens, lexicon }: TokenLine, hasVerb: boolean): Evidence | undefined {
+function findAmountEvidence(sentence: TokenLine, hasVerb: boolean): Evidence | undefined {
+  const { text } = sentence;
   const hasLeadingNumber = startsWithNumber(text);
   if (hasVerb && !hasLeadingNumber) return undefined;
-  const amounts = findAmountGroups(tokens, lexicon).map((group) => group.amounts[0]);
+  const amounts = findAmountGroups(sentence).map((group) => group.amounts[0]);
   const isProse = !hasLeadingNumber && endsSentence(text);
   const measures = amounts.filter(({ unit }) => unit !== null && unit.kind !== 'length');
   if (measures.some(({ start }) => start === 0 || !isProse)) return 'measure';
@@ -63,7 +63,7 @@ function findAmountEvidence({ text, tokens, lexicon }: TokenLine, hasVerb: boole
 /** Returns true when the numbers of `sentence` are times or temperatures, as in "350 for 12 min" and "9am feed it". */
 function isTiming(sentence: TokenLine, amountEvidence: Evidence | undefined, hasFood: boolean): boolean {
   const { text } = sentence;
-  const [duration] = scanSpans(sentence, readDuration);
+  const [duration] = sentence.scanSpans(readDuration);
   if (duration?.start === 0 || LEADING_SETTING.test(text)) return true;
   if (amountEvidence !== undefined && hasFood) return false;
   const hasTemperature = text.includes('°') || (!hasFood && OVEN_SETTING.test(text));
@@ -106,14 +106,13 @@ export function listLineEvidence(line: TextLine, style: TextStyle): Evidence[] {
   const fullText = removeParentheses(sample).trim() || sample;
   const [firstSentence = '', ...otherSentences] = splitSentences(fullText);
   const sentence = createTokenLine(firstSentence, style.language);
-  const { clauseWords, narrativeWords } = sentence.lexicon.document;
   const firstWords = sentence.tokens.filter(({ kind }) => kind !== 'symbol');
 
   // The first verb of "Brown mince, add onion, simmer" could also be an adjective.
   const laterClauses = line.marker === null && !startsWithNumber(sample) ? firstSentence.split(', ').slice(1) : [];
   const isCommand = isInstruction(firstSentence) || laterClauses.filter(isInstruction).length > 1;
   const hasLaterCommand = otherSentences.some(isInstruction);
-  const isClause = hasPhraseBetween(firstWords, 0, firstWords.length, clauseWords);
+  const isClause = sentence.withTokens(firstWords).includes('clauseWords');
   const food = findFirstFood(firstWords.slice(0, MAX_SOME_WORD_COUNT), style.language);
   const amountEvidence = findAmountEvidence(sentence, isCommand || isClause);
   const hasTiming = isTiming(sentence, amountEvidence, food !== undefined);
@@ -126,7 +125,8 @@ export function listLineEvidence(line: TextLine, style: TextStyle): Evidence[] {
   const isIngredient = hasAmount || isQualified;
   const words = isIngredient || otherSentences.length === 0 ? firstWords : listWords(fullText);
   const sectionEvidence = hasAmount ? undefined : findSectionEvidence(line, fullText, words);
-  const narrativeWordCount = words.filter((_word, index) => hasPhraseAt(words, index, narrativeWords)).length;
+  const wordLine = sentence.withTokens(words);
+  const narrativeWordCount = words.filter((_word, index) => wordLine.hasAt(index, 'narrativeWords')).length;
   const isName = words.length <= MAX_SOME_WORD_COUNT && !startsWithNumber(fullText);
 
   const stepEvidence = compact<Evidence>([

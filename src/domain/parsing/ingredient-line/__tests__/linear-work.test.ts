@@ -20,10 +20,11 @@ function countTokenReads(text: string): number {
         },
       }),
   );
-  const line = { ...plainLine, tokens, nameIndex: 0, hasQuantity: true, mainUnit: null };
+  const line = plainLine.withTokens(tokens);
+  const fields = { line, nameIndex: 0, hasQuantity: true, mainUnit: null };
 
   splitNote(splitLineAmount(line).rest);
-  for (const group of findAmountGroups(tokens, line.lexicon)) getAmountRole(line, group);
+  for (const group of findAmountGroups(line)) getAmountRole(fields, group);
   return readCount;
 }
 

@@ -1,8 +1,8 @@
 import dropRightWhile from 'lodash/dropRightWhile';
 import takeWhile from 'lodash/takeWhile';
 
+import type { Term } from '@domain/languages/word-lists';
 import type { TokenLine } from '@domain/parsing/tokens/token-line';
-import { hasPhraseAt, type PhraseIndex } from '@domain/text/phrase-index';
 
 import type { TaggedWord, WordTag } from './tag-words';
 
@@ -52,18 +52,17 @@ function readPrepositionalPhrase(words: Words): Words {
   return endsInAdjective ? [...phrase, ...readPhrase(rest)] : phrase;
 }
 
-function hasVerb({ tokens }: TokenLine, words: Words, verbs: PhraseIndex): boolean {
+function hasVerb(step: TokenLine, words: Words, verbs: Term): boolean {
   const verb = sliceFromTag(words, 'finalVerb')[0] ?? words[0];
-  return verb !== undefined && hasPhraseAt(tokens, verb.startIndex, verbs);
+  return verb !== undefined && step.hasAt(verb.startIndex, verbs);
 }
 
 function readComplement(step: TokenLine, words: Words, head: Words, hasObject: boolean): Words {
   const rest = takeWhile(words.slice(head.length), ({ tag }) => tag !== 'endCondition' && tag !== 'finalVerb');
-  if (hasVerb(step, words, step.lexicon.clauses.motionVerbs)) {
+  if (hasVerb(step, words, 'motionVerbs')) {
     return readPrepositionalPhrase(sliceFromTag(rest, 'preposition'));
   }
-  const isAwaitingVerb =
-    hasVerb(step, words, step.lexicon.timing.causativeVerbs) && !head.slice(1).some(({ tag }) => tag === 'verb');
+  const isAwaitingVerb = hasVerb(step, words, 'causativeVerbs') && !head.slice(1).some(({ tag }) => tag === 'verb');
   // An infinitive follows an object too: "Allow the dough to rise".
   return rest[0]?.tag === 'preposition' && (!hasObject || isAwaitingVerb || rest[1]?.tag === 'verb')
     ? readPrepositionalPhrase(rest)
@@ -86,7 +85,7 @@ export function readClausePhrases(step: TokenLine, clauseWords: Words): ClausePh
     head,
     coordination: words[head.length]?.tag === 'conjunction' ? readPhrase(words.slice(head.length)) : [],
     complement: readComplement(step, words, head, hasObject),
-    needsComplement: !hasObject && hasVerb(step, words, step.lexicon.clauses.motionVerbs),
+    needsComplement: !hasObject && hasVerb(step, words, 'motionVerbs'),
     finalVerbs,
     // Where verbs come last, so does that of the condition, and no shorter part of it can stand alone.
     condition: finalVerbs.length > 0 ? [] : dropTrailingFunctionWords(condition),

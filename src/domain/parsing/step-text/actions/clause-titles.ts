@@ -5,10 +5,10 @@ import type { Language } from '@domain/languages/language';
 import { createTokenLine, type TokenLine } from '@domain/parsing/tokens/token-line';
 import { cleanLine, shortenText } from '@domain/text/clean-text';
 
-import { type ClausePhrases, readClausePhrases, readPhrase, type Words } from './clause-phrases';
 import { type DurationSpan, findDurationSpans } from '../find-durations';
+import { type ClausePhrases, readClausePhrases, readPhrase, type Words } from './clause-phrases';
+import { addsTime } from './counted-durations';
 import { listInstructions } from './list-instructions';
-import { addsTime } from './sentence-activities';
 import { type Clause, splitClauses } from './split-clauses';
 import { tagWords } from './tag-words';
 import { findTimedAction } from './timed-action';

@@ -1,17 +1,16 @@
+import range from 'lodash/range';
 import takeWhile from 'lodash/takeWhile';
 
-import { sliceLine, type TokenLine } from '@domain/parsing/tokens/token-line';
-import { skipPhrase } from '@domain/text/phrase-index';
-
-import { findDurationSpans } from '../find-durations';
+import type { TokenLine } from '../../tokens/token-line';
+import { readDuration } from '../read-duration';
+import { startsSentence } from '../span-context';
 import {
-  hasMinimumTime,
   findMainInstructionIndex,
   getMainClause,
   hasInstruction,
-  startsWithPhrase,
+  hasMinimumTime,
+  startsWithTerm,
 } from './instruction-words';
-import { startsSentence } from '../span-context';
 
 const MAX_HEADING_TOKEN_COUNT = 8;
 /** A heading leaves shorter words, such as "the", in lower case. */
@@ -28,53 +27,46 @@ function isHeading({ tokens }: TokenLine): boolean {
   );
 }
 
-function startsBracketedSentence({ tokens }: TokenLine, index: number): boolean {
-  return tokens[index]?.key === '(' && tokens[index - 1]?.key === '.';
-}
-
 function splitSentences(step: TokenLine): TokenLine[] {
-  const startIndexes = [...step.tokens.keys()].filter(
-    (index) => index === 0 || startsSentence(step.tokens, index) || startsBracketedSentence(step, index),
+  const startsAside = (index: number): boolean => step.getKey(index) === '(' && step.getKey(index - 1) === '.';
+  const startIndexes = range(step.length).filter(
+    (index) => index === 0 || startsSentence(step, index) || startsAside(index),
   );
-  return startIndexes.map((startIndex, index) => sliceLine(step, startIndex, startIndexes[index + 1]));
+  return startIndexes.map((startIndex, index) => step.slice(startIndex, startIndexes[index + 1]));
 }
 
 /** "Tip:" and "No mixer?" open a note, and "Tip into the tin" does not. */
-function isNote({ tokens, lexicon }: TokenLine, sentenceIndex: number): boolean {
-  if (sentenceIndex === 0 && tokens.at(-1)?.key === '?') return true;
-  const wordIndex = tokens.findIndex(({ kind }) => kind === 'word');
-  const endIndex = skipPhrase(tokens, wordIndex, lexicon.timing.noteOpeners);
-  return endIndex > wordIndex && tokens[endIndex]?.kind === 'symbol';
+function isNote(sentence: TokenLine, sentenceIndex: number): boolean {
+  if (sentenceIndex === 0 && sentence.getKey(sentence.length - 1) === '?') return true;
+  const wordIndex = sentence.tokens.findIndex(({ kind }) => kind === 'word');
+  const endIndex = sentence.skip(wordIndex, 'noteOpeners');
+  return endIndex > wordIndex && sentence.isSymbol(endIndex);
 }
 
 function isStorageAdvice(sentence: TokenLine): boolean {
-  const { storageOpeners, storageWords } = sentence.lexicon.timing;
-  return (
-    (startsWithPhrase(sentence, storageOpeners) || hasInstruction(getMainClause(sentence), storageWords)) &&
-    !hasMinimumTime(sentence)
-  );
+  const isAboutStorage =
+    startsWithTerm(sentence, 'storageOpeners') || hasInstruction(getMainClause(sentence), 'storageWords');
+  return isAboutStorage && !hasMinimumTime(sentence);
 }
 
 /** What follows a semicolon continues the option before it. */
-function isOptional(sentences: readonly TokenLine[], index: number): boolean {
-  const [previousSentence, sentence] = [sentences[index - 1], sentences[index]];
-  const parts = previousSentence?.tokens.at(-1)?.key === ';' ? [previousSentence, sentence] : [sentence];
-  return parts.some((part) => part !== undefined && startsWithPhrase(part, part.lexicon.timing.optionalOpeners));
+function isOptional(sentence: TokenLine, previous: TokenLine | undefined): boolean {
+  const parts = previous?.hasBefore(previous.length, ';') ? [previous, sentence] : [sentence];
+  return parts.some((part) => startsWithTerm(part, 'optionalOpeners'));
 }
 
 function hasDuration(sentence: TokenLine): boolean {
-  return findDurationSpans(sentence).length > 0;
+  return sentence.scanSpans(readDuration).length > 0;
 }
 
 /** Returns the sentences of `step` without its notes, asides, options and advice on storage. */
 export function listInstructions(step: TokenLine): TokenLine[] {
   if (isHeading(step)) return [];
-  const { methodOpeners, optionalWords } = step.lexicon.timing;
   const sentences = takeWhile(splitSentences(step), (sentence, index) => !isNote(sentence, index))
-    .filter(({ tokens }, index) => index === 0 || tokens[0]?.key !== '(')
+    .filter((sentence, index) => index === 0 || !sentence.hasAt(0, '('))
     .filter((sentence) => !isStorageAdvice(sentence));
-  const instructions = sentences.filter((_sentence, index) => !isOptional(sentences, index));
-  const method = sentences.find((sentence) => startsWithPhrase(sentence, methodOpeners) && hasDuration(sentence));
+  const instructions = sentences.filter((sentence, index) => !isOptional(sentence, sentences[index - 1]));
+  const method = sentences.find((sentence) => startsWithTerm(sentence, 'methodOpeners') && hasDuration(sentence));
   if (method !== undefined && !instructions.some(hasDuration)) instructions.push(method);
-  return instructions.map((sentence) => sliceLine(sentence, 0, findMainInstructionIndex(sentence, optionalWords)));
+  return instructions.map((sentence) => sentence.slice(0, findMainInstructionIndex(sentence, 'optionalWords')));
 }

@@ -1,8 +1,7 @@
 import { SECONDS_PER_DAY } from '@domain/measures/time-units';
 import type { TokenLine } from '@domain/parsing/tokens/token-line';
-import { hasPhraseBetween } from '@domain/text/phrase-index';
 
-import { hasInstruction, startsWithPhrase } from './instruction-words';
+import { hasInstruction, startsWithTerm } from './instruction-words';
 import { type Activity, readActivities, sumActivitySeconds } from './sentence-activities';
 import { splitClauses } from './split-clauses';
 import { tagWords } from './tag-words';
@@ -11,17 +10,12 @@ import { tagWords } from './tag-words';
 const MAX_RESTATEMENT_RATIO = 3;
 
 function isStatement(sentence: TokenLine): boolean {
-  const { clauses, timing } = sentence.lexicon;
-  if (startsWithPhrase(sentence, clauses.verbs)) return false;
-  return startsWithPhrase(sentence, timing.commentOpeners) || splitClauses(tagWords(sentence)).length === 0;
+  if (startsWithTerm(sentence, 'verbs')) return false;
+  return startsWithTerm(sentence, 'commentOpeners') || splitClauses(tagWords(sentence)).length === 0;
 }
 
 function namesProcess(sentence: TokenLine): boolean {
-  const { forecastWords, labourWords, shortWaitWords, longWaitWords, causativeVerbs } = sentence.lexicon.timing;
-  return (
-    hasPhraseBetween(sentence.tokens, 0, sentence.tokens.length, forecastWords) ||
-    hasInstruction(sentence, labourWords, shortWaitWords, longWaitWords, causativeVerbs)
-  );
+  return sentence.includes('forecastWords') || hasInstruction(sentence, 'labourWords', 'waitWords', 'causativeVerbs');
 }
 
 /** True if `sentence`, which states `seconds`, only comments on the step: "Leave for 1 to 2 days. We like 2 days". */

@@ -1,9 +1,8 @@
 import type { OvenTemperature } from '@domain/measures/temperature';
 import { SECONDS_PER_HOUR } from '@domain/measures/time-units';
 import type { TokenLine } from '@domain/parsing/tokens/token-line';
-import { hasPhraseBetween } from '@domain/text/phrase-index';
 
-import { getMainClause, hasInstruction, startsWithPhrase } from './instruction-words';
+import { getMainClause, hasInstruction, startsWithTerm } from './instruction-words';
 import { listInstructions } from './list-instructions';
 import { listStepGroups, type MethodGroup } from './method-labels';
 import { findOvenSetting } from './oven-setting';
@@ -35,21 +34,17 @@ export interface StepTiming {
 const MIN_LONG_REST_SECONDS = 6 * SECONDS_PER_HOUR;
 
 function isConcurrent(line: TokenLine): boolean {
-  const { concurrentOpeners, nonConcurrentOpeners } = line.lexicon.timing;
-  return startsWithPhrase(line, concurrentOpeners) && !startsWithPhrase(line, nonConcurrentOpeners);
+  return startsWithTerm(line, 'concurrentOpeners') && !startsWithTerm(line, 'nonConcurrentOpeners');
 }
 
 /** "Put a tray in the oven and preheat it" bakes nothing, whereas "Preheat, then bake for an hour" does. */
 function putsFoodInOven(sentence: TokenLine, activities: readonly Activity[]): boolean {
   const isPreheating = activities.some(({ kind }) => kind === 'preheat');
-  return !isPreheating && hasInstruction(getMainClause(sentence), sentence.lexicon.timing.bakingWords);
+  return !isPreheating && hasInstruction(getMainClause(sentence), 'bakingWords');
 }
 
-function isLongRest({ tokens, lexicon }: TokenLine, activities: readonly Activity[]): boolean {
-  return (
-    sumActivitySeconds(activities, true) >= MIN_LONG_REST_SECONDS &&
-    hasPhraseBetween(tokens, 0, tokens.length, lexicon.timing.restingWords)
-  );
+function isLongRest(sentence: TokenLine, activities: readonly Activity[]): boolean {
+  return sumActivitySeconds(activities, true) >= MIN_LONG_REST_SECONDS && sentence.includes('restingWords');
 }
 
 /** Sums the `activities` of each sentence. From `concurrentIndex` on, sentences run beside the earlier ones. */

@@ -1,7 +1,17 @@
+import memoize from 'lodash/memoize';
+
+import type { Lexicon } from '@domain/languages/lexicon';
+import { listTermPhrases, type Term } from '@domain/languages/word-lists';
 import { readAmountGroup } from '@domain/parsing/tokens/find-amounts';
-import { scanSpans, skipBrackets, type TokenLine } from '@domain/parsing/tokens/token-line';
-import { matchPhrase, type PhraseIndex, skipPhrase } from '@domain/text/phrase-index';
-import { createTokenSpan, isJoiningHyphen, skipToken, type TokenSpan } from '@domain/text/tokenize';
+import type { TokenLine } from '@domain/parsing/tokens/token-line';
+import {
+  createPhraseIndex,
+  matchPhrase,
+  type PhraseIndex,
+  type PhraseMatch,
+  splitPhraseList,
+} from '@domain/text/phrase-index';
+import type { TokenSpan } from '@domain/text/tokenize';
 
 import { findTemperatureSpans } from '../find-temperatures';
 import { readDuration } from '../read-duration';
@@ -36,95 +46,78 @@ export interface TaggedWord extends TokenSpan {
   readonly isSentenceStart: boolean;
 }
 
-type TagMatch = Pick<TaggedWord, 'tag' | 'endIndex'>;
-type TagPhrases = readonly (readonly [WordTag, PhraseIndex<unknown>])[];
-
 /** Line breaks, and the punctuation of scripts that have no capital letters. */
 const SENTENCE_BREAK = /[\n。，、]/;
 
-const EMPHASIS_MARKS = new Set('*_"“”„');
 const EM_DASH = '—';
 
 /** Of two lists that match equally many tokens, the first applies. */
-function listTagPhrases({ lexicon: { clauses, measures, steps } }: TokenLine): TagPhrases {
-  return [
-    ['particle', clauses.particles],
-    ['determiner', steps.determiners],
-    ['determiner', measures.articles],
-    ['endCondition', clauses.endConditionWords],
-    ['adjunctOpener', clauses.adjunctOpeners],
-    ['sequenceWord', steps.sequenceWords],
-    ['gerund', clauses.gerunds],
-    ['verb', clauses.verbs],
-    ['finalVerb', clauses.finalVerbs],
-    ['statementWord', clauses.statementWords],
-    ['preposition', steps.boundaryWords],
-    ['preposition', steps.intervalWords],
-    ['conjunction', measures.conjunctions],
-    ['conjunction', measures.alternativeWords],
-    ['adverb', measures.approximations],
-    ['adverb', clauses.adverbs],
-  ];
-}
+const TAGGED_TERMS: readonly (readonly [WordTag, Term])[] = [
+  ['particle', 'particles'],
+  ['determiner', 'determiners'],
+  ['determiner', 'articles'],
+  ['endCondition', 'endConditionWords'],
+  ['adjunctOpener', 'adjunctOpeners'],
+  ['sequenceWord', 'sequenceWords'],
+  ['gerund', 'gerunds'],
+  ['verb', 'verbs'],
+  ['finalVerb', 'allFinalVerbs'],
+  ['statementWord', 'statementWords'],
+  ['preposition', 'boundaryWords'],
+  ['preposition', 'intervalWords'],
+  ['conjunction', 'conjunctions'],
+  ['conjunction', 'alternativeWords'],
+  ['adverb', 'approximations'],
+  ['adverb', 'adverbs'],
+];
 
-function matchListedWord({ tokens }: TokenLine, index: number, tagPhrases: TagPhrases): TagMatch | null {
-  let longestMatch: TagMatch | null = null;
-  for (const [tag, phrases] of tagPhrases) {
-    const endIndex = matchPhrase(tokens, index, phrases)?.endIndex ?? index;
-    if (endIndex > (longestMatch?.endIndex ?? index)) longestMatch = { tag, endIndex };
-  }
-  return longestMatch;
-}
+const getTagIndex = memoize(({ words }: Lexicon): PhraseIndex<WordTag> =>
+  createPhraseIndex(
+    TAGGED_TERMS.flatMap(([tag, term]) => listTermPhrases(words, term).map((phrase) => [phrase, tag] as const)),
+  ),
+);
 
 function isUnlistedFinalVerb(step: TokenLine, index: number): boolean {
-  const { tokens, lexicon } = step;
-  const endsClause = (tokens[index + 1]?.key ?? '.') === '.' || isListSeparator(step, index + 1);
-  return endsClause && lexicon.clauses.finalVerbEndings.some((ending) => tokens[index]?.key.endsWith(ending));
+  const endsClause = index + 1 === step.length || step.hasAt(index + 1, '.') || isListSeparator(step, index + 1);
+  const endings = endsClause ? splitPhraseList(step.lexicon.words.finalVerbEndings) : [];
+  return endings.some((ending) => step.getKey(index).endsWith(ending));
 }
 
-function matchUnlistedWord(step: TokenLine, index: number): TagMatch {
-  const { tokens, lexicon } = step;
-  const remarkEndIndex = skipBrackets(step, index);
-  if (remarkEndIndex > index) return { tag: 'remark', endIndex: remarkEndIndex };
-  if (EMPHASIS_MARKS.has(tokens[index]?.text ?? '')) return { tag: 'remark', endIndex: index + 1 };
-  if (tokens[index]?.kind === 'symbol') return { tag: 'punctuation', endIndex: index + 1 };
-  const amount = readAmountGroup(tokens, index, lexicon);
-  if (amount !== null)
-    return { tag: 'amount', endIndex: skipPhrase(tokens, amount.endIndex, lexicon.measures.partitives) };
-  return { tag: isUnlistedFinalVerb(step, index) ? 'finalVerb' : 'content', endIndex: index + 1 };
+function matchUnlistedWord(step: TokenLine, index: number): PhraseMatch<WordTag> {
+  const remarkEndIndex = step.skipBrackets(index);
+  if (remarkEndIndex > index) return { value: 'remark', endIndex: remarkEndIndex };
+  if (step.isSymbol(index)) return { value: step.hasAt(index, '*_"') ? 'remark' : 'punctuation', endIndex: index + 1 };
+  const amount = readAmountGroup(step, index);
+  if (amount !== null) return { value: 'amount', endIndex: step.skip(amount.endIndex, 'partitives') };
+  return { value: isUnlistedFinalVerb(step, index) ? 'finalVerb' : 'content', endIndex: index + 1 };
 }
 
-function matchWord(step: TokenLine, index: number, tagPhrases: TagPhrases): TagMatch {
-  const { tokens } = step;
-  const word = matchListedWord(step, index, tagPhrases) ?? matchUnlistedWord(step, index);
-  const text = tokens[index]?.text ?? '';
-  // German capitalises a verb that is used as a noun: "unter Rühren".
-  if (word.tag === 'finalVerb' && text !== text.toLowerCase()) return { ...word, tag: 'content' };
-  // The point of "ca." is no punctuation.
-  if (word.tag === 'adverb') return { ...word, endIndex: skipToken(tokens, word.endIndex, '.') };
-
+function matchWord(step: TokenLine, index: number, tagIndex: PhraseIndex<WordTag>): PhraseMatch<WordTag> {
+  const word = matchPhrase(step.tokens, index, tagIndex) ?? matchUnlistedWord(step, index);
+  const text = step.getText(index, index + 1);
   let { endIndex } = word;
+  // German capitalises a verb that is used as a noun: "unter Rühren".
+  if (word.value === 'finalVerb' && text !== text.toLowerCase()) return { value: 'content', endIndex };
+  // The point of "ca." is no punctuation.
+  if (word.value === 'adverb') return { value: 'adverb', endIndex: step.skip(endIndex, '.') };
   // The apostrophe of "confectioners' sugar" is no punctuation.
-  if (text.endsWith('s') && tokens[endIndex]?.isAttached) endIndex = skipToken(tokens, endIndex, "'");
-  while (isJoiningHyphen(tokens, endIndex) && tokens[endIndex]?.text !== EM_DASH) endIndex += 2;
+  if (text.endsWith('s') && step.isAttached(endIndex)) endIndex = step.skip(endIndex, "'");
+  while (step.isJoiningHyphen(endIndex) && step.tokens[endIndex]?.text !== EM_DASH) endIndex += 2;
   // A compound is a verb if it starts with one, as "faites-les" does. "All-purpose" is no determiner.
-  return { tag: endIndex === word.endIndex || word.tag === 'verb' ? word.tag : 'content', endIndex };
+  return { value: endIndex === word.endIndex || word.value === 'verb' ? word.value : 'content', endIndex };
 }
 
 /** Returns all of `step` as words with their parts of speech. */
 export function tagWords(step: TokenLine): TaggedWord[] {
-  const tagPhrases = listTagPhrases(step);
-  const settingsByIndex = new Map<number, TagMatch>();
-  for (const { startIndex, endIndex } of [...scanSpans(step, readDuration), ...findTemperatureSpans(step)]) {
-    settingsByIndex.set(startIndex, { tag: 'setting', endIndex });
+  const tagIndex = getTagIndex(step.lexicon);
+  const settingsByIndex = new Map<number, PhraseMatch<WordTag>>();
+  for (const { startIndex, endIndex } of [...step.scanSpans(readDuration), ...findTemperatureSpans(step)]) {
+    settingsByIndex.set(startIndex, { value: 'setting', endIndex });
   }
-
-  return scanSpans(step, ({ text, tokens }, index) => {
-    const { tag, endIndex } = settingsByIndex.get(index) ?? matchWord(step, index, tagPhrases);
-    const isSentenceStart =
-      index === 0 ||
-      startsSentence(tokens, index) ||
-      SENTENCE_BREAK.test(text.slice(tokens[index - 1]?.start, tokens[index]?.start));
-    return { ...createTokenSpan(tokens, index, endIndex), tag, isSentenceStart };
+  return step.scanSpans(({ text, tokens }, index) => {
+    const { value: tag, endIndex } = settingsByIndex.get(index) ?? matchWord(step, index, tagIndex);
+    const previousText = text.slice(tokens[index - 1]?.start, tokens[index]?.start);
+    const isSentenceStart = index === 0 || startsSentence(step, index) || SENTENCE_BREAK.test(previousText);
+    return { ...step.getSpan(index, endIndex), tag, isSentenceStart };
   });
 }

@@ -1,7 +1,5 @@
-import { getLexicon } from '@domain/languages/lexicon';
-import { tokenize } from '@domain/text/tokenize';
-
 import { findAmountGroups } from '../find-amounts';
+import { createTokenLine } from '../token-line';
 
 describe('findAmountGroups', () => {
   it.each([
@@ -12,7 +10,7 @@ describe('findAmountGroups', () => {
     ['three pounds’ worth', ['three pounds’']],
     ['vitamin B12, omega-3 and quince', []],
   ])('finds the amounts of "%s"', (text, expected) => {
-    const groups = findAmountGroups(tokenize(text), getLexicon('en'));
+    const groups = findAmountGroups(createTokenLine(text, 'en'));
     expect(groups.map(({ start, end }) => text.slice(start, end))).toEqual(expected);
   });
 });
