@@ -160,6 +160,27 @@ describe('foods to have', () => {
     ]);
   });
 
+  it.each([
+    [['2 tbsp lemon juice', '1 tsp lemon zest'], ['lemon juice']],
+    [['4 boneless, skinless chicken thighs'], ['boneless skinless chicken thighs']],
+  ])('list %j as missing %j', async (lines, expectedNames) => {
+    const { getState, filterTitles } = await createSearchNotebook([{ title: 'Dish', lines: ['1 egg', ...lines] }]);
+
+    await filterTitles({ availableFoods });
+
+    expect(listMissingNames(getState())).toEqual([['Dish', expectedNames]]);
+  });
+
+  it('rank a recipe by its distinct foods, however many lines repeat them', async () => {
+    const purposes = ['dough', 'filling', 'topping', 'tin', 'glaze', 'pan'];
+    const { filterTitles } = await createSearchNotebook([
+      ...Array.from({ length: 2 * PAGE_SIZE }, () => ({ title: 'Frittata', lines: ['1 egg', 'leeks', 'feta'] })),
+      { title: 'Tart', lines: ['1 egg', ...purposes.map((purpose) => `butter, for the ${purpose}`)] },
+    ]);
+
+    expect((await filterTitles({ availableFoods }))[0]).toBe('Tart');
+  });
+
   it('leave out a food as soon as it becomes a staple', async () => {
     const { getState, filterTitles, ...services } = await createSearchNotebook(fieldsList);
     const { updateProductChoice } = createShoppingStore(services).getState();

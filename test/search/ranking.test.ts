@@ -213,7 +213,7 @@ describe('the matched fields', () => {
 
 describe('the spelling suggestion', () => {
   const fieldsList = [
-    { title: 'Summer chicken', lines: ['200 g flour', 'Gruyère', 'broccoli'], steps: [{ text: 'Simmer.' }] },
+    { title: 'Summer chicken', lines: ['200 g flour', 'Gruyère', 'broccoli', 'beef'], steps: [{ text: 'Simmer.' }] },
     { title: 'Dal', tagNames: ['vegetarian'] },
   ];
 
@@ -227,6 +227,7 @@ describe('the spelling suggestion', () => {
     ['chiken, fluor', 'chicken flour'],
     ['dal chiken', null],
     ['sauerkraut', null],
+    ['beer', null],
     ['chicken', null],
   ])('for %j is %j', async (searchText, expectedText) => {
     const { getState, searchTitles } = await createSearchNotebook(fieldsList);
@@ -243,5 +244,37 @@ describe('the spelling suggestion', () => {
     await addRecipe({ title: 'Lasagne' });
 
     expect(getState().suggestedText).toBe('lasagne');
+  });
+
+  it('knows an edit of the latest recipe', async () => {
+    const { getState, searchTitles, recipes, recipeRepository } = await createSearchNotebook(fieldsList);
+    await searchTitles('chiken');
+    await recipeRepository.saveRecipe({ ...recipes.at(-1), title: 'Lasagne' });
+
+    await searchTitles('lasange');
+
+    expect(getState().suggestedText).toBe('lasagne');
+  });
+
+  it('knows a recipe that was saved after the latest one was deleted', async () => {
+    const { getState, searchTitles, recipes, recipeRepository, addRecipe } = await createSearchNotebook(fieldsList);
+    await searchTitles('chiken');
+    await searchTitles('');
+    await recipeRepository.deleteRecipes([recipes.at(-1).id]);
+    await addRecipe({ title: 'Lasagne' });
+
+    await searchTitles('lasange');
+
+    expect(getState().suggestedText).toBe('lasagne');
+  });
+
+  it('is not a word that an edit has removed', async () => {
+    const { getState, searchTitles, recipes, recipeRepository } = await createSearchNotebook(fieldsList);
+    await searchTitles('fluor');
+    await recipeRepository.saveRecipe({ ...recipes[0], title: 'Summer pie' });
+
+    await searchTitles('chiken');
+
+    expect(getState().suggestedText).toBeNull();
   });
 });

@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual';
+import union from 'lodash/union';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { type NotebookEvents, RECIPE_EVENTS } from '@application/notebook/notebook-events';
@@ -99,7 +100,9 @@ export function createRecipeListStore(
     const isComplete = loadedPrefix.ids.length < loadedPrefix.limit;
     if (startIndex > 0 && (isComplete || loadedPrefix.limit > endIndex)) return loadedPrefix;
     const limit = startIndex + endIndex + 1;
-    return { ids: await listMatchIds(dependencies, query, limit), limit };
+    // A longer read may rank a recipe higher than its estimate did, so the shown ids keep their positions.
+    const shownIds = loadedPrefix.ids.slice(0, startIndex);
+    return { ids: union(shownIds, await listMatchIds(dependencies, query, limit)), limit };
   }
 
   /** Replaces the summaries if `startIndex` is 0, and otherwise appends to them. A newer request cancels this one. */

@@ -1,16 +1,10 @@
 import chunk from 'lodash/chunk';
-import sortBy from 'lodash/sortBy';
 
-import {
-  buildPantry,
-  computeCoverage,
-  type CoverageCounts,
-  createCoverageEstimator,
-  type Pantry,
-} from '@domain/search/available-foods';
+import { buildPantry, countUsedFoods, listMissingFoods, type Pantry } from '@domain/search/available-foods';
 import { hasAvoidedFood } from '@domain/search/avoided-foods';
+import { type CoverageCounts, createCoverageEstimator } from '@domain/search/estimate-coverage';
 import { isRankedByMissingFoods, MAX_FILTER_FOOD_COUNT, type RecipeFilters } from '@domain/search/recipe-query';
-import type { SearchContent } from '@domain/search/search-content';
+import type { IngredientList } from '@domain/search/search-content';
 import type { SearchRepository } from '@domain/search/search-repository';
 
 import type { SearchDependencies } from './search-dependencies';
@@ -20,11 +14,18 @@ const BATCH_RECIPE_COUNT = 20;
 
 type FoodFilters = Pantry & Pick<RecipeFilters, 'requiresAllFoods' | 'avoidedFoods'>;
 
-function isFoodMatch(content: SearchContent, filters: FoodFilters): boolean {
-  const { availableFoods, requiresAllFoods, avoidedFoods } = filters;
-  if (hasAvoidedFood(content, avoidedFoods)) return false;
-  if (availableFoods.length === 0) return true;
-  return computeCoverage(content.ingredients, filters).usedFoodCount >= (requiresAllFoods ? availableFoods.length : 1);
+/** Returns those of `recipeIds` that pass `filters`. */
+async function findMatches(
+  searchRepository: SearchRepository,
+  recipeIds: readonly string[],
+  { availableFoods, requiresAllFoods, avoidedFoods }: FoodFilters,
+): Promise<IngredientList[]> {
+  const minUsedFoodCount = requiresAllFoods ? availableFoods.length : Math.min(1, availableFoods.length);
+  const recipes =
+    avoidedFoods.length === 0
+      ? await searchRepository.findIngredientLists(recipeIds)
+      : (await searchRepository.findContents(recipeIds)).filter((content) => !hasAvoidedFood(content, avoidedFoods));
+  return recipes.filter(({ ingredients }) => countUsedFoods(ingredients, availableFoods) >= minUsedFoodCount);
 }
 
 async function listFirstMatches(
@@ -36,8 +37,7 @@ async function listFirstMatches(
   const matchIds: string[] = [];
   for (const batchIds of chunk(candidateIds, BATCH_RECIPE_COUNT)) {
     if (matchIds.length >= limit) break;
-    const contents = await searchRepository.findContents(batchIds);
-    matchIds.push(...contents.filter((content) => isFoodMatch(content, filters)).map(({ id }) => id));
+    matchIds.push(...(await findMatches(searchRepository, batchIds, filters)).map(({ id }) => id));
   }
   return matchIds.slice(0, limit);
 }
@@ -45,6 +45,15 @@ async function listFirstMatches(
 /** A lower rank is better: the fewest missing foods, and then the most used foods. */
 function computeRank({ missingCount, usedFoodCount }: CoverageCounts): number {
   return missingCount * (MAX_FILTER_FOOD_COUNT + 1) - usedFoodCount;
+}
+
+interface RankedRecipe {
+  readonly id: string;
+  readonly rank: number;
+}
+
+function compareRanks(first: RankedRecipe, second: RankedRecipe): number {
+  return first.rank - second.rank;
 }
 
 /** Parses only the candidates whose estimated rank may put them among the first `limit`. */
@@ -56,26 +65,26 @@ async function listBestMatches(
 ): Promise<string[]> {
   const estimateCoverage = createCoverageEstimator(filters);
   const texts = await searchRepository.findIngredientTexts(candidateIds);
-  const estimates = texts.map(({ id, ingredientText }) => ({ id, ...estimateCoverage(ingredientText) }));
-  let candidates = sortBy(estimates, 'missingCount');
+  const estimates = texts.map(({ id, ingredientText }) => ({
+    id,
+    rank: computeRank(estimateCoverage(ingredientText)),
+  }));
+  let candidates = estimates.sort(compareRanks);
 
-  let matches: { id: string; rank: number }[] = [];
+  let matches: RankedRecipe[] = [];
   while (candidates.length > 0) {
-    const batch = candidates.splice(0, BATCH_RECIPE_COUNT);
-    const minRanksById = new Map(batch.map((candidate) => [candidate.id, computeRank(candidate)]));
-    for (const content of await searchRepository.findContents([...minRanksById.keys()])) {
-      if (!isFoodMatch(content, filters)) continue;
-      const { missingFoods, usedFoodCount } = computeCoverage(content.ingredients, filters);
-      const rank = computeRank({ missingCount: missingFoods.length, usedFoodCount });
-      // A rank below its estimate would make the order depend on `limit`.
-      matches.push({ id: content.id, rank: Math.max(rank, minRanksById.get(content.id) ?? rank) });
+    const batchIds = candidates.splice(0, BATCH_RECIPE_COUNT).map(({ id }) => id);
+    for (const { id, ingredients } of await findMatches(searchRepository, batchIds, filters)) {
+      const missingCount = listMissingFoods(ingredients, filters).length;
+      const usedFoodCount = countUsedFoods(ingredients, filters.availableFoods);
+      matches.push({ id, rank: computeRank({ missingCount, usedFoodCount }) });
     }
     if (matches.length <= limit) continue;
-    matches = sortBy(matches, 'rank').slice(0, limit);
+    matches = matches.sort(compareRanks).slice(0, limit);
     const cutoffRank = matches.at(-1)?.rank ?? Infinity;
-    candidates = candidates.filter((candidate) => computeRank(candidate) < cutoffRank);
+    candidates = candidates.filter(({ rank }) => rank < cutoffRank);
   }
-  return sortBy(matches, 'rank').map(({ id }) => id);
+  return matches.sort(compareRanks).map(({ id }) => id);
 }
 
 /** Returns the first `limit` of `candidateIds` that pass the food filters. It parses only as many as that takes. */

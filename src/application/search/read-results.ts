@@ -38,9 +38,9 @@ export async function readResults(
   const fields = await searchRepository.findFields(foldedRecipes.flatMap((recipe) => locateMatches(recipe, matchers)));
   const fieldsById = new Map(Object.entries(groupBy(fields, 'recipeId')));
 
-  const contents = await searchRepository.findContents(pantry === null ? [] : recipeIds);
+  const ingredientLists = await searchRepository.findIngredientLists(pantry === null ? [] : recipeIds);
   const missingNamesById = new Map(
-    contents.map(({ id, ingredients }) => [id, pantry && listMissingNames(ingredients, pantry)]),
+    ingredientLists.map(({ id, ingredients }) => [id, pantry && listMissingNames(ingredients, pantry)]),
   );
   return summaries.map((summary) => ({
     ...summary,

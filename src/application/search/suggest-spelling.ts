@@ -1,6 +1,6 @@
 import type { RecipeQuery } from '@domain/search/recipe-query';
 import { MAX_SEARCH_LENGTH, parseSearchTerms, type SearchContext, splitWords } from '@domain/search/search-terms';
-import { buildVocabulary, listCorrections } from '@domain/search/spelling';
+import { buildVocabulary, canBeMisspelling, listCorrections } from '@domain/search/spelling';
 import { truncateText } from '@domain/text/clean-text';
 import { foldText } from '@domain/text/fold-text';
 
@@ -23,16 +23,22 @@ export async function suggestSpelling(
     return matchIds.length > 0;
   }
 
+  async function listSpellings(word: string): Promise<string[]> {
+    const foldedWord = foldText(word);
+    // The vocabulary lacks the words of the steps, so only a search shows that "simmer" is spelt correctly.
+    if (!canBeMisspelling(foldedWord, context.language) || (await hasResults(word))) return [word];
+    const tagVocabulary = buildVocabulary(context.tags.map(({ name }) => name).join(' '));
+    const vocabulary = tagVocabulary.concat(await dependencies.searchRepository.readVocabulary());
+    const corrections = listCorrections(foldedWord, vocabulary);
+    return corrections.length === 0 ? [word] : corrections;
+  }
+
   const words = splitWords(truncateText(searchText, MAX_SEARCH_LENGTH));
-  if (words.length === 0 || words.length > MAX_WORD_COUNT) return null;
-  const tagVocabulary = buildVocabulary(context.tags.map(({ name }) => name).join(' '));
-  const vocabulary = tagVocabulary.concat(await dependencies.searchRepository.readVocabulary());
+  if (words.length > MAX_WORD_COUNT) return null;
 
   let attempts: string[][] = [[]];
   for (const word of words) {
-    const corrections = listCorrections(foldText(word), vocabulary);
-    // The vocabulary lacks the words of the steps, so only a search shows that "simmer" is spelt correctly.
-    const spellings = corrections.length === 0 || (await hasResults(word)) ? [word] : corrections;
+    const spellings = await listSpellings(word);
     attempts = attempts
       .flatMap((start) => spellings.map((spelling) => [...start, spelling]))
       .slice(0, MAX_ATTEMPT_COUNT);

@@ -1,5 +1,6 @@
 import uniqBy from 'lodash/uniqBy';
 
+import type { Food } from '@domain/foods/food';
 import { getFood, listAncestorIds } from '@domain/foods/food-catalogue';
 import { detectLanguage } from '@domain/languages/detect-locale';
 import type { Language } from '@domain/languages/language';
@@ -10,17 +11,20 @@ import { splitProducts } from '@domain/parsing/ingredient-line/split-products';
 import { isStaple, listStapleCandidates, type ShoppingProfile } from '@domain/shopping/shopping-profile';
 import { foldText } from '@domain/text/fold-text';
 import { memoizeRecent } from '@domain/text/memoize-recent';
-import { getWordPattern, listLongestWords } from '@domain/text/word-pattern';
+import { getWordPattern } from '@domain/text/word-pattern';
 
-import { type FilterFood, listIncludedFoodIds, listIncludedNames, parseFilterFoods } from './filter-food';
+import {
+  type FilterFood,
+  listIncludedFoodIds,
+  listIncludedNames,
+  listIncludedWords,
+  parseFilterFoods,
+} from './filter-food';
 import { joinIngredientWords } from './search-content';
-
-/** A recipe names the same food on several lines, but rarely has fewer foods than this fraction of its lines. */
-const MIN_DISTINCT_FOOD_RATIO = 0.6;
 
 interface RecipeFood {
   /** Null if the catalogue lacks the food. */
-  readonly foodId: string | null;
+  readonly food: Food | null;
   /** The part of a line that names this food alone. Its quantity may be that of another line. */
   readonly ingredient: IngredientContent;
   readonly language: Language;
@@ -32,13 +36,7 @@ export interface Pantry {
   /** `availableFoods` and the staples. */
   readonly foods: readonly FilterFood[];
   /** The foods that one of `foods` includes, or can serve as: spaghetti will do for "pasta". */
-  readonly coveredFoodIds: ReadonlySet<string | null>;
-}
-
-interface FoodCoverage {
-  /** How many of `availableFoods` the recipe uses. */
-  readonly usedFoodCount: number;
-  readonly missingFoods: readonly RecipeFood[];
+  readonly coveredFoodIds: ReadonlySet<string>;
 }
 
 export function buildPantry(availableFoods: readonly FilterFood[], profile: ShoppingProfile): Pantry {
@@ -58,7 +56,7 @@ export function buildPantry(availableFoods: readonly FilterFood[], profile: Shop
 const listLineFoods = memoizeRecent(
   (line: IngredientContent, language: Language): RecipeFood[] =>
     splitProducts(line, language).map((ingredient) => ({
-      foodId: findIngredientFood(ingredient, language)?.food.id ?? null,
+      food: findIngredientFood(ingredient, language)?.food ?? null,
       ingredient,
       language,
     })),
@@ -66,57 +64,48 @@ const listLineFoods = memoizeRecent(
 );
 
 /** Memoised, because each keystroke and each page asks about the same recipes. */
-const listRecipeFoods = memoizeRecent(
-  (ingredients: readonly IngredientContent[]): RecipeFood[] => {
-    const language = detectLanguage(ingredients.map(joinIngredientWords).join('\n'));
-    const foods = ingredients.flatMap((line) => listLineFoods(line, language));
-    return uniqBy(foods, ({ foodId, ingredient }) => foodId ?? foldText(ingredient.name));
-  },
-  (ingredients) => JSON.stringify(ingredients),
-);
+const detectTextLanguage = memoizeRecent(detectLanguage, (text) => text);
 
-function isIncludedIn({ foodId, ingredient }: RecipeFood, food: FilterFood): boolean {
-  if (food.foodId !== null) return foodId !== null && listIncludedFoodIds(food.foodId).includes(foodId);
-  return getWordPattern(listIncludedNames(food, food.language)).test(foldText(ingredient.name));
-}
-
-export function computeCoverage(
+/** Parses `lines`, which are some of a recipe's `ingredients`. */
+function listFoodsOfLines(
+  lines: readonly IngredientContent[],
   ingredients: readonly IngredientContent[],
-  { availableFoods, foods, coveredFoodIds }: Pantry,
-): FoodCoverage {
-  const recipeFoods = listRecipeFoods(ingredients);
+): RecipeFood[] {
+  if (lines.length === 0) return [];
+  const language = detectTextLanguage(ingredients.map(joinIngredientWords).join('\n'));
+  return lines.flatMap((line) => listLineFoods(line, language));
+}
+
+function isIncludedIn({ food, ingredient }: RecipeFood, filterFood: FilterFood): boolean {
+  if (filterFood.foodId !== null) return food !== null && listIncludedFoodIds(filterFood.foodId).includes(food.id);
+  return getWordPattern(listIncludedNames(filterFood, filterFood.language)).test(foldText(ingredient.name));
+}
+
+/** Returns how many of `foods` a recipe uses. It parses only the lines that have a word of their names. */
+export function countUsedFoods(ingredients: readonly IngredientContent[], foods: readonly FilterFood[]): number {
+  const foldedLines = ingredients.map((line) => foldText(joinIngredientWords(line)));
+  return foods.filter((food) => {
+    const words = listIncludedWords(food);
+    const lines = ingredients.filter((_, index) => words.some((word) => foldedLines[index]?.includes(word)));
+    return listFoodsOfLines(lines, ingredients).some((recipeFood) => isIncludedIn(recipeFood, food));
+  }).length;
+}
+
+/** Returns one food for each purchase that `pantry` lacks, so lemon juice and lemon zest are one. */
+export function listMissingFoods(
+  ingredients: readonly IngredientContent[],
+  { foods, coveredFoodIds }: Pantry,
+): RecipeFood[] {
   const unknownFoods = foods.filter(({ foodId }) => foodId === null);
-  return {
-    usedFoodCount: availableFoods.filter((food) => recipeFoods.some((recipeFood) => isIncludedIn(recipeFood, food)))
-      .length,
-    missingFoods: recipeFoods.filter(
-      (recipeFood) =>
-        !coveredFoodIds.has(recipeFood.foodId) && !unknownFoods.some((food) => isIncludedIn(recipeFood, food)),
-    ),
-  };
+  const missingFoods = listFoodsOfLines(ingredients, ingredients)
+    .filter(({ food }) => food === null || !coveredFoodIds.has(food.id))
+    .filter((recipeFood) => !unknownFoods.some((food) => isIncludedIn(recipeFood, food)));
+  return uniqBy(missingFoods, ({ food, ingredient }) => food?.purchaseFoodId ?? food?.id ?? foldText(ingredient.name));
 }
 
-/** Returns what `pantry` lacks, in the recipe's own words. */
+/** Returns what `pantry` lacks, in the recipe's own words. No name has a comma, because commas separate the names. */
 export function listMissingNames(ingredients: readonly IngredientContent[], pantry: Pantry): string[] {
-  return computeCoverage(ingredients, pantry).missingFoods.map(({ ingredient, language }) =>
-    getShoppingName(ingredient, language),
+  return listMissingFoods(ingredients, pantry).map(({ ingredient, language }) =>
+    getShoppingName(ingredient, language).replaceAll(', ', ' '),
   );
-}
-
-export interface CoverageCounts {
-  readonly missingCount: number;
-  readonly usedFoodCount: number;
-}
-
-/** Returns a function that estimates the best coverage that an `ingredientText` can have, without parsing it. */
-export function createCoverageEstimator({ availableFoods, foods }: Pantry): (ingredientText: string) => CoverageCounts {
-  const pattern = getWordPattern(foods.flatMap((food) => listIncludedNames(food, food.language)));
-  const isMissingLine = memoizeRecent((line: string) => !pattern.test(line), String);
-  const wordLists = availableFoods.map((food) => listLongestWords(listIncludedNames(food, food.language)));
-  return (ingredientText) => ({
-    missingCount: Math.floor(
-      new Set(ingredientText.split('\n').filter((line) => isMissingLine(line))).size * MIN_DISTINCT_FOOD_RATIO,
-    ),
-    usedFoodCount: wordLists.filter((words) => words.some((word) => ingredientText.includes(word))).length,
-  });
 }

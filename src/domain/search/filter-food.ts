@@ -5,7 +5,7 @@ import type { Language } from '@domain/languages/language';
 import { cleanLine } from '@domain/text/clean-text';
 import { foldText } from '@domain/text/fold-text';
 import { memoizeRecent } from '@domain/text/memoize-recent';
-import { listMinimalPhrases } from '@domain/text/word-pattern';
+import { listLongestWords, listMinimalPhrases } from '@domain/text/word-pattern';
 
 import { findNamedFood, listFoodForms, listInflections } from './word-forms';
 
@@ -56,4 +56,10 @@ export const listIncludedNames = memoizeRecent(
     return listMinimalPhrases([foldText(food.name), ...names]);
   },
   (food, language) => JSON.stringify([food, language]),
+);
+
+/** Returns substrings of which each of `listIncludedNames` has one, in the language of `food`. */
+export const listIncludedWords = memoizeRecent(
+  (food: FilterFood): readonly string[] => listLongestWords(listIncludedNames(food, food.language)),
+  (food) => JSON.stringify(food),
 );

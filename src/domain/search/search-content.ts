@@ -15,10 +15,14 @@ export type FieldKind = (typeof FIELD_KINDS)[number];
 /** The fields of a recipe that a search reads, apart from its tags. */
 export type FieldsByKind = Readonly<Record<FieldKind, readonly (IngredientContent | string | null)[]>>;
 
-/** The parts of a recipe that the food filters read. */
-export interface SearchContent {
+export interface IngredientList {
+  /** The id of the recipe. */
   readonly id: string;
   readonly ingredients: readonly IngredientContent[];
+}
+
+/** The parts of a recipe that may name an avoided food. */
+export interface SearchContent extends IngredientList {
   readonly steps: readonly string[];
 }
 

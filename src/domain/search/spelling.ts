@@ -1,6 +1,9 @@
 import { distance } from 'fastest-levenshtein';
 import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
 
+import { getFoodIndex } from '@domain/foods/food-index';
+import type { Language } from '@domain/languages/language';
 import { foldText } from '@domain/text/fold-text';
 
 import { splitWords } from './search-terms';
@@ -15,16 +18,21 @@ interface VocabularyWord {
   readonly occurrenceCount: number;
 }
 
+/** A spelling may have several entries. */
 export type Vocabulary = readonly VocabularyWord[];
 
 export function buildVocabulary(text: string): Vocabulary {
-  const countsByWord = new Map<string, number>();
-  for (const word of splitWords(text.toLowerCase())) countsByWord.set(word, (countsByWord.get(word) ?? 0) + 1);
-  return Array.from(countsByWord, ([spelling, occurrenceCount]) => ({
-    spelling,
-    foldedText: foldText(spelling),
-    occurrenceCount,
-  }));
+  // Phones interpret the pattern of `splitWords`, so it reads each distinct token once.
+  const countsByToken = new Map<string, number>();
+  for (const token of text.toLowerCase().split(' ')) countsByToken.set(token, (countsByToken.get(token) ?? 0) + 1);
+  return [...countsByToken].flatMap(([token, occurrenceCount]) =>
+    splitWords(token).map((spelling) => ({ spelling, foldedText: foldText(spelling), occurrenceCount })),
+  );
+}
+
+/** Returns false for a folded `word` that is short, has a digit, or names a food: "beer" is no misspelling of "beef". */
+export function canBeMisspelling(word: string, language: Language): boolean {
+  return word.length >= MIN_LENGTH_FOR_ONE_EDIT && !/\d/.test(word) && !getFoodIndex(language).has(word);
 }
 
 /** Returns the Levenshtein distance, except that one swap of adjacent letters is one edit. */
@@ -39,8 +47,6 @@ function countEdits(word: string, candidate: string): number {
 
 /** Returns the words that the folded `word` may be a misspelling of, the likeliest first. */
 export function listCorrections(word: string, vocabulary: Vocabulary): string[] {
-  if (word.length < MIN_LENGTH_FOR_ONE_EDIT || /\d/.test(word)) return [];
-  if (vocabulary.some(({ foldedText }) => foldedText.includes(word))) return [];
   const maxEditCount = word.length < MIN_LENGTH_FOR_TWO_EDITS ? 1 : 2;
   const candidates = vocabulary
     .filter(({ foldedText }) => Math.abs(foldedText.length - word.length) <= maxEditCount)
@@ -48,9 +54,10 @@ export function listCorrections(word: string, vocabulary: Vocabulary): string[] 
       ({ foldedText }) =>
         distance(word, foldedText) <= maxEditCount + 1 && countEdits(word, foldedText) <= maxEditCount,
     );
-  return sortBy(candidates, [
+  const sortedCandidates = sortBy(candidates, [
     ({ foldedText }) => countEdits(word, foldedText),
     ({ foldedText }) => !foldedText.startsWith(word.charAt(0)),
     ({ occurrenceCount }) => -occurrenceCount,
-  ]).map(({ spelling }) => spelling);
+  ]);
+  return uniq(sortedCandidates.map(({ spelling }) => spelling));
 }

@@ -2,11 +2,11 @@ import compact from 'lodash/compact';
 
 import type { FieldLocation } from '@domain/search/recipe-match';
 import type { SearchRepository } from '@domain/search/search-repository';
-import { buildVocabulary, type Vocabulary } from '@domain/search/spelling';
 
 import { createIncrementalSearch, type IncrementalSearch } from './incremental-search';
 import { FIELD_LIST_SQL } from './search-content-sql';
-import { queryColumn, queryJsonColumn } from '../connection/query-column';
+import { createVocabularyReader } from './vocabulary-reader';
+import { queryJsonColumn } from '../connection/query-column';
 import type { Database } from '../database';
 import { COVER_COLUMN_SQL } from '../read-recipes';
 
@@ -15,6 +15,8 @@ const MAX_CACHED_ROW_COUNT = 1000;
 const SUMMARY_SQL = `json_object(
   'id', recipes.id, 'title', title, 'totalMinutes', totalMinutes, 'isFavourite', json(iif(isFavourite, 'true', 'false')),
   'cardColor', cardColor, 'cardPattern', cardPattern, 'coverFileName', (SELECT ${COVER_COLUMN_SQL}))`;
+
+const INGREDIENT_LIST_SQL = `json_object('id', recipes.id, 'ingredients', json(${FIELD_LIST_SQL.ingredient}))`;
 
 const CONTENT_SQL = `json_object(
   'id', recipes.id, 'ingredients', json(${FIELD_LIST_SQL.ingredient}), 'steps', json(${FIELD_LIST_SQL.step}))`;
@@ -41,11 +43,6 @@ const DUPLICATE_GROUPS_SQL = `
   SELECT json_group_array(id) FROM (SELECT id, ${BASE_TITLE_SQL} AS baseTitle FROM recipes INDEXED BY recipesForSearch)
   WHERE baseTitle <> '' GROUP BY baseTitle HAVING COUNT(*) > 1`;
 
-const VOCABULARY_SQL = `SELECT concat_ws(' ',
-  (SELECT group_concat(title, ' ') FROM recipes),
-  (SELECT group_concat(title, ' ') FROM sections),
-  (SELECT group_concat(name, ' ') FROM (SELECT DISTINCT name FROM ingredients))) AS text`;
-
 /** A recipe's id, alone or at the start of an array. */
 type RowKey = string | FieldLocation;
 
@@ -54,10 +51,10 @@ interface SearchCache {
   readonly revision: number;
   readonly rowsBySql: Record<string, Map<string, unknown>>;
   listCandidateIds?: IncrementalSearch;
-  vocabulary?: Vocabulary;
 }
 
 export function createSearchRepository({ runQueries, getRevision }: Database): SearchRepository {
+  const readVocabulary = createVocabularyReader();
   let cache: SearchCache | null = null;
 
   function getCache(): SearchCache {
@@ -91,15 +88,12 @@ export function createSearchRepository({ runQueries, getRevision }: Database): S
       runQueries((connection) => (getCache().listCandidateIds ??= createIncrementalSearch(connection))(query, limit)),
     listDuplicateGroups: () => runQueries((connection) => queryJsonColumn(connection, DUPLICATE_GROUPS_SQL)),
     findSummaries: (recipeIds) => findRows(SUMMARY_SQL, recipeIds),
+    findIngredientLists: (recipeIds) => findRows(INGREDIENT_LIST_SQL, recipeIds),
     findContents: (recipeIds) => findRows(CONTENT_SQL, recipeIds),
     findFoldedRecipes: (recipeIds) => findRows(FOLDED_RECIPE_SQL, recipeIds),
     findFields: (locations) => findRows(FIELD_SQL, locations),
     findIngredientTexts: (recipeIds) =>
       findRows("json_object('id', recipes.id, 'ingredientText', ingredientText)", recipeIds),
-    readVocabulary: () =>
-      runQueries(
-        async (connection) =>
-          (getCache().vocabulary ??= buildVocabulary((await queryColumn(connection, VOCABULARY_SQL)).join())),
-      ),
+    readVocabulary: () => runQueries(readVocabulary),
   };
 }
