@@ -6,8 +6,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { CHECK_INTERVAL_MS } from '@application/backup/automatic-backup-store';
 import { DiskFullError } from '@domain/errors/errors';
 import { MILLISECONDS_PER_DAY } from '@domain/measures/time-units';
-import { buildHobnoteZip, writeExternalFile } from '@test/builders/archive-builders';
 import { listPageNumbers, zeroPage } from '@test/storage/damage-database';
+import { buildArchive, deliverFile } from '@test/support/file-actions';
 import { createSeededDevice, launchApp, launchWithRecipes } from '@test/support/render-app';
 import { pressButtons, runAndFlush } from '@test/support/screen-actions';
 import type { TestDevice } from '@test/support/test-device';
@@ -103,8 +103,7 @@ it.each([
 
 it('writes no backup during an import', async () => {
   const { device } = await launchWithDueBackup();
-  const uri = writeExternalFile(await buildHobnoteZip());
-  await runAndFlush(() => device.incomingItems.deliverItem({ kind: 'file', uri }));
+  await deliverFile(device, await buildArchive('full', 'Dal'));
 
   await runAndFlush(() => device.clock.advanceTime(CHECK_INTERVAL_MS));
 

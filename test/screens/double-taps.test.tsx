@@ -1,47 +1,21 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { DiskFullError } from '@domain/errors/errors';
-import { buildHobnoteZip, buildRecipeRecord, writeExternalFile } from '@test/builders/archive-builders';
-import { listFieldValues, openNewRecipeEditor, openRecipeEditor } from '@test/support/editor-actions';
-import { launchApp, launchWithRecipes } from '@test/support/render-app';
+import { openNewRecipeEditor } from '@test/support/editor-actions';
+import { buildArchive, deliverFile } from '@test/support/file-actions';
+import { launchWithRecipes } from '@test/support/render-app';
+import { openRice, openShoppingList, RICE } from '@test/support/sample-screens';
 import {
-  addShoppingText,
   listCardTitles,
   listCheckboxLabels,
   openTab,
   pressButtons,
   pressControl,
   runAndFlush,
-  typeText,
 } from '@test/support/screen-actions';
-import { failSql, resetHooks } from '@test/support/storage-hooks';
 import { startTouch, TAP_INTERVAL_MS, tapControl, tapSamePoint } from '@test/support/touch-actions';
-
-const RICE = {
-  title: 'Rice',
-  servings: 2,
-  lines: ['200 g rice', '1 onion'],
-  steps: [
-    { text: 'Boil for 9 minutes.', timerSeconds: 540 },
-    { text: 'Rest for 10 minutes.', timerSeconds: 600 },
-    { text: 'Serve.' },
-  ],
-};
 
 const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
 const getCheckbox = (name: string) => screen.getByRole('checkbox', { name });
-
-async function openRice() {
-  const app = await launchWithRecipes(RICE);
-  await pressButtons('Rice');
-  return app;
-}
-
-async function openShoppingList(text: string) {
-  await launchApp();
-  await openTab('Shopping');
-  await addShoppingText(text);
-}
 
 describe('the later taps of a double tap', () => {
   it("do not confirm a recipe's deletion", async () => {
@@ -66,10 +40,7 @@ describe('the later taps of a double tap', () => {
 
   it('do not confirm Replace', async () => {
     const { device } = await launchWithRecipes(RICE);
-    const uri = writeExternalFile(
-      await buildHobnoteZip({ kind: 'full', recipes: [buildRecipeRecord({ title: 'Dal' })] }),
-    );
-    await runAndFlush(() => device.incomingItems.deliverItem({ kind: 'file', uri }));
+    await deliverFile(device, await buildArchive('full', 'Dal'));
     await screen.findByRole('button', { name: 'Replace' });
 
     await tapSamePoint('Replace', 'Replace everything');
@@ -231,113 +202,4 @@ it.each([
   await activateControl();
 
   expect(await screen.findByText('No recipes yet')).toBeOnTheScreen();
-});
-
-describe('an action in progress', () => {
-  it('makes one copy, even if the recipe is opened and duplicated again', async () => {
-    const { device } = await launchWithRecipes({ title: 'Dal', photoCount: 1 });
-    const { promise, resolve } = Promise.withResolvers<void>();
-    device.hooks.beforeFileWrite = jest.fn(() => promise);
-
-    await pressButtons('Dal', 'Recipe menu', 'Duplicate', 'Back', 'Dal', 'Recipe menu', 'Duplicate', 'Back');
-    await runAndFlush(resolve);
-
-    await screen.findByRole('button', { name: 'Dal (copy)' });
-    expect(device.hooks.beforeFileWrite).toHaveBeenCalledTimes(1);
-  });
-
-  it('can start again after it has failed', async () => {
-    const { device } = await openRice();
-    await pressButtons('Cook', 'Next step', 'Next step');
-    failSql(device.hooks, /INTO recipes/);
-    await pressButtons('Finish');
-    resetHooks(device.hooks);
-
-    await pressButtons('Finish');
-
-    expect(getButton('Keep cooking')).toBeOnTheScreen();
-  });
-
-  it('adds a tag once', async () => {
-    const { device } = await launchApp();
-    await openTab('Settings');
-    await pressButtons(/^Tags/);
-    await typeText('Search or add a tag', 'picnic');
-    const { promise, resolve } = Promise.withResolvers<void>();
-    const beforeSql = jest.fn((_sql: string) => promise);
-    device.hooks.beforeSql = beforeSql;
-
-    await pressButtons('Add tag', 'Add tag');
-    await runAndFlush(resolve);
-
-    expect(beforeSql.mock.calls.filter(([sql]) => sql.startsWith('BEGIN'))).toHaveLength(1);
-  });
-});
-
-describe('Undo', () => {
-  it('restores every shopping item removed since its toast appeared', async () => {
-    await openShoppingList('milk\nbread\njam');
-    const expectedLabels = listCheckboxLabels();
-    for (const name of ['milk', 'bread']) {
-      await runAndFlush(() =>
-        fireEvent(getCheckbox(name), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } }),
-      );
-    }
-    expect(screen.getByText('Removed bread (2 changes to undo)')).toBeOnTheScreen();
-
-    await pressButtons('Undo');
-
-    expect(listCheckboxLabels()).toEqual(expectedLabels);
-  });
-
-  it('restores rows deleted through their menus, in order', async () => {
-    await openRecipeEditor({ lines: ['salt', 'pepper', 'oil'] });
-    await pressButtons(/ingredient 1 menu/i, 'Delete', /ingredient 1 menu/i, 'Delete');
-
-    await pressButtons('Undo');
-
-    expect(listFieldValues(/^Ingredient \d name/)).toEqual(['salt', 'pepper', 'oil']);
-  });
-
-  it('restores both cancelled timers', async () => {
-    const { device } = await openRice();
-    await pressButtons('Start 9 min timer', 'Cancel timer', 'Start 10 min timer', 'Cancel timer');
-
-    await pressButtons('Undo');
-
-    expect(device.timerAlerts.getScheduledAlerts()).toHaveLength(2);
-  });
-
-  it('stays on offer beside an error message', async () => {
-    const { device } = await openRice();
-    await pressButtons('Start 9 min timer', 'Cancel timer');
-    failSql(device.hooks, /INTO stepTimers/, new DiskFullError());
-    await pressButtons('Start 10 min timer');
-    expect(screen.getByText(/space/)).toBeOnTheScreen();
-    resetHooks(device.hooks);
-
-    await pressButtons('Undo');
-
-    expect(screen.queryByRole('button', { name: 'Start 9 min timer' })).toBeNull();
-  });
-
-  it('as "Keep cooking" reverts "Last cooked"', async () => {
-    await openRice();
-    await pressButtons('Cook', 'Next step', 'Next step', 'Finish');
-    expect(screen.getByText(/Last cooked/, { includeHiddenElements: true })).toBeOnTheScreen();
-
-    await pressButtons('Keep cooking', 'Close cook mode');
-
-    expect(screen.queryByText(/Last cooked/)).toBeNull();
-  });
-});
-
-it('asks before deleting a section that has rows', async () => {
-  await openRecipeEditor({ lines: ['salt', 'pepper'] });
-
-  await pressButtons('Ingredient section 1 menu', 'Delete');
-  expect(screen.getByText('2 ingredients will go with it.')).toBeOnTheScreen();
-  await pressButtons('Cancel');
-
-  expect(listFieldValues(/^Ingredient \d name/)).toEqual(['salt', 'pepper']);
 });

@@ -192,3 +192,13 @@ describe('photos', () => {
     expect(device.system.openSettingsCount).toBe(1);
   });
 });
+
+it('asks before deleting a section that has rows', async () => {
+  await openRecipeEditor({ lines: ['salt', 'pepper'] });
+
+  await pressButtons('Ingredient section 1 menu', 'Delete');
+  expect(screen.getByText('2 ingredients will go with it.')).toBeOnTheScreen();
+  await pressButtons('Cancel');
+
+  expect(listFieldValues(/^Ingredient \d name/)).toEqual(['salt', 'pepper']);
+});

@@ -1,15 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildHobnoteZip, buildRecipeRecord, writeExternalFile } from '@test/builders/archive-builders';
+import { buildHobnoteZip, buildRecipeRecord } from '@test/builders/archive-builders';
 import { buildMeal } from '@test/builders/meal-builders';
+import { deliverFile } from '@test/support/file-actions';
 import { launchWithRecipes } from '@test/support/render-app';
-import {
-  listCardTitles,
-  listCheckboxLabels,
-  pressButtons,
-  pressControl,
-  runAndFlush,
-} from '@test/support/screen-actions';
+import { listCardTitles, listCheckboxLabels, pressButtons, pressControl } from '@test/support/screen-actions';
 
 function buildIdentity(title: string, revisionId = 'base') {
   return { title, originId: title, revisionId, ancestorIds: revisionId === 'base' ? [] : ['base'] };
@@ -23,8 +18,7 @@ async function launchWithFile(manifestFields: object): Promise<void> {
     { ...buildIdentity('Flan', 'local'), notes: 'Chill' },
     buildIdentity('Toast'),
   );
-  const uri = writeExternalFile(await buildHobnoteZip({ formatVersion: 2, ...manifestFields }));
-  await runAndFlush(() => device.incomingItems.deliverItem({ kind: 'file', uri }));
+  await deliverFile(device, await buildHobnoteZip({ formatVersion: 2, ...manifestFields }));
 }
 
 describe('the preview of a Merge', () => {
@@ -52,9 +46,8 @@ describe('the preview of a Merge', () => {
   ])('%s the meal plan for %s', async (_selection, _notebook, recipes, expectedLabels) => {
     const { device } = await launchWithRecipes(...recipes);
     const plannedMeals = [buildMeal()];
-    const uri = writeExternalFile(await buildHobnoteZip({ formatVersion: 2, recipes: [], plannedMeals }));
 
-    await runAndFlush(() => device.incomingItems.deliverItem({ kind: 'file', uri }));
+    await deliverFile(device, await buildHobnoteZip({ formatVersion: 2, recipes: [], plannedMeals }));
 
     expect(listCheckboxLabels({ checked: true })).toEqual(expectedLabels);
   });
@@ -65,8 +58,7 @@ describe('the preview of a Merge', () => {
     async function previewRemoval() {
       const { device } = await launchWithRecipes();
       const openBackup = async (fields: object) => {
-        const uri = writeExternalFile(await buildHobnoteZip({ formatVersion: 2, ...fields }));
-        await runAndFlush(() => device.incomingItems.deliverItem({ kind: 'file', uri }));
+        await deliverFile(device, await buildHobnoteZip({ formatVersion: 2, ...fields }));
       };
       await openBackup(OLDER_BACKUP);
       await pressButtons('Merge', 'Done');
@@ -111,8 +103,7 @@ describe('one answer for all conflicts', () => {
       photoCount: flanPhotoCount,
     });
     const recipes = [RENAMED_DAL, buildRecipeRecord({ ...buildIdentity('Flan', 'remote'), title: 'Egg flan' })];
-    const uri = writeExternalFile(await buildHobnoteZip({ formatVersion: 2, recipes }));
-    await runAndFlush(() => device.incomingItems.deliverItem({ kind: 'file', uri }));
+    await deliverFile(device, await buildHobnoteZip({ formatVersion: 2, recipes }));
   }
 
   it.each([
