@@ -1,5 +1,4 @@
 import { DiskFullError } from '@domain/errors/errors';
-import { isRecipeMeal } from '@domain/planning/planned-meal';
 import { formatRows } from '@domain/shopping/__tests__/list-builders';
 import { failSql } from '@test/support/storage-hooks';
 
@@ -14,8 +13,8 @@ async function createListedWeek(excludedProductKeys: string[] = []) {
   const getList = app.shoppingStore.getState;
 
   async function addWeekToList(): Promise<void> {
-    const meals = (await app.planService.listWeekMeals(MONDAY)).filter(isRecipeMeal);
-    await getList().addRecipes(await app.planService.buildListAdditions(meals), excludedProductKeys);
+    const mealIds = (await app.planService.listWeekMeals(MONDAY)).map(({ id }) => id);
+    await getList().addRecipes(await app.planService.loadListAdditions(mealIds), excludedProductKeys);
   }
 
   await addWeekToList();

@@ -72,6 +72,18 @@ it('adds a picked and a suggested meal to the list once, with their rows merged'
   expect(listCheckboxLabels().sort()).toEqual(['150 g rice', '3 leeks']);
 });
 
+it("adds one meal to the list from the meal's menu", async () => {
+  await launchOnThursday(PILAF, { title: 'Toast', lines: ['2 slices bread'] });
+  await openPlan();
+  await pressButtons(ADD_ON_FRIDAY, 'Pilaf', ADD_ON_FRIDAY, 'Toast');
+
+  await pressButtons('Change Pilaf', 'More servings', 'Add to shopping list', 'Add 2 items');
+
+  expect(screen.getByRole('button', { name: 'Add 1 meal to the list' })).toBeOnTheScreen();
+  await pressControl('tab', 'List · 2');
+  expect(listCheckboxLabels()).toContain('225 g rice');
+});
+
 it('moves a typed meal, and undoes its removal', async () => {
   const { device } = await launchOnThursday();
   await openPlan();

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { DiskFullError } from '@domain/errors/errors';
 import { launchWithRecipes } from '@test/support/render-app';
@@ -116,6 +117,37 @@ describe('in the shop', () => {
     expect(getRowProps().accessibilityActions).toBe(accessibilityActions);
   });
 
+  it('offers Undo for a tick', async () => {
+    await launchWithList();
+    await pressControl('checkbox', '6 eggs');
+    expect(screen.getByText('Ticked eggs')).toBeOnTheScreen();
+
+    await pressButtons('Undo');
+
+    expect(listCheckboxLabels({ checked: false })).toEqual(LIST_ROWS);
+  });
+
+  it('ignores Undo for a row that has been unchecked since', async () => {
+    await launchWithList();
+    await pressControl('checkbox', '6 eggs');
+    await pressControl('checkbox', '6 eggs');
+
+    await pressButtons('Undo');
+
+    expect(listCheckboxLabels({ checked: false })).toEqual(LIST_ROWS);
+  });
+
+  it('scrolls to the aisle of a typed item', async () => {
+    await launchWithList();
+    await addShoppingText(Array.from({ length: 40 }, (_, index) => `brand${index} apples`).join('\n'));
+    await pressButtons('By aisle');
+    const scrollSpy = jest.spyOn(ScrollView.prototype, 'scrollTo');
+
+    await addShoppingText('bin bags');
+
+    expect(scrollSpy.mock.lastCall?.[0].y).toBeGreaterThan(0);
+  });
+
   it('remembers the order by aisle, a moved aisle and a moved product, and shares in that order', async () => {
     const { device, relaunchApp } = await launchWithList();
     await addShoppingText('zorbs');
@@ -195,6 +227,14 @@ describe('a failed write', () => {
     expect(getDiskFullMessage()).toBeOnTheScreen();
     expect(screen.getByLabelText('Add an item')).toHaveDisplayValue('2 lemons');
     expect(listCheckboxLabels()).toEqual(LIST_ROWS);
+  });
+
+  it('shows its error at the add field until the text changes', async () => {
+    await addShoppingText('2 lemons');
+
+    await typeText('Add an item', '');
+
+    expect(screen.queryByRole('alert')).toBeNull();
   });
 
   it('reverts the checked state', async () => {

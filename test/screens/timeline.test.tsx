@@ -18,6 +18,13 @@ async function launchAtNoon() {
   return launchApp(device);
 }
 
+async function startTwoDishes() {
+  const app = await launchAtNoon();
+  await pressButtons('Custard', 'Cook', 'Dishes and serving time', 'Set a serving time', 'As soon as possible');
+  await pressButtons('Add a dish', 'Pie');
+  return app;
+}
+
 it('offers the earliest time when a longer step makes the serving time too soon', async () => {
   await launchAtNoon();
   await pressButtons('Pie', 'Cook', 'Dishes and serving time', 'Set a serving time', 'Serve at 13:00');
@@ -55,20 +62,58 @@ it('opens the timeline from a step alert', async () => {
 });
 
 it('opens a dish in cook mode at the step that the timeline has reached', async () => {
-  await launchAtNoon();
-  await pressButtons('Custard', 'Cook', 'Dishes and serving time', 'Set a serving time', 'As soon as possible');
-  await pressButtons('Add a dish', 'Pie', /^Start: Knead/, /^Done: Knead/, 'Close the timeline');
+  await startTwoDishes();
+  await pressButtons(/^Start: Knead/, /^Done: Knead/, 'Close the timeline');
 
   await pressButtons('Resume', 'Pie');
 
   expect(await screen.findByRole('heading', { name: 'Step 2 of 2' })).toBeOnTheScreen();
 });
 
+it("suggests today's planned meal as a dish, at its planned servings", async () => {
+  await launchAtNoon();
+  await pressButtons('Pie', 'Recipe menu', 'Add to meal plan', 'More servings', /^Thursday 7 January/, 'Back');
+
+  await pressButtons('Custard', 'Cook', 'Dishes and serving time', 'Add a dish', 'Pie, 3 servings');
+
+  expect(await screen.findByText('300 g flour')).toBeOnTheScreen();
+});
+
+it("shows a timer that starts from a step's sheet in that sheet", async () => {
+  await startTwoDishes();
+  await pressButtons(/^\d.*Bake the custard/);
+
+  await pressControl('link', '30 minutes');
+
+  expect(screen.getByRole('button', { name: 'Pause timer' })).toBeOnTheScreen();
+});
+
+describe("the timeline's menu", () => {
+  beforeEach(async () => {
+    await startTwoDishes();
+    await pressButtons('Dishes and serving time');
+  });
+
+  it('finishes a meal that has pending steps', async () => {
+    await pressButtons('Mark as cooked', 'Skip');
+
+    expect(screen.getByText('Last cooked 7 Jan 2027')).toBeOnTheScreen();
+  });
+
+  it('clears the timeline, with Undo', async () => {
+    await pressButtons('Clear the timeline', 'Back');
+    expect(screen.queryByTestId('timeline-bar')).toBeNull();
+
+    await pressButtons('Undo');
+
+    expect(screen.getByTestId('timeline-bar')).toBeOnTheScreen();
+  });
+});
+
 describe('finishing a meal', () => {
   beforeEach(async () => {
-    await launchAtNoon();
-    await pressButtons('Custard', 'Cook', 'Dishes and serving time', 'Set a serving time', 'As soon as possible');
-    await pressButtons('Add a dish', 'Pie', /^\d.*Bake the pie/, 'Done', /^\d.*Bake the custard/, 'Done', 'Finish');
+    await startTwoDishes();
+    await pressButtons(/^\d.*Bake the pie/, 'Done', /^\d.*Bake the custard/, 'Done', 'Finish');
   });
 
   it('saves a note for each dish', async () => {

@@ -35,8 +35,8 @@ interface RecipeMealRequest {
  */
 export interface PlanService {
   readonly listWeekMeals: (weekStart: PlainDate) => Promise<ResolvedMeal[]>;
-  /** Returns what the shopping list needs to add `meals` at their planned sizes. */
-  readonly buildListAdditions: (meals: readonly RecipeMeal[]) => Promise<RecipeAddition[]>;
+  /** Returns what the shopping list needs to add the meals at their planned sizes. */
+  readonly loadListAdditions: (mealIds: readonly string[]) => Promise<RecipeAddition[]>;
   readonly addRecipeMeals: (requests: readonly RecipeMealRequest[]) => Promise<string[]>;
   readonly addTextMeal: (date: PlainDate, text: string) => Promise<string[]>;
   readonly renameTextMeal: (mealId: string, text: string) => Promise<void>;
@@ -79,6 +79,10 @@ export function createPlanService(dependencies: Dependencies): PlanService {
     return meals.map(({ id }) => id);
   }
 
+  async function findRecipeMeals(mealIds: readonly string[]): Promise<RecipeMeal[]> {
+    return (await planRepository.findMeals(mealIds)).filter(isRecipeMeal);
+  }
+
   async function buildListAdditions(meals: readonly RecipeMeal[]): Promise<RecipeAddition[]> {
     const recipes = await recipeRepository.findRecipes(meals.map(({ recipe }) => recipe.id));
     return meals.flatMap((meal) => {
@@ -89,7 +93,8 @@ export function createPlanService(dependencies: Dependencies): PlanService {
 
   return {
     listWeekMeals,
-    buildListAdditions,
+
+    loadListAdditions: (mealIds) => mutex.runExclusive(async () => buildListAdditions(await findRecipeMeals(mealIds))),
 
     addRecipeMeals: (requests) =>
       runChange(async () => {
@@ -126,7 +131,7 @@ export function createPlanService(dependencies: Dependencies): PlanService {
 
     setMealScaleFactor: (mealId, scaleFactor) =>
       runChange(async () => {
-        const meal = (await planRepository.findMeals([mealId])).find(isRecipeMeal);
+        const [meal] = await findRecipeMeals([mealId]);
         if (meal === undefined) return;
         const resizedMeal = { ...meal, ...getMealSize(meal.recipe, scaleFactor) };
         const [addition] = await buildListAdditions([resizedMeal]);
@@ -138,9 +143,9 @@ export function createPlanService(dependencies: Dependencies): PlanService {
       mutex.runExclusive(async () => {
         const { profile, reviseMeals } = shoppingStore.getState();
         const today = getLocalDate(clock.getNow());
-        const meals = (await planRepository.findMeals(profile.addedMealIds))
-          .filter(isRecipeMeal)
-          .filter(({ recipe, date }) => recipe.id === previousRecipe.id && date >= today);
+        const meals = (await findRecipeMeals(profile.addedMealIds)).filter(
+          ({ recipe, date }) => recipe.id === previousRecipe.id && date >= today,
+        );
         if (meals.length > 0) await reviseMeals(await buildListAdditions(meals), previousRecipe);
       }),
 

@@ -45,6 +45,15 @@ function listEntries<Row>({ title, rows, count = rows.length }: RowListGroup<Row
 /** FlashList follows the first visible row by default, which would hide a row that is added above it. */
 export const FIXED_SCROLL_OFFSET: FlashListProps<unknown>['maintainVisibleContentPosition'] = { disabled: true };
 
+/** As a fraction of the list's height from its top, which is above an open keyboard. */
+const SCROLLED_ROW_POSITION = 0.25;
+
+/** Does nothing unless `list` has `row`. */
+export function scrollToRow<Row>(list: RowListRef<Row> | null, row: Row | null | undefined): void {
+  const index = list?.props.data?.findIndex((entry) => entry.kind === 'row' && entry.row === row) ?? -1;
+  if (index >= 0) void list?.scrollToIndex({ index, viewPosition: SCROLLED_ROW_POSITION, animated: true });
+}
+
 /** A virtualised column of rows in labelled groups. */
 export function RowList<Row>({ groups, getRowKey, renderRow, header, onLoad, ref }: Props<Row>): ReactNode {
   return (

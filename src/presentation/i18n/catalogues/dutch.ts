@@ -781,6 +781,7 @@ export const dutchStrings: Strings = {
     formatMoveUp: (aisle) => `${aisle} omhoog`,
     formatMoveDown: (aisle) => `${aisle} omlaag`,
     formatTakeOff: (title) => `${title} weghalen`,
+    formatChecked: (name) => `${name} afgevinkt`,
     formatTakenOff: (title) => `${title} van je lijst gehaald`,
     formatIncludes: (parts) => `Inclusief ${joinList(parts, 'en')}`,
     formatAbout: (text) => `Ongeveer ${text}`,

@@ -783,6 +783,7 @@ export const englishStrings = {
     formatMoveUp: (aisle: string): string => `Move ${aisle} up`,
     formatMoveDown: (aisle: string): string => `Move ${aisle} down`,
     formatTakeOff: (title: string): string => `Take off ${title}`,
+    formatChecked: (name: string): string => `Ticked ${name}`,
     formatTakenOff: (title: string): string => `Took ${title} off your list`,
     formatIncludes: (parts: readonly string[]): string => `Includes ${parts.join(' and ')}`,
     formatAbout: (text: string): string => `About ${text}`,

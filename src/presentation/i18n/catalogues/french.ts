@@ -805,6 +805,7 @@ export const frenchStrings: Strings = {
     formatMoveUp: (aisle) => `Monter ${aisle}`,
     formatMoveDown: (aisle) => `Descendre ${aisle}`,
     formatTakeOff: (title) => `Retirer ${title}`,
+    formatChecked: (name) => `Coché\u00a0: ${name}`,
     formatTakenOff: (title) => `Retiré de la liste\u00a0: ${title}`,
     formatIncludes: (parts) => `Dont ${joinList(parts, 'et')}`,
     formatAbout: (text) => `Environ ${text}`,

@@ -778,6 +778,7 @@ export const germanStrings: Strings = {
     formatMoveUp: (aisle) => `${aisle} nach oben`,
     formatMoveDown: (aisle) => `${aisle} nach unten`,
     formatTakeOff: (title) => `${title} entfernen`,
+    formatChecked: (name) => `${name} abgehakt`,
     formatTakenOff: (title) => `${title} von der Liste entfernt`,
     formatIncludes: (parts) => `Inklusive ${joinList(parts, 'und')}`,
     formatAbout: (text) => `Etwa ${text}`,

@@ -787,6 +787,7 @@ export const italianStrings: Strings = {
     formatMoveUp: (aisle) => `${aisle}, sposta su`,
     formatMoveDown: (aisle) => `${aisle}, sposta giù`,
     formatTakeOff: (title) => `Togli ${title}`,
+    formatChecked: (name) => `Hai preso ${name}`,
     formatTakenOff: (title) => `Hai tolto ${title} dalla lista`,
     formatIncludes: (parts) => `Include ${joinList(parts, 'e')}`,
     formatAbout: (text) => `Circa ${text}`,

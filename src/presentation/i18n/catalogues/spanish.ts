@@ -799,6 +799,7 @@ export const spanishStrings: Strings = {
     formatMoveUp: (aisle) => `Subir ${aisle}`,
     formatMoveDown: (aisle) => `Bajar ${aisle}`,
     formatTakeOff: (title) => `Quitar ${title}`,
+    formatChecked: (name) => `Has marcado ${name}`,
     formatTakenOff: (title) => `Has quitado ${title} de tu lista`,
     formatIncludes: (parts) => `Incluye ${formatList(parts)}`,
     formatAbout: (text) => `Aprox. ${text}`,

@@ -26,6 +26,7 @@ export function useMealMenu(
   const exitScreen = useScreenExit();
   const timeline = useTimeline();
   const isInTimeline = findDish(timeline, recipe.id) !== undefined;
+  const activeRecipeIds = activeRecipes.map(({ recipeId }) => recipeId);
 
   async function addDish(recipeId: string): Promise<void> {
     if (isInTimeline) await timelineService.addDishes([recipeId]);
@@ -33,7 +34,7 @@ export function useMealMenu(
   }
 
   const showTimeline = useExclusiveAction(async () => {
-    await timelineService.addDishes(timeline === null ? activeRecipes.map(({ recipeId }) => recipeId) : [recipe.id]);
+    await timelineService.addDishes(timeline === null ? activeRecipeIds : [recipe.id]);
     exitScreen(() => {
       navigation.popTo('Timeline');
       if (timeline === null) openSheet(<ServingTimeSheet />);
@@ -43,7 +44,11 @@ export function useMealMenu(
   return () =>
     openSheet(
       <MenuSheet title={strings.menu}>
-        <MenuItem icon="add" label={strings.addDish} onPress={() => openSheet(<AddDishSheet onAdd={addDish} />)} />
+        <MenuItem
+          icon="add"
+          label={strings.addDish}
+          onPress={() => openSheet(<AddDishSheet addedRecipeIds={activeRecipeIds} onAdd={addDish} />)}
+        />
         {timeline === null ? (
           <MenuItem icon="time-outline" label={strings.setTime} help={strings.setTimeHelp} onPress={showTimeline} />
         ) : (

@@ -11,12 +11,12 @@ import { useOverlays } from '@presentation/components/overlays/overlay-store';
 import { DateBadge } from '@presentation/components/planning/date-badge';
 import type { PlannedDay } from '@presentation/components/planning/use-week';
 import { CaptionedRecipeRow } from '@presentation/components/recipes/captioned-recipe-row';
+import { formatMealCaption } from '@presentation/i18n/meal-text';
 import { useStrings } from '@presentation/i18n/use-strings';
 import { ROW_LAYOUT, SIZES, SPACING } from '@presentation/theme/tokens';
 
 import { AddMealSheet } from './add-meal-sheet';
 import { MealSheet } from './meal-sheet';
-import { formatMealCaption } from './meal-text';
 import { type DayCooking, useCookDay } from './use-cook-day';
 import { useOpenMeal } from './use-open-meal';
 

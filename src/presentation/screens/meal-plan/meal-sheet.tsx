@@ -15,6 +15,7 @@ import { useExclusiveAction } from '@presentation/hooks/use-exclusive-action';
 import { useServices } from '@presentation/hooks/use-services';
 import { useStrings } from '@presentation/i18n/use-strings';
 
+import { useAddMealsToList } from './use-add-meals-to-list';
 import type { DayCooking } from './use-cook-day';
 import { useRemoveMeals } from './use-remove-meals';
 
@@ -66,6 +67,7 @@ export function MealSheet({ meal, isListed, dayCooking, onAddMeal, onCook }: Pro
   const strings = useStrings();
   const { openSheet } = useOverlays();
   const { planService } = useServices();
+  const addMealsToList = useAddMealsToList();
   const removeMeals = useRemoveMeals();
 
   function openRenameSheet(): void {
@@ -100,6 +102,9 @@ export function MealSheet({ meal, isListed, dayCooking, onAddMeal, onCook }: Pro
             help={dayCooking.dishCount > 1 ? strings.timeline.cookDayHelp : strings.timeline.setTimeHelp}
             onPress={dayCooking.cookDay}
           />
+        )}
+        {isRecipeMeal(meal) && meal.recipe.hasIngredients && !isListed && (
+          <MenuItem icon="cart-outline" label={strings.shopping.addToList} onPress={() => addMealsToList([meal])} />
         )}
         {!isRecipeMeal(meal) && (
           <MenuItem icon="create-outline" label={strings.plan.rename} onPress={openRenameSheet} />

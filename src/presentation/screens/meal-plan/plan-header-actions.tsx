@@ -6,9 +6,9 @@ import { useOverlays } from '@presentation/components/overlays/overlay-store';
 import type { Week } from '@presentation/components/planning/use-week';
 import { useExclusiveAction } from '@presentation/hooks/use-exclusive-action';
 import { useServices } from '@presentation/hooks/use-services';
+import { formatPlanText } from '@presentation/i18n/meal-text';
 import { useStrings } from '@presentation/i18n/use-strings';
 
-import { formatPlanText } from './meal-text';
 import { useCopyWeek } from './use-copy-week';
 import { useRemoveMeals } from './use-remove-meals';
 

@@ -3,6 +3,7 @@ import uniqBy from 'lodash/uniqBy';
 import { isRecipeMeal } from '@domain/planning/planned-meal';
 import { ConfirmSheet } from '@presentation/components/overlays/confirm-sheet';
 import { useOverlays } from '@presentation/components/overlays/overlay-store';
+import { useApplyPlannedScale } from '@presentation/components/planning/use-apply-planned-scale';
 import type { PlannedDay } from '@presentation/components/planning/use-week';
 import { useScreenExit } from '@presentation/components/screen/use-screen-exit';
 import { ServingTimeSheet } from '@presentation/components/timeline/serving-time-sheet';
@@ -10,8 +11,6 @@ import { useExclusiveAction } from '@presentation/hooks/use-exclusive-action';
 import { useServices } from '@presentation/hooks/use-services';
 import { useStrings } from '@presentation/i18n/use-strings';
 import { useStackNavigation } from '@presentation/navigation/routes';
-
-import { useApplyPlannedScale } from './use-open-meal';
 
 export interface DayCooking {
   /** The number of the day's recipes that have steps. */

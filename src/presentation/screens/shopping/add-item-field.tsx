@@ -16,12 +16,12 @@ import { formatErrorMessage } from '@presentation/i18n/error-messages';
 import { useStrings } from '@presentation/i18n/use-strings';
 
 interface Props {
-  readonly onAdd: () => void;
+  readonly onAdded: () => void;
   /** Shown below the field. Suggestions take its place, so that the list does not move while the cook types. */
   readonly children: ReactNode;
 }
 
-export function AddItemField({ onAdd, children }: Props): ReactNode {
+export function AddItemField({ onAdded, children }: Props): ReactNode {
   const strings = useStrings();
   const { shopping } = strings;
   const { shoppingStore } = useServices();
@@ -35,12 +35,15 @@ export function AddItemField({ onAdd, children }: Props): ReactNode {
   );
   const { addText, updateFromText } = shoppingStore.getState();
 
+  function changeText(newText: string): void {
+    setText(newText);
+    setError(undefined);
+  }
+
   function submitText(submittedText: string, storeText: typeof addText): void {
     // The field clears at once, so that the next item can be typed while this one is stored.
-    setText('');
-    setError(undefined);
-    onAdd();
-    storeText(submittedText).catch((storeError: unknown) => {
+    changeText('');
+    storeText(submittedText).then(onAdded, (storeError: unknown) => {
       setText((newerText) => `${submittedText}\n${newerText}`.trim());
       setError(formatErrorMessage(storeError, strings));
     });
@@ -86,7 +89,7 @@ export function AddItemField({ onAdd, children }: Props): ReactNode {
         value={text}
         error={error}
         multiline
-        onChangeText={setText}
+        onChangeText={changeText}
         onAdd={addItems}
       />
       {suggestions.length === 0 ? (

@@ -8,7 +8,7 @@ import { BarView } from '@presentation/components/base/app-text';
 import { Chip } from '@presentation/components/controls/chip';
 import { TextButton } from '@presentation/components/controls/text-button';
 import { MessageView } from '@presentation/components/layout/message-view';
-import { RowList, type RowListRef } from '@presentation/components/layout/row-list';
+import { RowList, type RowListRef, scrollToRow } from '@presentation/components/layout/row-list';
 import { useRemovals } from '@presentation/components/shopping/use-removals';
 import { useServices } from '@presentation/hooks/use-services';
 import { useSetting } from '@presentation/hooks/use-setting';
@@ -16,23 +16,22 @@ import { useStrings } from '@presentation/i18n/use-strings';
 import { CONTENT_COLUMN, SPACING } from '@presentation/theme/tokens';
 
 import { AddItemField } from './add-item-field';
+import { groupItems } from './group-items';
 import { ShoppingRow } from './shopping-row';
-import { useItemGroups } from './use-item-groups';
 
 export function ShoppingListView(): ReactNode {
   const { shopping } = useStrings();
-  const items = useStore(useServices().shoppingStore, (state) => state.items);
+  const { shoppingStore } = useServices();
+  const { items, profile } = useStore(shoppingStore);
   const [selectedOrder, setOrder] = useSetting('shoppingOrder');
-  const groups = useItemGroups();
   const { removeItems } = useRemovals();
   const listRef = useRef<RowListRef<ShoppingItem>>(null);
-  const checkedItems = items.filter((item) => item.checked);
-  const scrollToTop = (): void => listRef.current?.scrollToOffset({ offset: 0 });
+  const scrollToNewestItem = (): void => scrollToRow(listRef.current, shoppingStore.getState().items[0]);
 
   return (
     <>
       <View style={styles.controls}>
-        <AddItemField onAdd={scrollToTop}>
+        <AddItemField onAdded={scrollToNewestItem}>
           {items.length > 0 && (
             <BarView style={styles.toolbar}>
               <View style={styles.orders}>
@@ -43,15 +42,15 @@ export function ShoppingListView(): ReactNode {
                     isSelected={order === selectedOrder}
                     onPress={() => {
                       setOrder(order);
-                      scrollToTop();
+                      listRef.current?.scrollToOffset({ offset: 0 });
                     }}
                   />
                 ))}
               </View>
               <TextButton
                 label={shopping.clearChecked}
-                disabled={checkedItems.length === 0}
-                onPress={() => removeItems(checkedItems)}
+                disabled={!items.at(-1)?.checked}
+                onPress={() => removeItems(items.filter((item) => item.checked))}
               />
             </BarView>
           )}
@@ -62,7 +61,7 @@ export function ShoppingListView(): ReactNode {
       ) : (
         <RowList
           ref={listRef}
-          groups={groups}
+          groups={groupItems({ items, profile }, selectedOrder, shopping)}
           getRowKey={(item) => item.id}
           renderRow={(item) => <ShoppingRow item={item} />}
         />

@@ -11,29 +11,24 @@ import { IconButton } from '@presentation/components/controls/icon-button';
 import { IngredientText } from '@presentation/components/cooking/ingredient-text';
 import { useOverlays } from '@presentation/components/overlays/overlay-store';
 import { useRemovals } from '@presentation/components/shopping/use-removals';
-import { useServices } from '@presentation/hooks/use-services';
 import { formatPurchaseHint } from '@presentation/i18n/purchase-hint-text';
 import { useStrings } from '@presentation/i18n/use-strings';
 
 import { ItemSheet } from './sheets/item-sheet';
 import { SwipeToDelete } from './swipe-to-delete';
+import { useToggleItem } from './use-toggle-item';
 
 /** Memoised, so that a tick renders only its own row. */
 export const ShoppingRow = memo(function ShoppingRow({ item }: { readonly item: ShoppingItem }): ReactNode {
   const strings = useStrings();
-  const { shoppingStore, system, reportError } = useServices();
   const { openSheet } = useOverlays();
   const { removeItems } = useRemovals();
+  const toggleItem = useToggleItem();
   const summary = summarizeItem(item);
   const parts = formatEntryParts(summary, strings.shopping.amountLabels);
   const hint = item.checked ? null : getPurchaseHint(item);
   const hintText = hint === null ? undefined : formatPurchaseHint(hint, strings);
   const deleteItem = (): void => removeItems([item]);
-
-  function toggleItem(): void {
-    system.playSelectionHaptic();
-    shoppingStore.getState().toggleItem(item.id).catch(reportError);
-  }
 
   return (
     <SwipeToDelete itemId={item.id} onDelete={deleteItem}>
@@ -43,7 +38,7 @@ export const ShoppingRow = memo(function ShoppingRow({ item }: { readonly item: 
         isChecked={item.checked}
         accessibilityActions={[{ name: 'delete', label: strings.common.delete }]}
         onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && deleteItem()}
-        onPress={toggleItem}
+        onPress={() => toggleItem(item)}
         accessory={
           !item.checked && (
             <IconButton

@@ -5,7 +5,6 @@ import { getAdjacentDuration } from '@domain/timeline/minute-increments';
 import { LEAD_MINUTES_RANGE, type SessionDish } from '@domain/timeline/timeline-session';
 import { AppText } from '@presentation/components/base/app-text';
 import { IconButton } from '@presentation/components/controls/icon-button';
-import { ListRow } from '@presentation/components/controls/list-row';
 import { RowGroup } from '@presentation/components/layout/row-group';
 import { useOverlays } from '@presentation/components/overlays/overlay-store';
 import { Sheet } from '@presentation/components/overlays/sheet';
@@ -63,38 +62,24 @@ function DishRow({ dish: { recipe, colorIndex, leadMinutes }, onRemove }: DishRo
   );
 }
 
-/** Has a dish ready earlier, removes one, or clears the timeline. */
+/** Has a dish ready earlier, or removes one. */
 export function DishesSheet(): ReactNode {
   const { common, timeline: strings } = useStrings();
   const { timelineService } = useServices();
   const { closeSheet, showRemovalToast } = useOverlays();
   const dishes = useLastTimeline()?.dishes ?? [];
 
-  const removeDishes = useExclusiveAction(async (removedDishes: readonly SessionDish[], message: string) => {
-    if (removedDishes.length === dishes.length) closeSheet();
-    const undoRemoval = await timelineService.removeDishes(removedDishes.map(({ recipe }) => recipe.id));
-    showRemovalToast(message, undoRemoval);
+  const removeDish = useExclusiveAction(async ({ recipe }: SessionDish) => {
+    if (dishes.length === 1) closeSheet();
+    showRemovalToast(common.formatRemoved(recipe.title), await timelineService.removeDishes([recipe.id]));
   });
 
   return (
     <Sheet title={strings.dishes}>
       <RowGroup>
         {dishes.map((dish) => (
-          <DishRow
-            key={dish.recipe.id}
-            dish={dish}
-            onRemove={() => removeDishes([dish], common.formatRemoved(dish.recipe.title))}
-          />
+          <DishRow key={dish.recipe.id} dish={dish} onRemove={() => removeDish(dish)} />
         ))}
-      </RowGroup>
-      <RowGroup>
-        <ListRow
-          icon="stop-circle-outline"
-          label={strings.clear}
-          help={strings.clearHelp}
-          isDestructive
-          onPress={() => removeDishes(dishes, strings.cleared)}
-        />
       </RowGroup>
     </Sheet>
   );

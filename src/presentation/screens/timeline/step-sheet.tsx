@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 import { findRow, type TimelineRow } from '@domain/timeline/build-timeline';
@@ -18,6 +18,7 @@ import { Sheet } from '@presentation/components/overlays/sheet';
 import { Stepper } from '@presentation/components/timeline/stepper';
 import { useStepActions } from '@presentation/components/timeline/use-step-actions';
 import { useLastTimeline } from '@presentation/components/timeline/use-timeline';
+import { StepTimers } from '@presentation/components/timers/step-timers';
 import { useServices } from '@presentation/hooks/use-services';
 import { formatStepLength, formatStepSource } from '@presentation/i18n/timeline-text';
 import { useStrings } from '@presentation/i18n/use-strings';
@@ -93,7 +94,10 @@ function StepDetails({ row, onShowStep }: Props & { readonly row: TimelineRow })
 
   return (
     <Sheet title={formatStepSource(row, strings)} footer={<StatusButtons row={row} />}>
-      <StepText recipe={row.dish.recipe} step={row.plan.step} variant="body" style={styles.text} />
+      <View style={styles.step}>
+        <StepText recipe={row.dish.recipe} step={row.plan.step} variant="body" />
+        <StepTimers recipe={row.dish.recipe} step={row.plan.step} />
+      </View>
       <Section title={strings.timeline.length}>
         <Stepper
           text={text}
@@ -131,4 +135,4 @@ export function StepSheet({ stepId, onShowStep }: Props & { readonly stepId: str
   return row !== undefined && <StepDetails row={row} onShowStep={onShowStep} />;
 }
 
-const styles = StyleSheet.create({ text: { marginBottom: SPACING.sm } });
+const styles = StyleSheet.create({ step: { gap: SPACING.sm, marginBottom: SPACING.sm } });

@@ -3,7 +3,7 @@ import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 
 import type { Timeline, TimelineRow } from '@domain/timeline/build-timeline';
 import { getMinuteDate } from '@domain/timeline/serving-time';
-import { RowList, type RowListRef } from '@presentation/components/layout/row-list';
+import { RowList, type RowListRef, scrollToRow } from '@presentation/components/layout/row-list';
 import { useOverlays } from '@presentation/components/overlays/overlay-store';
 import { useTimeFormat } from '@presentation/components/timeline/use-timeline';
 
@@ -19,25 +19,23 @@ interface Props {
   readonly onShowStep: (row: TimelineRow) => void;
 }
 
-/** The steps and the meal in time order, under their days unless all are today. It follows the current step. */
+/** The steps and the meal in time order, under their days unless all are on the header's. It follows the current step. */
 export function TimelineList({ timeline, onShowStep }: Props): ReactNode {
   const { openSheet } = useOverlays();
   const { formatDay } = useTimeFormat(timeline);
   const listRef = useRef<RowListRef<ListRow>>(null);
-  const { currentRow, readyAt, now } = timeline;
+  const { currentRow, serveAt, readyAt, now } = timeline;
   const rows: ListRow[] = [...timeline.rows, 'serving'];
   const getStart = (row: ListRow): number => (row === 'serving' ? readyAt : row.start);
-  const isAllToday = rows.every((row) => getMinuteDate(getStart(row)) === getMinuteDate(now));
+  const isOnOneDay = rows.every((row) => getMinuteDate(getStart(row)) === getMinuteDate(serveAt ?? now));
   const groups = Object.entries(groupBy(rows, (row) => formatDay(getStart(row)))).map(([day, dayRows]) => ({
-    title: isAllToday ? null : day,
+    title: isOnOneDay ? null : day,
     rows: dayRows,
   }));
 
   function scrollToCurrentRow(): void {
-    const index = listRef.current?.props.data?.findIndex((entry) => entry.kind === 'row' && entry.row === currentRow);
     // The notices stay in view until cooking starts.
-    if (index === undefined || index < 0 || currentRow === rows[0]) return;
-    void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
+    if (currentRow !== rows[0]) scrollToRow(listRef.current, currentRow);
   }
 
   const followCurrentRow = useEffectEvent(scrollToCurrentRow);

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Timeline, TimelineRow } from '@domain/timeline/build-timeline';
 import { getMealName } from '@domain/timeline/serving-time';
@@ -20,16 +21,19 @@ import { useServices } from '@presentation/hooks/use-services';
 import { useSuspendedBackups } from '@presentation/hooks/use-suspended-backups';
 import { useStrings } from '@presentation/i18n/use-strings';
 import { useStackNavigation } from '@presentation/navigation/routes';
+import { SPACING } from '@presentation/theme/tokens';
 
 import { ServingHeader } from './serving-header';
 import { TimelineList } from './timeline-list';
+import { TimelineMenuSheet } from './timeline-menu-sheet';
 
 function TimelineView({ timeline }: { readonly timeline: Timeline }): ReactNode {
   const strings = useStrings();
   const { timelineService, cookingStore, reportError } = useServices();
   const { openSheet } = useOverlays();
   const navigation = useStackNavigation();
-  const finishCooking = useFinishCooking(timeline.dishes.map(({ recipe }) => recipe));
+  const recipes = timeline.dishes.map(({ recipe }) => recipe);
+  const finishCooking = useFinishCooking(recipes);
   const { currentRow } = timeline;
 
   useKeepScreenOn();
@@ -38,6 +42,15 @@ function TimelineView({ timeline }: { readonly timeline: Timeline }): ReactNode 
   function showStep({ dish: { recipe }, plan }: TimelineRow): void {
     cookingStore.getState().setCurrentStep(recipe, plan.step.id).catch(reportError);
     navigation.navigate('CookMode', { recipeId: recipe.id });
+  }
+
+  function openDishPicker(): void {
+    openSheet(
+      <AddDishSheet
+        addedRecipeIds={recipes.map(({ id }) => id)}
+        onAdd={(recipeId) => timelineService.addDishes([recipeId])}
+      />,
+    );
   }
 
   const finishMeal = useExclusiveAction(() => finishCooking(() => navigation.navigate('Timeline')).then(openSheet));
@@ -68,11 +81,14 @@ function TimelineView({ timeline }: { readonly timeline: Timeline }): ReactNode 
         title={strings.timeline.mealNames[getMealName(timeline.serveAt ?? timeline.readyAt)]}
         closeLabel={strings.timeline.close}
       >
-        <IconButton
-          icon="add"
-          label={strings.timeline.addDish}
-          onPress={() => openSheet(<AddDishSheet onAdd={(recipeId) => timelineService.addDishes([recipeId])} />)}
-        />
+        <View style={styles.headerButtons}>
+          <IconButton icon="add" label={strings.timeline.addDish} onPress={openDishPicker} />
+          <IconButton
+            icon="ellipsis-horizontal"
+            label={strings.timeline.menu}
+            onPress={() => openSheet(<TimelineMenuSheet onFinish={finishMeal} />)}
+          />
+        </View>
       </StackHeader>
       <ServingHeader timeline={timeline} />
       <TimelineList timeline={timeline} onShowStep={showStep} />
@@ -86,3 +102,5 @@ export function TimelineScreen(): ReactNode {
   useExitWhenObsolete(useTimeline() === null);
   return timeline !== null && <TimelineView timeline={timeline} />;
 }
+
+const styles = StyleSheet.create({ headerButtons: { flexDirection: 'row', gap: SPACING.sm } });

@@ -2,8 +2,9 @@ import groupBy from 'lodash/groupBy';
 
 import { getMealScaleFactor, isRecipeMeal, type RecipeMeal, type ResolvedMeal } from '@domain/planning/planned-meal';
 import { getShownServings } from '@domain/recipes/view/recipe-scaling';
-import { joinDetails } from '@presentation/i18n/formatting/neutral-formats';
-import type { Strings } from '@presentation/i18n/strings';
+
+import { joinDetails } from './formatting/neutral-formats';
+import type { Strings } from './strings';
 
 function formatMealSize(meal: RecipeMeal, strings: Strings): string {
   const scaleFactor = getMealScaleFactor(meal);
