@@ -50,6 +50,16 @@ it.each([[[/^Replace/, /^Replace/]], [[/^Merge/]]])('restores a backup with %s',
   expect(screen.queryByText(DAMAGED_TITLE)).toBeNull();
 });
 
+it("repairs an incomplete recipe with Merge's default answers, and makes no copy", async () => {
+  await launchWithDamage('ingredients');
+
+  await pressButtons('Dal', 'Restore from a backup', 'Merge', 'Done');
+
+  expect(listCardTitles()).toEqual(['Dal', 'Toast']);
+  await pressButtons('Dal');
+  expect(screen.getByRole('checkbox', { name: '200 g lentils' })).toBeOnTheScreen();
+});
+
 it('stays on the recovery screen if no backup is picked', async () => {
   const { device } = await launchWithDamage('recipes');
   device.documentPicker.pickedUri = null;

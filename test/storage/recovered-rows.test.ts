@@ -2,10 +2,8 @@ import * as fs from 'node:fs';
 
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
-import sortBy from 'lodash/sortBy';
 
 import { flushPromises } from '@test/support/test-core-services';
-import { mergeFile, selectLists } from '@test/transfer/merge-actions';
 import { createTransferApp, readNotebook } from '@test/transfer/transfer-app';
 
 import {
@@ -165,25 +163,4 @@ describe('a recovery', () => {
     expect(app.getReport()).toMatchObject({ keptRecipeCount: RECIPE_COUNT + 1 });
     expect(await app.readRecipes([recipe])).toEqual([recipe]);
   });
-});
-
-it.each(['recipes', 'steps'])('lets a Merge repair the recipes that lost a page of %s', async (tableName) => {
-  const { app: recoveredApp, device, backupUri, content } = await launchWithZeroedPage(tableName, 1);
-  recoveredApp.terminateProcess();
-  const app = await createTransferApp(device);
-
-  await mergeFile(app, backupUri, 'update');
-
-  const pickText = (recipe: object) => pick(recipe, 'title', 'description', 'stepSections');
-  expect(sortBy((await readNotebook(app)).recipes, 'title').map(pickText)).toEqual(content.recipes.map(pickText));
-});
-
-it('lets a Merge restore the shopping items of a lost page', async () => {
-  const { app: recoveredApp, device, backupUri, content } = await launchWithZeroedPage('shoppingItems', 0);
-  recoveredApp.terminateProcess();
-  const app = await createTransferApp(device);
-
-  await mergeFile(app, backupUri, 'update', selectLists);
-
-  expect((await readNotebook(app)).shoppingItems).toEqual(content.shoppingItems);
 });

@@ -24,6 +24,11 @@ export interface RecipeDeletion {
   readonly revisionIds: readonly string[];
 }
 
+/** A recovery gives a recipe that may have lost rows the revision id `damaged:<random hex>:<its id before>`. */
+export const DAMAGED_REVISION_PREFIX = 'damaged:';
+
+const DAMAGED_REVISION_PATTERN = new RegExp(`^${DAMAGED_REVISION_PREFIX}\\w+:(.*)`);
+
 export function createIdentity(generateId: IdGenerator): RecipeIdentity {
   return { originId: generateId(), revisionId: generateId(), ancestorIds: [] };
 }
@@ -33,8 +38,16 @@ export function uniteRevisionIds(...idLists: (readonly string[])[]): string[] {
   return union(...idLists).slice(-RECIPE_LIMITS.ancestorCount);
 }
 
+/** Returns whether `revisionId` is a damaged form of `revision`, of one of its ancestors, or of an unknown revision. */
+function isDamagedFormOf(revisionId: string, revision: Revision): boolean {
+  const intactId = DAMAGED_REVISION_PATTERN.exec(revisionId)?.[1];
+  if (intactId === undefined) return false;
+  return intactId === '' || intactId === revision.revisionId || revision.ancestorIds.includes(intactId);
+}
+
+/** A revision also supersedes its damaged forms, so that a Merge repairs them and never spreads them. */
 export function isDescendant(revision: Revision, ancestor: Revision): boolean {
-  return revision.ancestorIds.includes(ancestor.revisionId);
+  return revision.ancestorIds.includes(ancestor.revisionId) || isDamagedFormOf(ancestor.revisionId, revision);
 }
 
 export function createChildRevision(parent: Revision, generateId: IdGenerator): Revision {

@@ -1,5 +1,7 @@
 import { LEGACY_PREFIX } from '@domain/backup/derived-identity';
 import type { IdGenerator } from '@domain/ids/id-generator';
+import { DAMAGED_REVISION_PREFIX } from '@domain/recipes/recipe-identity';
+import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 import { buildBuiltInTags } from '@domain/tags/tag';
 
 import type { SqlConnection } from './connection/sql-connection';
@@ -23,14 +25,21 @@ function insertInheritedFiles(connection: SqlConnection, photoFileNames: readonl
 }
 
 /**
- * A recipe that has lost rows is no longer its stored revision, so a Merge must compare its text. One whose own row was
- * rebuilt has no origin, and is matched like a recipe of release 1.0. `recipeIds` is null if any may be affected.
+ * A recipe that has lost rows is no longer its stored revision, and supersedes no other. One whose own row was rebuilt
+ * has no origin or revision, and is matched like a recipe of release 1.0. `recipeIds` is null if any may be affected.
  */
 function resetRevisions(connection: SqlConnection, recipeIds: readonly string[] | null): Promise<void> {
   return connection.runStatement(
-    `UPDATE recipes SET originId = iif(originId = '', ? || id, originId), revisionId = hex(randomblob(16)), ancestorIdsJson = '[]'
+    `UPDATE recipes SET originId = iif(originId = '', ? || id, originId),
+       revisionId = substr(? || hex(randomblob(4)) || ':' || revisionId, 1, ?), ancestorIdsJson = '[]'
      WHERE ? OR id IN (SELECT value FROM json_each(?))`,
-    [LEGACY_PREFIX, Number(recipeIds === null), JSON.stringify(recipeIds)],
+    [
+      LEGACY_PREFIX,
+      DAMAGED_REVISION_PREFIX,
+      RECIPE_LIMITS.revisionIdLength,
+      Number(recipeIds === null),
+      JSON.stringify(recipeIds),
+    ],
   );
 }
 

@@ -1,0 +1,71 @@
+import pick from 'lodash/pick';
+import sortBy from 'lodash/sortBy';
+
+import { editRecipe, listStatuses, mergeFile, selectLists } from '@test/transfer/merge-actions';
+import { createTransferApp, readNotebook, shareBackup } from '@test/transfer/transfer-app';
+
+import { listPageNumbers, zeroPage } from './damage-database';
+import { createNotebook, launchWithZeroedPage } from './recovery-app';
+
+/** Returns a notebook that has lost a leaf page of `tableName`, and its backup from before. */
+async function createRecoveredApp(tableName: string, leafIndex = 1) {
+  const { app, device, backupUri, content } = await launchWithZeroedPage(tableName, leafIndex);
+  app.terminateProcess();
+  return { app: await createTransferApp(device), backupUri, content };
+}
+
+describe.each(['recipes', 'steps'])('the recipes that lost a page of %s', (tableName) => {
+  it('are updates, and not conflicts, in the preview of their backup', async () => {
+    const { app, backupUri } = await createRecoveredApp(tableName);
+
+    expect(new Set(await listStatuses(app, backupUri))).toEqual(new Set(['unchanged', 'remotelyChanged']));
+  });
+
+  it('are repaired by that update', async () => {
+    const { app, backupUri, content } = await createRecoveredApp(tableName);
+
+    await mergeFile(app, backupUri, 'update');
+
+    const pickText = (recipe: object) => pick(recipe, 'title', 'description', 'stepSections');
+    expect(sortBy((await readNotebook(app)).recipes, 'title').map(pickText)).toEqual(content.recipes.map(pickText));
+  });
+
+  it('are unchanged in a repeated Merge', async () => {
+    const { app, backupUri } = await createRecoveredApp(tableName);
+
+    await mergeFile(app, backupUri, 'update');
+
+    expect(new Set(await listStatuses(app, backupUri))).toEqual(new Set(['unchanged']));
+  });
+
+  it('do not replace their intact forms in another notebook', async () => {
+    const { app } = await createRecoveredApp(tableName);
+    const otherApp = await createTransferApp((await createNotebook()).device);
+
+    const statuses = await listStatuses(otherApp, await shareBackup(app));
+
+    expect(new Set(statuses)).toEqual(new Set(['unchanged', 'locallyChanged']));
+  });
+});
+
+it('asks about a damaged recipe that was edited after the backup', async () => {
+  const { device, backupUri, recipes } = await createNotebook();
+  const earlierApp = await createTransferApp(device);
+  await editRecipe(earlierApp, recipes[0].title, { notes: 'Less salt.' });
+  await earlierApp.database.close();
+  zeroPage(device, listPageNumbers(device, 'steps', 'internal')[0]);
+  const app = await createTransferApp(device);
+  await readNotebook(app);
+
+  const [editedStatus, uneditedStatus] = await listStatuses(app, backupUri);
+
+  expect({ editedStatus, uneditedStatus }).toEqual({ editedStatus: 'conflict', uneditedStatus: 'remotelyChanged' });
+});
+
+it('restores the shopping items of a lost page', async () => {
+  const { app, backupUri, content } = await createRecoveredApp('shoppingItems', 0);
+
+  await mergeFile(app, backupUri, 'update', selectLists);
+
+  expect((await readNotebook(app)).shoppingItems).toEqual(content.shoppingItems);
+});
