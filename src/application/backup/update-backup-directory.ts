@@ -82,10 +82,17 @@ export async function updateBackupDirectory(
     const uri = await createUnverifiedFile();
     const backup = await writeBackup(dependencies, () => externalDirectories.openWriter(uri), yieldControl);
     const reader = await externalDirectories.openReader(uri);
-    await verifyBackup(dependencies, reader, yieldControl).finally(reader.close);
+    const manifestByteCount = await verifyBackup(dependencies, reader, yieldControl).finally(reader.close);
 
     const { recipeCount, photoCount, missingPhotoRecipeTitles, hiddenTagNames } = backup;
-    const file = { uri, date, recipeCount, photoCount, hasAllPhotos: missingPhotoRecipeTitles.length === 0 };
+    const file = {
+      uri,
+      date,
+      recipeCount,
+      photoCount,
+      manifestByteCount,
+      hasAllPhotos: missingPhotoRecipeTitles.length === 0,
+    };
     await saveDirectory({ files: [...directory.files, file], unverifiedFile: null, hiddenTagNames });
     return backup;
   }

@@ -10,12 +10,15 @@ export interface VerifyBackupDependencies {
   readonly computeSha256: Sha256Hasher;
 }
 
-/** Reads the manifest and every photo as a restore does. Rejects with `UnreadableFileError` unless all are intact. */
+/**
+ * Reads the manifest and every photo as a restore does, and returns the manifest's size in bytes.
+ * Rejects with `UnreadableFileError` unless all are intact.
+ */
 export async function verifyBackup(
   { readImportFile, computeSha256 }: VerifyBackupDependencies,
   reader: FileReader,
   yieldControl: YieldControl,
-): Promise<void> {
+): Promise<number> {
   const archive = await readImportFile(reader, computeSha256, yieldControl);
   if (archive.format !== 'hobnote') throw new UnreadableFileError(`format is "${archive.format}", expected "hobnote"`);
 
@@ -25,4 +28,5 @@ export async function verifyBackup(
     await photo.readContent();
     await yieldControl();
   }
+  return archive.manifestByteCount;
 }

@@ -32,6 +32,7 @@ const BACKUP_DIRECTORY_SCHEMA = v.object({
       date: v.string(),
       recipeCount: v.number(),
       photoCount: v.number(),
+      manifestByteCount: v.number().optional(),
       hasAllPhotos: v.boolean(),
     }),
   ),

@@ -34,6 +34,8 @@ export interface BackupFile {
   readonly date: string;
   readonly recipeCount: number;
   readonly photoCount: number;
+  /** Measures the text, of which a recovery can lose much without losing a recipe. Older settings lack it. */
+  readonly manifestByteCount?: number;
   /** False if a missing or corrupt photo was left out. */
   readonly hasAllPhotos: boolean;
 }

@@ -5,14 +5,13 @@ import type { BackupFile } from './backup-directory';
 const NEWEST_FILE_COUNT = 3;
 const MONTH_COUNT = 2;
 
-/** A notebook with less than this fraction of a backup's recipes or photos is much reduced. */
+/** A notebook with less than this fraction of a backup's recipes, photos or text is much reduced. */
 const REDUCED_FRACTION = 0.75;
 
+const SIZE_FIELDS = ['recipeCount', 'photoCount', 'manifestByteCount'] as const;
+
 function isMuchLarger(file: BackupFile, otherFile: BackupFile): boolean {
-  return (
-    otherFile.recipeCount < file.recipeCount * REDUCED_FRACTION ||
-    otherFile.photoCount < file.photoCount * REDUCED_FRACTION
-  );
+  return SIZE_FIELDS.some((field) => (otherFile[field] ?? 0) < (file[field] ?? 0) * REDUCED_FRACTION);
 }
 
 /**
