@@ -70,6 +70,25 @@ it('opens a dish in cook mode at the step that the timeline has reached', async 
   expect(await screen.findByRole('heading', { name: 'Step 2 of 2' })).toBeOnTheScreen();
 });
 
+describe('a dish whose first step has finished since cook mode showed it', () => {
+  beforeEach(async () => {
+    await startTwoDishes();
+    await pressButtons('Go to this step', 'Close cook mode', /^Start: Knead/, /^Done: Knead/);
+  });
+
+  it('resumes at its next step', async () => {
+    await pressButtons('Close the timeline', 'Resume', 'Pie');
+
+    expect(await screen.findByRole('heading', { name: 'Step 2 of 2' })).toBeOnTheScreen();
+  });
+
+  it('opens at the finished step on request', async () => {
+    await pressButtons(/^\d.*Knead/, 'Go to this step');
+
+    expect(await screen.findByRole('heading', { name: 'Step 1 of 2' })).toBeOnTheScreen();
+  });
+});
+
 it("suggests today's planned meal as a dish, at its planned servings", async () => {
   await launchAtNoon();
   await pressButtons('Pie', 'Recipe menu', 'Add to meal plan', 'More servings', /^Thursday 7 January/, 'Back');

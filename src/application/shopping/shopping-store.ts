@@ -122,6 +122,12 @@ export function createShoppingStore(dependencies: Dependencies): ShoppingStore {
     isLoaded = true;
   }
 
+  function loadSourceTitles(): Promise<void> {
+    return mutex.runExclusive(async () =>
+      store.setState({ sourceTitles: await shoppingRepository.listSourceTitles() }),
+    );
+  }
+
   function runUpdate(
     computeUpdate: (data: ShoppingData) => Partial<ShoppingData>,
     saveChanges = shoppingRepository.saveChanges,
@@ -243,7 +249,7 @@ export function createShoppingStore(dependencies: Dependencies): ShoppingStore {
           profile: addMealIds(profile, removal.mealIds),
         }),
         saveChanges,
-      ),
+      ).then(loadSourceTitles),
 
     toggleItem: (itemId) => runUpdate(({ items }) => ({ items: toggleItem(items, itemId, clock.getNow()) })),
 
@@ -264,8 +270,6 @@ export function createShoppingStore(dependencies: Dependencies): ShoppingStore {
   }));
 
   notebookEvents.subscribe(['recipeDeleted', 'notebookImported'], store.getState().loadItems);
-  notebookEvents.subscribe(['recipeSaved'], () =>
-    mutex.runExclusive(async () => store.setState({ sourceTitles: await shoppingRepository.listSourceTitles() })),
-  );
+  notebookEvents.subscribe(['recipeSaved'], loadSourceTitles);
   return store;
 }

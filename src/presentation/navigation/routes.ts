@@ -27,7 +27,8 @@ export type StackRoutes = {
    */
   SortLines: { origin: 'RecipeEditor' | 'Import'; lines: readonly DocumentLine[]; hasLaterEdits?: boolean };
   CardStyle: { recipeId: string };
-  CookMode: { recipeId: string };
+  /** Without `stepId`, it opens at the step that the cook has reached. */
+  CookMode: { recipeId: string; stepId?: string };
   Timeline: undefined;
   PhotoViewer: { photos: readonly Photo[]; initialIndex: number };
   TagManager: undefined;

@@ -257,6 +257,17 @@ describe('notebook events', () => {
     expect(getState().sourceTitles.get('soup')).toBe('Broth');
   });
 
+  it('names the recipe of items that are restored after a reload', async () => {
+    const { getState } = await createFixture();
+    await getState().addRecipes([buildAddition(['2 onions'], 'soup')]);
+    const removal = await getState().clearList();
+    await getState().loadItems();
+
+    await getState().undoRemoval(removal);
+
+    expect(getState().sourceTitles.get('soup')).toBe('soup');
+  });
+
   it('keeps the items of a deleted recipe without their link', async () => {
     const { getState, recipeRepository, notebookEvents } = await createFixture();
     await getState().addRecipes([buildAddition(['2 onions'], 'soup')]);

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import unionBy from 'lodash/unionBy';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import type { UndoAction } from '@application/notebook/undo-action';
 import type { CookingProgress } from '@domain/cooking/cooking-progress';
 import { listSteps, type Recipe, type Step } from '@domain/recipes/recipe';
+import { findRow } from '@domain/timeline/build-timeline';
 import { useFinishCooking } from '@presentation/components/cooking-notes/use-finish-cooking';
 import { useOverlays } from '@presentation/components/overlays/overlay-store';
 import { useScreenExit } from '@presentation/components/screen/use-screen-exit';
@@ -26,7 +27,7 @@ interface CookingControls {
   /** The dishes of the timeline, and the recipes that have been opened in cook mode and not finished. */
   readonly activeRecipes: readonly ActiveRecipe[];
   readonly moveStep: (offset: number) => void;
-  readonly switchRecipe: (recipeId: string) => void;
+  readonly switchRecipe: (recipeId: string, stepId?: string) => void;
   readonly finishRecipe: () => void;
   readonly stopRecipe: () => void;
 }
@@ -37,6 +38,7 @@ export function useCookingControls(recipe: Recipe): CookingControls {
   const { progressList, setCurrentStep } = useStore(cookingStore);
   const finishCooking = useFinishCooking([recipe]);
   const navigation = useNavigation<StackScreenProps<'CookMode'>['navigation']>();
+  const { params } = useRoute<StackScreenProps<'CookMode'>['route']>();
   const { openSheet, showRemovalToast } = useOverlays();
   const exitScreen = useScreenExit();
   const openedRecipes = progressList.filter(({ stepId }) => stepId !== null);
@@ -62,15 +64,21 @@ export function useCookingControls(recipe: Recipe): CookingControls {
     if (step !== undefined) setCurrentStep(recipe, step.id).catch(reportError);
   }
 
-  // A dish that has not been opened may have advanced on the timeline.
-  const startRecipe = useEffectEvent(() => {
+  /** Skips the steps that have finished on the timeline since the recipe was last shown. */
+  function getResumedIndex(): number {
+    if (progress !== undefined && findRow(timeline, progress.stepId)?.status !== 'finished') return stepIndex;
     const nextRow = timeline?.rows.find(({ dish, status }) => dish.recipe.id === recipe.id && status !== 'finished');
-    storeStep(progress === undefined && nextRow !== undefined ? nextRow.stepIndex : stepIndex);
+    return nextRow?.stepIndex ?? stepIndex;
+  }
+
+  const startRecipe = useEffectEvent(() => {
+    const requestedIndex = steps.findIndex(({ id }) => id === params.stepId);
+    storeStep(requestedIndex >= 0 ? requestedIndex : getResumedIndex());
   });
   useEffect(() => startRecipe(), [recipe.id]);
 
-  function switchRecipe(recipeId: string): void {
-    navigation.setParams({ recipeId });
+  function switchRecipe(recipeId: string, stepId?: string): void {
+    navigation.setParams({ recipeId, stepId });
   }
 
   function closeRecipe(nextSheet?: ReactElement): void {

@@ -29,7 +29,7 @@ import { TimelineMenuSheet } from './timeline-menu-sheet';
 
 function TimelineView({ timeline }: { readonly timeline: Timeline }): ReactNode {
   const strings = useStrings();
-  const { timelineService, cookingStore, reportError } = useServices();
+  const { timelineService } = useServices();
   const { openSheet } = useOverlays();
   const navigation = useStackNavigation();
   const recipes = timeline.dishes.map(({ recipe }) => recipe);
@@ -40,8 +40,7 @@ function TimelineView({ timeline }: { readonly timeline: Timeline }): ReactNode 
   useSuspendedBackups();
 
   function showStep({ dish: { recipe }, plan }: TimelineRow): void {
-    cookingStore.getState().setCurrentStep(recipe, plan.step.id).catch(reportError);
-    navigation.navigate('CookMode', { recipeId: recipe.id });
+    navigation.navigate('CookMode', { recipeId: recipe.id, stepId: plan.step.id });
   }
 
   function openDishPicker(): void {

@@ -42,7 +42,12 @@ export function ItemSources({ item }: { readonly item: ShoppingItem }): ReactNod
         {sources
           .filter(({ recipeId, lines }) => recipeId !== null || lines.length > 0)
           .map(({ key, recipeId, lines }) => (
-            <SourceRow key={key} title={sourceTitles.get(key) ?? key} lines={lines} recipeId={recipeId} />
+            <SourceRow
+              key={key}
+              title={recipeId === null ? key : (sourceTitles.get(recipeId) ?? shopping.deletedRecipe)}
+              lines={lines}
+              recipeId={recipeId}
+            />
           ))}
       </RowGroup>
     </Section>
