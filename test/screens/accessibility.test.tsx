@@ -36,7 +36,7 @@ it.each([
   ['Recipes', []],
   ['Recipes', ['Recipes menu', 'Sort recipes']],
   ['Recipes', ['Recipes menu', 'New timer']],
-  ['Recipes', ['Recipes menu', 'Show as a list', 'Recipes menu', 'Select']],
+  ['Recipes', ['Recipes menu', 'Show as a list', 'Select']],
   ['Recipes', ['All tags']],
   ['Recipes', ['Filters', 'Under 1 hour']],
   ['Recipes', ['Add recipe']],

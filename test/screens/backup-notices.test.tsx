@@ -27,6 +27,15 @@ async function launchWithDueBackup() {
   return app;
 }
 
+it('hides the reminder while the list is filtered', async () => {
+  await launchWithRecipes(...RECIPES);
+  await screen.findByText(REMINDER_TEXT);
+
+  await pressButtons('pasta');
+
+  expect(screen.queryByText(REMINDER_TEXT)).toBeNull();
+});
+
 it('turns on automatic backups from the reminder', async () => {
   const { device } = await launchWithRecipes(...RECIPES);
 

@@ -72,7 +72,7 @@ describe('selection', () => {
 
   it('selects the results beyond the loaded pages, and states the limits of Plan and Shop', async () => {
     await launchWithRecipes({ title: 'Cake' }, ...range(130).map((index) => ({ title: `Soup ${index}` })));
-    await pressButtons('Recipes menu', 'Select');
+    await pressButtons('Select');
     await typeText('Search recipes', 'soup');
 
     await pressButtons('Select all 130', 'Plan');

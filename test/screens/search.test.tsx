@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { PAGE_SIZE } from '@application/recipes/recipe-list-store';
 import { launchWithRecipes } from '@test/support/render-app';
 import { listCardTitles, pressButtons, pressReturn, typeText } from '@test/support/screen-actions';
 
@@ -41,4 +42,32 @@ it('filters by foods, including one that was typed but not added', async () => {
 
   expect(listCardTitles()).toEqual(['Paella']);
   expect(screen.getByText('Missing 1: saffron')).toBeOnTheScreen();
+});
+
+it('has no floating button over the buttons of "No matches"', async () => {
+  await launchWithRecipes(...RECIPES);
+
+  await typeText('Search recipes', 'sauerkraut');
+  await screen.findByText('No matches');
+
+  expect(screen.queryByRole('button', { name: 'Add recipe' })).toBeNull();
+});
+
+describe('with more results than are loaded', () => {
+  beforeEach(() => launchWithRecipes(...RECIPES, ...Array(5 * PAGE_SIZE).fill(RECIPES[2])));
+
+  it('counts them all in the filter sheet', async () => {
+    await pressButtons('Filters', 'Under 30 min');
+
+    expect(screen.getByText('Show 202 recipes')).toBeOnTheScreen();
+  });
+
+  it('gives a lower bound under a food filter', async () => {
+    await pressButtons('Filters');
+
+    await typeText('Foods I have', 'flour');
+    await pressReturn('Foods I have');
+
+    expect(screen.getByText(/^Show \d+\+ recipes$/)).toBeOnTheScreen();
+  });
 });

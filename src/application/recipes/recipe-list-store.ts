@@ -20,6 +20,9 @@ import type { Tag } from '@domain/tags/tag';
 
 export const PAGE_SIZE = 40;
 
+/** The events that may change the results of a query. */
+export const RESULT_EVENTS = [...RECIPE_EVENTS, 'tagDeleted', 'productChoiceChanged'] as const;
+
 /** Each page copies the list before it, so the pages of a long list grow with it to keep the total work linear. */
 const MIN_GROWTH_RATIO = 0.05;
 
@@ -188,7 +191,7 @@ export function createRecipeListStore(
     },
   }));
 
-  notebookEvents.subscribe([...RECIPE_EVENTS, 'tagDeleted', 'productChoiceChanged'], store.getState().reloadPages);
+  notebookEvents.subscribe(RESULT_EVENTS, store.getState().reloadPages);
   settingsStore.subscribe(({ settings }) => void changeQuery({ sortOrder: settings.sortOrder }));
   tagStore.subscribe(({ visibleTags }) => {
     void changeQuery({ tagId: visibleTags.find(({ id }) => id === store.getState().query.tagId)?.id ?? null });

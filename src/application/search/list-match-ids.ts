@@ -1,6 +1,6 @@
 import intersection from 'lodash/intersection';
 
-import type { RecipeQuery } from '@domain/search/recipe-query';
+import { hasFoodFilter, type RecipeQuery } from '@domain/search/recipe-query';
 
 import { filterByFoods } from './filter-by-foods';
 import type { SearchDependencies } from './search-dependencies';
@@ -22,12 +22,9 @@ export async function listMatchIds(
   limit: number,
 ): Promise<string[]> {
   const { searchRepository } = dependencies;
-  const { isPossibleDuplicate, availableFoods, avoidedFoods } = query.filters;
-  const hasFoodFilter = availableFoods.length > 0 || avoidedFoods.length > 0;
-  let recipeIds = await searchRepository.listCandidateIds(
-    query,
-    isPossibleDuplicate || hasFoodFilter ? Infinity : limit,
-  );
-  if (isPossibleDuplicate) recipeIds = listGroupedIds(recipeIds, await searchRepository.listDuplicateGroups());
-  return hasFoodFilter ? filterByFoods(dependencies, recipeIds, query.filters, limit) : recipeIds.slice(0, limit);
+  const { filters } = query;
+  const candidateLimit = filters.isPossibleDuplicate || hasFoodFilter(filters) ? Infinity : limit;
+  let recipeIds = await searchRepository.listCandidateIds(query, candidateLimit);
+  if (filters.isPossibleDuplicate) recipeIds = listGroupedIds(recipeIds, await searchRepository.listDuplicateGroups());
+  return hasFoodFilter(filters) ? filterByFoods(dependencies, recipeIds, filters, limit) : recipeIds.slice(0, limit);
 }

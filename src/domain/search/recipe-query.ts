@@ -45,6 +45,10 @@ export function hasActiveFilters(filters: RecipeFilters): boolean {
   return !isEqual({ ...filters, requiresAllFoods: false }, EMPTY_FILTERS);
 }
 
+export function hasFoodFilter({ availableFoods, avoidedFoods }: RecipeFilters): boolean {
+  return availableFoods.length > 0 || avoidedFoods.length > 0;
+}
+
 /** Returns whether results are ordered by their missing foods, and list them. */
 export function isRankedByMissingFoods({ availableFoods }: RecipeFilters): boolean {
   return availableFoods.length > 1;

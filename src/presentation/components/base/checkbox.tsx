@@ -7,11 +7,11 @@ import { RADII, SIZES } from '@presentation/theme/tokens';
 import { Icon } from './icon';
 
 /** Only the drawing. The control around it carries the role and the state. */
-export function Checkbox({ isChecked }: { readonly isChecked: boolean }): ReactNode {
+export function Checkbox({ isChecked }: { readonly isChecked: boolean | 'mixed' }): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.box, isChecked && styles.checkedBox]}>
-      {isChecked && <Icon name="checkmark" color="onPrimary" size="small" />}
+      {isChecked && <Icon name={isChecked === 'mixed' ? 'remove' : 'checkmark'} color="onPrimary" size="small" />}
     </View>
   );
 }

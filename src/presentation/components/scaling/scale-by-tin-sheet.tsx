@@ -1,4 +1,5 @@
 import { type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { isInRange } from '@domain/errors/number-range';
 import { getTinScaleFactor } from '@domain/measures/tin';
@@ -7,6 +8,7 @@ import { SCALE_FACTOR_RANGE } from '@domain/recipes/view/recipe-scaling';
 import { findRecipeTin } from '@domain/recipes/view/recipe-tin';
 import { useSetting } from '@presentation/hooks/use-setting';
 import { useStrings } from '@presentation/i18n/use-strings';
+import { SPACING } from '@presentation/theme/tokens';
 
 import { TinFields } from './tin-fields';
 import { convertTinToForm, createEmptyTinForm, parseTinForm } from './tin-form';
@@ -51,8 +53,10 @@ export function ScaleByTinSheet({ recipe, onScale }: Props): ReactNode {
       <AppText color="mutedText">
         {writtenTin === null ? scaling.noWrittenTin : scaling.formatWrittenTin(writtenTin.text)}
       </AppText>
-      <TinFields title={scaling.recipeTin} form={recipeForm} showsErrors={showsErrors} onChange={setRecipeForm} />
-      <TinFields title={scaling.targetTin} form={targetForm} showsErrors={showsErrors} onChange={setTargetForm} />
+      <View style={styles.tins}>
+        <TinFields title={scaling.recipeTin} form={recipeForm} showsErrors={showsErrors} onChange={setRecipeForm} />
+        <TinFields title={scaling.targetTin} form={targetForm} showsErrors={showsErrors} onChange={setTargetForm} />
+      </View>
       <FieldError message={isOutOfRange ? scaling.tinsOutOfRange : undefined} />
       <Notice
         icon="time-outline"
@@ -62,3 +66,5 @@ export function ScaleByTinSheet({ recipe, onScale }: Props): ReactNode {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ tins: { gap: SPACING.lg, marginVertical: SPACING.sm } });

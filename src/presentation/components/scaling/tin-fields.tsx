@@ -65,15 +65,17 @@ export function TinFields({ title, form, showsErrors, onChange }: Props): ReactN
         {renderField('countText', scaling.tinCount)}
         {renderField('widthText', form.shape === 'round' ? scaling.tinDiameter : scaling.tinWidth)}
         {form.shape === 'rectangular' && renderField('lengthText', scaling.tinLength)}
-        {TIN_UNITS.map((unit) => (
-          <Chip
-            key={unit}
-            label={scaling.tinUnits[unit]}
-            aria-label={common.formatLabelledText(title, scaling.tinUnits[unit])}
-            isSelected={unit === form.unit}
-            onPress={() => onChange({ ...form, unit })}
-          />
-        ))}
+        <WrappingRow>
+          {TIN_UNITS.map((unit) => (
+            <Chip
+              key={unit}
+              label={scaling.tinUnits[unit]}
+              aria-label={common.formatLabelledText(title, scaling.tinUnits[unit])}
+              isSelected={unit === form.unit}
+              onPress={() => onChange({ ...form, unit })}
+            />
+          ))}
+        </WrappingRow>
       </View>
       <FieldError message={isInvalid ? errorMessage : undefined} />
     </Section>

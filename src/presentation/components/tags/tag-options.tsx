@@ -8,16 +8,16 @@ import { useStrings } from '@presentation/i18n/use-strings';
 import { useShownTags } from './use-shown-tags';
 import type { TagCounts } from './use-tag-counts';
 import { AppText } from '../base/app-text';
+import type { IconName } from '../base/icon';
 import { ListRow } from '../controls/list-row';
 import { RowGroup } from '../layout/row-group';
 
 /** The list is not virtualised. The search field reaches the tags past this count. */
 const MAX_OPTION_COUNT = 200;
 
-const CHECK_STATE_ICONS = {
-  radio: { true: 'checkmark-circle', mixed: 'remove', false: 'ellipse-outline' },
-  checkbox: { true: 'checkbox', mixed: 'remove', false: 'square-outline' },
-} as const;
+function getRadioIcon(isSelected: boolean): IconName {
+  return isSelected ? 'checkmark-circle' : 'ellipse-outline';
+}
 
 export function filterTags(tags: readonly Tag[], searchText: string): Tag[] {
   const searchTerm = foldText(searchText.trim());
@@ -65,7 +65,8 @@ export function TagOptions(props: TagOptionsProps): ReactNode {
             key={id}
             role={role}
             aria-checked={getCheckState(id)}
-            icon={CHECK_STATE_ICONS[role][`${getCheckState(id)}`]}
+            hasCheckbox={role === 'checkbox'}
+            icon={role === 'radio' ? getRadioIcon(selectedTagIds.includes(id)) : undefined}
             label={name}
             help={getHelp?.(id) ?? (hiddenTagIds.includes(id) ? strings.tags.hidden : undefined)}
             value={formatUsage(counts?.get(id))}

@@ -197,7 +197,6 @@ export const dutchStrings: Strings = {
     menus: { Recipes: 'Opties voor recepten', Favourites: 'Opties voor favorieten' },
     showAs: { grid: 'Als raster tonen', list: 'Als lijst tonen' },
     select: 'Selecteren',
-    selectHelp: 'Meerdere recepten labelen, plannen, delen of verwijderen',
     endSelection: 'Stoppen met selecteren',
     formatSelectedCount: (count) => `${formatInteger(count)} gekozen`,
     formatSelectAll: (count) => `Alle ${formatInteger(count)}`,

@@ -265,7 +265,6 @@ export const englishStrings = {
     menus: { Recipes: 'Recipes menu', Favourites: 'Favourites menu' },
     showAs: { grid: 'Show as a grid', list: 'Show as a list' },
     select: 'Select',
-    selectHelp: 'Tag, plan, share or delete several recipes',
     endSelection: 'Stop selecting',
     formatSelectedCount: (count: number): string => `${formatInteger(count)} selected`,
     formatSelectAll: (count: number): string => `Select all ${formatInteger(count)}`,

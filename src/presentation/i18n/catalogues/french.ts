@@ -218,7 +218,6 @@ export const frenchStrings: Strings = {
     menus: { Recipes: 'Options des recettes', Favourites: 'Options des favoris' },
     showAs: { grid: 'Afficher en grille', list: 'Afficher en liste' },
     select: 'Sélectionner',
-    selectHelp: 'Classer, planifier, partager ou supprimer plusieurs recettes',
     endSelection: 'Quitter la sélection',
     formatSelectedCount: (count) => formatCount(count, 'choisie'),
     formatSelectAll: (count) => `Toutes (${formatInteger(count)})`,

@@ -197,7 +197,6 @@ export const germanStrings: Strings = {
     menus: { Recipes: 'Menü der Rezepte', Favourites: 'Menü der Favoriten' },
     showAs: { grid: 'Als Raster anzeigen', list: 'Als Liste anzeigen' },
     select: 'Auswählen',
-    selectHelp: 'Mehrere Rezepte einordnen, planen, teilen oder löschen',
     endSelection: 'Auswahl beenden',
     formatSelectedCount: (count) => `${formatInteger(count)} gewählt`,
     formatSelectAll: (count) => `Alle ${formatInteger(count)}`,

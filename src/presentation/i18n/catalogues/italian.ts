@@ -204,7 +204,6 @@ export const italianStrings: Strings = {
     menus: { Recipes: 'Opzioni delle ricette', Favourites: 'Opzioni dei preferiti' },
     showAs: { grid: 'Mostra come griglia', list: 'Mostra come elenco' },
     select: 'Seleziona',
-    selectHelp: 'Assegna tag, pianifica, condividi o elimina più ricette',
     endSelection: 'Esci dalla selezione',
     formatSelectedCount: (count) => formatCount(count, 'selezionata', 'selezionate'),
     formatSelectAll: (count) => `Tutte (${formatInteger(count)})`,

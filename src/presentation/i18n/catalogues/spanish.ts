@@ -216,7 +216,6 @@ export const spanishStrings: Strings = {
     menus: { Recipes: 'Opciones de Recetas', Favourites: 'Opciones de Favoritas' },
     showAs: { grid: 'Ver como cuadrícula', list: 'Ver como lista' },
     select: 'Seleccionar',
-    selectHelp: 'Etiqueta, planifica, comparte o elimina varias recetas',
     endSelection: 'Salir de la selección',
     formatSelectedCount: (count) => formatCount(count, 'elegida'),
     formatSelectAll: (count) => `Todas (${formatInteger(count)})`,

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import type { RecipeListStore } from '@application/recipes/recipe-list-store';
 import { IconButton } from '@presentation/components/controls/icon-button';
+import { TextButton } from '@presentation/components/controls/text-button';
 import { MenuItem, MenuSheet } from '@presentation/components/overlays/menu-sheet';
 import { useOverlays } from '@presentation/components/overlays/overlay-store';
 import { useSettingSheet } from '@presentation/components/overlays/use-setting-sheet';
@@ -21,10 +22,8 @@ interface Props {
   readonly tabName: 'Recipes' | 'Favourites';
 }
 
-function BrowserMenu({ store, tabName }: Props): ReactNode {
+function BrowserMenu({ tabName }: Pick<Props, 'tabName'>): ReactNode {
   const strings = useStrings();
-  const { selectionStore } = useServices();
-  const hasResults = useStore(store, (state) => state.summaries.length > 0);
   const { openSheet } = useOverlays();
   const sortSetting = useSettingSheet('sortOrder');
   const [layout, setLayout] = useSetting('recipeLayout');
@@ -32,14 +31,6 @@ function BrowserMenu({ store, tabName }: Props): ReactNode {
 
   return (
     <MenuSheet title={strings.common.tabs[tabName]}>
-      {hasResults && (
-        <MenuItem
-          icon="checkbox-outline"
-          label={strings.organise.select}
-          help={strings.organise.selectHelp}
-          onPress={() => selectionStore.getState().startSelection(store)}
-        />
-      )}
       <MenuItem
         icon={`${otherLayout}-outline`}
         label={strings.organise.showAs[otherLayout]}
@@ -59,8 +50,9 @@ function BrowserMenu({ store, tabName }: Props): ReactNode {
 export function BrowserHeader({ store, tabName }: Props): ReactNode {
   const strings = useStrings();
   const { openSheet } = useOverlays();
-  const { endSelection } = useServices().selectionStore.getState();
+  const { startSelection, endSelection } = useServices().selectionStore.getState();
   const isSelecting = useIsSelecting(store);
+  const hasResults = useStore(store, (state) => state.summaries.length > 0);
 
   // A notification or an incoming file can open another screen during a selection.
   useFocusEffect(useCallback(() => endSelection, [endSelection]));
@@ -68,10 +60,11 @@ export function BrowserHeader({ store, tabName }: Props): ReactNode {
   if (isSelecting) return <RecipeSelectionHeader store={store} />;
   return (
     <TabHeader title={strings.common.tabs[tabName]}>
+      {hasResults && <TextButton label={strings.organise.select} onPress={() => startSelection(store)} />}
       <IconButton
         icon="ellipsis-horizontal"
         label={strings.organise.menus[tabName]}
-        onPress={() => openSheet(<BrowserMenu store={store} tabName={tabName} />)}
+        onPress={() => openSheet(<BrowserMenu tabName={tabName} />)}
       />
     </TabHeader>
   );

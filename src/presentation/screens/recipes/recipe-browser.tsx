@@ -13,7 +13,7 @@ import { useStrings } from '@presentation/i18n/use-strings';
 import { SPACING } from '@presentation/theme/tokens';
 
 import { FilterRow } from './filters/filter-row';
-import { getContentKind } from './list-selectors';
+import { getContentKind, isListFiltered } from './list-selectors';
 import { RecipeGrid } from './recipe-grid';
 
 const IMPORT_EVENTS = ['notebookImported'] as const;
@@ -22,6 +22,7 @@ interface Props {
   readonly store: RecipeListStore;
   readonly header: ReactNode;
   readonly searchLabel: string;
+  /** Hidden while the list is filtered, because the keyboard leaves little room for the results. */
   readonly notice?: ReactNode;
   readonly emptyView: ReactNode;
 }
@@ -30,6 +31,7 @@ interface Props {
 export function RecipeBrowser({ store, header, searchLabel, notice, emptyView }: Props): ReactNode {
   const strings = useStrings();
   const contentKind = useStore(store, getContentKind);
+  const isFiltered = useStore(store, isListFiltered);
   const suggestedText = useStore(store, (state) => state.suggestedText);
   const { searchText, changeSearchText, submitSearchText } = useSearchText(store);
 
@@ -44,7 +46,6 @@ export function RecipeBrowser({ store, header, searchLabel, notice, emptyView }:
   return (
     <>
       {header}
-      {notice}
       <View style={styles.search}>
         <SearchField
           label={searchLabel}
@@ -55,6 +56,7 @@ export function RecipeBrowser({ store, header, searchLabel, notice, emptyView }:
         />
       </View>
       <FilterRow store={store} />
+      {!isFiltered && notice}
       {contentKind === 'grid' && <RecipeGrid store={store} />}
       {contentKind === 'loading' && <LoadingView />}
       {contentKind === 'empty' && emptyView}

@@ -15,6 +15,7 @@ import { SIZES, SPACING } from '@presentation/theme/tokens';
 
 import { isListFiltered } from './list-selectors';
 import { CELL_PADDING, GridCell, ListCell } from './recipe-cells';
+import { useResultCount } from './use-result-ids';
 
 const PREFERRED_COLUMN_WIDTH = 220;
 const MIN_COLUMN_WIDTH = 120;
@@ -31,6 +32,12 @@ function CountLabel({ text }: { readonly text: string }): ReactNode {
       {text}
     </AppText>
   );
+}
+
+function MatchCount({ store }: { readonly store: RecipeListStore }): ReactNode {
+  const strings = useStrings();
+  const { count, isLowerBound } = useResultCount(store);
+  return <CountLabel text={strings.grid.formatMatchCount(count, isLowerBound)} />;
 }
 
 /** The results of `store` as cards, or as one column of rows if the cook has chosen the list. */
@@ -64,9 +71,7 @@ export function RecipeGrid({ store }: { readonly store: RecipeListStore }): Reac
           <Cell store={store} summary={item} />
         </PressScopeContext>
       )}
-      ListHeaderComponent={
-        isFiltered ? <CountLabel text={strings.grid.formatMatchCount(summaries.length, hasNextPage)} /> : null
-      }
+      ListHeaderComponent={isFiltered ? <MatchCount store={store} /> : null}
       ListFooterComponent={
         isFiltered || hasNextPage ? null : <CountLabel text={strings.common.formatRecipeCount(summaries.length)} />
       }

@@ -29,7 +29,8 @@ export function RecipesScreen(): ReactNode {
   const { recipeListStore, importStore } = useServices();
   const navigation = useStackNavigation();
   const { openSheet } = useOverlays();
-  const isEmpty = useStore(recipeListStore, (state) => getContentKind(state) === 'empty');
+  // In a small window, the floating button would cover the buttons of these messages.
+  const hasMessage = useStore(recipeListStore, (state) => ['empty', 'noMatches'].includes(getContentKind(state)));
   const isSelecting = useIsSelecting(recipeListStore);
   const maxHeight = useWindowDimensions().height * MAX_NOTICE_HEIGHT_FRACTION;
   const addRecipe = (): void => navigation.navigate('RecipeEditor', {});
@@ -38,7 +39,7 @@ export function RecipesScreen(): ReactNode {
     <Screen
       unpaddedEdges={['bottom']}
       floatingButton={
-        !isEmpty &&
+        !hasMessage &&
         !isSelecting && (
           <IconButton
             variant="filled"

@@ -142,6 +142,7 @@ const useStyles = createStylesHook((colors) => ({
   // The note takes over the name's bottom padding, so that the two read as one entry.
   noteContainer: { marginTop: -SPACING.md },
   note: {
+    minHeight: SPACING.xxl,
     paddingTop: 2,
     paddingBottom: SPACING.sm,
     fontSize: TEXT_STYLES.caption.fontSize,

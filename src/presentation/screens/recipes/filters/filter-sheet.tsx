@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { RecipeListState, RecipeListStore } from '@application/recipes/recipe-list-store';
+import type { RecipeListStore } from '@application/recipes/recipe-list-store';
 import { EMPTY_FILTERS, hasActiveFilters, isRankedByMissingFoods } from '@domain/search/recipe-query';
 import { AppText } from '@presentation/components/base/app-text';
 import { Button } from '@presentation/components/controls/button';
@@ -14,24 +14,22 @@ import { WrappingRow } from '@presentation/components/layout/rows';
 import { Section } from '@presentation/components/layout/section';
 import { useOverlays } from '@presentation/components/overlays/overlay-store';
 import { Sheet } from '@presentation/components/overlays/sheet';
-import type { Strings } from '@presentation/i18n/strings';
 import { useStrings } from '@presentation/i18n/use-strings';
 import { SPACING } from '@presentation/theme/tokens';
 
 import { listFilterGroups } from './filter-options';
 import { FoodListField, useFoodInput } from './food-list-field';
+import { useResultCount } from '../use-result-ids';
 
 /** Has room for a row of suggestions, so that a field stays still when they appear below it. */
 const MIN_BODY_HEIGHT = 600;
 
-function formatResultCount(
-  { status, query, loadedQuery, summaries, hasNextPage }: RecipeListState,
-  strings: Strings,
-): string {
-  if (status !== 'ready' || query !== loadedQuery) return strings.common.done;
-  return summaries.length === 0
-    ? strings.grid.noMatches
-    : strings.search.formatShowResults(summaries.length, hasNextPage);
+function useResultCountText(store: RecipeListStore): string {
+  const strings = useStrings();
+  const isCurrent = useStore(store, ({ status, query, loadedQuery }) => status === 'ready' && query === loadedQuery);
+  const { count, isLowerBound } = useResultCount(store);
+  if (!isCurrent) return strings.common.done;
+  return count === 0 ? strings.grid.noMatches : strings.search.formatShowResults(count, isLowerBound);
 }
 
 /** Each change applies at once, so the main button can say how many recipes are left. */
@@ -41,7 +39,7 @@ export function FilterSheet({ store }: { readonly store: RecipeListStore }): Rea
   const { closeSheet } = useOverlays();
   const { updateFilters } = store.getState();
   const filters = useStore(store, (state) => state.query.filters);
-  const resultCountText = useStore(store, (state) => formatResultCount(state, strings));
+  const resultCountText = useResultCountText(store);
   const availableInput = useFoodInput(store, 'availableFoods');
   const avoidedInput = useFoodInput(store, 'avoidedFoods');
   const pendingInputs = [availableInput, avoidedInput].filter(({ text }) => text.trim() !== '');

@@ -1,20 +1,19 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { RECIPE_EVENTS } from '@application/notebook/notebook-events';
 import type { RecipeListStore } from '@application/recipes/recipe-list-store';
 import { AppText } from '@presentation/components/base/app-text';
 import { IconButton } from '@presentation/components/controls/icon-button';
 import { TextButton } from '@presentation/components/controls/text-button';
 import { HeaderBar } from '@presentation/components/screen/screen-header';
 import { useAndroidBack } from '@presentation/hooks/use-android-back';
-import { useAsyncValue } from '@presentation/hooks/use-async-value';
 import { useExclusiveAction } from '@presentation/hooks/use-exclusive-action';
-import { useNotebookEvents } from '@presentation/hooks/use-notebook-events';
 import { useServices } from '@presentation/hooks/use-services';
 import { useStrings } from '@presentation/i18n/use-strings';
 import { SPACING } from '@presentation/theme/tokens';
+
+import { useResultIds } from '../use-result-ids';
 
 interface Props {
   readonly store: RecipeListStore;
@@ -25,22 +24,12 @@ function SelectAllButton({ store }: Props): ReactNode {
   const strings = useStrings();
   const { selectionStore } = useServices();
   const { selectedIds, selectRecipes, deselectAll } = useStore(selectionStore);
-  const { listAllIds } = store.getState();
-  const [results, reloadResults] = useAsyncValue(listAllIds);
-  const selectAll = useExclusiveAction(() => listAllIds().then(selectRecipes));
+  const resultIds = useResultIds(store);
+  const selectAll = useExclusiveAction(() => store.getState().listAllIds().then(selectRecipes));
 
-  useEffect(
-    () =>
-      store.subscribe(({ loadedQuery }, previousState) => {
-        if (loadedQuery !== previousState.loadedQuery) reloadResults();
-      }),
-    [store, reloadResults],
-  );
-  useNotebookEvents(RECIPE_EVENTS, reloadResults);
-
-  if (results.status !== 'ready') return <TextButton label={strings.common.selectAll} onPress={selectAll} />;
-  if (results.value.some((id) => !selectedIds.has(id))) {
-    return <TextButton label={strings.organise.formatSelectAll(results.value.length)} onPress={selectAll} />;
+  if (resultIds === null) return <TextButton label={strings.common.selectAll} onPress={selectAll} />;
+  if (resultIds.some((id) => !selectedIds.has(id))) {
+    return <TextButton label={strings.organise.formatSelectAll(resultIds.length)} onPress={selectAll} />;
   }
   return <TextButton label={strings.common.selectNone} disabled={selectedIds.size === 0} onPress={deselectAll} />;
 }

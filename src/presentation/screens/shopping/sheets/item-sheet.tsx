@@ -69,7 +69,7 @@ export function ItemSheet({ item }: Props): ReactNode {
         <ListRow
           role="switch"
           aria-checked={isItemStaple}
-          icon={isItemStaple ? 'checkbox' : 'square-outline'}
+          hasCheckbox
           label={strings.shopping.staples}
           help={strings.shopping.stapleHelp}
           onPress={() => updateChoice({ isStaple: !isItemStaple })}
