@@ -4,9 +4,9 @@ import { pathToFileURL } from 'node:url';
 import type { ImportStore } from '@application/import/import-store';
 import { createCoreServices } from '@bootstrap/create-core-services';
 import { createTransferServices } from '@bootstrap/create-transfer-services';
-import { buildManifestRecipe, indexTagNames } from '@domain/backup/conversion/build-manifest';
 import type { ImportResult } from '@domain/backup/import-preview';
 import { UnreadableFileError } from '@domain/errors/errors';
+import { parseRecipe } from '@infrastructure/backup-format/parse-recipe';
 import { openDatabase } from '@infrastructure/sqlite/database';
 import { createNotebookRepository } from '@infrastructure/sqlite/transfer/notebook-repository';
 import { englishStrings } from '@presentation/i18n/catalogues/english';
@@ -48,10 +48,8 @@ async function inspectFile(filePath: string): Promise<void> {
   );
 
   const snapshot = await createNotebookRepository(database).readSnapshot(() => Promise.resolve());
-  const tagNamesById = indexTagNames(snapshot.tags);
-  const recipes = snapshot.recipes.map((recipe) => buildManifestRecipe(recipe, tagNamesById));
-  // Unlike a manifest, the output has every field of a row.
-  console.log(JSON.stringify({ recipes, skippedRecipes }, (_key, value: unknown) => value ?? null, 2));
+  const recipes = snapshot.recipes.map(({ json }, index) => parseRecipe(JSON.parse(json), index));
+  console.log(JSON.stringify({ recipes, skippedRecipes }, null, 2));
   for (const { recipeTitle, photoCount } of lostPhotos) {
     console.error(`Photos left out of ${JSON.stringify(recipeTitle)}: ${photoCount}`);
   }

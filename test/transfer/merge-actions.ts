@@ -1,6 +1,6 @@
 import type { ImportChoice, ImportPreview, ImportResult, Resolution } from '@domain/backup/import-preview';
 import type { Recipe } from '@domain/recipes/recipe';
-import { createNotebookRepository } from '@infrastructure/sqlite/transfer/notebook-repository';
+import { readStoredRecipes } from '@test/support/stored-recipes';
 
 import {
   createSeededApp,
@@ -19,8 +19,8 @@ export async function createDevicePair() {
   return { local, remote };
 }
 
-export async function listRecipes(app: TransferApp): Promise<readonly Recipe[]> {
-  return (await createNotebookRepository(app.database).readSnapshot(async () => {})).recipes;
+export function listRecipes(app: TransferApp): Promise<readonly Recipe[]> {
+  return readStoredRecipes(app.database);
 }
 
 export async function getRecipe(app: TransferApp, title: string): Promise<Recipe> {

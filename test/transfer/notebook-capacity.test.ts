@@ -1,4 +1,5 @@
 import { NotebookFullError } from '@domain/backup/import-errors';
+import { estimateParsedByteCount } from '@domain/backup/measure-json';
 import { TRANSFER_LIMITS } from '@domain/backup/transfer-limits';
 import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 import {
@@ -47,6 +48,17 @@ it('refuses a Merge that outgrows the manifest before it writes anything, and ac
   await openBackup(app, 1, { notes: LONGEST_NOTES });
   await confirmAllRecipes(app, 'merge');
   expect(getStatus(app)).toBe('done');
+});
+
+it('counts stored text by its parsed size, as a backup does', async () => {
+  const notes = '['.repeat(RECIPE_LIMITS.notesLength);
+  const maxRecipeCount = Math.floor(TRANSFER_LIMITS.mergedRecipeByteCount / estimateParsedByteCount(notes));
+  const app = await createAppWithRecipes(maxRecipeCount, notes);
+  await openBackup(app, 1, { notes });
+
+  await confirmAllRecipes(app, 'merge');
+
+  expect(getPhase(app, 'failed').error).toBeInstanceOf(NotebookFullError);
 });
 
 it('refuses a Merge past the recipe limit', async () => {

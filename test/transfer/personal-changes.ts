@@ -4,6 +4,7 @@ import * as fc from 'fast-check';
 import type { Recipe } from '@domain/recipes/recipe';
 import { createPlanRepository } from '@infrastructure/sqlite/plan-repository';
 import { createNotebookRepository } from '@infrastructure/sqlite/transfer/notebook-repository';
+import { readStoredRecipes } from '@test/support/stored-recipes';
 
 import { addMeal, addShoppingItem, addTags, type TransferApp } from './transfer-app';
 
@@ -66,7 +67,8 @@ export async function applyPersonalChange(
 
 /** Returns each favourite, rating, recipe's tag, meal and shopping item, under a key that is equal in every notebook. */
 export async function readPersonalValues(app: TransferApp): Promise<Record<string, number | true>> {
-  const { recipes, tags, plannedMeals, shoppingItems } = await readSnapshot(app);
+  const recipes = await readStoredRecipes(app.database);
+  const { tags, plannedMeals, shoppingItems } = await readSnapshot(app);
   const entries = [
     ...recipes.flatMap(({ originId, isFavourite, rating, tagIds }) => [
       [`${originId} favourite`, isFavourite],

@@ -17,6 +17,7 @@ import { buildPhotoBytes } from '@test/builders/archive-builders';
 import { buildMeal } from '@test/builders/meal-builders';
 import { generateId } from '@test/builders/recipe-builders';
 import { registerCleanup } from '@test/support/cleanups';
+import { readStoredRecipes } from '@test/support/stored-recipes';
 import { createTestCoreServices, flushPromises } from '@test/support/test-core-services';
 import type { TestDevice } from '@test/support/test-device';
 
@@ -146,7 +147,8 @@ export async function importFile(app: TransferApp, uri: string, mode: ImportMode
 
 /** Returns what a backup must preserve. Ids are replaced by what they refer to, and file names by the files' bytes. */
 export async function readNotebook(app: TransferApp) {
-  const { recipes, tags, shoppingItems, plannedMeals } = await createNotebookRepository(app.database).readSnapshot(
+  const recipes = await readStoredRecipes(app.database);
+  const { tags, shoppingItems, plannedMeals } = await createNotebookRepository(app.database).readSnapshot(
     async () => {},
   );
   const readPhoto = ({ fileName, width, height, byteCount, crc32 }: Photo) => {

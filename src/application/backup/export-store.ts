@@ -2,7 +2,6 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ErrorReporter } from '@application/errors/error-store';
 import { readRecipesById } from '@application/notebook/read-recipes-by-id';
-import type { TagStore } from '@application/tags/tag-store';
 import { removePersonalFields } from '@domain/backup/conversion/build-manifest';
 import { getBackupFileName, getCollectionFileName, getRecipeFileName } from '@domain/backup/export-file-name';
 import { type ProgressReporter, scaleProgress, TransferCancelledError } from '@domain/backup/transfer-task';
@@ -40,7 +39,6 @@ export type ExportStore = StoreApi<ExportState>;
 
 interface Dependencies extends WriteBackupDependencies, TransferTaskDependencies {
   readonly fileStorage: FileStorage;
-  readonly tagStore: TagStore;
   readonly temporaryFiles: TemporaryFiles;
   readonly sharing: Sharing;
   readonly appLifecycle: AppLifecycle;
@@ -57,8 +55,7 @@ const READ_END_PROGRESS = 0.2;
 const COPY_START_PROGRESS = 0.5;
 
 export function createExportStore(dependencies: Dependencies): ExportStore {
-  const { notebookRepository, settingsStore, tagStore, temporaryFiles, sharing, fileStorage, clock, reportError } =
-    dependencies;
+  const { notebookRepository, settingsStore, temporaryFiles, sharing, fileStorage, clock, reportError } = dependencies;
   let runningTask: TransferTask | null = null;
 
   async function deliverFile(
@@ -150,12 +147,15 @@ export function createExportStore(dependencies: Dependencies): ExportStore {
         : getCollectionFileName(clock.getNow(), dependencies.getRecipeLabels());
       return runExport(fileName, 'share', async (openWriter, reportProgress) => {
         const reportReadProgress = scaleProgress(reportProgress, 0, READ_END_PROGRESS);
-        const recipesById = await readRecipesById(notebookRepository, recipeIds, reportReadProgress);
+        const recipesById = await readRecipesById(
+          notebookRepository.findSerializedRecipes,
+          recipeIds,
+          reportReadProgress,
+        );
         if (recipesById.size === 0) throw new Error(`None of the ${recipeIds.length} recipeIds exists`);
         const content = {
           header: { kind: 'recipe', exportedAt: getTimestamp(clock) } as const,
           recipes: [...recipesById.values()].map(removePersonalFields),
-          tags: tagStore.getState().tags,
         };
         return writeArchive(dependencies, openWriter, content, scaleProgress(reportProgress, READ_END_PROGRESS, 1));
       });

@@ -1,20 +1,17 @@
 import type { ErrorReporter } from '@application/errors/error-store';
 import type { PhotoStorage } from '@application/photos/photo-storage';
 import type { ArchiveWriter, ArchiveWriterFactory } from '@domain/backup/archive-ports';
-import { buildManifestRecipe, indexTagNames } from '@domain/backup/conversion/build-manifest';
-import type { ManifestHeader, WrittenRecipe } from '@domain/backup/manifest';
+import { applyPhotoDigests } from '@domain/backup/conversion/build-manifest';
+import type { ManifestHeader, SerializedRecipe } from '@domain/backup/manifest';
 import type { NotebookRepository } from '@domain/backup/notebook-repository';
-import { type ProgressReporter, scaleProgress } from '@domain/backup/transfer-task';
+import { processInBatches, type ProgressReporter, scaleProgress } from '@domain/backup/transfer-task';
 import type { FileWriter } from '@domain/device/file-storage';
-import type { Photo } from '@domain/photos/photo';
+import { listFileNames, type PhotoChecksums } from '@domain/photos/photo';
 import type { Sha256Hasher } from '@domain/photos/photo-ports';
-import { listPhotos, type Recipe } from '@domain/recipes/recipe';
-import type { Tag } from '@domain/tags/tag';
 
 export interface ArchiveContent {
   readonly header: ManifestHeader;
-  readonly recipes: readonly Recipe[];
-  readonly tags: readonly Tag[];
+  readonly recipes: readonly SerializedRecipe[];
 }
 
 export type FileWriterOpener = () => Promise<FileWriter>;
@@ -27,7 +24,27 @@ export interface WriteArchiveDependencies {
   readonly reportError: ErrorReporter;
 }
 
-const PHOTOS_END_PROGRESS = 0.8;
+const PHOTOS_END_PROGRESS = 0.75;
+const RECORDS_END_PROGRESS = 0.8;
+
+/** Writes those of `photos` that are intact, and returns their digests by file name. */
+async function writePhotos(
+  photoStorage: PhotoStorage,
+  writer: ArchiveWriter,
+  photos: readonly PhotoChecksums[],
+  reportProgress: ProgressReporter,
+): Promise<Map<string, string>> {
+  const digestsByFileName = new Map<string, string>();
+  for (const [index, photo] of photos.entries()) {
+    const reportPhotoProgress = (): Promise<void> => reportProgress(index / photos.length);
+    await reportPhotoProgress();
+    const content = await photoStorage.readVerifiedPhoto(photo, reportPhotoProgress);
+    if (content === null) continue;
+    await writer.writePhoto(photo, content.bytes);
+    digestsByFileName.set(photo.fileName, content.sha256);
+  }
+  return digestsByFileName;
+}
 
 /**
  * Writes `content` as a ZIP, and returns the titles of the recipes that have a missing or corrupt photo file.
@@ -36,51 +53,41 @@ const PHOTOS_END_PROGRESS = 0.8;
 export async function writeArchive(
   { photoStorage, createArchiveWriter, computeSha256, notebookRepository, reportError }: WriteArchiveDependencies,
   openWriter: FileWriterOpener,
-  { header, recipes, tags }: ArchiveContent,
+  { header, recipes }: ArchiveContent,
   reportProgress: ProgressReporter,
 ): Promise<string[]> {
-  const photosByRecipe = new Map(recipes.map((recipe) => [recipe, listPhotos(recipe)]));
-  const tagNamesById = indexTagNames(tags);
-  const manifestRecipes: WrittenRecipe[] = [];
-  const missingPhotoRecipeTitles: string[] = [];
-  const digestsByFileName = new Map<string, string>();
-  const newDigestsByFileName = new Map<string, string>();
+  const photos = recipes.flatMap((recipe) => recipe.photos);
 
-  async function writeRecipe(writer: ArchiveWriter, recipe: Recipe, photos: readonly Photo[]): Promise<void> {
-    for (const [photoIndex, photo] of photos.entries()) {
-      const reportPhotoProgress = (): Promise<void> => reportRecipeProgress(photoIndex / photos.length);
-      await reportPhotoProgress();
-      const content = await photoStorage.readVerifiedPhoto(photo, reportPhotoProgress);
-      if (content === null) continue;
-      await writer.writePhoto(photo, content.bytes);
-      digestsByFileName.set(photo.fileName, content.sha256);
-      if (photo.sha256 === null) newDigestsByFileName.set(photo.fileName, content.sha256);
-    }
-    if (photos.some(({ fileName }) => !digestsByFileName.has(fileName))) missingPhotoRecipeTitles.push(recipe.title);
-    await reportRecipeProgress(1);
-    manifestRecipes.push(buildManifestRecipe(recipe, tagNamesById, digestsByFileName));
+  async function writeEntries(fileWriter: FileWriter): Promise<Map<string, string>> {
+    const writer = createArchiveWriter(fileWriter, Date.parse(header.exportedAt), computeSha256);
+    const reportPhotoProgress = scaleProgress(reportProgress, 0, PHOTOS_END_PROGRESS);
+    const digests = await writePhotos(photoStorage, writer, photos, reportPhotoProgress);
+    // The manifest comes last, because it lists only the photos that were found.
+    const records: string[] = [];
+    await processInBatches(
+      recipes,
+      scaleProgress(reportProgress, PHOTOS_END_PROGRESS, RECORDS_END_PROGRESS),
+      (batch) => {
+        records.push(...batch.map((recipe) => applyPhotoDigests(recipe, digests)));
+      },
+    );
+    await writer.finishArchive({ ...header, recipes: records }, scaleProgress(reportProgress, RECORDS_END_PROGRESS, 1));
+    return digests;
   }
 
-  function reportRecipeProgress(recipeProgress: number): Promise<void> {
-    return reportProgress((PHOTOS_END_PROGRESS * (manifestRecipes.length + recipeProgress)) / recipes.length);
+  async function writeFile(): Promise<Map<string, string>> {
+    const fileWriter = await openWriter();
+    return writeEntries(fileWriter).finally(fileWriter.close);
   }
 
   // The user may edit or delete a recipe while its photos are still to be written.
-  const releasePhotos = photoStorage.retainPhotos([...photosByRecipe.values()].flat());
-  try {
-    const fileWriter = await openWriter();
-    try {
-      const writer = createArchiveWriter(fileWriter, Date.parse(header.exportedAt), computeSha256);
-      for (const [recipe, photos] of photosByRecipe) await writeRecipe(writer, recipe, photos);
-      // The manifest comes last, because it lists only the photos that were found.
-      const manifest = { ...header, recipes: manifestRecipes };
-      await writer.finishArchive(manifest, scaleProgress(reportProgress, PHOTOS_END_PROGRESS, 1));
-    } finally {
-      await fileWriter.close();
-    }
-  } finally {
-    releasePhotos();
-  }
-  if (newDigestsByFileName.size > 0) await notebookRepository.savePhotoDigests(newDigestsByFileName).catch(reportError);
-  return missingPhotoRecipeTitles;
+  const releasePhotos = photoStorage.retainPhotos(photos);
+  const digestsByFileName = await writeFile().finally(releasePhotos);
+
+  const unhashedFileNames = new Set(listFileNames(photos.filter(({ sha256 }) => sha256 === null)));
+  const newDigests = new Map([...digestsByFileName].filter(([fileName]) => unhashedFileNames.has(fileName)));
+  if (newDigests.size > 0) await notebookRepository.savePhotoDigests(newDigests).catch(reportError);
+  return recipes
+    .filter((recipe) => recipe.photos.some(({ fileName }) => !digestsByFileName.has(fileName)))
+    .map(({ title }) => title);
 }

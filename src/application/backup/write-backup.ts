@@ -5,7 +5,6 @@ import type { ChangeLog } from '@domain/backup/automatic/change-log';
 import { buildBackupHeader } from '@domain/backup/conversion/build-manifest';
 import { type ProgressReporter, scaleProgress } from '@domain/backup/transfer-task';
 import { type Clock, getTimestamp } from '@domain/device/clock';
-import { listPhotos } from '@domain/recipes/recipe';
 
 import { type FileWriterOpener, writeArchive, type WriteArchiveDependencies } from './write-archive';
 
@@ -43,10 +42,10 @@ export async function writeBackup(
   const missingPhotoRecipeTitles = await writeArchive(
     dependencies,
     openWriter,
-    { ...snapshot, header },
+    { header, recipes: snapshot.recipes },
     scaleProgress(reportProgress, SNAPSHOT_END_PROGRESS, 1),
   );
-  const photoCount = sumBy(snapshot.recipes, (recipe) => listPhotos(recipe).length);
+  const photoCount = sumBy(snapshot.recipes, ({ photos }) => photos.length);
   return {
     createdAt,
     recipeCount: snapshot.recipes.length,

@@ -89,8 +89,7 @@ export async function buildRecords(
   const changes = [...plan.additions, ...plan.merges];
   const addedRecipes: Recipe[] = [];
   const mergedRecipes = new Map<RecipeMerge, Recipe>();
-  // Merges come last, so a link leads to the matched recipe and not to its "Keep both" copy.
-  const recipeIdsByManifestId = new Map<string, string>();
+  const addedIdsByManifestId = new Map<string, string>();
 
   /** A "Keep both" copy must not restore a favourite mark or a tag that was removed from its match. */
   function addRecipe(recipe: Recipe, earlierRecipeId = ''): void {
@@ -107,13 +106,18 @@ export async function buildRecords(
       tagCountKeys,
       generateId,
     };
-    const recipe =
-      change.localRecipe === null ? buildImportedRecipe(change.remoteRecipe, options) : applyMerge(change, options);
-    recipeIdsByManifestId.set(change.remoteRecipe.id, recipe.id);
-    if (change.localRecipe === null) addRecipe(recipe, change.earlierRecipeId);
-    else if (!isEqual(recipe, change.localRecipe)) mergedRecipes.set(change, recipe);
+    if (change.localRecipe === null) {
+      const recipe = buildImportedRecipe(change.remoteRecipe, options);
+      addedIdsByManifestId.set(change.remoteRecipe.id, recipe.id);
+      addRecipe(recipe, change.earlierRecipeId);
+    } else {
+      const recipe = applyMerge(change, options);
+      if (!isEqual(recipe, change.localRecipe)) mergedRecipes.set(change, recipe);
+    }
   }
 
+  // Matches come last, so a link leads to the matched recipe and not to its "Keep both" copy.
+  const recipeIdsByManifestId = new Map([...addedIdsByManifestId, ...plan.matchedIdsByManifestId]);
   const builtRecipes = [...mergedRecipes.values(), ...addedRecipes];
   const titledRecipes = isMerge
     ? assignUniqueTitles(builtRecipes, plan.keptRecipes, getRecipeLabels().importMark)

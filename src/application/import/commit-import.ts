@@ -138,6 +138,7 @@ export async function commitImport(
   let replacedFileNames: string[] | null = null;
 
   try {
+    await file.source.validateKnownRecipes();
     const plan = await planImport(
       dependencies,
       file.preview,
@@ -146,7 +147,7 @@ export async function commitImport(
     );
     const source = selectContent(file, choice, plan);
     const reportCapacityProgress = scaleProgress(reportProgress, PLAN_END_PROGRESS, CAPACITY_END_PROGRESS);
-    await assertNotebookCapacity(dependencies, source, choice.mode, reportCapacityProgress);
+    await assertNotebookCapacity(dependencies, plan.keptRecipes, source, choice.mode, reportCapacityProgress);
 
     const reportPhotoProgress = scaleProgress(reportProgress, CAPACITY_END_PROGRESS, PHOTOS_END_PROGRESS);
     const damagedFileNames = await storePhotos(source, plan, storedPhotos, reportPhotoProgress);

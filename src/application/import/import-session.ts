@@ -5,6 +5,7 @@ import once from 'lodash/once';
 import type { TemporaryFiles } from '@application/backup/temporary-files';
 import { createTransferTask, type TransferTaskDependencies } from '@application/backup/transfer-task';
 import type { ImportChoice, ImportPreview, ImportResult } from '@domain/backup/import-preview';
+import type { NotebookIndex } from '@domain/backup/notebook-index';
 import { type ProgressReporter, scaleProgress } from '@domain/backup/transfer-task';
 import type { ExternalFile } from '@domain/device/file-exchange';
 import type { FileReader } from '@domain/device/file-storage';
@@ -61,7 +62,7 @@ export function createImportSession(
   file: ImportFile,
   onPhase: (phase: ImportPhase) => void,
 ): ImportSession {
-  const { fileStorage, temporaryFiles, reportError } = dependencies;
+  const { fileStorage, notebookRepository, temporaryFiles, reportError } = dependencies;
   const task = createTransferTask(dependencies);
   const fileScope = temporaryFiles.openImportScope();
   const copy = fileScope.allocateFile();
@@ -102,8 +103,12 @@ export function createImportSession(
     await fileStorage.deleteTemporaryCopy(uri).catch(reportError);
   }
 
-  async function previewSource(source: ImportContent, reportProgress: ProgressReporter): Promise<PreviewPhase> {
-    const preview = await buildPreview(dependencies, source, reportProgress);
+  async function previewSource(
+    source: ImportContent,
+    index: NotebookIndex,
+    reportProgress: ProgressReporter,
+  ): Promise<PreviewPhase> {
+    const preview = await buildPreview(dependencies, source, index, reportProgress);
     previewedFile = { source, preview };
     return { status: 'preview', preview };
   }
@@ -119,6 +124,7 @@ export function createImportSession(
       reader = await fileStorage.openReader(copy);
       await task.reportProgress(COPY_END_PROGRESS);
       const reportSourceProgress = scaleProgress(task.reportProgress, COPY_END_PROGRESS, SOURCE_END_PROGRESS);
+      const index = await notebookRepository.readIndex();
       const source = await readImportContent(
         dependencies,
         reader,
@@ -126,8 +132,9 @@ export function createImportSession(
         fileScope,
         task.yieldControl,
         reportSourceProgress,
+        new Map(index.recipes.map(({ originId, revisionId }) => [originId, revisionId])),
       );
-      return previewSource(source, scaleProgress(task.reportProgress, SOURCE_END_PROGRESS, 1));
+      return previewSource(source, index, scaleProgress(task.reportProgress, SOURCE_END_PROGRESS, 1));
     });
   }
 
@@ -136,7 +143,7 @@ export function createImportSession(
       const library = previewedFile?.source.roleGuess?.applyRoles(lines);
       if (library === undefined || reader === null) throw new Error('The previewed file has no roleGuess');
       const source = await readForeignSource(dependencies, library, reader.byteCount, fileScope, task.reportProgress);
-      return previewSource(source, task.yieldControl);
+      return previewSource(source, await notebookRepository.readIndex(), task.yieldControl);
     });
   }
 
@@ -149,7 +156,7 @@ export function createImportSession(
       if (outcome.isCommitted) return { status: 'done', result: outcome.result };
 
       const source = removePhotos(previewedFile.source, outcome.damagedFileNames);
-      return previewSource(source, task.yieldControl);
+      return previewSource(source, await notebookRepository.readIndex(), task.yieldControl);
     });
   }
 

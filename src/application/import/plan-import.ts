@@ -1,11 +1,18 @@
-import difference from 'lodash/difference';
 import differenceBy from 'lodash/differenceBy';
+import partition from 'lodash/partition';
 
 import { readRecipesById } from '@application/notebook/read-recipes-by-id';
 import type { PhotoStorage } from '@application/photos/photo-storage';
 import { StalePreviewError } from '@domain/backup/import-errors';
-import type { ImportChoice, ImportPreview, RecipeComparison } from '@domain/backup/import-preview';
+import type {
+  ImportChoice,
+  ImportPreview,
+  MatchedComparison,
+  RecipeComparison,
+  Resolution,
+} from '@domain/backup/import-preview';
 import { overrideLocalRemovals } from '@domain/backup/merge/merge-counted-fields';
+import { hasEqualMergedFields } from '@domain/backup/merge/merge-recipe';
 import {
   getResolution,
   listAdditions,
@@ -16,12 +23,17 @@ import type { IndexedRecipe } from '@domain/backup/notebook-index';
 import type { NotebookRepository } from '@domain/backup/notebook-repository';
 import { type ProgressReporter, scaleProgress } from '@domain/backup/transfer-task';
 import type { IdGenerator } from '@domain/ids/id-generator';
+import { listFileNames } from '@domain/photos/photo';
 import { listPhotos } from '@domain/recipes/recipe';
+import type { Revision } from '@domain/recipes/recipe-identity';
 
 /** What an import does to the recipes. */
 export interface ImportPlan {
   readonly additions: readonly RecipeAddition[];
+  /** The matched recipes that differ from the file's, or have a damaged photo. */
   readonly merges: readonly RecipeMerge[];
+  /** The local id of every matched recipe, by its id in the file. */
+  readonly matchedIdsByManifestId: ReadonlyMap<string, string>;
   readonly deletedRecipes: readonly IndexedRecipe[];
   /** The stored recipes that stay in the notebook. */
   readonly keptRecipes: readonly IndexedRecipe[];
@@ -33,39 +45,60 @@ interface Dependencies {
   readonly generateId: IdGenerator;
 }
 
-const RECIPES_END_PROGRESS = 0.3;
+type ResolvedMatch = MatchedComparison & { readonly resolution: Resolution };
 
-async function listMerges(
-  { notebookRepository, photoStorage }: Dependencies,
-  comparisons: readonly RecipeComparison[],
-  choice: ImportChoice,
-  reportProgress: ProgressReporter,
-): Promise<RecipeMerge[]> {
+const PHOTOS_END_PROGRESS = 0.7;
+
+/** A matched recipe that `choice` adds as a copy is not merged. */
+function listMatches(comparisons: readonly RecipeComparison[], choice: ImportChoice): ResolvedMatch[] {
   const copiedIndexes = new Set(choice.recipeIndexes);
-  const matches = comparisons.flatMap((comparison, index) =>
+  return comparisons.flatMap((comparison, index) =>
     comparison.localRecipe === null || copiedIndexes.has(index)
       ? []
       : { ...comparison, resolution: getResolution(choice, comparison, index) },
   );
-  const recipeIds = matches.map(({ localRecipe }) => localRecipe.id);
-  const recipesById = await readRecipesById(
-    notebookRepository,
-    recipeIds,
-    scaleProgress(reportProgress, 0, RECIPES_END_PROGRESS),
-  );
+}
 
-  const merges: RecipeMerge[] = [];
-  const reportPhotoProgress = scaleProgress(reportProgress, RECIPES_END_PROGRESS, 1);
-  for (const match of matches) {
-    const localRecipe = recipesById.get(match.localRecipe.id);
-    if (localRecipe?.revisionId !== match.localRecipe.revisionId) throw new StalePreviewError(match.localRecipe.id);
-    const photos = listPhotos(localRecipe);
-    const lostPhotos = await photoStorage.findDamagedPhotos(photos, () =>
-      reportPhotoProgress(merges.length / matches.length),
-    );
-    merges.push({ ...match, localRecipe, intactPhotos: difference(photos, lostPhotos), lostPhotos });
+/** Returns the entry of `previewedRecipe`. Throws `StalePreviewError` if there is none with the same revision. */
+function getCurrentRecipe<Item extends Revision>(
+  recipesById: ReadonlyMap<string, Item>,
+  previewedRecipe: IndexedRecipe,
+): Item {
+  const recipe = recipesById.get(previewedRecipe.id);
+  if (recipe?.revisionId !== previewedRecipe.revisionId) throw new StalePreviewError(previewedRecipe.id);
+  return recipe;
+}
+
+/** Verifies the photos of all `matches`, and reads the text of only those that a merge can change. */
+async function listMerges(
+  { notebookRepository, photoStorage }: Dependencies,
+  matches: readonly ResolvedMatch[],
+  indexedRecipes: readonly IndexedRecipe[],
+  reportProgress: ProgressReporter,
+): Promise<RecipeMerge[]> {
+  const indexedRecipesById = new Map(indexedRecipes.map((recipe) => [recipe.id, recipe]));
+  const pendingMerges: { match: ResolvedMatch; lostFileNames: string[] }[] = [];
+  for (const [index, match] of matches.entries()) {
+    const reportMatchProgress = (): Promise<void> => reportProgress((PHOTOS_END_PROGRESS * index) / matches.length);
+    await reportMatchProgress();
+    const recipe = getCurrentRecipe(indexedRecipesById, match.localRecipe);
+    const lostFileNames = listFileNames(await photoStorage.findDamagedPhotos(recipe.photos, reportMatchProgress));
+    const lacksPhotos = lostFileNames.length > 0 || match.hasRestorablePhotos;
+    if (lacksPhotos || !hasEqualMergedFields(recipe, match.remoteRecipe)) pendingMerges.push({ match, lostFileNames });
   }
-  return merges;
+
+  const recipesById = await readRecipesById(
+    notebookRepository.findRecipes,
+    pendingMerges.map(({ match }) => match.localRecipe.id),
+    scaleProgress(reportProgress, PHOTOS_END_PROGRESS, 1),
+  );
+  return pendingMerges.map(({ match, lostFileNames }) => {
+    const localRecipe = getCurrentRecipe(recipesById, match.localRecipe);
+    const [lostPhotos, intactPhotos] = partition(listPhotos(localRecipe), ({ fileName }) =>
+      lostFileNames.includes(fileName),
+    );
+    return { ...match, localRecipe, intactPhotos, lostPhotos };
+  });
 }
 
 /** Applies `choice` to `preview`. Rejects with `StalePreviewError` if a matched recipe has changed since the preview. */
@@ -78,7 +111,7 @@ export async function planImport(
   if (choice.mode === 'replace') {
     if (preview.kind !== 'full') throw new Error(`mode "replace" requires kind "full", but kind is "${preview.kind}"`);
     const additions = preview.recipes.map(({ remoteRecipe }) => ({ remoteRecipe, localRecipe: null }));
-    return { additions, merges: [], deletedRecipes: [], keptRecipes: [] };
+    return { additions, merges: [], matchedIdsByManifestId: new Map(), deletedRecipes: [], keptRecipes: [] };
   }
 
   const selectedIds = new Set(choice.deletedRecipeIds);
@@ -89,9 +122,11 @@ export async function planImport(
   const keptRecipes = differenceBy(recipes, deletedRecipes, 'id');
   const keptOriginIds = keptRecipes.map(({ originId }) => originId);
   const comparisons = choice.restoresTags ? preview.recipes.map(overrideLocalRemovals) : preview.recipes;
+  const matches = listMatches(comparisons, choice);
   return {
     additions: listAdditions(comparisons, choice, keptOriginIds, dependencies.generateId),
-    merges: await listMerges(dependencies, comparisons, choice, reportProgress),
+    merges: await listMerges(dependencies, matches, recipes, reportProgress),
+    matchedIdsByManifestId: new Map(matches.map(({ remoteRecipe, localRecipe }) => [remoteRecipe.id, localRecipe.id])),
     deletedRecipes,
     keptRecipes,
   };

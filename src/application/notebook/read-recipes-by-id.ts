@@ -1,19 +1,17 @@
 import chunk from 'lodash/chunk';
 
-import type { NotebookRepository } from '@domain/backup/notebook-repository';
 import { BATCH_RECIPE_COUNT, type ProgressReporter } from '@domain/backup/transfer-task';
-import type { Recipe } from '@domain/recipes/recipe';
 
 /** Reads in batches, so that the interface can draw between them. An unknown id has no entry. */
-export async function readRecipesById(
-  notebookRepository: NotebookRepository,
+export async function readRecipesById<Item extends { readonly id: string }>(
+  findRecipes: (recipeIds: readonly string[]) => Promise<Item[]>,
   recipeIds: readonly string[],
   reportProgress: ProgressReporter,
-): Promise<Map<string, Recipe>> {
-  const recipesById = new Map<string, Recipe>();
+): Promise<Map<string, Item>> {
+  const recipesById = new Map<string, Item>();
   for (const batchIds of chunk(recipeIds, BATCH_RECIPE_COUNT)) {
     await reportProgress(recipesById.size / recipeIds.length);
-    for (const recipe of await notebookRepository.findRecipes(batchIds)) recipesById.set(recipe.id, recipe);
+    for (const recipe of await findRecipes(batchIds)) recipesById.set(recipe.id, recipe);
   }
   return recipesById;
 }

@@ -47,7 +47,7 @@ export interface PhotoStorage {
   readonly isPhotoRepaired: (fileName: string) => boolean;
   readonly subscribeToRepairs: (listener: () => void) => () => void;
   /** Protects `photos` from deletion until the returned function is called. */
-  readonly retainPhotos: (photos: readonly Photo[]) => () => void;
+  readonly retainPhotos: (photos: readonly PhotoChecksums[]) => () => void;
   /**
    * Deletes those of `fileNames` that no recipe, draft or `retainPhotos` call refers to.
    * It reports a failure instead of rejecting, because the next launch deletes what remains.
@@ -91,7 +91,7 @@ export function createPhotoStorage(dependencies: Dependencies): PhotoStorage {
   const createdFileNames = new Set<string>();
   const repairedFileNames = new Set<string>();
   const repairListeners = new Set<() => void>();
-  const retentions = new Set<{ photos: readonly Photo[] }>();
+  const retentions = new Set<{ photos: readonly PhotoChecksums[] }>();
 
   async function createPhoto(
     writeContent: (file: StoredFile) => Promise<PhotoMetadata & { byteCount: number }>,

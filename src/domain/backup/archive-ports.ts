@@ -1,9 +1,9 @@
 import type { FileReader, FileWriter } from '@domain/device/file-storage';
-import type { Photo, PhotoContent } from '@domain/photos/photo';
+import type { Photo, PhotoChecksums, PhotoContent } from '@domain/photos/photo';
 import type { Sha256Hasher } from '@domain/photos/photo-ports';
 
 import type { ForeignLibrary } from './foreign-recipe';
-import type { Manifest, WrittenRecipe } from './manifest';
+import type { Manifest } from './manifest';
 import type { ProgressReporter, YieldControl } from './transfer-task';
 
 /**
@@ -11,9 +11,9 @@ import type { ProgressReporter, YieldControl } from './transfer-task';
  * A call rejects with `LimitExceededError` instead of writing an archive that the app would refuse to read.
  */
 export interface ArchiveWriter {
-  readonly writePhoto: (photo: Photo, bytes: Uint8Array) => Promise<void>;
-  /** Writes `manifest` and the end of the archive. */
-  readonly finishArchive: (manifest: Manifest<WrittenRecipe>, reportProgress: ProgressReporter) => Promise<void>;
+  readonly writePhoto: (photo: PhotoChecksums, bytes: Uint8Array) => Promise<void>;
+  /** Writes `manifest`, whose recipes are JSON texts, and the end of the archive. */
+  readonly finishArchive: (manifest: Manifest<string>, reportProgress: ProgressReporter) => Promise<void>;
 }
 
 /** The caller closes `fileWriter`. `modificationTime` is in milliseconds since the Unix epoch. */
@@ -28,11 +28,19 @@ export interface ArchivedPhoto extends Pick<Photo, 'width' | 'height' | 'crc32'>
   readonly readContent: () => Promise<PhotoContent>;
 }
 
+/** The `revisionId` of each `originId` whose text the caller already has. */
+export type KnownRevisions = ReadonlyMap<string, string>;
+
 export interface HobnoteArchive {
   readonly format: 'hobnote';
   readonly manifest: Manifest;
   /** The size with which the manifest counts towards its limit. */
   readonly manifestByteCount: number;
+  /**
+   * Applies the record rules to the recipes of `KnownRevisions`, of which only the types have been checked.
+   * Rejects with `UnreadableFileError` if one is invalid.
+   */
+  readonly validateKnownRecipes: () => Promise<void>;
   /** The manifest's photos. One that is missing from the archive has no entry. */
   readonly photosByFileName: ReadonlyMap<string, ArchivedPhoto>;
 }
@@ -49,4 +57,5 @@ export type ImportFileReader = (
   computeSha256: Sha256Hasher,
   yieldControl: YieldControl,
   fileName?: string,
+  knownRevisions?: KnownRevisions,
 ) => Promise<RecognisedFile>;

@@ -1,5 +1,5 @@
 import type { IngredientContent } from '@domain/parsing/ingredient-line/ingredient';
-import type { Photo } from '@domain/photos/photo';
+import type { Photo, PhotoChecksums } from '@domain/photos/photo';
 import type { PlannedMeal } from '@domain/planning/planned-meal';
 import type { PhotoLists } from '@domain/recipes/photo-lists';
 import type { Recipe } from '@domain/recipes/recipe';
@@ -35,8 +35,12 @@ export interface PortableRecipe<Reference extends PhotoReference = PhotoReferenc
 
 export type ManifestRecipe = PortableRecipe<ManifestPhoto>;
 
-/** A recipe as it is written. Its rows omit their null fields, which would be a sixth of the bytes to checksum. */
-export type WrittenRecipe = Omit<ManifestRecipe, 'sections'> & { readonly sections: readonly object[] };
+/** A stored recipe, ready to be written. A backup copies `json` into the manifest, and so builds no objects for rows. */
+export interface SerializedRecipe extends Pick<Recipe, 'id' | 'title'> {
+  /** A `ManifestRecipe` whose rows omit their null fields. */
+  readonly json: string;
+  readonly photos: readonly PhotoChecksums[];
+}
 
 export interface ManifestTag {
   readonly name: string;

@@ -1,15 +1,27 @@
 import type { Photo } from '@domain/photos/photo';
-import type { ChangeCounts } from '@domain/recipes/change-counts';
+import type { Recipe } from '@domain/recipes/recipe';
 import type { RecipeDeletion, RecipeIdentity } from '@domain/recipes/recipe-identity';
 
-export type IndexedPhoto = Pick<Photo, 'fileName' | 'crc32' | 'width' | 'height'>;
+export type IndexedPhoto = Pick<Photo, 'fileName' | 'crc32' | 'sha256' | 'width' | 'height'>;
 
-export interface IndexedRecipe extends RecipeIdentity {
+/** With the tags, these are the fields outside a revision that a Merge reads from the file. */
+export const PERSONAL_FIELD_NAMES = [
+  'isFavourite',
+  'rating',
+  'changeCounts',
+  'cookingLog',
+  'lastCookedAt',
+  'stepLengths',
+] as const;
+
+export type PersonalFieldName = (typeof PERSONAL_FIELD_NAMES)[number];
+
+export interface IndexedRecipe extends RecipeIdentity, Pick<Recipe, PersonalFieldName> {
   readonly id: string;
   readonly title: string;
   readonly source: string | null;
   readonly createdAt: string;
-  readonly changeCounts: ChangeCounts;
+  readonly tags: readonly string[];
   /** The cover photos, then the photos of each step. */
   readonly photos: readonly IndexedPhoto[];
 }

@@ -7,13 +7,13 @@ import type { Tag } from '@domain/tags/tag';
 
 import type { UnverifiedImport } from './import-journal';
 import type { ImportMode, MergeFlags } from './import-preview';
-import type { EntryIds } from './manifest';
+import type { EntryIds, SerializedRecipe } from './manifest';
 import type { NotebookIndex } from './notebook-index';
 import type { ProgressReporter } from './transfer-task';
 
 export interface NotebookSnapshot {
   /** In the order in which they were added. */
-  readonly recipes: readonly Recipe[];
+  readonly recipes: readonly SerializedRecipe[];
   readonly tags: readonly Tag[];
   readonly shoppingItems: readonly ShoppingItem[];
   readonly shoppingProfile: ShoppingProfile;
@@ -35,7 +35,8 @@ export interface TagUpdate {
   readonly name: string | null;
 }
 
-export interface ImportedRecords extends NotebookSnapshot, RecipeUpdates {
+export interface ImportedRecords extends Omit<NotebookSnapshot, 'recipes'>, RecipeUpdates {
+  readonly recipes: readonly Recipe[];
   readonly tagUpdates: readonly TagUpdate[];
 }
 
@@ -48,20 +49,13 @@ export interface NotebookImport extends ImportedRecords, Pick<MergeFlags, 'resto
   readonly unverifiedImport: UnverifiedImport;
 }
 
-export interface NotebookUsage {
-  readonly recipeCount: number;
-  readonly photoCount: number;
-  /** The size of the database pages that hold data. */
-  readonly databaseByteCount: number;
-}
-
 /** Operations on the whole notebook. A rejection of `reportProgress` aborts the operation. */
 export interface NotebookRepository {
   readonly readIndex: () => Promise<NotebookIndex>;
   readonly readEntryIds: () => Promise<EntryIds>;
   readonly readDeletedEntryIds: () => Promise<EntryIds>;
   readonly findRecipes: (recipeIds: readonly string[]) => Promise<Recipe[]>;
-  readonly readUsage: () => Promise<NotebookUsage>;
+  readonly findSerializedRecipes: (recipeIds: readonly string[]) => Promise<SerializedRecipe[]>;
   readonly savePhotoDigests: (digestsByFileName: ReadonlyMap<string, string>) => Promise<void>;
   /** Writes `updates` in one transaction. */
   readonly updateRecipes: (updates: RecipeUpdates) => Promise<void>;

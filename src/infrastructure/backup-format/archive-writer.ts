@@ -1,7 +1,7 @@
 import chunk from 'lodash/chunk';
 
 import type { ArchiveWriter } from '@domain/backup/archive-ports';
-import { FORMAT_VERSION, type Manifest, type WrittenRecipe } from '@domain/backup/manifest';
+import { FORMAT_VERSION, type Manifest } from '@domain/backup/manifest';
 import { encodeJsonText } from '@domain/backup/measure-json';
 import { assertTransferLimit } from '@domain/backup/transfer-limits';
 import { BATCH_RECIPE_COUNT, type ProgressReporter } from '@domain/backup/transfer-task';
@@ -12,10 +12,10 @@ import { createZipWriter, type ZipWriter } from '@infrastructure/zip/zip-writer'
 import { MANIFEST_NAME, PHOTO_DIRECTORY } from './hobnote-format';
 import { formatManifestEnd, type PartDigest } from './manifest-digests';
 
-/** Serialises the recipes in batches, so that the interface draws and the whole text is never in memory. */
+/** Encodes the recipes in batches, so that the interface draws and the manifest's bytes are never all in memory. */
 async function writeManifest(
   zipWriter: ZipWriter,
-  manifest: Manifest<WrittenRecipe>,
+  manifest: Manifest<string>,
   computeSha256: Sha256Hasher,
   reportProgress: ProgressReporter,
 ): Promise<void> {
@@ -36,7 +36,7 @@ async function writeManifest(
   await writeText(`{${headerMembers},"recipes":[`);
   const batches = chunk(recipes, BATCH_RECIPE_COUNT);
   for (const [batchIndex, batch] of batches.entries()) {
-    const elements = JSON.stringify(batch).slice(1, -1);
+    const elements = batch.join();
     await writeText(batchIndex === 0 ? elements : `,${elements}`);
     await reportProgress((batchIndex + 1) / batches.length);
   }

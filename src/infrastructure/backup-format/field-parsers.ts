@@ -35,11 +35,13 @@ export function parseEnum<Member>(fieldName: string, value: unknown, members: re
 }
 
 export function parseNullableString(fieldName: string, value: unknown = null): string | null {
-  return value === null ? null : parseString(fieldName, value);
+  if (value !== null && typeof value !== 'string') throw createFieldError(fieldName, 'a string or null');
+  return value;
 }
 
 export function parseNullableNumber(fieldName: string, value: unknown = null): number | null {
-  return value === null ? null : parseNumber(fieldName, value);
+  if (value !== null && typeof value !== 'number') throw createFieldError(fieldName, 'a number or null');
+  return value;
 }
 
 export function parseNullableTimestamp(fieldName: string, value: unknown = null): string | null {

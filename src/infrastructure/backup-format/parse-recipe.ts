@@ -13,6 +13,7 @@ import type { RecipeVersion } from '@domain/recipes/recipe';
 import type { IngredientSectionContent, RecipeContent, StepContent } from '@domain/recipes/recipe-content';
 import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 import { cleanLine } from '@domain/text/clean-text';
+import { memoizeRecent } from '@domain/text/memoize-recent';
 import { assertValidRecipe, assertValidTagName } from '@domain/validation/record-assertions';
 import { isJsonObject, isRecordError, type JsonObject } from '@infrastructure/validation/schemas';
 
@@ -32,10 +33,14 @@ import {
 
 const SHA256_PATTERN = /^[\da-f]{64}$/;
 
-export function parseTagName(name: string): string {
-  assertValidTagName(name);
-  return cleanLine(name);
-}
+/** Memoised, because the recipes repeat a few names. */
+export const parseTagName = memoizeRecent(
+  (name: string): string => {
+    assertValidTagName(name);
+    return cleanLine(name);
+  },
+  (name) => name,
+);
 
 function parsePhoto(photo: JsonObject): ManifestPhoto {
   const crc32 = parseNullableNumber('crc32', photo.crc32);
@@ -150,12 +155,13 @@ function parseChangeCounts(counts: unknown = {}): ChangeCounts {
   throw createFieldError('changeCounts', 'an object of integers');
 }
 
-function parseRecipeFields(record: JsonObject): ManifestRecipe {
+function parseRecipeFields(record: unknown): ManifestRecipe {
+  if (!isJsonObject(record)) throw createFieldError('record', 'an object');
   const { originId = '', revisionId = '', ancestorIds = [] } = record;
   const { isFavourite = false, cookingLog = [], stepLengths = [], earlierVersions = [] } = record;
   return {
-    id: parseString('id', record.id),
     ...parseContentFields(record),
+    id: parseString('id', record.id),
     isFavourite: parseBoolean('isFavourite', isFavourite),
     rating: parseNullableNumber('rating', record.rating),
     changeCounts: parseChangeCounts(record.changeCounts),
@@ -185,15 +191,21 @@ function addMissingIdentity(recipe: ManifestRecipe): ManifestRecipe {
   };
 }
 
-/** Checks the types of the manifest's `record` at `index`, then the domain's rules. Throws `UnreadableFileError`. */
-export function parseRecipe(record: unknown, index: number): ManifestRecipe {
+function mapRecordError<Result>(index: number, operation: () => Result): Result {
   try {
-    if (!isJsonObject(record)) throw createFieldError('record', 'an object');
-    const recipe = addMissingIdentity(parseRecipeFields(record));
-    assertValidRecipe(recipe, recipe.sections);
-    return recipe;
+    return operation();
   } catch (cause) {
     if (!isRecordError(cause)) throw cause;
     throw new UnreadableFileError(`Invalid recipe ${index}: ${cause.message}`, { cause, reason: 'invalidManifest' });
   }
+}
+
+/** Checks the types of the manifest's `record` at `index`, and adds its defaults. Throws `UnreadableFileError`. */
+export function parseRecipe(record: unknown, index: number): ManifestRecipe {
+  return mapRecordError(index, () => addMissingIdentity(parseRecipeFields(record)));
+}
+
+/** Applies the domain's rules to a result of `parseRecipe`. Throws `UnreadableFileError`. */
+export function assertRecipeRules(recipe: ManifestRecipe, index: number): void {
+  mapRecordError(index, () => assertValidRecipe(recipe, recipe.sections));
 }

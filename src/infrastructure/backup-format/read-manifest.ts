@@ -1,5 +1,6 @@
 import once from 'lodash/once';
 
+import type { HobnoteArchive, KnownRevisions } from '@domain/backup/archive-ports';
 import type { Manifest, ManifestRecipe } from '@domain/backup/manifest';
 import { TRANSFER_LIMITS } from '@domain/backup/transfer-limits';
 import type { YieldControl } from '@domain/backup/transfer-task';
@@ -9,12 +10,9 @@ import type { ZipArchive, ZipEntry } from '@infrastructure/zip/zip-reader';
 
 import { matchesDigests } from './manifest-digests';
 import { decodeManifest, parseManifest } from './parse-manifest';
-import { parseRecipe } from './parse-recipe';
+import { assertRecipeRules, parseRecipe } from './parse-recipe';
 
-interface ManifestContent<RecipeRecord> {
-  readonly manifest: Manifest<RecipeRecord>;
-  readonly manifestByteCount: number;
-}
+type ManifestContent = Pick<HobnoteArchive, 'manifest' | 'manifestByteCount' | 'validateKnownRecipes'>;
 
 /** Parses `entry` and verifies its integrity. Its bytes and its text can be collected once this returns. */
 async function readVerifiedManifest(
@@ -22,7 +20,7 @@ async function readVerifiedManifest(
   entry: ZipEntry,
   computeSha256: Sha256Hasher,
   yieldControl: YieldControl,
-): Promise<ManifestContent<unknown> | null> {
+): Promise<{ manifest: Manifest<unknown>; manifestByteCount: number } | null> {
   const verifyChecksum = once(() => archive.readEntry(entry, TRANSFER_LIMITS.manifestByteCount));
 
   try {
@@ -46,16 +44,29 @@ async function readVerifiedManifest(
 export async function readManifest(
   archive: ZipArchive,
   entry: ZipEntry,
+  knownRevisions: KnownRevisions,
   computeSha256: Sha256Hasher,
   yieldControl: YieldControl,
-): Promise<ManifestContent<ManifestRecipe> | null> {
+): Promise<ManifestContent | null> {
   const content = await readVerifiedManifest(archive, entry, computeSha256, yieldControl);
   if (content === null) return null;
 
+  const isKnown = ({ originId, revisionId }: ManifestRecipe): boolean => knownRevisions.get(originId) === revisionId;
   const recipes: ManifestRecipe[] = [];
   for (const record of content.manifest.recipes) {
     await yieldControl();
-    recipes.push(parseRecipe(record, recipes.length));
+    const recipe = parseRecipe(record, recipes.length);
+    if (!isKnown(recipe)) assertRecipeRules(recipe, recipes.length);
+    recipes.push(recipe);
   }
-  return { ...content, manifest: { ...content.manifest, recipes } };
+
+  async function validateKnownRecipes(): Promise<void> {
+    for (const [index, recipe] of recipes.entries()) {
+      if (!isKnown(recipe)) continue;
+      await yieldControl();
+      assertRecipeRules(recipe, index);
+    }
+  }
+
+  return { ...content, manifest: { ...content.manifest, recipes }, validateKnownRecipes };
 }

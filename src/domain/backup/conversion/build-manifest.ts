@@ -1,55 +1,31 @@
-import type { Photo } from '@domain/photos/photo';
 import { EMPTY_COOKING_HISTORY } from '@domain/recipes/cooking-log';
-import type { Recipe } from '@domain/recipes/recipe';
-import type { Tag } from '@domain/tags/tag';
 
-import type { ManifestHeader, ManifestPhoto, WrittenRecipe } from '../manifest';
+import type { ManifestHeader, ManifestPhoto, ManifestRecipe, SerializedRecipe } from '../manifest';
 import type { NotebookSnapshot } from '../notebook-repository';
 
-export function indexTagNames(tags: readonly Tag[]): Map<string, string> {
-  return new Map(tags.map(({ id, name }) => [id, name]));
+function updateRecord(json: string, getChanges: (record: ManifestRecipe) => Partial<ManifestRecipe>): string {
+  const record = JSON.parse(json) as ManifestRecipe;
+  return JSON.stringify({ ...record, ...getChanges(record) });
 }
 
-/** Returns the manifest record of `recipe`. With `digestsByFileName`, it has only those photos, with those digests. */
-export function buildManifestRecipe(
-  recipe: Recipe,
-  tagNamesById: ReadonlyMap<string, string>,
-  digestsByFileName?: ReadonlyMap<string, string>,
-): WrittenRecipe {
-  const { tagIds, coverPhotos, ingredientSections, stepSections, ...fields } = recipe;
-  const buildPhotos = (photos: readonly Photo[]): ManifestPhoto[] =>
-    photos.flatMap(({ fileName, width, height, crc32, sha256: storedSha256 }) => {
-      const sha256 = digestsByFileName === undefined ? storedSha256 : digestsByFileName.get(fileName);
-      return sha256 === undefined ? [] : { fileName, width, height, crc32, sha256 };
+/** Returns the JSON of `recipe` with only the photos of `digestsByFileName`, and with those digests. */
+export function applyPhotoDigests(recipe: SerializedRecipe, digestsByFileName: ReadonlyMap<string, string>): string {
+  if (recipe.photos.every(({ fileName, sha256 }) => digestsByFileName.get(fileName) === sha256)) return recipe.json;
+
+  const updatePhotos = (photos: readonly ManifestPhoto[]): ManifestPhoto[] =>
+    photos.flatMap((photo) => {
+      const sha256 = digestsByFileName.get(photo.fileName);
+      return sha256 === undefined ? [] : { ...photo, sha256 };
     });
 
-  return {
-    ...fields,
-    tags: tagIds.flatMap((tagId) => tagNamesById.get(tagId) ?? []),
-    coverPhotos: buildPhotos(coverPhotos),
-    sections: [
-      ...ingredientSections.map(({ title, ingredients }) => ({
-        kind: 'ingredient',
-        title,
-        ingredients: ingredients.map(({ quantity, quantityMax, unit, name, note }) => ({
-          quantity: quantity ?? undefined,
-          quantityMax: quantityMax ?? undefined,
-          unit: unit ?? undefined,
-          name,
-          note: note ?? undefined,
-        })),
-      })),
-      ...stepSections.map(({ title, steps }) => ({
-        kind: 'step',
-        title,
-        steps: steps.map(({ text, timerSeconds, photos }) => ({
-          text,
-          timerSeconds: timerSeconds ?? undefined,
-          photos: buildPhotos(photos),
-        })),
-      })),
-    ],
-  };
+  return updateRecord(recipe.json, ({ coverPhotos, sections }) => ({
+    coverPhotos: updatePhotos(coverPhotos),
+    sections: sections.map((section) =>
+      section.kind === 'step'
+        ? { ...section, steps: section.steps.map((step) => ({ ...step, photos: updatePhotos(step.photos) })) }
+        : section,
+    ),
+  }));
 }
 
 export function buildBackupHeader(
@@ -70,14 +46,14 @@ export function buildBackupHeader(
 }
 
 /** Returns `recipe` without the fields that describe its owner's use of it. */
-export function removePersonalFields(recipe: Recipe): Recipe {
-  return {
-    ...recipe,
+export function removePersonalFields(recipe: SerializedRecipe): SerializedRecipe {
+  const json = updateRecord(recipe.json, () => ({
     ...EMPTY_COOKING_HISTORY,
     isFavourite: false,
     rating: null,
     changeCounts: {},
     stepLengths: [],
     earlierVersions: [],
-  };
+  }));
+  return { ...recipe, json };
 }

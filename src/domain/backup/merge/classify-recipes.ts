@@ -41,9 +41,8 @@ function compareRecipes(
     local.photoFileNames.has(fileName),
   );
   const photoComparison = { localRecipe, remoteRecipe, intactPhotos, lostPhotos };
-  const localChecksums = intactPhotos.map(({ crc32 }) => crc32);
-  const remoteChecksums = listRemoteChecksums(remoteRecipe, remote.photosByFileName);
-  const droppedPhotoCount = countDroppedPhotos(photoComparison, remote.photosByFileName);
+  const hasSameRevision = localRecipe.revisionId === remoteRecipe.revisionId;
+  const droppedPhotoCount = hasSameRevision ? 0 : countDroppedPhotos(photoComparison, remote.photosByFileName);
   const localContent = local.recipesById.get(localRecipe.id) ?? null;
   const hasSameText = localContent !== null && getTextKey(localContent) === getTextKey(getRecipeContent(remoteRecipe));
 
@@ -52,6 +51,8 @@ function compareRecipes(
     if (status === 'conflict' || status === 'legacyImport') return hasSameText ? 'unchanged' : status;
     if (status !== 'remotelyChanged') return status;
     if (droppedPhotoCount > 0) return 'conflict';
+    const localChecksums = intactPhotos.map(({ crc32 }) => crc32);
+    const remoteChecksums = listRemoteChecksums(remoteRecipe, remote.photosByFileName);
     return hasSameText && isEqual(localChecksums, remoteChecksums) ? 'unchanged' : status;
   }
 

@@ -18,10 +18,11 @@ interface IdentityMerge extends OriginPlan {
 
 /** A recipe takes the origin of its match if its own is only derived, or the other notebook has deleted or reassigned it. */
 function getMergedOriginId(local: RecipeIdentity, remote: RecipeIdentity, origins: KnownOrigins): string {
+  if (origins.localOriginIds.has(remote.originId)) return local.originId;
   const isDerived = hasLegacyOrigin(local) && !hasLegacyOrigin(remote) && local.revisionId !== remote.revisionId;
   const isReassigned = remote.originId === getConflictCopyOriginId(local);
   const isObsolete = isDerived || isReassigned || origins.remotelyDeletedOriginIds.has(local.originId);
-  return isObsolete && !origins.localOriginIds.has(remote.originId) ? remote.originId : local.originId;
+  return isObsolete ? remote.originId : local.originId;
 }
 
 /**

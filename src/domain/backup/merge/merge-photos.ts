@@ -64,9 +64,8 @@ export function findReusablePhotos(
  */
 function createEncodingMatcher(
   { localRecipe, remoteRecipe, intactPhotos }: PhotoComparison,
-  remotePhotos: RemotePhotos,
+  remoteChecksums: readonly (number | null)[],
 ): (remotePhoto: RemotePhoto) => boolean {
-  const remoteChecksums = listRemoteChecksums(remoteRecipe, remotePhotos);
   const hasSameRevision = localRecipe.revisionId === remoteRecipe.revisionId;
   const candidates = intactPhotos.filter(
     ({ crc32, width, height }) =>
@@ -88,9 +87,10 @@ function createEncodingMatcher(
 export function countDroppedPhotos(comparison: PhotoComparison, remotePhotos: RemotePhotos): number {
   const { localRecipe, remoteRecipe, intactPhotos } = comparison;
   const photos = listRemotePhotos(remoteRecipe, remotePhotos);
-  const unmatchedCount = differenceBy(intactPhotos, photos, 'crc32').length;
+  const remoteChecksums = photos.map(({ crc32 }) => crc32);
+  const unmatchedCount = intactPhotos.filter(({ crc32 }) => !remoteChecksums.includes(crc32)).length;
   if (!isForeignRevision(localRecipe)) return unmatchedCount;
-  const isOtherEncoding = createEncodingMatcher(comparison, remotePhotos);
+  const isOtherEncoding = createEncodingMatcher(comparison, remoteChecksums);
   const replacements = differenceBy(photos, intactPhotos, 'crc32').filter(
     (photo) => photo.crc32 === null || isOtherEncoding(photo),
   );
@@ -107,11 +107,12 @@ export function listRestorablePhotos(
 ): PhotoReference[] {
   const { status, remoteRecipe, intactPhotos, lostPhotos } = comparison;
   const isUnchanged = status === 'unchanged';
-  const isOtherEncoding = createEncodingMatcher(comparison, remotePhotos);
   const entries = listPhotoReferences(remoteRecipe).flatMap((reference) => {
     const photo = remotePhotos.get(reference.fileName);
     return photo === undefined ? [] : { reference, photo };
   });
+  const remoteChecksums = entries.map(({ photo }) => photo.crc32);
+  const isOtherEncoding = createEncodingMatcher(comparison, remoteChecksums);
 
   function isRestorable(photo: RemotePhoto): boolean {
     if (photo.crc32 === null) return intactPhotos.length < entries.length && (isUnchanged || lostPhotos.length > 0);

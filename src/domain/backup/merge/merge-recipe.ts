@@ -1,20 +1,30 @@
+import isEqual from 'lodash/isEqual';
+
 import type { IdGenerator } from '@domain/ids/id-generator';
 import type { Photo } from '@domain/photos/photo';
-import { type CookingHistory, mergeCookingHistories } from '@domain/recipes/cooking-log';
+import { mergeCookingHistories } from '@domain/recipes/cooking-log';
 import { mergeCustomStepLengths } from '@domain/recipes/custom-step-lengths';
 import { type PhotoLists, setPhotoLists } from '@domain/recipes/photo-lists';
 import type { Recipe } from '@domain/recipes/recipe';
 import type { RecipeContent } from '@domain/recipes/recipe-content';
 import { applyVersion, extractRecipeContent } from '@domain/recipes/recipe-versions';
 
-import { getRecipeContent, getReferenceLists, type PhotoReference } from '../manifest';
-import { type CountedFields, mergeCountedFields, type TagCountKeys } from './merge-counted-fields';
+import { getRecipeContent, getReferenceLists, type PhotoReference, type PortableRecipe } from '../manifest';
+import { type IndexedRecipe, PERSONAL_FIELD_NAMES, type PersonalFieldName } from '../notebook-index';
+import { mergeCountedFields, type TagCountKeys } from './merge-counted-fields';
 import { getMergedIdentity } from './merge-identity';
 import { findReusablePhotos, restorePhotos } from './merge-photos';
 import type { RemotePhotos } from './merge-sides';
 import type { RecipeMerge } from './recipe-changes';
 
-type PersonalFields = CountedFields & Pick<Recipe, 'stepLengths' | keyof CookingHistory>;
+type PersonalFields = Pick<Recipe, PersonalFieldName | 'tagIds'>;
+
+const MERGED_FIELD_NAMES = ['originId', 'revisionId', 'ancestorIds', 'tags', ...PERSONAL_FIELD_NAMES] as const;
+
+/** If this returns true, a merge can change only the photos of `local`. */
+export function hasEqualMergedFields(local: IndexedRecipe, remote: PortableRecipe): boolean {
+  return MERGED_FIELD_NAMES.every((fieldName) => isEqual(local[fieldName], remote[fieldName]));
+}
 
 /** Merges the fields that are outside a revision. */
 export function mergePersonalFields(local: Recipe, remote: PersonalFields, tagCountKeys: TagCountKeys): Recipe {

@@ -4,7 +4,7 @@ import isEqual from 'lodash/isEqual';
 import { StalePreviewError } from '@domain/backup/import-errors';
 import type { EntryIds } from '@domain/backup/manifest';
 import { mergeShoppingLists, mergeShoppingProfiles } from '@domain/backup/merge/merge-shopping-lists';
-import type { NotebookSnapshot, RecipeUpdates } from '@domain/backup/notebook-repository';
+import type { ImportedRecords, RecipeUpdates } from '@domain/backup/notebook-repository';
 import type { YieldControl } from '@domain/backup/transfer-task';
 import { listMissingMeals } from '@domain/planning/planned-meal';
 import { diffShoppingLists } from '@domain/shopping/compare-lists';
@@ -43,7 +43,7 @@ export async function updateRecipes(
 
 export async function mergeShoppingItems(
   connection: SqlConnection,
-  remote: NotebookSnapshot,
+  remote: ImportedRecords,
   locallyDeletedIds: EntryIds,
 ): Promise<void> {
   const storedItems = await readShoppingItems(connection);
@@ -59,7 +59,7 @@ export async function mergeShoppingItems(
 /** Deletes the meals that the file has deleted, and inserts those that the plan never had, unless the date has that dish. */
 export async function mergePlannedMeals(
   connection: SqlConnection,
-  { plannedMeals, deletedEntryIds }: NotebookSnapshot,
+  { plannedMeals, deletedEntryIds }: ImportedRecords,
   locallyDeletedIds: EntryIds,
 ): Promise<void> {
   await deletePlannedMeals(connection, deletedEntryIds.meal);

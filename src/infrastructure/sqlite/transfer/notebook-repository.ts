@@ -1,7 +1,7 @@
 import uniq from 'lodash/uniq';
 
 import { NO_ENTRY_IDS } from '@domain/backup/manifest';
-import type { NotebookImport, NotebookRepository, NotebookUsage } from '@domain/backup/notebook-repository';
+import type { NotebookImport, NotebookRepository } from '@domain/backup/notebook-repository';
 import { processInBatches, type ProgressReporter } from '@domain/backup/transfer-task';
 import type { Recipe } from '@domain/recipes/recipe';
 import { getTagKey, type Tag } from '@domain/tags/tag';
@@ -12,9 +12,10 @@ import type { Database } from '../database';
 import { insertEntryDeletions, readDeletedEntryIds, readEntryIds } from './entry-deletions';
 import { writeImportJournal } from './import-journal';
 import { mergePlannedMeals, mergeShoppingItems, updateRecipes } from './merge-records';
-import { readIndexedRecipes, readRecipes } from '../read-recipes';
+import { readRecipes } from '../read-recipes';
 import { readSnapshot } from './read-snapshot';
 import { mergeRecipeDeletions, readRecipeDeletions } from './recipe-deletions';
+import { readIndexedRecipes, readSerializedRecipes } from './recipe-queries';
 import { queryColumn } from '../connection/query-column';
 import { writeShoppingItems, writeShoppingProfile } from '../shopping-repository';
 import { insertMissingTags, readTags, updateTags } from '../tag-repository';
@@ -35,16 +36,6 @@ function createTagIdResolver(storedTags: readonly Tag[], importedTags: readonly 
   const idsByKey = new Map([...storedTags, ...importedTags].reverse().map(({ id, name }) => [getTagKey(name), id]));
   const resolvedIds = new Map(importedTags.map(({ id, name }) => [id, idsByKey.get(getTagKey(name))]));
   return (tagId) => resolvedIds.get(tagId) ?? tagId;
-}
-
-async function readUsage(connection: SqlConnection): Promise<NotebookUsage> {
-  const [usage] = await connection.queryRows<NotebookUsage>(
-    `SELECT (SELECT COUNT(*) FROM recipes) AS recipeCount, (SELECT COUNT(*) FROM photos) AS photoCount,
-       (page_count - freelist_count) * page_size AS databaseByteCount
-     FROM pragma_page_count, pragma_freelist_count, pragma_page_size`,
-  );
-  if (usage === undefined) throw new Error('The usage query returned no row');
-  return usage;
 }
 
 async function importNotebook(
@@ -97,7 +88,8 @@ export function createNotebookRepository(database: Database): NotebookRepository
 
     findRecipes: (recipeIds) => database.runQueries((connection) => readRecipes(connection, recipeIds)),
 
-    readUsage: () => database.runQueries(readUsage),
+    findSerializedRecipes: (recipeIds) =>
+      database.runQueries((connection) => readSerializedRecipes(connection, recipeIds)),
 
     savePhotoDigests: (digestsByFileName) =>
       database.runStatement(

@@ -1,16 +1,16 @@
 import chunk from 'lodash/chunk';
 
+import type { SerializedRecipe } from '@domain/backup/manifest';
 import type { NotebookSnapshot } from '@domain/backup/notebook-repository';
 import { BATCH_RECIPE_COUNT, type ProgressReporter } from '@domain/backup/transfer-task';
-import type { Recipe } from '@domain/recipes/recipe';
 
 import { readRecipeChangeTokens } from './change-log';
 import type { SqlConnection } from '../connection/sql-connection';
 import type { Database } from '../database';
 import { readDeletedEntryIds } from './entry-deletions';
 import { readPlannedMeals } from '../plan-repository';
-import { readRecipes } from '../read-recipes';
 import { readRecipeDeletions } from './recipe-deletions';
+import { readSerializedRecipes } from './recipe-queries';
 import { readShoppingItems, readShoppingProfile } from '../shopping-repository';
 import { readTags } from '../tag-repository';
 
@@ -19,10 +19,10 @@ import { readTags } from '../tag-repository';
  * notebook. One last operation reads the recipes that changed meanwhile and all other records, so the result is consistent.
  */
 export async function readSnapshot(database: Database, reportProgress: ProgressReporter): Promise<NotebookSnapshot> {
-  const recipesById = new Map<string, Recipe>();
+  const recipesById = new Map<string, SerializedRecipe>();
 
   async function readBatch(connection: SqlConnection, recipeIds: readonly string[]): Promise<void> {
-    for (const recipe of await readRecipes(connection, recipeIds)) recipesById.set(recipe.id, recipe);
+    for (const recipe of await readSerializedRecipes(connection, recipeIds)) recipesById.set(recipe.id, recipe);
   }
 
   const initialTokens = await database.runQueries(readRecipeChangeTokens);
