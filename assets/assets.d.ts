@@ -14,3 +14,8 @@ declare module '*.ttf' {
   const assetId: number;
   export default assetId;
 }
+
+declare module '*.yaml' {
+  const assetId: number;
+  export default assetId;
+}

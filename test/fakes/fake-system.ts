@@ -1,3 +1,6 @@
+import * as fs from 'node:fs';
+import * as path from 'node:path';
+
 import type { Appearance } from '@domain/device/appearance';
 import type { AppLifecycle, SystemServices } from '@domain/device/system-services';
 import type { Alarm } from '@domain/timers/timer-ports';
@@ -32,6 +35,8 @@ export function createFakeSystem(): FakeSystem {
     },
 
     readClipboardText: async () => fake.clipboardText,
+
+    readLicenceYaml: async () => fs.readFileSync(path.join(__dirname, '../../assets/licences.yaml'), 'utf8'),
 
     keepScreenOn() {
       fake.keepScreenOnCount += 1;

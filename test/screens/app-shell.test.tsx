@@ -15,6 +15,7 @@ import {
   typeText,
 } from '@test/support/screen-actions';
 import { failSql, resetHooks } from '@test/support/storage-hooks';
+import { createTestDevice } from '@test/support/test-device';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -174,5 +175,16 @@ describe('Settings', () => {
     await pressButtons('About', 'Open-source licences', '@react-native-async-storage/async-storage');
 
     expect(screen.getByText(/^MIT License.*Permission is hereby granted.*THE SOFTWARE\.$/s)).toBeOnTheScreen();
+  });
+
+  it('lists the libraries on Retry after a failed read', async () => {
+    const device = createTestDevice();
+    jest.spyOn(device.system, 'readLicenceYaml').mockRejectedValueOnce(new Error('No space left on device'));
+    await launchApp(device);
+    await openTab('Settings');
+
+    await pressButtons('About', 'Open-source licences', 'Retry');
+
+    expect(screen.getByText('@babel/runtime')).toBeOnTheScreen();
   });
 });

@@ -1,13 +1,26 @@
+import { Asset } from 'expo-asset';
+import { Paths } from 'expo-file-system';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { NavigationBar } from 'expo-navigation-bar';
 import * as SystemUI from 'expo-system-ui';
 import { Appearance, Platform } from 'react-native';
+
+import { createFile } from '@test/expo-mocks/file-system';
 
 import { expoSystemServices } from '../expo-system-services';
 
 jest.mock('expo-keep-awake');
 jest.mock('expo-navigation-bar', () => ({ NavigationBar: { setStyle: jest.fn() } }));
 jest.mock('expo-system-ui');
+
+it('reads the licences from the local copy of their asset', async () => {
+  const file = createFile(Paths.join(Paths.cache, 'ExponentAsset-1.yaml'), new TextEncoder().encode('- name: SQLite'));
+  jest.spyOn(Asset.prototype, 'downloadAsync').mockImplementation(async function (this: Asset) {
+    return Object.assign(this, { localUri: file.uri });
+  });
+
+  expect(await expoSystemServices.readLicenceYaml()).toBe('- name: SQLite');
+});
 
 it('keeps the screen on while one of two overlapping requests remains', async () => {
   const activeTags = new Set<string | undefined>();

@@ -1,45 +1,63 @@
-import type { ReactNode } from 'react';
+import { load as parseYaml } from 'js-yaml';
+import { type ReactNode, useCallback } from 'react';
 
-import licences from '@assets/licences.json';
+import type { LicensedLibrary } from '@domain/device/licensed-library';
 import { AppText } from '@presentation/components/base/app-text';
 import { ListRow } from '@presentation/components/controls/list-row';
+import { LoadingView, RetryView } from '@presentation/components/layout/message-view';
 import { RowList } from '@presentation/components/layout/row-list';
 import { useOverlays } from '@presentation/components/overlays/overlay-store';
 import { Sheet } from '@presentation/components/overlays/sheet';
 import { Screen } from '@presentation/components/screen/screen';
 import { StackHeader } from '@presentation/components/screen/screen-header';
 import { FinishedTimerBanner } from '@presentation/components/timers/timer-banner';
+import { useAsyncValue } from '@presentation/hooks/use-async-value';
+import { useServices } from '@presentation/hooks/use-services';
 import { useStrings } from '@presentation/i18n/use-strings';
 
-export function LicencesScreen(): ReactNode {
+function LibraryList({ libraries }: { readonly libraries: readonly LicensedLibrary[] }): ReactNode {
   const strings = useStrings();
   const { openSheet } = useOverlays();
 
-  function showLicence(packageName: string, paragraphIndexes: readonly number[]): void {
+  function showLicence({ name, text }: LicensedLibrary): void {
     openSheet(
-      <Sheet title={packageName}>
+      <Sheet title={name}>
         <AppText variant="caption" selectable>
-          {paragraphIndexes.map((index) => licences.paragraphs[index]).join('\n\n')}
+          {text}
         </AppText>
       </Sheet>,
     );
   }
 
   return (
+    <RowList
+      groups={[{ title: strings.about.libraries, rows: libraries }]}
+      getRowKey={({ name, version }) => `${name}@${version}`}
+      renderRow={(library) => (
+        <ListRow
+          label={library.name}
+          help={`${library.version} · ${library.licence}`}
+          hasChevron
+          onPress={() => showLicence(library)}
+        />
+      )}
+    />
+  );
+}
+
+export function LicencesScreen(): ReactNode {
+  const strings = useStrings();
+  const { system } = useServices();
+  const [libraries, retryLoad] = useAsyncValue(
+    useCallback(async () => parseYaml(await system.readLicenceYaml()) as LicensedLibrary[], [system]),
+  );
+
+  return (
     <Screen footer={<FinishedTimerBanner />}>
       <StackHeader title={strings.about.licencesTitle} />
-      <RowList
-        groups={[{ title: strings.about.libraries, rows: licences.packages }]}
-        getRowKey={({ name, version }) => `${name}@${version}`}
-        renderRow={({ name, version, licence, paragraphIndexes }) => (
-          <ListRow
-            label={name}
-            help={`${version} · ${licence}`}
-            hasChevron
-            onPress={() => showLicence(name, paragraphIndexes)}
-          />
-        )}
-      />
+      {libraries.status === 'loading' && <LoadingView />}
+      {libraries.status === 'failed' && <RetryView title={strings.errors.unknown} onRetry={retryLoad} />}
+      {libraries.status === 'ready' && <LibraryList libraries={libraries.value} />}
     </Screen>
   );
 }

@@ -1,0 +1,8 @@
+/** An entry of `assets/licences.yaml`. */
+export interface LicensedLibrary {
+  readonly name: string;
+  readonly version: string;
+  /** The licence's short name, such as "MIT". */
+  readonly licence: string;
+  readonly text: string;
+}
