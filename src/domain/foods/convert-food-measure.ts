@@ -19,6 +19,9 @@ const CUP_AISLES: readonly Aisle[] = ['baking', 'spices', 'condiments', 'grains'
 /** Foods of those aisles that do not settle in a cup. */
 const WEIGHED_FOOD_IDS = ['pasta', 'noodles', 'gnocchi'];
 
+/** US cooks cut less butter than this by the tablespoons on its wrapper. */
+const MAX_SPOONED_FAT_GRAMS = 50;
+
 function getGramsInUnit(unit: Unit, product: Product | null): number | null {
   if (unit.kind === 'mass') return unit.baseAmount;
   if (product === null) return null;
@@ -62,7 +65,8 @@ function isMeasuredInCups(product: Product): boolean {
 
 function convertToCups(weight: Measure, product: Product | null): Conversion | null {
   if (weight.unit.kind !== 'mass' || weight.unit.system !== 'metric') return null;
-  if (product === null || !isMeasuredInCups(product)) return null;
+  const isSpoonedFat = product?.food.category === 'fat' && getBaseAmount(weight) < MAX_SPOONED_FAT_GRAMS;
+  if (product === null || !(isSpoonedFat || isMeasuredInCups(product))) return null;
   const density = getGramsPerMillilitre(product);
   const volume =
     density === null ? null : roundToCups({ ...scaleRange(weight, weight.unit.baseAmount / density), unit: UNITS.ml });

@@ -55,8 +55,8 @@ const CUP_ROUNDING_RULES: readonly RoundingRule[] = [
   ['cup', [1 / 4, 1 / 3], 1 / 4, Infinity],
   ['tbsp', [1], 1, 7],
   ['cup', [1 / 8], 1 / 2, 2],
-  ['tsp', [1 / 4], 1 / 4, 5],
   ['tbsp', [1 / 2], 1, 7],
+  ['tsp', [1 / 4], 1 / 4, 5],
   ['tsp', [1 / 8], 1 / 8, 1 / 8],
 ];
 

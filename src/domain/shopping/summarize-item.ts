@@ -5,7 +5,7 @@ import sumBy from 'lodash/sumBy';
 
 import { getFoodNames } from '@domain/foods/food-catalogue';
 import type { Language } from '@domain/languages/language';
-import { findCountedNoun } from '@domain/parsing/ingredient-line/counted-noun';
+import { inflectCountedWords } from '@domain/parsing/ingredient-line/inflect-counted-words';
 import { findMeasuresEnd } from '@domain/parsing/ingredient-line/text-queries';
 import { createTokenLine } from '@domain/parsing/tokens/token-line';
 import { isPluralQuantity } from '@domain/parsing/tokens/unit-text';
@@ -40,11 +40,8 @@ const summariesByContributions = new WeakMap<readonly Contribution[], ItemSummar
 
 /** Returns `name` in the number that agrees with `amount`, if that is a count and the catalogue has the noun. */
 export function inflectName(name: string, amount: ShoppingAmount | undefined, language: Language): string {
-  const noun = amount && isBareCount(amount) ? findCountedNoun(createTokenLine(name, language), 0) : null;
-  if (noun === null) return name;
-  return applyTextEdits(name, [
-    { ...noun, text: isPluralQuantity(amount?.quantity ?? 1) ? noun.plural : noun.singular },
-  ]);
+  if (amount === undefined || !isBareCount(amount)) return name;
+  return applyTextEdits(name, inflectCountedWords(createTokenLine(name, language), 0, amount.quantity ?? 1));
 }
 
 /** Returns the first name, inflected for `total`. For a noun that the catalogue lacks, a longer spelling is its plural. */

@@ -29,6 +29,8 @@ interface IngredientPhrases {
   readonly omittedLinks: PhraseList;
   /** Optional plural endings of a unit or a food: "(s)". */
   readonly pluralMarkers: PhraseList;
+  /** Adjectives that agree with a counted noun, as "petit/petits". A plural takes the singular of its first pair. */
+  readonly adjectivePairs: PhraseList;
   /** Between the sides of a rectangle: "by". */
   readonly sideSeparators: PhraseList;
   /** After a length: "thick". */

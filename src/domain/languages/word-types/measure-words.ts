@@ -3,7 +3,7 @@ import type { PhraseList } from '@domain/text/phrase-index';
 
 /** The words in which a language writes amounts. */
 export interface MeasureWords {
-  /** The spellings of each unit. "cup/cups" is a singular with its plural. */
+  /** The spellings of each unit. "cup/cups" is a singular with its plural, so a slash within one is "⁄". */
   readonly units: Readonly<Partial<Record<UnitKey, PhraseList>>>;
   /** Each phrase is followed by its value: "two 2, half 1/2". */
   readonly numbers: PhraseList;
@@ -12,8 +12,8 @@ export interface MeasureWords {
 
   /** Indefinite articles, which may stand for 1. */
   readonly articles: PhraseList;
-  /** Endings of a fraction in digits: the "th" of "1/4th". */
-  readonly fractionSuffixes: PhraseList;
+  /** Endings of an ordinal or a fraction in digits: "1st", "1/4th". */
+  readonly ordinalSuffixes: PhraseList;
   /** Words between a number and its unit: "heaped", "large". */
   readonly unitModifiers: PhraseList;
   /** Words between an amount and its food: "of". */

@@ -1,24 +1,18 @@
 import type { WordRange } from '@domain/foods/food';
 import type { Term } from '@domain/languages/word-lists';
 import { getTimeUnits } from '@domain/languages/word-values';
-import { isWeightOrVolume, type Unit } from '@domain/measures/unit';
+import { isWeightOrVolume } from '@domain/measures/unit';
 import { matchPhrase } from '@domain/text/phrase-index';
+import type { TokenSpan } from '@domain/text/tokenize';
 
 import { type AmountGroup, skipApproximationBackward } from '../tokens/find-amounts';
-import { type AmountSpan, hasUnit, type MeasureSpan } from '../tokens/read-amount';
+import { hasUnit, type MeasureSpan } from '../tokens/read-amount';
 import { readCountUnit } from '../tokens/read-unit';
 import type { TokenLine } from '../tokens/token-line';
-import { findCountedNoun, isCountOf, startsProductName } from './counted-noun';
-import {
-  findLengthEndIndex,
-  followsCount,
-  isAmountByLength,
-  isAttributive,
-  isMultipack,
-  skipSize,
-  skipSizedUnit,
-} from './sizes';
-import { readWordSpan } from './word-spans';
+import { startsProductName } from './counted-noun';
+import { isFoodCount } from './food-count';
+import { findClause, followsApproximation, type JoinedFields } from './joined-fields';
+import { findLengthEndIndex, followsCount, isAmountByLength, isAttributive, isMultipack } from './sizes';
 
 /**
  * What a number in an ingredient states.
@@ -33,40 +27,18 @@ import { readWordSpan } from './word-spans';
  */
 export type AmountRole = 'main' | 'equivalent' | 'addition' | 'alternative' | 'size' | 'fixed' | 'unknown';
 
-/** An ingredient's fields, joined into one line. */
-export interface JoinedFields {
-  readonly line: TokenLine;
-  /** The index of the name's first token. */
-  readonly nameIndex: number;
-  readonly hasQuantity: boolean;
-  readonly mainUnit: Unit | null;
-}
-
-const MAX_CLAUSE_TOKEN_COUNT = 12;
 /** From this quantity on, "C" means degrees Celsius and not cups. */
 const MIN_CELSIUS = 20;
 /** Allows for the adjectives of "2 litre shallow baking dish". */
 const MAX_EQUIPMENT_OFFSET = 4;
-const MAX_FOOD_OFFSET = 3;
 
-/** Returns the tokens around `group`, as far as the nearest bracket or separator. */
-export function findClause(line: TokenLine, group: AmountGroup): WordRange {
-  const isInClause = (index: number): boolean =>
-    line.getKey(index) !== '' && !line.hasAt(index, line.isAttached(index) ? '()[];,' : '()[];,-');
-  let { startIndex, endIndex } = group;
-  while (isInClause(startIndex - 1) && group.startIndex - startIndex < MAX_CLAUSE_TOKEN_COUNT) startIndex--;
-  while (isInClause(endIndex) && endIndex - group.endIndex < MAX_CLAUSE_TOKEN_COUNT) endIndex++;
-  return { startIndex, endIndex };
-}
-
-export function followsApproximation(line: TokenLine, { startIndex }: AmountSpan): boolean {
-  return skipApproximationBackward(line, startIndex) < startIndex;
+function startsName({ line, nameIndex }: JoinedFields, { startIndex }: TokenSpan): boolean {
+  return startIndex === line.skip(nameIndex, '(');
 }
 
 /** The count of the line itself is not among the tokens. */
-function isSizeAfterCount({ line, nameIndex, hasQuantity, mainUnit }: JoinedFields, group: AmountGroup): boolean {
-  const startsName = group.startIndex === line.skip(nameIndex, '(');
-  return startsName ? hasQuantity && mainUnit === null : followsCount(line, group);
+function isSizeAfterCount(fields: JoinedFields, group: AmountGroup): boolean {
+  return startsName(fields, group) ? fields.hasQuantity && fields.mainUnit === null : followsCount(fields.line, group);
 }
 
 function isFixed(fields: JoinedFields, group: AmountGroup, clause: WordRange): boolean {
@@ -74,7 +46,10 @@ function isFixed(fields: JoinedFields, group: AmountGroup, clause: WordRange): b
   const [amount] = group.amounts;
   const { endIndex, unit, notation } = amount;
   if (notation === 'foreignWords' || startsProductName(line, amount)) return true;
-  if (findLengthEndIndex(line, amount) !== null) return fields.hasQuantity || !isAmountByLength(line, amount);
+  if (findLengthEndIndex(line, amount) !== null) {
+    const restatesLength = fields.mainUnit?.kind === 'length' && startsName(fields, group);
+    return fields.hasQuantity ? !restatesLength : !isAmountByLength(line, amount);
+  }
   if (notation === 'article' && !(isWeightOrVolume(unit) && followsApproximation(line, amount))) return true;
   // The fraction of "2 half chickens" is the size of each.
   const isPieceFraction = notation === 'words' && amount.quantity < 1 && !isWeightOrVolume(unit);
@@ -91,38 +66,31 @@ function isFixed(fields: JoinedFields, group: AmountGroup, clause: WordRange): b
   return isEquipment && isSizeAfterCount(fields, group) && readCountUnit(line, line.skip(group.endIndex, ')')) === null;
 }
 
-/** Returns whether a number without a unit counts food, as opposed to minutes, degrees or a grade. */
-function isFoodCount(
-  { line, nameIndex, hasQuantity, mainUnit }: JoinedFields,
-  count: AmountSpan,
-  clause: WordRange,
-): boolean {
-  const { startIndex, endIndex } = count;
-  const isInDigits = count.notation === 'digits';
-  const skipCountedSize = count.notation === 'words' ? skipSize : skipSizedUnit;
-  if (skipCountedSize(line, endIndex) > endIndex) return true;
-  // The brackets of "240 g (8) egg whites" stand between the count and its noun.
-  if (startIndex === nameIndex + 1 && isWeightOrVolume(mainUnit) && line.hasAt(endIndex, ')'))
-    return findCountedNoun(line, endIndex + 1) !== null;
-  if (endIndex === clause.endIndex) return followsApproximation(line, count) && (isInDigits || count.quantity >= 1);
-  const rest = line.slice(endIndex, clause.endIndex);
-  if (line.isAttached(endIndex) || !isCountOf(count, rest)) return false;
-  if (readWordSpan(line, endIndex).role === 'size' || findCountedNoun(line, endIndex) !== null) return true;
-
-  // What joins or replaces a count is a count: "2 eggs plus 2 whites". So is the "1 more" after any amount.
-  const links: Term[] = isInDigits ? ['sumLinks', 'alternativeWords'] : ['additionWords'];
-  const hasMainUnit = mainUnit === null || line.lexicon.foods.sameFoodWords.has(rest.getKey(0));
-  if (line.hasBefore(startIndex, ...links) && hasQuantity && hasMainUnit) return true;
-  // A grade such as "55 flour" is never a fraction.
-  const nextFoods = isInDigits ? rest.slice(0, MAX_FOOD_OFFSET).listFoods() : [];
-  return nextFoods.some(({ food }) => food.isCountable || count.quantity < 1);
+/** "4 steaks of 200 g", "en cubes de 25 g". */
+function isSizeAfterNoun({ line, hasQuantity, mainUnit }: JoinedFields, group: AmountGroup): boolean {
+  const endIndex = skipApproximationBackward(line, group.startIndex);
+  const linkIndex = line.skipBack(endIndex, 'partitives');
+  if (linkIndex === endIndex || !line.isWord(linkIndex - 1)) return false;
+  const isCounted = hasQuantity && !isWeightOrVolume(mainUnit) && findClause(line, group).startIndex === 0;
+  return isCounted || line.hasBefore(linkIndex, 'pieceWords') || readCountUnit(line, linkIndex - 1) !== null;
 }
 
 function isPieceSize(fields: JoinedFields, group: AmountGroup, amount: MeasureSpan): boolean {
   if (!isWeightOrVolume(amount.unit)) return isMultipack(fields.line, amount);
   // In "200 g (7 oz) cubes of beef" the brackets restate the main amount.
   const restatesMain = isWeightOrVolume(fields.mainUnit) && group.startIndex <= fields.nameIndex + 1;
-  return !restatesMain && (isAttributive(fields.line, group) || isSizeAfterCount(fields, group));
+  return (
+    !restatesMain &&
+    (isAttributive(fields.line, group) || isSizeAfterCount(fields, group) || isSizeAfterNoun(fields, group))
+  );
+}
+
+/** Neither "4 medium-sized" nor "or 1 tsp each cumin and paprika" gives the amount of one piece. */
+function hasSizeSuffix(line: TokenLine, group: AmountGroup, clause: WordRange): boolean {
+  const rest = line.slice(group.endIndex, clause.endIndex);
+  const isSubstitute = line.includes('alternativeWords', clause.startIndex, group.startIndex);
+  if (isSubstitute && rest.hasAt(0, 'foodDistributives') && rest.findFood() !== null) return false;
+  return rest.includes('sizeSuffixes', hasUnit(group.amounts[0]) ? 0 : rest.skip(0, 'unitModifiers'));
 }
 
 /** Returns the role of `group`, which is in the name or the note of `fields`. */
@@ -131,15 +99,14 @@ export function getAmountRole(fields: JoinedFields, group: AmountGroup): AmountR
   const [amount] = group.amounts;
   const clause = findClause(line, group);
   const isAfter = (term: Term): boolean => line.includes(term, clause.startIndex, group.startIndex);
-  const isBefore = (term: Term): boolean => line.includes(term, group.endIndex, clause.endIndex);
 
   if (isFixed(fields, group, clause)) return 'fixed';
-  if (isAfter('totals') || isBefore('totals')) return 'equivalent';
+  if (line.includes('totals', clause.startIndex, clause.endIndex)) return 'equivalent';
   if (!hasUnit(amount) && !isFoodCount(fields, amount, clause))
     return amount.notation === 'digits' ? 'unknown' : 'fixed';
   // In "je 1 TL Salz und Pfeffer", the prefix refers to the foods.
   const hasSizePrefix = isAfter('sizePrefixes') && (hasQuantity || group.startIndex > 1);
-  if (hasSizePrefix || isBefore('sizeSuffixes') || (hasUnit(amount) && isPieceSize(fields, group, amount)))
+  if (hasSizePrefix || hasSizeSuffix(line, group, clause) || (hasUnit(amount) && isPieceSize(fields, group, amount)))
     return 'size';
   if (isAfter('alternativeWords')) return 'alternative';
   if (isAfter('sumLinks') || isAfter('additionLinks')) return 'addition';

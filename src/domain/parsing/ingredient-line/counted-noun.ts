@@ -1,4 +1,4 @@
-import type { FoodName } from '@domain/foods/food';
+import type { Aisle, FoodMention, FoodName } from '@domain/foods/food';
 import { inflectFoodName } from '@domain/foods/inflect-food-name';
 import type { TextSpan } from '@domain/text/scan-text';
 
@@ -18,6 +18,7 @@ export interface CountedNoun extends TextSpan {
 
 const MAX_PHRASE_TOKEN_COUNT = 16;
 const PHRASE_END_ROLES = new Set<WordRole>(['separator', 'brackets', 'conjunction', 'noteStart', 'symbol']);
+const PACKED_AISLES = new Set<Aisle | undefined>(['produce', 'tins', 'grains']);
 /** "24 cheese ravioli" are counted. */
 const MAX_NUMBER_IN_NAME = 10;
 
@@ -34,17 +35,29 @@ function sliceNounPhrase(line: TokenLine, index: number): TokenLine {
   return phrase.slice(0, endIndex);
 }
 
+/** Returns the mention of the head noun of `phrase`, if that is a countable food. */
+function findCountableHead(phrase: TokenLine): FoodMention | null {
+  const isHeadLast = phrase.lexicon.foods.headPosition === 'last';
+  const mention = phrase.listFoods().at(isHeadLast ? -1 : 0);
+  if (!mention?.food.isCountable) return null;
+  const isHead =
+    mention.endIndex === phrase.length || (!isHeadLast && mention.startIndex === phrase.skip(0, 'unitModifiers'));
+  return isHead ? mention : null;
+}
+
 /** Returns the countable food or the piece that a count before `index` counts: "onions", "lemon wedges". */
 export function findCountedNoun(line: TokenLine, index: number): CountedNoun | null {
   const phrase = sliceNounPhrase(line, index);
-  const lastMention = phrase.listFoods().at(-1);
-  const mention = lastMention?.endIndex === phrase.length && lastMention.food.isCountable ? lastMention : null;
-  const nounIndex = mention?.startIndex ?? phrase.length - 1;
-  if (mention === null && readCountUnit(phrase, nounIndex) === null) return null;
-  if (phrase.includes('partitives', 0, nounIndex)) return null;
+  const mention = findCountableHead(phrase);
+  const { startIndex, endIndex } = mention ?? { startIndex: phrase.length - 1, endIndex: phrase.length };
+  if (mention === null && readCountUnit(phrase, startIndex) === null) return null;
+  // "2 x 400 g tomatoes" counts packs.
+  const isPacked =
+    line.isMultiplicationSign(index) && line.isNumber(index + 1) && PACKED_AISLES.has(mention?.food.aisle);
+  if (isPacked || phrase.includes('partitives', 0, startIndex)) return null;
 
-  const text = phrase.getText(nounIndex);
-  const { start, end } = phrase.getSpan(nounIndex, phrase.length);
+  const text = phrase.getText(startIndex, endIndex);
+  const { start, end } = phrase.getSpan(startIndex, endIndex);
   const inflectName = (form: keyof FoodName): string =>
     mention ? inflectFoodName(text, mention, form) : inflectUnit(text, form === 'plural' ? 2 : 1, line.lexicon);
   return { start, end, singular: inflectName('singular'), plural: inflectName('plural') };

@@ -1,11 +1,17 @@
+import once from 'lodash/once';
+
 import { APPROXIMATION_SIGN } from '@domain/foods/convert-food-measure';
 import type { Language } from '@domain/languages/language';
 import { getLexicon } from '@domain/languages/lexicon';
+import { listMultilingualPhrases } from '@domain/languages/word-lists';
 import type { DecimalMark } from '@domain/measures/format-quantity';
+import { indexPhrases, matchPhrase } from '@domain/text/phrase-index';
+import { tokenize } from '@domain/text/tokenize';
 
 import { createTokenLine, type TokenLine } from '../tokens/token-line';
 import { findUnit, joinQuantityAndUnit } from '../tokens/unit-text';
 import type { AmountMarks, IngredientContent } from './ingredient';
+import { skipMeasures } from './sizes';
 import { skipFruitParts } from './word-spans';
 
 export interface IngredientParts {
@@ -39,20 +45,36 @@ function formatStandaloneUnit(unitText: string, name: string): string {
   return takesPartitive && !name.toLowerCase().startsWith(`${partitive} `) ? `${unitText} ${partitive}` : unitText;
 }
 
+/** The remarks that `parseIngredientLine` makes of the "about" before an amount, in any language. */
+const getApproximations = once(() => indexPhrases(listMultilingualPhrases('approximations')));
+
+/** Splits "(about) plums" into "about" and "plums". The first is empty for other names. */
+function splitApproximation(name: string): [approximation: string, rest: string] {
+  const [brackets = '', words = ''] = /^\(([^()\d]+)\) /.exec(name) ?? [];
+  const tokens = tokenize(words).filter(({ key }) => key !== '.');
+  const isApproximation = words !== '' && matchPhrase(tokens, 0, getApproximations())?.endIndex === tokens.length;
+  return isApproximation ? [words, name.slice(brackets.length)] : ['', name];
+}
+
 function formatAmountAndName(
   ingredient: IngredientContent & AmountMarks,
   decimalMark?: DecimalMark,
 ): Pick<IngredientParts, 'amount' | 'name'> {
-  const { quantity, quantityMax, unit, name, isScaled } = ingredient;
-  if (quantity === null) return { amount: unit === null ? '' : formatStandaloneUnit(unit, name), name };
+  const { quantity, quantityMax, unit, isScaled, isApproximate } = ingredient;
+  if (quantity === null)
+    return { amount: unit === null ? '' : formatStandaloneUnit(unit, ingredient.name), name: ingredient.name };
+  const [approximation, name] = isApproximate
+    ? [APPROXIMATION_SIGN, ingredient.name]
+    : splitApproximation(ingredient.name);
+  const exactAmount = joinQuantityAndUnit({ quantity, quantityMax, unit, isTyped: !isScaled }, decimalMark);
+  const amount = `${approximation} ${exactAmount}`.trimStart();
+  if (unit !== null) return { amount, name };
 
-  const amount = joinQuantityAndUnit({ quantity, quantityMax, unit, isTyped: !isScaled }, decimalMark);
-  if (unit !== null) return { amount: ingredient.isApproximate ? `${APPROXIMATION_SIGN} ${amount}` : amount, name };
   const line = createTokenLine(name);
   const fruitIndex = skipFruitParts(line);
-  return fruitIndex === 0
-    ? { amount, name }
-    : { amount: `${line.getText(0, fruitIndex)} ${amount}`, name: line.getText(fruitIndex) };
+  if (fruitIndex > 0) return { amount: `${line.getText(0, fruitIndex)} ${amount}`, name: line.getText(fruitIndex) };
+  // The sign keeps a new count apart from a size: "1½ × 3 kg hens".
+  return { amount: isScaled && line.isNumber(0) && skipMeasures(line, 0) > 0 ? `${amount} ×` : amount, name };
 }
 
 /** Returns the parts of `ingredient` for display. Shown in order, with a space after `amount`, they read as a line. */

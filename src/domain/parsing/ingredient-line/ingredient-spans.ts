@@ -4,16 +4,19 @@ import type { FoodMatch, Product } from '@domain/foods/food';
 import type { Language } from '@domain/languages/language';
 import { getLexicon } from '@domain/languages/lexicon';
 import { isValidQuantity } from '@domain/measures/measure';
+import { isWeightOrVolume } from '@domain/measures/unit';
 import { tokenize } from '@domain/text/tokenize';
 
 import { type AmountGroup, findAmountGroups, skipApproximationBackward } from '../tokens/find-amounts';
 import { type AmountSpan, readAmount } from '../tokens/read-amount';
+import { readUnit } from '../tokens/read-unit';
 import { createTokenLine, type TokenLine } from '../tokens/token-line';
 import { findUnit } from '../tokens/unit-text';
-import { type AmountRole, findClause, getAmountRole, type JoinedFields } from './amount-role';
+import { type AmountRole, getAmountRole } from './amount-role';
 import { formatNote } from './format-ingredient';
 import type { IngredientContent } from './ingredient';
 import { findIngredientFood } from './ingredient-food';
+import { findClause, type JoinedFields } from './joined-fields';
 import { isProductWord, listWordSpans, type WordSpan } from './word-spans';
 
 /** One amount of an ingredient, in each of the units that the line gives for it. */
@@ -28,6 +31,8 @@ export interface IngredientAmount {
 export interface IngredientSpans extends JoinedFields {
   /** The offset of the name in `line.text`. */
   readonly nameStart: number;
+  /** True for "100 g pasta per person", which holds for any number of servings. */
+  readonly isRate: boolean;
   /** In text order. A main count without a unit is not among them. */
   readonly amounts: readonly IngredientAmount[];
   readonly getProduct: () => Product | null;
@@ -66,6 +71,15 @@ function findMeasuredProduct(fields: JoinedFields, group: AmountGroup, mainProdu
   return isPrepared
     ? subject.withTokens([...subject.tokens, ...tokenize(mainProduct.name.singular)]).findFood()
     : mainProduct;
+}
+
+/** A later amount or clause may have a rate of its own: "400 g pasta (100 g per person)". */
+function isRate({ line, nameIndex }: JoinedFields): boolean {
+  for (let index = line.skipBrackets(nameIndex); line.isWord(index) || line.isJoiningHyphen(index); index++) {
+    if (!line.hasAt(index, 'distributiveWords')) continue;
+    return line.hasAt(index + 1, 'servingNouns') || isWeightOrVolume(readUnit(line, index + 1)?.unit);
+  }
+  return false;
 }
 
 /** Returns whether an amount with `role` grows with the recipe. */
@@ -113,5 +127,5 @@ export function readIngredientSpans(ingredient: IngredientContent, language: Lan
       amounts.push(amount);
     }
   }
-  return { ...fields, nameStart: amountText.length, amounts, getProduct };
+  return { ...fields, nameStart: amountText.length, isRate: isRate(fields), amounts, getProduct };
 }

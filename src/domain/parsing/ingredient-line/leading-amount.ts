@@ -1,5 +1,5 @@
 import type { QuantityRange } from '@domain/measures/measure';
-import { isCountUnit } from '@domain/measures/unit';
+import { isCountUnit, isWeightOrVolume } from '@domain/measures/unit';
 import type { TokenSpan } from '@domain/text/tokenize';
 
 import { findAmountGroups } from '../tokens/find-amounts';
@@ -90,6 +90,14 @@ function splitSizedUnit(line: TokenLine, sizeIndex: number, range: QuantityRange
   return unitMatch && splitAfterUnit(line, range, unitMatch, line.slice(sizeIndex, unitIndex));
 }
 
+/** Reads the rest of "2 (30 ml) tbsp honey", whose brackets restate the whole amount. */
+function splitRestatedUnit(rest: TokenLine, range: QuantityRange): LineAmount | null {
+  const unitIndex = rest.skipBrackets(0);
+  const unitMatch = unitIndex > 0 && readAmount(rest, 1)?.unit?.system === 'metric' ? readUnit(rest, unitIndex) : null;
+  const amount = unitMatch && isWeightOrVolume(unitMatch.unit) ? splitAfterUnit(rest, range, unitMatch) : null;
+  return amount && { ...amount, namePrefix: rest.getText(0, unitIndex) };
+}
+
 /** Reads a line that starts with a size. "2-inch piece" is one piece, and "8 1/2-inch slices" is eight slices. */
 function splitUncountedSize(line: TokenLine): LineAmount | null {
   const isPlural = readUnit(line, skipSize(line, 0))?.spelling.isPlural;
@@ -107,23 +115,25 @@ function countsSizedFood(line: TokenLine, count: AmountSpan): boolean {
 
 /** Reads a number that no unit follows directly: "2 eggs", "3x milk", "2 x 400g tins". */
 function splitCount(line: TokenLine, count: AmountSpan): LineAmount | null {
-  const { quantity, quantityMax } = count;
+  const range = { quantity: count.quantity, quantityMax: count.quantityMax };
   const endIndex = count.unitMatch?.startIndex ?? count.endIndex;
   const hasMultiplier = line.isMultiplicationSign(endIndex) && !line.isJoiningHyphen(endIndex + 1);
-  const rest = sliceRest(line, hasMultiplier ? endIndex + 1 : endIndex);
+  // "Un demi-citron" is a count, and "demi-glace" a name.
+  const hasLink = hasMultiplier || (count.quantity < 1 && line.hasAt(0, 'articles') && line.isJoiningHyphen(endIndex));
+  const rest = sliceRest(line, hasLink ? endIndex + 1 : endIndex);
   const isElided = line.getKey(endIndex - 1).endsWith("'");
-  const startsWord = line.isAttached(endIndex) && !hasMultiplier && !isElided && !line.hasAt(endIndex, '(');
+  const startsWord = line.isAttached(endIndex) && !hasLink && !isElided && !line.hasAt(endIndex, '(');
   if (rest.length === 0 || startsWord) return null;
 
   if (skipSize(rest, 0) > 0 || rest.isNumber(0)) {
     // Without a unit the size stays in the name, where an "x" keeps it apart from the count.
     const sizedName = hasMultiplier ? line.slice(endIndex) : rest;
-    const sizedCount = countsSizedFood(line, count) ? { quantity, quantityMax, unit: null, rest: sizedName } : null;
-    return splitSizedUnit(rest, 0, { quantity, quantityMax }) ?? sizedCount;
+    const sizedCount = countsSizedFood(line, count) ? { ...range, unit: null, rest: sizedName } : null;
+    return splitSizedUnit(rest, 0, range) ?? splitRestatedUnit(rest, range) ?? sizedCount;
   }
   const unitMatch = readUnit(rest, 0);
-  const amountWithUnit = unitMatch && splitAfterUnit(rest, { quantity, quantityMax }, unitMatch);
-  return amountWithUnit ?? (isCountOf(count, rest) ? { quantity, quantityMax, unit: null, rest } : null);
+  const amountWithUnit = unitMatch && splitAfterUnit(rest, range, unitMatch);
+  return amountWithUnit ?? (isCountOf(count, rest) ? { ...range, unit: null, rest } : null);
 }
 
 /** "1 x 5cm piece" and "4 x 20cm tortillas" start with a count, and "3 x 5cm strip" with the sides of one piece. */

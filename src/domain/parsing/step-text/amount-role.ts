@@ -64,9 +64,11 @@ function isCondition(step: TokenLine, amount: StepAmount): boolean {
 
 /** A weight or volume measures a food that it names, or one that the sentence leaves out: "reserve 1 cup". */
 function measuresFood(step: TokenLine, { startIndex, amounts: [{ unit, notation }], subject }: StepAmount): boolean {
-  if (subject.kind === 'food' || subject.kind === 'mixture' || subject.isPartitive) return true;
+  if (subject.kind === 'food' || subject.kind === 'mixture') return true;
+  // "Un cucchiaio di legno" is a utensil.
+  if (notation === 'article') return subject.isPartitive && step.hasAt(subject.phrase.startIndex + 1, 'determiners');
   const isSpoon = unit?.system === null;
-  return notation !== 'article' && (isSpoon || followsTerm(step, startIndex, 'shareWords', 'measuringVerbs'));
+  return subject.isPartitive || isSpoon || followsTerm(step, startIndex, 'shareWords', 'measuringVerbs');
 }
 
 /**
@@ -76,7 +78,11 @@ function measuresFood(step: TokenLine, { startIndex, amounts: [{ unit, notation 
 function isCountInWords(step: TokenLine, { startIndex, amounts: [count], subject }: StepAmount): boolean {
   if (PACK_UNIT_KEYS.has(count.unit?.key) && subject.isPartitive && subject.food?.isListed) return true;
   if (count.notation !== 'words') return false;
-  if (count.quantity < 1) return step.hasBefore(count.endIndex, 'articles');
+  if (count.quantity < 1) {
+    // "Media cebolla" has no article, whereas "quarter onions" is an instruction.
+    const isAdjective = step.lexicon.foods.headPosition === 'first' && subject.food?.startIndex === count.endIndex;
+    return isAdjective || step.includes('articles', startIndex, count.endIndex);
+  }
   if (count.quantity > 1 || count.unit !== null) return count.quantity > 1;
   return followsTerm(step, startIndex, 'measuringVerbs') || step.isNumber(subject.phrase.endIndex + 1);
 }

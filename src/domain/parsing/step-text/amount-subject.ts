@@ -41,7 +41,7 @@ function skipFoodDistributive(step: TokenLine, foods: FoodsByIndex, index: numbe
 }
 
 function continuesNounPhrase(step: TokenLine, foods: FoodsByIndex, startIndex: number, index: number): boolean {
-  if (foods[index] !== undefined || !endsNounPhrase(step, index) || step.includes('%', index, index + 2)) return true;
+  if (foods[index]?.food || !endsNounPhrase(step, index) || step.includes('%', index, index + 2)) return true;
   if (index === startIndex) return false;
   // "1 red and 1 yellow onion" and "cooked, shredded chicken".
   if (step.isNumber(index)) return isListSeparator(step, index - 1);

@@ -20,6 +20,9 @@ const MIN_OVEN_CELSIUS = 90;
 const MAX_THERMOMETER_CELSIUS = 160;
 /** No domestic oven reaches this many degrees Celsius. */
 const MIN_IMPLIED_FAHRENHEIT = 300;
+/** Below this, even a US recipe may mean a difference or an angle. */
+const MIN_US_FAHRENHEIT = 101;
+const FULL_TURN_DEGREES = 360;
 /** Settings that only a Celsius dial has. 200, 225 and 250 are on both dials. */
 const IMPLIED_CELSIUS = new Set([160, 180, 190, 210, 220, 230, 240]);
 /** Below this, a "C" without a degree sign may mean cups. */
@@ -31,21 +34,29 @@ const MAX_RESTATEMENT_ERROR_CELSIUS = 30;
 const MAX_RESTATEMENT_DISTANCE = 30;
 
 /** Returns the scale of `written`, which names none, or null where it is ambiguous or is no temperature. */
-function inferScale(step: TokenLine, written: WrittenDegrees): TemperatureScale | null {
+function inferScale(step: TokenLine, written: WrittenDegrees, hasOnlyUsUnits: boolean): TemperatureScale | null {
   const { hasDegreeSign, startIndex, endIndex } = written;
   const degrees = Math.max(...written.degrees);
   if (!hasDegreeSign && (degrees < MIN_OVEN_CELSIUS || !endsNounPhrase(step, endIndex))) return null;
   // Of the six languages, only English is written by cooks with Fahrenheit ovens.
-  if (hasDegreeSign && step.lexicon.language !== 'en' && degrees <= MIN_IMPLIED_FAHRENHEIT) {
+  const isEnglish = step.lexicon.language === 'en';
+  if (hasDegreeSign && !isEnglish && degrees <= MIN_IMPLIED_FAHRENHEIT) {
     return hasInSentence(step, written, 'angleWords') ? null : 'C';
   }
 
   const isSetting = followsTerm(step, startIndex, 'settingPrepositions');
   const isOven = step.hasAt(endIndex, 'ovenWords') || (isSetting && hasEarlierInSentence(step, written, 'ovenWords'));
   const isHeat = isSetting && hasDegreeSign && hasEarlierInSentence(step, written, 'heatWords');
-  if (degrees >= MIN_IMPLIED_FAHRENHEIT) return isOven || isHeat ? 'F' : null;
+  if (degrees >= MIN_IMPLIED_FAHRENHEIT)
+    return isOven || isHeat || (isEnglish && hasDegreeSign && degrees !== FULL_TURN_DEGREES) ? 'F' : null;
   const isReading = hasEarlierInSentence(step, written, 'thermometerWords');
-  return isOven && !isReading && IMPLIED_CELSIUS.has(degrees) ? 'C' : null;
+  if (isOven && !isReading && IMPLIED_CELSIUS.has(degrees)) return 'C';
+  const isTemperature = hasDegreeSign && degrees >= MIN_US_FAHRENHEIT && (isOven || isHeat || isReading);
+  return hasOnlyUsUnits && isTemperature ? 'F' : null;
+}
+
+function mayBeCups({ hasDegreeSign, degrees }: WrittenDegrees): boolean {
+  return !hasDegreeSign && Math.max(...degrees) < MIN_UNSIGNED_DEGREES;
 }
 
 /** "Lower the oven by 20°C", "reduce the heat 25°F", "subtract 20°C" and "20°C hotter". */
@@ -53,7 +64,8 @@ function isDifference(step: TokenLine, written: WrittenDegrees): boolean {
   const { degrees, startIndex, endIndex } = written;
   if (Math.max(...degrees) > MAX_DIFFERENCE_DEGREES) return false;
   if (step.hasAt(endIndex, 'comparatives')) return true;
-  if (followsTerm(step, startIndex, 'differenceOpeners') && endsNounPhrase(step, endIndex)) return true;
+  if (followsTerm(step, startIndex, 'differenceOpeners') && endsNounPhrase(step, endIndex) && !mayBeCups(written))
+    return true;
   return (
     !followsTerm(step, startIndex, 'settingPrepositions') &&
     followsTerm(step, startIndex, 'differencePrepositions', 'heatWords') &&
@@ -68,14 +80,12 @@ function getTemperatureRole(step: TokenLine, written: WrittenDegrees, scale: Tem
   return convertToCelsius(Math.max(...written.degrees), scale) >= minOvenCelsius ? 'ovenSetting' : 'reading';
 }
 
-function readTemperature(step: TokenLine, startIndex: number): Temperature | null {
+function readTemperature(step: TokenLine, startIndex: number, hasOnlyUsUnits: boolean): Temperature | null {
   const written = readDegrees(step, startIndex);
-  const scale = written && (written.scale ?? inferScale(step, written));
+  const scale = written && (written.scale ?? inferScale(step, written, hasOnlyUsUnits));
   if (written === null || scale === null) return null;
   const role = getTemperatureRole(step, written, scale);
-  const mayBeCups =
-    !written.hasDegreeSign && role !== 'difference' && Math.max(...written.degrees) < MIN_UNSIGNED_DEGREES;
-  return mayBeCups ? null : { ...written, scale, role };
+  return role !== 'difference' && mayBeCups(written) ? null : { ...written, scale, role };
 }
 
 function isRestatedBy(temperature: Temperature, other: Temperature): boolean {
@@ -90,8 +100,10 @@ function isRestatedBy(temperature: Temperature, other: Temperature): boolean {
 
 const MAX_NEIGHBOUR_COUNT = 3;
 
-export function findTemperatureSpans(step: TokenLine): TemperatureSpan[] {
-  return step.scanSpans(readTemperature).map((temperature, index, temperatures) => {
+/** In a recipe that `hasOnlyUsUnits`, degrees that fit either scale are Fahrenheit. */
+export function findTemperatureSpans(step: TokenLine, hasOnlyUsUnits = false): TemperatureSpan[] {
+  const temperatures = step.scanSpans((_, index) => readTemperature(step, index, hasOnlyUsUnits));
+  return temperatures.map((temperature, index) => {
     const neighbours = temperatures.slice(Math.max(0, index - MAX_NEIGHBOUR_COUNT), index + MAX_NEIGHBOUR_COUNT + 1);
     return { ...temperature, isRestated: neighbours.some((other) => isRestatedBy(temperature, other)) };
   });

@@ -14,8 +14,8 @@ export interface ParsedStep {
 }
 
 /** `ingredientWords` are the words by which a step may name the recipe's ingredients. */
-export function parseStep(line: TokenLine, ingredientWords: ReadonlySet<string>): ParsedStep {
-  const temperatures = findTemperatureSpans(line);
+export function parseStep(line: TokenLine, ingredientWords: ReadonlySet<string>, hasOnlyUsUnits: boolean): ParsedStep {
+  const temperatures = findTemperatureSpans(line, hasOnlyUsUnits);
   const foods = findFoodSpans(line, ingredientWords);
   const otherSpans = [...line.scanSpans(readDuration), ...temperatures, ...findTinSpans(line)];
   return { line, amounts: findAmountSpans(line, foods, otherSpans), temperatures, foods };

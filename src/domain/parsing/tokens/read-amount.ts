@@ -3,7 +3,7 @@ import { getBaseAmount, getQuantityInUnit, isValidQuantity, type QuantityBounds 
 import { isWeightOrVolume, type Unit } from '@domain/measures/unit';
 import type { TokenSpan } from '@domain/text/tokenize';
 
-import { hasThousandsSeparator, type NumberNotation, readWrittenNumber } from './read-number';
+import { hasThousandsSeparator, type NumberMatch, type NumberNotation, readWrittenNumber } from './read-number';
 import { readUnit, type UnitMatch } from './read-unit';
 import type { TokenLine } from './token-line';
 
@@ -28,6 +28,9 @@ export interface MeasureSpan extends AmountSpan {
   readonly unitMatch: UnitMatch;
 }
 
+/** Two numbers of two digits, unless they are sixteenths or thirty-seconds. */
+const GRADE = /^\d\d\/(?!16|32)\d\d$/;
+
 export function hasUnit(amount: AmountSpan | null): amount is MeasureSpan {
   return amount !== null && amount.unit !== null;
 }
@@ -50,10 +53,16 @@ function skipRangeLink(line: TokenLine, startIndex: number, index: number): numb
   return Math.max(skipRangeSeparator(line, index), line.skip(index, '-', 'alternativeWords'));
 }
 
+/** Returns whether "1st", or a grade such as "80/20" or "16/20", is written from `index` up to `endIndex`. */
+function isOrdinalOrGrade(line: TokenLine, index: number, { value, endIndex }: NumberMatch): boolean {
+  if (endIndex > index + 1) return GRADE.test(line.getText(index, endIndex));
+  return Number.isInteger(value) && line.isAttached(endIndex) && line.hasAt(endIndex, 'ordinalSuffixes');
+}
+
 /** Returns the number, or the ascending range ("2-3", "two or three"), that starts at `index`. */
 function readRange(line: TokenLine, index: number): RangeMatch | null {
   const lower = readWrittenNumber(line, index);
-  if (lower === null || !isValidQuantity(lower.value)) return null;
+  if (lower === null || !isValidQuantity(lower.value) || isOrdinalOrGrade(line, index, lower)) return null;
   const { value: quantity, endIndex } = lower;
   const upperIndex = skipRangeLink(line, index, endIndex);
   const upper = upperIndex > endIndex ? readWrittenNumber(line, upperIndex) : null;
@@ -75,7 +84,7 @@ export function readSimpleAmount(line: TokenLine, startIndex: number): AmountSpa
   if (range === null) return null;
   // A hyphen may join a unit to its number, and a word to a fraction: "15-ounce", "¼ de litro", "1/4th tsp".
   const linkIndex = line.isAttached(range.endIndex) ? line.skip(range.endIndex, '-') : range.endIndex;
-  const unitIndex = range.quantity % 1 === 0 ? linkIndex : line.skip(linkIndex, 'fractionSuffixes', 'partitives');
+  const unitIndex = range.quantity % 1 === 0 ? linkIndex : line.skip(linkIndex, 'ordinalSuffixes', 'partitives');
   const unitMatch = readUnit(line, unitIndex);
   const { notation } = range;
   if (unitMatch === null && notation === 'foreignWords') return null;

@@ -9,6 +9,7 @@ import { filterWithFallback, type RecipeStep } from '@domain/parsing/step-ingred
 import { listNameWords } from '@domain/parsing/step-text/find-foods';
 import { parseStep } from '@domain/parsing/step-text/parse-step';
 import { createTokenLine } from '@domain/parsing/tokens/token-line';
+import { findUnit } from '@domain/parsing/tokens/unit-text';
 import { tokenize } from '@domain/text/tokenize';
 
 import type { IngredientSectionContent, RecipeContent, StepContent } from '../recipe-content';
@@ -40,6 +41,12 @@ function findSectionsByTitle(
   return filterWithFallback(candidates, ({ isEqual }) => isEqual).map(({ section }) => section);
 }
 
+function hasOnlyUsUnits(recipe: RecipeContent, lexicon: Lexicon): boolean {
+  const ingredients = recipe.ingredientSections.flatMap((section) => section.ingredients);
+  const systems = new Set(ingredients.map(({ unit }) => findUnit(unit, lexicon)?.system));
+  return systems.has('us') && !systems.has('metric') && getRecipeLocale(recipe).region === 'us';
+}
+
 function createStepReader(recipe: RecipeContent, language: Language): StepReader {
   const { ingredientSections, stepSections } = recipe;
   const lexicon = getLexicon(language);
@@ -52,12 +59,13 @@ function createStepReader(recipe: RecipeContent, language: Language): StepReader
   );
   const productIndex = indexProducts(products, lexicon, stepWords);
   const ingredientWords = new Set(productIndex.keys());
+  const isUsRecipe = hasOnlyUsUnits(recipe, lexicon);
 
   return memoize((step: StepContent) => {
     const sectionTitle = stepSections.find(({ steps }) => steps.includes(step))?.title ?? null;
     const sections = findSectionsByTitle(ingredientSections, sectionTitle, lexicon);
     const preferredIngredients = new Set(sections.flatMap(({ ingredients }) => ingredients));
-    return { ...parseStep(getStepTokens(step), ingredientWords), productIndex, preferredIngredients };
+    return { ...parseStep(getStepTokens(step), ingredientWords, isUsRecipe), productIndex, preferredIngredients };
   });
 }
 

@@ -2,9 +2,8 @@ import { APPROXIMATION_SIGN } from '@domain/foods/convert-food-measure';
 import type { RecipeView } from '@domain/languages/detect-locale';
 import type { Language } from '@domain/languages/language';
 import { type QuantityBounds, scaleRange } from '@domain/measures/measure';
-import { followsApproximation } from '@domain/parsing/ingredient-line/amount-role';
-import { findCountedNoun } from '@domain/parsing/ingredient-line/counted-noun';
 import { formatIngredientLine, formatNote } from '@domain/parsing/ingredient-line/format-ingredient';
+import { inflectCountedWords } from '@domain/parsing/ingredient-line/inflect-counted-words';
 import {
   type AmountMarks,
   type IngredientContent,
@@ -16,6 +15,7 @@ import {
   isScalable,
   readIngredientSpans,
 } from '@domain/parsing/ingredient-line/ingredient-spans';
+import { followsApproximation } from '@domain/parsing/ingredient-line/joined-fields';
 import { parseIngredientLine } from '@domain/parsing/ingredient-line/parse-ingredient-line';
 import { skipFruitParts } from '@domain/parsing/ingredient-line/word-spans';
 import type { TokenLine } from '@domain/parsing/tokens/token-line';
@@ -35,17 +35,16 @@ function getIngredientSpans(ingredient: IngredientContent, language: Language): 
   return spans;
 }
 
-/** Returns the edit that makes the noun from `tokens[index]` on agree with `count`, if it does not already. */
+/** Returns the edits that make the words from `index` on agree with `count`, if they do not already. */
 function inflectCountedNoun(
   line: TokenLine,
   index: number,
   writtenCount: QuantityBounds,
   count: QuantityBounds,
 ): TextEdit[] {
-  const isPlural = isPluralQuantity(count.quantityMax ?? count.quantity);
-  if (isPlural === isPluralQuantity(writtenCount.quantityMax ?? writtenCount.quantity)) return [];
-  const noun = findCountedNoun(line, index);
-  return noun === null ? [] : [{ start: noun.start, end: noun.end, text: isPlural ? noun.plural : noun.singular }];
+  const quantity = count.quantityMax ?? count.quantity;
+  const agrees = isPluralQuantity(quantity) === isPluralQuantity(writtenCount.quantityMax ?? writtenCount.quantity);
+  return agrees ? [] : inflectCountedWords(line, index, quantity);
 }
 
 /** Returns the edits for an amount inside the name or the note. */
@@ -80,9 +79,32 @@ function hasUnreadAmount(amounts: readonly IngredientAmount[], nameEnd: number):
   );
 }
 
-function rewriteIngredient(ingredient: IngredientContent, view: RecipeView): IngredientContent & AmountMarks {
-  const spans = getIngredientSpans(ingredient, view.language);
-  const { line, nameStart, amounts } = spans;
+type NameAndNote = Pick<IngredientContent, 'name' | 'note'>;
+
+function prependNote(prefix: string | undefined, note: string | null): string | null {
+  return prefix ? prefix + formatNote(note) : note;
+}
+
+/** Adds the written amount that an estimate stands for: to the brackets of its equivalents, or else after the name. */
+function addWrittenAmount(
+  { name, note }: NameAndNote,
+  text: string,
+  spans: IngredientSpans,
+  stored: NameAndNote,
+): NameAndNote {
+  const { amounts, nameIndex, nameStart } = spans;
+  if (name.startsWith('(') && amounts[0]?.spans[1]?.startIndex === nameIndex + 1)
+    return { name: `(${text}/${name.slice(1)}`, note };
+  // After "sugar or 60 g honey", it would read as the honey's.
+  const nameEnd = nameStart + stored.name.length;
+  const hasAlternative = amounts.some(({ role, spans: [{ start }] }) => role === 'alternative' && start < nameEnd);
+  return hasAlternative ? { name: `(${text}) ${name}`, note } : { name, note: prependNote(`(${text})`, note) };
+}
+
+function rewriteIngredient(ingredient: IngredientContent, recipeView: RecipeView): IngredientContent & AmountMarks {
+  const spans = getIngredientSpans(ingredient, recipeView.language);
+  const { line, nameStart, amounts, isRate } = spans;
+  const view = isRate ? { ...recipeView, scaleFactor: 1 } : recipeView;
   const rewrites = amounts.flatMap((amount) => listAmountRewrites(line, amount, view));
   const edits = rewrites.flatMap((rewrite) =>
     rewrite.span.start < nameStart
@@ -98,22 +120,18 @@ function rewriteIngredient(ingredient: IngredientContent, view: RecipeView): Ing
   }
 
   const { quantity, quantityMax } = main ?? ingredient;
-  const name = applyTextEdits(ingredient.name, edits, nameStart).trimStart();
+  const name = applyTextEdits(ingredient.name, edits, nameStart).replace(/^,? /, '');
   const note = ingredient.note && applyTextEdits(ingredient.note, edits, line.text.length - ingredient.note.length);
-  const writtenAmount = main?.estimateOf && `(${formatShownAmount(line, main.estimateOf, view)})`;
-  // After "sugar or 60 g honey", the written amount would read as the honey's.
-  const nameEnd = nameStart + ingredient.name.length;
-  const hasAlternative = amounts.some(({ role, spans }) => role === 'alternative' && spans[0].start < nameEnd);
-  const remainderText = main?.remainder && formatRemainder(line, main, view).trimStart();
-  const namePrefix = remainderText ?? (hasAlternative ? writtenAmount : undefined);
-  const notePrefix = main?.droppedModifier ?? (hasAlternative ? undefined : writtenAmount);
+  const namePrefix = main?.remainder && formatRemainder(line, main, view).trimStart();
+  const words = { name: namePrefix ? `${namePrefix} ${name}` : name, note: prependNote(main?.droppedModifier, note) };
   const isUnscaled = view.scaleFactor !== 1 && quantity === null && hasUnreadAmount(amounts, ingredient.name.length);
   return {
     quantity,
     quantityMax,
     unit: main?.unit ? inflectUnit(main.unit, main.quantityMax ?? main.quantity, line.lexicon) : ingredient.unit,
-    name: namePrefix ? `${namePrefix} ${name}` : name,
-    note: notePrefix ? notePrefix + formatNote(note) : note,
+    ...(main?.estimateOf
+      ? addWrittenAmount(words, formatShownAmount(line, main.estimateOf, view), spans, ingredient)
+      : words),
     ...(view.scaleFactor !== 1 && quantity !== null && { isScaled: true }),
     ...(main?.estimateOf && { isApproximate: true }),
     ...(isUnscaled && { unscaledMark: view.unscaledMark }),

@@ -54,34 +54,6 @@ describe('getShownIngredient', () => {
   });
 
   it.each([
-    ['en', 'a cup and a half of flour', '3 cups flour'],
-    ['en', '1¹⁄₂ cups milk', '3 cups milk'],
-    ['en', '２００ g flour', '400 g flour'],
-    ['en', '2 eggs plus 2 whites', '4 eggs plus 4 whites'],
-    ['en', 'seven grain bread', 'seven grain bread'],
-    ['en', 'two cheese blend', 'two cheese blend'],
-    ['en', '1 liter water', '2 liters water'],
-    ['de', '1 Liter Wasser', '2 Liter Wasser'],
-    ['de', 'Abrieb einer Zitrone', 'Abrieb von 2 Zitronen'],
-    ['de', 'je 1 TL Salz und Pfeffer', 'je 2 TL Salz und Pfeffer'],
-    ['fr', 'un litre et demi de lait', '3 litres de lait'],
-    ['fr', '1 kg 500 de pommes', '3 kg de pommes'],
-    ['fr', "une douzaine d'huîtres", '24 huîtres'],
-    ['fr', "le jus d'un citron", 'le jus de 2 citrons'],
-    ['fr', 'quatre épices', 'quatre épices'],
-    ['es', 'un cuarto de litro de leche', '½ litro de leche'],
-    ['es', 'un par de huevos', '4 huevos'],
-    ['en', '1" ginger', '2" ginger'],
-    ['en', 'six pack of beer', 'six pack of beer'],
-    ['de', 'dreizehn Oliven', '26 Oliven'],
-    ['it', 'un bicchiere e mezzo di latte', '3 bicchieri di latte'],
-    ['nl', '250 gram bloem', '500 gram bloem'],
-  ] as const)('doubles the %s line "%s" to "%s"', (language, line, expected) => {
-    const view = { language, region: null, scaleFactor: 2, unitSystem: 'asWritten' } as const;
-    expect(formatIngredientLine(getShownIngredient(parseIngredientLine(line, language), view))).toBe(expected);
-  });
-
-  it.each([
     ['2/5 cup milk', '⅖ cup milk'],
     ['1 1/5 cups milk', '1⅕ cups milk'],
     ['1/12 tsp salt', '1⁄12 tsp salt'],
@@ -97,6 +69,10 @@ describe('getShownIngredient', () => {
     ['1/3 cup milk', 5 / 4, '0.42 cup milk'],
   ])('uses no uncommon fraction for "%s" at factor %d', (line, scaleFactor, expected) => {
     expect(showLine(line, 'asWritten', scaleFactor)).toBe(expected);
+  });
+
+  it('keeps the plural of what a single pack holds', () => {
+    expect(showLine('2 x 400g chopped tomatoes', 'asWritten', 0.5)).toBe('1 x 400g chopped tomatoes');
   });
 
   it('scales without converting', () => {
@@ -160,6 +136,8 @@ describe('getShownIngredient', () => {
     ['1 cup plus 2 tbsp milk', '270 ml milk'],
     ['1 cup and 2 tbsp milk', '270 ml milk'],
     ['1 cup + 2 tbsp + 2 tsp sugar', '≈ 235 g sugar (1 cup + 2 tbsp + 2 tsp)'],
+    ['¾ cup (175 ml) sugar', '≈ 150 g (¾ cup/175 ml) sugar'],
+    ['1 cup, plus 2 tbsp, milk', '270 ml milk'],
     ['1 scant cup milk', '240 ml milk, scant'],
     ['1 cup milk (250 ml)', '250 ml milk (1 cup)'],
     ['1 cup flour (120 g)', '120 g flour (1 cup)'],
@@ -177,6 +155,7 @@ describe('getShownIngredient', () => {
     ['1 kg beef', '2¼ lb beef'],
     ['100 g flour', '≈ ¾ cup flour (100 g)'],
     ['10 g parsley (½ oz)', '½ oz parsley (10 g)'],
+    ['20 g butter', '≈ 1½ tbsp butter (20 g)'],
     ['7 g yeast', '≈ 2¼ tsp yeast (7 g)'],
     ['5 ml vanilla', '1 tsp vanilla'],
     ['30 ml oil', '2 tbsp oil'],

@@ -111,6 +111,10 @@ describe('getStepTextSegments', () => {
     'Add 3 cups{6 cups} of flour, 1 cup at a time.',
     'Pour 2 cups{4 cups} water into a 3-quart pan.',
     'Sift 2 C{4 C} flour.',
+    'Add 2 c.{4 c.} flour.',
+    'Ajouter 2 c. à soupe{4 c. à soupe} de crème.',
+    'Añadir media{1} cebolla y la leche.',
+    'Eine halbe{1} Zitrone in die Schüssel pressen.',
     'Add one or two cups{2–4 cups} of milk.',
     'Add between 1 and 2 cups{2–4 cups} of milk.',
     'Add 14 oz-1 lb{28–32 oz} of beef.',
@@ -158,6 +162,8 @@ describe('getStepTextSegments', () => {
     'Fry 2 tortillas. Repeat with the rest.',
     'Shape into 12 meatballs.',
     'Repeat step 2 using apples.',
+    'Once the 1st egg is mixed in, add the 2nd.',
+    'Mescolate con un cucchiaio di legno.',
     'For each drink, pour 50 ml gin over ice.',
     'Alles in eine 2 l Auflaufform geben.',
     'Jeweils 1 EL Marmelade auf die Kekse geben.',
@@ -174,6 +180,7 @@ describe('getStepTextSegments', () => {
     'Bake at 425 degrees F{220°C}, then at 325F{160°C}.',
     'Heat the oven to 375 degrees{190°C}.',
     'Preheat oven to 400{200°C}.',
+    'Heat the oil until a thermometer reads 375°{191°C}.',
     'Bake at 350-375°F{180–190°C}.',
     'Roast until a thermometer reads 165°F{74°C}.',
     'Boil the syrup to 240°F{116°C}.',
@@ -218,6 +225,21 @@ describe('getStepTextSegments', () => {
     'Shape into 4-ounce{115 g} patties.',
   ])('doubles and converts "%s"', (expected) => {
     expect(annotateText(expected, 'metric', 2)).toBe(expected);
+  });
+
+  it.each([
+    ['cup', 'Heat the oven to 250 degrees (120°C).'],
+    ['g', 'Heat the oven to 250 degrees.'],
+  ])('reads degrees that fit either scale by the unit "%s" of the ingredients', (unit, expected) => {
+    const recipe = buildRecipe({
+      ingredients: [{ quantity: 2, unit, name: 'all-purpose flour' }],
+      steps: [{ text: 'Heat the oven to 250 degrees.' }],
+    });
+    const view = getRecipeView(recipe, { scaleFactor: 1, unitSystem: 'metric' });
+
+    const segments = getStepTextSegments(recipe, listSteps(recipe)[0], view);
+
+    expect(segments.map(({ text }) => text).join('')).toBe(expected);
   });
 
   it('weighs a food as the ingredient that the step refers to', () => {

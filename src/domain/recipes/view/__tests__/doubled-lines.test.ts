@@ -1,0 +1,106 @@
+import type { Language } from '@domain/languages/language';
+import { formatIngredientLine } from '@domain/parsing/ingredient-line/format-ingredient';
+import { parseIngredientLine } from '@domain/parsing/ingredient-line/parse-ingredient-line';
+
+import { getShownIngredient } from '../shown-ingredient';
+
+function doubleLine(line: string, language: Language) {
+  const view = { language, region: null, scaleFactor: 2, unitSystem: 'asWritten' } as const;
+  return formatIngredientLine(getShownIngredient(parseIngredientLine(line, language), view));
+}
+
+describe('a doubled ingredient line', () => {
+  it.each([
+    ['en', 'a cup and a half of flour', '3 cups flour'],
+    ['en', '1¹⁄₂ cups milk', '3 cups milk'],
+    ['en', '２００ g flour', '400 g flour'],
+    ['en', '2 eggs plus 2 whites', '4 eggs plus 4 whites'],
+    ['en', 'seven grain bread', 'seven grain bread'],
+    ['en', 'two cheese blend', 'two cheese blend'],
+    ['en', '1 liter water', '2 liters water'],
+    ['de', '1 Liter Wasser', '2 Liter Wasser'],
+    ['de', 'Abrieb einer Zitrone', 'Abrieb von 2 Zitronen'],
+    ['de', 'je 1 TL Salz und Pfeffer', 'je 2 TL Salz und Pfeffer'],
+    ['fr', 'un litre et demi de lait', '3 litres de lait'],
+    ['fr', '1 kg 500 de pommes', '3 kg de pommes'],
+    ['fr', "une douzaine d'huîtres", '24 huîtres'],
+    ['fr', "le jus d'un citron", 'le jus de 2 citrons'],
+    ['fr', 'quatre épices', 'quatre épices'],
+    ['es', 'un cuarto de litro de leche', '½ litro de leche'],
+    ['es', 'un par de huevos', '4 huevos'],
+    ['en', '1" ginger', '2" ginger'],
+    ['en', 'six pack of beer', 'six pack of beer'],
+    ['de', 'dreizehn Oliven', '26 Oliven'],
+    ['it', 'un bicchiere e mezzo di latte', '3 bicchieri di latte'],
+    ['nl', '250 gram bloem', '500 gram bloem'],
+    ['fr', 'un demi-citron', '1 citron'],
+    ['fr', '1 c.s de miel', '2 c.s de miel'],
+    ['es', '2 c/s de aceite', '4 c/s de aceite'],
+  ] as const)('reads the amount of the %s line "%s"', (language, line, expected) => {
+    expect(doubleLine(line, language)).toBe(expected);
+  });
+
+  it.each([
+    ['en', '4 salmon fillets of 150 g', '8 salmon fillets of 150 g'],
+    ['de', '500 g Rindfleisch, in Würfeln von 30 g', '1000 g Rindfleisch, in Würfeln von 30 g'],
+    ['fr', '4 pavés de saumon de 150 g', '8 pavés de saumon de 150 g'],
+    ['es', '2 yogures de 125 g', '4 yogures de 125 g'],
+    ['nl', '2 kipfilets van ca. 150 g', '4 kipfilets van ca. 150 g'],
+  ] as const)('keeps the weight of one piece in the %s line "%s"', (language, line, expected) => {
+    expect(doubleLine(line, language)).toBe(expected);
+  });
+
+  it.each([
+    ['en', '100 g pasta per person'],
+    ['en', '1 tsp (5 g) salt per litre of water'],
+    ['de', '1 Ei pro Person'],
+    ['it', '80 g di riso a persona'],
+  ] as const)('keeps the rate in the %s line "%s"', (language, line) => {
+    expect(doubleLine(line, language)).toBe(line);
+  });
+
+  it.each([
+    ['400 g pasta (100 g per person)', '800 g pasta (100 g per person)'],
+    ['1 tsp salt as per taste', '2 tsp salt as per taste'],
+  ])('scales the total of "%s", which is no rate', (line, expected) => {
+    expect(doubleLine(line, 'en')).toBe(expected);
+  });
+
+  it.each([
+    ['500 g apples (about 3 medium-sized)', '1000 g apples (about 6 medium-sized)'],
+    ['1 kg chicken thighs (about 8 thighs)', '2 kg chicken thighs (about 16 thighs)'],
+    ['300 g leeks (2)', '600 g leeks (4)'],
+    ['3 limes, 2 juiced, 1 thinly sliced', '6 limes, 4 juiced, 2 thinly sliced'],
+    ['5cm/2in ginger', '10 cm (4 in) ginger'],
+    ['2 (30 ml) tablespoons honey', '4 tablespoons (60 ml) honey'],
+    ['1 tbsp rub (or 1 tsp each cumin and paprika)', '2 tbsp rub (or 2 tsp each cumin and paprika)'],
+  ])('scales the second amount of "%s"', (line, expected) => {
+    expect(doubleLine(line, 'en')).toBe(expected);
+  });
+
+  it.each([
+    ['en', '80/20 ground beef, 1 lb', '80/20 ground beef, 2 lb'],
+    ['en', '500 g prawns (21-25)', '1000 g prawns (21-25)'],
+    ['fr', '50 g de beurre 1/2 sel', '100 g de beurre 1/2 sel'],
+  ] as const)('keeps the grade in the %s line "%s"', (language, line, expected) => {
+    expect(doubleLine(line, language)).toBe(expected);
+  });
+
+  it.each([
+    ['de', '1 kleines Ei', '2 kleine Eier'],
+    ['fr', '1 petit oignon', '2 petits oignons'],
+    ['es', '1 cebolla grande picada', '2 cebollas grandes picadas'],
+    ['it', '1 uovo intero', '2 uova intere'],
+    ['nl', '1 groot ei', '2 grote eieren'],
+  ] as const)('makes the adjectives of the %s line "%s" agree', (language, line, expected) => {
+    expect(doubleLine(line, language)).toBe(expected);
+  });
+
+  it('keeps an approximation before its amount', () => {
+    expect(doubleLine('Up to 100 ml milk', 'en')).toBe('up to 200 ml milk');
+  });
+
+  it('keeps a count apart from the size after it', () => {
+    expect(doubleLine('1 3 kg goose', 'en')).toMatch(/^2 × 3 kg /);
+  });
+});
