@@ -21,6 +21,15 @@ it('offers a respelling, whose results say where they matched', async () => {
   expect(screen.getByLabelText('Search recipes')).toHaveDisplayValue('chicken');
 });
 
+it('does not truncate the title of a result', async () => {
+  await launchWithRecipes(...RECIPES);
+
+  await typeText('Search recipes', 'paella');
+  await screen.findByText('1 recipe found');
+
+  expect(screen.container.queryAll(({ props }) => props.numberOfLines === 2)).toEqual([]);
+});
+
 it('shows a filter as a chip that removes it', async () => {
   await launchWithRecipes(...RECIPES);
   await pressButtons('Filters', 'Under 15 min', 'Show 1 recipe');

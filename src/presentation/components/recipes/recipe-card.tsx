@@ -22,6 +22,8 @@ export function RecipeCard({ summary }: { readonly summary: SearchResult }): Rea
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const titleHeight = TITLE_LINE_COUNT * TEXT_STYLES.bodyBold.lineHeight * fontScale;
+  // A truncated title may hide the only word that a search matched.
+  const maxLineCount = summary.match?.terms.length ? undefined : TITLE_LINE_COUNT;
 
   return (
     <View style={styles.card}>
@@ -32,7 +34,7 @@ export function RecipeCard({ summary }: { readonly summary: SearchResult }): Rea
           <PhotoImage fileName={summary.coverFileName} />
         )}
       </View>
-      <AppText variant="bodyBold" numberOfLines={TITLE_LINE_COUNT} style={[styles.title, { minHeight: titleHeight }]}>
+      <AppText variant="bodyBold" numberOfLines={maxLineCount} style={[styles.title, { minHeight: titleHeight }]}>
         <MatchedTitle summary={summary} />
       </AppText>
       <RecipeCaption summary={summary} hasTime={false} style={styles.caption} />
