@@ -36,12 +36,17 @@ export function createTransferServices(core: CoreServices): TransferServices {
     notebookRepository,
     importJournal,
     temporaryFiles,
-    readImportFile,
+    // A direct reference would evaluate a lazy import at launch (see babel.config.js).
+    readImportFile: (...args: Parameters<typeof readImportFile>) => readImportFile(...args),
     getRecipeLabels: () => core.getStrings().recipeLabels,
     identityLabels: CATALOGUES.en.recipeLabels,
   };
   const importStore = createImportStore(importDependencies);
-  const backupDependencies = { ...importDependencies, changeLog: createChangeLog(core.database), createArchiveWriter };
+  const backupDependencies = {
+    ...importDependencies,
+    changeLog: createChangeLog(core.database),
+    createArchiveWriter: (...args: Parameters<typeof createArchiveWriter>) => createArchiveWriter(...args),
+  };
   const { externalDirectories } = core;
 
   return {

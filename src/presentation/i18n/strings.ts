@@ -9,13 +9,26 @@ import { spanishStrings } from './catalogues/spanish';
 
 export type { Strings };
 
+/** The imports are lazy (see babel.config.js), so a getter evaluates its catalogue on first use. */
 export const CATALOGUES: Readonly<Record<Language, Strings>> = {
-  en: englishStrings,
-  de: germanStrings,
-  fr: frenchStrings,
-  es: spanishStrings,
-  it: italianStrings,
-  nl: dutchStrings,
+  get en() {
+    return englishStrings;
+  },
+  get de() {
+    return germanStrings;
+  },
+  get fr() {
+    return frenchStrings;
+  },
+  get es() {
+    return spanishStrings;
+  },
+  get it() {
+    return italianStrings;
+  },
+  get nl() {
+    return dutchStrings;
+  },
 };
 
 /** Each language is named in itself, so that a cook finds it whatever the interface language is. */

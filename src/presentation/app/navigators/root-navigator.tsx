@@ -47,21 +47,21 @@ export function RootNavigator(): ReactNode {
         {/* iOS's full-screen back gesture would take the cover carousel's swipes. */}
         <Stack.Screen
           name="RecipeDetail"
-          component={RecipeDetailScreen}
+          getComponent={() => RecipeDetailScreen}
           options={{ fullScreenGestureEnabled: false }}
         />
-        <Stack.Screen name="RecipeEditor" component={RecipeEditorScreen} />
-        <Stack.Screen name="SortLines" component={SortLinesScreen} />
-        <Stack.Screen name="Timeline" component={TimelineScreen} options={{ animation: 'fade' }} />
-        <Stack.Screen name="CardStyle" component={CardStyleScreen} />
-        <Stack.Screen name="TagManager" component={TagManagerScreen} />
-        <Stack.Screen name="Import" component={ImportScreen} />
-        <Stack.Screen name="About" component={AboutScreen} />
-        <Stack.Screen name="Licences" component={LicencesScreen} />
+        <Stack.Screen name="RecipeEditor" getComponent={() => RecipeEditorScreen} />
+        <Stack.Screen name="SortLines" getComponent={() => SortLinesScreen} />
+        <Stack.Screen name="Timeline" getComponent={() => TimelineScreen} options={{ animation: 'fade' }} />
+        <Stack.Screen name="CardStyle" getComponent={() => CardStyleScreen} />
+        <Stack.Screen name="TagManager" getComponent={() => TagManagerScreen} />
+        <Stack.Screen name="Import" getComponent={() => ImportScreen} />
+        <Stack.Screen name="About" getComponent={() => AboutScreen} />
+        <Stack.Screen name="Licences" getComponent={() => LicencesScreen} />
         {/* These screens use horizontal swipes, which iOS's back gesture would take. */}
         <Stack.Group screenOptions={{ animation: 'fade', gestureEnabled: false }}>
-          <Stack.Screen name="CookMode" component={CookModeScreen} />
-          <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+          <Stack.Screen name="CookMode" getComponent={() => CookModeScreen} />
+          <Stack.Screen name="PhotoViewer" getComponent={() => PhotoViewerScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

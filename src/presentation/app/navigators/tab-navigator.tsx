@@ -14,10 +14,10 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 export function TabNavigator(): ReactNode {
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      <Tabs.Screen name="Recipes" component={RecipesScreen} />
-      <Tabs.Screen name="Favourites" component={FavouritesScreen} />
-      <Tabs.Screen name="Shopping" component={ShoppingScreen} />
-      <Tabs.Screen name="Settings" component={SettingsScreen} />
+      <Tabs.Screen name="Recipes" getComponent={() => RecipesScreen} />
+      <Tabs.Screen name="Favourites" getComponent={() => FavouritesScreen} />
+      <Tabs.Screen name="Shopping" getComponent={() => ShoppingScreen} />
+      <Tabs.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tabs.Navigator>
   );
 }

@@ -30,7 +30,7 @@ export function createNumberFormats({
   decimalMark,
   isSingular = isAtMostOne,
 }: NumberConventions): NumberFormats {
-  // Every catalogue loads at launch, and Hermes constructs an Intl object through slow platform calls.
+  // A catalogue loads at launch, and Hermes constructs an Intl object through slow platform calls.
   const getIntegerFormat = once(() => new Intl.NumberFormat(localeTag));
   const formatInteger = (count: number): string => getIntegerFormat().format(count);
   const formatNumber = (value: number): string => formatQuantity(value, null, decimalMark);
