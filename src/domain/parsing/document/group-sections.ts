@@ -3,6 +3,7 @@ import uniq from 'lodash/uniq';
 import { findHeadedPart } from './lines/part-headings';
 import { endsSentence, removeTrailingColon } from './lines/text-features';
 import { type DocumentLine, isListItem, mergeLines, type TextLine } from './lines/text-line';
+import { isRow } from './roles/analysed-line';
 import { findNestedLines } from './roles/neighbour-evidence';
 
 export interface Section<Row> {
@@ -62,7 +63,7 @@ function attachHeadings(lines: readonly DocumentLine[], defaultRole: DocumentLin
 
 /** Where each component has its ingredients above its steps, repeats the component's name above the steps. */
 function repeatComponentHeadings(lines: readonly HeadedLine[]): HeadedLine[] {
-  const rows = lines.filter(({ line }) => line.role === 'ingredient' || line.role === 'step');
+  const rows = lines.filter(({ line }) => isRow(line));
   const runStarts = rows.filter(({ line }, index) => line.role !== rows[index - 1]?.line.role);
   if (runStarts.filter(({ line }) => line.role === 'ingredient').length < 2) return rows;
   const headingsByRow = new Map(runStarts.map((row, index) => [row, runStarts[index - 1]?.headings]));

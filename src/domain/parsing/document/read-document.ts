@@ -22,12 +22,12 @@ import type { DocumentLine, TextLine } from './lines/text-line';
 import { assignPageRoles } from './page/assign-page-roles';
 import { hasMissedRows } from './page/has-missed-rows';
 import { isWholePage } from './page/is-whole-page';
-import { analyseLines, type AssignedLine, hasEvidence } from './roles/analyse-lines';
+import { analyseLines } from './roles/analyse-lines';
+import { type AssignedLine, type Evidence, hasEvidence, isRow } from './roles/analysed-line';
 import { assignNoteRoles } from './roles/assign-note-roles';
-import { scoreLine } from './roles/find-best-path';
 import { getTextStyle, listLineEvidence } from './roles/line-evidence';
 import { createNeighbourAnalyser } from './roles/neighbour-evidence';
-import type { Evidence } from './roles/scores';
+import { scoreLine } from './roles/scores';
 
 export interface RecipeDocument {
   /** Every word of the input, in order. A wrapped sentence is one line, and a list within a line is several. */
@@ -66,15 +66,14 @@ function isRecipe(lines: readonly AssignedLine[]): boolean {
 }
 
 /** Returns true for an ingredient or a step that owes its role to its neighbours. */
-function isAmbiguous({ role, evidence }: AssignedLine): boolean {
-  const [ingredientScore, stepScore] = [scoreLine(evidence, 'ingredient'), scoreLine(evidence, 'step')];
-  return role === 'step' ? stepScore <= Math.max(0, ingredientScore) : ingredientScore <= Math.max(0, stepScore);
+function isAmbiguous({ role, scores: { ingredient, step } }: AssignedLine): boolean {
+  return role === 'step' ? step <= Math.max(0, ingredient) : ingredient <= Math.max(0, step);
 }
 
 function splitWithinRegion(line: TextLine, language: Language): TextLine[] {
   return splitInlineLists(line)
     .flatMap((item) => splitUnseparatedList(item, language))
-    .map((item) => ({ ...item, region: line.region, depth: line.depth }));
+    .map((item) => (item === line ? line : { ...item, region: line.region, depth: line.depth }));
 }
 
 /** Returns the lines of `sourceLines`, split and joined into one for each item, with their evidence and roles. */
@@ -98,7 +97,7 @@ export function readDocument(sourceLines: readonly TextLine[]): RecipeDocument {
 }
 
 export function buildDocument(lines: readonly AssignedLine[]): RecipeDocument {
-  const rows = lines.filter(({ role }) => role === 'ingredient' || role === 'step');
+  const rows = lines.filter(isRow);
   const hasBothLists = new Set(rows.map(({ role }) => role)).size > 1;
   const isAboutCooking = isRecipe(lines);
   return {
@@ -138,7 +137,8 @@ export function readList(
       ...listLineEvidence(line, getStyle()),
       ...getNeighbourAnalyser()(line, index),
     ];
-    const isHeading = scoreLine(evidence, `${rowRole}Heading`) > scoreLine(evidence, rowRole);
+    const scores = scoreLine(evidence);
+    const isHeading = scores[`${rowRole}Heading`] > scores[rowRole];
     return { ...line, role: isHeading ? 'heading' : rowRole };
   });
 }

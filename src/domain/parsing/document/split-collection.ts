@@ -1,3 +1,5 @@
+import once from 'lodash/once';
+
 import { SHARED_TEXT_LABELS } from '@domain/languages/shared-text-labels';
 import { splitLines } from '@domain/text/split-lines';
 
@@ -8,11 +10,16 @@ import { containsPhrase, endsWithWord, isPhrase, listWords, startsWithPhrase } f
 import { endsSentence, isTitleCase } from './lines/text-features';
 import { assertLineCount } from './lines/text-limits';
 import type { TextLine } from './lines/text-line';
-import { readDocument } from './read-document';
-import { type AssignedLine, hasEvidence } from './roles/analyse-lines';
+import { buildDocument, classifyLines, type RecipeDocument } from './read-document';
+import { type AssignedLine, hasEvidence } from './roles/analysed-line';
 import { canBeTitle } from './roles/find-title';
 
-type Chunk = readonly TextLine[];
+/** A run of lines that may be one recipe. It is classified once, on first use. */
+export interface Chunk {
+  readonly lines: readonly TextLine[];
+  readonly getAssignedLines: () => readonly AssignedLine[];
+  readonly getDocument: () => RecipeDocument;
+}
 
 const TITLE_LEVELS = [1, 2, 3];
 /** Fewer subheadings with lists of their own are the components of one dish. */
@@ -24,8 +31,32 @@ const FRONT_MATTER = /^(?=---\n(?:(?!---).+\n){0,20}title:)/m;
 const SIGNATURES = Object.values(SHARED_TEXT_LABELS).map(({ signature }) => signature);
 const SIGNATURE_LINE = new RegExp(`^(?:${SIGNATURES.join('|')})\\n+(?=.)`, 'm');
 
-function splitAt(lines: Chunk, startIndexes: readonly number[]): Chunk[] {
-  return [0, ...startIndexes].map((startIndex, index) => lines.slice(startIndex, startIndexes[index]));
+export function createChunk(lines: readonly TextLine[]): Chunk {
+  const getAssignedLines = once(() => classifyLines(lines));
+  return { lines, getAssignedLines, getDocument: once(() => buildDocument(getAssignedLines())) };
+}
+
+function splitAt(lines: readonly TextLine[], startIndexes: readonly number[]): Chunk[] {
+  return [0, ...startIndexes].map((startIndex, index) => createChunk(lines.slice(startIndex, startIndexes[index])));
+}
+
+function hasHeading({ getAssignedLines }: Chunk, name: 'ingredientsHeading' | 'stepsHeading'): boolean {
+  return getAssignedLines().some((line) => hasEvidence(line, name));
+}
+
+function startsRecipe(chunk: Chunk): boolean {
+  const { lines, isRecipe } = chunk.getDocument();
+  const hasTitle = lines[0]?.role === 'field' || lines.some(({ role }) => role === 'title');
+  return hasTitle && (isRecipe || hasHeading(chunk, 'stepsHeading'));
+}
+
+function isWholeRecipe(chunk: Chunk): boolean {
+  const { lines, isRecipe } = chunk.getDocument();
+  return (
+    isRecipe &&
+    startsRecipe(chunk) &&
+    (hasHeading(chunk, 'ingredientsHeading') || lines.some(({ role }) => role === 'step'))
+  );
 }
 
 /**
@@ -34,35 +65,29 @@ function splitAt(lines: Chunk, startIndexes: readonly number[]): Chunk[] {
  */
 function mergeIntoRecipes(chunks: readonly Chunk[]): Chunk[] {
   assertLineCount(chunks.length);
-  const recipes: { lines: TextLine[]; isWhole: boolean }[] = [];
-  const preface: TextLine[] = [];
-  for (const chunk of chunks) {
-    const { lines, isRecipe } = readDocument(chunk);
-    const parts = lines.map(findHeadedPart);
-    const hasTitle = lines[0]?.role === 'field' || lines.some(({ role }) => role === 'title');
-    if (hasTitle && (isRecipe || parts.includes('step'))) {
-      recipes.push({
-        lines: [],
-        isWhole: isRecipe && (parts.includes('ingredient') || lines.some(({ role }) => role === 'step')),
-      });
-    }
-    if (recipes.length === 0 && isRecipe) return [];
-    (recipes.at(-1)?.lines ?? preface).push(...chunk);
-  }
-  recipes[0]?.lines.push(...preface.map((line): TextLine => ({ ...line, role: 'leftOut' })));
-  return recipes.slice(0, -1).some(({ isWhole }) => isWhole) ? recipes.map(({ lines }) => lines) : [];
+  if (!chunks.slice(0, -1).some(isWholeRecipe)) return [];
+  const startIndexes = chunks.flatMap((chunk, index) => (startsRecipe(chunk) ? index : []));
+  const preface = chunks.slice(0, startIndexes[0]);
+  if (preface.some((chunk) => chunk.getDocument().isRecipe)) return [];
+  const prefaceLines = preface.flatMap(({ lines }) => lines.map((line): TextLine => ({ ...line, role: 'leftOut' })));
+  return startIndexes.flatMap((startIndex, index) => {
+    const [chunk, ...otherChunks] = chunks.slice(startIndex, startIndexes[index + 1]);
+    const otherLines = [...otherChunks.flatMap(({ lines }) => lines), ...(index === 0 ? prefaceLines : [])];
+    if (chunk === undefined) return [];
+    return otherLines.length === 0 ? chunk : createChunk([...chunk.lines, ...otherLines]);
+  });
 }
 
 function splitAtPattern(text: string, pattern: RegExp): Chunk[] {
-  const texts = splitLines(text).join('\n').split(pattern);
-  return texts.length > 1 ? mergeIntoRecipes(texts.map(parseMarkup)) : [];
+  const texts = text.split(pattern);
+  return texts.length > 1 ? mergeIntoRecipes(texts.map(parseMarkup).map(createChunk)) : [];
 }
 
 function isTitleHeading({ marker, markerValue, text }: TextLine, maxLevel: number): boolean {
   if (marker !== 'heading' || markerValue > maxLevel) return false;
   const words = listWords(text);
   const namesSection = startsWithPhrase(words, 'purposeWords') || isPhrase(words, 'sectionNouns');
-  return !namesSection && matchPartHeading(words)?.wordCount !== words.length;
+  return !namesSection && matchPartHeading(words)?.endIndex !== words.length;
 }
 
 function isFrontMatterTitle({ role, text }: TextLine): boolean {
@@ -70,7 +95,7 @@ function isFrontMatterTitle({ role, text }: TextLine): boolean {
 }
 
 /** Splits at the level of Markdown headings that titles the recipes. A deeper level must find twice as many. */
-function splitAtHeadings(lines: Chunk): Chunk[] {
+function splitAtHeadings(lines: readonly TextLine[]): Chunk[] {
   return TITLE_LEVELS.reduce<Chunk[]>((bestRecipes, level) => {
     const titleIndexes = lines.flatMap((line, index) => (isTitleHeading(line, level) ? index : []));
     const parents = lines.filter((line) => isTitleHeading(line, level - 1));
@@ -155,22 +180,22 @@ function splitAtTitles(lines: readonly AssignedLine[]): Chunk[] {
 }
 
 /**
- * Returns the lines of each recipe in `text`, for `readDocument`. Recipes are divided by front matter, signatures,
- * headings, rules or only their titles. Throws `LimitExceededError` if one exceeds the limit of `assertLineCount`.
- * `classifyText` returns the lines of the whole text, which the caller also needs if it is one recipe.
+ * Returns a chunk for each recipe in `text`, or `wholeChunk`, which holds all of its lines, if it is one recipe. Recipes
+ * are divided by front matter, signatures, headings, rules or only their titles. Throws `LimitExceededError` if one
+ * exceeds the limit of `assertLineCount`.
  */
-export function splitCollection(text: string, classifyText: () => readonly AssignedLine[]): Chunk[] {
-  const lines = parseMarkup(text);
+export function splitCollection(text: string, wholeChunk: Chunk): Chunk[] {
+  const cleanedText = splitLines(text).join('\n');
   const splitters = [
-    () => splitAtPattern(text, FRONT_MATTER),
-    () => splitAtPattern(text, SIGNATURE_LINE),
-    () => splitAtHeadings(lines),
-    () => splitAtPattern(text, RULE),
-    () => splitAtTitles(classifyText()),
+    () => splitAtPattern(cleanedText, FRONT_MATTER),
+    () => splitAtPattern(cleanedText, SIGNATURE_LINE),
+    () => splitAtHeadings(wholeChunk.lines),
+    () => splitAtPattern(cleanedText, RULE),
+    () => splitAtTitles(wholeChunk.getAssignedLines()),
   ];
   for (const split of splitters) {
     const recipes = split();
     if (recipes.length > 1) return recipes;
   }
-  return [lines];
+  return [wholeChunk];
 }

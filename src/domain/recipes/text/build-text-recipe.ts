@@ -39,7 +39,7 @@ function listTitleFields(title: string): Field[] {
 
 function isButtonOrListHeading(line: DocumentLine): boolean {
   const part = findHeadedPart(line);
-  return part === 'ingredient' || part === 'step' || isControl(line.text);
+  return part === 'ingredient' || part === 'step' || isControl(line);
 }
 
 /** Adds the left-out lines to the notes of a recipe that the cook may not review. */

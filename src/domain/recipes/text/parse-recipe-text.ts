@@ -1,8 +1,7 @@
 import { parseMarkup, splitMessageLines } from '@domain/parsing/document/layout/parse-markup';
 import { assertTextSize } from '@domain/parsing/document/lines/text-limits';
 import type { DocumentLine } from '@domain/parsing/document/lines/text-line';
-import { buildDocument, classifyLines } from '@domain/parsing/document/read-document';
-import { splitCollection } from '@domain/parsing/document/split-collection';
+import { createChunk, splitCollection } from '@domain/parsing/document/split-collection';
 import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 
 import { buildTextRecipe, type TextRecipe } from './build-text-recipe';
@@ -42,9 +41,9 @@ function leaveOutExcess(lines: readonly DocumentLine[]): DocumentLine[] {
 export function parseRecipeText(text: string, labels: RecipeLabels): ParsedText | { readonly kind: 'link' } {
   assertTextSize(text);
   if (isBareLink(text)) return { kind: 'link' };
-  const assignedLines = classifyLines(parseMarkup(text).filter((line) => !isMetadataLine(line.text)));
-  const recipeCount = splitCollection(text, () => assignedLines).length;
-  const recipeDocument = buildDocument(assignedLines);
+  const chunk = createChunk(parseMarkup(text).filter((line) => !isMetadataLine(line.text)));
+  const recipeCount = splitCollection(text, chunk).length;
+  const recipeDocument = chunk.getDocument();
   const lines = leaveOutExcess(recipeDocument.lines);
 
   const sharedContent = parseSharedText(splitMessageLines(text), labels);

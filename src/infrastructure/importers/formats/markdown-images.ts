@@ -1,5 +1,6 @@
 import { listWords } from '@domain/parsing/document/lines/phrases';
 import { parseTextLine, type TextLine } from '@domain/parsing/document/lines/text-line';
+import type { Chunk } from '@domain/parsing/document/split-collection';
 import { splitLines } from '@domain/text/split-lines';
 
 import { isLocalImagePath } from '../containers/image-files';
@@ -36,10 +37,10 @@ function isSameLine(rawLine: string, line: TextLine | undefined): boolean {
 }
 
 /** Returns the paths of the local images within each recipe of `text`. `recipes` is the result of `splitCollection`. */
-export function groupImagePaths(text: string, recipes: readonly (readonly TextLine[])[]): string[][] {
+export function groupImagePaths(text: string, recipes: readonly Chunk[]): string[][] {
   const pathsByRecipe: string[][] = [[]];
   for (const rawLine of splitLines(text)) {
-    if (isSameLine(rawLine, recipes[pathsByRecipe.length]?.[0])) pathsByRecipe.push([]);
+    if (isSameLine(rawLine, recipes[pathsByRecipe.length]?.lines[0])) pathsByRecipe.push([]);
     pathsByRecipe.at(-1)?.push(...listImagePaths(rawLine));
   }
   return pathsByRecipe;

@@ -1,17 +1,10 @@
-import once from 'lodash/once';
-
 import type { ForeignLibrary } from '@domain/backup/foreign-recipe';
 import { NO_FOREIGN_IDENTITY } from '@domain/backup/foreign-recipe';
 import { LimitExceededError } from '@domain/errors/errors';
 import { parseMarkup, splitMessageLines } from '@domain/parsing/document/layout/parse-markup';
 import { assertTextLength } from '@domain/parsing/document/lines/text-limits';
-import {
-  buildDocument,
-  classifyLines,
-  readDocument,
-  type RecipeDocument,
-} from '@domain/parsing/document/read-document';
-import { splitCollection } from '@domain/parsing/document/split-collection';
+import type { RecipeDocument } from '@domain/parsing/document/read-document';
+import { createChunk, splitCollection } from '@domain/parsing/document/split-collection';
 import type { RecipeLabels } from '@domain/recipes/content/recipe-labels';
 import { buildTextRecipe, keepLeftOutLines, type TextRecipe } from '@domain/recipes/text/build-text-recipe';
 import { parseSharedText } from '@domain/recipes/text/parse-shared-text';
@@ -30,14 +23,9 @@ const TEXT_FILE_NAME = /\.(?:txt|text|md|markdown)$/i;
 function readDocuments(text: string): (RecipeDocument & { readonly imagePaths: readonly string[] })[] {
   try {
     assertTextLength(text);
-    const classifyText = once(() => classifyLines(parseMarkup(text)));
-    const recipes = splitCollection(text, classifyText);
-    const documents = recipes.length === 1 ? [buildDocument(classifyText())] : recipes.map(readDocument);
+    const recipes = splitCollection(text, createChunk(parseMarkup(text)));
     const imagePathsByRecipe = groupImagePaths(text, recipes);
-    return documents.map((recipeDocument, index) => ({
-      ...recipeDocument,
-      imagePaths: imagePathsByRecipe[index] ?? [],
-    }));
+    return recipes.map((chunk, index) => ({ ...chunk.getDocument(), imagePaths: imagePathsByRecipe[index] ?? [] }));
   } catch (error) {
     // Text beyond the parser's limits is a log or a book, not a recipe that is too large.
     if (error instanceof LimitExceededError) return [];

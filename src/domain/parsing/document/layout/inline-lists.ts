@@ -2,8 +2,9 @@ import upperFirst from 'lodash/upperFirst';
 
 import { containsProduct, isBareAmount } from '@domain/parsing/ingredient-line/text-queries';
 
-import { parseFieldLine } from '../lines/fields';
-import { isControl, isInstruction, MAX_SAMPLE_LENGTH } from '../lines/line-wording';
+import { getFields } from '../lines/fields';
+import { getWords, MAX_SAMPLE_LENGTH } from '../lines/line-tokens';
+import { isControl, isInstruction } from '../lines/line-wording';
 import { canBePartHeading, findHeadedPart, matchPartHeading, type Part } from '../lines/part-headings';
 import { isPhrase, listWords, startsWithPhrase } from '../lines/phrases';
 import { startsWithLowerCase, startsWithNumber } from '../lines/text-features';
@@ -110,10 +111,10 @@ function splitContent(part: Part, content: string): TextLine[] {
 /** Returns "serves 4" or "1x2x3x" as a line, "for the sauce" as a heading, and null for the rest of a sentence. */
 function convertQualifier(rawQualifier: string, isCommand: boolean): TextLine[] | null {
   const qualifier = rawQualifier.replace(/^ ?[(（]?|[)）]$/g, '');
-  const words = listWords(qualifier);
+  const line = createTextLine(qualifier);
+  const words = getWords(line);
   if (words.length === 0) return [];
-  if (parseFieldLine(qualifier).length > 0 || isControl(qualifier))
-    return isCommand ? null : [createTextLine(qualifier)];
+  if (getFields(line).length > 0 || isControl(line)) return isCommand ? null : [line];
   const isPurpose = startsWithPhrase(words, 'purposeWords') && !/[.,]/.test(qualifier) && !isCommand;
   const isBracketed = /^ ?[(（].*[)）]$/.test(rawQualifier);
   return isPurpose || isBracketed ? [createHeadingLine(upperFirst(qualifier), SECTION_HEADING_LEVEL)] : null;
@@ -121,11 +122,11 @@ function convertQualifier(rawQualifier: string, isCommand: boolean): TextLine[] 
 
 /** Splits "Ingredients (serves 4): 2 eggs, salt" into the heading, its qualifier and the items of its list. */
 function splitAfterHeading(line: TextLine): TextLine[] {
-  const words = listWords(line.text.slice(0, MAX_SAMPLE_LENGTH));
+  const words = getWords(line);
   const heading = canBePartHeading(line) ? matchPartHeading(words) : null;
-  if (heading === null || heading.wordCount === words.length || parseFieldLine(line.text).length > 0) return [line];
+  if (heading === null || heading.endIndex === words.length || getFields(line).length > 0) return [line];
 
-  const { part, wordCount } = heading;
+  const { value: part, endIndex: wordCount } = heading;
   const text = line.text.slice(0, words[wordCount - 1]?.end);
   const [, qualifier, content = ''] = HEADING_SUFFIX.exec(line.text.slice(text.length)) ?? [];
   // "Storage: 3 days" says nothing about the lines after it.

@@ -8,7 +8,7 @@ import { findUnit } from '@domain/parsing/tokens/unit-text';
 import type { Token } from '@domain/text/tokenize';
 
 import { isPlainLine, joinLines, type JoinRule } from './join-lines';
-import { isNumericLabel, parseFieldLine } from '../lines/fields';
+import { getFields, isNumericLabel, parseFieldLine } from '../lines/fields';
 import { isControl, isInstruction, isTimeUnit, mentionsFood, readLeadingAmount } from '../lines/line-wording';
 import { isPhrase, listWords } from '../lines/phrases';
 import { removeParentheses, startsWithNumber } from '../lines/text-features';
@@ -83,9 +83,9 @@ function isNameCell(cell: TextLine | undefined): cell is TextLine {
     isPlainLine(cell) &&
     !startsWithAmount(cell) &&
     !/[.:]$/.test(cell.text) &&
-    !isControl(cell.text) &&
+    !isControl(cell) &&
     !isNumericLabel(cell.text) &&
-    parseFieldLine(cell.text).length === 0
+    getFields(cell).length === 0
   );
 }
 

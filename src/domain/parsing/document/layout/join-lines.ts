@@ -1,3 +1,4 @@
+import { getWords } from '../lines/line-tokens';
 import { isInstruction } from '../lines/line-wording';
 import { findHeadedPart } from '../lines/part-headings';
 import { endsWithWord, isPhrase, listWords } from '../lines/phrases';
@@ -34,7 +35,7 @@ const countMarkedLines: JoinRule = (line, index, lines) => {
     line.marker !== 'heading' &&
     line.text.length <= MAX_PHRASE_LENGTH &&
     !startsWithNumber(line.text) &&
-    isPhrase(listWords(line.text), 'remarkLabels') &&
+    isPhrase(getWords(line), 'remarkLabels') &&
     findHeadedPart(line) === null;
   return (line.text === '' || isLabel()) && isPlainLine(lines[index + 1]) ? 1 : 0;
 };

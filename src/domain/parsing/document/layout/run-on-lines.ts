@@ -74,12 +74,14 @@ function splitEnumeration(text: string, language: Language, acceptsUnmeasured: b
 
 /** Splits lines such as "Pancakes: 100 g flour, 2 eggs. Whisk and fry.", unless `lines` hold a list of ingredients. */
 export function splitRunOnLines(lines: readonly TextLine[], language: Language): readonly TextLine[] {
-  const itemLines = lines.filter(({ text }, index) => {
-    const [head = ''] = text.split(/[,(]/, 1);
-    return startsWithNumber(text) || (index > 0 && isItem(head) && mentionsFood(head, language));
-  });
-  const singleItemLines = itemLines.filter(({ text }) => splitAtSeparators(text).length === 1);
-  if (singleItemLines.length > 1 || itemLines.length > MAX_RUN_ON_LINE_COUNT) return lines;
+  const itemLines: TextLine[] = [];
+  for (const line of lines) {
+    const [head = ''] = line.text.split(/[,(]/, 1);
+    if (startsWithNumber(line.text) || (line !== lines[0] && isItem(head) && mentionsFood(head, language)))
+      itemLines.push(line);
+    if (itemLines.length > MAX_RUN_ON_LINE_COUNT) return lines;
+  }
+  if (itemLines.filter(({ text }) => splitAtSeparators(text).length === 1).length > 1) return lines;
   const headingIndex = lines.findIndex((line) => findHeadedPart(line) === 'ingredient');
 
   let hasList = false;

@@ -1,12 +1,20 @@
 import dropWhile from 'lodash/dropWhile';
-import maxBy from 'lodash/maxBy';
 
 import { findDurations } from '@domain/parsing/step-text/find-durations';
 import { parseDurationField } from '@domain/parsing/step-text/parse-duration';
 import type { Token } from '@domain/text/tokenize';
 
+import { getWords, memoizeByLine } from './line-tokens';
 import { isInstruction, isTimeUnit, readLeadingAmount } from './line-wording';
-import { containsPhrase, endsWithWord, isPhrase, listWords, countPhraseWords, startsWithPhrase } from './phrases';
+import {
+  containsPhrase,
+  createListMatcher,
+  endsWithWord,
+  isPhrase,
+  listWords,
+  countPhraseWords,
+  startsWithPhrase,
+} from './phrases';
 import {
   countWords,
   endsSentence,
@@ -31,11 +39,6 @@ export interface Field {
   readonly text: string;
 }
 
-interface Label {
-  readonly name: FieldName;
-  readonly words: readonly Token[];
-}
-
 /** Longer lines hold one field at most. */
 const MAX_FIELD_LIST_LENGTH = 300;
 const MAX_VALUE_WORD_COUNT = 10;
@@ -51,12 +54,10 @@ const TRAILING_PUNCTUATION = /[ ,;/–—-]{1,3}$/;
 const URL_LINE = /^(?:https?:\/\/|www\.)\S+$/i;
 const HASHTAG_LINE = /^#[^\s#\d][^\s#]*(?: ?#[^\s#]+)+$/;
 
-function matchLabel(words: readonly Token[], startIndex: number, names: readonly FieldName[]): Label | undefined {
-  const labels = names.flatMap((name) => {
-    const wordCount = countPhraseWords(words, `${name}Labels`, startIndex);
-    return wordCount === 0 ? [] : { name, words: words.slice(startIndex, startIndex + wordCount) };
-  });
-  return maxBy(labels, (label) => label.words.length);
+const matchLabel = createListMatcher(FIELD_NAMES, (name) => `${name}Labels`);
+
+function isNumericName(name: FieldName): boolean {
+  return NUMERIC_FIELD_NAMES.some((numericName) => numericName === name);
 }
 
 /** Returns true for "4", "about 4" and "four". */
@@ -92,7 +93,7 @@ function isDuration(value: string): boolean {
 }
 
 /** Tells a field from a sentence that starts with the same word, such as "Makes a good lunch" or "Cook the rice". */
-function isValidValue({ name, words }: Label, hasSeparator: boolean, value: string): boolean {
+function isValidValue(name: FieldName, words: readonly Token[], hasSeparator: boolean, value: string): boolean {
   const isShort = countWords(value) <= MAX_VALUE_WORD_COUNT && splitSentences(value).length === 1;
   switch (name) {
     case 'servings':
@@ -122,12 +123,15 @@ function isValidValue({ name, words }: Label, hasSeparator: boolean, value: stri
 }
 
 function parseLabelledField(text: string, words: readonly Token[]): Field | null {
-  const label = words[0]?.start === 0 ? matchLabel(words, 0, FIELD_NAMES) : undefined;
-  if (label === undefined) return null;
-  const textAfterLabel = text.slice(label.words.at(-1)?.end);
+  const label = words[0]?.start === 0 ? matchLabel(words) : null;
+  if (label === null) return null;
+  const textAfterLabel = text.slice(words[label.endIndex - 1]?.end);
   const [suffix = '', separator] = LABEL_SUFFIX.exec(textAfterLabel) ?? [];
   const value = textAfterLabel.slice(suffix.length);
-  return isValidValue(label, separator !== undefined, value) ? { name: label.name, value, text } : null;
+  const name = label.value;
+  return isValidValue(name, words.slice(0, label.endIndex), separator !== undefined, value)
+    ? { name, value, text }
+    : null;
 }
 
 /** Reads "10 min prep" and "20 min to cook", and "25 minutes" as the total time. */
@@ -160,13 +164,12 @@ function splitBeforeLabels(text: string): string[] {
   const words = listWords(text);
   const offsets = [0];
   for (let index = 0; index < words.length; index++) {
-    const label = matchLabel(words, index, FIELD_NAMES);
-    if (label === undefined) continue;
-    const textAfterLabel = text.slice(label.words.at(-1)?.end);
-    const isNumeric = NUMERIC_FIELD_NAMES.some((name) => name === label.name);
-    const hasValue = /^ ?:/.test(textAfterLabel) || (isNumeric && startsWithCount(textAfterLabel));
+    const label = matchLabel(words, index);
+    if (label === null) continue;
+    const textAfterLabel = text.slice(words[label.endIndex - 1]?.end);
+    const hasValue = /^ ?:/.test(textAfterLabel) || (isNumericName(label.value) && startsWithCount(textAfterLabel));
     if (index > 0 && hasValue && !/^[^(]*\)/.test(textAfterLabel)) offsets.push(words[index]?.start ?? 0);
-    index += label.words.length - 1;
+    index = label.endIndex - 1;
   }
   return offsets.map((offset, index) =>
     text
@@ -200,8 +203,19 @@ export function parseFieldLine(text: string): Field[] {
   return field === null ? [] : [field];
 }
 
+/** Returns the fields of `line`, which must start with a label, a number or an unlabelled value. */
+export const getFields = memoizeByLine((line): readonly Field[] => {
+  const words = getWords(line);
+  const startsLikeField =
+    words.slice(0, 2).some(({ kind }) => kind === 'number') ||
+    matchLabel(words) !== null ||
+    findUnlabelledName(line.text, words) !== null;
+  return startsLikeField ? parseFieldLine(line.text) : [];
+});
+
 /** Returns true when `text` is only the label of a count or a time. */
 export function isNumericLabel(text: string): boolean {
   const words = listWords(text);
-  return matchLabel(words, 0, NUMERIC_FIELD_NAMES)?.words.length === words.length;
+  const label = matchLabel(words);
+  return label?.endIndex === words.length && isNumericName(label.value);
 }

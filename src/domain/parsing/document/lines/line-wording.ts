@@ -7,17 +7,17 @@ import { matchPhrase } from '@domain/text/phrase-index';
 import type { Token } from '@domain/text/tokenize';
 
 import { createTokenLine } from '../../tokens/token-line';
+import { getWords, MAX_SAMPLE_LENGTH } from './line-tokens';
 import { containsPhrase, countPhraseWords, endsWithWord, listWords, startsWithPhrase } from './phrases';
-import { endsSentence, isTitleCase, splitSentences, startsWithNumber, trimDecoration } from './text-features';
-
-/** The wording of a line shows in its start, so no more than this is read. */
-export const MAX_SAMPLE_LENGTH = 300;
+import { endsSentence, isTitleCase, splitSentences, startsWithNumber } from './text-features';
+import type { TextLine } from './text-line';
 
 const MAX_AMOUNT_LENGTH = 40;
 const MAX_SIGN_OFF_WORD_COUNT = 12;
 const MIN_OPEN_SIGN_OFF_WORD_COUNT = 2;
 /** The buttons that scale a recipe, as in "1x2x3x". */
-const MULTIPLIER = /(?:1\/2|½|0\.5|[1-4])x/gi;
+const MULTIPLIER = /[½1-5]x/i;
+const LETTER = new RegExp(String.raw`\p{L}`, 'u');
 const BREADCRUMB_SEPARATOR = /^ ?[»›>]|^ \/ /;
 
 export function findFirstFood(words: readonly Token[], language: Language): FoodMention | undefined {
@@ -38,10 +38,8 @@ export function isTimeUnit(word: Token): boolean {
   return matchPhrase([word], 0, getTimeUnits()) !== null;
 }
 
-/** Returns true when `text` opens with a command, such as "Finely chop the onion" or "Alles verrühren". */
-export function isInstruction(text: string): boolean {
-  const [sentence = ''] = splitSentences(text.slice(0, MAX_SAMPLE_LENGTH));
-  const words = listWords(sentence);
+/** Returns true for a `sentence` such as "Finely chop the onion" or "Alles verrühren". */
+export function isImperative(sentence: string, words: readonly Token[]): boolean {
   // "Öl zum Braten" is an ingredient.
   const endsWithVerb = words.some(
     (word, index) =>
@@ -49,9 +47,15 @@ export function isInstruction(text: string): boolean {
       countPhraseWords(words, 'sectionOpeners', index - 1) === 0 &&
       (sentence[word.end] !== ' ' || countPhraseWords(words, 'conjunctions', index + 1) > 0),
   );
-  if (startsWithNumber(text)) return endsWithVerb && endsSentence(sentence);
+  if (startsWithNumber(sentence)) return endsWithVerb && endsSentence(sentence);
   if (endsWithVerb || startsWithPhrase(words, 'cookingVerbs')) return true;
   return startsWithPhrase(words, 'instructionOpeners') && containsPhrase(words, 'cookingVerbs');
+}
+
+/** Returns true when the first sentence of `text` is imperative. */
+export function isInstruction(text: string): boolean {
+  const [sentence = ''] = splitSentences(text.slice(0, MAX_SAMPLE_LENGTH));
+  return isImperative(sentence, listWords(sentence));
 }
 
 /** Returns true for the opening of a message, and false for a dish that starts like one: "Hello Dolly Bars". */
@@ -76,15 +80,18 @@ export function isSignOff(text: string, words: readonly Token[]): boolean {
   return isClosed || startsWithPhrase(remainingWords, 'signOffs');
 }
 
-/** Returns true when `text` holds only the captions of a page's buttons, or is its trail of breadcrumbs. */
-export function isControl(text: string): boolean {
-  const caption = trimDecoration(text.slice(0, MAX_SAMPLE_LENGTH)).replace(MULTIPLIER, ' ');
-  const words = listWords(caption);
+/** Returns true when `line` holds only the captions or icons of a page's buttons, or is its trail of breadcrumbs. */
+export function isControl(line: TextLine): boolean {
+  const { text } = line;
+  const words = MULTIPLIER.test(text)
+    ? getWords(line).filter(({ kind, key }) => kind === 'word' && key !== 'x')
+    : getWords(line);
   let index = 0;
   while (index < words.length) {
     const wordCount = countPhraseWords(words, 'controls', index);
-    if (wordCount === 0) return index > 0 && BREADCRUMB_SEPARATOR.test(caption.slice(words[index - 1]?.end));
+    if (wordCount === 0) return index > 0 && BREADCRUMB_SEPARATOR.test(text.slice(words[index - 1]?.end));
     index += wordCount;
   }
-  return caption !== '';
+  // The tokenizer finds no words in a script such as Arabic or Thai.
+  return getWords(line).length > 0 || !LETTER.test(text);
 }

@@ -1,6 +1,5 @@
-import type { Token } from '@domain/text/tokenize';
-
-import { endsWithWord, isPhrase, listWords, countPhraseWords } from './phrases';
+import { getWords } from './line-tokens';
+import { createListMatcher, endsWithWord, isPhrase } from './phrases';
 import { hasPlainBullet, type TextLine } from './text-line';
 
 const PARTS = ['ingredient', 'step', 'description', 'note', 'tip', 'aside'] as const;
@@ -12,12 +11,7 @@ const MAX_HEADING_LENGTH = 50;
 const MAX_TIP_HEADING_WORD_COUNT = 2;
 
 /** Returns the longest heading with which `words` start. */
-export function matchPartHeading(words: readonly Token[]): { part: Part; wordCount: number } | null {
-  const wordCounts = PARTS.map((part) => countPhraseWords(words, `${part}Headings`));
-  const wordCount = Math.max(...wordCounts);
-  const part = PARTS[wordCounts.indexOf(wordCount)];
-  return wordCount === 0 || part === undefined ? null : { part, wordCount };
-}
+export const matchPartHeading = createListMatcher(PARTS, (part) => `${part}Headings`);
 
 /** Returns false for an item of a list, unless its style sets it apart. */
 export function canBePartHeading(line: TextLine): boolean {
@@ -27,7 +21,7 @@ export function canBePartHeading(line: TextLine): boolean {
 /** Returns the part that `line` heads, or null if it has any other word. */
 export function findHeadedPart(line: TextLine): Part | null {
   if (line.text.length > MAX_HEADING_LENGTH || !canBePartHeading(line)) return null;
-  const words = listWords(line.text);
+  const words = getWords(line);
   // "Jo's tips"
   if (words.length <= MAX_TIP_HEADING_WORD_COUNT && words[0]?.key.endsWith("'s") && endsWithWord(words, 'tipHeadings'))
     return 'tip';
@@ -43,5 +37,5 @@ export function findHeadedPart(line: TextLine): Part | null {
   const heading = matchPartHeading(words);
   // "Process." is a step.
   const isCommand = line.text.endsWith('.') && isPhrase(words, 'cookingVerbs');
-  return heading?.wordCount === words.length && !isCommand ? heading.part : null;
+  return heading?.endIndex === words.length && !isCommand ? heading.value : null;
 }

@@ -1,5 +1,13 @@
+import once from 'lodash/once';
+
 import { listMultilingualPhrases, type ListName } from '@domain/languages/word-lists';
-import { indexPhrases, matchPhrase, type PhraseIndex } from '@domain/text/phrase-index';
+import {
+  createPhraseIndex,
+  indexPhrases,
+  matchPhrase,
+  type PhraseIndex,
+  type PhraseMatch,
+} from '@domain/text/phrase-index';
 import { type Token, tokenize } from '@domain/text/tokenize';
 
 const STEM_LENGTH = 4;
@@ -11,9 +19,26 @@ function getPhrases(listName: ListName): PhraseIndex {
   return (phrasesByListName[listName] ??= indexPhrases(listMultilingualPhrases(listName)));
 }
 
+/** Returns a function that finds the longest phrase in the lists of `names`. Its value is the first name that has it. */
+export function createListMatcher<Name>(
+  names: readonly Name[],
+  getListName: (name: Name) => ListName,
+): (words: readonly Token[], startIndex?: number) => PhraseMatch<Name> | null {
+  const getIndex = once(() =>
+    createPhraseIndex(
+      names.flatMap((name) => listMultilingualPhrases(getListName(name)).map((phrase) => [phrase, name] as const)),
+    ),
+  );
+  return (words, startIndex = 0) => matchPhrase(words, startIndex, getIndex());
+}
+
+export function removeSymbols(tokens: readonly Token[]): Token[] {
+  return tokens.filter(({ kind }) => kind !== 'symbol');
+}
+
 /** Returns the words and numbers of `text`, so that a phrase matches regardless of markup and punctuation. */
 export function listWords(text: string): Token[] {
-  return tokenize(text).filter(({ kind }) => kind !== 'symbol');
+  return removeSymbols(tokenize(text));
 }
 
 /** Returns the first letters of each of `words` that is not short, so that an ending does not matter. */

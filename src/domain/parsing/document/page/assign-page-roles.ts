@@ -1,8 +1,8 @@
 import { findListRoles } from './find-components';
 import { findPageTitle } from './find-page-title';
-import { analysePage, type PageLine } from './page-evidence';
+import { analysePage } from './page-evidence';
 import type { LineRole } from '../lines/text-line';
-import { type AnalysedLine, type AssignedLine, hasEvidence } from '../roles/analyse-lines';
+import { type AnalysedLine, type AssignedLine, hasEvidence } from '../roles/analysed-line';
 
 /** How far a page's fields and notes may stand from its lists, in lines. */
 const MAX_HEADER_DISTANCE = 30;
@@ -25,7 +25,7 @@ export function assignPageRoles(analysedLines: readonly AnalysedLine[]): Assigne
     .slice(titleIndex + 1, startIndex)
     .find((line) => line.insertion === null && hasEvidence(line, 'manyWords') && hasEvidence(line, 'sentence'));
 
-  function getOtherRole(line: PageLine, index: number): LineRole {
+  function getOtherRole(line: AnalysedLine, index: number): LineRole {
     const { insertion, fields, position } = line;
     if (index === titleIndex) return 'title';
     if (nameIndexes.has(index)) return 'heading';

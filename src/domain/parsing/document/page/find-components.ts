@@ -1,8 +1,7 @@
-import { isAmount, isProse, type PageLine } from './page-evidence';
 import { type Component, readComponent } from './read-component';
 import { getMatchRatio } from '../lines/text-features';
 import { isListItem, type LineRole } from '../lines/text-line';
-import { type AnalysedLine, hasEvidence } from '../roles/analyse-lines';
+import { type AnalysedLine, hasEvidence, isAmount, isProse } from '../roles/analysed-line';
 
 /** Room for a caption, a name, a field and a heading between two components, in lines. */
 const MAX_COMPONENT_DISTANCE = 5;
@@ -18,24 +17,24 @@ export function getRowKey({ words }: AnalysedLine): string {
     .join(' ');
 }
 
-function canBeName(analysis: PageLine | undefined): boolean {
+function canBeName(analysis: AnalysedLine | undefined): boolean {
   if (analysis?.insertion !== null || isListItem(analysis.line)) return false;
   if (hasEvidence(analysis, 'markedHeading', 'sectionPhrase')) return true;
   return hasEvidence(analysis, 'fewWords') && !hasEvidence(analysis, 'sentence', 'instruction', 'measure', 'count');
 }
 
 /** Returns the index of the line that names the list at `listIndex`, above or in place of its heading, or -1. */
-function findNameIndex(lines: readonly PageLine[], listIndex: number): number {
-  const index = lines[listIndex - 1]?.evidence.includes('ingredientsHeading') ? listIndex - 2 : listIndex - 1;
+function findNameIndex(lines: readonly AnalysedLine[], listIndex: number): number {
+  const index = hasEvidence(lines[listIndex - 1], 'ingredientsHeading') ? listIndex - 2 : listIndex - 1;
   return canBeName(lines[index]) ? index : -1;
 }
 
 /** Returns 0, and the index of each heading with which ingredients follow the steps of earlier ingredients. */
-function listSegmentStarts(lines: readonly PageLine[]): number[] {
+function listSegmentStarts(lines: readonly AnalysedLine[]): number[] {
   const startIndexes = [0];
   let segment = { hasAmounts: false, hasSteps: false };
   lines.forEach((analysis, index) => {
-    const isNamedList = analysis.pageEvidence.includes('sectionHeading') && isAmount(lines[index + 1]);
+    const isNamedList = analysis.evidence.includes('sectionHeading') && isAmount(lines[index + 1]);
     if (segment.hasSteps && (analysis.headedPart === 'ingredient' || isNamedList)) {
       const nameIndex = findNameIndex(lines, index + 1);
       startIndexes.push(nameIndex === -1 ? index : nameIndex);
@@ -48,19 +47,19 @@ function listSegmentStarts(lines: readonly PageLine[]): number[] {
   return startIndexes;
 }
 
-function listRows(lines: readonly PageLine[], component: Component, rowRole: LineRole): PageLine[] {
+function listRows(lines: readonly AnalysedLine[], component: Component, rowRole: LineRole): AnalysedLine[] {
   return [...component].flatMap(([index, role]) => (role === rowRole ? (lines[index] ?? []) : []));
 }
 
 /** Any line can be the best list of its segment, so a lone ingredient needs an amount and a heading. */
-function isWhole(lines: readonly PageLine[], component: Component): boolean {
+function isWhole(lines: readonly AnalysedLine[], component: Component): boolean {
   const ingredients = listRows(lines, component, 'ingredient');
   const hasList = ingredients.length > 1 || ingredients.some((row) => isAmount(row) && row.position === 'ingredient');
   return hasList && listRows(lines, component, 'step').length > 0;
 }
 
 /** Returns true if both components are whole and adjacent, and neither repeats a list of the other. */
-function isContinuation(lines: readonly PageLine[], previous: Component, next: Component): boolean {
+function isContinuation(lines: readonly AnalysedLine[], previous: Component, next: Component): boolean {
   function isCopied(role: LineRole): boolean {
     const [rows, nextRows] = [listRows(lines, previous, role), listRows(lines, next, role)];
     const [shorterRows, longerRows] = rows.length < nextRows.length ? [rows, nextRows] : [nextRows, rows];
@@ -73,7 +72,7 @@ function isContinuation(lines: readonly PageLine[], previous: Component, next: C
 }
 
 /** Returns the run of components around the best list of ingredients, as for a pastry and its filling. */
-function findComponents(lines: readonly PageLine[]): Component[] {
+function findComponents(lines: readonly AnalysedLine[]): Component[] {
   const bestComponent = readComponent(lines);
   const startIndexes = listSegmentStarts(lines);
   if (startIndexes.length === 1) return [bestComponent];
@@ -91,7 +90,7 @@ function findComponents(lines: readonly PageLine[]): Component[] {
 }
 
 /** Returns the roles of the lines in a page's lists and, if it has several components, the indexes of their names. */
-export function findListRoles(lines: readonly PageLine[]): {
+export function findListRoles(lines: readonly AnalysedLine[]): {
   rolesByIndex: ReadonlyMap<number, LineRole>;
   nameIndexes: ReadonlySet<number>;
 } {

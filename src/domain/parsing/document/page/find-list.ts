@@ -1,5 +1,5 @@
-import type { PageLine } from './page-evidence';
-import type { ListWeights } from './page-weights';
+import type { AnalysedLine } from '../roles/analysed-line';
+import { sumWeights, type Weights } from '../roles/scores';
 
 /** A run of lines, up to but not including `endIndex`. Those at `gapIndexes` are headings, captions and the like. */
 export interface PageList {
@@ -9,28 +9,15 @@ export interface PageList {
   readonly score: number;
 }
 
-function sumWeights(
-  { pageEvidence }: PageLine,
-  weights: ListWeights,
-): Record<'first' | 'row' | 'gap' | 'next', number> {
-  const sums = { first: 0, row: 0, gap: 0, next: 0 };
-  for (const name of pageEvidence) {
-    const lineWeights = weights[name];
-    if (lineWeights === undefined) continue;
-    sums.first += lineWeights[0];
-    sums.row += lineWeights[1];
-    sums.gap += lineWeights[2];
-    sums.next += lineWeights[3];
-  }
-  return sums;
-}
-
 /**
  * Returns the run of `lines` outside `otherList` that has the greatest score (Kadane's algorithm). The run is empty if
  * none scores above 0.
  */
-export function findList(lines: readonly PageLine[], weights: ListWeights, otherList?: PageList): PageList {
-  const scores = lines.map((line) => sumWeights(line, weights));
+export function findList(lines: readonly AnalysedLine[], weights: Weights, otherList?: PageList): PageList {
+  const scores = lines.map(({ evidence }) => {
+    const [first, row, gap, next] = sumWeights(evidence, weights);
+    return { first, row, gap, next };
+  });
   const gapIndexes = new Set<number>();
   let run = { startIndex: 0, score: -Infinity };
   let bestRun = { startIndex: 0, endIndex: 0, score: 0 };

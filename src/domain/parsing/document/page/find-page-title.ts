@@ -5,10 +5,9 @@ import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 
-import type { PageLine } from './page-evidence';
 import { containsPhrase, isPhrase, listStems } from '../lines/phrases';
 import { getMatchRatio, startsWithLowerCase } from '../lines/text-features';
-import { hasEvidence } from '../roles/analyse-lines';
+import { type AnalysedLine, hasEvidence } from '../roles/analysed-line';
 import { canBeTitle } from '../roles/find-title';
 
 const USUAL_TITLE_WORD_COUNT = 4;
@@ -48,23 +47,23 @@ const TITLE_WEIGHTS = {
   digits: -4,
 };
 
-function listWordPairs({ words }: PageLine): string[] {
+function listWordPairs({ words }: AnalysedLine): string[] {
   return words.slice(1).map(({ key }, index) => `${words[index]?.key} ${key}`);
 }
 
-function isContent(analysis: PageLine): boolean {
+function isContent(analysis: AnalysedLine): boolean {
   return analysis.fields.length > 0 || hasEvidence(analysis, 'sentence', 'measure');
 }
 
-function isCandidate(analysis: PageLine): boolean {
+function isCandidate(analysis: AnalysedLine): boolean {
   const { line, words, insertion } = analysis;
   const isName = words.length > 0 && words.length <= MAX_TITLE_WORD_COUNT && !/[.?:…]$/.test(line.text);
   return isName && insertion === null && !hasEvidence(analysis, 'footer') && canBeTitle(analysis);
 }
 
 /** Returns the index of the line of a page that names the dish whose lists span `startIndex` to `endIndex`, or -1. */
-export function findPageTitle(lines: readonly PageLine[], startIndex: number, endIndex: number): number {
-  const collectStems = (someLines: readonly PageLine[]): string[] =>
+export function findPageTitle(lines: readonly AnalysedLine[], startIndex: number, endIndex: number): number {
+  const collectStems = (someLines: readonly AnalysedLine[]): string[] =>
     someLines.flatMap(({ words }) => uniq(listStems(words)));
   const listLines = lines.slice(startIndex, endIndex);
   const lineCountsByPair = countBy(lines.flatMap((analysis) => uniq(listWordPairs(analysis))));
@@ -85,7 +84,7 @@ export function findPageTitle(lines: readonly PageLine[], startIndex: number, en
     const { line, words, position } = analysis;
     const stems = listStems(words);
     const nextLines = lines.slice(index + 1, index + 1 + HEADER_LINE_COUNT);
-    const isOtherName = (other: PageLine): boolean =>
+    const isOtherName = (other: AnalysedLine): boolean =>
       other.line.text !== line.text && hasEvidence(other, 'food') && !hasEvidence(other, 'sentence');
     const signs: Record<keyof typeof TITLE_WEIGHTS, number | boolean> = {
       topHeading: line.marker === 'heading' && line.markerValue === 1,

@@ -1,13 +1,9 @@
 import { getRowKey } from './find-components';
-import { type AssignedLine, hasEvidence } from '../roles/analyse-lines';
+import { type AssignedLine, hasEvidence, isRow } from '../roles/analysed-line';
 
 /** How far outside the lists a missed row is looked for, in lines. An article further away paraphrases the recipe. */
 const MAX_ROW_DISTANCE = 8;
 const MIN_MISSED_ROW_COUNT = 2;
-
-function isRow({ role }: AssignedLine): boolean {
-  return role === 'ingredient' || role === 'step';
-}
 
 function hasRowWording(line: AssignedLine): boolean {
   const { region } = line.line;

@@ -1,5 +1,4 @@
-import { type AnalysedLine, hasEvidence } from '../roles/analyse-lines';
-import { listPositions } from '../roles/positions';
+import { type AnalysedLine, hasEvidence } from '../roles/analysed-line';
 
 const MIN_MENU_LINE_COUNT = 8;
 const MIN_MENU_LINE_RATIO = 0.12;
@@ -14,9 +13,8 @@ function canBeMenuItem(analysis: AnalysedLine): boolean {
 export function isWholePage(lines: readonly AnalysedLine[]): boolean {
   const controlCount = lines.filter(({ insertion }) => insertion === 'control').length;
   if (lines[0]?.line.region !== undefined || controlCount >= MIN_MENU_LINE_COUNT) return true;
-  const positions = listPositions(lines);
   const menuItems = lines.filter(
-    (analysis, index) => canBeMenuItem(analysis) && positions[index] !== 'ingredient' && positions[index] !== 'aside',
+    (analysis) => canBeMenuItem(analysis) && analysis.position !== 'ingredient' && analysis.position !== 'aside',
   );
   return controlCount + menuItems.length >= Math.max(MIN_MENU_LINE_COUNT, lines.length * MIN_MENU_LINE_RATIO);
 }

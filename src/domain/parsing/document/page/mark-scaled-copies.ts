@@ -4,7 +4,7 @@ import range from 'lodash/range';
 
 import { findUnit } from '@domain/parsing/tokens/unit-text';
 
-import { type AnalysedLine, hasEvidence } from '../roles/analyse-lines';
+import { type AnalysedLine, hasEvidence } from '../roles/analysed-line';
 
 const MIN_AMOUNT_COUNT = 3;
 const LIST_LENGTHS = range(MIN_AMOUNT_COUNT, 50);

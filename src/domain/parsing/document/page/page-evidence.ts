@@ -1,22 +1,13 @@
-import pickBy from 'lodash/pickBy';
 import takeWhile from 'lodash/takeWhile';
 import uniqBy from 'lodash/uniqBy';
 
 import { markScaledCopies } from './mark-scaled-copies';
-import type { PageEvidence } from './page-weights';
 import { isAmountCell } from '../layout/join-cells';
 import { matchPartHeading, type Part } from '../lines/part-headings';
 import { containsPhrase, listStems, startsWithPhrase } from '../lines/phrases';
 import { getMatchRatio, startsWithLowerCase } from '../lines/text-features';
-import { type AnalysedLine, hasEvidence } from '../roles/analyse-lines';
-import { scoreLine } from '../roles/find-best-path';
-import { listPositions, type Position, POSITION_EVIDENCE } from '../roles/positions';
-
-export interface PageLine extends AnalysedLine {
-  readonly position: Position;
-  /** `evidence`, and what the rest of the page says about the line. */
-  readonly pageEvidence: readonly string[];
-}
+import { type AnalysedLine, type Evidence, hasEvidence, isAmount, isProse, listEvidence } from '../roles/analysed-line';
+import { assignPositions, POSITION_EVIDENCE } from '../roles/positions';
 
 /** Distances in lines. */
 const NEAR_DISTANCE = 10;
@@ -25,20 +16,6 @@ const MAX_MEASURE_DISTANCE = 5;
 const MIN_COPY_LENGTH = 3;
 const MAX_CAPTION_WORD_COUNT = 12;
 const MIN_KNOWN_FOOD_RATIO = 0.4;
-
-function listTrueKeys(flags: Partial<Record<PageEvidence, boolean>>): string[] {
-  return Object.keys(pickBy(flags));
-}
-
-export function isAmount(analysis: AnalysedLine | undefined): boolean {
-  return analysis?.insertion === null && hasEvidence(analysis, 'measure', 'count');
-}
-
-export function isProse(analysis: AnalysedLine | undefined): boolean {
-  return (
-    analysis?.insertion === null && !isAmount(analysis) && hasEvidence(analysis, 'manyWords', 'sentence', 'number')
-  );
-}
 
 /** Returns false for a label such as "Tip: freezing", whose text follows it. */
 export function isWholeRemark(analysis: AnalysedLine | undefined): boolean {
@@ -52,14 +29,13 @@ function findOpenedPart(
   nextLines: readonly AnalysedLine[],
 ): Part | null {
   // Of the tabs "Ingredients" and "Nutrition", the first is open.
-  if (previousLine && hasEvidence(previousLine, 'ingredientsHeading', 'stepsHeading') && !isProse(nextLines[0]))
-    return null;
+  if (hasEvidence(previousLine, 'ingredientsHeading', 'stepsHeading') && !isProse(nextLines[0])) return null;
   const { words, headedPart, insertion } = analysis;
   const isCaption =
     insertion === null &&
     words.length <= MAX_CAPTION_WORD_COUNT &&
     !hasEvidence(analysis, 'sentence', 'bullet', 'number', 'measure', 'count', 'timing', 'withinStep');
-  const namedPart = isCaption ? (matchPartHeading(words) ?? matchPartHeading(words.slice(-1)))?.part : null;
+  const namedPart = isCaption ? (matchPartHeading(words) ?? matchPartHeading(words.slice(-1)))?.value : null;
   // "Mix the dry ingredients" is the caption of a step.
   if (namedPart === 'ingredient' && (hasEvidence(analysis, 'instruction') || startsWithPhrase(words, 'stepLabels')))
     return null;
@@ -88,15 +64,15 @@ function markCopies(lines: readonly AnalysedLine[], startsScope: (analysis: Anal
   return lines.map((_line, index) => Math.max(...runLengths.slice(index, index + MIN_COPY_LENGTH)) >= MIN_COPY_LENGTH);
 }
 
-function listWordingEvidence(analysis: AnalysedLine): string[] {
-  const { line, words, evidence, insertion, headedPart } = analysis;
+function listWordingEvidence(analysis: AnalysedLine): Evidence[] {
+  const { line, words, scores, insertion, headedPart } = analysis;
   const isCaption = !hasEvidence(analysis, 'manyWords', 'food');
-  return listTrueKeys({
+  return listEvidence({
     any: true,
     insertion: insertion !== null,
     numberedStep: hasEvidence(analysis, 'number') && hasEvidence(analysis, 'instruction'),
     partHeading: headedPart !== null || hasEvidence(analysis, 'ingredientsHeading', 'otherHeading'),
-    sectionHeading: headedPart === null && scoreLine(evidence, 'ingredientHeading') > 0,
+    sectionHeading: headedPart === null && scores.ingredientHeading > 0,
     nameless: isCaption && (isAmountCell(line) || containsPhrase(words, 'nutrientNames')),
     controlWord: isCaption && containsPhrase(words, 'controls'),
     lowerCase: startsWithLowerCase(line.text),
@@ -105,16 +81,17 @@ function listWordingEvidence(analysis: AnalysedLine): string[] {
 }
 
 /** Adds to each line the evidence in its neighbours, in the heading above it and in the elements around it. */
-export function analysePage(analysedLines: readonly AnalysedLine[]): PageLine[] {
-  const lines = analysedLines.map((analysis, index) => ({
-    ...analysis,
-    headedPart: findOpenedPart(
-      analysis,
-      analysedLines[index - 1],
-      analysedLines.slice(index + 1, index + NEAR_DISTANCE),
-    ),
-  }));
-  const positions = listPositions(lines);
+export function analysePage(analysedLines: readonly AnalysedLine[]): AnalysedLine[] {
+  const lines = assignPositions(
+    analysedLines.map((analysis, index) => ({
+      ...analysis,
+      headedPart: findOpenedPart(
+        analysis,
+        analysedLines[index - 1],
+        analysedLines.slice(index + 1, index + NEAR_DISTANCE),
+      ),
+    })),
+  );
   // A recipe card is no copy of the article above it.
   const copyFlags = markCopies(lines, ({ headedPart }) => headedPart === 'step');
   const scaledCopyFlags = markScaledCopies(lines);
@@ -137,18 +114,18 @@ export function analysePage(analysedLines: readonly AnalysedLine[]): PageLine[] 
       part = { startIndex: index, amountCount: 0, proseCount: 0, isAboveSteps: nextHeading?.headedPart === 'step' };
     }
     const offset = index - part.startIndex;
-    const position = (offset <= MAX_PART_LENGTH || positions[index] === 'end' ? positions[index] : null) ?? 'start';
+    const position = offset <= MAX_PART_LENGTH || analysis.position === 'end' ? analysis.position : 'start';
     const [isUnderIngredients, isUnderSteps] = [position === 'ingredient', position === 'step'];
     const previousLines = lines.slice(Math.max(index - NEAR_DISTANCE, 0), index);
     const hasStyle = line.depth !== undefined || line.marker !== null;
     const hasSameStyle = ({ line: other }: AnalysedLine): boolean =>
       other.marker === line.marker && other.depth === line.depth;
-    const contextEvidence = listTrueKeys({
+    const contextEvidence = listEvidence({
       sameStyle: hasStyle && previousLines.slice(-1).some(hasSameStyle),
       newStyle: !previousLines.slice(-3).some(hasSameStyle),
       afterAmount: isAmount(lines[index - 1]),
       afterProse: isProse(lines[index - 1]),
-      remarkAboveStep: isWholeRemark(analysis) && lines[index + 1]?.evidence.includes('instruction'),
+      remarkAboveStep: isWholeRemark(analysis) && hasEvidence(lines[index + 1], 'instruction'),
       belowFields: previousLines.some(({ fields }) => fields.length > 0),
       farFromMeasure:
         !(isUnderIngredients && offset <= NEAR_DISTANCE) &&
@@ -170,17 +147,17 @@ export function analysePage(analysedLines: readonly AnalysedLine[]): PageLine[] 
     part.amountCount += Number(isAmount(analysis));
     part.proseCount += Number(isProse(analysis));
     const regionPosition = line.region === 'note' || line.region === 'aside' ? line.region : position;
-    const pageEvidence = listWordingEvidence(analysis).concat(
+    const evidence = listWordingEvidence(analysis).concat(
       analysis.evidence,
       contextEvidence,
       POSITION_EVIDENCE[regionPosition] ?? [],
     );
-    return { ...analysis, position: regionPosition, pageEvidence };
+    return { ...analysis, position: regionPosition, evidence };
   });
 }
 
 /** Adds to each of `lines` the evidence in how it relates to the ingredients, which span `startIndex` to `endIndex`. */
-export function addStepEvidence(lines: readonly PageLine[], startIndex: number, endIndex: number): PageLine[] {
+export function addStepEvidence(lines: readonly AnalysedLine[], startIndex: number, endIndex: number): AnalysedLine[] {
   const ingredientStems = new Set(lines.slice(startIndex, endIndex).flatMap(({ words }) => listStems(words)));
   const nextLines = lines.slice(endIndex, endIndex + MAX_PART_LENGTH);
   const leadingLines = takeWhile(nextLines, (other) => !isProse(other) || !hasEvidence(other, 'instruction', 'number'));
@@ -190,7 +167,7 @@ export function addStepEvidence(lines: readonly PageLine[], startIndex: number, 
   const proseOffset = nextLines.findIndex(isProse);
   return lines.map((analysis, index) => {
     const offset = index - endIndex;
-    const stepEvidence = listTrueKeys({
+    const stepEvidence = listEvidence({
       copiedStep: copyFlags[index],
       repeatedStep: offset >= 0 && isProse(analysis) && !firstProseLines.has(analysis),
       aboveIngredients: offset < 0,
@@ -202,6 +179,6 @@ export function addStepEvidence(lines: readonly PageLine[], startIndex: number, 
       // Some pages list the ingredients of each step beside it.
       stepIngredient: hasEvidence(analysis, 'measure', 'count', 'onlyFood') && !hasEvidence(analysis, 'sentence'),
     });
-    return { ...analysis, pageEvidence: analysis.pageEvidence.concat(stepEvidence) };
+    return { ...analysis, evidence: analysis.evidence.concat(stepEvidence) };
   });
 }

@@ -1,8 +1,6 @@
-/**
- * What a piece of evidence adds to the score of a list, in half log-odds, when its line is: the first row, any row, a
- * line between the rows, or the line after the last row. docs/import-formats.md says how they were chosen.
- */
-export type ListWeights = Readonly<Record<string, readonly [first: number, row: number, gap: number, next: number]>>;
+// What a piece of evidence adds to the score of a list, in half log-odds. The columns apply when its line is: the first
+// row, any row, a line between the rows, and the line after the last row.
+import type { Weights } from '../roles/scores';
 
 export const INGREDIENT_WEIGHTS = {
   any: [16, -7, -7, 0],
@@ -44,7 +42,7 @@ export const INGREDIENT_WEIGHTS = {
   underAside: [0, -3, 0, 0],
   inIngredientRegion: [0, 2, 0, -1],
   outsideIngredientRegion: [0, -4, -1, 0],
-} as const satisfies ListWeights;
+} as const satisfies Weights;
 
 export const STEP_WEIGHTS = {
   any: [16, -8, -5, 0],
@@ -91,6 +89,6 @@ export const STEP_WEIGHTS = {
   afterEnd: [0, -3, -1, 1],
   inStepRegion: [0, 3, 1, 0],
   outsideStepRegion: [0, -6, -2, 0],
-} as const satisfies ListWeights;
+} as const satisfies Weights;
 
 export type PageEvidence = keyof typeof INGREDIENT_WEIGHTS | keyof typeof STEP_WEIGHTS;

@@ -1,11 +1,10 @@
 import range from 'lodash/range';
 
 import { findList, type PageList } from './find-list';
-import { addStepEvidence, isWholeRemark, type PageLine } from './page-evidence';
+import { addStepEvidence, isWholeRemark } from './page-evidence';
 import { INGREDIENT_WEIGHTS, STEP_WEIGHTS } from './page-weights';
 import type { LineRole } from '../lines/text-line';
-import { hasEvidence } from '../roles/analyse-lines';
-import { scoreLine } from '../roles/find-best-path';
+import { type AnalysedLine, hasEvidence } from '../roles/analysed-line';
 
 /** The roles, by line index, of one list of ingredients and of the steps that go with it. */
 export type Component = ReadonlyMap<number, LineRole>;
@@ -14,7 +13,11 @@ export type Component = ReadonlyMap<number, LineRole>;
 const MIN_GAP_HEADING_SCORE = -3;
 
 /** Returns the index and the role of each row of `list`, and of each heading of its sections. */
-function listRoles(lines: readonly PageLine[], list: PageList, rowRole: 'ingredient' | 'step'): [number, LineRole][] {
+function listRoles(
+  lines: readonly AnalysedLine[],
+  list: PageList,
+  rowRole: 'ingredient' | 'step',
+): [number, LineRole][] {
   function getRole(index: number): LineRole {
     const line = lines[index];
     // A remark between two steps is about the one before it.
@@ -24,9 +27,9 @@ function listRoles(lines: readonly PageLine[], list: PageList, rowRole: 'ingredi
     const isFood = hasEvidence(line, 'food') && hasEvidence(line, 'measure', 'count', 'onlyFood');
     const isCertain = rowRole === 'ingredient' ? isFood : !isFood && hasEvidence(line, 'number');
     const isRow = index >= list.startIndex && (isCertain || !list.gapIndexes.has(index));
-    if (!isRow && line.pageEvidence.includes('controlWord')) return 'leftOut';
-    const minHeadingScore = isRow ? Math.max(scoreLine(line.evidence, rowRole), 0) : MIN_GAP_HEADING_SCORE;
-    if (scoreLine(line.evidence, `${rowRole}Heading`) > minHeadingScore && index < list.endIndex - 1) return 'heading';
+    if (!isRow && line.evidence.includes('controlWord')) return 'leftOut';
+    const minHeadingScore = isRow ? Math.max(line.scores[rowRole], 0) : MIN_GAP_HEADING_SCORE;
+    if (line.scores[`${rowRole}Heading`] > minHeadingScore && index < list.endIndex - 1) return 'heading';
     return isRow ? rowRole : 'leftOut';
   }
 
@@ -37,7 +40,11 @@ function listRoles(lines: readonly PageLine[], list: PageList, rowRole: 'ingredi
 }
 
 /** Finds the best list of ingredients from `startIndex` up to but not including `endIndex`, then its steps. */
-export function readComponent(pageLines: readonly PageLine[], startIndex = 0, endIndex = pageLines.length): Component {
+export function readComponent(
+  pageLines: readonly AnalysedLine[],
+  startIndex = 0,
+  endIndex = pageLines.length,
+): Component {
   const lines = pageLines.slice(startIndex, endIndex);
   const ingredients = findList(lines, INGREDIENT_WEIGHTS);
   const steps = findList(

@@ -1,36 +1,19 @@
 import type { Language } from '@domain/languages/language';
 import type { Token } from '@domain/text/tokenize';
 
+import { type AnalysedLine, type Evidence, hasEvidence, type Insertion } from './analysed-line';
 import { getTextStyle, listLineEvidence } from './line-evidence';
 import { createNeighbourAnalyser } from './neighbour-evidence';
-import type { Evidence } from './scores';
-import { type Field, parseFieldLine } from '../lines/fields';
-import { isControl, isSignOff, MAX_SAMPLE_LENGTH } from '../lines/line-wording';
+import { assignPositions } from './positions';
+import { scoreLine } from './scores';
+import { type Field, getFields } from '../lines/fields';
+import { getWords } from '../lines/line-tokens';
+import { isControl, isSignOff } from '../lines/line-wording';
 import { findHeadedPart, type Part } from '../lines/part-headings';
 import { isPhrase, listWords, countPhraseWords } from '../lines/phrases';
-import { hasPlainBullet, type LineRole, type TextLine } from '../lines/text-line';
-
-/** A line that may stand anywhere, and so says nothing about where a list starts or ends. */
-type Insertion = 'control' | 'field' | 'remark' | 'signOff';
-
-export interface AnalysedLine {
-  readonly line: TextLine;
-  readonly words: readonly Token[];
-  readonly headedPart: Part | null;
-  readonly fields: readonly Field[];
-  readonly insertion: Insertion | null;
-  readonly evidence: readonly Evidence[];
-}
-
-export interface AssignedLine extends AnalysedLine {
-  readonly role: LineRole;
-}
+import { hasPlainBullet, type TextLine } from '../lines/text-line';
 
 const MAX_ABBREVIATION_LENGTH = 2;
-
-export function hasEvidence({ evidence }: Pick<AnalysedLine, 'evidence'>, ...names: Evidence[]): boolean {
-  return names.some((name) => evidence.includes(name));
-}
 
 function getHeadingEvidence(part: Part): Evidence {
   if (part === 'ingredient') return 'ingredientsHeading';
@@ -54,7 +37,7 @@ function isRemark({ text }: TextLine, words: readonly Token[]): boolean {
 }
 
 function findInsertion(
-  analysis: Omit<AnalysedLine, 'insertion'>,
+  analysis: Omit<AnalysedLine, 'insertion' | 'position'>,
   isControlLine: boolean,
   isBesideControl: boolean,
 ): Insertion | null {
@@ -70,14 +53,14 @@ function findInsertion(
   return isRemark(line, words) && !hasPlainBullet(line) ? 'remark' : null;
 }
 
-/** Returns what the wording and the markup of each line and its neighbours say, regardless of its position. */
+/** Returns what the wording and the markup of each line and its neighbours say. */
 export function analyseLines(lines: readonly TextLine[], language: Language): AnalysedLine[] {
   const style = getTextStyle(lines, language);
   const listNeighbourEvidence = createNeighbourAnalyser(lines, true);
-  const controlFlags = lines.map(({ text }) => isControl(text));
-  return lines.map((line, index) => {
+  const controlFlags = lines.map(isControl);
+  const analysedLines = lines.map((line, index): AnalysedLine => {
     const headedPart = findHeadedPart(line);
-    const words = listWords(line.text.slice(0, MAX_SAMPLE_LENGTH));
+    const words = getWords(line);
     const evidence =
       headedPart === null
         ? [...listLineEvidence(line, style), ...listNeighbourEvidence(line, index)]
@@ -86,8 +69,20 @@ export function analyseLines(lines: readonly TextLine[], language: Language): An
     const wordIndex = words.findIndex(({ kind }) => kind === 'word');
     const isPlain = headedPart === null && line.marker !== 'number';
     if (isPlain && countPhraseWords(words, 'footerOpeners', wordIndex) > 0) evidence.push('footer');
-    const analysis = { line, words, headedPart, fields: isPlain ? parseFieldLine(line.text) : [], evidence };
+    const analysis = {
+      line,
+      words,
+      headedPart,
+      fields: isPlain ? getFields(line) : [],
+      evidence,
+      scores: scoreLine(evidence),
+    };
     const isBesideControl = controlFlags[index - 1] === true || controlFlags[index + 1] === true;
-    return { ...analysis, insertion: findInsertion(analysis, controlFlags[index] === true, isBesideControl) };
+    return {
+      ...analysis,
+      insertion: findInsertion(analysis, controlFlags[index] === true, isBesideControl),
+      position: 'start',
+    };
   });
+  return assignPositions(analysedLines);
 }

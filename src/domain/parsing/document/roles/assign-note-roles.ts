@@ -1,10 +1,10 @@
 import takeWhile from 'lodash/takeWhile';
 
-import type { AnalysedLine, AssignedLine } from './analyse-lines';
+import type { AnalysedLine, AssignedLine, Evidence } from './analysed-line';
 import { findBestPath } from './find-best-path';
 import { findNoteTitle, isPreamble } from './find-title';
-import { listPositionEvidence, listPositions, type Position } from './positions';
-import type { State } from './scores';
+import { listPositionEvidence } from './positions';
+import { scoreLine, type State } from './scores';
 import type { LineRole } from '../lines/text-line';
 
 const LIST_ROLES: Partial<Record<State, LineRole>> = {
@@ -15,11 +15,7 @@ const LIST_ROLES: Partial<Record<State, LineRole>> = {
 };
 
 /** Returns the role of a line that is in neither list. */
-function getOtherRole(
-  { insertion, fields, headedPart }: AnalysedLine,
-  position: Position,
-  isAboveLists: boolean,
-): LineRole {
+function getOtherRole({ insertion, fields, headedPart, position }: AnalysedLine, isAboveLists: boolean): LineRole {
   if (insertion === 'control') return 'leftOut';
   if (fields.length > 0 && (isAboveLists || insertion === 'field')) return 'field';
   if (headedPart !== null && headedPart !== 'tip' && headedPart !== 'aside') return 'heading';
@@ -29,27 +25,25 @@ function getOtherRole(
 
 /** Chooses the roles that suit the lines of a note or a chat best as a whole. Only buttons are left out. */
 export function assignNoteRoles(analysedLines: readonly AnalysedLine[]): AssignedLine[] {
-  const positions = listPositions(analysedLines);
-  const positionEvidence = listPositionEvidence(analysedLines, positions);
+  const positionEvidence = listPositionEvidence(analysedLines);
   const titleIndex = findNoteTitle(analysedLines);
   const bodyIndex = Math.max(titleIndex + 1, takeWhile(analysedLines, isPreamble).length);
   const lines = analysedLines.map((analysis, index): AnalysedLine => {
     const isKnown = analysis.line.role === 'ingredient';
-    return {
-      ...analysis,
-      evidence: isKnown ? ['knownIngredient'] : [...analysis.evidence, ...(positionEvidence[index] ?? [])],
-    };
+    const evidence: Evidence[] = isKnown
+      ? ['knownIngredient']
+      : [...analysis.evidence, ...(positionEvidence[index] ?? [])];
+    return { ...analysis, evidence, scores: scoreLine(evidence) };
   });
   const searchedLines = lines.filter(
     ({ line, insertion }, index) =>
       line.role === 'ingredient' || (line.role === undefined && insertion === null && index >= bodyIndex),
   );
-  const states = findBestPath(searchedLines.map(({ evidence }) => evidence));
+  const states = findBestPath(searchedLines);
   const listRolesByLine = new Map(states.map((state, index) => [searchedLines[index], LIST_ROLES[state]]));
   const headerLength = takeWhile(lines, (analysis) => listRolesByLine.get(analysis) === undefined).length;
   return lines.map((analysis, index) => {
-    const otherRole =
-      index === titleIndex ? 'title' : getOtherRole(analysis, positions[index] ?? 'start', index < headerLength);
+    const otherRole = index === titleIndex ? 'title' : getOtherRole(analysis, index < headerLength);
     return { ...analysis, role: analysis.line.role ?? listRolesByLine.get(analysis) ?? otherRole };
   });
 }

@@ -1,7 +1,7 @@
 import maxBy from 'lodash/maxBy';
-import sumBy from 'lodash/sumBy';
 
-import { type Evidence, EVIDENCE_SCORES, LIST_STATES, type State, TRANSITION_COSTS } from './scores';
+import { type AnalysedLine, hasEvidence } from './analysed-line';
+import { type State, TRANSITION_COSTS } from './scores';
 
 /** The best states of the lines so far that end in `state`, as a list linked from the last line. */
 interface Path {
@@ -15,27 +15,28 @@ const FINAL_HEADING_COST = 12;
 /** The cost of a list that continues after a heading such as "Equipment". */
 const HEADED_ASIDE_COST = 4;
 
-export function scoreLine(evidence: readonly Evidence[], state: State): number {
-  if (state.endsWith('Aside') && evidence.includes('otherHeading')) return -HEADED_ASIDE_COST;
-  const column = LIST_STATES.findIndex((listState) => listState === state);
-  return column === -1 ? 0 : sumBy(evidence, (name) => EVIDENCE_SCORES[name][column] ?? 0);
-}
-
-function extendPaths(paths: readonly Path[], evidence: readonly Evidence[]): Path[] {
-  const pathsByState = new Map<State, Path>();
+function extendPaths(paths: readonly Path[], line: AnalysedLine): Path[] {
+  const asideScore = hasEvidence(line, 'otherHeading') ? -HEADED_ASIDE_COST : 0;
+  const lineScores: Partial<Record<State, number>> = {
+    ...line.scores,
+    ingredientAside: asideScore,
+    stepAside: asideScore,
+  };
+  const pathsByState: Partial<Record<State, Path>> = {};
   for (const previous of paths) {
-    for (const [state, cost] of Object.entries(TRANSITION_COSTS[previous.state]) as [State, number][]) {
-      const score = previous.score - cost;
-      if (score > (pathsByState.get(state)?.score ?? -Infinity)) pathsByState.set(state, { state, score, previous });
+    const costs = TRANSITION_COSTS[previous.state];
+    for (const state of Object.keys(costs) as State[]) {
+      const score = previous.score - (costs[state] ?? 0) + (lineScores[state] ?? 0);
+      if (score > (pathsByState[state]?.score ?? -Infinity)) pathsByState[state] = { state, score, previous };
     }
   }
-  return [...pathsByState.values()].map((path) => ({ ...path, score: path.score + scoreLine(evidence, path.state) }));
+  return Object.values(pathsByState);
 }
 
-/** Returns the state of each line that maximises the sum of scores less `costs` (the Viterbi algorithm). */
-export function findBestPath(evidenceByLine: readonly (readonly Evidence[])[]): State[] {
+/** Returns the state of each line that maximises the sum of scores less `TRANSITION_COSTS` (the Viterbi algorithm). */
+export function findBestPath(lines: readonly AnalysedLine[]): State[] {
   let paths: Path[] = [{ state: 'before', score: 0, previous: null }];
-  for (const evidence of evidenceByLine) paths = extendPaths(paths, evidence);
+  for (const line of lines) paths = extendPaths(paths, line);
 
   const states: State[] = [];
   const bestPath = maxBy(paths, ({ state, score }) => score - (state.endsWith('Heading') ? FINAL_HEADING_COST : 0));

@@ -1,7 +1,7 @@
 import range from 'lodash/range';
 import upperFirst from 'lodash/upperFirst';
 
-import { type AnalysedLine, hasEvidence } from './analyse-lines';
+import { type AnalysedLine, hasEvidence } from './analysed-line';
 import { isGreeting } from '../lines/line-wording';
 import { containsPhrase, listWords, countPhraseWords, startsWithPhrase } from '../lines/phrases';
 import { isTitleCase, startsWithNumber } from '../lines/text-features';

@@ -1,13 +1,14 @@
-import compact from 'lodash/compact';
-
 import type { Language } from '@domain/languages/language';
+import { getLexicon } from '@domain/languages/lexicon';
 import { readDuration } from '@domain/parsing/step-text/read-duration';
 import { findAmountGroups } from '@domain/parsing/tokens/find-amounts';
-import { createTokenLine, type TokenLine } from '@domain/parsing/tokens/token-line';
-import type { Token } from '@domain/text/tokenize';
+import { TokenLine } from '@domain/parsing/tokens/token-line';
+import { type Token, tokenize } from '@domain/text/tokenize';
 
-import { findFirstFood, isInstruction, MAX_SAMPLE_LENGTH } from '../lines/line-wording';
-import { containsPhrase, endsWithWord, listWords, startsWithPhrase } from '../lines/phrases';
+import { type Evidence, listEvidence } from './analysed-line';
+import { getTokens, getWords, MAX_SAMPLE_LENGTH } from '../lines/line-tokens';
+import { findFirstFood, isImperative, isInstruction } from '../lines/line-wording';
+import { containsPhrase, endsWithWord, removeSymbols, startsWithPhrase } from '../lines/phrases';
 import {
   countWords,
   endsSentence,
@@ -19,7 +20,6 @@ import {
   startsWithNumber,
 } from '../lines/text-features';
 import { hasPlainBullet, type TextLine } from '../lines/text-line';
-import type { Evidence } from './scores';
 
 /** What the lines of one text have in common. A style marks a heading only where most lines lack it. */
 export interface TextStyle {
@@ -80,24 +80,19 @@ function findSectionEvidence({ text }: TextLine, name: string, words: readonly T
   return endsWithWord(words, 'componentNouns') ? 'componentNoun' : undefined;
 }
 
-function getLengthEvidence(wordCount: number): Evidence {
-  if (wordCount <= MAX_FEW_WORD_COUNT) return 'fewWords';
-  return wordCount <= MAX_SOME_WORD_COUNT ? 'someWords' : 'manyWords';
-}
-
 /** Returns the evidence in how `line` is written. `name` is its text without brackets, or null if that is no name. */
 function listMarkupEvidence(line: TextLine, name: string | null, style: TextStyle): Evidence[] {
   const isEmphasised = line.isEmphasised && !style.isEmphasised && !hasPlainBullet(line);
   const isCapitals = name !== null && isUpperCase(name);
-  return compact<Evidence>([
-    (line.marker === 'heading' || (name !== null && isEmphasised)) && 'markedHeading',
-    name !== null && line.text.endsWith(':') && 'colon',
-    isCapitals && !style.isUpperCase && name.length >= MIN_UPPER_CASE_LENGTH && 'upperCase',
-    name?.includes(' ') === true && !isCapitals && isTitleCase(name) && 'titleCase',
-    line.text.endsWith('?') && 'question',
-    hasPlainBullet(line) && 'bullet',
-    line.marker === 'number' && 'number',
-  ]);
+  return listEvidence({
+    markedHeading: line.marker === 'heading' || (name !== null && isEmphasised),
+    colon: name !== null && line.text.endsWith(':'),
+    upperCase: isCapitals && !style.isUpperCase && name.length >= MIN_UPPER_CASE_LENGTH,
+    titleCase: name?.includes(' ') === true && !isCapitals && isTitleCase(name),
+    question: line.text.endsWith('?'),
+    bullet: hasPlainBullet(line),
+    number: line.marker === 'number',
+  });
 }
 
 /** Returns the evidence in the wording, the shape and the markup of `line`. */
@@ -105,13 +100,15 @@ export function listLineEvidence(line: TextLine, style: TextStyle): Evidence[] {
   const sample = line.text.slice(0, MAX_SAMPLE_LENGTH);
   const fullText = removeParentheses(sample).trim() || sample;
   const [firstSentence = '', ...otherSentences] = splitSentences(fullText);
-  const sentence = createTokenLine(firstSentence, style.language);
-  const firstWords = sentence.tokens.filter(({ kind }) => kind !== 'symbol');
+  const tokens = fullText === sample ? getTokens(line) : tokenize(fullText);
+  const sentenceTokens = tokens.filter(({ end }) => end <= firstSentence.length);
+  const sentence = new TokenLine(firstSentence, sentenceTokens, getLexicon(style.language));
+  const firstWords = removeSymbols(sentenceTokens);
 
   // The first verb of "Brown mince, add onion, simmer" could also be an adjective.
   const laterClauses = line.marker === null && !startsWithNumber(sample) ? firstSentence.split(', ').slice(1) : [];
-  const isCommand = isInstruction(firstSentence) || laterClauses.filter(isInstruction).length > 1;
-  const hasLaterCommand = otherSentences.some(isInstruction);
+  const isCommand = isImperative(firstSentence, firstWords) || laterClauses.filter(isInstruction).length > 1;
+  const hasLaterCommand = !isCommand && otherSentences.some(isInstruction);
   const isClause = sentence.withTokens(firstWords).includes('clauseWords');
   const food = findFirstFood(firstWords.slice(0, MAX_SOME_WORD_COUNT), style.language);
   const amountEvidence = findAmountEvidence(sentence, isCommand || isClause);
@@ -120,33 +117,36 @@ export function listLineEvidence(line: TextLine, style: TextStyle): Evidence[] {
   const startsLikeItem =
     hasPlainBullet(line) || food?.startIndex === 0 || startsWithPhrase(firstWords, 'ingredientQualifiers');
   const isNounPhrase = hasAmount || (!isCommand && (!isClause || startsLikeItem));
-  const isQualified = isNounPhrase && !hasLaterCommand && containsPhrase(listWords(sample), 'ingredientQualifiers');
+  const isQualified = isNounPhrase && !hasLaterCommand && containsPhrase(getWords(line), 'ingredientQualifiers');
   // Sentences after an ingredient are advice on buying it.
   const isIngredient = hasAmount || isQualified;
-  const words = isIngredient || otherSentences.length === 0 ? firstWords : listWords(fullText);
+  const words = isIngredient || otherSentences.length === 0 ? firstWords : removeSymbols(tokens);
   const sectionEvidence = hasAmount ? undefined : findSectionEvidence(line, fullText, words);
   const wordLine = sentence.withTokens(words);
   const narrativeWordCount = words.filter((_word, index) => wordLine.hasAt(index, 'narrativeWords')).length;
   const isName = words.length <= MAX_SOME_WORD_COUNT && !startsWithNumber(fullText);
+  const wordCount = words.filter(({ kind }) => kind === 'word').length;
 
-  const stepEvidence = compact<Evidence>([
-    isCommand ? 'instruction' : hasLaterCommand && 'laterInstruction',
-    !isCommand && (containsPhrase(words, 'cookingVerbs') || containsPhrase(words, 'finalVerbs')) && 'cookingVerb',
-    containsPhrase(words, 'kitchenWords') && 'kitchenWord',
-  ]);
-  const wordingEvidence = compact<Evidence>([
-    hasTiming ? 'timing' : amountEvidence,
-    sectionEvidence,
-    sectionEvidence && words.length === 1 && 'singleNoun',
-    food && (isNounPhrase || (!isClause && words.length <= MAX_FEW_WORD_COUNT)) && 'food',
-    sectionEvidence === undefined && food?.startIndex === 0 && food.endIndex === words.length && 'onlyFood',
-    isQualified && 'qualifier',
-    narrativeWordCount > 0 && 'narrative',
-    narrativeWordCount > 1 && !isCommand && 'muchNarrative',
-    getLengthEvidence(words.filter(({ kind }) => kind === 'word').length),
-    isClause && 'clause',
-    (endsSentence(line.text) || otherSentences.length > 0) && 'sentence',
-  ]);
-  const markupEvidence = listMarkupEvidence(line, isName ? fullText : null, style);
-  return [...wordingEvidence, ...(isIngredient ? [] : stepEvidence), ...markupEvidence];
+  const wordingEvidence = listEvidence({
+    measure: hasAmount && amountEvidence === 'measure',
+    count: hasAmount && amountEvidence === 'count',
+    timing: hasTiming,
+    singleNoun: sectionEvidence !== undefined && words.length === 1,
+    food: food !== undefined && (isNounPhrase || (!isClause && words.length <= MAX_FEW_WORD_COUNT)),
+    onlyFood: sectionEvidence === undefined && food?.startIndex === 0 && food.endIndex === words.length,
+    qualifier: isQualified,
+    instruction: !isIngredient && isCommand,
+    laterInstruction: !isIngredient && hasLaterCommand,
+    cookingVerb:
+      !isIngredient && !isCommand && (containsPhrase(words, 'cookingVerbs') || containsPhrase(words, 'finalVerbs')),
+    kitchenWord: !isIngredient && containsPhrase(words, 'kitchenWords'),
+    narrative: narrativeWordCount > 0,
+    muchNarrative: narrativeWordCount > 1 && !isCommand,
+    fewWords: wordCount <= MAX_FEW_WORD_COUNT,
+    someWords: wordCount > MAX_FEW_WORD_COUNT && wordCount <= MAX_SOME_WORD_COUNT,
+    manyWords: wordCount > MAX_SOME_WORD_COUNT,
+    clause: isClause,
+    sentence: endsSentence(line.text) || otherSentences.length > 0,
+  });
+  return wordingEvidence.concat(sectionEvidence ?? [], listMarkupEvidence(line, isName ? fullText : null, style));
 }

@@ -1,10 +1,10 @@
-import compact from 'lodash/compact';
 import countBy from 'lodash/countBy';
 import takeWhile from 'lodash/takeWhile';
 
-import type { Evidence } from './scores';
+import { type Evidence, listEvidence } from './analysed-line';
+import { getWords } from '../lines/line-tokens';
 import { findHeadedPart } from '../lines/part-headings';
-import { endsWithWord, isPhrase, listWords } from '../lines/phrases';
+import { endsWithWord, isPhrase } from '../lines/phrases';
 import {
   endsSentence,
   getMatchRatio,
@@ -46,8 +46,8 @@ function isPartName(lines: readonly TextLine[], index: number): boolean {
   return isAboveAmounts && isCapitalisedName(line) && isTitleCase(line.text);
 }
 
-function endsWithPartNoun({ text }: TextLine): boolean {
-  const words = listWords(text);
+function endsWithPartNoun(line: TextLine): boolean {
+  const words = getWords(line);
   return endsWithWord(words, 'sectionNouns') || isPhrase(words, 'componentNouns');
 }
 
@@ -85,22 +85,21 @@ export function createNeighbourAnalyser(
       hasPlainBullet(line) && isListItem(nextLine) && (nextLine?.indentWidth ?? 0) > line.indentWidth;
     const isBesideList = previousLine?.marker === 'number' || [previousLine, nextLine].some(hasPlainBullet);
     const isOutsideList = line.marker === null && line.indentWidth === 0 && isBesideList;
-    return compact<Evidence>([
-      isAboveList && !endsSentence(line.text) && !isLastRow && 'aboveList',
-      isAboveSublist && line.isEmphasised && 'markedHeading',
-      [previousLine, line].every(hasPlainBullet) &&
-        nextLine?.marker === 'number' &&
-        nextLine.markerValue === 1 &&
-        'lastBullet',
-      isAboveAmount && 'aboveAmount',
-      isPartName(lines, index) && (opensWithPartName || endsWithPartNoun(line)) && 'partName',
-      isName && endsSentence(nextLine?.text ?? '') && 'aboveSentence',
-      isName && (captionCounts[line.text] ?? 0) > 1 && 'repeated',
-      isOutsideList && (endsSentence(line.text) ? 'unlistedSentence' : 'outsideList'),
-      endsSentence(line.text) &&
-        ![previousLine, nextLine].some((other) => endsSentence(other?.text ?? '')) &&
-        'loneSentence',
-      nestedLines.has(line) && 'withinStep',
-    ]);
+    const isSentence = endsSentence(line.text);
+    const isAboveSentence = endsSentence(nextLine?.text ?? '');
+    return listEvidence({
+      aboveList: isAboveList && !isSentence && !isLastRow,
+      markedHeading: isAboveSublist && line.isEmphasised,
+      lastBullet:
+        nextLine?.marker === 'number' && nextLine.markerValue === 1 && [previousLine, line].every(hasPlainBullet),
+      aboveAmount: isAboveAmount,
+      partName: isAboveAmount && isPartName(lines, index) && (opensWithPartName || endsWithPartNoun(line)),
+      aboveSentence: isName && isAboveSentence,
+      repeated: isName && (captionCounts[line.text] ?? 0) > 1,
+      unlistedSentence: isOutsideList && isSentence,
+      outsideList: isOutsideList && !isSentence,
+      loneSentence: isSentence && !isAboveSentence && !endsSentence(previousLine?.text ?? ''),
+      withinStep: nestedLines.has(line),
+    });
   };
 }

@@ -1,12 +1,7 @@
 import compact from 'lodash/compact';
 
-import { type AnalysedLine, hasEvidence } from './analyse-lines';
-import type { Evidence } from './scores';
-import type { Part } from '../lines/part-headings';
+import { type AnalysedLine, type Evidence, hasEvidence, isMeasuredFood, type Position } from './analysed-line';
 import type { TextLine } from '../lines/text-line';
-
-/** The part whose heading a line stands under. `end` follows a sign that the steps are over. */
-export type Position = Part | 'start' | 'end';
 
 export const POSITION_EVIDENCE: Partial<Record<Position, Evidence>> = {
   ingredient: 'underIngredients',
@@ -17,10 +12,6 @@ export const POSITION_EVIDENCE: Partial<Record<Position, Evidence>> = {
   end: 'afterEnd',
 };
 
-function hasAmount(line: AnalysedLine | undefined): boolean {
-  return line?.insertion === null && hasEvidence(line, 'measure', 'count') && hasEvidence(line, 'food');
-}
-
 /** Returns true for what follows the last numbered step, and for a heading that is not below that of the steps. */
 function endsSteps(
   analysis: AnalysedLine,
@@ -29,10 +20,7 @@ function endsSteps(
 ): boolean {
   const { marker, markerValue } = analysis.line;
   if (marker === 'heading') return heading?.marker === 'heading' && markerValue <= heading.markerValue;
-  const isAfterNumbers =
-    previousLine !== undefined &&
-    hasEvidence(previousLine, 'number', 'withinStep') &&
-    hasEvidence(previousLine, 'sentence');
+  const isAfterNumbers = hasEvidence(previousLine, 'number', 'withinStep') && hasEvidence(previousLine, 'sentence');
   return isAfterNumbers && marker === null && !hasEvidence(analysis, 'withinStep', 'instruction');
 }
 
@@ -42,7 +30,7 @@ function precedesFirstStep(lines: readonly AnalysedLine[], index: number): boole
   return lines[index - 1]?.headedPart === 'step' && nextLines.some((next) => hasEvidence(next, 'instruction'));
 }
 
-export function listPositions(lines: readonly AnalysedLine[]): Position[] {
+export function assignPositions(lines: readonly AnalysedLine[]): AnalysedLine[] {
   let position: Position = 'start';
   let heading: TextLine | undefined;
   let stepNumber = NaN;
@@ -57,7 +45,7 @@ export function listPositions(lines: readonly AnalysedLine[]): Position[] {
       // The next step number resumes the steps after any interruption.
       if (position === 'end' || (position !== 'start' && line.markerValue === stepNumber + 1)) position = 'step';
       stepNumber = position === 'step' || position === 'start' ? line.markerValue : NaN;
-    } else if (position === 'end' && hasAmount(analysis)) {
+    } else if (position === 'end' && isMeasuredFood(analysis)) {
       position = 'start';
     } else if (
       isEnd
@@ -66,19 +54,20 @@ export function listPositions(lines: readonly AnalysedLine[]): Position[] {
     ) {
       position = 'end';
     }
-    return position;
+    return { ...analysis, position };
   });
 }
 
 /** Returns, for each line, the evidence in where it stands among the headings. */
-export function listPositionEvidence(lines: readonly AnalysedLine[], positions: readonly Position[]): Evidence[][] {
+export function listPositionEvidence(lines: readonly AnalysedLine[]): Evidence[][] {
+  const positions = lines.map(({ position }) => position);
   // An article may discuss the ingredients under the same heading as the list that follows it.
   const amountIndex = lines.findIndex(
     (line, index) => positions[index] === 'ingredient' && !hasEvidence(line, 'sentence', 'ingredientsHeading'),
   );
   const firstIndex = positions.indexOf('ingredient');
   const listIndex = lines.findLastIndex(({ headedPart }, index) => headedPart === 'ingredient' && index < amountIndex);
-  const ingredientsIndex = lines.slice(firstIndex, Math.max(firstIndex, listIndex)).some(hasAmount)
+  const ingredientsIndex = lines.slice(firstIndex, Math.max(firstIndex, listIndex)).some(isMeasuredFood)
     ? firstIndex
     : Math.max(firstIndex, listIndex);
   const stepsIndex = positions.indexOf('step');

@@ -1,14 +1,19 @@
 /** What a line is within a list. */
-export const LIST_STATES = ['ingredientHeading', 'ingredient', 'stepHeading', 'step'] as const;
+type ListState = 'ingredientHeading' | 'ingredient' | 'stepHeading' | 'step';
+
+export type ListScores = Readonly<Record<ListState, number>>;
 
 /** Where a line stands: in a list, in an aside that interrupts one, or around the lists. */
-export type State = (typeof LIST_STATES)[number] | 'ingredientAside' | 'stepAside' | 'before' | 'between' | 'after';
+export type State = ListState | 'ingredientAside' | 'stepAside' | 'before' | 'between' | 'after';
+
+/** A row of four weights for each piece of evidence. */
+export type Weights = Readonly<Record<string, readonly [number, number, number, number]>>;
 
 /**
- * What each piece of evidence adds to a line's score in each of `LIST_STATES`. A line outside the lists scores 0.
+ * What each piece of evidence adds to a line's score in each `ListState`. A line outside the lists scores 0.
  * The columns are: ingredient heading, ingredient, step heading, step.
  */
-export const EVIDENCE_SCORES = {
+const EVIDENCE_SCORES = {
   // Wording
   ingredientsHeading: [16, -30, -30, -30],
   stepsHeading: [-30, -30, 16, -30],
@@ -65,9 +70,28 @@ export const EVIDENCE_SCORES = {
   underAside: [-4, -8, -4, -1],
   underNotes: [-8, -14, -8, -14],
   afterEnd: [0, -4, -2, -4],
-} as const satisfies Record<string, readonly [number, number, number, number]>;
+} as const satisfies Weights;
 
-export type Evidence = keyof typeof EVIDENCE_SCORES;
+export type LineEvidence = keyof typeof EVIDENCE_SCORES;
+
+/** Returns the sum of each column of `weights` over the rows that `evidence` names. */
+export function sumWeights(evidence: readonly string[], weights: Weights): Weights[string] {
+  const sums: [number, number, number, number] = [0, 0, 0, 0];
+  for (const name of evidence) {
+    const row = weights[name];
+    if (row === undefined) continue;
+    sums[0] += row[0];
+    sums[1] += row[1];
+    sums[2] += row[2];
+    sums[3] += row[3];
+  }
+  return sums;
+}
+
+export function scoreLine(evidence: readonly string[]): ListScores {
+  const [ingredientHeading, ingredient, stepHeading, step] = sumWeights(evidence, EVIDENCE_SCORES);
+  return { ingredientHeading, ingredient, stepHeading, step };
+}
 
 /**
  * The cost of going from the state of one line to that of the next. A transition that is not listed is impossible.
