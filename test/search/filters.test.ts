@@ -204,6 +204,18 @@ describe('foods to have', () => {
     expect(await searchTitles('butter')).toEqual(['Omelette']);
   });
 
+  it('list a recipe once although its estimate counts two synonyms as two foods', async () => {
+    const { listTitles, filterTitles, loadAllPages } = await createSearchNotebook([
+      ...Array.from({ length: 2 * PAGE_SIZE }, () => ({ title: 'Frittata', lines: ['1 egg', 'leeks', 'feta'] })),
+      { title: 'Tart', lines: ['1 egg', '2 spring onions', '1 scallion'] },
+    ]);
+    await filterTitles({ availableFoods });
+
+    await loadAllPages();
+
+    expect(listTitles().filter((title) => title === 'Tart')).toHaveLength(1);
+  });
+
   it('page in the order of listAllIds', async () => {
     const otherLines = ['rice', 'leeks', 'feta', 'mint', 'honey', 'oats', 'tofu', 'capers'];
     const { getState, filterTitles, loadAllPages } = await createSearchNotebook(
