@@ -22,6 +22,7 @@ import type { RecipeSuggestion } from './planning/suggest-recipes';
 import type { RecipeListStore } from './recipes/recipe-list-store';
 import type { RecipeSelectionStore } from './recipes/recipe-selection-store';
 import type { RecipeService } from './recipes/recipe-service';
+import type { LeftoverFiles } from './recovery/leftover-files';
 import type { MaintenanceStore } from './recovery/maintenance-store';
 import type { RecoveryStore } from './recovery/recovery-store';
 import type { SettingsStore } from './settings/settings-store';
@@ -40,6 +41,7 @@ export interface AppServices {
   readonly notebookEvents: NotebookEvents;
   readonly maintenanceStore: MaintenanceStore;
   readonly recoveryStore: RecoveryStore;
+  readonly leftoverFiles: LeftoverFiles;
   readonly settingsStore: SettingsStore;
   readonly tagStore: TagStore;
   readonly photoStorage: PhotoStorage;

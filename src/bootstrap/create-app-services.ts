@@ -4,6 +4,7 @@ import { openEditorSession } from '@application/editor/editor-session';
 import { createRecipeListStore } from '@application/recipes/recipe-list-store';
 import { createRecipeSelectionStore } from '@application/recipes/recipe-selection-store';
 import { createRecipeService } from '@application/recipes/recipe-service';
+import { createLeftoverFiles } from '@application/recovery/leftover-files';
 import { createRecoveryStore } from '@application/recovery/recovery-store';
 import { createShoppingStore } from '@application/shopping/shopping-store';
 import { createTickStore } from '@application/timers/tick-store';
@@ -41,6 +42,7 @@ function createFeatureServices(core: CoreServices): AppServices {
     ...createCookingServices({ ...core, recipeService, timerStore }),
     ...planServices,
     recoveryStore: createRecoveryStore({ ...core, ...transferServices }),
+    leftoverFiles: createLeftoverFiles(core),
     recipeService,
     recipeListStore: createRecipeListStore(core, { isFavouritesOnly: false }),
     favouriteListStore: createRecipeListStore(core, { isFavouritesOnly: true }),

@@ -50,7 +50,7 @@ export async function createCoreServices(
     searchRepository: createSearchRepository(database),
     shoppingRepository: createShoppingRepository(database),
     draftRepository: createDraftRepository(database),
-    recoveryRepository: createRecoveryRepository(database),
+    recoveryRepository: createRecoveryRepository(database, device.databaseDirectory),
     getBuiltInTagNames: (): BuiltInTagNames => launchServices.getStrings().tags.builtInNames,
   };
 

@@ -12,6 +12,7 @@ import { readImportFile } from '@infrastructure/importers/read-import-file';
 import { createChangeLog } from '@infrastructure/sqlite/transfer/change-log';
 import { createImportJournal } from '@infrastructure/sqlite/transfer/import-journal';
 import { createNotebookRepository } from '@infrastructure/sqlite/transfer/notebook-repository';
+import { createZipWriter } from '@infrastructure/zip/zip-writer';
 import { CATALOGUES } from '@presentation/i18n/strings';
 
 import type { CoreServices } from './create-core-services';
@@ -46,6 +47,7 @@ export function createTransferServices(core: CoreServices): TransferServices {
     ...importDependencies,
     changeLog: createChangeLog(core.database),
     createArchiveWriter: (...args: Parameters<typeof createArchiveWriter>) => createArchiveWriter(...args),
+    createZipWriter: (...args: Parameters<typeof createZipWriter>) => createZipWriter(...args),
   };
   const { externalDirectories } = core;
 

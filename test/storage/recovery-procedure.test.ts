@@ -47,6 +47,29 @@ describe('a recovery', () => {
     expect(fileNames).toEqual(expect.arrayContaining(['hobnote-1.damaged.db', 'hobnote-2.damaged.db']));
   });
 
+  it('numbers its file after the highest earlier one', async () => {
+    const { device } = await createNotebook();
+    zeroPage(device, 1);
+    for (const number of [9, 10]) fs.writeFileSync(path.join(device.rootDirectory, `hobnote-${number}.damaged.db`), '');
+
+    await launchServices(device);
+
+    expect(await device.databaseDirectory.listFileNames()).toContain('hobnote-11.damaged.db');
+  });
+
+  it('leaves only the current database once the leftovers are deleted', async () => {
+    const { app, device } = await launchWithZeroedPage('recipes', 1);
+    for (const name of ['hobnote-1.damaged.db-wal', 'hobnote-2.pending.db']) {
+      fs.writeFileSync(path.join(device.rootDirectory, name), '');
+    }
+
+    await app.leftoverFiles.deleteLeftovers(await app.leftoverFiles.findLeftovers());
+    app.terminateProcess();
+
+    const fileNames = await device.databaseDirectory.listFileNames();
+    expect(fileNames.filter((name) => name.startsWith('hobnote'))).toEqual(['hobnote.db']);
+  });
+
   it('completes the save that met the damage', async () => {
     const { device, recipes } = await createNotebook();
     zeroPage(device, listPageNumbers(device, 'recipesByQuickest')[0]);

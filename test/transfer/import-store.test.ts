@@ -2,6 +2,7 @@ import * as fs from 'node:fs';
 import * as path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
+import { DiskFullError } from '@domain/errors/errors';
 import { buildHobnoteZip, buildRecipeRecord, buildZip, writeExternalFile } from '@test/builders/archive-builders';
 
 import {
@@ -80,6 +81,17 @@ it("deletes the system's temporary copy of the file", async () => {
   await app.openFile(pathToFileURL(copyPath).href);
 
   expect([getStatus(app), fs.existsSync(copyPath)]).toEqual(['preview', false]);
+});
+
+it("deletes the system's temporary copy when the disk is too full for its own", async () => {
+  const app = await createTransferApp();
+  const copyPath = path.join(app.device.rootDirectory, 'cache', 'backup.zip');
+  fs.writeFileSync(copyPath, await buildHobnoteZip());
+  app.device.hooks.beforeFileWrite = () => Promise.reject(new DiskFullError());
+
+  await app.openFile(pathToFileURL(copyPath).href);
+
+  expect([getStatus(app), fs.existsSync(copyPath)]).toEqual(['failed', false]);
 });
 
 it('opens files that arrive during an import one at a time, in their order', async () => {

@@ -15,6 +15,7 @@ import type { TemporaryFiles } from './temporary-files';
 import { createTransferTask, type TransferTask, type TransferTaskDependencies } from './transfer-task';
 import { type FileWriterOpener, writeArchive } from './write-archive';
 import { writeBackup, type WriteBackupDependencies, type WrittenBackup } from './write-backup';
+import { writePhotoZip, type WritePhotoZipDependencies } from './write-photo-zip';
 
 export type ExportDestination = 'share' | 'saveDialog';
 
@@ -32,12 +33,14 @@ interface ExportState {
   readonly exportBackup: (destination: ExportDestination) => Promise<ExportResult>;
   /** Opens the share sheet with a ZIP of the recipes, without their personal fields. It is not a backup. */
   readonly exportRecipes: (recipeIds: readonly string[]) => Promise<ExportResult>;
+  /** Opens the save dialog for a ZIP of photo files that belong to no recipe. */
+  readonly exportPhotoFiles: (fileNames: readonly string[], zipFileName: string) => Promise<ExportResult>;
   readonly cancelExport: () => void;
 }
 
 export type ExportStore = StoreApi<ExportState>;
 
-interface Dependencies extends WriteBackupDependencies, TransferTaskDependencies {
+interface Dependencies extends WriteBackupDependencies, WritePhotoZipDependencies, TransferTaskDependencies {
   readonly fileStorage: FileStorage;
   readonly temporaryFiles: TemporaryFiles;
   readonly sharing: Sharing;
@@ -160,6 +163,12 @@ export function createExportStore(dependencies: Dependencies): ExportStore {
         return writeArchive(dependencies, openWriter, content, scaleProgress(reportProgress, READ_END_PROGRESS, 1));
       });
     },
+
+    exportPhotoFiles: (fileNames, zipFileName) =>
+      runExport(zipFileName, 'saveDialog', async (openWriter, reportProgress) => {
+        await writePhotoZip(dependencies, openWriter, fileNames, reportProgress);
+        return [];
+      }),
 
     cancelExport: () => runningTask?.cancel(),
   }));

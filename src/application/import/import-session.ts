@@ -99,8 +99,10 @@ export function createImportSession(
     } catch (cause) {
       if (cause instanceof DiskFullError) throw cause;
       throw new UnreadableFileError(`Cannot copy "${uri}"`, { cause, reason: 'inaccessible' });
+    } finally {
+      // Also after a failure, because iOS never clears the Inbox directory.
+      await fileStorage.deleteTemporaryCopy(uri).catch(reportError);
     }
-    await fileStorage.deleteTemporaryCopy(uri).catch(reportError);
   }
 
   async function previewSource(

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import chunk from 'lodash/chunk';
 import difference from 'lodash/difference';
+import intersection from 'lodash/intersection';
 
 import type { ErrorReporter } from '@application/errors/error-store';
 import { computeCrc32, updateCrc32 } from '@domain/backup/compute-crc32';
@@ -58,6 +59,8 @@ export interface PhotoStorage {
    * Files from this launch may be awaiting their commit.
    */
   readonly deleteOrphanedFiles: () => Promise<void>;
+  /** Returns the unreferenced files that `deleteOrphanedFiles` keeps because they are older than the database. */
+  readonly listLeftoverFiles: () => Promise<string[]>;
 }
 
 interface Dependencies {
@@ -83,6 +86,7 @@ export function createPhotoStorage(dependencies: Dependencies): PhotoStorage {
     computeSha256,
     recipeRepository,
     draftRepository,
+    recoveryRepository,
     clock,
     generateId,
     reportError,
@@ -228,7 +232,13 @@ export function createPhotoStorage(dependencies: Dependencies): PhotoStorage {
       const fileNames = await fileStorage.listFileNames('photos');
       const unreferencedNames = await findUnreferencedFiles(fileNames.filter((name) => !createdFileNames.has(name)));
       // Read last, because any earlier query can start a recovery, which loses references and inherits their files.
-      await deleteFiles(difference(unreferencedNames, await dependencies.recoveryRepository.listInheritedFileNames()));
+      await deleteFiles(difference(unreferencedNames, await recoveryRepository.listInheritedFileNames()));
+    },
+
+    async listLeftoverFiles() {
+      const unreferencedNames = await findUnreferencedFiles(await recoveryRepository.listInheritedFileNames());
+      if (unreferencedNames.length === 0) return [];
+      return intersection(unreferencedNames, await fileStorage.listFileNames('photos'));
     },
   };
 }

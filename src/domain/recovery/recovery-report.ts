@@ -35,6 +35,9 @@ export interface RecoveryRepository {
   readonly deleteReport: (report: RecoveryReport) => Promise<void>;
   /** Returns the photo files that are older than the database, whose rows therefore cannot prove them unused. */
   readonly listInheritedFileNames: () => Promise<string[]>;
+  /** Counts the damaged database files that recoveries have set aside. */
+  readonly countDamagedDatabases: () => Promise<number>;
+  readonly deleteDamagedDatabases: () => Promise<void>;
   /** Calls `listener` each time that a damaged database is replaced while the app runs. */
   readonly subscribeToRecovery: (listener: () => void) => void;
 }

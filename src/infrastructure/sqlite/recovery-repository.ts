@@ -1,5 +1,6 @@
 import type { RecoveryReport, RecoveryRepository } from '@domain/recovery/recovery-report';
 
+import { type DatabaseDirectory, deleteDamagedDatabases, listDamagedDatabases } from './connection/database-files';
 import { queryColumn, queryJsonValue } from './connection/query-column';
 import type { SqlConnection } from './connection/sql-connection';
 import type { Database } from './database';
@@ -8,7 +9,7 @@ export function insertRecoveryReport(connection: SqlConnection, report: Recovery
   return connection.runStatement('INSERT INTO recoveryReports (json) VALUES (?)', [JSON.stringify(report)]);
 }
 
-export function createRecoveryRepository(database: Database): RecoveryRepository {
+export function createRecoveryRepository(database: Database, directory: DatabaseDirectory): RecoveryRepository {
   return {
     findReport: () =>
       database.runQueries((connection) =>
@@ -30,6 +31,11 @@ export function createRecoveryRepository(database: Database): RecoveryRepository
       database.runStatement('DELETE FROM recoveryReports WHERE json = ?', [JSON.stringify(report)]),
 
     listInheritedFileNames: () => queryColumn(database, 'SELECT fileName FROM inheritedPhotoFiles'),
+
+    countDamagedDatabases: async () => (await listDamagedDatabases(directory)).length,
+
+    // As a database operation, it waits until a running or failed recovery has copied its source.
+    deleteDamagedDatabases: () => database.runQueries(() => deleteDamagedDatabases(directory)),
 
     subscribeToRecovery: database.subscribeToRecovery,
   };

@@ -1,3 +1,5 @@
+import sortBy from 'lodash/sortBy';
+
 import { DATABASE_FILE_NAME } from './sql-connection';
 
 /** The directory in which `openSqlConnection` opens its files. */
@@ -24,26 +26,34 @@ async function renameDatabase(directory: DatabaseDirectory, fileName: string, ne
   }
 }
 
+function getSequenceNumber(fileName: string): number {
+  return Number(/\d+/.exec(fileName)?.[0] ?? 0);
+}
+
+/** Returns the names of the pending and the copied damaged databases, the oldest first. */
+export async function listDamagedDatabases(directory: DatabaseDirectory): Promise<string[]> {
+  const fileNames = await directory.listFileNames();
+  const damagedNames = fileNames.filter((name) => name.endsWith(PENDING_SUFFIX) || name.endsWith(DAMAGED_SUFFIX));
+  return sortBy(damagedNames, getSequenceNumber);
+}
+
 /** Renames the closed database, so that the next connection creates a new one. */
 export async function renameDamagedDatabase(directory: DatabaseDirectory): Promise<void> {
-  const fileNames = await directory.listFileNames();
-  const earlierCount = fileNames.filter(
-    (name) => name.endsWith(PENDING_SUFFIX) || name.endsWith(DAMAGED_SUFFIX),
-  ).length;
-  await renameDatabase(directory, DATABASE_FILE_NAME, `hobnote-${earlierCount + 1}${PENDING_SUFFIX}`);
+  const lastNumber = (await listDamagedDatabases(directory)).map(getSequenceNumber).at(-1) ?? 0;
+  await renameDatabase(directory, DATABASE_FILE_NAME, `hobnote-${lastNumber + 1}${PENDING_SUFFIX}`);
 }
 
 /** Returns the name of the latest damaged database whose rows have not been copied yet. */
 export async function findPendingDatabase(directory: DatabaseDirectory): Promise<string | null> {
-  const fileNames = await directory.listFileNames();
-  return (
-    fileNames
-      .filter((name) => name.endsWith(PENDING_SUFFIX))
-      .sort()
-      .at(-1) ?? null
-  );
+  return (await listDamagedDatabases(directory)).findLast((name) => name.endsWith(PENDING_SUFFIX)) ?? null;
 }
 
 export function markDatabaseCopied(directory: DatabaseDirectory, pendingFileName: string): Promise<void> {
   return renameDatabase(directory, pendingFileName, pendingFileName.replace(PENDING_SUFFIX, DAMAGED_SUFFIX));
+}
+
+export async function deleteDamagedDatabases(directory: DatabaseDirectory): Promise<void> {
+  for (const fileName of await directory.listFileNames()) {
+    if (fileName.includes(PENDING_SUFFIX) || fileName.includes(DAMAGED_SUFFIX)) await directory.deleteFile(fileName);
+  }
 }

@@ -1148,6 +1148,19 @@ export const dutchStrings: Strings = {
     openSavedPage: 'Opgeslagen pagina openen',
   },
 
+  leftovers: {
+    title: 'Bewaard na schade',
+    help: 'Je kookboek gebruikt deze bestanden niet. Teruggezette recepten hebben hun eigen foto’s.',
+    savePhotos: 'Foto’s opslaan als ZIP',
+    photosSaved: 'Foto’s opgeslagen',
+    zipFileName: 'Hobnote-foto’s.zip',
+    deleteFiles: 'Deze bestanden verwijderen',
+    deleteTitle: 'Deze bestanden verwijderen?',
+    deleteHelp: 'Er kan iets in staan dat in geen enkele back-up zit. Dit kun je niet ongedaan maken.',
+    formatPhotoCount: (count) => formatCount(count, 'foto', 'foto’s'),
+    formatDatabaseCount: (count) => formatCount(count, 'beschadigd kookboekbestand', 'beschadigde kookboekbestanden'),
+  },
+
   recovery: {
     maintenanceTitles: { migration: 'Je kookboek wordt bijgewerkt', recovery: 'Je kookboek wordt hersteld' },
     maintenanceHelp: 'Met veel recepten kan dit even duren.',

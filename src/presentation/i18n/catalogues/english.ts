@@ -1145,6 +1145,19 @@ export const englishStrings = {
     openSavedPage: 'Open a saved page',
   },
 
+  leftovers: {
+    title: 'Kept after damage',
+    help: 'Your notebook doesn’t use these files. Restored recipes have their own photos.',
+    savePhotos: 'Save the photos as a ZIP',
+    photosSaved: 'Photos saved',
+    zipFileName: 'Hobnote photos.zip',
+    deleteFiles: 'Delete these files',
+    deleteTitle: 'Delete these files?',
+    deleteHelp: 'They may hold things that are in no backup. It can’t be undone.',
+    formatPhotoCount: (count: number): string => formatCount(count, 'photo'),
+    formatDatabaseCount: (count: number): string => formatCount(count, 'damaged notebook file'),
+  },
+
   recovery: {
     maintenanceTitles: { migration: 'Updating your notebook', recovery: 'Repairing your notebook' },
     maintenanceHelp: 'This can take a moment if you have many recipes.',

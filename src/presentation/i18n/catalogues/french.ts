@@ -1173,6 +1173,19 @@ export const frenchStrings: Strings = {
     openSavedPage: 'Ouvrir la page enregistrée',
   },
 
+  leftovers: {
+    title: 'Conservés après incident',
+    help: 'Votre carnet n’utilise pas ces fichiers. Les recettes restaurées ont leurs propres photos.',
+    savePhotos: 'Enregistrer les photos en ZIP',
+    photosSaved: 'Photos enregistrées',
+    zipFileName: 'Photos Hobnote.zip',
+    deleteFiles: 'Supprimer ces fichiers',
+    deleteTitle: 'Supprimer ces fichiers\u00a0?',
+    deleteHelp: 'Leur contenu ne figure peut-être dans aucune sauvegarde. C’est irréversible.',
+    formatPhotoCount: (count) => formatCount(count, 'photo'),
+    formatDatabaseCount: (count) => formatCount(count, 'fichier de carnet endommagé', 'fichiers de carnet endommagés'),
+  },
+
   recovery: {
     maintenanceTitles: { migration: 'Mise à jour de votre carnet', recovery: 'Réparation de votre carnet' },
     maintenanceHelp: 'Cela peut prendre un moment si vous avez beaucoup de recettes.',

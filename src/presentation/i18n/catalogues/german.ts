@@ -1144,6 +1144,19 @@ export const germanStrings: Strings = {
     openSavedPage: 'Gespeicherte Seite öffnen',
   },
 
+  leftovers: {
+    title: 'Nach Schaden aufbewahrt',
+    help: 'Dein Kochbuch verwendet diese Dateien nicht. Wiederhergestellte Rezepte haben ihre eigenen Fotos.',
+    savePhotos: 'Fotos als ZIP speichern',
+    photosSaved: 'Fotos gespeichert',
+    zipFileName: 'Hobnote-Fotos.zip',
+    deleteFiles: 'Diese Dateien löschen',
+    deleteTitle: 'Diese Dateien löschen?',
+    deleteHelp: 'Manches darin ist vielleicht in keinem Backup. Das lässt sich nicht rückgängig machen.',
+    formatPhotoCount: (count) => formatCount(count, 'Foto'),
+    formatDatabaseCount: (count) => formatCount(count, 'beschädigte Kochbuchdatei', 'beschädigte Kochbuchdateien'),
+  },
+
   recovery: {
     maintenanceTitles: { migration: 'Dein Kochbuch wird aktualisiert', recovery: 'Dein Kochbuch wird repariert' },
     maintenanceHelp: 'Bei vielen Rezepten kann das einen Moment dauern.',

@@ -1153,6 +1153,20 @@ export const italianStrings: Strings = {
     openSavedPage: 'Apri pagina salvata',
   },
 
+  leftovers: {
+    title: 'Conservati dopo un danno',
+    help: 'Il ricettario non usa questi file. Le ricette ripristinate hanno le proprie foto.',
+    savePhotos: 'Salva le foto in uno ZIP',
+    photosSaved: 'Foto salvate',
+    zipFileName: 'Foto Hobnote.zip',
+    deleteFiles: 'Elimina questi file',
+    deleteTitle: 'Eliminare questi file?',
+    deleteHelp: 'Potrebbero contenere qualcosa che non è in nessun backup. Non si può annullare.',
+    formatPhotoCount: (count) => formatCount(count, 'foto', 'foto'),
+    formatDatabaseCount: (count) =>
+      formatCount(count, 'file del ricettario danneggiato', 'file del ricettario danneggiati'),
+  },
+
   recovery: {
     maintenanceTitles: { migration: 'Aggiornamento del ricettario', recovery: 'Riparazione del ricettario' },
     maintenanceHelp: 'Se hai molte ricette può volerci un momento.',

@@ -1163,6 +1163,19 @@ export const spanishStrings: Strings = {
     openSavedPage: 'Abrir página guardada',
   },
 
+  leftovers: {
+    title: 'Conservados tras un daño',
+    help: 'Tu recetario no usa estos archivos. Las recetas restauradas tienen sus propias fotos.',
+    savePhotos: 'Guardar las fotos en un ZIP',
+    photosSaved: 'Fotos guardadas',
+    zipFileName: 'Fotos de Hobnote.zip',
+    deleteFiles: 'Eliminar estos archivos',
+    deleteTitle: '¿Eliminar estos archivos?',
+    deleteHelp: 'Puede que contengan algo que no está en ninguna copia. No se puede deshacer.',
+    formatPhotoCount: (count) => formatCount(count, 'foto'),
+    formatDatabaseCount: (count) => formatCount(count, 'archivo de recetario dañado', 'archivos de recetario dañados'),
+  },
+
   recovery: {
     maintenanceTitles: { migration: 'Actualizando tu recetario', recovery: 'Reparando tu recetario' },
     maintenanceHelp: 'Puede tardar un momento si tienes muchas recetas.',

@@ -15,6 +15,7 @@ import { useStackNavigation } from '@presentation/navigation/routes';
 import { CONTENT_COLUMN } from '@presentation/theme/tokens';
 
 import { BackupSection } from './backup-section';
+import { LeftoverSection } from './leftover-section';
 
 export function SettingsScreen(): ReactNode {
   const strings = useStrings();
@@ -83,6 +84,7 @@ export function SettingsScreen(): ReactNode {
             />
           </RowGroup>
         </Section>
+        <LeftoverSection />
       </ScrollBody>
     </Screen>
   );
