@@ -14,8 +14,3 @@ declare module '*.ttf' {
   const assetId: number;
   export default assetId;
 }
-
-declare module '*.yaml' {
-  const assetId: number;
-  export default assetId;
-}

@@ -3,7 +3,6 @@ import * as fs from 'node:fs';
 import * as path from 'node:path';
 
 import * as v from '@badrap/valita';
-import { dump as formatYaml } from 'js-yaml';
 import uniqBy from 'lodash/uniqBy';
 
 import type { LicensedLibrary } from '@domain/device/licensed-library';
@@ -12,7 +11,7 @@ import { readJsonFile } from './read-json-file';
 import { readSourcePaths } from './read-source-paths';
 import appManifest from '../package.json';
 
-const OUTPUT_PATH = 'assets/licences.yaml';
+const OUTPUT_PATH = 'assets/licences.json';
 const SQLITE_HEADER_PATH = 'node_modules/expo-sqlite/vendor/sqlite3/sqlite3.h';
 
 const LICENCE_FILE_PATTERN = /^(licen[cs]e|notice|copying)/i;
@@ -91,5 +90,5 @@ const packages = [
 const libraries = [...uniqBy(packages, ({ name, version }) => `${name}@${version}`), readHermes(), readSqlite()];
 libraries.sort((first, second) => first.name.localeCompare(second.name, 'en'));
 
-fs.writeFileSync(OUTPUT_PATH, formatYaml(libraries, { lineWidth: -1 }));
+fs.writeFileSync(OUTPUT_PATH, `${JSON.stringify(libraries, null, 2)}\n`);
 console.log(`Wrote ${OUTPUT_PATH} (${libraries.length} libraries)`);

@@ -1,9 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Asset } from 'expo-asset';
 import { ImageManipulator } from 'expo-image-manipulator';
 import once from 'lodash/once';
 
-import licenceAssetId from '@assets/licences.yaml';
+import licences from '@assets/licences.json';
 import type { DeviceServices } from '@bootstrap/device-services';
 import { PermissionDeniedError } from '@domain/errors/errors';
 import type { PhotoPicker } from '@domain/photos/photo-ports';
@@ -89,7 +88,7 @@ export function createBrowserDevice(): BrowserDevice {
       ...expoSystemServices,
       appVersion: packageManifest.version,
       openSettings: openDevMenu,
-      readLicenceYaml: () => fetch(Asset.fromModule(licenceAssetId).uri).then((response) => response.text()),
+      readLicences: async () => licences,
       applyAppearance(_appearance, backgroundColor) {
         document.body.style.backgroundColor = backgroundColor;
       },

@@ -1,6 +1,4 @@
-import * as fs from 'node:fs';
-import * as path from 'node:path';
-
+import licences from '@assets/licences.json';
 import type { Appearance } from '@domain/device/appearance';
 import type { AppLifecycle, SystemServices } from '@domain/device/system-services';
 import type { Alarm } from '@domain/timers/timer-ports';
@@ -36,7 +34,7 @@ export function createFakeSystem(): FakeSystem {
 
     readClipboardText: async () => fake.clipboardText,
 
-    readLicenceYaml: async () => fs.readFileSync(path.join(__dirname, '../../assets/licences.yaml'), 'utf8'),
+    readLicences: async () => licences,
 
     keepScreenOn() {
       fake.keepScreenOnCount += 1;

@@ -71,3 +71,7 @@ it('offers every interface language in the per-app setting', () => {
 it('keeps the activity when the language changes', () => {
   expect(listManifestElements('.MainActivity')[0]).toMatch(/android:configChanges="[^"]*\blocale\b/);
 });
+
+it('bundles the licences', () => {
+  expect(readAndroidFile('app/src/main/assets/licences.json')).toContain('"name": "SQLite"');
+});

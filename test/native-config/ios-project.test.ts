@@ -57,6 +57,10 @@ it.each(LANGUAGES)('has the permission texts in "%s"', (language) => {
   );
 });
 
+it('bundles the licences', () => {
+  expect(readIosFile('Hobnote.xcodeproj/project.pbxproj')).toContain('licences.json in Resources');
+});
+
 it('bundles the sound of timer alerts', () => {
   expect(readIosFile('Hobnote.xcodeproj/project.pbxproj')).toContain('timer_done.wav in Resources');
 });

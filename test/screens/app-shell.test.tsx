@@ -15,7 +15,6 @@ import {
   typeText,
 } from '@test/support/screen-actions';
 import { failSql, resetHooks } from '@test/support/storage-hooks';
-import { createTestDevice } from '@test/support/test-device';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -178,9 +177,8 @@ describe('Settings', () => {
   });
 
   it('lists the libraries on Retry after a failed read', async () => {
-    const device = createTestDevice();
-    jest.spyOn(device.system, 'readLicenceYaml').mockRejectedValueOnce(new Error('No space left on device'));
-    await launchApp(device);
+    const { device } = await launchApp();
+    jest.spyOn(device.system, 'readLicences').mockRejectedValueOnce(new Error('Injected read failure'));
     await openTab('Settings');
 
     await pressButtons('About', 'Open-source licences', 'Retry');

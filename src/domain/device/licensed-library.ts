@@ -1,4 +1,4 @@
-/** An entry of `assets/licences.yaml`. */
+/** An entry of `assets/licences.json`. */
 export interface LicensedLibrary {
   readonly name: string;
   readonly version: string;

@@ -1,4 +1,5 @@
 import type { Appearance } from './appearance';
+import type { LicensedLibrary } from './licensed-library';
 
 export interface AppLifecycle {
   readonly isInForeground: () => boolean;
@@ -24,8 +25,7 @@ export interface SystemServices {
   /** Hands `url` to the phone's browser. The app itself makes no request. */
   readonly openBrowser: (url: string) => Promise<void>;
   readonly readClipboardText: () => Promise<string>;
-  /** Reads `assets/licences.yaml`, a list of `LicensedLibrary`. As an asset, it is not part of the bytecode. */
-  readonly readLicenceYaml: () => Promise<string>;
+  readonly readLicences: () => Promise<readonly LicensedLibrary[]>;
   /** Keeps the screen on until the returned function is called. Calls may overlap. */
   readonly keepScreenOn: () => () => void;
   readonly playSelectionHaptic: () => void;

@@ -1,7 +1,6 @@
-import { Asset } from 'expo-asset';
 import * as Clipboard from 'expo-clipboard';
 import Constants from 'expo-constants';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as Linking from 'expo-linking';
@@ -11,7 +10,7 @@ import * as SystemUI from 'expo-system-ui';
 import uniqueId from 'lodash/uniqueId';
 import { Appearance, Platform } from 'react-native';
 
-import licenceAssetId from '@assets/licences.yaml';
+import type { LicensedLibrary } from '@domain/device/licensed-library';
 import type { SystemServices } from '@domain/device/system-services';
 
 import { ignoreFailure } from './ignore-failure';
@@ -30,12 +29,7 @@ export const expoSystemServices: SystemServices = {
 
   readClipboardText: () => Clipboard.getStringAsync(),
 
-  async readLicenceYaml() {
-    // A release makes no request here: Android copies its resource to the cache, and iOS returns the bundled file.
-    const { localUri } = await Asset.fromModule(licenceAssetId).downloadAsync();
-    if (localUri === null) throw new Error('localUri of licences.yaml is null, expected a file URI');
-    return new File(localUri).text();
-  },
+  readLicences: () => new File(Paths.bundle, 'licences.json').json() as Promise<LicensedLibrary[]>,
 
   keepScreenOn() {
     const tag = uniqueId('keep-screen-on-');

@@ -1,4 +1,3 @@
-import { Asset } from 'expo-asset';
 import { Paths } from 'expo-file-system';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { NavigationBar } from 'expo-navigation-bar';
@@ -13,13 +12,10 @@ jest.mock('expo-keep-awake');
 jest.mock('expo-navigation-bar', () => ({ NavigationBar: { setStyle: jest.fn() } }));
 jest.mock('expo-system-ui');
 
-it('reads the licences from the local copy of their asset', async () => {
-  const file = createFile(Paths.join(Paths.cache, 'ExponentAsset-1.yaml'), new TextEncoder().encode('- name: SQLite'));
-  jest.spyOn(Asset.prototype, 'downloadAsync').mockImplementation(async function (this: Asset) {
-    return Object.assign(this, { localUri: file.uri });
-  });
+it("reads the licences from the app's bundle directory", async () => {
+  createFile(Paths.join(Paths.bundle, 'licences.json'), new TextEncoder().encode('[{ "name": "SQLite" }]'));
 
-  expect(await expoSystemServices.readLicenceYaml()).toBe('- name: SQLite');
+  expect(await expoSystemServices.readLicences()).toEqual([{ name: 'SQLite' }]);
 });
 
 it('keeps the screen on while one of two overlapping requests remains', async () => {

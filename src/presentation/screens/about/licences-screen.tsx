@@ -1,5 +1,4 @@
-import { load as parseYaml } from 'js-yaml';
-import { type ReactNode, useCallback } from 'react';
+import type { ReactNode } from 'react';
 
 import type { LicensedLibrary } from '@domain/device/licensed-library';
 import { AppText } from '@presentation/components/base/app-text';
@@ -48,9 +47,7 @@ function LibraryList({ libraries }: { readonly libraries: readonly LicensedLibra
 export function LicencesScreen(): ReactNode {
   const strings = useStrings();
   const { system } = useServices();
-  const [libraries, retryLoad] = useAsyncValue(
-    useCallback(async () => parseYaml(await system.readLicenceYaml()) as LicensedLibrary[], [system]),
-  );
+  const [libraries, retryLoad] = useAsyncValue(system.readLicences);
 
   return (
     <Screen footer={<FinishedTimerBanner />}>
