@@ -48,19 +48,22 @@ describe.each(['recipes', 'steps'])('the recipes that lost a page of %s', (table
   });
 });
 
-it('asks about a damaged recipe that was edited after the backup', async () => {
-  const { device, backupUri, recipes } = await createNotebook();
-  const earlierApp = await createTransferApp(device);
-  await editRecipe(earlierApp, recipes[0].title, { notes: 'Less salt.' });
-  await earlierApp.database.close();
-  zeroPage(device, listPageNumbers(device, 'steps', 'internal')[0]);
-  const app = await createTransferApp(device);
-  await readNotebook(app);
+it.each(['recipes', 'steps'])(
+  'asks about a recipe that was edited after the backup, and then lost its row of %s',
+  async (tableName) => {
+    const { device, backupUri, recipes } = await createNotebook();
+    const earlierApp = await createTransferApp(device);
+    await editRecipe(earlierApp, recipes[0].title, { ingredientSections: [] });
+    await earlierApp.database.close();
+    zeroPage(device, listPageNumbers(device, tableName, 'internal')[0]);
+    const app = await createTransferApp(device);
+    await readNotebook(app);
 
-  const [editedStatus, uneditedStatus] = await listStatuses(app, backupUri);
+    const [editedStatus, uneditedStatus] = await listStatuses(app, backupUri);
 
-  expect({ editedStatus, uneditedStatus }).toEqual({ editedStatus: 'conflict', uneditedStatus: 'remotelyChanged' });
-});
+    expect({ editedStatus, uneditedStatus }).toEqual({ editedStatus: 'conflict', uneditedStatus: 'remotelyChanged' });
+  },
+);
 
 it('restores the shopping items of a lost page', async () => {
   const { app, backupUri, content } = await createRecoveredApp('shoppingItems', 0);

@@ -38,6 +38,11 @@ export function uniteRevisionIds(...idLists: (readonly string[])[]): string[] {
   return union(...idLists).slice(-RECIPE_LIMITS.ancestorCount);
 }
 
+/** Returns whether `revision` is damaged, and the recovery could not read which revision it was before. */
+export function hasLostRevisionId(revision: Revision): boolean {
+  return DAMAGED_REVISION_PATTERN.exec(revision.revisionId)?.[1] === '';
+}
+
 /** Returns whether `revisionId` is a damaged form of `revision`, of one of its ancestors, or of an unknown revision. */
 function isDamagedFormOf(revisionId: string, revision: Revision): boolean {
   const intactId = DAMAGED_REVISION_PATTERN.exec(revisionId)?.[1];

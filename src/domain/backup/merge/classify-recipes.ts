@@ -1,7 +1,14 @@
 import isEqual from 'lodash/isEqual';
 import partition from 'lodash/partition';
 
-import { isDescendant, type RecipeDeletion, type RecipeIdentity } from '@domain/recipes/recipe-identity';
+import type { RecipeContent } from '@domain/recipes/recipe-content';
+import {
+  hasLostRevisionId,
+  isDescendant,
+  type RecipeDeletion,
+  type RecipeIdentity,
+} from '@domain/recipes/recipe-identity';
+import { extractRecipeContent } from '@domain/recipes/recipe-versions';
 
 import { getTextKey, matchRecipes } from './match-recipes';
 import { type KnownOrigins, planOrigins } from './merge-identity';
@@ -30,6 +37,15 @@ function compareRevisions(local: RecipeIdentity, remote: RecipeIdentity, isForei
   return hasLegacyOrigin(local) ? 'legacyImport' : 'conflict';
 }
 
+function hasSameRows(localContent: RecipeContent | null, remoteRecipe: PortableRecipe): boolean {
+  if (localContent === null) return false;
+  const local = extractRecipeContent(localContent);
+  const remote = extractRecipeContent(getRecipeContent(remoteRecipe));
+  return (
+    isEqual(local.ingredientSections, remote.ingredientSections) && isEqual(local.stepSections, remote.stepSections)
+  );
+}
+
 function compareRecipes(
   local: LocalSide,
   remote: RemoteSide,
@@ -51,6 +67,8 @@ function compareRecipes(
     if (status === 'conflict' || status === 'legacyImport') return hasSameText ? 'unchanged' : status;
     if (status !== 'remotelyChanged') return status;
     if (droppedPhotoCount > 0) return 'conflict';
+    // The ingredients and steps that a recovery has kept may be newer than the file's.
+    if (hasLostRevisionId(localRecipe) && !hasSameRows(localContent, remoteRecipe)) return 'conflict';
     const localChecksums = intactPhotos.map(({ crc32 }) => crc32);
     const remoteChecksums = listRemoteChecksums(remoteRecipe, remote.photosByFileName);
     return hasSameText && isEqual(localChecksums, remoteChecksums) ? 'unchanged' : status;
