@@ -1,13 +1,17 @@
+import takeRightWhile from 'lodash/takeRightWhile';
+
 import type { Language } from '@domain/languages/language';
 import { getLexicon } from '@domain/languages/lexicon';
 
 import { scanMentions } from './find-food-mentions';
 import { findHead } from './find-head';
 import {
+  CUT_QUALIFIER_KEYS,
   type Food,
   FOOD_STATES,
   type FoodHead,
   type FoodMatch,
+  type FoodMention,
   type FoodState,
   type MeasureKind,
   type Qualifier,
@@ -26,7 +30,7 @@ import {
 /** Qualifiers that overrule the measure: "2 tbsp chopped red pepper" is the vegetable. */
 const CONTRARY_QUALIFIERS: Partial<Record<MeasureKind, readonly string[]>> = {
   count: ['ground'],
-  spoon: ['fresh', 'chopped', 'minced', 'sliced', 'leaf'],
+  spoon: ['fresh', 'leaf', ...CUT_QUALIFIER_KEYS],
 };
 
 function listQualifiers({ keys, lexicon }: Phrase, head: FoodHead, clauseEndIndex: number): Qualifier[] {
@@ -58,19 +62,22 @@ function findState(food: Food, qualifiers: readonly Qualifier[], maxStartIndex: 
   return null;
 }
 
-/** Returns the other food that the name of `head` means with `measureKind`. */
-function findHomonym(
-  phrase: Phrase,
-  head: FoodHead,
-  qualifiers: readonly Qualifier[],
-  measureKind: MeasureKind,
-): Pick<FoodHead, 'food' | 'name'> | undefined {
+/** Returns the kinds by which a name may be a homonym, the most specific first. */
+function listHomonymKinds(qualifiers: readonly Qualifier[], measureKind: MeasureKind | undefined): MeasureKind[] {
+  const hasQualifier = (keys: readonly string[] = []): boolean => qualifiers.some(({ key }) => keys.includes(key));
+  const cutKinds: MeasureKind[] = hasQualifier(CUT_QUALIFIER_KEYS) ? ['cut'] : [];
+  if (measureKind === undefined) return cutKinds;
   const generalKind = measureKind === 'teaspoon' ? 'spoon' : measureKind;
-  if (qualifiers.some(({ key }) => CONTRARY_QUALIFIERS[generalKind]?.includes(key))) return undefined;
-  const nameKey = joinKeys(phrase, head);
-  return (
-    phrase.foodIndex.get(toHomonymKey(nameKey, measureKind)) ?? phrase.foodIndex.get(toHomonymKey(nameKey, generalKind))
-  );
+  return hasQualifier(CONTRARY_QUALIFIERS[generalKind]) ? cutKinds : [measureKind, generalKind, ...cutKinds];
+}
+
+/** Returns false for a food in a comment, for the liquid of "kelp in brine", and for the size of "2 fat leeks". */
+function canBeHead({ keys }: Phrase, mention: FoodMention, language: Language, measureKind?: MeasureKind): boolean {
+  const { foods, getPhrases } = getLexicon(language);
+  if (mention.endIndex === 1) return measureKind !== 'count' || !getPhrases('unitModifiers').has(keys[0] ?? '');
+  const leadingKeys = takeRightWhile(keys.slice(0, mention.startIndex), (key) => !isPunctuation(key));
+  if (mention.food.isLiquid && leadingKeys.some((key) => getPhrases('additionLinks').has(key))) return false;
+  return leadingKeys.length === mention.startIndex || !leadingKeys.some((key) => foods.commentWords.has(key));
 }
 
 /**
@@ -79,21 +86,16 @@ function findHomonym(
  */
 export function findFood(words: readonly string[], language: Language, measureKind?: MeasureKind): FoodMatch | null {
   const phrase = createPhrase(words, language);
-  const mentions = scanMentions(phrase);
-  // After a count, a food's name may be a size: "2 fat or 4 slim leeks".
-  const startsWithSize =
-    measureKind === 'count' &&
-    getLexicon(language)
-      .getPhrases('unitModifiers')
-      .has(words[0] ?? '');
-  if (startsWithSize && mentions[0]?.endIndex === 1) mentions.shift();
+  const mentions = scanMentions(phrase).filter((mention) => canBeHead(phrase, mention, language, measureKind));
   const head = findHead(phrase, mentions);
   if (!head) return null;
 
   const clauseEndIndex = findClauseEnd(phrase, head.endIndex);
   const qualifiers = listQualifiers(phrase, head, clauseEndIndex);
-  const homonym = measureKind && !head.detachedRange ? findHomonym(phrase, head, qualifiers, measureKind) : null;
+  const homonym = listHomonymKinds(qualifiers, measureKind)
+    .map((kind) => phrase.foodIndex.get(toHomonymKey(joinKeys(phrase, head), kind)))
+    .find((entry) => entry && !head.detachedRange);
   const { food, name } = homonym ?? head;
   const state = measureKind === 'tin' ? 'tinned' : findState(food, qualifiers, skipPunctuation(phrase, clauseEndIndex));
-  return { ...head, food, name, qualifiers, state };
+  return { ...head, food, name, qualifiers, state, measureKind };
 }

@@ -3,7 +3,7 @@ import { toLookupKey } from '@domain/text/lookup-key';
 import type { FoodHead, FoodMention, WordRange } from './food';
 import { isKindOf } from './food-catalogue';
 import type { IndexEntry } from './food-index';
-import { findClauseEnd, joinKeys, MAX_NAME_WORD_COUNT, type Phrase, skipPunctuation } from './phrase';
+import { findClauseEnd, findLongestEntry, joinKeys, MAX_NAME_WORD_COUNT, type Phrase, skipPunctuation } from './phrase';
 
 /** Lists the runs of words from `startIndex` to `endIndex`, the longest first. */
 function listSubranges(startIndex: number, endIndex: number): WordRange[] {
@@ -84,8 +84,9 @@ function findGeneralHead(phrase: Phrase, mention: FoodMention, alternative: Food
   for (let headIndex = startIndex + 1; headIndex < endIndex; headIndex++) {
     const modifier = phrase.foodIndex.get(joinKeys(phrase, { startIndex, endIndex: headIndex }))?.food;
     const head = phrase.foodIndex.get(joinKeys(phrase, { startIndex: headIndex, endIndex }));
-    if (head && modifier?.aisle === food.aisle && modifier !== food)
-      return { ...head, startIndex: headIndex, endIndex };
+    // Any food but dairy is a flavour of a frozen one: "caramel or vanilla ice cream".
+    const isModifier = head?.food.aisle === 'frozen' ? food.aisle !== 'dairy' : modifier?.aisle === food.aisle;
+    if (head && isModifier && modifier !== food) return { ...head, startIndex: headIndex, endIndex };
   }
   return null;
 }
@@ -99,29 +100,29 @@ function joinSharedHead(phrase: Phrase, mention: FoodMention, mentions: readonly
   const alternative = findLastInClause(phrase, laterMentions);
   if (!alternative) return null;
 
-  for (let startIndex = alternative.startIndex; startIndex < alternative.endIndex; startIndex++) {
+  for (const detachedRange of listSubranges(alternative.startIndex, alternative.endIndex)) {
     // In "coconut or milk", the second food has no modifier for the first to replace.
-    if (isConjunction(startIndex - 1)) continue;
-    const detachedRange = { startIndex, endIndex: alternative.endIndex };
+    if (isConjunction(detachedRange.startIndex - 1)) continue;
     const entry = findModifiedName(phrase, joinKeys(phrase, detachedRange), joinKeys(phrase, mention));
     // In "bacon or bacon bits", the second food repeats the first.
     if (!entry || joinKeys(phrase, alternative).startsWith(joinKeys(phrase, mention))) continue;
     // Only a language of compounds shortens a single word so: "butter or double cream" is not buttercream.
-    if (phrase.lexicon.hasCompounds || entry.name.singular.includes(' ')) {
-      return { ...mention, food: entry.food, detachedRange };
-    }
+    if (!phrase.lexicon.hasCompounds && !entry.name.singular.includes(' ')) continue;
+    if (detachedRange.endIndex === alternative.endIndex) return { ...mention, food: entry.food, detachedRange };
+    // In "milk or dark chocolate chips", the shared word is itself a modifier.
+    if (entry.food !== mention.food) return alternative;
   }
   return findGeneralHead(phrase, mention, { ...alternative, startIndex: listEndIndex + 1 });
 }
 
-/** A scan from the left reads "dark chocolate" and "chips"; the head is the longest name that ends there. */
-function extendBackwards(phrase: Phrase, mention: FoodMention): FoodMention {
-  const { endIndex } = mention;
-  for (let startIndex = Math.max(0, endIndex - MAX_NAME_WORD_COUNT); startIndex < mention.startIndex; startIndex++) {
-    const entry = phrase.keys[startIndex] && phrase.foodIndex.get(joinKeys(phrase, { startIndex, endIndex }));
-    if (entry) return { ...entry, startIndex, endIndex };
+/** A scan from the left reads "dark chocolate" and "chips"; the head is the overlapping name that ends last. */
+function findOverlappingName({ foodIndex, keys }: Phrase, mention: FoodMention): FoodMention {
+  let head = mention;
+  for (let startIndex = mention.endIndex - 1; startIndex >= mention.endIndex - MAX_NAME_WORD_COUNT; startIndex--) {
+    const entry = keys[startIndex] && findLongestEntry(foodIndex, keys, startIndex);
+    if (entry && entry.endIndex >= head.endIndex) head = { ...entry.value, startIndex, endIndex: entry.endIndex };
   }
-  return mention;
+  return head.startIndex === mention.startIndex ? mention : head;
 }
 
 /** Returns the last of `mentions` in the clause of the first. "Mince" after a food is that food's qualifier. */
@@ -132,7 +133,7 @@ function findLastInClause(phrase: Phrase, mentions: readonly FoodMention[]): Foo
   const lastMention = laterMentions.findLast(
     (mention) => mention.startIndex < clauseEndIndex && !phrase.lexicon.qualifierKeys.has(joinKeys(phrase, mention)),
   );
-  return lastMention ? extendBackwards(phrase, lastMention) : firstMention;
+  return findOverlappingName(phrase, lastMention ?? firstMention);
 }
 
 /** Returns the head noun of the first clause that names a food. */

@@ -1,6 +1,6 @@
 import { UNITS } from '@domain/measures/unit';
 
-import type { CupVariant, Food, PieceUnit, Product } from './food';
+import { CUP_VARIANTS, type CupVariant, CUT_QUALIFIER_KEYS, type Food, type PieceUnit, type Product } from './food';
 import { getFood } from './food-catalogue';
 import { getAisle } from './product';
 
@@ -12,22 +12,6 @@ const SIZE_FACTORS: ReadonlyMap<string, number> = new Map([
 
 type VariantWeights = Food['gramsPerCupByVariant'];
 
-/** The first variant that applies decides the weight: "mashed cooked potato" is mashed, "cooked ground beef" cooked. */
-const VARIANTS_BY_PRIORITY: readonly CupVariant[] = [
-  'mashed',
-  'cooked',
-  'dried',
-  'ground',
-  'frozen',
-  'tinned',
-  'chopped',
-  'packed',
-  'sifted',
-  'grated',
-  'sliced',
-  'whole',
-];
-
 /** Grams per cup of produce whose row and general foods lack the variant. Model-labelled. */
 const DEFAULT_PRODUCE_WEIGHTS = {
   vegetable: { mashed: 240, cooked: 160, tinned: 160 },
@@ -38,12 +22,12 @@ const DEFAULT_PRODUCE_WEIGHTS = {
 /** States that exclude each other. Only `Product.state` applies: "fresh or frozen spinach" is fresh. */
 const EXCLUSIVE_STATES: readonly string[] = ['dried', 'frozen', 'tinned'] satisfies CupVariant[];
 
-const CUTS: readonly string[] = ['mashed', 'chopped', 'sliced'] satisfies CupVariant[];
 /** Heavier pieces do not fill a cup unless they are cut. */
 const MAX_UNCUT_PIECE_GRAMS = 30;
 
 /** Drying changes a weight severalfold, so the figures of the fresh food do not apply. */
 function isDehydrated({ food, state }: Product): boolean {
+  if (state === 'freezeDried') return true;
   return food.aisle === 'produce' ? state === 'dried' || state === 'ground' : food.isLiquid && state === 'ground';
 }
 
@@ -68,28 +52,30 @@ function getVariantWeights(food: Food): VariantWeights {
 
 /**
  * Returns whether the qualifier `key` describes `food` as it is measured although it follows the name. "1 cup rice,
- * cooked" is measured raw, whereas "1 cup onion, sliced" cannot be measured before it is cut.
+ * cooked" is measured raw, whereas "1 cup onion, sliced" and "1 tbsp parsley, chopped" do not fit until they are cut.
  */
-function precedesMeasuring(key: string, { gramsPerUnit }: Food): boolean {
-  if (key === 'packed' || key === 'grated') return true;
-  return CUTS.includes(key) && (gramsPerUnit.piece ?? 0) > MAX_UNCUT_PIECE_GRAMS;
+function precedesMeasuring(key: string, { food, measureKind }: Product): boolean {
+  if (!CUT_QUALIFIER_KEYS.includes(key)) return key === 'packed' || key === 'grated';
+  return (
+    measureKind === 'spoon' || measureKind === 'teaspoon' || (food.gramsPerUnit.piece ?? 0) > MAX_UNCUT_PIECE_GRAMS
+  );
 }
 
 /** Returns the state and the qualifier keys that hold for `product` when it is measured. */
-function listMeasuredKeys({ food, state, qualifiers }: Product): string[] {
-  const keys = qualifiers
-    .map(({ key, isTrailing }) => ({ key: key === 'minced' ? 'chopped' : key, isTrailing }))
-    .filter(({ key, isTrailing }) => !EXCLUSIVE_STATES.includes(key) && (!isTrailing || precedesMeasuring(key, food)))
-    .map(({ key }) => key);
-  return state === null ? keys : [state, ...keys];
+function listMeasuredKeys(product: Product): string[] {
+  const keys = product.qualifiers
+    .filter(
+      ({ key, isTrailing }) => !EXCLUSIVE_STATES.includes(key) && (!isTrailing || precedesMeasuring(key, product)),
+    )
+    .map(({ key }) => (key === 'minced' ? 'chopped' : key));
+  return product.state === null ? keys : [product.state, ...keys];
 }
 
 function getGramsPerCup(product: Product): number | undefined {
   const weights = getVariantWeights(product.food);
-  if (isDehydrated(product)) return product.state === 'dried' ? weights.dried : weights.ground;
-  const keys = listMeasuredKeys(product);
-  const variant = VARIANTS_BY_PRIORITY.find((candidate) => candidate in weights && keys.includes(candidate));
-  if (variant) return weights[variant];
+  const keys: (string | null)[] = isDehydrated(product) ? [product.state] : listMeasuredKeys(product);
+  const variant = CUP_VARIANTS.find((candidate) => candidate in weights && keys.includes(candidate));
+  if (variant || isDehydrated(product)) return variant && weights[variant];
   return listWeightSources(product.food).find(({ gramsPerCup }) => gramsPerCup !== undefined)?.gramsPerCup;
 }
 

@@ -19,23 +19,25 @@ export const AISLES = [
 
 export type Aisle = (typeof AISLES)[number];
 
-/** Preparations that change what a cup weighs. */
+/** Preparations that change what a cup weighs. The first that applies decides: "cooked ground beef" is cooked. */
 export const CUP_VARIANTS = [
+  'mashed',
   'cooked',
   'dried',
   'ground',
   'frozen',
   'tinned',
+  'chopped',
   'packed',
   'sifted',
-  'mashed',
   'grated',
-  'chopped',
   'sliced',
   'whole',
 ] as const;
 
 export type CupVariant = (typeof CUP_VARIANTS)[number];
+
+export const CUT_QUALIFIER_KEYS: readonly string[] = ['chopped', 'minced', 'sliced', 'mashed'];
 
 /** Units whose weight depends on the food. `piece` is a count without a unit. */
 export const PIECE_UNITS = [
@@ -101,10 +103,11 @@ export interface FoodName {
  * How a line measures its food: `count` is a number without a unit, `spoon` a spoon or a pinch, `tin` a tin or a jar,
  * and `solid` a stick, a pod or a cube. It separates "1 pepper" from "1 tsp pepper", and "1 stick cinnamon" from the powder.
  * A `teaspoon` or less is also a `spoon`: "1 tsp coriander" is the spice, and "2 tbsp coriander" the herb.
+ * `cut` is implied by a qualifier instead: "1 cup diced pepper".
  */
-export type MeasureKind = 'count' | 'spoon' | 'teaspoon' | 'tin' | 'solid';
+export type MeasureKind = 'count' | 'spoon' | 'teaspoon' | 'tin' | 'solid' | 'cut';
 
-export const FOOD_STATES = ['fresh', 'frozen', 'tinned', 'pickled', 'dried', 'ground'] as const;
+export const FOOD_STATES = ['fresh', 'frozen', 'tinned', 'pickled', 'dried', 'freezeDried', 'ground'] as const;
 
 export type FoodState = (typeof FOOD_STATES)[number];
 
@@ -139,6 +142,7 @@ export interface Product {
   readonly food: Food;
   readonly state: FoodState | null;
   readonly qualifiers: readonly Qualifier[];
+  readonly measureKind?: MeasureKind;
 }
 
 export type FoodMatch = FoodHead & Product;

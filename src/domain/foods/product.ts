@@ -7,11 +7,11 @@ const FRESH_AISLES: readonly Aisle[] = ['produce', 'bakery', 'meat', 'fish', 'da
 /** Aisles whose foods move to `tins` when tinned. A can of beer or a jar of mustard stays in its own. */
 const TINNABLE_AISLES: readonly Aisle[] = ['produce', 'meat', 'fish', 'frozen', 'grains'];
 
-const SIZES: readonly QualifierKey[] = ['small', 'medium', 'large'];
+export const SIZES: readonly QualifierKey[] = ['small', 'medium', 'large'];
 
 /** Qualifiers that hold for a product of the aisle unless it says otherwise. */
 const IMPLIED_QUALIFIERS: Readonly<Partial<Record<Aisle, readonly QualifierKey[]>>> = {
-  produce: ['fresh', 'ripe', 'raw', 'whole', ...SIZES],
+  produce: ['fresh', 'ripe', 'raw', 'whole'],
   fish: ['fresh', 'raw'],
   frozen: ['frozen'],
   tins: ['cooked'],
@@ -29,6 +29,7 @@ export function getAisle({ food, state }: Pick<Product, 'food' | 'state'>): Aisl
     case 'pickled':
       return TINNABLE_AISLES.includes(aisle) ? 'tins' : aisle;
     case 'dried':
+    case 'freezeDried':
       if (aisle !== 'produce' && aisle !== 'fish') return aisle;
       if (category === 'herb') return 'spices';
       return category === 'fruit' ? 'snacks' : 'grains';
@@ -50,6 +51,7 @@ function listImpliedQualifiers(product: Product): QualifierKey[] {
   const { aisle, category, isCountable } = product.food;
   const impliedKeys: QualifierKey[] = ['packed', 'sifted', ...(IMPLIED_QUALIFIERS[getAisle(product)] ?? [])];
   if (aisle === 'spices') impliedKeys.push(category === 'seed' || isCountable ? 'whole' : 'ground');
+  if (aisle === 'produce' || (aisle === 'spices' && isCountable)) impliedKeys.push(...SIZES);
   if (!TINNABLE_AISLES.includes(aisle)) impliedKeys.push('tinned');
   if (category === 'herb') impliedKeys.push('leaf');
   if (category === 'egg') impliedKeys.push('fresh', 'raw', 'whole', ...SIZES);

@@ -16,6 +16,8 @@ describe('findFood', () => {
     ['en', 'chicken stock', 'chicken-stock'],
     ['en', 'cream of tartar', 'cream-of-tartar'],
     ['en', 'dark chocolate chips', 'chocolate-chips'],
+    ['en', 'white chips', 'white-chocolate-chips'],
+    ['en', 'whole-grain bread improver', 'bread-improver'],
     ['fr', 'pommes de terre', 'potato'],
     ['it', 'noce moscata', 'nutmeg'],
   ])('takes the longest name: %s "%s"', expectFood);
@@ -84,6 +86,10 @@ describe('findFood', () => {
     ['en', 'lemon or lime juice', 'lemon-juice'],
     ['en', 'cherry or plum jam', 'jam'],
     ['en', 'crab or fish stock', 'stock'],
+    ['en', 'milk or dark chocolate chips', 'chocolate-chips'],
+    ['en', 'caramel or pistachio ice cream', 'ice-cream'],
+    ['en', 'custard or vanilla ice cream', 'custard'],
+    ['en', 'bread flour or all-purpose flour', 'bread-flour'],
     ['en', 'peanut, olive or vegetable oil', 'groundnut-oil'],
     ['de', 'Hühner- oder Gemüsebrühe', 'vegetable-stock'],
     ['en', 'cherries or plum jam', 'cherry'],
@@ -124,6 +130,10 @@ describe('findFood', () => {
     expect(matchFood('diced red pepper', 'en', 'spoon').food.id).toBe('red-pepper');
   });
 
+  it.each(['diced pepper', 'pepper, sliced'])('reads "%s" as the vegetable', (text) => {
+    expect(matchFood(text).food.id).toBe('bell-pepper');
+  });
+
   it('returns the word indexes of the name and of each qualifier', () => {
     expect(matchFood('large red onions, thinly sliced')).toMatchObject({
       startIndex: 1,
@@ -139,6 +149,13 @@ describe('findFood', () => {
   it.each(['', ', ( -', 'zorbleberries'])('returns null for "%s"', (text) => {
     expect(findFood(listWords(text), 'en')).toBeNull();
   });
+
+  it.each(['zorb, drained (I prefer water-packed)', 'zorb in brine', 'zorb, rinsed with cold water'])(
+    'takes no food from the comment or the liquid of "%s"',
+    (text) => {
+      expect(findFood(listWords(text), 'en')).toBeNull();
+    },
+  );
 });
 
 describe('findFoodMentions', () => {

@@ -102,6 +102,18 @@ describe('getGramsPerMillilitre', () => {
     expect(weighCup(text)).toBeNull();
   });
 
+  it.each([
+    ['freeze-dried mango', 'en'],
+    ['gefriergetrocknete Mango', 'de'],
+  ] as const)('returns null for "%s", which has no row of its own', (text, language) => {
+    expect(getGramsPerMillilitre(matchFood(text, language))).toBeNull();
+  });
+
+  it('measures a spoon of a food after the cut that follows its name', () => {
+    const getDensity = (text: string) => getGramsPerMillilitre(matchFood(text, 'en', 'spoon'));
+    expect(getDensity('parsley, finely chopped')).toBe(getDensity('chopped parsley') ?? NaN);
+  });
+
   it('returns null for a food without a density', () => {
     expect(weighCup('puff pastry')).toBeNull();
   });

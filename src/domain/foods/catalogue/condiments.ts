@@ -108,6 +108,7 @@ export const listCondimentsRows = (): string[][] => [
   ['ssamjang', 'cup=290', 'ssamjang', 'Ssamjang', 'ssamjang', 'ssamjang', 'ssamjang', 'ssamjang'],
   ['doenjang', 'cup=275', 'doenjang, soybean paste, fermented soybean paste, Korean fermented soybean paste', 'Doenjang', 'doenjang', 'doenjang', 'doenjang', 'doenjang'],
   ['fermented-black-beans', 'cup=145', 'fermented black beans, salted black beans, douchi', 'Douchi', 'douchi', 'douchi', 'douchi', 'douchi'],
+  ['black-bean-sauce', 'cup=270', 'black bean sauce, fermented black bean sauce', 'Schwarze-Bohnen-Sauce', 'sauce aux haricots noirs', 'salsa de judías negras', 'salsa di fagioli neri', 'zwartebonensaus'],
   ['shio-koji', 'cup=280', 'shio koji', 'Shio Koji', 'shio koji', 'shio koji', 'shio koji', 'shio koji'],
   ['sofrito', 'cup=240', 'sofrito', 'Sofrito', 'sofrito', 'sofrito', 'soffritto', 'sofrito'],
   ['yeast-extract', 'cup=288', 'yeast extract, Marmite, Vegemite', 'Hefeextrakt', 'extrait de levure', 'extracto de levadura', 'estratto di lievito', 'gistextract'],

@@ -10,6 +10,7 @@ export const listHouseholdRows = (): string[][] => [
   ['napkin', 'count', 'napkin, serviette', 'Serviette', 'serviette en papier', 'servilleta', 'tovagliolo', 'servet/servetten'],
   ['bin-bag', 'count', 'bin bag, bin liner, trash bag, garbage bag, rubbish bag', 'Müllbeutel, Müllsack/Müllsäcke, Mülltüte', 'sac poubelle/sacs poubelle', 'bolsa de basura', 'sacco della spazzatura', 'vuilniszak/vuilniszakken'],
   ['freezer-bag', 'count', 'freezer bag, Ziploc bag, zip-top bag', 'Gefrierbeutel', 'sac de congélation', 'bolsa de congelación', 'sacchetto per congelatore', 'diepvrieszak/diepvrieszakken'],
+  ['essential-oil', 'count', 'essential oil', 'ätherisches Öl', 'huile essentielle', 'aceite esencial', 'olio essenziale', 'etherische olie'],
   ['sandwich-bag', 'count', 'sandwich bag', 'Butterbrottüte', 'sac à sandwich', 'bolsa para bocadillos', 'sacchetto per alimenti', 'boterhamzakje'],
   ['piping-bag', 'count', 'piping bag, pastry bag', 'Spritzbeutel', 'poche à douille', 'manga pastelera', 'sac à poche/=', 'spuitzak/spuitzakken'],
   ['muffin-case', 'count', 'muffin case, cupcake case, cupcake liner, muffin liner, paper case', 'Muffinförmchen, Papierförmchen', 'caissette', 'cápsula de papel', 'pirottino', 'cakevormpje'],

@@ -53,6 +53,7 @@ export const listTinsRows = (): string[][] => [
   ['compote', 'cup=250', 'compote', 'Kompott', 'compote', 'compota', 'composta', 'compote'],
   ['puree', 'cup=245', 'purée, coulis', 'Püree, Mus', 'purée, coulis', 'puré', 'purea, purè', 'puree, coulis'],
   ['tuna', 'cup=154 kind=fish', 'tuna, tuna fish', 'Thunfisch, Thunfischfilet@tin, Thunfischfilets@tin', 'thon', 'atún, bonito', 'tonno', 'tonijn'],
+  ['albacore', 'kind=tuna implied=white', 'albacore, albacore tuna', 'weißer Thunfisch', 'thon blanc', 'atún blanco', 'alalunga', 'witte tonijn'],
   ['luncheon-meat', 'cup=150 kind=meat', 'luncheon meat, Spam', 'Frühstücksfleisch', 'Spam', 'magro en lata', 'Spam', 'Smac'],
   ['anchovy', 'cup=200 piece=4 kind=fish', 'anchovy, anchovy fillet, anchovy filet', 'Sardelle, Sardellenfilet, Anchovis', "anchois, filet d'anchois", 'anchoa, filete de anchoa, boquerón', 'acciuga, alice, filetto di acciuga', 'ansjovis/=, ansjovisfilet'],
   ['olive', 'cup=135 piece=4', 'olive', 'Olive', 'olive', 'aceituna, oliva', 'oliva', 'olijf'],

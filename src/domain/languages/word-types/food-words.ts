@@ -7,6 +7,7 @@ export type QualifierKey =
   | 'tinned'
   | 'pickled'
   | 'dried'
+  | 'freezeDried'
   | 'ground'
   | 'small'
   | 'medium'

@@ -105,6 +105,7 @@ const FOOD_WORDS: FoodWords = {
     tinned: 'blik(|je|jes|ken), (uit|in) (blik|pot), ingeblikt(|e), op siroop',
     pickled: 'ingelegd(|e), ingemaakt(|e)',
     dried: 'gedroogd(|e)',
+    freezeDried: 'gevriesdroogd(|e)',
     ground: 'gemalen, versgemalen',
     small: 'klein(|e)',
     medium: 'middelgroot, middelgrote',

@@ -120,6 +120,7 @@ const FOOD_WORDS: FoodWords = {
     tinned: 'Dose(|n), Konserve(|n), aus der Dose, aus dem Glas, im Glas, in Sirup',
     pickled: `eingelegt${ENDING}`,
     dried: `getrocknet${ENDING}, getr, gerebelt${ENDING}, Trocken, Dörr`,
+    freezeDried: `gefriergetrocknet${ENDING}`,
     ground: `gemahlen${ENDING}, gem, aus der Mühle`,
     small: `klein${ENDING}, kl`,
     medium: `mittelgroß${ENDING}, mittler${ENDING}`,

@@ -101,6 +101,7 @@ const FOOD_WORDS: FoodWords = {
     tinned: `in (scatola|lattina|barattolo), scatol(a|e|etta|ette), lattin(a|e), barattol(o|i), sciroppat${ENDING}, sott'olio`,
     pickled: "sott'aceto, in salamoia",
     dried: `secc${HARD_ENDING}, essiccat${ENDING}, disidratat${ENDING}`,
+    freezeDried: `liofilizzat${ENDING}`,
     ground: `macinat${ENDING}, in polvere`,
     small: `piccol${ENDING}`,
     medium: 'medi(|o|a|e)',

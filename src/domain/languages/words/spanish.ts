@@ -106,6 +106,7 @@ const FOOD_WORDS: FoodWords = {
     tinned: `(en|de) (lata|conserva|bote), lata(|s), bote(|s), enlatad${ENDING}, en almíbar`,
     pickled: `encurtid${ENDING}, en (vinagre|escabeche)`,
     dried: `sec${ENDING}, deshidratad${ENDING}`,
+    freezeDried: `liofilizad${ENDING}`,
     ground: `molid${ENDING}, en polvo`,
     small: `pequeñ${ENDING}, chic${ENDING}`,
     medium: `median${ENDING}`,

@@ -1,36 +1,35 @@
 import { findFood } from '@domain/foods/find-food';
 import type { FoodMatch, MeasureKind } from '@domain/foods/food';
+import { getFoodIndex } from '@domain/foods/food-index';
 import type { Language } from '@domain/languages/language';
 import { isCountUnit, type UnitKey } from '@domain/measures/unit';
+import { toLookupKey } from '@domain/text/lookup-key';
 import { memoizeRecent } from '@domain/text/memoize-recent';
 
 import { findAmountGroups } from '../tokens/find-amounts';
 import { readUnit } from '../tokens/read-unit';
-import { createTokenLine } from '../tokens/token-line';
+import { createTokenLine, type TokenLine } from '../tokens/token-line';
 import { formatNote } from './format-ingredient';
 import type { IngredientContent } from './ingredient';
+import { skipFruitParts } from './word-spans';
 
 /** Brackets that interrupt a name, as in "icing (powdered) sugar". Groups: the text before, the brackets, the rest. */
 const INNER_BRACKETS = /^([^()]+) (\([^()]*\)) ([^()\d+]+)$/;
 
-const MEASURE_KINDS: Readonly<Partial<Record<UnitKey, MeasureKind>>> = {
-  tsp: 'teaspoon',
-  dsp: 'spoon',
-  tbsp: 'spoon',
-  pinch: 'teaspoon',
-  dash: 'teaspoon',
-  'knife tip': 'teaspoon',
-  can: 'tin',
-  jar: 'tin',
-  piece: 'count',
-  stick: 'solid',
-  stalk: 'solid',
-  branch: 'solid',
-  sprig: 'solid',
-  pod: 'solid',
-  clove: 'solid',
-  cube: 'solid',
-};
+const MEASURE_UNITS: readonly (readonly [MeasureKind, readonly UnitKey[]])[] = [
+  ['teaspoon', ['tsp', 'pinch', 'dash', 'knife tip']],
+  ['spoon', ['dsp', 'tbsp']],
+  ['tin', ['can', 'jar']],
+  ['count', ['piece']],
+  ['solid', ['stick', 'stalk', 'branch', 'sprig', 'pod', 'clove', 'cube']],
+];
+
+/** Returns the index of the fruit in "(30 ml) juice from 1 lime", or 0 if `line` takes no part from a fruit. */
+export function findFruitIndex(line: TokenLine): number {
+  const startIndex = line.skipBrackets(0);
+  const tokenCount = skipFruitParts(line.slice(startIndex));
+  return tokenCount === 0 ? 0 : startIndex + tokenCount;
+}
 
 /** Memoised, because scaling, conversion and the shopping list each ask about the same line. */
 const findMeasuredFood = memoizeRecent(
@@ -43,7 +42,15 @@ const findMeasuredFood = memoizeRecent(
         if (unit !== null && !isCountUnit(unit)) words.fill('', startIndex, endIndex);
       }
     }
-    return findFood(words, language, measureKind);
+    const fruitIndex = line.lexicon.foods.headPosition === 'last' ? findFruitIndex(line) : 0;
+    const fruit = fruitIndex > 0 ? findFood([...words].fill('', 0, fruitIndex), language, measureKind) : null;
+    if (fruit === null) return findFood(words, language, measureKind);
+    // "Juice from 2 limes" counts limes, and "1 tbsp juice from a lime" measures lime juice.
+    const partWord = line.getKey(line.indexOf('fruitParts'));
+    const part = [fruit.name.singular, fruit.name.plural]
+      .map((name) => getFoodIndex(language).get(toLookupKey(name + partWord)))
+      .find(Boolean);
+    return measureKind === 'count' ? fruit : { ...fruit, ...part };
   },
   (text, language, measureKind) => `${language} ${measureKind} ${text}`,
 );
@@ -58,5 +65,6 @@ export function findIngredientFood(
   const unitLine = createTokenLine(unit, language);
   const unitMatch = readUnit(unitLine, 0);
   const modifiers = unit.slice(0, unitLine.tokens[unitMatch?.spellingIndex ?? 0]?.start);
-  return findMeasuredFood(modifiers + text, language, unitMatch ? MEASURE_KINDS[unitMatch.unit.key] : undefined);
+  const measure = MEASURE_UNITS.find(([, unitKeys]) => unitMatch && unitKeys.includes(unitMatch.unit.key));
+  return findMeasuredFood(modifiers + text, language, measure?.[0]);
 }

@@ -7,6 +7,7 @@ import {
   createUnparsedIngredient,
   type IngredientContent,
 } from '@domain/parsing/ingredient-line/ingredient';
+import { findFruitIndex } from '@domain/parsing/ingredient-line/ingredient-food';
 import { readIngredientSpans } from '@domain/parsing/ingredient-line/ingredient-spans';
 import { parseIngredientLine } from '@domain/parsing/ingredient-line/parse-ingredient-line';
 import { findTextFood } from '@domain/parsing/ingredient-line/product-remarks';
@@ -14,7 +15,7 @@ import { isHeading } from '@domain/parsing/ingredient-line/split-note';
 import { splitProducts } from '@domain/parsing/ingredient-line/split-products';
 import { containsProduct } from '@domain/parsing/ingredient-line/text-queries';
 import { splitTrailingUnit } from '@domain/parsing/ingredient-line/trailing-amount';
-import { readWordSpan, skipFruitParts } from '@domain/parsing/ingredient-line/word-spans';
+import { readWordSpan } from '@domain/parsing/ingredient-line/word-spans';
 import { getUnitText, readSimpleAmount } from '@domain/parsing/tokens/read-amount';
 import { createTokenLine, type TokenLine } from '@domain/parsing/tokens/token-line';
 import { findUnit } from '@domain/parsing/tokens/unit-text';
@@ -30,12 +31,8 @@ import { moveSizeToUnit } from './pack-size';
 const LEADING_BRACKETS = /^\(([^()]*)\) /;
 
 /** A range counts as its upper end, and "pinch of salt" as one pinch. */
-function getMainAmount({
-  quantity,
-  quantityMax,
-  unit,
-  isApproximate,
-}: IngredientContent & AmountMarks): ShoppingAmount {
+function getMainAmount(ingredient: IngredientContent & AmountMarks): ShoppingAmount {
+  const { quantity, quantityMax, unit, isApproximate } = ingredient;
   if (quantity === null)
     return unit !== null && isCountUnit(splitUnit(unit).knownUnit) ? { quantity: 1, unit } : UNSPECIFIED_AMOUNT;
   return {
@@ -96,11 +93,8 @@ function findNoteAmounts(ingredient: IngredientContent, language: Language): Sho
 /** In "2 tbsp juice from 1 lime" the lime is what to buy. */
 function resolveCountedFruit(ingredient: IngredientContent, language: Language): IngredientContent {
   const line = createTokenLine(ingredient.name, language);
-  const countIndex = skipFruitParts(line.slice(line.skipBrackets(0)));
-  const fruit = line.slice(line.skipBrackets(0) + countIndex);
-  return countIndex > 0 && fruit.tokens[0]?.kind === 'number'
-    ? parseIngredientLine(fruit.getText(), language)
-    : ingredient;
+  const index = findFruitIndex(line);
+  return index > 0 && line.isNumber(index) ? parseIngredientLine(line.getText(index), language) : ingredient;
 }
 
 /** Returns the amount that a line has only in its text, unless `description` shows it: "stock, about 1 litre". */
