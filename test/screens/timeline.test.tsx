@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createSeededDevice, launchApp } from '@test/support/render-app';
 import { openTab, pressButtons, pressControl, runAndFlush } from '@test/support/screen-actions';
+import { advanceTime, MINUTE_MS } from '@test/support/timer-actions';
 
 const PIE = {
   title: 'Pie',
@@ -86,6 +87,41 @@ describe('a dish whose first step has finished since cook mode showed it', () =>
     await pressButtons(/^\d.*Knead/, 'Go to this step');
 
     expect(await screen.findByRole('heading', { name: 'Step 1 of 2' })).toBeOnTheScreen();
+  });
+});
+
+describe('cook mode with two dishes', () => {
+  const CUSTARD_BAR_NAME = /Custard.*Bake the custard/;
+
+  async function startKneading() {
+    const { device } = await startTwoDishes();
+    await pressButtons('Go to this step', /^Start: Knead/);
+    return device;
+  }
+
+  it('shows no other dish while the shown step is the current one', async () => {
+    await startKneading();
+
+    expect(screen.queryByRole('button', { name: CUSTARD_BAR_NAME })).toBeNull();
+  });
+
+  it('switches to the other dish when its step is next', async () => {
+    const device = await startKneading();
+    await pressButtons(/^Done: Knead/, 'Next step', /^Start: Bake the pie/);
+    await advanceTime(device, 2 * MINUTE_MS);
+
+    await pressButtons(CUSTARD_BAR_NAME);
+
+    expect(await screen.findByRole('heading', { name: 'Custard' })).toBeOnTheScreen();
+  });
+
+  it('shows a step of the other dish that becomes due during the shown one', async () => {
+    const device = await startKneading();
+    await pressButtons('Custard', /^Start: Bake the custard/, /Pie.*12:00 · Knead/);
+
+    await advanceTime(device, 30 * MINUTE_MS);
+
+    expect(screen.getByText(/^time’s up · Bake the custard/)).toBeOnTheScreen();
   });
 });
 

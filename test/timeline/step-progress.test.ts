@@ -96,6 +96,35 @@ it('makes the next step current while a wait runs', async () => {
   expect(app.getTimeline()!.currentRow).toMatchObject({ stepIndex: 2, status: 'pending' });
 });
 
+describe.each([
+  ['a remark', 'You can also freeze the stock.'],
+  ['another method', 'Air fryer: cook for 12 minutes.'],
+])('a step that is %s', (_kind, text) => {
+  async function launchAtSecondStep() {
+    const app = await launchApp();
+    const recipe = await app.addRecipe('Gratin', 'Bake for 20 minutes.', text, 'Rest for 5 minutes.');
+    await app.timelineService.addDishes([recipe.id]);
+    await app.timelineService.finishStep(getStepId(recipe, 0));
+    return { app, recipe };
+  }
+
+  it('runs for one minute', async () => {
+    const { app, recipe } = await launchAtSecondStep();
+
+    await app.timelineService.startStep(getStepId(recipe, 1));
+
+    expect(app.getReadyOffset()).toBe(6);
+  });
+
+  it('finishes when cook mode moves on', async () => {
+    const { app, recipe } = await launchAtSecondStep();
+
+    await app.timelineService.passStep(getStepId(recipe, 1));
+
+    expect(app.listStatuses(recipe)).toEqual(['finished', 'finished', 'pending']);
+  });
+});
+
 describe('timers', () => {
   async function startRoasting() {
     const dinner = await launchDinner();

@@ -10,6 +10,9 @@ import { createDish, type SessionDish, setStepRecord } from './timeline-session'
 /** A step that starts later than this is only being read when cook mode moves past it. */
 const DUE_MARGIN_MINUTES = 2;
 
+/** A shorter step, such as a remark without instructions, is over once it has been read. */
+const MIN_WAIT_MINUTES = 2;
+
 /** Returns the dish of `row` after an action on that row. */
 export type RowTransition = (row: TimelineRow, now: EpochMinute) => SessionDish;
 
@@ -38,8 +41,9 @@ export function revertRow({ dish, plan: { step }, stepIndex }: TimelineRow, now:
 /** Cook mode moves on from `row`. If it is due, it finishes, unless it has a wait left, which then runs. */
 export function passRow(row: TimelineRow, now: EpochMinute): SessionDish {
   if (row.status === 'finished' || row.start > now + DUE_MARGIN_MINUTES) return row.dish;
-  const hasWaitLeft = getOpeningMinutes(row.plan) < row.plan.totalMinutes && now < row.end;
-  return hasWaitLeft ? startRow(row, now) : finishRow(row, now);
+  const { totalMinutes } = row.plan;
+  const hasWait = totalMinutes >= MIN_WAIT_MINUTES && getOpeningMinutes(row.plan) < totalMinutes;
+  return hasWait && now < row.end ? startRow(row, now) : finishRow(row, now);
 }
 
 /** Cook mode moves back to `row`. It is no longer finished, unless a later step has started. */

@@ -23,6 +23,11 @@ function sumMinutes(activities: readonly Activity[]): number {
   return sumBy(activities, 'seconds') / SECONDS_PER_MINUTE;
 }
 
+/** Returns the factor that makes `writtenMinutes` last `minutes`. A step without instructions has 0 `writtenMinutes`. */
+function getStretchFactor(minutes: number, writtenMinutes: number): number {
+  return writtenMinutes === 0 ? 0 : minutes / writtenMinutes;
+}
+
 /** Returns the activities that follow one another. The oven heats beside them, and a timed wait covers an untimed one. */
 function listSequentialActivities({ activities, concurrentActivities }: StepTiming): Activity[] {
   const sequence = difference(activities, concurrentActivities).filter(({ kind }) => kind !== 'preheat');
@@ -40,8 +45,9 @@ export function getStepWork(timing: StepTiming, minutes: number): StepWork {
   const waits = sequence.filter((activity) => !isWork(activity));
   const includedWork = sequence.filter((activity) => isWork(activity) && (activity.isStated || statedSeconds === null));
   const writtenMinutes = statedSeconds === null ? sumMinutes(activities) : statedSeconds / SECONDS_PER_MINUTE;
-  const workFactor = waits.some(({ isStated }) => isStated) ? 1 : minutes / writtenMinutes;
-  const waitFactor = Math.max(0, minutes - workFactor * sumMinutes(includedWork)) / sumMinutes(waits);
+  const workFactor = waits.some(({ isStated }) => isStated) ? 1 : getStretchFactor(minutes, writtenMinutes);
+  const waitMinutes = Math.max(0, minutes - workFactor * sumMinutes(includedWork));
+  const waitFactor = getStretchFactor(waitMinutes, sumMinutes(waits));
 
   const intervals: { start: number; end: number }[] = [];
   function addWork(start: number, activity: Activity): number {

@@ -59,7 +59,7 @@ function CookMode({ recipe }: { readonly recipe: Recipe }): ReactNode {
         onSwitchRecipe={switchRecipe}
         onOpenIngredients={() => openSheet(<IngredientsSheet recipe={recipe} onStop={stopRecipe} />)}
       />
-      <StepSchedule stepId={step?.id} />
+      <StepSchedule stepId={step?.id} onSwitchRecipe={switchRecipe} />
       {step !== undefined && (
         <GestureDetector gesture={swipeGesture}>
           <View collapsable={false} style={styles.stepArea}>

@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Timeline, TimelineRow } from '@domain/timeline/build-timeline';
+import { isRowDue } from '@domain/timeline/due-rows';
 import { getRowTitle } from '@domain/timeline/row-title';
 import type { EpochMinute } from '@domain/timeline/scheduling/epoch-minute';
 import { getRemainingSeconds } from '@domain/timers/step-timer';
@@ -90,7 +91,6 @@ export function StepRow({ row, now, isCurrent, onPress }: StepRowProps): ReactNo
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const isFinished = row.status === 'finished';
-  const isDue = now >= (row.status === 'pending' ? row.start : row.end);
 
   return (
     <View testID="timeline-row" style={[styles.row, isCurrent && styles.currentRow]}>
@@ -108,7 +108,7 @@ export function StepRow({ row, now, isCurrent, onPress }: StepRowProps): ReactNo
         </View>
         {isFinished && <Icon name="checkmark" color="mutedText" />}
       </Touchable>
-      {(isCurrent || isDue) && (
+      {(isCurrent || isRowDue(row, now)) && (
         <BarView style={styles.action}>
           <StepActionChip row={row} />
         </BarView>
