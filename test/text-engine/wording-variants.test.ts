@@ -26,7 +26,7 @@ describe('an ingredient line', () => {
     ['2 lemons in slices', '4 lemons in slices'],
     ['240g / 8 egg whites', '480 g (16) egg whites'],
     ['1 quarter pounder', '2 quarter pounder'],
-    ['a 500 g pot of yoghurt', '2 × 500 g pot of yoghurt'],
+    ['a 500 g pot of yoghurt', '2 pots yoghurt (500 g)'],
     ['1/4th tsp hing', '½ tsp hing'],
     ['Dough: 500 g flour', 'Dough: 1000 g flour'],
     ['Also get a large glass jar that can hold 6 quarts', 'Also get a large glass jar that can hold 12 quarts'],

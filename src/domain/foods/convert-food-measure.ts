@@ -2,7 +2,7 @@ import { convertMeasure, roundMeasure, roundToCups, type TargetSystem } from '@d
 import { getBaseAmount, type Measure, scaleRange } from '@domain/measures/measure';
 import { getRegionalUnit, type Region, type Unit, UNITS } from '@domain/measures/unit';
 
-import { type Aisle, PIECE_UNITS, type Product } from './food';
+import { type Aisle, type Food, PIECE_UNITS, type Product } from './food';
 import { isKindOf } from './food-catalogue';
 import { getGramsPerMillilitre, getGramsPerUnit } from './food-weights';
 import { getAisle } from './product';
@@ -73,6 +73,11 @@ function convertToCups(weight: Measure, product: Product | null): Conversion | n
   return volume && { measure: volume, isApproximate: true };
 }
 
+/** "2 oz gin" is a volume. Oils, syrups and tinned sauces, which are denser or lighter than water, are sold by weight. */
+function hasFluidOunces({ isLiquid, aisle, gramsPerCup }: Food): boolean {
+  return isLiquid && aisle !== 'condiments' && (aisle !== 'tins' || gramsPerCup === UNITS.cup.baseAmount);
+}
+
 /** Returns false for a `unit` that stays as written in `system` for every food. */
 export function isConvertible(unit: Unit, system: TargetSystem, region: Region | null): boolean {
   return (getRegionalUnit(unit, region).system ?? system) !== system || (system === 'metric' && unit.key === 'stick');
@@ -89,9 +94,8 @@ export function convertFoodMeasure(
   region: Region | null,
 ): Conversion | null {
   const { quantity, quantityMax } = measure;
-  // "2 oz gin" is a volume. Oils and syrups are also weighed, and their fluid ounce does not weigh an ounce.
-  const isFluidOunce = measure.unit.key === 'oz' && product?.food.isLiquid && product.food.aisle !== 'condiments';
-  const unit = isFluidOunce ? UNITS['fl oz'] : measure.unit;
+  const unit =
+    measure.unit.key === 'oz' && product !== null && hasFluidOunces(product.food) ? UNITS['fl oz'] : measure.unit;
   if (system === 'metric' && unit.key === 'stick') return convertSticks(measure, product);
   const converted = convertMeasure({ quantity, quantityMax, unit }, system, region);
   const exactConversion = converted && { measure: converted, isApproximate: false };

@@ -64,9 +64,11 @@ function hasAtMostDecimals(quantity: number, decimalCount: number): boolean {
 /** Returns `quantity` without any rounding, or null if that takes more than a kitchen fraction or three decimals. */
 function formatExactQuantity(quantity: number, unit: Unit | null): string | null {
   const isDecimalUnit = unit?.system === 'metric';
+  // German and Austrian recipes have eighths of a litre.
+  const hasFineFractions = !isDecimalUnit || unit.key === 'l';
   return (
     formatFraction(quantity, COARSE_DENOMINATORS, FLOATING_POINT_ERROR) ??
-    (isDecimalUnit ? null : formatFraction(quantity, FINE_DENOMINATORS, FLOATING_POINT_ERROR)) ??
+    (hasFineFractions ? formatFraction(quantity, FINE_DENOMINATORS, FLOATING_POINT_ERROR) : null) ??
     (isDecimalUnit && hasAtMostDecimals(quantity, 3) ? String(round(quantity, 3)) : null)
   );
 }
@@ -85,7 +87,7 @@ function applyDecimalMark(numberText: string, unit: Unit | null, decimalMark: De
 
 /**
  * Returns a positive `quantity` as a fraction where one is close, else to two decimals, and never as "0".
- * A metric `unit` keeps a third decimal and has no eighths: "0.125 kg".
+ * A metric `unit` keeps a third decimal: "0.125 kg".
  */
 export function formatQuantity(quantity: number, unit: Unit | null = null, decimalMark: DecimalMark = '.'): string {
   if (Number.isInteger(quantity)) return String(quantity);

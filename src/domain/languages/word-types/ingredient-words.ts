@@ -39,6 +39,8 @@ interface IngredientPhrases {
   readonly sizePrefixes: PhraseList;
   /** After an amount, these make it that of one piece or one addition: "each", "at a time". */
   readonly sizeSuffixes: PhraseList;
+  /** After a number, these make the line a ratio: "parts". */
+  readonly ratioWords: PhraseList;
   /** These make an amount that of all pieces: "in total". */
   readonly totals: PhraseList;
   /** Before the amount of a second food: "mixed with", "dissolved in". */

@@ -26,6 +26,8 @@ export interface MeasureWords {
   readonly conjunctions: PhraseList;
   /** "Plus". */
   readonly additionWords: PhraseList;
+  /** "Minus". */
+  readonly subtractionWords?: PhraseList;
   /** "About". */
   readonly approximations: PhraseList;
 }

@@ -95,6 +95,8 @@ interface AmountRoleWords {
   readonly resultPrepositions: PhraseList;
   /** Words that make the amount after them a share of the whole recipe: "reserve", "remaining". */
   readonly shareWords: PhraseList;
+  /** Before a unit without a number, these stand for one: "the remaining tablespoon". */
+  readonly remainderWords?: PhraseList;
   /** Verbs whose object is a food even where it is left out: "add", "weigh out". */
   readonly measuringVerbs: PhraseList;
   /** "Each", "at a time". */

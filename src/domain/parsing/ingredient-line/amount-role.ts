@@ -58,6 +58,8 @@ function isFixed(fields: JoinedFields, group: AmountGroup, clause: WordRange): b
     const isTime = matchPhrase(line.tokens, endIndex, getTimeUnits()) !== null;
     return isTime || /^[%°]/.test(line.getKey(endIndex)) || line.isJoiningHyphen(endIndex);
   }
+  // "1 cup = 250 ml" defines the unit.
+  if (amount.quantity === 1 && line.getKey(endIndex) === '=') return true;
   // "In one piece" is a manner of speaking.
   if (notation === 'words' && amount.unit.key === 'piece' && endIndex === clause.endIndex) return true;
   if (amount.quantity >= MIN_CELSIUS && line.getKey(amount.unitMatch.spellingIndex) === 'c') return true;
@@ -109,7 +111,7 @@ export function getAmountRole(fields: JoinedFields, group: AmountGroup): AmountR
   if (hasSizePrefix || hasSizeSuffix(line, group, clause) || (hasUnit(amount) && isPieceSize(fields, group, amount)))
     return 'size';
   if (isAfter('alternativeWords')) return 'alternative';
-  if (isAfter('sumLinks') || isAfter('additionLinks')) return 'addition';
+  if (isAfter('sumLinks') || isAfter('subtractionWords') || isAfter('additionLinks')) return 'addition';
   if (mainUnit?.kind === 'container') return 'size';
   return hasQuantity ? 'equivalent' : 'main';
 }

@@ -37,6 +37,12 @@ export function isFoodCount(fields: JoinedFields, count: AmountSpan, clause: Wor
   // The brackets of "240 g (8) egg whites" stand between the count and its noun.
   if (startIndex === nameIndex + 1 && isWeightOrVolume(mainUnit) && line.hasAt(endIndex, ')'))
     return findCountedNoun(line, endIndex + 1) !== null;
+  // "Zest of 2 limes and juice of 1" and "3 tbsp butter, plus 1 for the pan" leave out the noun.
+  const isElliptic = endIndex === clause.endIndex || readWordSpan(line, endIndex).role === 'noteStart';
+  const followsLink =
+    line.hasBefore(startIndex, 'additionWords') ||
+    line.hasBefore(line.skipBack(startIndex, 'fruitPartLinks'), 'fruitParts');
+  if (hasQuantity && isInDigits && isElliptic && followsLink) return true;
   if (endIndex === clause.endIndex) return followsApproximation(line, count) && (isInDigits || count.quantity >= 1);
   const rest = line.slice(endIndex, clause.endIndex);
   if (line.isAttached(endIndex) || !isCountOf(count, rest)) return false;

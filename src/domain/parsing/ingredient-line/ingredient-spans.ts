@@ -17,6 +17,7 @@ import { formatNote } from './format-ingredient';
 import type { IngredientContent } from './ingredient';
 import { findIngredientFood } from './ingredient-food';
 import { findClause, type JoinedFields } from './joined-fields';
+import { correctByPieceWeight } from './piece-weight';
 import { isProductWord, listWordSpans, type WordSpan } from './word-spans';
 
 /** One amount of an ingredient, in each of the units that the line gives for it. */
@@ -31,7 +32,7 @@ export interface IngredientAmount {
 export interface IngredientSpans extends JoinedFields {
   /** The offset of the name in `line.text`. */
   readonly nameStart: number;
-  /** True for "100 g pasta per person", which holds for any number of servings. */
+  /** True for "100 g pasta per person" and "3 parts oil", which hold for any number of servings. */
   readonly isRate: boolean;
   /** In text order. A main count without a unit is not among them. */
   readonly amounts: readonly IngredientAmount[];
@@ -75,6 +76,7 @@ function findMeasuredProduct(fields: JoinedFields, group: AmountGroup, mainProdu
 
 /** A later amount or clause may have a rate of its own: "400 g pasta (100 g per person)". */
 function isRate({ line, nameIndex }: JoinedFields): boolean {
+  if (line.hasAt(0, 'ratioWords') && !line.isJoiningHyphen(1)) return true;
   for (let index = line.skipBrackets(nameIndex); line.isWord(index) || line.isJoiningHyphen(index); index++) {
     if (!line.hasAt(index, 'distributiveWords')) continue;
     return line.hasAt(index + 1, 'servingNouns') || isWeightOrVolume(readUnit(line, index + 1)?.unit);
@@ -116,7 +118,7 @@ export function readIngredientSpans(ingredient: IngredientContent, language: Lan
   const amounts: IngredientAmount[] = main === null ? [] : [{ role: 'main', spans: [main], getProduct }];
   let lastTotalIndex = amounts.length - 1;
   for (const group of findAmountGroups(line, main?.endIndex)) {
-    const role = getAmountRole(fields, group);
+    const role = correctByPieceWeight(getAmountRole(fields, group), group, line, ingredient, getProduct);
     const getOwnProduct = once(() => findMeasuredProduct(fields, group, getProduct()));
     const amount = { role, spans: group.amounts, getProduct: getOwnProduct };
     const total = amounts[lastTotalIndex];

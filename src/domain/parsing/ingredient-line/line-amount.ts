@@ -1,6 +1,8 @@
 import compact from 'lodash/compact';
 
-import type { TokenLine } from '../tokens/token-line';
+import { hasUnit, readAmount } from '../tokens/read-amount';
+import { readUnit } from '../tokens/read-unit';
+import { createTokenLine, type TokenLine } from '../tokens/token-line';
 import { findUnit } from '../tokens/unit-text';
 import { type LineAmount, splitLeadingAmount } from './leading-amount';
 import { isFractionAfterArticle } from './sizes';
@@ -52,12 +54,23 @@ function splitLabelledAmount(line: TokenLine): LineAmount | null {
   return { ...amount, notePrefix: joinWords(amount.notePrefix, `(${line.getText(0, colonIndex)})`) };
 }
 
+/** Reads "gr. 200 di farina", which has its unit first. */
+function splitInvertedAmount(line: TokenLine): LineAmount | null {
+  const unitMatch = readUnit(line, 0);
+  const number = unitMatch?.unit.system === 'metric' ? readAmount(line, unitMatch.endIndex) : null;
+  if (number === null || hasUnit(number)) return null;
+  const { startIndex, endIndex } = number;
+  const text = joinWords(line.getText(startIndex, endIndex), line.getText(0, startIndex), line.getText(endIndex));
+  return splitLeadingAmount(createTokenLine(text, line.lexicon.language));
+}
+
 /** Takes the amount out of `line`, whether it starts the line, ends it, or follows a label or "juice of". */
 export function splitLineAmount(line: TokenLine): LineAmount {
   const skipsFirstToken = (line.isMultiplicationSign(0) && line.isNumber(1)) || isFractionAfterArticle(line, 1);
   const amount =
     splitLeadingAmount(skipsFirstToken ? line.slice(1) : line) ??
     splitQualifiedAmount(line) ??
+    splitInvertedAmount(line) ??
     splitFruitCount(line) ??
     splitLabelledAmount(line) ??
     splitAmountAfterName(line);

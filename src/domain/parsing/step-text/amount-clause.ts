@@ -34,12 +34,14 @@ function findClauseStart(step: TokenLine, foods: FoodsByIndex, amount: TokenSpan
   return startIndex;
 }
 
-/** The clause of a total ends before its own portion: "add 3 cups of flour 1 cup at a time". */
+/** The clause of a total ends before its own portion: "3 cups of flour 1 cup at a time", "2 Dosen Mais (à 400 g)". */
 function findClauseEnd(step: TokenLine, foods: FoodsByIndex, phrase: TokenSpan): number {
   const maxIndex = findSentenceEnd(step, phrase);
   for (let index = phrase.startIndex; index < maxIndex; index++) {
     const isBoundary = index >= phrase.endIndex && isClauseBoundary(step, foods, index);
-    if (isBoundary || findPortionEnd(step, index) !== null) return index;
+    const opensSize =
+      step.hasAt(index, '(') && step.isNumber(step.skip(index + 1, 'distributiveWords', 'approximations'));
+    if (isBoundary || opensSize || findPortionEnd(step, index) !== null) return index;
   }
   return maxIndex;
 }
@@ -55,6 +57,9 @@ function hasDistributiveBetween(step: TokenLine, startIndex: number, endIndex: n
 
 /** Returns whether `amount`, with the noun `phrase` after it, applies to each of several pieces or additions. */
 export function isDistributed(step: TokenLine, foods: FoodsByIndex, amount: TokenSpan, phrase: TokenSpan): boolean {
+  // The "je" of "je 1 TL Salz und Pfeffer" refers to the foods.
+  const isSeasoningList = foods[phrase.startIndex]?.food?.aisle === 'spices' && isListSeparator(step, phrase.endIndex);
+  if (isSeasoningList && step.hasBefore(amount.startIndex, 'foodDistributives')) return false;
   const sentenceIndex = findSentenceStart(step, amount);
   return (
     step.includes('distributiveOpeners', sentenceIndex, Math.min(sentenceIndex + 2, amount.startIndex)) ||

@@ -4,6 +4,7 @@ import { isWeightOrVolume, type UnitKey } from '@domain/measures/unit';
 
 import { followsCount, isAttributive, skipSizedUnit } from '../ingredient-line/sizes';
 import type { AmountGroup } from '../tokens/find-amounts';
+import { hasUnit } from '../tokens/read-amount';
 import { readCountUnit } from '../tokens/read-unit';
 import type { TokenLine } from '../tokens/token-line';
 import { isDistributed } from './amount-clause';
@@ -28,10 +29,10 @@ const PACK_UNIT_KEYS = new Set<UnitKey | undefined>(['bag', 'block', 'bottle', '
 /** A food of another aisle that the ingredients do not list is what the steps make: "cook 3 pancakes at once". */
 const RAW_FOOD_AISLES = new Set<Aisle | undefined>(['produce', 'dairy', 'spices']);
 
-/** "A 4 lb chicken" and "50 g portions" give a size, but "a ½ cup milk" does not. */
+/** "A 4 lb chicken" and "50 g portions" give a size, but "a ½ cup milk" and "a half-cup of milk" do not. */
 function isPieceSize(step: TokenLine, amount: StepAmount): boolean {
   const { phrase, isPartitive } = amount.subject;
-  if (isAttributive(step, amount) || step.hasAt(phrase.startIndex, 'pieceWords')) return true;
+  if ((isAttributive(step, amount) && !isPartitive) || step.hasAt(phrase.startIndex, 'pieceWords')) return true;
   const isInBrackets = step.hasAt(amount.endIndex, ')');
   return followsCount(step, amount) && amount.amounts[0].quantity >= 1 && (!isPartitive || isInBrackets);
 }
@@ -80,7 +81,9 @@ function isCountInWords(step: TokenLine, { startIndex, amounts: [count], subject
   if (count.notation !== 'words') return false;
   if (count.quantity < 1) {
     // "Media cebolla" has no article, whereas "quarter onions" is an instruction.
-    const isAdjective = step.lexicon.foods.headPosition === 'first' && subject.food?.startIndex === count.endIndex;
+    const isAdjective =
+      step.lexicon.foods.headPosition === 'first' &&
+      (count.unit !== null || subject.food?.startIndex === count.endIndex);
     return isAdjective || step.includes('articles', startIndex, count.endIndex);
   }
   if (count.quantity > 1 || count.unit !== null) return count.quantity > 1;
@@ -94,7 +97,7 @@ function countsFood(step: TokenLine, amount: StepAmount): boolean {
   if (food === null || followsTerm(step, count.startIndex, 'labelWords')) return false;
   if (count.notation !== 'article' && skipSizedUnit(step, count.endIndex) > count.endIndex) return true;
   if (count.notation !== 'digits' && !isCountInWords(step, amount)) return false;
-  if (count.unit !== null) return true;
+  if (hasUnit(count)) return !step.hasAt(count.unitMatch.spellingIndex, 'equipmentWords');
   // The number of "4 Transfer the potatoes" is that of the step.
   if (count.startIndex === 0 && step.hasAt(count.endIndex, 'verbs')) return false;
   if (!food.isListed && !RAW_FOOD_AISLES.has(food.food?.aisle)) return false;
@@ -107,7 +110,11 @@ function countsFood(step: TokenLine, amount: StepAmount): boolean {
   const [name] = getFoodNames(food.food?.id ?? '', step.lexicon.language);
   const isInvariable = name !== undefined && name.plural === name.singular;
   const isPlural = food.isPlural || isInvariable || hasUnitAfterFood;
-  const agreesInNumber = isPlural || (count.quantityMax ?? count.quantity) < 2 || step.lexicon.language !== 'en';
+  // Some authors leave out the plural ending: "add 2 tomato".
+  const isAdded =
+    food.isListed && food.endIndex === phrase.endIndex && followsTerm(step, count.startIndex, 'measuringVerbs');
+  const agreesInNumber =
+    isPlural || isAdded || (count.quantityMax ?? count.quantity) < 2 || step.lexicon.language !== 'en';
   return !hasOtherNoun && agreesInNumber && !step.hasAt(phrase.startIndex, 'determiners');
 }
 

@@ -1,9 +1,13 @@
+import sortBy from 'lodash/sortBy';
+
 import { areEquivalent } from '@domain/measures/measure';
 import { isWeightOrVolume } from '@domain/measures/unit';
 import type { TokenSpan } from '@domain/text/tokenize';
 
 import { type AmountGroup, findAmountGroups, skipApproximationBackward } from '../tokens/find-amounts';
 import { hasUnit } from '../tokens/read-amount';
+import { readWrittenNumber } from '../tokens/read-number';
+import { readUnit } from '../tokens/read-unit';
 import type { TokenLine } from '../tokens/token-line';
 import { getStepAmountRole, type StepAmount, type StepAmountRole } from './amount-role';
 import { findAmountSubject } from './amount-subject';
@@ -28,6 +32,30 @@ function splitContainerSize(step: TokenLine, group: AmountGroup): AmountGroup[] 
     { ...count, amounts: [count] },
     { ...step.getSpan(size.startIndex, (equivalents.at(-1) ?? size).endIndex), amounts: [size, ...equivalents] },
   ];
+}
+
+/** Reads the unit of "the remaining tablespoon of oil" as one tablespoon. */
+function readImpliedAmount(step: TokenLine, startIndex: number): AmountGroup | null {
+  const unitMatch = step.hasAt(startIndex - 1, 'remainderWords') ? readUnit(step, startIndex) : null;
+  if (unitMatch === null || unitMatch.spelling.isPlural || !isWeightOrVolume(unitMatch.unit)) return null;
+  if (readWrittenNumber(step, startIndex - 2) !== null) return null;
+  const span = step.getSpan(startIndex, unitMatch.endIndex);
+  const { unit } = unitMatch;
+  return {
+    ...span,
+    amounts: [{ ...span, quantity: 1, quantityMax: null, notation: 'article', unit, unitMatch, terms: null }],
+  };
+}
+
+/** Returns whether `amount` is the size of each container that `previous` counts: "2 cans of beans (400 g)". */
+function isContainerSize(step: TokenLine, amount: StepAmount, previous: StepAmount | undefined): boolean {
+  if (previous?.amounts[0].unit?.kind !== 'container') return false;
+  const markIndex = skipApproximationBackward(step, amount.startIndex) - 1;
+  return (
+    markIndex === previous.subject.phrase.endIndex &&
+    step.hasAt(markIndex, '(') &&
+    !step.hasAt(amount.endIndex, 'totals')
+  );
 }
 
 /** Returns whether `amount` gives `previous` again, after its food: "1 cup of milk (250 ml)". */
@@ -59,7 +87,7 @@ export function findAmountSpans(
 ): StepAmountSpan[] {
   const foodsByIndex = indexSpans(step, foods);
   const otherSpansByIndex = indexSpans(step, [...otherSpans, ...foods.filter(({ food }) => food !== null)]);
-  const groups = findAmountGroups(step)
+  const groups = sortBy([...findAmountGroups(step), ...step.scanSpans(readImpliedAmount)], 'startIndex')
     .filter(({ startIndex, amounts }) => !otherSpansByIndex[startIndex] && amounts[0].unit?.kind !== 'length')
     .flatMap((group) => splitContainerSize(step, group));
 
@@ -71,7 +99,8 @@ export function findAmountSpans(
       const span = step.getSpan(previous.startIndex, step.skip(amount.endIndex, ')'));
       spans[spans.length - 1] = { ...previous, ...span, amounts: [...previous.amounts, ...amount.amounts] };
     } else {
-      spans.push({ ...amount, role: getStepAmountRole(step, foodsByIndex, amount) });
+      const role = isContainerSize(step, amount, previous) ? 'portion' : getStepAmountRole(step, foodsByIndex, amount);
+      spans.push({ ...amount, role });
     }
   }
   return spans.filter((span) => isPlausibleAmount(step, span));

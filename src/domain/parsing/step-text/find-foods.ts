@@ -72,7 +72,9 @@ export function findFoodSpans(step: TokenLine, ingredientWords: ReadonlySet<stri
   return step.scanSpans((_, startIndex) => {
     const mention = mentionsByIndex.get(startIndex);
     const singular = mention?.name.singular ?? getSingularWord(step.getKey(startIndex));
-    if (mention === undefined && !ingredientWords.has(singular)) return null;
+    const isListedNoun =
+      ingredientWords.has(singular) && !step.hasAt(startIndex, 'partitives', 'conjunctions', 'determiners');
+    if (mention === undefined && !isListedNoun) return null;
     const span = step.getSpan(startIndex, mention?.endIndex ?? startIndex + 1);
     const isPlural = !toLookupKey(step.listKeys(startIndex, span.endIndex).join('')).endsWith(toLookupKey(singular));
     const words = listNameWords(tokenize(singular));

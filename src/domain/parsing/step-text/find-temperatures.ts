@@ -76,7 +76,10 @@ function isDifference(step: TokenLine, written: WrittenDegrees): boolean {
 function getTemperatureRole(step: TokenLine, written: WrittenDegrees, scale: TemperatureScale): TemperatureRole {
   if (isDifference(step, written)) return 'difference';
   if (hasEarlierInSentence(step, written, 'thermometerWords')) return 'reading';
-  const minOvenCelsius = hasInSentence(step, written, 'ovenWords') ? MIN_OVEN_CELSIUS : MAX_THERMOMETER_CELSIUS;
+  const isAdjusted =
+    hasEarlierInSentence(step, written, 'changeVerbs') && hasEarlierInSentence(step, written, 'heatWords');
+  const minOvenCelsius =
+    isAdjusted || hasInSentence(step, written, 'ovenWords') ? MIN_OVEN_CELSIUS : MAX_THERMOMETER_CELSIUS;
   return convertToCelsius(Math.max(...written.degrees), scale) >= minOvenCelsius ? 'ovenSetting' : 'reading';
 }
 

@@ -34,12 +34,18 @@ function skipUnitPunctuation(step: TokenLine, index: number): number {
   return isAbbreviation ? step.skip(index, '.', ',') : step.skip(index, ',');
 }
 
+/** The Austrian "10 dag" is a weight, and the Dutch "1 dag" a day. */
+function isOwnWeightUnit(step: TokenLine, index: number): boolean {
+  const unit = readUnit(step, index)?.unit;
+  return unit?.kind === 'mass' && unit.key in step.lexicon.words.units;
+}
+
 /** Reads the unit after `count`, and an "and a half" after that. */
 function readTerm(step: TokenLine, count: NumberMatch | null): TimeTerm | null {
   if (count === null || !Number.isFinite(count.value)) return null;
   const unit = matchPhrase(step.tokens, step.skip(count.endIndex, 'timeFillers', '-', '-'), getTimeUnits());
   if (unit === null || (unit.value.requiresDigits && count.notation !== 'digits')) return null;
-  if (step.hasAt(unit.endIndex, 'nonTimeSuffixes')) return null;
+  if (step.hasAt(unit.endIndex, 'nonTimeSuffixes') || isOwnWeightUnit(step, count.endIndex)) return null;
 
   const halfEndIndex = step.skip(unit.endIndex, 'halfSuffixes');
   const hasHalf =

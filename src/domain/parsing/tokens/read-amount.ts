@@ -114,15 +114,17 @@ function appendBareRemainder(line: TokenLine, first: MeasureSpan, second: Amount
   return { ...first, quantity: first.quantity + 0.5, ...line.getSpan(first.startIndex, endIndex) };
 }
 
-/** Extends `first` over the terms that may follow it in ever smaller units: "1 lb 2 oz", "1 cup + 2 tbsp + 1 tsp". */
+/** Extends `first` over the terms that may follow it in ever smaller units: "1 lb 2 oz", "1 cup minus 2 tbsp". */
 function appendRemainder(line: TokenLine, first: MeasureSpan): MeasureSpan {
   if (first.quantityMax !== null) return first;
-  const second = readSimpleAmount(line, line.skip(first.endIndex, 'sumLinks'));
+  const isDifference = first.unit.kind === 'volume' && line.hasAt(first.endIndex, 'subtractionWords');
+  const second = readSimpleAmount(line, line.skip(first.endIndex, isDifference ? 'subtractionWords' : 'sumLinks'));
   if (!hasUnit(second)) return appendBareRemainder(line, first, second);
   if (!isWeightOrVolume(first.unit) || !isCommensurable(first, second) || second.quantityMax !== null) return first;
   if (getBaseAmount(second) >= getBaseAmount(first) || second.unit.baseAmount >= first.unit.baseAmount) return first;
   const remainder = appendRemainder(line, second);
-  const quantity = first.quantity + getQuantityInUnit(remainder.quantity, remainder.unit, first.unit);
+  const quantity =
+    first.quantity + (isDifference ? -1 : 1) * getQuantityInUnit(remainder.quantity, remainder.unit, first.unit);
   return { ...first, quantity, terms: [first, remainder], endIndex: remainder.endIndex, end: remainder.end };
 }
 

@@ -19,12 +19,16 @@ const MAX_ABBREVIATION_LENGTH = 5;
 const SENTENCE_START = /^[A-ZÀ-Þ]/;
 
 /** The point of "tbsp. oil" belongs to the unit, and the point of "Add 200 g. Stir" to the sentence. */
-function skipAbbreviationPoint(line: TokenLine, index: number, { singular, plural }: UnitSpelling): number {
+function skipAbbreviationPoint(line: TokenLine, index: number, { singular, plural, unit }: UnitSpelling): number {
   if (!line.hasAt(index, '.') || line.getKey(index - 1).length > MAX_ABBREVIATION_LENGTH) return index;
   const nextToken = line.tokens[index + 1];
   // Text that starts with a number is an ingredient or a numbered step. Only a unit with a plural is a whole word.
   const mayEndSentence = !line.isNumber(0) || singular !== plural;
-  return nextToken === undefined || (mayEndSentence && SENTENCE_START.test(nextToken.text)) ? index : index + 1;
+  if (nextToken === undefined) return index;
+  if (!mayEndSentence || !SENTENCE_START.test(nextToken.text)) return index + 1;
+  // A spoon is of something, such as "1 tsp. Dijon mustard".
+  const isSpoon = unit.system === null && singular === plural;
+  return isSpoon && !line.hasAt(index + 1, 'verbs', 'adverbs', 'determiners', 'statementWords') ? index + 1 : index;
 }
 
 /** Returns the unit, with the modifiers before it, that starts at `startIndex`. */

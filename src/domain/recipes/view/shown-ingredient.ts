@@ -65,6 +65,7 @@ function listInnerEdits(
     return [{ start: line.tokens[mainEndIndex]?.start ?? start, end, text: `(${text})` }];
   }
   if (span.unit === null && line.isNumber(span.endIndex)) text = `${text} ×`;
+  else if (view.scaleFactor === 1 && line.isNumber(span.startIndex - 1)) text = `× ${text}`;
   return [{ start, end, text }, ...(span.unit === null ? inflectCountedNoun(line, span.endIndex, span, amount) : [])];
 }
 

@@ -31,8 +31,8 @@ function splitSize(text: string): SizeParts | null {
 /** Returns false for the total weights in "8 (3 pounds) peaches" and "2 sticks butter (225 g)". */
 function isSizeOfEach(ingredient: IngredientContent, { size, rest }: SizeParts): boolean {
   const { unit, name, note } = ingredient;
-  if (unit === null) return !(name.startsWith('(') && size.endsWith('s'));
-  if (rest !== '' && !SIZE_NOTE.test(note ?? '')) return false;
+  if (unit === null && !name.startsWith('(')) return true;
+  if (unit === null ? size.endsWith('s') : rest !== '' && !SIZE_NOTE.test(note ?? '')) return false;
   return readIngredientSpans(ingredient, 'en').amounts.some(({ role }) => role === 'size');
 }
 

@@ -33,6 +33,9 @@ describe('a doubled ingredient line', () => {
     ['de', 'dreizehn Oliven', '26 Oliven'],
     ['it', 'un bicchiere e mezzo di latte', '3 bicchieri di latte'],
     ['nl', '250 gram bloem', '500 gram bloem'],
+    ['it', 'gr. 200 di farina', '400 gr. di farina'],
+    ['de', '1/16 l Rum', '⅛ l Rum'],
+    ['en', '2 à 3 carottes', '4–6 carottes'],
     ['fr', 'un demi-citron', '1 citron'],
     ['fr', '1 c.s de miel', '2 c.s de miel'],
     ['es', '2 c/s de aceite', '4 c/s de aceite'],
@@ -44,6 +47,7 @@ describe('a doubled ingredient line', () => {
     ['en', '4 salmon fillets of 150 g', '8 salmon fillets of 150 g'],
     ['de', '500 g Rindfleisch, in Würfeln von 30 g', '1000 g Rindfleisch, in Würfeln von 30 g'],
     ['fr', '4 pavés de saumon de 150 g', '8 pavés de saumon de 150 g'],
+    ['en', '4 salmon fillets (6 oz)', '8 salmon fillets (6 oz)'],
     ['es', '2 yogures de 125 g', '4 yogures de 125 g'],
     ['nl', '2 kipfilets van ca. 150 g', '4 kipfilets van ca. 150 g'],
   ] as const)('keeps the weight of one piece in the %s line "%s"', (language, line, expected) => {
@@ -53,6 +57,7 @@ describe('a doubled ingredient line', () => {
   it.each([
     ['en', '100 g pasta per person'],
     ['en', '1 tsp (5 g) salt per litre of water'],
+    ['en', '1 part vinegar to 3 parts oil'],
     ['de', '1 Ei pro Person'],
     ['it', '80 g di riso a persona'],
   ] as const)('keeps the rate in the %s line "%s"', (language, line) => {
@@ -69,6 +74,9 @@ describe('a doubled ingredient line', () => {
   it.each([
     ['500 g apples (about 3 medium-sized)', '1000 g apples (about 6 medium-sized)'],
     ['1 kg chicken thighs (about 8 thighs)', '2 kg chicken thighs (about 16 thighs)'],
+    ['4 (800 g) chicken breasts', '8 (1600 g) chicken breasts'],
+    ['zest of 2 limes and juice of 1', 'zest of 4 limes and juice of 2'],
+    ['3 tbsp butter, plus 1 for the pan', '6 tbsp butter, plus 2 for the pan'],
     ['300 g leeks (2)', '600 g leeks (4)'],
     ['3 limes, 2 juiced, 1 thinly sliced', '6 limes, 4 juiced, 2 thinly sliced'],
     ['5cm/2in ginger', '10 cm (4 in) ginger'],
@@ -94,6 +102,10 @@ describe('a doubled ingredient line', () => {
     ['nl', '1 groot ei', '2 grote eieren'],
   ] as const)('makes the adjectives of the %s line "%s" agree', (language, line, expected) => {
     expect(doubleLine(line, language)).toBe(expected);
+  });
+
+  it('keeps the definition of a unit', () => {
+    expect(doubleLine('1 cup rice (1 cup = 250 ml)', 'en')).toBe('2 cups rice (1 cup = 250 ml)');
   });
 
   it('keeps an approximation before its amount', () => {

@@ -138,6 +138,8 @@ describe('getShownIngredient', () => {
     ['1 cup + 2 tbsp + 2 tsp sugar', '≈ 235 g sugar (1 cup + 2 tbsp + 2 tsp)'],
     ['¾ cup (175 ml) sugar', '≈ 150 g (¾ cup/175 ml) sugar'],
     ['1 cup, plus 2 tbsp, milk', '270 ml milk'],
+    ['1 cup minus 1 tablespoon milk', '225 ml milk'],
+    ['1 (8 ounce) can tomato sauce', '1 can tomato sauce (225 g)'],
     ['1 scant cup milk', '240 ml milk, scant'],
     ['1 cup milk (250 ml)', '250 ml milk (1 cup)'],
     ['1 cup flour (120 g)', '120 g flour (1 cup)'],

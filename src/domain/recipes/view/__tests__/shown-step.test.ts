@@ -111,6 +111,13 @@ describe('getStepTextSegments', () => {
     'Add 3 cups{6 cups} of flour, 1 cup at a time.',
     'Pour 2 cups{4 cups} water into a 3-quart pan.',
     'Sift 2 C{4 C} flour.',
+    'Heat the remaining tablespoon{2 tablespoons} of oil.',
+    'Add a half-cup{1 cup} of water.',
+    'Add 2 cans{4 cans} black beans (15 oz).',
+    'Whisk in 1 Tbsp.{2 Tbsp.} Dijon mustard.',
+    'Season each side with 1 tsp{2 tsp} salt.',
+    'Mit je 1 TL{2 TL} Salz und Pfeffer würzen.',
+    'Die 10 dag{20 dag} Butter mit dem Zucker rühren.',
     'Add 2 c.{4 c.} flour.',
     'Ajouter 2 c. à soupe{4 c. à soupe} de crème.',
     'Añadir media{1} cebolla y la leche.',
@@ -162,6 +169,7 @@ describe('getStepTextSegments', () => {
     'Fry 2 tortillas. Repeat with the rest.',
     'Shape into 12 meatballs.',
     'Repeat step 2 using apples.',
+    'Boil two large pots of water.',
     'Once the 1st egg is mixed in, add the 2nd.',
     'Mescolate con un cucchiaio di legno.',
     'For each drink, pour 50 ml gin over ice.',
@@ -207,6 +215,7 @@ describe('getStepTextSegments', () => {
     'Den Ofen auf 170 Grad{340°F} vorheizen.',
     'Bake at 180 degrees{350°F}.',
     'Bake at 200 degrees.',
+    'Lower the temperature to 150°C{300°F}.',
     'Cool to 43°C{109°F}, then freeze at -18°C{0°F}.',
     'Heat the oven to 180°C (350°F).',
     'Add 200g/7oz flour and 100 g{≈ ½ cup} sugar.',
@@ -245,6 +254,11 @@ describe('getStepTextSegments', () => {
   it('weighs a food as the ingredient that the step refers to', () => {
     const expected = 'Add 1 cup{≈ 160 g} of the flour.';
     expect(annotateText(expected, 'metric', 1, ['rice flour'])).toBe(expected);
+  });
+
+  it('does not take the link word of one ingredient for the food of another', () => {
+    const expected = 'Agrega 1 taza{240 ml} de leche y la sal.';
+    expect(annotateText(expected, 'metric', 1, ['de harina', 'de leche'])).toBe(expected);
   });
 
   it('scales a listed ingredient that the catalogue lacks', () => {

@@ -37,6 +37,13 @@ function matchCakeStep(text: string, stepSectionTitle: string | null) {
 }
 
 describe('listStepIngredients', () => {
+  it.each([
+    ['Peel and chop the onion.', ['coriander', 'onion'], ['onion']],
+    ['Faire fondre le beurre dans une casserole de cuivre.', ['de farine', 'de beurre'], ['de beurre']],
+  ])('matches no ingredient by a function word of "%s"', (text, names, expected) => {
+    expect(matchNames(text, names)).toEqual(expected);
+  });
+
   it('lists each ingredient once, in order of mention', () => {
     expect(matchNames('Fry the leek, add rice and stir the leek.', ['rice', 'salt', 'leek'])).toEqual(['leek', 'rice']);
   });
