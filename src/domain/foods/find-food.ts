@@ -73,11 +73,14 @@ function listHomonymKinds(qualifiers: readonly Qualifier[], measureKind: Measure
 
 /** Returns false for a food in a comment, for the liquid of "kelp in brine", and for the size of "2 fat leeks". */
 function canBeHead({ keys }: Phrase, mention: FoodMention, language: Language, measureKind?: MeasureKind): boolean {
+  const { food, startIndex, endIndex } = mention;
   const { foods, getPhrases } = getLexicon(language);
-  if (mention.endIndex === 1) return measureKind !== 'count' || !getPhrases('unitModifiers').has(keys[0] ?? '');
-  const leadingKeys = takeRightWhile(keys.slice(0, mention.startIndex), (key) => !isPunctuation(key));
-  if (mention.food.isLiquid && leadingKeys.some((key) => getPhrases('additionLinks').has(key))) return false;
-  return leadingKeys.length === mention.startIndex || !leadingKeys.some((key) => foods.commentWords.has(key));
+  if (endIndex === 1) return measureKind !== 'count' || !getPhrases('unitModifiers').has(keys[0] ?? '');
+  const leadingKeys = takeRightWhile(keys.slice(0, startIndex), (key) => !isPunctuation(key));
+  const firstKey = leadingKeys[0] ?? '';
+  const isComment = foods.commentWords.has(firstKey) && leadingKeys.length > 1 && leadingKeys.length < startIndex;
+  const followsLink = leadingKeys.some((key) => getPhrases('additionLinks').has(key));
+  return !isComment && !(food.isLiquid && followsLink && !getPhrases('verbs').has(firstKey));
 }
 
 /**

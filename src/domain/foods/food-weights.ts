@@ -5,10 +5,7 @@ import { getFood } from './food-catalogue';
 import { getAisle } from './product';
 
 /** Weight of a small or a large piece of produce, relative to a medium one. */
-const SIZE_FACTORS: ReadonlyMap<string, number> = new Map([
-  ['small', 0.7],
-  ['large', 1.35],
-]);
+const SIZE_FACTORS = { small: 0.7, large: 1.35 };
 
 type VariantWeights = Food['gramsPerCupByVariant'];
 
@@ -90,6 +87,6 @@ export function getGramsPerUnit(product: Product, unit: PieceUnit): number | nul
   const grams = product.food.gramsPerUnit[unit];
   if (grams === undefined || isDehydrated(product)) return null;
   if (getAisle(product) !== 'produce') return grams;
-  const size = product.qualifiers.find(({ key, isTrailing }) => !isTrailing && SIZE_FACTORS.has(key));
-  return grams * (SIZE_FACTORS.get(size?.key ?? '') ?? 1);
+  const size = listMeasuredKeys(product).find((key) => key === 'small' || key === 'large');
+  return size ? grams * SIZE_FACTORS[size] : grams;
 }

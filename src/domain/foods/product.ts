@@ -11,7 +11,7 @@ export const SIZES: readonly QualifierKey[] = ['small', 'medium', 'large'];
 
 /** Qualifiers that hold for a product of the aisle unless it says otherwise. */
 const IMPLIED_QUALIFIERS: Readonly<Partial<Record<Aisle, readonly QualifierKey[]>>> = {
-  produce: ['fresh', 'ripe', 'raw', 'whole'],
+  produce: ['fresh', 'ripe', 'raw', 'whole', ...SIZES],
   fish: ['fresh', 'raw'],
   frozen: ['frozen'],
   tins: ['cooked'],
@@ -51,7 +51,7 @@ function listImpliedQualifiers(product: Product): QualifierKey[] {
   const { aisle, category, isCountable } = product.food;
   const impliedKeys: QualifierKey[] = ['packed', 'sifted', ...(IMPLIED_QUALIFIERS[getAisle(product)] ?? [])];
   if (aisle === 'spices') impliedKeys.push(category === 'seed' || isCountable ? 'whole' : 'ground');
-  if (aisle === 'produce' || (aisle === 'spices' && isCountable)) impliedKeys.push(...SIZES);
+  if (aisle === 'spices' && isCountable) impliedKeys.push(...SIZES);
   if (!TINNABLE_AISLES.includes(aisle)) impliedKeys.push('tinned');
   if (category === 'herb') impliedKeys.push('leaf');
   if (category === 'egg') impliedKeys.push('fresh', 'raw', 'whole', ...SIZES);

@@ -33,9 +33,12 @@ export function chooseAlternative(name: string, language: Language): string {
   const product = findTextFood(name, language);
   if (product === null) return name;
 
-  // A liquid or a fat is no modifier. Water starts unselected, which would hide the stock of "water or stock".
   const { id, aisle, category, isLiquid } = product.food;
-  const isHeadNoun = category === 'fat' || (isLiquid && !STAPLE_FOOD_IDS.includes(id));
+  // Water is not bought, so "water or stock" is stock.
+  if (isLiquid && STAPLE_FOOD_IDS.includes(id))
+    return laterTexts.findLast((text) => findTextFood(text, language)) ?? name;
+  // A liquid or a fat is no modifier.
+  const isHeadNoun = category === 'fat' || isLiquid;
   // In "pork belly or shoulder", the alternatives share a modifier.
   const modifier = firstText.slice(0, firstText.lastIndexOf(' ') + 1);
   const isFirstComplete = laterTexts.every((text) =>

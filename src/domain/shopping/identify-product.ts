@@ -46,20 +46,10 @@ function isPreparation({ key }: Qualifier, match: FoodMatch, language: Language)
   return (role === 'preparation' || role === 'adverb') && match.state === 'fresh';
 }
 
-function getPlainProduct(foodId: string): Product | null {
+/** Returns the food `foodId` in place of `product`, unless that has qualifiers or `foodId` is undefined. */
+function replaceFood(product: Product, foodId = ''): Product | null {
   const food = getFood(foodId);
-  return food && { food, state: null, qualifiers: [] };
-}
-
-function findWholeProduct(part: Product): Product | null {
-  const { id, purchaseFoodId, gramsPerPurchasedPiece } = part.food;
-  if (purchaseFoodId === undefined || gramsPerPurchasedPiece === undefined || getProductKey(part) !== id) return null;
-  return getPlainProduct(purchaseFoodId);
-}
-
-function findUsualKind(product: Product): Product | null {
-  const { id, usualKindId } = product.food;
-  return usualKindId !== undefined && getProductKey(product) === id ? getPlainProduct(usualKindId) : null;
+  return food && getProductKey(product) === product.food.id ? { food, state: null, qualifiers: [] } : null;
 }
 
 function readIdentity(entry: IdentifiableEntry): ProductIdentity {
@@ -87,9 +77,11 @@ function readIdentity(entry: IdentifiableEntry): ProductIdentity {
     food: fullMatch === null || fullMatch.detachedRange || match.detachedRange ? match.food : fullMatch.food,
     qualifiers: match.qualifiers.filter((word) => !isPreparation(word, match, language)),
   };
+  const { purchaseFoodId, gramsPerPurchasedPiece, usualKindId } = namedProduct.food;
   // Juice that is typed onto the list, or measured in bottles, is bought as juice.
-  const wholeProduct = source && knownUnit?.kind !== 'container' ? findWholeProduct(namedProduct) : null;
-  const usualKind = source ? findUsualKind(namedProduct) : null;
+  const isPart = source && gramsPerPurchasedPiece !== undefined && knownUnit?.kind !== 'container';
+  const wholeProduct = isPart ? replaceFood(namedProduct, purchaseFoodId) : null;
+  const usualKind = source ? replaceFood(namedProduct, usualKindId) : null;
   const product = wholeProduct ?? usualKind ?? namedProduct;
   // The catalogue skips measures, yet "30L bin bags" are not "50L bin bags".
   const sizeKey = /^\d/.test(name) ? toLookupKey(name.slice(0, findMeasuresEnd(name))) : '';
@@ -104,13 +96,8 @@ function readIdentity(entry: IdentifiableEntry): ProductIdentity {
 }
 
 /** Keys are derived and not stored, so that a newer catalogue applies to the rows that are already listed. */
-export const identifyEntry = memoizeRecent(
-  readIdentity,
-  ({ name, remark, amounts, source, language }) => `${source?.view.language} ${language}
-${!amounts[0]?.quantity}
-${amounts[0]?.unit}
-${name}
-${remark}`,
+export const identifyEntry = memoizeRecent(readIdentity, ({ name, remark, amounts: [amount], source, language }) =>
+  [source?.view.language, language, !amount?.quantity, amount?.unit, name, remark].join('\n'),
 );
 
 /** Makes `entry` name the food that it names in `language`, if any: the French "raisins" are grapes. */

@@ -35,6 +35,8 @@ describe('findFood', () => {
     ['en', 'tuna in olive oil', 'tuna'],
     ['en', 'butter or olive oil', 'butter'],
     ['en', 'thick, smoky bacon', 'bacon'],
+    ['en', 'soft, room temp butter', 'butter'],
+    ['en', 'serve with cream', 'cream'],
     ['de', 'Öl für den Teig', 'oil'],
   ])('reads the first clause that has a food: %s "%s"', expectFood);
 

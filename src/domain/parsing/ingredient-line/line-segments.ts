@@ -44,22 +44,28 @@ export function listSegments(line: TokenLine, words: readonly WordSpan[]): Segme
 
 function isRemarkWord(line: TokenLine, { role, startIndex }: WordSpan): boolean {
   if (line.lexicon.foods.commentWords.has(line.getKey(startIndex))) return true;
-  return role === 'noteStart' || (role === 'connector' && !line.hasAt(startIndex, 'partitives'));
+  // "Optional milk", "a dash of milk" and "more milk" are products.
+  if (role === 'noteStart') return !line.hasAt(startIndex, 'sectionNouns');
+  return role === 'connector' && !line.hasAt(startIndex, 'partitives', 'vagueAmounts');
 }
 
-/** Returns whether `segment` is a food with its description, unlike "fat removed" and "soaked in milk". */
+/** Returns whether `segment` is a food with its description, unlike "fat removed", "soaked in milk" and "dill is best". */
 export function namesFood(line: TokenLine, { startIndex, words, mentions: [mention] }: Segment): boolean {
-  if (mention === undefined) return false;
+  if (mention === undefined || words[0]?.role === 'conjunction') return false;
   const nameIndex = readSimpleAmount(line, startIndex)?.endIndex ?? 0;
   const leadingWords = words.filter((word) => word.startIndex >= nameIndex && word.startIndex < mention.startIndex);
-  const nextWord = words.find((word) => word.startIndex >= mention.endIndex);
-  return !leadingWords.some((word) => word.role === 'conjunction' || isRemarkWord(line, word)) && !isVerbForm(nextWord);
+  const isSubject = isVerbForm(words.find((word) => word.startIndex >= mention.endIndex))
+    ? !(line.hasAt(mention.endIndex, 'additionVerbs') && line.hasAt(mention.endIndex + 1, 'additionLinks'))
+    : line.hasAt(mention.endIndex, 'statementWords');
+  return !isSubject && !leadingWords.some((word) => isRemarkWord(line, word));
 }
 
 /** Returns whether the next foods continue a phrase of `segment`: "such as cod, hake", "with basil and garlic". */
 export function opensList(line: TokenLine, { words, mentions }: Segment): boolean {
-  const lastFoodIndex = mentions.at(-1)?.startIndex ?? 0;
-  return words.some((word) => word.startIndex < lastFoodIndex && isRemarkWord(line, word));
+  const isOpener = ({ startIndex }: WordSpan): boolean =>
+    startIndex < (mentions.at(-1)?.startIndex ?? 0) ||
+    (line.hasAt(startIndex, 'exampleOpeners') && !line.hasAt(startIndex, 'adverbs'));
+  return words.some((word) => isOpener(word) && isRemarkWord(line, word));
 }
 
 /** An article counts only directly before a countable food: "a carrot" has an amount, and "a Swiss cheese" has none. */

@@ -13,11 +13,11 @@ import { createUnparsedIngredient } from './ingredient';
 import { findIngredientFood } from './ingredient-food';
 import { isVerbForm, listWordSpans, type WordRole, type WordSpan } from './word-spans';
 
-/** A clause of a note that matters in the shop. */
-interface ProductRemark {
+interface Clause {
   readonly text: string;
-  /** A `qualifier` makes it another product: "dark". A `suggestion` is only shown: "or courgette". */
-  readonly kind: 'qualifier' | 'suggestion';
+  readonly words: readonly WordSpan[];
+  /** A `qualifier` makes it another product: "dark". A `suggestion` is only shown: "or courgette". Null is dropped. */
+  readonly kind: 'qualifier' | 'suggestion' | null;
 }
 
 /** The point after a single letter, as in "e.g.", is none. */
@@ -27,6 +27,8 @@ const QUALIFIER_ROLES = new Set<WordRole>(['name', 'qualifier', 'processing', 'c
 const MAX_QUALIFIER_WORD_COUNT = 3;
 /** Apart from dairy, the foods that are sold by a percentage of fat, cocoa or acid. */
 const GRADED_FOOD_ID = /chocolate|mince|vinegar/;
+/** The fat content of the richest cream. */
+const MAX_LIQUID_GRADE_PERCENT = 55;
 /** In these aisles, and for an unknown food, "hot" is a variety. */
 const SPICY_AISLES = new Set<Aisle | undefined>(['spices', 'condiments', undefined]);
 
@@ -57,7 +59,8 @@ function namesKind(clause: string, name: string, language: Language): boolean {
 
 /** Tells the content of a product, as in "milk (2%)" and "flour (12% protein)", from its share of the recipe. */
 function isGrade({ tokens, lexicon }: TokenLine, name: string): boolean {
-  const { id = '', aisle } = findTextFood(name, lexicon.language)?.food ?? {};
+  const { id = '', aisle, isLiquid } = findTextFood(name, lexicon.language)?.food ?? {};
+  if (isLiquid && tokens.some(({ key }) => Number(key) > MAX_LIQUID_GRADE_PERCENT)) return false;
   if (aisle === 'dairy' || GRADED_FOOD_ID.test(id)) return true;
   return (aisle === 'meat' || aisle === 'baking') && tokens.some(({ kind }) => kind === 'word');
 }
@@ -70,7 +73,7 @@ function measuresOtherFood(line: TokenLine, name: string): boolean {
   return match !== null && match.startIndex <= 1 && match.food !== findTextFood(name, language)?.food;
 }
 
-function classifyClause(line: TokenLine, words: readonly WordSpan[], name: string): ProductRemark['kind'] | null {
+function classifyClause(line: TokenLine, words: readonly WordSpan[], name: string): Clause['kind'] {
   const { text: clause, tokens, lexicon } = line;
   const { language } = lexicon;
   if (line.hasAt(0, 'alternativeWords', 'exampleOpeners')) return findTextFood(clause, language) && 'suggestion';
@@ -80,10 +83,9 @@ function classifyClause(line: TokenLine, words: readonly WordSpan[], name: strin
   if (words.length > MAX_QUALIFIER_WORD_COUNT)
     return !words.some(isVerbForm) && namesKind(clause, name, language) ? 'suggestion' : null;
   if (words[0]?.role === 'conjunction') return null;
-  if (words.every(({ role }) => QUALIFIER_ROLES.has(role))) {
-    if (readUnit(line, line.skip(0, 'articles', 'vagueAmounts'))?.endIndex === line.length) return null;
+  const isUnit = readUnit(line, line.skip(0, 'articles', 'vagueAmounts'))?.endIndex === line.length;
+  if (!isUnit && words.every(({ role }) => QUALIFIER_ROLES.has(role)))
     return isSynonym(clause, name, language) ? 'suggestion' : 'qualifier';
-  }
   if (words.length > 1) return null;
 
   // "Minced" is work to do on garlic, and the product itself on beef.
@@ -95,28 +97,32 @@ function classifyClause(line: TokenLine, words: readonly WordSpan[], name: strin
   return lexicon.foods.qualifierKeys.has(toLookupKey(clause)) ? 'qualifier' : 'suggestion';
 }
 
+/** Returns whether `clause` is the next item of a list, or the next part of a sentence, that `previous` is in. */
+function continuesClause(clause: Clause, previous: Clause, name: string, language: Language): boolean {
+  const { text, words, kind } = clause;
+  const isListItem = kind === null && (words[0]?.role === 'conjunction' || isVerbForm(words[0]));
+  if (kind !== 'qualifier' && (!isListItem || words.length > MAX_QUALIFIER_WORD_COUNT)) return false;
+  // "Such as cod, hake, cooked prawns", "add more lime, soy sauce".
+  if (findTextFood(previous.text, language) && findTextFood(text, language)) return true;
+  // "Cut into quarters, sixths", unlike "cut into cubes, unsalted".
+  const followsSentence = previous.kind === null && previous.words.some(({ role }) => role === 'connector');
+  return followsSentence && words.every(({ role }) => role === 'name') && !namesKind(text, name, language);
+}
+
 /** Returns the clauses of `note` that describe the product `name`, without those on its preparation, amount or use. */
-export function listProductRemarks(name: string, note: string, language: Language): ProductRemark[] {
-  const remarks: ProductRemark[] = [];
-  let followsPreparation = false;
-  let previousText = '';
-  let previousKind: ProductRemark['kind'] | null = null;
-  for (const text of compact(note.split(CLAUSE_BOUNDARY).map((clause) => clause.trim()))) {
+export function listProductRemarks(name: string, note: string, language: Language): Clause[] {
+  const clauses: Clause[] = [];
+  for (const text of compact(note.split(CLAUSE_BOUNDARY).map((part) => part.trim()))) {
     const line = createTokenLine(text, language);
     const words = listWordSpans(line);
+    const previous = clauses.at(-1);
     // "Rinsed, dried" is work at home, whereas "thyme, dried" is the product.
-    if (followsPreparation && line.lexicon.foods.qualifierKeys.get(toLookupKey(text)) === 'dried') continue;
-    let kind = classifyClause(line, words, name);
-    // A food after a food continues its list: "such as cod, hake, cooked prawns", "add more lime, soy sauce".
-    const isListItem =
-      kind === null &&
-      (words[0]?.role === 'conjunction' || isVerbForm(words[0])) &&
-      words.length <= MAX_QUALIFIER_WORD_COUNT;
-    const mayContinueList = (kind === 'qualifier' || isListItem) && note.includes(`${previousText}, ${text}`);
-    if (mayContinueList && [previousText, text].every((clause) => findTextFood(clause, language))) kind = previousKind;
-    [previousText, previousKind] = [text, kind];
-    if (kind !== null) remarks.push({ text, kind });
-    followsPreparation = words.some(isVerbForm);
+    if (previous?.words.some(isVerbForm) && line.lexicon.foods.qualifierKeys.get(toLookupKey(text)) === 'dried')
+      continue;
+    const clause = { text, words, kind: classifyClause(line, words, name) };
+    const isContinuation =
+      previous && note.includes(`${previous.text}, ${text}`) && continuesClause(clause, previous, name, language);
+    clauses.push(isContinuation ? { ...clause, kind: previous.kind } : clause);
   }
-  return remarks;
+  return clauses.filter(({ kind }) => kind !== null);
 }

@@ -7,16 +7,18 @@ import type { Token } from '@domain/text/tokenize';
 
 import { readSimpleAmount } from '../tokens/read-amount';
 import { createTokenLine, type TokenLine } from '../tokens/token-line';
+import { findUnit } from '../tokens/unit-text';
 import { moveDistributiveAfterAmount } from './distributive-amount';
 import { joinNameAndNote } from './format-ingredient';
 import type { IngredientContent } from './ingredient';
 import { hasAmount, isSegmentBoundary, listSegments, namesFood, opensList, type Segment } from './line-segments';
 import { parseIngredientLine } from './parse-ingredient-line';
 import { endsSectionLabel, isHeading, splitNote } from './split-note';
-import { containsProduct } from './text-queries';
-import { isProductWord, listWordSpans, type WordRole, type WordSpan } from './word-spans';
+import { isProductWord, listWordSpans, readWordSpan, type WordRole } from './word-spans';
 
 const COLOUR_KEYS = new Set<unknown>(['red', 'green', 'yellow', 'white', 'black'] satisfies QualifierKey[]);
+/** Two foods in one of these states are sold mixed: "frozen peas and carrots". */
+const MIXTURE_STATES = new Set<unknown>(['frozen', 'tinned', 'pickled'] satisfies QualifierKey[]);
 const NAME_ROLES = new Set<WordRole>(['name', 'qualifier', 'size', 'brackets']);
 
 function findColour({ tokens, lexicon }: TokenLine): Token | undefined {
@@ -52,45 +54,43 @@ function measuresUnknownFood(line: TokenLine, { startIndex, words }: Segment): b
 }
 
 function startsProduct(line: TokenLine, group: readonly Segment[], segment: Segment, isList: boolean): boolean {
+  // An alternative reaches to the next comma: "kefir, or 1 cup milk and 1 tsp vinegar".
+  const hasAlternative = group.some(({ words }) => words[0]?.role === 'conjunction');
+  const followsComma = line.hasAt(group.at(-1)?.endIndex ?? 0, ',;');
+  if (hasAlternative && !followsComma) return false;
   if (!namesFood(line, segment)) {
     const followsFood = group.every((previous) => namesFood(line, previous));
     return isOtherColour(line, group, segment) || (followsFood && measuresUnknownFood(line, segment));
   }
   if (hasAmount(line, segment) && segment.followsConjunction) return true;
-  // Two foods with a purpose each are a list: "oil, for frying, salt to taste".
-  const isPurpose = ({ role }: WordSpan): boolean => role === 'noteStart';
-  const previous = group.at(segment.words.some(isPurpose) && group.at(-1)?.words.findIndex(isPurpose) === 0 ? -2 : -1);
-  // After any other remark, a food belongs to that remark: "peeled, cut up and fried in butter".
-  if (previous === undefined || !namesFood(line, previous) || opensList(line, previous)) return false;
+  // A list continues after a remark in commas: "oil, for frying, salt".
+  const skipsRemarks = followsComma && (segment.followsConjunction || (isList && !hasAlternative));
+  const previous = group.findLast(({ mentions }) => !skipsRemarks || mentions.length > 0);
+  // After any other remark, a food belongs to that remark: "fried in butter, oil and garlic".
+  if (!previous || !namesFood(line, previous) || group.some((other) => opensList(line, other))) return false;
   // "200 g onions, 2 large onions" restates the amount.
   if (previous.mentions.at(-1)?.food === segment.mentions.at(-1)?.food) return false;
-  return hasAmount(line, segment) || ((isList || segment.followsConjunction) && !mayBeOneName(line, previous, segment));
+  const { state } = line.findFood(previous.startIndex, previous.endIndex) ?? {};
+  const isListed = isList || (segment.followsConjunction && !MIXTURE_STATES.has(state));
+  return hasAmount(line, segment) || (isListed && !mayBeOneName(line, previous, segment));
 }
 
-/** "Corn, peanut or olive oil" offers a choice of one product, and the text after a dash describes one. */
-function isProductList(line: TokenLine, segments: readonly Segment[]): boolean {
-  return segments
-    .slice(1)
-    .every(
-      ({ words, startIndex, followsConjunction }) =>
-        !line.hasBefore(startIndex, '-') && (followsConjunction || words.every(({ role }) => role !== 'conjunction')),
-    );
+/** "Corn, peanut or olive oil" ends in a choice of one product, and the text after a dash describes one. */
+function isProductList(line: TokenLine, [, ...segments]: readonly Segment[]): boolean {
+  const isChoice = ({ words }: Segment): boolean => words.some(({ role }) => role === 'conjunction');
+  const lastItem = segments.findLast((item) => !item.followsConjunction && (isChoice(item) || namesFood(line, item)));
+  return !(lastItem && isChoice(lastItem)) && !segments.some(({ startIndex }) => line.hasBefore(startIndex, '-'));
 }
 
+/** Starts a group at the first of `segments`, and at each for which `startsGroup` holds. */
 function groupSegments(
-  line: TokenLine,
   segments: readonly Segment[],
-  isList: boolean,
-  isDistributive: boolean,
+  startsGroup: (segment: Segment, group: Segment[]) => boolean,
 ): Segment[][] {
   const groups: Segment[][] = [];
   for (const segment of segments) {
     const group = groups.at(-1);
-    const previous = group?.at(-1);
-    // In "1 each red and green peppers" a colour stands for a product.
-    const followsColour =
-      isDistributive && previous?.words.length === 1 && hasColour(line, previous) && hasColour(line, segment);
-    if (group === undefined || followsColour || startsProduct(line, group, segment, isList)) groups.push([segment]);
+    if (group === undefined || startsGroup(segment, group)) groups.push([segment]);
     else group.push(segment);
   }
   return groups;
@@ -111,39 +111,34 @@ function isFoodLabel(line: TokenLine, label: Segment, next: Segment): boolean {
     : isGroup && isMeasured && nextFood.aisle === product.food.aisle;
 }
 
+function isLabel(line: TokenLine, label: Segment, rest: readonly Segment[]): boolean {
+  if (rest[0]?.followsConjunction !== false) return false;
+  if (endsSectionLabel(line, label.endIndex)) return true;
+  if (namesFood(line, label)) return isFoodLabel(line, label, rest[0]) && isProductList(line, rest);
+  if (label.words[0]?.role === 'noteStart' || isHeading(line.slice(0, label.endIndex))) return true;
+  return label.mentions.length === 0 && line.hasAt(label.endIndex, ':');
+}
+
 /** Drops a label such as "Garnish" or "For the tin" before a food. */
 function removeLabel(line: TokenLine, segments: readonly Segment[]): readonly Segment[] {
   const [first, ...rest] = segments;
-  if (first === undefined || rest[0] === undefined || rest[0].followsConjunction) return segments;
-  const isLabel =
-    first.words[0]?.role === 'noteStart' ||
-    endsSectionLabel(line, first.endIndex) ||
-    (first.mentions.length === 0 &&
-      isHeading(line.slice(0, first.endIndex)) &&
-      rest.every((segment) => namesFood(line, segment))) ||
-    (first.mentions.length === 0 ? line.hasAt(first.endIndex, ':') : isFoodLabel(line, first, rest[0]));
-  const labelsFoods = isLabel && isProductList(line, rest) && rest.some((segment) => namesFood(line, segment));
-  return labelsFoods ? removeLabel(line, rest) : segments;
+  const item = rest.find(({ mentions }) => mentions.length > 0);
+  return first && item && namesFood(line, item) && isLabel(line, first, rest) ? removeLabel(line, rest) : segments;
 }
 
-/** Gives a product that is only a colour the rest of its name from another: "1 red and 1 green chilli". */
-function completeColours(products: readonly IngredientContent[], language: Language): IngredientContent[] {
-  const names = products.map(({ name }) => createTokenLine(name, language)).filter(findColour);
-  const fullName = names.find(({ tokens }) => tokens.length > 1);
-  const colour = fullName && findColour(fullName);
-  return products.map((product) =>
-    colour && names.some(({ text, tokens }) => text === product.name && tokens.length === 1)
-      ? { ...product, name: applyTextEdits(fullName.text, [{ ...colour, text: product.name }]) }
-      : product,
-  );
+function hasNoun(name: TokenLine): boolean {
+  return listWordSpans(name).some(isProductWord) && (name.length > 1 || !findColour(name));
 }
 
-/** In "50 g dark and 50 g milk chocolate" and in "1 tbsp (about) plus 1 tsp mirin", the first product has the noun of the next. */
-function completeName(name: TokenLine, nextName: string): string {
-  const words = listWordSpans(name);
-  if (words.some(isProductWord)) return name.getText();
-  const noun = words.some(({ role }) => role !== 'brackets') ? nextName.slice(nextName.indexOf(' ') + 1) : nextName;
-  return `${name.getText()} ${noun}`.trim();
+/** Gives a name without a noun that of the next one: "50 g dark and 50 g milk chocolate", "1 red pepper and 1 green". */
+function completeName(names: readonly string[], index: number, language: Language): string {
+  const name = createTokenLine(names[index] ?? '', language);
+  const model = [...names.slice(index), ...names].map((text) => createTokenLine(text, language)).find(hasNoun);
+  if (model === undefined || hasNoun(name)) return name.text;
+  // The first name of "1 tbsp (about) plus 1 tsp mirin" has no adjective either.
+  const hasAdjectives = model.length > 1 && name.skipBrackets(0) < name.length;
+  const adjective = findColour(model) ?? model.getSpan(0, readWordSpan(model, 0).endIndex);
+  return hasAdjectives ? applyTextEdits(model.text, [{ ...adjective, text: name.text }]) : `${name.text} ${model.text}`;
 }
 
 /**
@@ -163,18 +158,33 @@ export function splitProducts(fields: IngredientContent, language: Language): In
 
   const allSegments = listSegments(line, words);
   const segments = hasLineAmount ? allSegments : removeLabel(line, allSegments);
-  // One amount is for one product, so the commas of "400 g pasta, penne, fusilli" introduce examples.
-  const isList = (!hasLineAmount || isDistributive) && isProductList(line, segments);
-  const groups = groupSegments(line, segments, isList, isDistributive);
+  const foodIndex = segments.find(({ mentions }) => mentions.length > 0)?.startIndex;
+  // In "1 stick, or 8 tbsp, butter" an aside separates the unit from its food.
+  if (foodIndex && fields.unit === null && findUnit(fields.name, line.lexicon))
+    return [{ ...fields, unit: fields.name, name: line.getText(foodIndex), note: null }];
+
+  const clauses = groupSegments(
+    segments,
+    (segment) => !hasLineAmount && line.hasBefore(segment.startIndex, ';') && namesFood(line, segment),
+  );
+  const groups = clauses.flatMap((clause) => {
+    // One amount is for one product, so the commas of "400 g pasta, penne, fusilli" introduce examples.
+    const isEnumeration = clause.slice(2).some((segment) => segment.followsConjunction && namesFood(line, segment));
+    const isList = (!hasLineAmount || isDistributive || isEnumeration) && isProductList(line, clause);
+    return groupSegments(clause, (segment, group) => {
+      // In "1 each red and green peppers" a colour stands for a product.
+      const followsColour = isDistributive && group.at(-1)?.words.length === 1 && hasColour(line, group.at(-1));
+      return (followsColour && hasColour(line, segment)) || startsProduct(line, group, segment, isList);
+    });
+  });
   if (groups.length <= 1 && segments === allSegments) return [fields];
 
-  const parts = groups.map((group) => line.slice(group[0]?.startIndex ?? 0, group.at(-1)?.endIndex));
-  const products = parts.map((part) => parseIngredientLine(part.getText(), language));
-  if (!hasLineAmount) return products;
-  const measuredProducts = parts.slice(0, isDistributive ? undefined : 1).map((part, index) => {
+  const products = groups.map((group, index) => {
+    const part = line.slice(group[0]?.startIndex ?? 0, group.at(-1)?.endIndex);
+    if (!hasLineAmount || (index > 0 && !isDistributive)) return parseIngredientLine(part.getText(), language);
     const { name, note } = splitNote(part);
-    const nextProduct = products.slice(index + 1).find((product) => containsProduct(product.name));
-    return { ...ingredient, name: completeName(name, nextProduct?.name ?? ''), note };
+    return { ...ingredient, name: name.getText(), note };
   });
-  return completeColours([...measuredProducts, ...products.slice(measuredProducts.length)], language);
+  const names = products.map(({ name }) => name);
+  return products.map((product, index) => ({ ...product, name: completeName(names, index, language) }));
 }

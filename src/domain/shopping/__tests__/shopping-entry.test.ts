@@ -67,6 +67,24 @@ describe('createRecipeEntries', () => {
     ['1 tsp peppercorns, crushed in a spice grinder', '1 tsp peppercorns'],
     ['Garnish, sour cream', 'sour cream'],
     ['Toppings, zorb', 'Toppings (zorb)'],
+    ['For serving, boiled or fried rice', 'boiled or fried rice'],
+    ['Any kind of soft, white, sliced bread', 'soft, white, sliced bread'],
+    ['2 sticks, or 16 tbsp, butter', '2 sticks butter'],
+    ['small pack mint, leaves picked', '1 small pack mint'],
+    ['a bottle of cider', '1 bottle cider'],
+    ['1 cup kefir, or 1 cup milk plus 1 tsp vinegar', '1 cup kefir (or 1 cup milk plus 1 tsp vinegar)'],
+    ['1 cup herbs, such as dill, mint, and basil', '1 cup herbs (such as dill, mint, and basil)'],
+    ['1 cup frozen peas and carrots', '1 cup frozen peas and carrots'],
+    ['thyme, fresh herbs are better', 'thyme (fresh herbs are better)'],
+    ['2 pears (cut into halves, thirds, or quarters)', '2 pears'],
+    ['100 g pasta, cooked in water, gluten-free', '100 g pasta (gluten-free)'],
+    ['2 slices ham. Use one that is lean.', '2 slices ham'],
+    ['100 g St. Agur cheese', '100 g St. Agur cheese'],
+    ['300 ml milk (65%)', '300 ml milk'],
+    ['200 g chickpeas (can; rinsed)', '200 g chickpeas (can)'],
+    ['1 tbsp medium curry powder', '1 tbsp medium curry powder'],
+    ['500 g large peeled prawns', '500 g large prawns'],
+    ['2 large bay leaves', '2 bay leaves'],
   ])('lists "%s" as "%s"', (line, expected) => {
     expect(formatRows(addRecipeLines([], [line]))).toEqual([expected]);
   });
@@ -85,6 +103,14 @@ describe('createRecipeEntries', () => {
     ['1 Ei, mit 1 EL Milch verquirlt', '1 Ei; 1 EL Milch'],
     ['50 g almonds (fried in butter until golden)', '50 g almonds; butter'],
     ['1 onion and 2 tbsp zorb', '1 onion; 2 tbsp zorb'],
+    ['Optional toppings, yoghurt, dill or mint, almonds', 'yoghurt; dill or mint; almonds'],
+    ['optional nuts, raisins', 'optional nuts; raisins'],
+    ['Garnishes: cream, apple tossed with sugar; mint', 'cream; apple; sugar; mint'],
+    ['More butter and flour, for the tin', 'butter; flour'],
+    ['salt, preferably kosher, and pepper', 'salt; pepper'],
+    ['1 tsp cumin, mace, nutmeg and cinnamon', '1 tsp cumin; mace; nutmeg; cinnamon'],
+    ['1 onion, or 2 shallots, and 2 carrots', '1 onion (or 2 shallots); 2 carrots'],
+    ['2 apples, such as Gala, and 1 pear', '2 apples; 1 pear'],
   ])('splits "%s" into "%s"', (line, expected) => {
     expect(formatRows(addRecipeLines([], [line]))).toEqual(expected.split('; '));
   });
@@ -144,6 +170,7 @@ describe('createRecipeEntries', () => {
     ['2 table-spoonfuls of flour; 1 tbsp flour', '3 table-spoonfuls flour'],
     ['2 servings of udon; 100 g udon', '2 servings udon + 100 g'],
     ['100 g penne (dry weight); 100 g penne', '200 g penne (dry weight)'],
+    ['1 l water or beef stock; 1 l beef stock', '2 l beef stock'],
     ['2 scallion whites; 2 spring onions', '4 spring onions'],
     ['1 kg pork belly or shoulder; 1 kg pork belly', '2 kg pork belly'],
   ])('merges "%s" into "%s"', (lines, expected) => {

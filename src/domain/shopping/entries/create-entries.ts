@@ -1,7 +1,7 @@
 import type { Language } from '@domain/languages/language';
 import { isCountUnit, isWeightOrVolume } from '@domain/measures/unit';
 import { findAddedIngredientText } from '@domain/parsing/ingredient-line/added-ingredient';
-import { joinNameAndNote } from '@domain/parsing/ingredient-line/format-ingredient';
+import { formatNote, joinNameAndNote } from '@domain/parsing/ingredient-line/format-ingredient';
 import {
   type AmountMarks,
   createUnparsedIngredient,
@@ -72,7 +72,7 @@ function splitAmounts(ingredient: IngredientContent, language?: Language): Pick<
 function findNoteAmounts(ingredient: IngredientContent, language: Language): ShoppingAmount[] {
   const isCount = isBareCount(ingredient);
   const note = joinNameAndNote(ingredient, language);
-  const wordIndex = note.tokens.findIndex((_, index) => note.hasAt(index, 'additionWords'));
+  const wordIndex = note.indexOf('additionWords');
   const addition = wordIndex === -1 ? null : readAddition(note, note.skip(wordIndex, 'additionWords'));
   // In "50 ml (3 tbsp + 1 tsp)" and "9 tbsp (1 stick plus 1 tbsp)" the sum restates the amount.
   const previousUnit = findUnit(note.tokens[wordIndex - 1]?.text ?? null, note.lexicon);
@@ -108,11 +108,18 @@ function findTextAmount(ingredient: IngredientContent, description: string, lang
   return { quantity: span.quantityMax ?? span.quantity, unit: getUnitText(line, span) };
 }
 
+/** Takes a unit out of the name: "small pack basil", or "garlic cloves" in a row that was typed field by field. */
+function resolveUnit(fields: IngredientContent, language: Language): IngredientContent {
+  if (fields.unit !== null) return fields;
+  const line = createTokenLine(fields.name, language);
+  if (fields.quantity !== null) return { ...fields, ...splitTrailingUnit(line) };
+  const text = line.getText(line.skip(line.skipBrackets(0), 'articles'));
+  const pack = parseIngredientLine(`1 ${text}${formatNote(fields.note)}`, language);
+  return findUnit(pack.unit, line.lexicon)?.kind === 'container' && findTextFood(pack.name, language) ? pack : fields;
+}
+
 function createRecipeEntry(fields: IngredientContent, language: Language, isSplit: boolean): ShoppingEntry {
-  // A row that was typed field by field may have "garlic cloves" as its name.
-  const ingredient = isBareCount(fields)
-    ? { ...fields, ...splitTrailingUnit(createTokenLine(fields.name, language)) }
-    : fields;
+  const ingredient = resolveUnit(fields, language);
   const { name: remainingName, amounts } = splitAmounts(moveSizeToUnit(ingredient), language);
   const noteAmounts = findNoteAmounts({ ...ingredient, name: remainingName }, language);
   const { name, remark } = describeProduct(ingredient, language);

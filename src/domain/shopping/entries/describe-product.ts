@@ -1,6 +1,7 @@
 import uniq from 'lodash/uniq';
 
 import type { Aisle } from '@domain/foods/food';
+import { getProductKey, SIZES } from '@domain/foods/product';
 import type { Language } from '@domain/languages/language';
 import { formatNote, joinNameAndNote } from '@domain/parsing/ingredient-line/format-ingredient';
 import type { IngredientContent } from '@domain/parsing/ingredient-line/ingredient';
@@ -10,8 +11,8 @@ import { getShoppingName } from '@domain/parsing/ingredient-line/shopping-name';
 import { splitNote } from '@domain/parsing/ingredient-line/split-note';
 import { containsProduct, findLengthEnd } from '@domain/parsing/ingredient-line/text-queries';
 import { endsInFood } from '@domain/parsing/ingredient-line/trailing-amount';
-import { listWordSpans, type WordRole, type WordSpan } from '@domain/parsing/ingredient-line/word-spans';
-import { createTokenLine, type TokenLine } from '@domain/parsing/tokens/token-line';
+import { listWordSpans, type WordRole } from '@domain/parsing/ingredient-line/word-spans';
+import { createTokenLine } from '@domain/parsing/tokens/token-line';
 import { cleanLine } from '@domain/text/clean-text';
 import { memoizeRecent } from '@domain/text/memoize-recent';
 
@@ -33,13 +34,6 @@ const NAME_REMARKS = /\([^()]*\)|,.*/g;
 function listLengthRemarks(text: string, start: number, endPattern: RegExp): string[] {
   const end = start + (/[\d¼-¾]/.test(text.charAt(start)) ? findLengthEnd(text.slice(start)) : 0);
   return end > start && endPattern.test(text.charAt(end)) ? [text.slice(start, end)] : [];
-}
-
-/** Removes the "+ more" of "salt + more", which would read as an amount of the row. */
-function trimConnectors(line: TokenLine): string {
-  const isKept = ({ role, startIndex }: WordSpan): boolean =>
-    role !== 'connector' && line.tokens[startIndex]?.key !== '+';
-  return line.getText(0, listWordSpans(line).findLast(isKept)?.endIndex);
 }
 
 /** Returns what a shorter wording of `ingredient` must preserve. */
@@ -80,13 +74,22 @@ function listNameSuggestions(name: string, fullName: string, language: Language)
     .map(({ text }) => text);
 }
 
+/** Restores the size that `getShoppingName` drops, where it is a grade: "medium oatmeal", unlike "medium onion". */
+function restoreGrade(name: string, fullName: string, language: Language): string {
+  const line = createTokenLine(fullName, language);
+  const product = line.findFood();
+  const size = product?.qualifiers.find(({ key }) => SIZES.some((sizeKey) => sizeKey === key));
+  if (!product || !size || !getProductKey(product).includes(` ${size.key}`)) return name;
+  return line.getText(size.endIndex).includes(name) ? `${line.getText(size.startIndex, size.endIndex)} ${name}` : name;
+}
+
 function shortenLine(fields: IngredientContent, language: Language): Description {
   const ingredient = completeName(fields, language);
-  const name = trimConnectors(createTokenLine(getShoppingName(ingredient, language), language));
+  const fullName = cleanLine(ingredient.name.replace(BRACKETS, '')) || ingredient.name;
+  const name = restoreGrade(getShoppingName(ingredient, language), fullName, language);
   const note = ingredient.note ?? '';
   if (name === ingredient.name + formatNote(note)) return { name, remark: '' };
 
-  const fullName = cleanLine(ingredient.name.replace(BRACKETS, '')) || name;
   // In "2 long or 4 short cucumbers" the food follows the "or".
   const isFood = findIngredientFood({ ...ingredient, name, note: null }, language) !== null;
   const droppedTexts = [...(ingredient.name.match(NAME_REMARKS) ?? []), note];

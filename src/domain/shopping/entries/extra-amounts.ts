@@ -7,11 +7,6 @@ import { inflectUnit } from '@domain/parsing/tokens/unit-text';
 import { type ShoppingAmount, UNSPECIFIED_AMOUNT } from '../shopping-amount';
 import { SHOPPING_LIMITS } from '../shopping-limits';
 
-interface TextAndAmounts {
-  readonly text: string;
-  readonly extraAmounts: readonly ShoppingAmount[];
-}
-
 const AMOUNT_SEPARATOR = ' + ';
 
 /** Group 1 is the enclosed text, which may contain one level of brackets. */
@@ -41,7 +36,7 @@ function parseExtraAmount(text: string): ShoppingAmount | null {
 }
 
 /** Splits the amounts off the end of a text such as "ripe + 3 pcs + some". */
-export function splitExtraAmounts(text: string): TextAndAmounts {
+export function splitExtraAmounts(text: string): { text: string; extraAmounts: ShoppingAmount[] } {
   const segments = ` ${text}`.split(AMOUNT_SEPARATOR);
   const extraAmounts: ShoppingAmount[] = [];
   while (segments.length > 1) {
