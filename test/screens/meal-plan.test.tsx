@@ -72,6 +72,26 @@ it('adds a picked and a suggested meal to the list once, with their rows merged'
   expect(listCheckboxLabels().sort()).toEqual(['150 g rice', '3 leeks']);
 });
 
+describe('the sheet that adds two meals', () => {
+  beforeEach(async () => {
+    await launchOnThursday(PILAF, { title: 'Omelette', lines: ['2 eggs', '1 tomato'] });
+    await openPlan();
+    await pressButtons(ADD_ON_FRIDAY, 'Pilaf', ADD_ON_FRIDAY, 'Omelette', 'Add 2 meals to the list');
+  });
+
+  it('groups the rows by aisle', () => {
+    expect(listCheckboxLabels()).toEqual(['1 leek', '1 tomato', '2 eggs', '150 g rice']);
+    expect(screen.getByText('Dairy and eggs')).toBeOnTheScreen();
+  });
+
+  it('offers Undo, after which the meals can be added again', async () => {
+    await pressButtons('Add 4 items', 'Undo');
+
+    expect(screen.getByRole('tab', { name: 'List' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Add 2 meals to the list' })).toBeOnTheScreen();
+  });
+});
+
 it("adds one meal to the list from the meal's menu", async () => {
   await launchOnThursday(PILAF, { title: 'Toast', lines: ['2 slices bread'] });
   await openPlan();

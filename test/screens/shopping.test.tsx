@@ -218,7 +218,7 @@ describe('a failed write', () => {
 
   beforeEach(async () => {
     const { device } = await launchWithList();
-    failSql(device.hooks, /INTO shoppingItems/, new DiskFullError('Injected full disk'));
+    failSql(device.hooks, /shoppingItems/, new DiskFullError('Injected full disk'));
   });
 
   it('returns the typed text to the add field', async () => {

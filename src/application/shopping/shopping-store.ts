@@ -1,10 +1,11 @@
 import { Mutex } from 'async-mutex';
-import difference from 'lodash/difference';
 import intersection from 'lodash/intersection';
+import partition from 'lodash/partition';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { NotebookEvents } from '@application/notebook/notebook-events';
 import { reuseUnchangedItems } from '@application/notebook/reuse-unchanged-items';
+import type { UndoAction } from '@application/notebook/undo-action';
 import type { LanguageStore } from '@application/settings/language-store';
 import type { SettingsStore } from '@application/settings/settings-store';
 import type { Clock } from '@domain/device/clock';
@@ -22,6 +23,7 @@ import {
   listUncheckedMealIds,
   type RecipeAddition,
   removeContributions,
+  revertAddition,
 } from '@domain/shopping/entries/recipe-contributions';
 import { rescaleMeal } from '@domain/shopping/entries/rescale-meal';
 import { reviseMeal } from '@domain/shopping/entries/revise-meal';
@@ -31,7 +33,6 @@ import type { Contribution, ShoppingEntry, ShoppingItem } from '@domain/shopping
 import {
   addContributions,
   insertItems,
-  removeItems,
   replaceItems,
   type ShoppingList,
   sortItems,
@@ -43,6 +44,7 @@ import {
   DEFAULT_SHOPPING_PROFILE,
   moveAisle,
   type ProductChoiceUpdate,
+  removeMealIds,
   type ShoppingProfile,
   updateProductChoice,
 } from '@domain/shopping/shopping-profile';
@@ -55,6 +57,8 @@ interface ShoppingData {
   /** The title of each existing recipe that an item came from, by recipe id. */
   readonly sourceTitles: ReadonlyMap<string, string>;
 }
+
+type ShoppingUpdate = (data: ShoppingData) => Partial<ShoppingData>;
 
 /** What a removal took away. `undoRemoval` puts it back. */
 export interface ShoppingRemoval {
@@ -76,7 +80,10 @@ interface ShoppingState extends ShoppingData {
   /** Gives the listed products the amounts and ticks of a pasted list, and adds its other lines. */
   readonly updateFromText: (text: string, labels: AmountLabels) => Promise<void>;
   /** Adds the recipes in the cook's unit system. A meal in `profile.addedMealIds` is skipped. */
-  readonly addRecipes: (additions: readonly RecipeAddition[], excludedProductKeys?: readonly string[]) => Promise<void>;
+  readonly addRecipes: (
+    additions: readonly RecipeAddition[],
+    excludedProductKeys?: readonly string[],
+  ) => Promise<UndoAction>;
   /** Corrects what the meal still contributes to the unchecked items. */
   readonly rescaleMeal: (meal: RecipeAddition, saveChanges?: ChangeWriter) => Promise<void>;
   /** Applies the edit of `previousRecipe` to what its `meals` contribute. */
@@ -128,10 +135,7 @@ export function createShoppingStore(dependencies: Dependencies): ShoppingStore {
     );
   }
 
-  function runUpdate(
-    computeUpdate: (data: ShoppingData) => Partial<ShoppingData>,
-    saveChanges = shoppingRepository.saveChanges,
-  ): Promise<void> {
+  function runUpdate(computeUpdate: ShoppingUpdate, saveChanges = shoppingRepository.saveChanges): Promise<void> {
     return mutex.runExclusive(async () => {
       if (!isLoaded) await readStoredData();
       const previousState = store.getState();
@@ -159,7 +163,7 @@ export function createShoppingStore(dependencies: Dependencies): ShoppingStore {
       const { items, removedItems } = removeFromList(list);
       const mealIds = intersection(profile.addedMealIds, listRemovedMealIds(removedItems));
       removal = { items: removedItems, mealIds };
-      return { items, profile: { ...profile, addedMealIds: difference(profile.addedMealIds, mealIds) } };
+      return { items, profile: removeMealIds(profile, mealIds) };
     }, saveChanges);
     return removal;
   }
@@ -188,8 +192,9 @@ export function createShoppingStore(dependencies: Dependencies): ShoppingStore {
         items: updateFromEntries(items, parseShoppingText(text), labels, clock.getNow(), generateId, getLanguage()),
       })),
 
-    addRecipes: (additions, excludedProductKeys = []) =>
-      runUpdate(({ items, profile, sourceTitles }) => {
+    async addRecipes(additions, excludedProductKeys = []) {
+      let inverseUpdate: ShoppingUpdate;
+      await runUpdate(({ items, profile, sourceTitles }) => {
         const { unitSystem } = settingsStore.getState().settings;
         const newAdditions = additions.filter(
           ({ mealId }) => mealId === null || !profile.addedMealIds.includes(mealId),
@@ -197,15 +202,22 @@ export function createShoppingStore(dependencies: Dependencies): ShoppingStore {
         const contributions = newAdditions
           .flatMap((addition) => listRecipeContributions(addition, unitSystem, generateId))
           .filter((contribution) => !excludedProductKeys.some((key) => key === identifyEntry(contribution).key));
+        const mealIds = listMealIds(newAdditions);
+        inverseUpdate = (data) => ({
+          items: revertAddition(data.items, contributions, items),
+          profile: removeMealIds(data.profile, mealIds),
+        });
         return {
           items: addContributions(items, contributions, clock.getNow()),
-          profile: addMealIds(profile, listMealIds(newAdditions)),
+          profile: addMealIds(profile, mealIds),
           sourceTitles: new Map([
             ...sourceTitles,
             ...additions.map(({ recipe }) => [recipe.id, recipe.title] as const),
           ]),
         };
-      }),
+      });
+      return () => runUpdate(inverseUpdate);
+    },
 
     rescaleMeal: (meal, saveChanges) => runUpdate(({ items }) => ({ items: rescaleMeal(items, meal) }), saveChanges),
 
@@ -234,8 +246,9 @@ export function createShoppingStore(dependencies: Dependencies): ShoppingStore {
     deleteItems: (itemIds) =>
       runRemoval(
         (list) => {
-          const items = removeItems(list, itemIds);
-          return { items, removedItems: difference(list, items) };
+          const removedIds = new Set(itemIds);
+          const [removedItems, items] = partition(list, ({ id }) => removedIds.has(id));
+          return { items, removedItems };
         },
         () => [],
       ),

@@ -1,4 +1,6 @@
+import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
+import sortedIndexBy from 'lodash/sortedIndexBy';
 import unionBy from 'lodash/unionBy';
 
 import { identifyEntry } from './identify-product';
@@ -50,23 +52,21 @@ export function setContributions(item: ShoppingItem, contributions: readonly Con
   return { ...item, addedAt: sortedContributions.at(-1)?.addedAt ?? item.addedAt, contributions: sortedContributions };
 }
 
-export function removeItems(list: ShoppingList, itemIds: readonly string[]): ShoppingList {
-  const removedIds = new Set(itemIds);
+export function removeItems(list: ShoppingList, items: readonly Pick<ShoppingItem, 'id'>[]): ShoppingItem[] {
+  const removedIds = new Set(items.map(({ id }) => id));
   return list.filter(({ id }) => !removedIds.has(id));
 }
 
 /** Returns `list` with `changedItems` replaced or inserted. */
 export function upsertItems(list: ShoppingList, changedItems: readonly ShoppingItem[]): ShoppingList {
-  const items = [
-    ...changedItems,
-    ...removeItems(
-      list,
-      changedItems.map(({ id }) => id),
-    ),
-  ];
-  assertShoppingLimit('itemCount', items.length);
-  for (const item of changedItems) [...item.contributions, summarizeItem(item)].forEach(assertEntryLimits);
-  return sortItems(items);
+  const items = removeItems(list, changedItems);
+  assertShoppingLimit('itemCount', items.length + changedItems.length);
+  for (const item of sortItems(changedItems)) {
+    [...item.contributions, summarizeItem(item)].forEach(assertEntryLimits);
+    const index = sortedIndexBy(items, item, (other) => compareItems(other, item));
+    items.splice(index, 0, item);
+  }
+  return items;
 }
 
 /**
@@ -81,26 +81,28 @@ export function addContributions(
   const uncheckedItems = indexByProduct(list, false);
   const checkedItems = indexByProduct(list, true);
   const changedItemsById = new Map<string, ShoppingItem>();
-  const firstTime = getNewestSortTime(list, false, now) + contributions.length - 1;
+  const groups = groupBy(contributions, (contribution) => `${contribution.checked} ${identifyEntry(contribution).key}`);
+  // Each group has its own range of times, so an undone removal restores the order of the items and within each.
+  let startTime = getNewestSortTime(list, false, now) + contributions.length;
 
-  for (const [index, { checked, ...fields }] of contributions.entries()) {
-    const timedContribution = { ...fields, addedAt: new Date(firstTime - index).toISOString() };
-    const { key } = identifyEntry(timedContribution);
-    const groupItems = checked ? checkedItems : uncheckedItems;
-    const match = groupItems.get(key);
-    const { id } = match ?? checkedItems.get(key) ?? fields;
-    // The lines of one addition share a time within an item, which keeps them in their order.
-    const sharedTime = match && changedItemsById.get(id)?.addedAt;
-    const contribution = sharedTime ? { ...fields, addedAt: sharedTime } : timedContribution;
-    const { addedAt } = contribution;
-    const item = match
-      ? { ...match, addedAt, contributions: [...match.contributions, contribution] }
-      : { id, checked, addedAt, checkedAt: checked ? addedAt : null, contributions: [contribution] };
-    assertShoppingLimit('contributionCount', item.contributions.length);
+  for (const group of Object.values(groups)) {
+    startTime -= group.length;
+    for (const [index, { checked, ...fields }] of group.entries()) {
+      const addedAt = new Date(startTime + index).toISOString();
+      const contribution = { ...fields, addedAt };
+      const { key } = identifyEntry(contribution);
+      const itemsByKey = checked ? checkedItems : uncheckedItems;
+      const match = itemsByKey.get(key);
+      const { id } = match ?? checkedItems.get(key) ?? fields;
+      const item = match
+        ? { ...match, addedAt, contributions: [...match.contributions, contribution] }
+        : { id, checked, addedAt, checkedAt: checked ? addedAt : null, contributions: [contribution] };
+      assertShoppingLimit('contributionCount', item.contributions.length);
 
-    if (match === undefined) checkedItems.delete(key);
-    groupItems.set(key, item);
-    changedItemsById.set(id, item);
+      if (match === undefined) checkedItems.delete(key);
+      itemsByKey.set(key, item);
+      changedItemsById.set(id, item);
+    }
   }
   return upsertItems(list, [...changedItemsById.values()]);
 }
@@ -127,13 +129,7 @@ export function insertItems(list: ShoppingList, items: readonly ShoppingItem[]):
 
 /** Replaces the items that have the ids of `items`. One that now is a listed product merges with that. */
 export function replaceItems(list: ShoppingList, items: readonly ShoppingItem[]): ShoppingList {
-  return insertItems(
-    removeItems(
-      list,
-      items.map(({ id }) => id),
-    ),
-    items,
-  );
+  return insertItems(removeItems(list, items), items);
 }
 
 /** A checked item moves to the top of the checked items. An unchecked item returns to its earlier position. */

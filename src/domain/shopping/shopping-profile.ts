@@ -1,3 +1,4 @@
+import difference from 'lodash/difference';
 import groupBy from 'lodash/groupBy';
 import union from 'lodash/union';
 import uniqBy from 'lodash/uniqBy';
@@ -7,6 +8,7 @@ import { type Aisle, AISLES } from '@domain/foods/food';
 import { getFoodNames } from '@domain/foods/food-catalogue';
 import type { Language } from '@domain/languages/language';
 
+import type { ProductIdentity } from './identify-product';
 import { getItemKey } from './item-key';
 import type { ShoppingItem } from './shopping-item';
 import { assertShoppingLimit } from './shopping-limits';
@@ -72,9 +74,12 @@ export function listStapleCandidates({ productChoices }: ShoppingProfile, langua
   return uniqBy([...defaults, ...marked], 'productKey');
 }
 
-export function getItemAisle(profile: ShoppingProfile, item: ShoppingItem): Aisle {
-  const { key, aisle } = summarizeItem(item).identity;
+export function getProductAisle(profile: ShoppingProfile, { key, aisle }: ProductIdentity): Aisle {
   return findChoice(profile, key)?.aisle ?? aisle;
+}
+
+export function getItemAisle(profile: ShoppingProfile, item: ShoppingItem): Aisle {
+  return getProductAisle(profile, summarizeItem(item).identity);
 }
 
 /** Returns every aisle with its items, in the cook's order of aisles. */
@@ -112,4 +117,8 @@ export function addRecentNames(profile: ShoppingProfile, names: readonly string[
 export function addMealIds(profile: ShoppingProfile, mealIds: readonly string[]): ShoppingProfile {
   if (mealIds.length === 0) return profile;
   return { ...profile, addedMealIds: union(profile.addedMealIds, mealIds).slice(-MAX_ADDED_MEAL_COUNT) };
+}
+
+export function removeMealIds(profile: ShoppingProfile, mealIds: readonly string[]): ShoppingProfile {
+  return mealIds.length === 0 ? profile : { ...profile, addedMealIds: difference(profile.addedMealIds, mealIds) };
 }

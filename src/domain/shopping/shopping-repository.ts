@@ -3,6 +3,8 @@ import type { ShoppingProfile } from './shopping-profile';
 
 export interface ShoppingChanges {
   readonly savedItems: readonly ShoppingItem[];
+  /** Stored items that have changed, but not in their contributions. */
+  readonly toggledItems?: readonly ShoppingItem[];
   readonly deletedItemIds: readonly string[];
   /** Absent if it has not changed. */
   readonly profile?: ShoppingProfile;

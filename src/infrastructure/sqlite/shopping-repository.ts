@@ -36,32 +36,25 @@ export async function readShoppingItems(connection: SqlConnection): Promise<Shop
   });
 }
 
-/**
- * Inserts or updates `items`, without their links to recipes that do not exist. An unchanged contribution is not
- * rewritten. The caller holds the transaction.
- */
-export async function writeShoppingItems(connection: SqlConnection, items: readonly ShoppingItem[]): Promise<void> {
+async function writeItemRows(connection: SqlConnection, items: readonly ShoppingItem[]): Promise<void> {
+  if (items.length === 0) return;
   items.forEach(assertValidShoppingItem);
-  const itemsJson = JSON.stringify(
-    items.map(({ id, checked, addedAt, checkedAt, contributions }) => [
-      id,
-      checked,
-      addedAt,
-      checkedAt,
-      contributions.length,
-    ]),
-  );
   await connection.runStatement(
     `INSERT INTO shoppingItems (id, checked, addedAt, checkedAt)
      SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?) WHERE TRUE
      ON CONFLICT DO UPDATE SET checked = excluded.checked, addedAt = excluded.addedAt, checkedAt = excluded.checkedAt`,
-    [itemsJson],
+    [JSON.stringify(items.map(({ id, checked, addedAt, checkedAt }) => [id, checked, addedAt, checkedAt]))],
   );
+}
+
+/** Drops the links to recipes that do not exist. An unchanged contribution is not rewritten. */
+async function writeContributionRows(connection: SqlConnection, items: readonly ShoppingItem[]): Promise<void> {
+  if (items.length === 0) return;
   await connection.runStatement(
     `DELETE FROM shoppingContributions WHERE rowid IN (
        SELECT stored.rowid FROM json_each(?) CROSS JOIN shoppingContributions AS stored
-       ON itemId = value ->> 0 AND position >= value ->> 4)`,
-    [itemsJson],
+       ON itemId = value ->> 0 AND position >= value ->> 1)`,
+    [JSON.stringify(items.map(({ id, contributions }) => [id, contributions.length]))],
   );
 
   const contributionRows = items.flatMap((item) =>
@@ -82,6 +75,12 @@ export async function writeShoppingItems(connection: SqlConnection, items: reado
   );
 }
 
+/** Inserts or updates `items`. The caller holds the transaction. */
+export async function writeShoppingItems(connection: SqlConnection, items: readonly ShoppingItem[]): Promise<void> {
+  await writeItemRows(connection, items);
+  await writeContributionRows(connection, items);
+}
+
 export async function readShoppingProfile(connection: SqlConnection): Promise<ShoppingProfile> {
   const profile = await queryJsonValue<ShoppingProfile>(connection, 'SELECT json FROM shoppingProfile');
   return profile ?? DEFAULT_SHOPPING_PROFILE;
@@ -96,7 +95,7 @@ export function writeShoppingProfile(connection: SqlConnection, profile: Shoppin
 /** The caller holds the transaction. */
 export async function writeShoppingChanges(
   connection: SqlConnection,
-  { savedItems, deletedItemIds, profile }: ShoppingChanges,
+  { savedItems, toggledItems = [], deletedItemIds, profile }: ShoppingChanges,
 ): Promise<void> {
   if (deletedItemIds.length > 0) {
     await connection.runStatement('DELETE FROM shoppingItems WHERE id IN (SELECT value FROM json_each(?))', [
@@ -104,6 +103,7 @@ export async function writeShoppingChanges(
     ]);
   }
   await writeShoppingItems(connection, savedItems);
+  await writeItemRows(connection, toggledItems);
   if (profile !== undefined) await writeShoppingProfile(connection, profile);
 }
 

@@ -62,6 +62,25 @@ describe('actions', () => {
     expect(rowsAtFirstStatement).toEqual(['bread', '[x] milk']);
   });
 
+  it('stores a tick without writing the contributions', async () => {
+    const { getState, getItem, hooks, expectRows } = await createFixture('milk');
+    failSql(hooks, /shoppingContributions/);
+
+    await getState().toggleItem(getItem('milk').id);
+
+    resetHooks(hooks);
+    await expectRows(['[x] milk']);
+  });
+
+  it('undoes an addition, and restores the checked item that it replaced', async () => {
+    const { getState, expectRows } = await createFixture('1 onion\n[x] 6 eggs');
+    const undoAddition = await getState().addRecipes([buildAddition(['2 onions', '1 egg', '1 leek'], 'soup')]);
+
+    await undoAddition();
+
+    await expectRows(['1 onion', '[x] 6 eggs']);
+  });
+
   it('keeps the identity of an unchanged item through actions and a reload', async () => {
     const { getState, getItem } = await createFixture('milk\nbread');
     const bread = getItem('bread');

@@ -5,7 +5,7 @@ import unionBy from 'lodash/unionBy';
 import { listMealIds } from '@domain/shopping/entries/recipe-contributions';
 import type { Contribution, ShoppingItem } from '@domain/shopping/shopping-item';
 import { assertShoppingLimit } from '@domain/shopping/shopping-limits';
-import { insertItems, setContributions, type ShoppingList } from '@domain/shopping/shopping-list';
+import { insertItems, setContributions, type ShoppingList, sortItems } from '@domain/shopping/shopping-list';
 import { addMealIds, DEFAULT_SHOPPING_PROFILE, type ShoppingProfile } from '@domain/shopping/shopping-profile';
 import { getItemProductKey } from '@domain/shopping/summarize-item';
 
@@ -64,7 +64,7 @@ export function mergeShoppingLists(local: ListSide, remote: ListSide): ShoppingL
     ...listEditKeys(remote.shoppingItems, (entry, item) => listCoveredContributions(entry, item).some(isKnown)),
   ]);
   return insertItems(
-    keptItems,
+    sortItems(keptItems),
     filterContributions(remote.shoppingItems, (entry, item) => !knownEditKeys.has(getEditKey(entry, item))),
   );
 }

@@ -1,12 +1,14 @@
 import * as fc from 'fast-check';
 import sortBy from 'lodash/sortBy';
 
+import { generateId } from '@test/builders/recipe-builders';
+
 import { convertVersion1Item, type Version1Item } from '../entries/convert-version-1-item';
-import { removeContributions } from '../entries/recipe-contributions';
+import { listRecipeContributions, removeContributions } from '../entries/recipe-contributions';
 import { splitUnit } from '../shopping-amount';
-import type { ShoppingList } from '../shopping-list';
+import { addContributions, insertItems, type ShoppingList } from '../shopping-list';
 import { summarizeItem } from '../summarize-item';
-import { addRecipeLines, addTexts, checkItem, editRow, formatRows } from './list-builders';
+import { addRecipeLines, addTexts, buildAddition, checkItem, editRow, formatRows, NOW } from './list-builders';
 
 const removeRecipe = (list: ShoppingList, id: string) =>
   removeContributions(list, ({ recipeId }) => recipeId === id).items;
@@ -88,6 +90,20 @@ it('restores a list of unchecked rows when a recipe is added and removed', () =>
     expect(removeRecipe(addRecipes(list, [{ ...recipe, id: 'added' }]), 'added')).toEqual(list);
   });
   return fc.assert(property, { seed: 1, numRuns: 300 });
+});
+
+it('restores the rows of recipes that were added together when the removal of the first is undone', () => {
+  const property = fc.property(fc.array(RECIPE, { minLength: 2, maxLength: 4 }), (recipes) => {
+    const contributions = recipes.flatMap(({ id, lines }) =>
+      listRecipeContributions(buildAddition(lines, id), 'asWritten', generateId),
+    );
+    const list = addContributions([], contributions, NOW);
+
+    const { items, removedItems } = removeContributions(list, ({ recipeId }) => recipeId === recipes[0]!.id);
+
+    expect(insertItems(items, removedItems)).toEqual(list);
+  });
+  return fc.assert(property, { seed: 1, numRuns: 100 });
 });
 
 describe('removeContributions', () => {

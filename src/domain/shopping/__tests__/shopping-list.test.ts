@@ -110,7 +110,7 @@ describe('editItem', () => {
 describe('insertItems', () => {
   const list = addTexts([], 'tea\n2 onions\nbread');
   const onions = findItem(list, 'onions');
-  const shorterList = removeItems(list, [onions.id]);
+  const shorterList = removeItems(list, [onions]);
 
   it('returns a deleted item to its position', () => {
     expect(insertItems(shorterList, [onions])).toEqual(list);

@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy';
 
+import type { Aisle } from '@domain/foods/food';
 import type { AmountLabels } from '@domain/languages/shared-text-labels';
 import type { UnitSystem } from '@domain/measures/amount-view';
 import type { DecimalMark } from '@domain/measures/format-quantity';
@@ -10,6 +11,7 @@ import { getShownIngredient } from '@domain/recipes/view/shown-ingredient';
 import { listRecipeEntries, listSourcedEntries, type RecipeAddition } from './recipe-contributions';
 import { formatEntryParts } from '../format-shopping-item';
 import { identifyEntry } from '../identify-product';
+import { getProductAisle, type ShoppingProfile } from '../shopping-profile';
 import { summarizeContributions } from '../summarize-item';
 
 /** A row that the cook can leave out before recipes are added. */
@@ -39,18 +41,22 @@ export function listIngredientOptions(
   return options.filter(({ productKeys }) => productKeys.length > 0);
 }
 
-/** Returns the rows that `additions` make together, keyed by product. */
+/** Returns the rows that `additions` make together, keyed by product, in a section for each aisle. */
 export function listProductOptions(
   additions: readonly RecipeAddition[],
   unitSystem: UnitSystem,
-  labels: AmountLabels,
+  profile: ShoppingProfile,
+  { amountLabels, aisles }: { readonly amountLabels: AmountLabels; readonly aisles: Readonly<Record<Aisle, string>> },
 ): AdditionOption[] {
   const entries = additions.flatMap((addition) => listRecipeEntries(addition, unitSystem));
-  const entriesByKey = groupBy(entries, (entry) => identifyEntry(entry).key);
-  return Object.entries(entriesByKey).map(([key, group]) => ({
-    key,
-    sectionTitle: null,
-    parts: formatEntryParts(summarizeContributions(group), labels),
-    productKeys: [key],
-  }));
+  const summaries = Object.values(groupBy(entries, (entry) => identifyEntry(entry).key)).map(summarizeContributions);
+  const summariesByAisle = groupBy(summaries, ({ identity }) => getProductAisle(profile, identity));
+  return profile.aisleOrder.flatMap((aisle) =>
+    (summariesByAisle[aisle] ?? []).map((summary) => ({
+      key: summary.identity.key,
+      sectionTitle: aisles[aisle],
+      parts: formatEntryParts(summary, amountLabels),
+      productKeys: [summary.identity.key],
+    })),
+  );
 }

@@ -1,4 +1,5 @@
 import difference from 'lodash/difference';
+import intersectionBy from 'lodash/intersectionBy';
 import partition from 'lodash/partition';
 import uniq from 'lodash/uniq';
 
@@ -99,14 +100,20 @@ export function removeContributions(
     keptItems.push(setContributions(item, kept));
     return setContributions(item, removed);
   });
-  return {
-    items: upsertItems(
-      removeItems(
-        list,
-        removedItems.map(({ id }) => id),
-      ),
-      keptItems,
-    ),
-    removedItems,
-  };
+  return { items: upsertItems(removeItems(list, removedItems), keptItems), removedItems };
+}
+
+/** Undoes the addition of `contributions` to `previousList`, and restores the checked items that they replaced. */
+export function revertAddition(
+  list: ShoppingList,
+  contributions: readonly NewContribution[],
+  previousList: ShoppingList,
+): ShoppingList {
+  const addedIds = new Set(contributions.map(({ id }) => id));
+  const { items, removedItems } = removeContributions(list, ({ id }) => addedIds.has(id));
+  const replacedItems = intersectionBy(previousList, removeItems(removedItems, items), 'id');
+  return upsertItems(
+    items,
+    replacedItems.filter(({ checked }) => checked),
+  );
 }

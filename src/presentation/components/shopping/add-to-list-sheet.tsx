@@ -80,8 +80,8 @@ export function AddToListSheet({ additions, notice, onAdded }: Props): ReactNode
     () =>
       onlyAddition
         ? listIngredientOptions(onlyAddition, unitSystem, strings.decimalMark)
-        : listProductOptions(additions, unitSystem, strings.shopping.amountLabels),
-    [additions, onlyAddition, unitSystem, strings],
+        : listProductOptions(additions, unitSystem, profile, strings.shopping),
+    [additions, onlyAddition, unitSystem, profile, strings],
   );
   const [staples, purchases] = partition(options, ({ productKeys }) =>
     productKeys.every((key) => isStaple(profile, key)),
@@ -102,8 +102,8 @@ export function AddToListSheet({ additions, notice, onAdded }: Props): ReactNode
           optionKeys.filter((key) => !selectedKeys.has(key)),
         );
     closeSheet();
-    addition.then(() => {
-      showToast(strings.shopping.formatAdded(selectedKeys.size));
+    addition.then((undoAddition) => {
+      showToast(strings.shopping.formatAdded(selectedKeys.size), undoAddition);
       onAdded?.();
     }, reportError);
   }
