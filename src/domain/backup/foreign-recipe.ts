@@ -29,8 +29,8 @@ export interface ForeignRecipe extends ForeignIdentity {
   readonly createdAt: string | null;
   /** Encoded images in any format and size, the cover first. */
   readonly images: readonly Uint8Array[];
-  /** True if none of `images` is a cover. They then go to the first step, if there is one. */
-  readonly lacksCover?: boolean;
+  /** For each of `images`, the index of its step among all steps. An image without such a step is a cover. */
+  readonly imageStepIndexes?: readonly (number | null)[];
   /** Images that the file refers to, but that are missing or damaged. */
   readonly unreadableImageCount: number;
   readonly roleGuess?: RoleGuess & {

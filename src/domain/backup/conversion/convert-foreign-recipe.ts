@@ -1,4 +1,5 @@
 import type { CardStyle } from '@domain/recipes/card-style';
+import type { StepContent } from '@domain/recipes/recipe-content';
 import type { RecipeIdentity } from '@domain/recipes/recipe-identity';
 
 import type { ForeignRecipe } from '../foreign-recipe';
@@ -20,11 +21,13 @@ function getCreationTimestamp(createdAt: string | null, currentTimestamp: string
 }
 
 export function convertForeignRecipe(
-  { content, isFavourite, rating, tagNames, createdAt, lacksCover }: ForeignRecipe,
+  { content, isFavourite, rating, tagNames, createdAt, imageStepIndexes = [] }: ForeignRecipe,
   { id, identity, photos, cardStyle, timestamp }: ConversionOptions,
 ): PortableRecipe {
   const { ingredientSections, stepSections, ...fields } = content;
-  const photoStep = lacksCover ? stepSections[0]?.steps[0] : undefined;
+  const allSteps = stepSections.flatMap(({ steps }) => steps);
+  const selectPhotos = (step?: StepContent): PhotoReference[] =>
+    photos.filter((_photo, index) => allSteps[imageStepIndexes[index] ?? -1] === step);
   return {
     ...fields,
     ...cardStyle,
@@ -40,13 +43,13 @@ export function convertForeignRecipe(
     updatedAt: timestamp,
     lastCookedAt: null,
     tags: tagNames,
-    coverPhotos: photoStep === undefined ? photos : [],
+    coverPhotos: selectPhotos(),
     sections: [
       ...ingredientSections.map((section) => ({ ...section, kind: 'ingredient' as const })),
       ...stepSections.map(({ title, steps }) => ({
         kind: 'step' as const,
         title,
-        steps: steps.map((step) => ({ ...step, photos: step === photoStep ? photos : [] })),
+        steps: steps.map((step) => ({ ...step, photos: selectPhotos(step) })),
       })),
     ],
   };

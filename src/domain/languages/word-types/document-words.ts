@@ -14,6 +14,8 @@ export interface DocumentWords {
   readonly nutrientNames: PhraseList;
   /** The start of what follows the recipe on a web page. */
   readonly footerOpeners: PhraseList;
+  /** Words with which an author asks for followers and comments. */
+  readonly promotionWords: PhraseList;
   /** Labels of a single remark, such as "Tip". */
   readonly remarkLabels: PhraseList;
   /** Words before the number of a step. */
@@ -28,6 +30,8 @@ export interface DocumentWords {
   readonly dishNouns?: PhraseList;
   /** Words in the title of a file of several recipes. */
   readonly collectionNouns: PhraseList;
+  /** The names of a cookbook's chapters. */
+  readonly chapterNouns: PhraseList;
 
   readonly titleLabels: PhraseList;
   readonly subjectLabels: PhraseList;
@@ -59,12 +63,19 @@ export interface DocumentWords {
 
   /** The forms in which a verb opens an instruction. */
   readonly cookingVerbs: PhraseList;
+  /** The endings of the regular forms of `cookingVerbs`, and the pronouns before such a form: "je verse". */
+  readonly verbEndings?: PhraseList;
+  readonly verbPronouns?: PhraseList;
   /** The forms in which a verb ends an instruction. */
   readonly finalVerbs?: PhraseList;
+  /** The prefixes that make further verbs of `finalVerbs`: "mit" in "mitbraten". */
+  readonly finalVerbPrefixes?: PhraseList;
   /** Words other than verbs that open an instruction. */
   readonly instructionOpeners: PhraseList;
   /** Places, vessels and times that steps mention and ingredients do not. */
   readonly kitchenWords: PhraseList;
+  /** The words of order and direction that even a step without a verb has: "Onions first, then the spices". */
+  readonly directionWords: PhraseList;
   /** Definite articles and conjunctions, which sentences have and ingredients lack. */
   readonly clauseWords: PhraseList;
   /** Words that cannot end a sentence or an ingredient. */

@@ -1,22 +1,16 @@
 import once from 'lodash/once';
-import partition from 'lodash/partition';
 
-import { detectLanguage } from '@domain/languages/detect-locale';
+import { detectTokenLanguage } from '@domain/languages/detect-locale';
 import type { Language } from '@domain/languages/language';
 
 import { splitInlineLists } from './layout/inline-lists';
 import { joinCells } from './layout/join-cells';
-import { joinWrappedLines } from './layout/join-lines';
+import { joinLoneMarkers } from './layout/join-lines';
 import { splitRunOnLines, splitUnseparatedList } from './layout/run-on-lines';
 import { markStepNumbers } from './layout/step-numbers';
-import {
-  countWords,
-  endsSentence,
-  getMatchRatio,
-  isUpperCase,
-  removeParentheses,
-  startsWithNumber,
-} from './lines/text-features';
+import { joinWrappedLines } from './layout/wrapped-lines';
+import { getWords } from './lines/line-tokens';
+import { getMatchRatio, removeParentheses, startsWithNumber } from './lines/text-features';
 import { assertLineCount } from './lines/text-limits';
 import type { DocumentLine, TextLine } from './lines/text-line';
 import { assignPageRoles } from './page/assign-page-roles';
@@ -42,13 +36,6 @@ const MAX_DOUBTFUL_ROW_RATIO = 0.2;
 const MIN_PLAUSIBLE_INGREDIENT_RATIO = 0.25;
 const MIN_MEASURE_COUNT = 2;
 const MAX_HEADING_LENGTH = 100;
-const MAX_HEADING_WORD_COUNT = 9;
-
-function detectLineLanguage(lines: readonly TextLine[]): Language {
-  // The start of the text decides, and that of a page is its menu.
-  const [recipeLines, otherLines] = partition(lines, ({ text }) => startsWithNumber(text) || endsSentence(text));
-  return detectLanguage([...recipeLines, ...otherLines].map(({ text }) => text).join('\n'));
-}
 
 /** Any document may have a list and commands, so a recipe needs foods, measures or a heading above its ingredients. */
 function isRecipe(lines: readonly AssignedLine[]): boolean {
@@ -79,9 +66,10 @@ function splitWithinRegion(line: TextLine, language: Language): TextLine[] {
 /** Returns the lines of `sourceLines`, split and joined into one for each item, with their evidence and roles. */
 export function classifyLines(sourceLines: readonly TextLine[]): AssignedLine[] {
   assertLineCount(sourceLines.length);
-  const language = detectLineLanguage(sourceLines);
+  const language = detectTokenLanguage(sourceLines.flatMap(getWords));
   const itemLines = sourceLines.flatMap((line) => splitWithinRegion(line, language));
-  const lines = splitRunOnLines(joinWrappedLines(joinCells(markStepNumbers(itemLines), language)), language);
+  const rowLines = joinLoneMarkers(joinCells(markStepNumbers(itemLines), language));
+  const lines = splitRunOnLines(joinWrappedLines(rowLines, language), language);
   assertLineCount(lines.length);
   const analysedLines = analyseLines(lines, language);
   // Without a list, nothing shows which lines of a page could be left out.
@@ -111,12 +99,12 @@ export function buildDocument(lines: readonly AssignedLine[]): RecipeDocument {
   };
 }
 
-/** A heading is a name, unless its markup or a list below it sets it apart. */
-function canBeHeading({ text, isEmphasised, marker }: TextLine, nextLine: TextLine | undefined): boolean {
-  if (nextLine === undefined || text.length > MAX_HEADING_LENGTH || startsWithNumber(text)) return false;
-  const name = removeParentheses(text);
-  const isSetApart = isEmphasised || text.endsWith(':') || isUpperCase(name) || marker !== nextLine.marker;
-  return isSetApart || (!/[,.]/.test(name) && countWords(name) <= MAX_HEADING_WORD_COUNT);
+function canBeHeading({ text, isEmphasised }: TextLine): boolean {
+  return (
+    text.length <= MAX_HEADING_LENGTH &&
+    !startsWithNumber(text) &&
+    (isEmphasised || text.endsWith(':') || !/[,.]/.test(removeParentheses(text)))
+  );
 }
 
 /** Gives each line of one list either `rowRole` or the role of a heading. */
@@ -125,13 +113,14 @@ export function readList(
   rowRole: 'ingredient' | 'step',
   language: Language,
 ): DocumentLine[] {
-  const lines = joinWrappedLines(rowRole === 'step' ? markStepNumbers(sourceLines) : joinCells(sourceLines, language));
+  const rowLines = rowRole === 'step' ? markStepNumbers(sourceLines) : joinCells(sourceLines, language);
+  const lines = joinWrappedLines(joinLoneMarkers(rowLines), language);
   // Many lists have no line that can be a heading.
   const getStyle = once(() => getTextStyle(lines, language));
   const getNeighbourAnalyser = once(() => createNeighbourAnalyser(lines, false));
   return lines.map((line, index) => {
     if (line.role !== undefined || line.marker === 'heading') return { ...line, role: line.role ?? 'heading' };
-    if (!canBeHeading(line, lines[index + 1])) return { ...line, role: rowRole };
+    if (line === lines.at(-1) || !canBeHeading(line)) return { ...line, role: rowRole };
     const evidence: Evidence[] = [
       'inList',
       ...listLineEvidence(line, getStyle()),

@@ -4,10 +4,10 @@ import { SHARED_TEXT_LABELS } from '@domain/languages/shared-text-labels';
 import { splitLines } from '@domain/text/split-lines';
 
 import { parseMarkup } from './layout/parse-markup';
-import { parseFieldLine } from './lines/fields';
+import { getFields } from './lines/fields';
+import { getWords } from './lines/line-tokens';
 import { findHeadedPart, matchPartHeading } from './lines/part-headings';
 import { containsPhrase, endsWithWord, isPhrase, listWords, startsWithPhrase } from './lines/phrases';
-import { endsSentence, isTitleCase } from './lines/text-features';
 import { assertLineCount } from './lines/text-limits';
 import type { TextLine } from './lines/text-line';
 import { buildDocument, classifyLines, type RecipeDocument } from './read-document';
@@ -90,11 +90,11 @@ function isTitleHeading({ marker, markerValue, text }: TextLine, maxLevel: numbe
   return !namesSection && matchPartHeading(words)?.endIndex !== words.length;
 }
 
-function isFrontMatterTitle({ role, text }: TextLine): boolean {
-  return role === 'field' && parseFieldLine(text).some(({ name }) => name === 'title');
+function isFrontMatterTitle(line: TextLine): boolean {
+  return line.role === 'field' && getFields(line).some(({ name }) => name === 'title');
 }
 
-/** Splits at the level of Markdown headings that titles the recipes. A deeper level must find twice as many. */
+/** Splits at the level of Markdown headings that titles the recipes. Below names of dishes, it must find twice as many. */
 function splitAtHeadings(lines: readonly TextLine[]): Chunk[] {
   return TITLE_LEVELS.reduce<Chunk[]>((bestRecipes, level) => {
     const titleIndexes = lines.flatMap((line, index) => (isTitleHeading(line, level) ? index : []));
@@ -105,17 +105,14 @@ function splitAtHeadings(lines: readonly TextLine[]): Chunk[] {
     );
     if (isWithinPart || titleIndexes.length - parents.length < 2) return bestRecipes;
     const recipes = mergeIntoRecipes(splitAt(lines, titleIndexes));
-    const isCollection =
-      recipes.length >= MIN_SUBHEADED_RECIPE_COUNT ||
-      [...parents, ...lines.filter((line) => level > 1 && isFrontMatterTitle(line))].every(({ text }) =>
-        containsPhrase(listWords(text), 'collectionNouns'),
-      );
-    return isCollection && recipes.length >= 2 * bestRecipes.length ? recipes : bestRecipes;
+    const hasChapters = [...parents, ...lines.filter((line) => level > 1 && isFrontMatterTitle(line))].every(
+      (line) => containsPhrase(getWords(line), 'collectionNouns') || isPhrase(getWords(line), 'chapterNouns'),
+    );
+    const minRecipeCount = hasChapters
+      ? bestRecipes.length + 1
+      : Math.max(MIN_SUBHEADED_RECIPE_COUNT, 2 * bestRecipes.length);
+    return recipes.length >= minRecipeCount ? recipes : bestRecipes;
   }, []);
-}
-
-function isCertainStep(line: AssignedLine): boolean {
-  return hasEvidence(line, 'number') || (hasEvidence(line, 'instruction') && endsSentence(line.line.text));
 }
 
 /** "Lemon sauce" may be part of the recipe above it, unlike "Leek soup". */
@@ -129,9 +126,13 @@ function findNextTitle(lines: readonly AssignedLine[]): number {
   const hasOwnHeader = lines.some(({ headedPart, insertion }) => headedPart === 'ingredient' || insertion === 'field');
   const isTitle = (line: AssignedLine): boolean => {
     if (line.fields.some(({ name }) => name === 'title')) return true;
-    const isName =
-      !endsSentence(line.line.text) && (!hasEvidence(line, 'sentence', 'manyWords') || isTitleCase(line.line.text));
-    if (line.insertion !== null || line.line.marker === 'heading' || !canBeTitle(line) || !isName) return false;
+    if (
+      line.insertion !== null ||
+      !canBeTitle(line) ||
+      hasEvidence(line, 'sentence', 'manyWords') ||
+      line.line.marker === 'heading'
+    )
+      return false;
     return hasOwnHeader
       ? !isPhrase(line.words, 'sectionNouns')
       : !canBeComponent(line) && !hasEvidence(line, 'clause', 'timing');
@@ -148,19 +149,14 @@ function findNextTitle(lines: readonly AssignedLine[]): number {
 function splitAtTitles(lines: readonly AssignedLine[]): Chunk[] {
   const firstIngredientIndex = lines.findIndex(({ role }) => role === 'ingredient');
   const titleIndexes: number[] = [];
-  let stepsEndIndex: number | null = null;
+  let stepsIndex: number | null = null;
   lines.forEach((line, index) => {
     if (index < firstIngredientIndex) return;
-    if (line.role === 'step' && (isCertainStep(line) || stepsEndIndex === null)) stepsEndIndex = index + 1;
-    if (
-      line.role !== 'ingredient' ||
-      stepsEndIndex === null ||
-      !hasEvidence(line, 'measure', 'count', 'bullet', 'underIngredients')
-    )
-      return;
-    const titleOffset = findNextTitle(lines.slice(stepsEndIndex, index));
-    if (titleOffset !== -1) titleIndexes.push(stepsEndIndex + titleOffset);
-    stepsEndIndex = null;
+    if (line.role === 'step') stepsIndex ??= index + 1;
+    if (line.role !== 'ingredient' || stepsIndex === null) return;
+    const titleOffset = findNextTitle(lines.slice(stepsIndex, index));
+    if (titleOffset !== -1) titleIndexes.push(stepsIndex + titleOffset);
+    stepsIndex = null;
   });
   // A recipe that names its first component continues with others.
   const nameIndex = lines

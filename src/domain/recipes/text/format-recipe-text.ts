@@ -4,6 +4,8 @@ import { formatQuantity } from '@domain/measures/format-quantity';
 import { SECONDS_PER_MINUTE } from '@domain/measures/time-units';
 import type { Section } from '@domain/parsing/document/group-sections';
 import { formatIngredientLine } from '@domain/parsing/ingredient-line/format-ingredient';
+import type { IngredientContent } from '@domain/parsing/ingredient-line/ingredient';
+import { parseIngredientLine } from '@domain/parsing/ingredient-line/parse-ingredient-line';
 import type { RecipeContent, StepContent } from '@domain/recipes/recipe-content';
 
 import { escapeHeadings, SHARED_TEXT_LAYOUT, STEP_MARKER } from './shared-text-layout';
@@ -11,6 +13,8 @@ import { formatLabelledText, type RecipeLabels } from '../content/recipe-labels'
 import { formatStepText } from '../content/step-text';
 
 const { bullet, factorSuffix, indent, sectionBreak } = SHARED_TEXT_LAYOUT;
+
+const NOTE_SEPARATORS = [', ', ' – '];
 
 function joinNonEmpty(parts: readonly (string | null)[], separator: string): string {
   return compact(parts).join(separator);
@@ -49,10 +53,22 @@ function formatList(heading: string, sections: readonly Section<string>[]): stri
   return paragraphs.length === 0 ? null : `${heading}\n${paragraphs.join('\n\n')}`;
 }
 
+/** Chooses the separator after which the note is read back as one. After a comma, "or honey" would join the name. */
+function formatIngredient(ingredient: IngredientContent, { decimalMark }: RecipeLabels): string {
+  const { name, note } = ingredient;
+  const line = formatIngredientLine(ingredient, decimalMark);
+  const keepsNote = (text: string): boolean => parseIngredientLine(text).note === note;
+  if (note === null || keepsNote(line)) return line;
+  const otherLines = NOTE_SEPARATORS.map((separator) =>
+    formatIngredientLine({ ...ingredient, name: name + separator + note, note: null }, decimalMark),
+  );
+  return otherLines.find(keepsNote) ?? line;
+}
+
 function formatIngredients({ ingredientSections }: RecipeContent, labels: RecipeLabels): string | null {
   const sections = ingredientSections.map(({ title, ingredients }) => ({
     title,
-    rows: ingredients.map((ingredient) => bullet + formatIngredientLine(ingredient, labels.decimalMark)),
+    rows: ingredients.map((ingredient) => bullet + formatIngredient(ingredient, labels)),
   }));
   return formatList(labels.ingredientsHeading, sections);
 }

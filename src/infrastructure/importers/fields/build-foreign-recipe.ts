@@ -19,7 +19,7 @@ import { cleanLine, truncateText } from '@domain/text/clean-text';
 import { replaceAppLinks } from './app-links';
 
 /** What a format's reader extracts from one recipe. */
-export interface ForeignFields extends RawRecipe, Pick<ForeignRecipe, 'lacksCover' | 'roleGuess'> {
+export interface ForeignFields extends RawRecipe, Pick<ForeignRecipe, 'imageStepIndexes' | 'roleGuess'> {
   readonly isFavourite?: boolean;
   /** The cook's own stars out of five. A value that rounds to 0 means that the recipe is not rated. */
   readonly rating?: number;
@@ -89,7 +89,7 @@ function buildForeignRecipe(fields: ForeignFields, labels: RecipeLabels): Foreig
     tagNames,
     createdAt: fields.createdAt ?? null,
     ...selectReadableImages(fields.images),
-    lacksCover: fields.lacksCover,
+    imageStepIndexes: fields.imageStepIndexes?.filter((_stepIndex, index) => fields.images[index] !== null),
     roleGuess: fields.roleGuess,
   };
 }

@@ -27,12 +27,16 @@ const KEYWORDS: readonly (readonly [LabelledFieldName, PhraseList])[] = [
     'title',
     'name, title, called, titel, heißt, nom, titre, s’appelle, nombre, título, se llama, nome, titolo, si chiama, naam, heet',
   ],
-  ['ingredients', 'ingredient, ingredients, zutaten, ingredientes, ingredienti, ingrediënten'],
+  [
+    'ingredients',
+    `ingredient, ingredients, what's in it, what goes in, you need, zutaten, brauche, braucht, brauchst, faut,
+      ingredientes, necesitas, ingredienti, cosa serve, ingrediënten, nodig`,
+  ],
   ['notes', 'notes, tips, comments, tipps, astuces, conseils, consejos, consigli'],
   [
     'steps',
     `instructions, directions, method, steps, how to, how do you, how is it, zubereitung, zubereitet, anleitung, wie wird,
-      wie machst du, préparation, préparer, étapes, preparación, pasos, se prepara, se hace, preparazione, procedimento,
+      wie geht's, wie machst du, préparation, préparer, étapes, preparación, pasos, se prepara, se hace, preparazione, procedimento,
       si prepara, si fa, bereiding, bereidingswijze, hoe maak je`,
   ],
 ];

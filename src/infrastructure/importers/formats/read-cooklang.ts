@@ -1,5 +1,6 @@
 import compact from 'lodash/compact';
 import partition from 'lodash/partition';
+import times from 'lodash/times';
 import trim from 'lodash/trim';
 
 import type { ForeignLibrary } from '@domain/backup/foreign-recipe';
@@ -18,6 +19,7 @@ import { splitCooklangMetadata } from './cooklang-metadata';
 import { parseCooklangStep } from './cooklang-step';
 import type { RecipeFormat } from './recipe-format';
 import { removeExtension } from '../containers/file-paths';
+import type { ImageFiles } from '../containers/image-files';
 import type { SourceFile } from '../containers/source-file';
 import { createLazyRecipeReader, type ForeignFields } from '../fields/build-foreign-recipe';
 import { addHeading, convertFileNameToTitle } from '../fields/common-fields';
@@ -26,6 +28,7 @@ import { readLabelledValues } from '../fields/labelled-values';
 interface Section {
   readonly ingredientLines: readonly (HeadingLine | IngredientContent)[];
   readonly stepLines: readonly (HeadingLine | StepContent)[];
+  readonly stepCount: number;
   readonly notes: readonly string[];
 }
 
@@ -67,8 +70,28 @@ function parseSection(text: string, labels: RecipeLabels): Section {
       heading,
       steps.map(({ step }) => step),
     ),
+    stepCount: steps.length,
     notes: notes.map((note) => removeInlineMarkup(joinLines(note.replace(/^> */gm, '')))),
   };
+}
+
+/** Finds "Soup.3.jpg" and, for step 3 of section 2, "Soup.2.3.jpg". Older apps count from 0, which "Soup.0.jpg" shows. */
+function findStepImages(
+  sections: readonly Section[],
+  fileStem: string,
+  images: ImageFiles,
+): { path: string; stepIndex: number }[] {
+  const firstStepNumber = images.findImagePaths(`${fileStem}.0`).length > 0 ? 0 : 1;
+  const sectionedStems = sections
+    .filter(({ stepCount }) => stepCount > 0)
+    .flatMap(({ stepCount }, sectionIndex) =>
+      times(stepCount, (index) => `${fileStem}.${sectionIndex + 1}.${index + 1}`),
+    );
+  return sectionedStems.flatMap((sectionedStem, stepIndex) =>
+    images
+      .findImagePaths(sectionedStem, `${fileStem}.${firstStepNumber + stepIndex}`)
+      .map((path) => ({ path, stepIndex })),
+  );
 }
 
 async function readFields({ text, fileName, images }: SourceFile, labels: RecipeLabels): Promise<ForeignFields> {
@@ -81,15 +104,18 @@ async function readFields({ text, fileName, images }: SourceFile, labels: Recipe
     .replace(COMMENT, '$1')
     .split(SECTION_START)
     .map((section) => parseSection(section, labels));
-  const coverPaths = images.findImagePaths(removeExtension(fileName));
+  const fileStem = removeExtension(fileName);
   const fields = await readLabelledValues(metadata, images);
+  const covers = fields.images.length > 0 ? fields.images : await images.readImages(images.findImagePaths(fileStem));
+  const stepImages = findStepImages(sections, fileStem, images);
   return {
     ...fields,
     title: fields.title || convertFileNameToTitle(fileName),
     notes: compact([fields.notes, ...sections.flatMap(({ notes }) => notes)]).join('\n\n'),
     ingredientLines: [...(fields.ingredientLines ?? []), ...sections.flatMap(({ ingredientLines }) => ingredientLines)],
     stepLines: [...(fields.stepLines ?? []), ...sections.flatMap(({ stepLines }) => stepLines)],
-    images: fields.images.length > 0 ? fields.images : await images.readImages(coverPaths),
+    images: [...covers, ...(await images.readImages(stepImages.map(({ path }) => path)))],
+    imageStepIndexes: [...covers.map(() => null), ...stepImages.map(({ stepIndex }) => stepIndex)],
   };
 }
 

@@ -2,10 +2,9 @@
 // longer is no proof, because it may hold a copy in other units, the equipment or part of the article.
 import uniq from 'lodash/uniq';
 
-import { findFoodMentions } from '@domain/foods/find-food-mentions';
 import type { Food } from '@domain/foods/food';
 import { detectLanguage } from '@domain/languages/detect-locale';
-import { isInstruction } from '@domain/parsing/document/lines/line-wording';
+import { isInstruction, listFoods } from '@domain/parsing/document/lines/line-wording';
 import { listWords } from '@domain/parsing/document/lines/phrases';
 import { getMatchRatio, startsWithNumber } from '@domain/parsing/document/lines/text-features';
 
@@ -37,13 +36,10 @@ function lacksAmounts(rows: readonly string[], visibleRows: readonly string[]): 
 function lacksFoods(rows: readonly string[], visibleRows: readonly string[], steps: readonly string[]): boolean {
   if (visibleRows.length <= rows.length) return false;
   const language = detectLanguage([...visibleRows, ...steps].join('\n'));
-  function listFoods(text: string): Food[] {
-    const keys = listWords(text.slice(0, MAX_COMPARED_LENGTH)).map(({ key }) => key);
-    return findFoodMentions(keys, language).map(({ food }) => food);
-  }
-
-  const [listedFoods, usedFoods] = [new Set(listFoods(rows.join(' '))), new Set(listFoods(steps.join(' ')))];
-  const measuredFoods = uniq(visibleRows.filter(startsWithNumber).flatMap((row) => listFoods(row).slice(0, 1)));
+  const findFoods = (text: string): Food[] =>
+    listFoods(listWords(text.slice(0, MAX_COMPARED_LENGTH)), language).map(({ food }) => food);
+  const [listedFoods, usedFoods] = [new Set(findFoods(rows.join(' '))), new Set(findFoods(steps.join(' ')))];
+  const measuredFoods = uniq(visibleRows.filter(startsWithNumber).flatMap((row) => findFoods(row).slice(0, 1)));
   const missingFoods = measuredFoods.filter((food) => !listedFoods.has(food));
   const extraRowCount = visibleRows.length - rows.length;
   return extraRowCount < MIN_MISSING_FOOD_COUNT

@@ -1,13 +1,13 @@
 import upperFirst from 'lodash/upperFirst';
 
-import { containsProduct, isBareAmount } from '@domain/parsing/ingredient-line/text-queries';
+import { containsProduct } from '@domain/parsing/ingredient-line/text-queries';
 
 import { getFields } from '../lines/fields';
 import { getWords, MAX_SAMPLE_LENGTH } from '../lines/line-tokens';
-import { isControl, isInstruction } from '../lines/line-wording';
+import { isBareAmount, isControl, isInstruction } from '../lines/line-wording';
 import { canBePartHeading, findHeadedPart, matchPartHeading, type Part } from '../lines/part-headings';
-import { isPhrase, listWords, startsWithPhrase } from '../lines/phrases';
-import { startsWithLowerCase, startsWithNumber } from '../lines/text-features';
+import { endsWithWord, isPhrase, listWords, startsWithPhrase } from '../lines/phrases';
+import { splitSentences, startsWithLowerCase, startsWithNumber } from '../lines/text-features';
 import { assertLineCount, assertTextSize } from '../lines/text-limits';
 import { createHeadingLine, createTextLine, parseTextLine, parseTextLines, type TextLine } from '../lines/text-line';
 
@@ -18,10 +18,12 @@ const SPACED_SLASH = / \/ (?![^()]{0,100}\))/;
 const UNSPACED_SLASH = /(?<!:\/\S{0,100}|\d(?=\/\d))\/(?!\/|[^()]{0,100}\))/;
 /** The space before "2." or "2)", or before a sentence that starts with a word and a number, such as "Step 2". */
 const SPACE_BEFORE_NUMBER = /(?<=[.!]) (?=\S{1,12} \d{1,2}[.:]? \D)| (?=\d{1,2}[.)] \D)/;
-/** The gap before a label such as "Method:" in the middle of a line. */
-const GAP_BEFORE_LABEL = /(?:(?<=[.!])| [–-]) (?=([^\s:]{1,20}) ?:)/g;
+/** The gap before a label such as "Method:" that follows a sentence, an emoji or a dash. */
+const GAP_BEFORE_LABEL = /(?:(?<=[.!\udc00-\udfff\ufe0f])| [–-]) (?=([^\s:]{1,20}) ?:)/g;
 /** What may follow a heading's words. Groups: a qualifier, and the content after a colon or a dash. */
 const HEADING_SUFFIX = /^([^:：]{0,60}?)(?:(?: ?[:：]-?| [-–—](?= |$)) ?(.*))?$/;
+/** Groups: a short label, and the text after its colon. */
+const LABELLED_LIST = /^([^:\d]{1,30}): (.+)$/;
 const SECTION_HEADING_LEVEL = 6;
 
 /** Returns the items between the slashes of `text`. The two amounts of "200 g / 7 oz flour" are one item. */
@@ -113,7 +115,8 @@ function convertQualifier(rawQualifier: string, isCommand: boolean): TextLine[] 
   const qualifier = rawQualifier.replace(/^ ?[(（]?|[)）]$/g, '');
   const line = createTextLine(qualifier);
   const words = getWords(line);
-  if (words.length === 0) return [];
+  // The count of "Ingredients for" is in a box of its own.
+  if (words.length === 0 || isPhrase(words, 'purposeWords')) return [];
   if (getFields(line).length > 0 || isControl(line)) return isCommand ? null : [line];
   const isPurpose = startsWithPhrase(words, 'purposeWords') && !/[.,]/.test(qualifier) && !isCommand;
   const isBracketed = /^ ?[(（].*[)）]$/.test(rawQualifier);
@@ -137,6 +140,21 @@ function splitAfterHeading(line: TextLine): TextLine[] {
   return [{ ...line, text, textWithMarker: text }, ...qualifierLines, ...splitContent(part, content)];
 }
 
+/** Splits "Marinade: 2 tbsp yoghurt, 1 lemon" into a heading and its ingredients. */
+function splitAfterSectionName(line: TextLine): TextLine[] {
+  const [, name, content = ''] = (line.marker !== 'number' && LABELLED_LIST.exec(line.text)) || [];
+  if (name === undefined) return [line];
+  const words = listWords(name);
+  const namesSection =
+    startsWithPhrase(words, 'purposeWords') ||
+    endsWithWord(words, 'sectionNouns') ||
+    endsWithWord(words, 'componentNouns');
+  const items = namesSection && splitSentences(content).length === 1 ? splitInlineIngredients(content) : [];
+  const isList =
+    items.filter(({ text }) => startsWithNumber(text)).length > 1 && !items.some(({ text }) => isInstruction(text));
+  return isList ? [createHeadingLine(name, SECTION_HEADING_LEVEL), ...items] : [line];
+}
+
 /** Restores the line breaks of "• 2 eggs • salt" and of "Omelette - Ingredients: 2 eggs. Method: Fry." */
 function restoreLineBreaks(line: TextLine): TextLine[] {
   const { textWithMarker, marker } = line;
@@ -153,5 +171,7 @@ function restoreLineBreaks(line: TextLine): TextLine[] {
 
 /** Gives each heading, and each item of a list that `line` holds, a line of its own. */
 export function splitInlineLists(line: TextLine): TextLine[] {
-  return line.role === undefined ? restoreLineBreaks(line).flatMap(splitAfterHeading) : [line];
+  return line.role === undefined
+    ? restoreLineBreaks(line).flatMap(splitAfterHeading).flatMap(splitAfterSectionName)
+    : [line];
 }

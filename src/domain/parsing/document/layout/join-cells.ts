@@ -9,9 +9,9 @@ import type { Token } from '@domain/text/tokenize';
 
 import { isPlainLine, joinLines, type JoinRule } from './join-lines';
 import { getFields, isNumericLabel, parseFieldLine } from '../lines/fields';
-import { isControl, isInstruction, isTimeUnit, mentionsFood, readLeadingAmount } from '../lines/line-wording';
+import { isBareAmount, isControl, isInstruction, isTimeUnit, mentionsFood } from '../lines/line-wording';
 import { isPhrase, listWords } from '../lines/phrases';
-import { removeParentheses, startsWithNumber } from '../lines/text-features';
+import { startsWithNumber } from '../lines/text-features';
 import { mergeLines, type TextLine } from '../lines/text-line';
 
 const MAX_CELL_LENGTH = 30;
@@ -22,8 +22,6 @@ const MAX_AMOUNT_DISTANCE = 6;
 const MAX_NUMBER_DISTANCE = 3;
 
 const MULTIPLIER = /^\d+ ?[x×]$/i;
-/** A number and an abbreviation that is ambiguous or in no lexicon, such as "1/2 c.", "1 c.s." or "2 st". */
-const ABBREVIATED_AMOUNT = /^[\d¼-¾⅐-⅞.,/ ]+(?:[a-z]{1,2}|(?:[a-z]{1,4}\.){1,2})$/;
 
 function isUnitCell(cell: TextLine | undefined): boolean {
   return cell !== undefined && findUnit(cell.text) !== null;
@@ -43,7 +41,6 @@ const countFieldCells: JoinRule = (line, index, lines) => {
     return 0;
   const nextLines = lines.slice(index + 1, index + 1 + MAX_VALUE_CELL_COUNT);
   const holdsField = (cells: readonly TextLine[], isTime: boolean): boolean =>
-    cells.length > 0 &&
     parseFieldLine(mergeLines(line, cells, ' ').text).some(({ name }) => name.endsWith('Time') === isTime);
 
   // A further number is the quantity of an ingredient, or the number of a step.
@@ -63,14 +60,8 @@ const countFieldCells: JoinRule = (line, index, lines) => {
   return !hasUnit && holdsField(countCells, false) ? countCells.length : 0;
 };
 
-export function isAmountCell(cell: Pick<TextLine, 'text'> | undefined): boolean {
-  if (cell === undefined || cell.text.length > MAX_CELL_LENGTH || !startsWithNumber(cell.text)) return false;
-  const text = removeParentheses(cell.text);
-  return (
-    MULTIPLIER.test(text) ||
-    ABBREVIATED_AMOUNT.test(text) ||
-    readLeadingAmount(text)?.end === text.replace(/\.$/, '').length
-  );
+function isAmountCell(cell: TextLine | undefined): boolean {
+  return cell !== undefined && isBareAmount(cell.text);
 }
 
 /** A second amount in brackets does not count, since a name may start with one. */
@@ -92,19 +83,15 @@ function isNameCell(cell: TextLine | undefined): cell is TextLine {
 /** The cells of a copied table, such as "1", "pound" and "beef". */
 const countIngredientCells: JoinRule = (line, index, lines) => {
   const [previousLine, nextLine] = [lines[index - 1], lines[index + 1]];
-  if (startsWithAmount(nextLine) || !isAmountCell(line) || !isNameCell(nextLine)) return 0;
+  if (!isAmountCell(line) || !isNameCell(nextLine)) return 0;
   // "1x", "2x" and "3x" in a row are buttons.
   if (MULTIPLIER.test(line.text)) return MULTIPLIER.test(previousLine?.text ?? '') ? 0 : 1;
   // One bare amount may be an ingredient, such as "4 cloves".
   const distance = /\d$/.test(line.text) ? MAX_NUMBER_DISTANCE : MAX_AMOUNT_DISTANCE;
   const nearbyLines = lines.slice(Math.max(index - distance, 0), index + distance + 1);
-  if (!nearbyLines.some((other) => other !== line && other !== previousLine && isAmountCell(other))) return 0;
+  if (!nearbyLines.some((other) => other !== line && isAmountCell(other))) return 0;
   return isUnitCell(nextLine) && isNameCell(lines[index + 2]) ? 2 : 1;
 };
-
-function isFoodlessNumber(text: string, language: Language): boolean {
-  return text.length <= MAX_CELL_LENGTH && startsWithNumber(text) && !mentionsFood(text, language);
-}
 
 /** Joins the names and amounts of each alternating run that has a food above its first amount and none below its last. */
 function joinTrailingAmounts(lines: readonly TextLine[], language: Language): TextLine[] {
@@ -112,12 +99,11 @@ function joinTrailingAmounts(lines: readonly TextLine[], language: Language): Te
     isNameCell(cell) && !isInstruction(cell.text) && mentionsFood(cell.text, language);
   // Between two amounts, "1 15oz can" is one too.
   const continuesRun = (index: number): boolean =>
-    isAmountCell(lines[index]) ||
-    (isFoodlessNumber(lines[index]?.text ?? '', language) && isAmountCell(lines[index + 2]));
+    isAmountCell(lines[index]) || (startsWithAmount(lines[index]) && isAmountCell(lines[index + 2]));
   const joinedLines: (TextLine | undefined)[] = [...lines];
   // The first line is the title.
   for (let index = 2; index < lines.length; index++) {
-    if (startsWithNumber(lines[index - 1]?.text ?? '') || !isAmountCell(lines[index])) continue;
+    if (!isAmountCell(lines[index])) continue;
     const startIndex = index - 1;
     while (continuesRun(index + 2) && isNameCell(lines[index + 1])) index += 2;
     const rows = chunk(lines.slice(startIndex, index + 1), 2);

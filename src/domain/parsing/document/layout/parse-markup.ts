@@ -4,20 +4,14 @@ import compact from 'lodash/compact';
 import { splitLines } from '@domain/text/split-lines';
 
 import { parseFrontMatter } from './front-matter';
-import { isAmountCell } from './join-cells';
+import { markVideoChapters, unmarkOutline } from './outlines';
 import { isNumericLabel } from '../lines/fields';
+import { isBareAmount } from '../lines/line-wording';
 import { countWords, startsWithNumber } from '../lines/text-features';
 import { parseTextLine, type TextLine } from '../lines/text-line';
 
-/** The time and sender that a messenger puts before each copied message. */
-const MESSAGE_PREFIXES = [
-  // "[18:02, 07/01/2027] Anna: "
-  /^\[\d[\d/.:, -]{8,24}(?:[ap]\.?m\.?[\d/., -]{0,14})?\] [^:]{1,40}: /i,
-  // "07/01/2027, 18:02 - Anna: "
-  /^\d[\d/.]{5,9}, \d\d?:\d\d(?: [ap]m)? - [^:]{1,40}: /i,
-  // "Anna, [07.01.2027 18:02]"
-  /^[^,]{1,40}, \[\d[\d/.:, -]{8,24}(?:[ap]m)?\]:?$/i,
-];
+/** The timestamp and sender of a copied message, as in "[18:02, 07/01/2027] Anna: " and "7.1.27, 6:02 pm - Anna: ". */
+const MESSAGE_PREFIX = /^\[?(?=.{0,14}\d:\d\d)\d[\d/.:, apm-]{9,28}(?:\]| -) [^:]{1,40}: /i;
 const MAX_AMOUNT_WORD_COUNT = 3;
 /** An amount that touches a capitalised name, as in "600 gFlour": a browser copies adjacent boxes without a space. */
 const ATTACHED_AMOUNT = /^[\d¼-¾][\d.,/]{0,4} ?(?:[A-Z]{2}|[A-Z]?[a-zà-ÿ]{1,9})?(?=[A-ZÀ-Þ][a-zà-ÿ])/;
@@ -27,7 +21,7 @@ const TABLE_RULE = /^\|[-:| ]+$/;
 
 /** Returns the result of `splitLines` without the prefixes of copied messages. */
 export function splitMessageLines(text: string): string[] {
-  return splitLines(text).map((line) => MESSAGE_PREFIXES.reduce((rest, prefix) => rest.replace(prefix, ''), line));
+  return splitLines(text).map((line) => line.replace(MESSAGE_PREFIX, ''));
 }
 
 function listCells(row = ''): string[] {
@@ -63,18 +57,22 @@ function moveAmountCell(row: string): string {
 }
 
 function separateAmount(line: string): string {
-  return line.replace(ATTACHED_AMOUNT, (text) => (isAmountCell({ text }) ? `${text} ` : text));
+  return line.replace(ATTACHED_AMOUNT, (text) => (isBareAmount(text) ? `${text} ` : text));
 }
 
 function formatCalloutLabel(_match: string, type: string, title: string): string {
   return `${compact([capitalize(type), title.trim()]).join(': ')}: `;
 }
 
+function parseBodyLine(rawLine: string): TextLine[] {
+  const content = rawLine.replace(MESSAGE_PREFIX, '');
+  const line = parseTextLine(separateAmount(moveAmountCell(content)));
+  return line === null ? [] : [content === rawLine ? line : { ...line, startsMessage: true }];
+}
+
 /** Returns the non-blank lines of plain text, Markdown or a copied chat, each with its markup. */
 export function parseMarkup(text: string): TextLine[] {
-  return parseFrontMatter(
-    splitMessageLines(text.replace(CALLOUT, formatCalloutLabel)).filter((line) => line !== ''),
-    (bodyLines) =>
-      transposeFieldTables(bodyLines).flatMap((line) => parseTextLine(separateAmount(moveAmountCell(line))) ?? []),
-  );
+  const rawLines = compact(splitLines(text.replace(CALLOUT, formatCalloutLabel)));
+  const lines = parseFrontMatter(rawLines, (bodyLines) => transposeFieldTables(bodyLines).flatMap(parseBodyLine));
+  return unmarkOutline(markVideoChapters(lines));
 }

@@ -3,7 +3,7 @@ import { containsProduct } from '@domain/parsing/ingredient-line/text-queries';
 import { findDurations } from '@domain/parsing/step-text/find-durations';
 
 import { createIngredientLines, splitAtSeparators, splitInlineSteps, splitItems } from './inline-lists';
-import { hasOpenEnding } from './join-lines';
+import { hasOpenEnding } from './wrapped-lines';
 import { isInstruction, mentionsFood } from '../lines/line-wording';
 import { findHeadedPart } from '../lines/part-headings';
 import { containsPhrase, listWords, countPhraseWords } from '../lines/phrases';

@@ -1,4 +1,5 @@
 import { isInstruction } from '../lines/line-wording';
+import { listWords, startsWithPhrase } from '../lines/phrases';
 import { countWords, endsSentence } from '../lines/text-features';
 import { parseTextLine, type TextLine } from '../lines/text-line';
 
@@ -16,7 +17,8 @@ function convertNumberHeading(line: TextLine): TextLine {
 }
 
 function canBeStep(text = ''): boolean {
-  return (endsSentence(text) && countWords(text) >= MIN_SENTENCE_WORD_COUNT) || isInstruction(text);
+  const isSentence = endsSentence(text) || startsWithPhrase(listWords(text), 'clauseWords');
+  return (isSentence && countWords(text) >= MIN_SENTENCE_WORD_COUNT) || isInstruction(text);
 }
 
 /** Marks each ambiguous number that stands before a sentence, or before its caption, and counts on from 1. */

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import dropWhile from 'lodash/dropWhile';
 
 import { findDurations } from '@domain/parsing/step-text/find-durations';
@@ -41,7 +42,6 @@ export interface Field {
 
 /** Longer lines hold one field at most. */
 const MAX_FIELD_LIST_LENGTH = 300;
-const MAX_VALUE_WORD_COUNT = 10;
 const MAX_NAME_WORD_COUNT = 4;
 const MAX_PREPOSITION_LENGTH = 2;
 const MAX_TECHNIQUE_WORD_COUNT = 2;
@@ -51,8 +51,9 @@ const LABEL_SUFFIX = /^\.?( ?[:：=]| [-–—])? ?/;
 /** A bar, a dot or an emoji. */
 const FIELD_SEPARATOR = /[|·•\u2300-\u27bf\u{1f300}-\u{1faff}]\ufe0f?/u;
 const TRAILING_PUNCTUATION = /[ ,;/–—-]{1,3}$/;
+const PIECE_COUNT = /^\S+ \d\d? [^\s.]+$/;
 const URL_LINE = /^(?:https?:\/\/|www\.)\S+$/i;
-const HASHTAG_LINE = /^#[^\s#\d][^\s#]*(?: ?#[^\s#]+)+$/;
+const HASHTAG_LINE = /^#[^\s#\d][^\s#]*(?: ?#[^\s#]+)*$/;
 
 const matchLabel = createListMatcher(FIELD_NAMES, (name) => `${name}Labels`);
 
@@ -81,11 +82,15 @@ function isServingCount(words: readonly Token[]): boolean {
   );
 }
 
+/** Returns true for "For 12 muffins", and false for "for 12 minutes". */
+function isPieceCount(text: string, words: readonly Token[]): boolean {
+  return PIECE_COUNT.test(text) && startsWithPhrase(words, 'purposeWords') && !words.some(isTimeUnit);
+}
+
 /** Returns true when `value` is a duration, and no more than a remark on it: "10 min, plus chilling". */
 function isDuration(value: string): boolean {
   const [duration] = findDurations(value);
   if (duration === undefined || !startsWithCount(value)) return false;
-  if (!listWords(value.slice(0, duration.start)).every((word) => word.kind === 'word')) return false;
   const suffix = value.slice(duration.end);
   const words = listWords(suffix);
   const isTimeWord = (word: Token): boolean => word.kind === 'number' || isTimeUnit(word);
@@ -94,11 +99,10 @@ function isDuration(value: string): boolean {
 
 /** Tells a field from a sentence that starts with the same word, such as "Makes a good lunch" or "Cook the rice". */
 function isValidValue(name: FieldName, words: readonly Token[], hasSeparator: boolean, value: string): boolean {
-  const isShort = countWords(value) <= MAX_VALUE_WORD_COUNT && splitSentences(value).length === 1;
   switch (name) {
     case 'servings':
     case 'yield':
-      return hasSeparator || (isShort && startsWithCount(value));
+      return hasSeparator || (splitSentences(value).length === 1 && startsWithCount(value));
     case 'title':
     case 'subject':
     case 'source':
@@ -116,7 +120,7 @@ function isValidValue(name: FieldName, words: readonly Token[], hasSeparator: bo
     }
     default:
       return (
-        (isShort && isDuration(value)) ||
+        isDuration(value) ||
         (hasSeparator && (words.length > 1 || (countWords(value) === 1 && parseDurationField(value) !== null)))
       );
   }
@@ -147,6 +151,8 @@ function parseLeadingDuration(text: string, words: readonly Token[]): Field | nu
 
 function findUnlabelledName(text: string, words: readonly Token[]): FieldName | null {
   if (isServingCount(words)) return 'servings';
+  if (isPieceCount(text, words)) return 'yield';
+  if (startsWithPhrase(words, 'asideHeadings') && containsPhrase(words, 'nutrientNames')) return 'other';
   if (URL_LINE.test(text) || startsWithPhrase(words, 'sourceOpeners')) return 'source';
   if (startsWithNumber(text) && endsWithWord(words, 'ratingNouns')) return 'other';
   return HASHTAG_LINE.test(text) ? 'tags' : null;
@@ -190,6 +196,11 @@ function splitBetweenTimes(text: string): string[] {
   return parts.length > 1 && parts.every((part) => hasLabel(parseField(part))) ? parts : [text];
 }
 
+/** Reads the "Easy" of "Serves 4 | 15 min | Easy". */
+function parseBareValue(text: string, segmentCount: number): Field | null {
+  return segmentCount > 2 && countWords(text) === 1 ? { name: 'other', value: text, text } : null;
+}
+
 /** Returns the fields of a line such as "Serves 4 | Prep: 10 min", or none if any of `text` is ordinary text. */
 export function parseFieldLine(text: string): Field[] {
   const line = /^\(([^()]*)\)$/.exec(text)?.[1] ?? text;
@@ -197,8 +208,11 @@ export function parseFieldLine(text: string): Field[] {
     line.length > MAX_FIELD_LIST_LENGTH
       ? []
       : line.split(FIELD_SEPARATOR).flatMap(splitBetweenTimes).flatMap(splitBeforeLabels);
-  const fields = segments.length > 1 ? segments.filter((segment) => segment !== '').map(parseField) : [null];
-  if (fields.every((field) => field !== null)) return fields;
+  const fields =
+    segments.length > 1
+      ? compact(segments).map((segment) => parseField(segment) ?? parseBareValue(segment, segments.length))
+      : [null];
+  if (fields.every((field) => field !== null) && fields.some(({ name }) => name !== 'other')) return fields;
   const field = parseField(trimDecoration(line));
   return field === null ? [] : [field];
 }

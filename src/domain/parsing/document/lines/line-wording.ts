@@ -8,30 +8,41 @@ import type { Token } from '@domain/text/tokenize';
 
 import { createTokenLine } from '../../tokens/token-line';
 import { getWords, MAX_SAMPLE_LENGTH } from './line-tokens';
-import { containsPhrase, countPhraseWords, endsWithWord, listWords, startsWithPhrase } from './phrases';
-import { endsSentence, isTitleCase, splitSentences, startsWithNumber } from './text-features';
+import { containsPhrase, countPhraseWords, listWords, startsWithPhrase } from './phrases';
+import { isTitleCase, removeParentheses, splitSentences, startsWithNumber } from './text-features';
 import type { TextLine } from './text-line';
 
-const MAX_AMOUNT_LENGTH = 40;
+const MAX_AMOUNT_LENGTH = 30;
 const MAX_SIGN_OFF_WORD_COUNT = 12;
 const MIN_OPEN_SIGN_OFF_WORD_COUNT = 2;
+/** A number and an abbreviation that is ambiguous or in no lexicon, such as "1/2 c.", "1 c.s." or "2 st". */
+const ABBREVIATED_AMOUNT = /^[\d¼-¾⅐-⅞.,/ ]+(?:[a-z×]{1,2}|(?:[a-z]{1,4}\.){1,2})$/;
 /** The buttons that scale a recipe, as in "1x2x3x". */
 const MULTIPLIER = /[½1-5]x/i;
 const LETTER = new RegExp(String.raw`\p{L}`, 'u');
 const BREADCRUMB_SEPARATOR = /^ ?[»›>]|^ \/ /;
 
-export function findFirstFood(words: readonly Token[], language: Language): FoodMention | undefined {
+export function listFoods(words: readonly Token[], language: Language): FoodMention[] {
   const keys = words.map(({ key }) => key);
-  return findFoodMentions(keys, language)[0];
+  return findFoodMentions(keys, language);
 }
 
 export function mentionsFood(text: string, language: Language): boolean {
-  return findFirstFood(listWords(text), language) !== undefined;
+  return listFoods(listWords(text), language).length > 0;
 }
 
 /** Returns the amount with which `text` starts. Digits and units are the same in every lexicon. */
 export function readLeadingAmount(text: string): AmountSpan | null {
   return readAmount(createTokenLine(text.slice(0, MAX_AMOUNT_LENGTH), 'en'), 0);
+}
+
+/** Returns true for "200 g", "2x" and "1 cup (240 ml)". */
+export function isBareAmount(text: string): boolean {
+  if (text.length > MAX_AMOUNT_LENGTH || !startsWithNumber(text)) return false;
+  const amountText = removeParentheses(text);
+  return (
+    ABBREVIATED_AMOUNT.test(amountText) || readLeadingAmount(amountText)?.end === amountText.replace(/\.$/, '').length
+  );
 }
 
 export function isTimeUnit(word: Token): boolean {
@@ -45,9 +56,10 @@ export function isImperative(sentence: string, words: readonly Token[]): boolean
     (word, index) =>
       countPhraseWords(words, 'finalVerbs', index) > 0 &&
       countPhraseWords(words, 'sectionOpeners', index - 1) === 0 &&
-      (sentence[word.end] !== ' ' || countPhraseWords(words, 'conjunctions', index + 1) > 0),
+      (sentence[word.end] !== ' ' ||
+        countPhraseWords(words, 'conjunctions', index + 1) > 0 ||
+        countPhraseWords(words, 'endConditionWords', index + 1) > 0),
   );
-  if (startsWithNumber(sentence)) return endsWithVerb && endsSentence(sentence);
   if (endsWithVerb || startsWithPhrase(words, 'cookingVerbs')) return true;
   return startsWithPhrase(words, 'instructionOpeners') && containsPhrase(words, 'cookingVerbs');
 }
@@ -63,10 +75,7 @@ export function isGreeting(text: string, words: readonly Token[]): boolean {
   const wordCount = countPhraseWords(words, 'greetings');
   if (wordCount === 0) return false;
   const isChat =
-    !isTitleCase(text) &&
-    (containsPhrase(words, 'narrativeWords') ||
-      containsPhrase(words, 'clauseWords') ||
-      endsWithWord(words, 'listOpeners'));
+    !isTitleCase(text) && (containsPhrase(words, 'narrativeWords') || containsPhrase(words, 'clauseWords'));
   return wordCount === words.length || /[,!:]/.test(text) || isChat;
 }
 

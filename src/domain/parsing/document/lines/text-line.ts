@@ -36,6 +36,8 @@ export interface TextLine {
   readonly ingredient?: IngredientContent;
   /** Present when the source states the role, as front matter does. */
   readonly role?: LineRole;
+  /** True for the first line of a copied message. */
+  readonly startsMessage?: boolean;
   /** True when the whole of a web page's line is a link or a button. */
   readonly isLink?: boolean;
   /** Present for a line of a web page: what the names of the elements around it say that they hold. */
@@ -48,11 +50,11 @@ export interface DocumentLine extends TextLine {
   readonly role: LineRole;
 }
 
-/** "## Method", "##Method" or "#Method", but not a line of hashtags. */
-const HEADING_MARKER = new RegExp(String.raw`^(#{1,6}) |^(#{2,6})(?=[^#])|^(#)(?=\p{L}[^#]*$)`, 'u');
+/** "## Method", "##Method" or "#Method", but not "#dinner" or a line of hashtags. */
+const HEADING_MARKER = new RegExp(String.raw`^(#{1,6}) |^(#{2,6})(?=[^#])|^(#)(?=(?:\p{Lu}|\p{L}+ )[^#]*$)`, 'u');
 
 /** Dots, arrows, boxes, dingbats and emoji. */
-const SYMBOL_PATTERN = String.raw`[•·‣⁃∙・\u2190-\u21ff\u2300-\u23ff\u25a0-\u27bf\u2b00-\u2bff\uf0a7\uf0b7\u{1f300}-\u{1faff}]`;
+const SYMBOL_PATTERN = String.raw`[•·°‣⁃∙・\u2190-\u21ff\u2300-\u23ff\u25a0-\u27bf\u2b00-\u2bff\uf0a7\uf0b7\u{1f300}-\u{1faff}]`;
 /** A minus sign, as in "-18°C", is no bullet, nor is an asterisk that opens emphasis. */
 const TYPED_BULLET_PATTERN = String.raw`[-–—](?!\d+ ?°)|[*+] |\*(?=[^*]+$)`;
 const TASK_BOX_PATTERN = String.raw`\[[ xX]?\](?!\() ?`;
@@ -60,7 +62,7 @@ const BULLET_MARKER = new RegExp(
   `^(?:(?:${TYPED_BULLET_PATTERN}|${SYMBOL_PATTERN}|\\ufe0f|\\u200d) ?){0,8}(?:${TASK_BOX_PATTERN})?`,
   'u',
 );
-const PLAIN_BULLET = /^[-–*+•·▢☐□]/;
+const PLAIN_BULLET = /^[-–*+•·°▢☐□]/;
 
 /** "1.", "1)", "1.)" or a keycap emoji. A digit after the point makes it a decimal number instead. */
 const NUMBER_MARKER = /^(\d{1,3})(?:\.?\)|\.-|\.(?!\d)|\ufe0f?\u20e3) ?/;

@@ -1,32 +1,15 @@
+import { isSameList } from './copies';
 import { type Component, readComponent } from './read-component';
-import { getMatchRatio } from '../lines/text-features';
-import { isListItem, type LineRole } from '../lines/text-line';
+import type { LineRole } from '../lines/text-line';
 import { type AnalysedLine, hasEvidence, isAmount, isProse } from '../roles/analysed-line';
 
 /** Room for a caption, a name, a field and a heading between two components, in lines. */
 const MAX_COMPONENT_DISTANCE = 5;
-/** A cake and its icing may share some rows. */
-const MIN_COPIED_ROW_RATIO = 0.7;
-const ROW_KEY_WORD_COUNT = 4;
-
-/** Returns a key that a row shares with its copies elsewhere on the page. */
-export function getRowKey({ words }: AnalysedLine): string {
-  return words
-    .slice(0, ROW_KEY_WORD_COUNT)
-    .map(({ key }) => key)
-    .join(' ');
-}
-
-function canBeName(analysis: AnalysedLine | undefined): boolean {
-  if (analysis?.insertion !== null || isListItem(analysis.line)) return false;
-  if (hasEvidence(analysis, 'markedHeading', 'sectionPhrase')) return true;
-  return hasEvidence(analysis, 'fewWords') && !hasEvidence(analysis, 'sentence', 'instruction', 'measure', 'count');
-}
 
 /** Returns the index of the line that names the list at `listIndex`, above or in place of its heading, or -1. */
 function findNameIndex(lines: readonly AnalysedLine[], listIndex: number): number {
   const index = hasEvidence(lines[listIndex - 1], 'ingredientsHeading') ? listIndex - 2 : listIndex - 1;
-  return canBeName(lines[index]) ? index : -1;
+  return lines[index]?.insertion === null && !hasEvidence(lines[index], 'instruction', 'sentence') ? index : -1;
 }
 
 /** Returns 0, and the index of each heading with which ingredients follow the steps of earlier ingredients. */
@@ -40,8 +23,7 @@ function listSegmentStarts(lines: readonly AnalysedLine[]): number[] {
       startIndexes.push(nameIndex === -1 ? index : nameIndex);
       segment = { hasAmounts: false, hasSteps: false };
     }
-    segment.hasSteps ||=
-      segment.hasAmounts && isProse(analysis) && (analysis.position === 'step' || hasEvidence(analysis, 'instruction'));
+    segment.hasSteps ||= segment.hasAmounts && isProse(analysis);
     segment.hasAmounts ||= isAmount(analysis);
   });
   return startIndexes;
@@ -58,17 +40,11 @@ function isWhole(lines: readonly AnalysedLine[], component: Component): boolean 
   return hasList && listRows(lines, component, 'step').length > 0;
 }
 
-/** Returns true if both components are whole and adjacent, and neither repeats a list of the other. */
+/** Returns true if both components are whole and adjacent, and neither repeats the ingredients of the other. */
 function isContinuation(lines: readonly AnalysedLine[], previous: Component, next: Component): boolean {
-  function isCopied(role: LineRole): boolean {
-    const [rows, nextRows] = [listRows(lines, previous, role), listRows(lines, next, role)];
-    const [shorterRows, longerRows] = rows.length < nextRows.length ? [rows, nextRows] : [nextRows, rows];
-    const keys = new Set(longerRows.map(getRowKey));
-    return getMatchRatio(shorterRows, (row) => keys.has(getRowKey(row))) >= MIN_COPIED_ROW_RATIO;
-  }
-
+  const isCopy = isSameList(listRows(lines, previous, 'ingredient'), listRows(lines, next, 'ingredient'));
   const isAdjacent = Math.min(...next.keys()) - Math.max(...previous.keys()) <= MAX_COMPONENT_DISTANCE;
-  return isAdjacent && isWhole(lines, previous) && isWhole(lines, next) && !isCopied('ingredient') && !isCopied('step');
+  return isAdjacent && isWhole(lines, previous) && isWhole(lines, next) && !isCopy;
 }
 
 /** Returns the run of components around the best list of ingredients, as for a pastry and its filling. */

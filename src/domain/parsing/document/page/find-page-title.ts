@@ -6,12 +6,11 @@ import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 
 import { containsPhrase, isPhrase, listStems } from '../lines/phrases';
-import { getMatchRatio, startsWithLowerCase } from '../lines/text-features';
+import { getMatchRatio } from '../lines/text-features';
 import { type AnalysedLine, hasEvidence } from '../roles/analysed-line';
 import { canBeTitle } from '../roles/find-title';
 
 const USUAL_TITLE_WORD_COUNT = 4;
-const MAX_TITLE_WORD_COUNT = 16;
 /** How far below a title its fields start, in lines. */
 const HEADER_LINE_COUNT = 8;
 const MENU_LINE_COUNT = 20;
@@ -23,11 +22,9 @@ const TITLE_WEIGHTS = {
   repetition: 2.5,
   topic: 2.5,
   duplicate: 2,
-  /** When all of its words are in the lists, and when one of them contains an ingredient. */
+  /** When all of its words are in the lists. */
   sharedWords: 4.5,
-  ingredient: 3.5,
   food: 5,
-  onlyFood: -2.5,
   /** For each doubling of its number of words. */
   length: 1.5,
   amongNames: -2.5,
@@ -36,14 +33,14 @@ const TITLE_WEIGHTS = {
   /** For each doubling of its distance from the lists. */
   distance: -2,
   partHeading: -4,
-  /** Among the equipment, or between the heading of the ingredients and their list. */
+  /** Between the heading of the ingredients and their list. */
   underHeading: -8,
   /** Directly below "By". */
   author: -20,
-  /** With no sentence, field or amount in the lines below it. */
+  /** With no sentence or amount in the lines below it. */
   inMenu: -9,
   control: -4,
-  sentence: -3.5,
+  uncapitalised: -3.5,
   digits: -4,
 };
 
@@ -51,26 +48,19 @@ function listWordPairs({ words }: AnalysedLine): string[] {
   return words.slice(1).map(({ key }, index) => `${words[index]?.key} ${key}`);
 }
 
-function isContent(analysis: AnalysedLine): boolean {
-  return analysis.fields.length > 0 || hasEvidence(analysis, 'sentence', 'measure');
-}
-
 function isCandidate(analysis: AnalysedLine): boolean {
-  const { line, words, insertion } = analysis;
-  const isName = words.length > 0 && words.length <= MAX_TITLE_WORD_COUNT && !/[.?:…]$/.test(line.text);
-  return isName && insertion === null && !hasEvidence(analysis, 'footer') && canBeTitle(analysis);
+  const { line, insertion } = analysis;
+  return !/[.?:…]$/.test(line.text) && insertion === null && !hasEvidence(analysis, 'footer') && canBeTitle(analysis);
 }
 
 /** Returns the index of the line of a page that names the dish whose lists span `startIndex` to `endIndex`, or -1. */
 export function findPageTitle(lines: readonly AnalysedLine[], startIndex: number, endIndex: number): number {
   const collectStems = (someLines: readonly AnalysedLine[]): string[] =>
     someLines.flatMap(({ words }) => uniq(listStems(words)));
-  const listLines = lines.slice(startIndex, endIndex);
   const lineCountsByPair = countBy(lines.flatMap((analysis) => uniq(listWordPairs(analysis))));
   const lineCountsByText = countBy(lines, ({ line }) => line.text.toLowerCase());
   const paragraphCountsByStem = countBy(collectStems(lines.filter((analysis) => hasEvidence(analysis, 'manyWords'))));
-  const recipeStems = new Set(collectStems(listLines));
-  const ingredientStems = new Set(collectStems(listLines.filter((other) => hasEvidence(other, 'measure', 'count'))));
+  const recipeStems = new Set(collectStems(lines.slice(startIndex, endIndex)));
   const authorNames = new Set(
     lines.map(({ words }, index) => isPhrase(words, 'authorLabels') && lines[index + 1]?.line.text),
   );
@@ -92,23 +82,20 @@ export function findPageTitle(lines: readonly AnalysedLine[], startIndex: number
       topic: sumBy(stems, (stem) => Math.log2(paragraphCountsByStem[stem] ?? 1)) / (stems.length + 1),
       duplicate: (lineCountsByText[line.text.toLowerCase()] ?? 0) > 1,
       sharedWords: getMatchRatio(stems, (stem) => recipeStems.has(stem)),
-      ingredient: stems.some((stem) => ingredientStems.has(stem)),
       food: hasEvidence(analysis, 'food'),
-      onlyFood: hasEvidence(analysis, 'onlyFood'),
       length: Math.log2(Math.min(words.length, USUAL_TITLE_WORD_COUNT)),
       amongNames: lines.slice(Math.max(index - 1, 0), index + 2).filter(isOtherName).length,
       aboveFields: nextLines.some(({ fields }) => fields.length > 0),
       aboveText: nextLines.slice(0, 3).some((next) => hasEvidence(next, 'sentence')),
       distance: Math.log2(startIndex - index),
       partHeading: analysis.headedPart !== null,
-      underHeading: (position === 'aside' || position === 'ingredient') && index > headerEndIndex,
+      underHeading: position === 'ingredient' && index > headerEndIndex,
       author: authorNames.has(line.text),
-      inMenu: !lines.slice(index + 1, index + 1 + MENU_LINE_COUNT).some(isContent),
+      inMenu: !lines
+        .slice(index + 1, index + 1 + MENU_LINE_COUNT)
+        .some((next) => hasEvidence(next, 'sentence', 'measure')),
       control: containsPhrase(words, 'controls'),
-      sentence:
-        startsWithLowerCase(line.text) ||
-        (hasEvidence(analysis, 'sentence', 'instruction', 'clause') &&
-          !hasEvidence(analysis, 'titleCase', 'upperCase')),
+      uncapitalised: !hasEvidence(analysis, 'titleCase', 'upperCase'),
       digits: /[\d»›>|]/.test(line.text),
     };
     return sumBy(Object.keys(signs) as (keyof typeof signs)[], (name) => TITLE_WEIGHTS[name] * Number(signs[name]));

@@ -1,5 +1,5 @@
-import { getRowKey } from './find-components';
-import { type AssignedLine, hasEvidence, isRow } from '../roles/analysed-line';
+import { getRowKey } from './copies';
+import { type AssignedLine, hasEvidence, isAmount, isCommandSentence, isRow } from '../roles/analysed-line';
 
 /** How far outside the lists a missed row is looked for, in lines. An article further away paraphrases the recipe. */
 const MAX_ROW_DISTANCE = 8;
@@ -7,10 +7,11 @@ const MIN_MISSED_ROW_COUNT = 2;
 
 function hasRowWording(line: AssignedLine): boolean {
   const { region } = line.line;
-  const isMeasuredFood = hasEvidence(line, 'measure') && hasEvidence(line, 'food') && region !== 'aside';
-  const isIngredient = isMeasuredFood || (region === 'ingredient' && hasEvidence(line, 'measure', 'count'));
-  const isStep =
-    hasEvidence(line, 'instruction') && hasEvidence(line, 'sentence') && !hasEvidence(line, 'narrative', 'fewWords');
+  const isIngredient =
+    region === 'ingredient'
+      ? isAmount(line)
+      : region !== 'aside' && hasEvidence(line, 'measure') && hasEvidence(line, 'food');
+  const isStep = isCommandSentence(line) && !hasEvidence(line, 'narrative');
   return line.insertion === null && (isIngredient || isStep);
 }
 

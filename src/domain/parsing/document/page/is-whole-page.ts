@@ -4,15 +4,24 @@ const MIN_MENU_LINE_COUNT = 8;
 const MIN_MENU_LINE_RATIO = 0.12;
 
 function canBeMenuItem(analysis: AnalysedLine): boolean {
-  const hasContent = hasEvidence(analysis, 'food', 'measure', 'count', 'timing', 'instruction', 'sentence');
-  const hasMarkup = hasEvidence(analysis, 'bullet', 'number', 'colon', 'markedHeading');
-  return analysis.insertion === null && hasEvidence(analysis, 'fewWords') && !hasContent && !hasMarkup;
+  const hasContent = hasEvidence(
+    analysis,
+    'food',
+    'measure',
+    'count',
+    'timing',
+    'instruction',
+    'sentence',
+    'number',
+    'bullet',
+  );
+  return analysis.insertion === null && hasEvidence(analysis, 'fewWords') && !hasContent;
 }
 
 /** Returns true for a web page, and when many of `lines` are buttons and menu items, as after "Select all" in a browser. */
 export function isWholePage(lines: readonly AnalysedLine[]): boolean {
   const controlCount = lines.filter(({ insertion }) => insertion === 'control').length;
-  if (lines[0]?.line.region !== undefined || controlCount >= MIN_MENU_LINE_COUNT) return true;
+  if (lines[0]?.line.region !== undefined) return true;
   const menuItems = lines.filter(
     (analysis) => canBeMenuItem(analysis) && analysis.position !== 'ingredient' && analysis.position !== 'aside',
   );

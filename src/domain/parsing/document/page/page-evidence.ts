@@ -1,8 +1,7 @@
 import takeWhile from 'lodash/takeWhile';
 import uniqBy from 'lodash/uniqBy';
 
-import { markScaledCopies } from './mark-scaled-copies';
-import { isAmountCell } from '../layout/join-cells';
+import { markCopies, markScaledCopies } from './copies';
 import { matchPartHeading, type Part } from '../lines/part-headings';
 import { containsPhrase, listStems, startsWithPhrase } from '../lines/phrases';
 import { getMatchRatio, startsWithLowerCase } from '../lines/text-features';
@@ -11,10 +10,9 @@ import { assignPositions, POSITION_EVIDENCE } from '../roles/positions';
 
 /** Distances in lines. */
 const NEAR_DISTANCE = 10;
+const STYLE_DISTANCE = 3;
 const MAX_PART_LENGTH = 45;
 const MAX_MEASURE_DISTANCE = 5;
-const MIN_COPY_LENGTH = 3;
-const MAX_CAPTION_WORD_COUNT = 12;
 const MIN_KNOWN_FOOD_RATIO = 0.4;
 
 /** Returns false for a label such as "Tip: freezing", whose text follows it. */
@@ -29,12 +27,9 @@ function findOpenedPart(
   nextLines: readonly AnalysedLine[],
 ): Part | null {
   // Of the tabs "Ingredients" and "Nutrition", the first is open.
-  if (hasEvidence(previousLine, 'ingredientsHeading', 'stepsHeading') && !isProse(nextLines[0])) return null;
+  if (hasEvidence(previousLine, 'ingredientsHeading', 'stepsHeading')) return null;
   const { words, headedPart, insertion } = analysis;
-  const isCaption =
-    insertion === null &&
-    words.length <= MAX_CAPTION_WORD_COUNT &&
-    !hasEvidence(analysis, 'sentence', 'bullet', 'number', 'measure', 'count', 'timing', 'withinStep');
+  const isCaption = insertion === null && !hasEvidence(analysis, 'sentence', 'measure');
   const namedPart = isCaption ? (matchPartHeading(words) ?? matchPartHeading(words.slice(-1)))?.value : null;
   // "Mix the dry ingredients" is the caption of a step.
   if (namedPart === 'ingredient' && (hasEvidence(analysis, 'instruction') || startsWithPhrase(words, 'stepLabels')))
@@ -44,37 +39,15 @@ function findOpenedPart(
   return part && nextLines.some((next) => isProse(next) || /\d/.test(next.line.text)) ? part : null;
 }
 
-/**
- * Marks each run of lines that repeats a list from its start, as a layout for another screen size does. Lines are
- * compared only since the last one for which `startsScope` is true.
- */
-function markCopies(lines: readonly AnalysedLine[], startsScope: (analysis: AnalysedLine) => boolean): boolean[] {
-  const startFlagsByText = new Map<string, boolean>();
-  let isListStart = true;
-  let runLength = 0;
-  const runLengths = lines.map((analysis) => {
-    if (startsScope(analysis)) startFlagsByText.clear();
-    const repeatsStart = startFlagsByText.get(analysis.line.text);
-    runLength = repeatsStart === true || (repeatsStart === false && runLength > 0) ? runLength + 1 : 0;
-    isListStart ||= analysis.headedPart !== null || startsScope(analysis);
-    if (repeatsStart !== true) startFlagsByText.set(analysis.line.text, isListStart);
-    isListStart &&= !isAmount(analysis) && !isProse(analysis);
-    return runLength;
-  });
-  return lines.map((_line, index) => Math.max(...runLengths.slice(index, index + MIN_COPY_LENGTH)) >= MIN_COPY_LENGTH);
-}
-
 function listWordingEvidence(analysis: AnalysedLine): Evidence[] {
   const { line, words, scores, insertion, headedPart } = analysis;
-  const isCaption = !hasEvidence(analysis, 'manyWords', 'food');
   return listEvidence({
     any: true,
     insertion: insertion !== null,
     numberedStep: hasEvidence(analysis, 'number') && hasEvidence(analysis, 'instruction'),
-    partHeading: headedPart !== null || hasEvidence(analysis, 'ingredientsHeading', 'otherHeading'),
-    sectionHeading: headedPart === null && scores.ingredientHeading > 0,
-    nameless: isCaption && (isAmountCell(line) || containsPhrase(words, 'nutrientNames')),
-    controlWord: isCaption && containsPhrase(words, 'controls'),
+    partHeading: headedPart !== null,
+    sectionHeading: scores.ingredientHeading > 0,
+    controlWord: !hasEvidence(analysis, 'food') && containsPhrase(words, 'controls'),
     lowerCase: startsWithLowerCase(line.text),
     exclamation: line.text.includes('!'),
   });
@@ -103,45 +76,41 @@ export function analysePage(analysedLines: readonly AnalysedLine[]): AnalysedLin
   // An element's name counts only if the wording bears it out, since "preparation" may also name a time.
   const hasIngredientRegion = lines.filter((other) => other.line.region === 'ingredient' && isAmount(other)).length > 1;
   const hasStepRegion = lines.some((other) => other.line.region === 'step' && isProse(other));
-  let part = { startIndex: 0, amountCount: 0, proseCount: 0, isAboveSteps: false };
+  let part = { startIndex: 0, amountCount: 0, proseCount: 0 };
 
   return lines.map((analysis, index) => {
     const { line, headedPart } = analysis;
-    if (headedPart !== null) {
-      const nextHeading = lines
-        .slice(index + 1, index + MAX_PART_LENGTH)
-        .find((other) => other.headedPart === 'step' || hasEvidence(other, 'ingredientsHeading'));
-      part = { startIndex: index, amountCount: 0, proseCount: 0, isAboveSteps: nextHeading?.headedPart === 'step' };
-    }
+    if (headedPart !== null) part = { startIndex: index, amountCount: 0, proseCount: 0 };
     const offset = index - part.startIndex;
-    const position = offset <= MAX_PART_LENGTH || analysis.position === 'end' ? analysis.position : 'start';
+    const position = offset <= MAX_PART_LENGTH ? analysis.position : 'start';
     const [isUnderIngredients, isUnderSteps] = [position === 'ingredient', position === 'step'];
-    const previousLines = lines.slice(Math.max(index - NEAR_DISTANCE, 0), index);
-    const hasStyle = line.depth !== undefined || line.marker !== null;
+    const previousLines = lines.slice(Math.max(index - STYLE_DISTANCE, 0), index);
     const hasSameStyle = ({ line: other }: AnalysedLine): boolean =>
       other.marker === line.marker && other.depth === line.depth;
     const contextEvidence = listEvidence({
-      sameStyle: hasStyle && previousLines.slice(-1).some(hasSameStyle),
-      newStyle: !previousLines.slice(-3).some(hasSameStyle),
+      sameStyle: line.depth !== undefined && previousLines.slice(-1).some(hasSameStyle),
+      newStyle: !previousLines.some(hasSameStyle),
       afterAmount: isAmount(lines[index - 1]),
       afterProse: isProse(lines[index - 1]),
-      remarkAboveStep: isWholeRemark(analysis) && hasEvidence(lines[index + 1], 'instruction'),
-      belowFields: previousLines.some(({ fields }) => fields.length > 0),
+      belowSectionPhrase:
+        hasEvidence(lines[index - 1], 'sectionPhrase') &&
+        hasEvidence(analysis, 'food') &&
+        hasEvidence(analysis, 'fewWords'),
+      remarkAboveStep:
+        (isWholeRemark(analysis) || analysis.insertion === 'reference') && hasEvidence(lines[index + 1], 'instruction'),
       farFromMeasure:
         !(isUnderIngredients && offset <= NEAR_DISTANCE) &&
         !measureFlags.slice(Math.max(index - MAX_MEASURE_DISTANCE, 0), index + MAX_MEASURE_DISTANCE).includes(true),
       copiedIngredient: copyFlags[index],
       scaledCopy: scaledCopyFlags[index],
       copiedHeading: copyFlags[index] && headedPart !== null,
-      startsIngredients: isUnderIngredients && part.amountCount === 0 && part.proseCount <= 1,
-      nearStepsHeading: isUnderIngredients && part.isAboveSteps,
+      startsIngredients: isUnderIngredients && part.amountCount === 0,
       startsSteps: isUnderSteps && part.proseCount === 0,
       // Stands in for the foods and verbs that no lexicon has.
-      unknownLanguage:
-        knownFoodRatio < MIN_KNOWN_FOOD_RATIO && (isUnderIngredients || isUnderSteps || measureFlags[index]),
-      inIngredientRegion: hasIngredientRegion && line.region === 'ingredient',
+      unknownLanguage: knownFoodRatio < MIN_KNOWN_FOOD_RATIO && (isUnderIngredients || isUnderSteps),
+      inIngredientRegion: line.region === 'ingredient',
       outsideIngredientRegion: hasIngredientRegion && line.region !== 'ingredient',
-      inStepRegion: hasStepRegion && line.region === 'step',
+      inStepRegion: line.region === 'step',
       outsideStepRegion: hasStepRegion && line.region !== 'step' && line.region !== 'ingredient',
     });
     part.amountCount += Number(isAmount(analysis));
@@ -173,7 +142,7 @@ export function addStepEvidence(lines: readonly AnalysedLine[], startIndex: numb
       aboveIngredients: offset < 0,
       aboveStepsHeading: headingOffset !== -1 && offset < headingOffset,
       followsIngredients: offset >= 0 && offset <= proseOffset,
-      farFromIngredients: offset > MAX_PART_LENGTH || index < startIndex - MAX_PART_LENGTH,
+      farFromIngredients: offset > MAX_PART_LENGTH,
       namesIngredient:
         !hasEvidence(analysis, 'fewWords') && listStems(analysis.words).some((stem) => ingredientStems.has(stem)),
       // Some pages list the ingredients of each step beside it.

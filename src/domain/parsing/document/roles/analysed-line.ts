@@ -8,8 +8,11 @@ import type { PageEvidence } from '../page/page-weights';
 
 export type Evidence = LineEvidence | PageEvidence;
 
-/** A line that may stand anywhere, and so says nothing about where a list starts or ends. */
-export type Insertion = 'control' | 'field' | 'remark' | 'signOff';
+/**
+ * A line that may stand anywhere, and so says nothing about where a list starts or ends. A `reference` points outside
+ * the recipe, as a link, a call to subscribe or the entry of a log does.
+ */
+export type Insertion = 'control' | 'field' | 'reference' | 'remark' | 'signOff';
 
 /** The part whose heading a line stands under. `end` follows a sign that the steps are over. */
 export type Position = Part | 'start' | 'end';
@@ -46,6 +49,10 @@ export function isAmount(line: AnalysedLine | undefined): boolean {
 
 export function isMeasuredFood(line: AnalysedLine): boolean {
   return isAmount(line) && hasEvidence(line, 'food');
+}
+
+export function isCommandSentence(line: AnalysedLine | undefined): boolean {
+  return hasEvidence(line, 'instruction') && hasEvidence(line, 'sentence');
 }
 
 export function isProse(line: AnalysedLine | undefined): boolean {

@@ -2,7 +2,7 @@ import takeWhile from 'lodash/takeWhile';
 
 import type { AnalysedLine, AssignedLine, Evidence } from './analysed-line';
 import { findBestPath } from './find-best-path';
-import { findNoteTitle, isPreamble } from './find-title';
+import { countPreambleLines, findNoteTitle } from './find-title';
 import { listPositionEvidence } from './positions';
 import { scoreLine, type State } from './scores';
 import type { LineRole } from '../lines/text-line';
@@ -27,7 +27,7 @@ function getOtherRole({ insertion, fields, headedPart, position }: AnalysedLine,
 export function assignNoteRoles(analysedLines: readonly AnalysedLine[]): AssignedLine[] {
   const positionEvidence = listPositionEvidence(analysedLines);
   const titleIndex = findNoteTitle(analysedLines);
-  const bodyIndex = Math.max(titleIndex + 1, takeWhile(analysedLines, isPreamble).length);
+  const bodyIndex = Math.max(titleIndex + 1, countPreambleLines(analysedLines));
   const lines = analysedLines.map((analysis, index): AnalysedLine => {
     const isKnown = analysis.line.role === 'ingredient';
     const evidence: Evidence[] = isKnown

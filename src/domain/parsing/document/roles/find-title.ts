@@ -1,16 +1,19 @@
 import range from 'lodash/range';
+import takeWhile from 'lodash/takeWhile';
 import upperFirst from 'lodash/upperFirst';
 
 import { type AnalysedLine, hasEvidence } from './analysed-line';
 import { isGreeting } from '../lines/line-wording';
-import { containsPhrase, listWords, countPhraseWords, startsWithPhrase } from '../lines/phrases';
-import { isTitleCase, startsWithNumber } from '../lines/text-features';
+import { containsPhrase, isPhrase, listWords, countPhraseWords, startsWithPhrase } from '../lines/phrases';
+import { isTitleCase, startsWithLowerCase, startsWithNumber } from '../lines/text-features';
 
 const MAX_TITLE_LENGTH = 300;
 const MAX_DISH_WORD_COUNT = 5;
+/** One word with a dot, a slash or an underscore in it, or a page number beside capitals. */
+const NON_TITLE = /^\w+(?:[./]\S+|_\S*)$|^\d{2,3} [A-ZÀ-Þ &]+$|^[A-ZÀ-Þ &]+ \d{2,3}$/;
 
 /** Returns true for a line of a message that leads up to the recipe. */
-export function isPreamble({ line, words, insertion }: AnalysedLine): boolean {
+function isPreamble({ line, words, insertion }: AnalysedLine): boolean {
   if (line.marker === 'heading') return false;
   const isQuoteHeader = /\d:\d\d.*:$/.test(line.text);
   return (
@@ -23,6 +26,20 @@ export function isPreamble({ line, words, insertion }: AnalysedLine): boolean {
   );
 }
 
+function isSubject({ fields }: AnalysedLine): boolean {
+  return fields[0]?.name === 'subject';
+}
+
+/** Counts the lines of an email's header and of the greetings with which a message starts. */
+export function countPreambleLines(lines: readonly AnalysedLine[]): number {
+  const labelledLines = takeWhile(
+    lines,
+    (analysis) => analysis.insertion !== null || /^[^:]{1,12}: /.test(analysis.line.text),
+  );
+  const startIndex = labelledLines.some(isSubject) ? labelledLines.length : 0;
+  return startIndex + takeWhile(lines.slice(startIndex), isPreamble).length;
+}
+
 /** Returns false when `analysis` is running text or already belongs to a list. "3 Bean Salad" is a title. */
 export function canBeTitle(analysis: AnalysedLine): boolean {
   const { line, words, fields } = analysis;
@@ -31,11 +48,27 @@ export function canBeTitle(analysis: AnalysedLine): boolean {
   if (line.marker === 'heading' || line.isEmphasised) return true;
   if (hasEvidence(analysis, 'number', 'bullet') || startsWithPhrase(words, 'purposeWords')) return false;
   if (startsWithNumber(line.text)) {
-    const name = line.text.slice(words[1]?.start);
-    const isNamed = words.length > 2 && (isTitleCase(name) || countPhraseWords(words, 'ingredientHeadings', 1) > 0);
+    const isNamed = words.length > 2 && isTitleCase(line.text.slice(words[1]?.start));
     return !hasEvidence(analysis, 'measure') && (isNamed || hasEvidence(analysis, 'timing'));
   }
   return !line.text.endsWith('.') || !hasEvidence(analysis, 'instruction', 'manyWords', 'clause');
+}
+
+/** Returns true for chat, the name of an account or a collection, and the running head of a book's page. */
+function isDoubtfulTitle(analysis: AnalysedLine): boolean {
+  const { line, words } = analysis;
+  if (!hasEvidence(analysis, 'fewWords')) return startsWithLowerCase(line.text) || /[.!:]$/.test(line.text);
+  const isOtherName =
+    startsWithPhrase(words, 'greetings') || containsPhrase(words, 'collectionNouns') || isPhrase(words, 'chapterNouns');
+  return NON_TITLE.test(line.text) || (isOtherName && !hasEvidence(analysis, 'food'));
+}
+
+function isDishName(analysis: AnalysedLine): boolean {
+  return (
+    canBeTitle(analysis) &&
+    !startsWithLowerCase(analysis.line.text) &&
+    !hasEvidence(analysis, 'measure', 'qualifier', 'sectionNoun', 'colon', 'manyWords')
+  );
 }
 
 /** Returns the index of a note's title: its top-level heading, or else its first line. Returns -1 if it has none. */
@@ -44,19 +77,26 @@ export function findNoteTitle(lines: readonly AnalysedLine[]): number {
     (analysis) => analysis.insertion === null && hasEvidence(analysis, 'ingredientsHeading', 'stepsHeading', 'measure'),
   );
   const header = listIndex === -1 ? lines : lines.slice(0, listIndex + 1);
-  const titleField = header.flatMap(({ fields }) => fields).find(({ name }) => name === 'title');
+  const titleField = header.flatMap(({ fields }) => fields).find(({ name, value }) => name === 'title' && value !== '');
   if (titleField !== undefined) return header.findIndex(({ line }) => line.text === titleField.value);
 
   const headingIndex = header.findIndex(
     (analysis) => analysis.line.marker === 'heading' && analysis.line.markerValue === 1 && canBeTitle(analysis),
   );
   if (headingIndex !== -1) return headingIndex;
-  // Sentences may introduce the title, but after them a food is the first ingredient, unless a heading follows.
   const isIntroduction = (analysis: AnalysedLine): boolean =>
     hasEvidence(analysis, 'sentence') && !canBeTitle(analysis);
-  const index = header.findIndex((analysis) => !isPreamble(analysis) && !isIntroduction(analysis));
-  const firstLine = header[index];
-  return firstLine !== undefined && canBeTitle(firstLine) ? index : -1;
+  const [firstLine, ...otherLines] = header
+    .slice(countPreambleLines(header))
+    .filter((analysis) => !isPreamble(analysis) && !isIntroduction(analysis));
+  if (firstLine === undefined || !canBeTitle(firstLine)) return -1;
+  if (!isDoubtfulTitle(firstLine)) return header.indexOf(firstLine);
+  // Any other food is the first ingredient.
+  const nextLine = otherLines.find(
+    (other) => !isDoubtfulTitle(other) && (isDishName(other) || hasEvidence(other, 'food')),
+  );
+  if (nextLine !== undefined && isDishName(nextLine)) return header.indexOf(nextLine);
+  return header.some(isSubject) ? -1 : header.indexOf(firstLine);
 }
 
 /** Returns the dish that a greeting names, such as "Brownies" for "Here's the recipe for the brownies". */

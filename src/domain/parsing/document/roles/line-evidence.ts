@@ -6,8 +6,9 @@ import { TokenLine } from '@domain/parsing/tokens/token-line';
 import { type Token, tokenize } from '@domain/text/tokenize';
 
 import { type Evidence, listEvidence } from './analysed-line';
+import { hasDerivedVerb } from '../lines/has-derived-verb';
 import { getTokens, getWords, MAX_SAMPLE_LENGTH } from '../lines/line-tokens';
-import { findFirstFood, isImperative, isInstruction } from '../lines/line-wording';
+import { isBareAmount, isImperative, isInstruction, listFoods } from '../lines/line-wording';
 import { containsPhrase, endsWithWord, removeSymbols, startsWithPhrase } from '../lines/phrases';
 import {
   countWords,
@@ -21,11 +22,10 @@ import {
 } from '../lines/text-features';
 import { hasPlainBullet, type TextLine } from '../lines/text-line';
 
-/** What the lines of one text have in common. A style marks a heading only where most lines lack it. */
+/** What the lines of one text have in common. Capitals mark a heading only where most lines lack them. */
 export interface TextStyle {
   readonly language: Language;
   readonly isUpperCase: boolean;
-  readonly isEmphasised: boolean;
 }
 
 const MAX_HEADING_STYLE_RATIO = 0.7;
@@ -34,6 +34,7 @@ const MAX_SOME_WORD_COUNT = 9;
 /** Shorter words in upper case are abbreviations or conjunctions, such as "MSG" and "OR". */
 const MIN_UPPER_CASE_LENGTH = 4;
 
+const HEADING_NUMBER = /^\d\d?\. /;
 /** A time of day or a temperature. */
 const LEADING_SETTING = /^\d{1,2}(?::\d\d| ?[ap]m)\b|^\d{3} ?(?:°|[cf]\b)/i;
 /** A number that may be a temperature without its unit. */
@@ -43,7 +44,6 @@ export function getTextStyle(lines: readonly TextLine[], language: Language): Te
   return {
     language,
     isUpperCase: getMatchRatio(lines, ({ text }) => isUpperCase(text)) > MAX_HEADING_STYLE_RATIO,
-    isEmphasised: getMatchRatio(lines, ({ isEmphasised }) => isEmphasised) > MAX_HEADING_STYLE_RATIO,
   };
 }
 
@@ -70,8 +70,21 @@ function isTiming(sentence: TokenLine, amountEvidence: Evidence | undefined, has
   return duration !== undefined || (hasTemperature && amountEvidence !== 'measure');
 }
 
+/** Returns true for "Onions first", and for the many short words of "Käse mit der Gabel zerdrücken". */
+function hasStepGrammar(sentence: TokenLine): boolean {
+  if (/\d/.test(sentence.text)) return false;
+  const [firstClause = ''] = sentence.text.split(',', 1);
+  const functionWords = sentence.tokens.filter(
+    ({ end }, index) => end <= firstClause.length && sentence.hasAt(index, 'boundaryWords', 'clauseWords'),
+  );
+  return (
+    sentence.includes('directionWords') ||
+    (functionWords.length > 1 && sentence.includes('clauseWords') && !sentence.includes('purposeWords'))
+  );
+}
+
 function findSectionEvidence({ text }: TextLine, name: string, words: readonly Token[]): Evidence | undefined {
-  if (words.length > MAX_SOME_WORD_COUNT || /[,.]|: /.test(name)) return undefined;
+  if (/[,.]|: /.test(name)) return undefined;
   if (startsWithPhrase(words, 'sectionOpeners')) return 'sectionPhrase';
   // "Salt for seasoning" is an ingredient, as is a "Dressing" whose contents follow in brackets.
   if (countWords(text) > MAX_SOME_WORD_COUNT) return undefined;
@@ -82,14 +95,12 @@ function findSectionEvidence({ text }: TextLine, name: string, words: readonly T
 
 /** Returns the evidence in how `line` is written. `name` is its text without brackets, or null if that is no name. */
 function listMarkupEvidence(line: TextLine, name: string | null, style: TextStyle): Evidence[] {
-  const isEmphasised = line.isEmphasised && !style.isEmphasised && !hasPlainBullet(line);
   const isCapitals = name !== null && isUpperCase(name);
   return listEvidence({
-    markedHeading: line.marker === 'heading' || (name !== null && isEmphasised),
+    markedHeading: line.marker === 'heading' || (name !== null && line.isEmphasised && !hasPlainBullet(line)),
     colon: name !== null && line.text.endsWith(':'),
     upperCase: isCapitals && !style.isUpperCase && name.length >= MIN_UPPER_CASE_LENGTH,
     titleCase: name?.includes(' ') === true && !isCapitals && isTitleCase(name),
-    question: line.text.endsWith('?'),
     bullet: hasPlainBullet(line),
     number: line.marker === 'number',
   });
@@ -98,7 +109,7 @@ function listMarkupEvidence(line: TextLine, name: string | null, style: TextStyl
 /** Returns the evidence in the wording, the shape and the markup of `line`. */
 export function listLineEvidence(line: TextLine, style: TextStyle): Evidence[] {
   const sample = line.text.slice(0, MAX_SAMPLE_LENGTH);
-  const fullText = removeParentheses(sample).trim() || sample;
+  const fullText = removeParentheses(sample).replace(HEADING_NUMBER, '').trim() || sample;
   const [firstSentence = '', ...otherSentences] = splitSentences(fullText);
   const tokens = fullText === sample ? getTokens(line) : tokenize(fullText);
   const sentenceTokens = tokens.filter(({ end }) => end <= firstSentence.length);
@@ -106,11 +117,14 @@ export function listLineEvidence(line: TextLine, style: TextStyle): Evidence[] {
   const firstWords = removeSymbols(sentenceTokens);
 
   // The first verb of "Brown mince, add onion, simmer" could also be an adjective.
-  const laterClauses = line.marker === null && !startsWithNumber(sample) ? firstSentence.split(', ').slice(1) : [];
-  const isCommand = isImperative(firstSentence, firstWords) || laterClauses.filter(isInstruction).length > 1;
+  const laterClauses = firstSentence.split(', ').slice(1);
+  const isCommand =
+    isImperative(firstSentence, firstWords) ||
+    hasDerivedVerb(sentence) ||
+    laterClauses.filter(isInstruction).length > 1;
   const hasLaterCommand = !isCommand && otherSentences.some(isInstruction);
   const isClause = sentence.withTokens(firstWords).includes('clauseWords');
-  const food = findFirstFood(firstWords.slice(0, MAX_SOME_WORD_COUNT), style.language);
+  const [food] = listFoods(firstWords.slice(0, MAX_SOME_WORD_COUNT), style.language);
   const amountEvidence = findAmountEvidence(sentence, isCommand || isClause);
   const hasTiming = isTiming(sentence, amountEvidence, food !== undefined);
   const hasAmount = amountEvidence !== undefined && !hasTiming;
@@ -120,11 +134,12 @@ export function listLineEvidence(line: TextLine, style: TextStyle): Evidence[] {
   const isQualified = isNounPhrase && !hasLaterCommand && containsPhrase(getWords(line), 'ingredientQualifiers');
   // Sentences after an ingredient are advice on buying it.
   const isIngredient = hasAmount || isQualified;
-  const words = isIngredient || otherSentences.length === 0 ? firstWords : removeSymbols(tokens);
+  const words = isIngredient ? firstWords : removeSymbols(tokens);
   const sectionEvidence = hasAmount ? undefined : findSectionEvidence(line, fullText, words);
   const wordLine = sentence.withTokens(words);
   const narrativeWordCount = words.filter((_word, index) => wordLine.hasAt(index, 'narrativeWords')).length;
   const isName = words.length <= MAX_SOME_WORD_COUNT && !startsWithNumber(fullText);
+  const isOnlyFood = food?.startIndex === 0 && food.endIndex === words.length;
   const wordCount = words.filter(({ kind }) => kind === 'word').length;
 
   const wordingEvidence = listEvidence({
@@ -133,19 +148,23 @@ export function listLineEvidence(line: TextLine, style: TextStyle): Evidence[] {
     timing: hasTiming,
     singleNoun: sectionEvidence !== undefined && words.length === 1,
     food: food !== undefined && (isNounPhrase || (!isClause && words.length <= MAX_FEW_WORD_COUNT)),
-    onlyFood: sectionEvidence === undefined && food?.startIndex === 0 && food.endIndex === words.length,
+    onlyFood: sectionEvidence === undefined && isOnlyFood,
+    nameless: food === undefined && (isBareAmount(line.text) || containsPhrase(words, 'nutrientNames')),
     qualifier: isQualified,
-    instruction: !isIngredient && isCommand,
-    laterInstruction: !isIngredient && hasLaterCommand,
+    // The English food "fruit" is a Dutch verb.
+    instruction: !isIngredient && isCommand && (!isOnlyFood || sentence.hasAt(0, 'cookingVerbs')),
+    laterInstruction: hasLaterCommand,
     cookingVerb:
       !isIngredient && !isCommand && (containsPhrase(words, 'cookingVerbs') || containsPhrase(words, 'finalVerbs')),
     kitchenWord: !isIngredient && containsPhrase(words, 'kitchenWords'),
+    stepGrammar: !isIngredient && !isCommand && hasStepGrammar(sentence),
     narrative: narrativeWordCount > 0,
     muchNarrative: narrativeWordCount > 1 && !isCommand,
     fewWords: wordCount <= MAX_FEW_WORD_COUNT,
     someWords: wordCount > MAX_FEW_WORD_COUNT && wordCount <= MAX_SOME_WORD_COUNT,
     manyWords: wordCount > MAX_SOME_WORD_COUNT,
     clause: isClause,
+    question: firstSentence.endsWith('?'),
     sentence: endsSentence(line.text) || otherSentences.length > 0,
   });
   return wordingEvidence.concat(sectionEvidence ?? [], listMarkupEvidence(line, isName ? fullText : null, style));

@@ -24,12 +24,7 @@ export function findNestedLines(lines: readonly TextLine[]): Set<TextLine> {
       const [item, ...otherLines] = lines.slice(itemIndex, itemIndexes[index + 1]);
       if (item === undefined || lines[itemIndex + 1 + otherLines.length]?.markerValue === item.markerValue + 1)
         return otherLines;
-      return takeWhile(
-        otherLines,
-        (line, lineIndex) =>
-          line.indentWidth > item.indentWidth ||
-          (item.text.endsWith(':') && (line.marker === 'bullet' || lineIndex === 0)),
-      );
+      return takeWhile(otherLines, (line) => line.indentWidth > item.indentWidth);
     }),
   );
 }
@@ -70,9 +65,7 @@ export function createNeighbourAnalyser(
   const opensWithPartName = hasNamedParts(hasTitle ? lines.slice(1) : lines);
   // A page repeats the photographer's name under each step.
   const captionCounts = countBy(
-    lines.filter(
-      (line, index) => isCapitalisedName(line) && endsSentence(lines[index - 1]?.text ?? '') && isTitleCase(line.text),
-    ),
+    lines.filter((_line, index) => endsSentence(lines[index - 1]?.text ?? '')),
     'text',
   );
   return (line, index) => {
@@ -81,17 +74,14 @@ export function createNeighbourAnalyser(
     const isAboveAmount = isName && startsWithNumber(nextLine?.text ?? '');
     const isAboveList = !isListItem(line) && isListItem(nextLine) && (nextLine?.markerValue ?? 0) <= 1;
     const isLastRow = previousLine?.marker === null && [previousLine, line].every(({ text }) => /\d/.test(text));
-    const isAboveSublist =
-      hasPlainBullet(line) && isListItem(nextLine) && (nextLine?.indentWidth ?? 0) > line.indentWidth;
     const isBesideList = previousLine?.marker === 'number' || [previousLine, nextLine].some(hasPlainBullet);
-    const isOutsideList = line.marker === null && line.indentWidth === 0 && isBesideList;
+    const isOutsideList = line.marker === null && isBesideList;
     const isSentence = endsSentence(line.text);
     const isAboveSentence = endsSentence(nextLine?.text ?? '');
     return listEvidence({
       aboveList: isAboveList && !isSentence && !isLastRow,
-      markedHeading: isAboveSublist && line.isEmphasised,
-      lastBullet:
-        nextLine?.marker === 'number' && nextLine.markerValue === 1 && [previousLine, line].every(hasPlainBullet),
+      markedHeading: line.isEmphasised && (nextLine?.indentWidth ?? 0) > line.indentWidth,
+      lastBullet: nextLine?.marker === 'number' && [previousLine, line].every(hasPlainBullet),
       aboveAmount: isAboveAmount,
       partName: isAboveAmount && isPartName(lines, index) && (opensWithPartName || endsWithPartNoun(line)),
       aboveSentence: isName && isAboveSentence,

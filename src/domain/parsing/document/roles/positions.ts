@@ -1,6 +1,12 @@
-import compact from 'lodash/compact';
-
-import { type AnalysedLine, type Evidence, hasEvidence, isMeasuredFood, type Position } from './analysed-line';
+import {
+  type AnalysedLine,
+  type Evidence,
+  hasEvidence,
+  isCommandSentence,
+  isMeasuredFood,
+  listEvidence,
+  type Position,
+} from './analysed-line';
 import type { TextLine } from '../lines/text-line';
 
 export const POSITION_EVIDENCE: Partial<Record<Position, Evidence>> = {
@@ -24,10 +30,13 @@ function endsSteps(
   return isAfterNumbers && marker === null && !hasEvidence(analysis, 'withinStep', 'instruction');
 }
 
-/** Returns true for a line such as "Video" between the heading of the steps and the first of them. */
-function precedesFirstStep(lines: readonly AnalysedLine[], index: number): boolean {
+/** Returns true for a line such as "Video" above the first step, or "Sign up" between two. */
+function interruptsSteps(lines: readonly AnalysedLine[], index: number): boolean {
   const nextLines = lines.slice(index + 1, index + 3);
-  return lines[index - 1]?.headedPart === 'step' && nextLines.some((next) => hasEvidence(next, 'instruction'));
+  if (lines[index - 1]?.headedPart === 'step') return nextLines.some((next) => hasEvidence(next, 'instruction'));
+  return [lines[index - 1], lines[index + 1]].every(
+    (line) => isCommandSentence(line) && !hasEvidence(line, 'footer', 'narrative'),
+  );
 }
 
 export function assignPositions(lines: readonly AnalysedLine[]): AnalysedLine[] {
@@ -36,7 +45,7 @@ export function assignPositions(lines: readonly AnalysedLine[]): AnalysedLine[] 
   let stepNumber = NaN;
   return lines.map((analysis, index) => {
     const { line, headedPart, insertion } = analysis;
-    const isFooter = hasEvidence(analysis, 'footer') && !precedesFirstStep(lines, index);
+    const isFooter = hasEvidence(analysis, 'footer') && !interruptsSteps(lines, index);
     const isEnd = insertion === 'signOff' || (isFooter && (insertion === null || position !== 'start'));
     if (headedPart !== null) {
       if (headedPart !== position || line.marker === 'heading') heading = line;
@@ -74,6 +83,12 @@ export function listPositionEvidence(lines: readonly AnalysedLine[]): Evidence[]
   return positions.map((position, index): Evidence[] => {
     if (index < ingredientsIndex && position !== 'step')
       return position === 'ingredient' ? ['otherHeading'] : ['aboveHeadings'];
-    return compact<Evidence>([index < stepsIndex && 'aboveStepsHeading', POSITION_EVIDENCE[position]]);
+    const nextLine = lines[index + 1];
+    return listEvidence({
+      aboveStepsHeading: index < stepsIndex && position !== 'aside',
+      aboveReferences:
+        (nextLine?.insertion === 'reference' || nextLine?.line.role === 'note') &&
+        !hasEvidence(lines[index], 'food', 'measure', 'count', 'bullet', 'instruction', 'timing', 'sentence'),
+    }).concat(POSITION_EVIDENCE[position] ?? []);
   });
 }

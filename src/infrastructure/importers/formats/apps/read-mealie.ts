@@ -96,6 +96,7 @@ export async function readMealieFields(json: unknown, images: ImageFiles, direct
   const hasServings = recipe.recipe_servings > 0;
   const coverPaths = images.findImagePaths(`${directoryPath}images/original`, `${directoryPath}original`);
   const assetPaths = recipe.assets.map(({ file_name }) => `${directoryPath}assets/${file_name}`);
+  const recipeImages = await images.readImages([...coverPaths, ...assetPaths.filter(isLocalImagePath)]);
   return {
     // A backup from SQLite has the same ids without hyphens.
     identity: { format: 'mealie', id: recipe.id.replaceAll('-', '') },
@@ -123,8 +124,8 @@ export async function readMealieFields(json: unknown, images: ImageFiles, direct
     rating: recipe.rating,
     tagNames: [...recipe.recipe_category, ...recipe.tags],
     createdAt: parseTimestamp(recipe.created_at),
-    images: await images.readImages([...coverPaths, ...assetPaths.filter(isLocalImagePath)]),
-    lacksCover: coverPaths.length === 0,
+    images: recipeImages,
+    imageStepIndexes: coverPaths.length === 0 ? recipeImages.map(() => 0) : [],
   };
 }
 

@@ -1,7 +1,8 @@
 import without from 'lodash/without';
 
-import { isAmountCell } from '@domain/parsing/document/layout/join-cells';
 import { isNumericLabel } from '@domain/parsing/document/lines/fields';
+import { isBareAmount } from '@domain/parsing/document/lines/line-wording';
+import { isPhrase, listWords } from '@domain/parsing/document/lines/phrases';
 import { countWords, endsSentence, startsWithNumber } from '@domain/parsing/document/lines/text-features';
 
 import type { PageLine } from './page';
@@ -20,8 +21,14 @@ function isCell({ text, itemNumber }: PageLine, index: number): boolean {
 /** Returns true for the cells "Leeks", "250 g" and a sentence. A bare number may be that of a step. */
 function endsWithRemark(cells: readonly PageLine[]): boolean {
   const leadingCells = cells.slice(0, -1);
-  const hasMeasure = leadingCells.some((cell) => /[a-z]$/i.test(cell.text) && isAmountCell(cell));
+  const hasMeasure = leadingCells.some((cell) => /[a-z]$/i.test(cell.text) && isBareAmount(cell.text));
   return leadingCells.length > 1 && hasMeasure && !cells.every(isCell);
+}
+
+/** Returns true for the cells "Salt" and "to taste". */
+function endsWithQualifier([, cell, ...otherCells]: readonly PageLine[]): boolean {
+  const isShort = cell !== undefined && otherCells.length === 0 && countWords(cell.text) <= MAX_AMOUNT_WORD_COUNT;
+  return isShort && isPhrase(listWords(cell.text), 'ingredientQualifiers');
 }
 
 /**
@@ -37,8 +44,8 @@ export function joinRow(tagName: string, cells: readonly PageLine[]): PageLine |
   const numberCells = cells.filter(({ text }) => startsWithNumber(text));
   const [amountCell] = numberCells.length === 1 ? numberCells : [];
   const hasBareAmount = (): boolean =>
-    amountCell !== undefined && cells.every(({ headingLevel }) => headingLevel === 0) && isAmountCell(amountCell);
-  if (tagName !== 'li' && tagName !== 'tr' && !hasBareAmount()) return null;
+    amountCell !== undefined && cells.every(({ headingLevel }) => headingLevel === 0) && isBareAmount(amountCell.text);
+  if (tagName !== 'li' && tagName !== 'tr' && !hasBareAmount() && !endsWithQualifier(cells)) return null;
   if (firstCell === undefined || !cells.every(isCell)) return null;
 
   const isAmountMoved =

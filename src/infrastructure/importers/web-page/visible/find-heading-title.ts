@@ -1,5 +1,6 @@
 import maxBy from 'lodash/maxBy';
 
+import { isControl } from '@domain/parsing/document/lines/line-wording';
 import { findHeadedPart } from '@domain/parsing/document/lines/part-headings';
 import { createTextLine } from '@domain/parsing/document/lines/text-line';
 
@@ -15,6 +16,11 @@ const TOP_HEADING_BONUS = 1;
 /** A recipe card names the dish, where the article's heading often advertises it. */
 const RECIPE_NAME_BONUS = 3;
 
+/** Some blogs put `siteName`, the text of their logo, before the name of the page. */
+function removeLeadingSiteName(title: string, siteName = ''): string {
+  return title.startsWith(`${siteName}: `) ? title.slice(siteName.length + 1).trim() : title;
+}
+
 function removeSiteName(title: string): string {
   const segments = title.split(TITLE_SEPARATOR);
   return maxBy(segments.slice(0, -1), 'length') ?? title;
@@ -22,7 +28,8 @@ function removeSiteName(title: string): string {
 
 /** Returns the heading that best repeats the title of a page, or else that title without the name of the site. */
 export function findHeadingTitle(page: Page): string | undefined {
-  const titles = page.titles.map((title) => title.slice(0, MAX_TITLE_LENGTH));
+  const logo = page.lines.find(({ headingLevel, isLink }) => headingLevel === 1 && isLink);
+  const titles = page.titles.map((title) => removeLeadingSiteName(title.slice(0, MAX_TITLE_LENGTH), logo?.text));
   const names = titles.map(removeSiteName);
   const [titleWords, nameWords] = [createWordSet(titles.join(' ')), createWordSet(names.join(' '))];
 
@@ -41,5 +48,7 @@ export function findHeadingTitle(page: Page): string | undefined {
     )
     .slice(0, MAX_HEADING_COUNT)
     .filter(({ text }) => findHeadedPart(createTextLine(text)) === null);
-  return (maxBy(headings, scoreHeading) ?? headings.find(isTopHeading))?.text ?? names[0];
+  // A site may give all of its pages one title, such as "Recipes".
+  const fallbackTitle = names[0] && isControl(createTextLine(names[0])) ? headings[0]?.text : names[0];
+  return (maxBy(headings, scoreHeading) ?? headings.find(isTopHeading))?.text ?? fallbackTitle;
 }

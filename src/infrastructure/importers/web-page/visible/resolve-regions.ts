@@ -2,21 +2,16 @@ import { findHeadedPart } from '@domain/parsing/document/lines/part-headings';
 import { endsSentence } from '@domain/parsing/document/lines/text-features';
 import { createTextLine } from '@domain/parsing/document/lines/text-line';
 
-import { isTopHeading, type PageBody, type PageLine, type PageRegion, type RegionKind } from '../markup/page';
+import { isTopHeading, type PageBody, type PageRegion, type RegionKind } from '../markup/page';
 
 /** A shorter element is one row or one caption, and is taken at its name. */
 const MIN_LIST_LINE_COUNT = 3;
-const MIN_PROSE_LENGTH = 60;
 
 /** Returns a function that counts the true values of `flags` within a region, in constant time. */
 function createRegionCounter(flags: readonly boolean[]): (region: PageRegion) => number {
   const totals = [0];
   for (const flag of flags) totals.push((totals.at(-1) ?? 0) + Number(flag));
   return ({ startIndex, endIndex }) => (totals[endIndex] ?? 0) - (totals[startIndex] ?? 0);
-}
-
-function isProse({ text }: PageLine): boolean {
-  return text.length >= MIN_PROSE_LENGTH || endsSentence(text);
 }
 
 /** Returns a test for a region that does not hold what its name says, as an article in "has-sidebar" does not. */
@@ -28,21 +23,19 @@ function createMisnamedTest({ lines, regions }: PageBody): (region: PageRegion) 
     const flags = headedParts.map((headedPart) => headedPart === part);
     for (const { kind, startIndex, endIndex } of regions) {
       const secondLine = kind === part && endIndex - startIndex > 1 ? lines[startIndex + 1] : undefined;
-      if (secondLine?.isLink === false && (part === 'ingredient' || isProse(secondLine))) flags[startIndex + 1] = true;
+      if (secondLine?.isLink === false && (part === 'ingredient' || endsSentence(secondLine.text)))
+        flags[startIndex + 1] = true;
     }
     return createRegionCounter(flags);
   }
   const countIngredientLists = createListCounter('ingredient');
   const countStepLists = createListCounter('step');
-  const countIngredientHeadings = createRegionCounter(headedParts.map((part) => part === 'ingredient'));
   const countTopHeadings = createRegionCounter(lines.map(isTopHeading));
-  const countProseLines = createRegionCounter(lines.map(isProse));
 
   return (region) => {
     if (countTopHeadings(region) > 0) return true;
-    if (region.endIndex - region.startIndex < MIN_LIST_LINE_COUNT) return false;
+    if (region.kind === 'step' || region.endIndex - region.startIndex < MIN_LIST_LINE_COUNT) return false;
     if (region.kind === 'ingredient') return countStepLists(region) > 0;
-    if (region.kind === 'step') return countIngredientHeadings(region) > 0 || countProseLines(region) === 0;
     return countIngredientLists(region) + countStepLists(region) > 0;
   };
 }

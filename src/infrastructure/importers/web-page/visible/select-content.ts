@@ -45,17 +45,7 @@ export function selectContentLines(body: PageBody): TextLine[] {
   const hasShownList = shownAmounts.length >= MIN_AMOUNT_COUNT;
   return lines.flatMap((line, index) => {
     const region = kinds[index];
-    const isCopy =
-      line.text === lines[index - 1]?.text &&
-      region === kinds[index - 1] &&
-      line.isHidden === lines[index - 1]?.isHidden &&
-      !startsWithNumber(line.text);
-    if (
-      region === 'boilerplate' ||
-      PRICE.test(line.text) ||
-      (isCopy && line.itemNumber === null && lines[index - 1]?.isLink === false)
-    )
-      return [];
+    if (region === 'boilerplate' || PRICE.test(line.text)) return [];
     // Beside a list that shows, hidden text is a message, or a copy in other units. Steps may be in a closed tab.
     if (line.isHidden && hasShownList && (region === 'ingredient' || region === 'unnamed')) return [];
     // Only an ingredient, or the heading that opens a part, may be a link as a whole.
