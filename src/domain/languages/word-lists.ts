@@ -4,7 +4,7 @@ import type { LanguageWords } from './word-types/language-words';
 import { PARTIAL_WORDS } from './words/partial';
 import { WORDS_BY_LANGUAGE } from './words-by-language';
 
-type TableName = 'units' | 'timeUnits' | 'timeUnitsAfterDigits' | 'roles' | 'endings' | 'remarks' | 'foods';
+type TableName = 'units' | 'timeUnits' | 'timeUnitsAfterDigits' | 'roles' | 'endings' | 'remarks' | 'elision' | 'foods';
 export type ListName = Exclude<keyof LanguageWords, TableName>;
 
 const LIST_UNIONS = {

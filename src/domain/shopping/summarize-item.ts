@@ -17,8 +17,13 @@ import { isBareCount, type ShoppingAmount, splitUnit, sumAmounts } from './shopp
 import type { Contribution, ShoppingEntry, ShoppingItem } from './shopping-item';
 import { roundUpPieceCount, weighAmounts } from './weigh-amounts';
 
+export interface ShownEntry extends ShoppingEntry {
+  /** The language of the recipe that gave `name`. Undefined for a typed name, which is shown as typed. */
+  readonly recipeLanguage?: Language;
+}
+
 /** The total need for one part of a product, such as the yolks of the eggs. */
-interface PartTotal extends ShoppingEntry {
+interface PartTotal extends ShownEntry {
   /** The number of whole pieces that yield it. */
   readonly pieceCount: number;
   /** True for a cut such as a wedge, which leaves nothing of its pieces for the other parts. */
@@ -26,7 +31,7 @@ interface PartTotal extends ShoppingEntry {
 }
 
 /** What a row shows. The first of `amounts` stands before the name, and the others follow it. */
-export interface ItemSummary extends ShoppingEntry {
+export interface ItemSummary extends ShownEntry {
   readonly identity: ProductIdentity;
   readonly parts: readonly PartTotal[];
   /** True if `amounts` counts the whole pieces for `parts`, and false if the row shows its only part as written. */
@@ -65,13 +70,13 @@ function joinRemarks(entries: readonly ShoppingEntry[]): string {
 }
 
 /** The amounts and the name of a single line stay as they are written. */
-function sumEntries(entries: readonly ShoppingEntry[], language: Language): ShoppingEntry {
-  const remark = joinRemarks(entries);
+function sumEntries(entries: readonly IdentifiableEntry[], language: Language): ShownEntry {
   const writtenAmounts = entries.flatMap((entry) => entry.amounts);
-  const [first] = entries;
-  if (first?.amounts.length === writtenAmounts.length) return { name: first.name, remark, amounts: writtenAmounts };
-  const amounts = sumAmounts(writtenAmounts);
-  return { name: chooseName(entries, amounts[0], language), remark, amounts };
+  const onlyEntry = entries[0]?.amounts.length === writtenAmounts.length ? entries[0] : undefined;
+  const amounts = onlyEntry ? writtenAmounts : sumAmounts(writtenAmounts);
+  const name = onlyEntry?.name ?? chooseName(entries, amounts[0], language);
+  const recipeLanguage = entries.find((entry) => entry.source && entry.name === name)?.source?.view.language;
+  return { name, remark: joinRemarks(entries), amounts, recipeLanguage };
 }
 
 /** Rewrites "1 Knoblauchzehe" in the words of "2 Zehen Knoblauch", so that the two sum. */

@@ -81,4 +81,6 @@ export interface IngredientWords extends Partial<IngredientPhrases> {
   readonly endings?: { readonly participle?: RegExp; readonly plural?: RegExp };
   /** The words that the reader adds to a recipe's own text, for "~", for the size of one piece and in "juice 1 lemon". */
   readonly remarks: { readonly about: string; readonly each: string; readonly of: string };
+  /** The form of `remarks.of` before a folded name that matches `namePattern`. */
+  readonly elision?: { readonly namePattern: RegExp; readonly of: string };
 }

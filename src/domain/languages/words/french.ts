@@ -98,6 +98,8 @@ const INGREDIENT_WORDS: IngredientWords = {
   amountLikeProducts: `quatre épices, 4 épices, cinq épices, 5 épices, cinq baies, cinq parfums, quatre fromages,
     quatre quarts, 1/2 sel, ½ sel, demi sel, bouquet garni, bouquets garnis`,
   foodsByLength: 'gingembre, galanga, curcuma, cannelle',
+  // The h of "haricot" is aspirated, and that of "huile" mute.
+  elision: { namePattern: /^(?:[aeiou]|hui|herb|hib)/, of: "d'" },
   remarks: { about: 'environ', each: 'par pièce', of: 'de' },
 };
 

@@ -27,7 +27,11 @@ function sliceNounPhrase(line: TokenLine, index: number): TokenLine {
   const startIndex = skipSize(line, line.isMultiplicationSign(index) ? index + 1 : index);
   const phrase = line.slice(startIndex, startIndex + MAX_PHRASE_TOKEN_COUNT);
   let endIndex = 0;
+  // The "of" of "leg of lamb" does not end the phrase.
+  const isInName = (tokenIndex: number): boolean =>
+    phrase.listFoods().some((mention) => mention.startIndex < tokenIndex && tokenIndex < mention.endIndex);
   for (const word of listWordSpans(phrase)) {
+    if (word.role === 'connector' && isInName(word.startIndex)) continue;
     if (isProductWord(word) || (endIndex > 0 && word.role === 'qualifier')) endIndex = word.endIndex;
     else if (endIndex > 0 && word.role === 'conjunction' && phrase.isWord(word.endIndex)) return phrase.slice(0, 0);
     else if (word.role === 'connector' || (endIndex > 0 && PHRASE_END_ROLES.has(word.role))) break;

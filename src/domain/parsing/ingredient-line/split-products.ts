@@ -68,8 +68,10 @@ function startsProduct(line: TokenLine, group: readonly Segment[], segment: Segm
   const previous = group.findLast(({ mentions }) => !skipsRemarks || mentions.length > 0);
   // After any other remark, a food belongs to that remark: "fried in butter, oil and garlic".
   if (!previous || !namesFood(line, previous) || group.some((other) => opensList(line, other))) return false;
-  // "200 g onions, 2 large onions" restates the amount.
-  if (previous.mentions.at(-1)?.food === segment.mentions.at(-1)?.food) return false;
+  // "200 g onions, 2 large onions" and "olive oil, plus more oil" restate the food.
+  const [food, nextId = ''] = [previous.mentions.at(-1)?.food, segment.mentions.at(-1)?.food.id];
+  const isGeneralFood = food && line.hasBefore(segment.startIndex, 'unitModifiers') && isKindOf(food, nextId);
+  if (food?.id === nextId || isGeneralFood) return false;
   const { state } = line.findFood(previous.startIndex, previous.endIndex) ?? {};
   const isListed = isList || (segment.followsConjunction && !MIXTURE_STATES.has(state));
   return hasAmount(line, segment) || (isListed && !mayBeOneName(line, previous, segment));

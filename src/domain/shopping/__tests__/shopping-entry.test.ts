@@ -2,7 +2,7 @@ import { buildIngredient } from '@test/builders/recipe-builders';
 
 import { createRecipeEntries } from '../entries/create-entries';
 import { SHOPPING_LIMITS } from '../shopping-limits';
-import { addRecipeLines, formatRows } from './list-builders';
+import { addRecipeLines, addTexts, editRow, formatRows } from './list-builders';
 
 describe('createRecipeEntries', () => {
   it.each([
@@ -85,6 +85,7 @@ describe('createRecipeEntries', () => {
     ['1 tbsp medium curry powder', '1 tbsp medium curry powder'],
     ['500 g large peeled prawns', '500 g large prawns'],
     ['2 large bay leaves', '2 bay leaves'],
+    ['2 tbsp olive oil, plus additional oil for the pan', '2 tbsp olive oil'],
   ])('lists "%s" as "%s"', (line, expected) => {
     expect(formatRows(addRecipeLines([], [line]))).toEqual([expected]);
   });
@@ -113,6 +114,25 @@ describe('createRecipeEntries', () => {
     ['2 apples, such as Gala, and 1 pear', '2 apples; 1 pear'],
   ])('splits "%s" into "%s"', (line, expected) => {
     expect(formatRows(addRecipeLines([], [line]))).toEqual(expected.split('; '));
+  });
+
+  it.each([
+    "6 gousses d'ail",
+    "2 c. à soupe d'huile",
+    '200 g de haricots verts',
+    '3 tazas de harina',
+    '2 spicchi di aglio',
+  ])('keeps the link word of "%s"', (line) => {
+    expect(formatRows(addRecipeLines([], [line]))).toEqual([line]);
+  });
+
+  it('keeps the link word after an edit of the amount', () => {
+    const list = editRow(addRecipeLines([], ["6 gousses d'ail"]), 'ail', { amounts: [{ quantity: 1, unit: 'tête' }] });
+    expect(formatRows(list)).toEqual(["1 tête d'ail"]);
+  });
+
+  it('adds no link word to a typed item', () => {
+    expect(formatRows(addTexts([], '200 g farina'))).toEqual(['200 g farina']);
   });
 
   it.each(['Toppings, as desired', 'Optional add-ins', 'Special Equipment'])(
@@ -171,6 +191,8 @@ describe('createRecipeEntries', () => {
     ['2 servings of udon; 100 g udon', '2 servings udon + 100 g'],
     ['100 g penne (dry weight); 100 g penne', '200 g penne (dry weight)'],
     ['1 l water or beef stock; 1 l beef stock', '2 l beef stock'],
+    ['1 leg of lamb; 1 leg of lamb', '2 legs of lamb'],
+    ['100 g spinach; 200 g bunch spinach', '300 g spinach'],
     ['2 scallion whites; 2 spring onions', '4 spring onions'],
     ['1 kg pork belly or shoulder; 1 kg pork belly', '2 kg pork belly'],
   ])('merges "%s" into "%s"', (lines, expected) => {
