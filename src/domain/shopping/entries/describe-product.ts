@@ -114,7 +114,7 @@ function shortenLine(fields: IngredientContent, language: Language): Description
 
 /**
  * Returns the words of a recipe's line that say what to buy. They name the same food as the whole line does.
- * Memoised, because a line is read for the add sheet, for the addition and for each change of servings.
+ * Memoised, because recipes and servings repeat the same words with other quantities.
  */
 export const describeProduct = memoizeRecent(shortenLine, ({ quantity, unit, name, note }, language) =>
   JSON.stringify([language, quantity === null, unit, name, note]),

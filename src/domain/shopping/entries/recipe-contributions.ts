@@ -8,6 +8,7 @@ import type { UnitSystem } from '@domain/measures/amount-view';
 import { listIngredients, type Recipe } from '@domain/recipes/recipe';
 import { getRecipeView } from '@domain/recipes/view/recipe-view';
 import { getShownIngredient } from '@domain/recipes/view/shown-ingredient';
+import { memoizeRecent } from '@domain/text/memoize-recent';
 
 import { createRecipeEntries } from './create-entries';
 import type { Contribution, ContributionSource, ShoppingEntry, ShoppingItem } from '../shopping-item';
@@ -24,13 +25,22 @@ export interface RecipeAddition {
 
 export type SourcedEntry = ShoppingEntry & { readonly source: ContributionSource };
 
+type ViewedLine = Omit<ContributionSource, 'productIndex'>;
+
+/** Memoised, because a line is read for the add sheet, for the addition and again when its meal changes. */
+const readViewedLine = memoizeRecent(
+  ({ ingredient, view }: ViewedLine): readonly SourcedEntry[] =>
+    createRecipeEntries(getShownIngredient(ingredient, view), view.language).map((entry, productIndex) => ({
+      ...entry,
+      source: { ingredient, view, productIndex },
+    })),
+  (line) => JSON.stringify(line),
+);
+
 /** Returns an entry for each product of `ingredient`, at the amounts that `view` shows. */
-export function listSourcedEntries({ ingredient, view }: Omit<ContributionSource, 'productIndex'>): SourcedEntry[] {
+export function listSourcedEntries({ ingredient, view }: ViewedLine): readonly SourcedEntry[] {
   const { quantity, quantityMax, unit, name, note } = ingredient;
-  return createRecipeEntries(getShownIngredient(ingredient, view), view.language).map((entry, productIndex) => ({
-    ...entry,
-    source: { ingredient: { quantity, quantityMax, unit, name, note }, view, productIndex },
-  }));
+  return readViewedLine({ ingredient: { quantity, quantityMax, unit, name, note }, view });
 }
 
 export function listRecipeEntries(
