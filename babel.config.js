@@ -2,7 +2,7 @@
 const LAZY_IMPORT_PATTERNS = [
   /^@presentation\/screens\/.+-screen$/,
   /^\.\/catalogues\//,
-  /\/(read-import-file|archive-writer|read-damaged-database|is-bare-link)$/,
+  /\/(read-import-file|archive-writer|zip-writer|read-damaged-database|is-bare-link)$/,
 ];
 
 const isLazyImport = (specifier) => LAZY_IMPORT_PATTERNS.some((pattern) => pattern.test(specifier));
