@@ -23,13 +23,13 @@ import type { DeviceServices } from './device-services';
 function createFeatureServices(core: CoreServices): AppServices {
   const { database } = core;
   const transferServices = createTransferServices(core);
-  const draftStore = createDraftStore(core);
   const shoppingStore = createShoppingStore(core);
   const planServices = createPlanServices(core, shoppingStore);
   const recipeService = createRecipeService({
     ...core,
     onRecipeRevised: (recipe) => planServices.planService.reviseListedMeals(recipe).catch(core.reportError),
   });
+  const draftStore = createDraftStore({ ...core, recipeService });
   const timerStore = createTimerStore({
     ...core,
     timerRepository: createTimerRepository(database),

@@ -1,11 +1,12 @@
 import pick from 'lodash/pick';
 import sortBy from 'lodash/sortBy';
 
+import { flushPromises } from '@test/support/test-core-services';
 import { editRecipe, listStatuses, mergeFile, selectLists } from '@test/transfer/merge-actions';
 import { createTransferApp, readNotebook, shareBackup } from '@test/transfer/transfer-app';
 
 import { listPageNumbers, zeroPage } from './damage-database';
-import { createNotebook, launchWithZeroedPage } from './recovery-app';
+import { createNotebook, launchServices, launchWithZeroedPage } from './recovery-app';
 
 /** Returns a notebook that has lost a leaf page of `tableName`, and its backup from before. */
 async function createRecoveredApp(tableName: string, leafIndex = 1) {
@@ -64,6 +65,35 @@ it.each(['recipes', 'steps'])(
     expect({ editedStatus, uneditedStatus }).toEqual({ editedStatus: 'conflict', uneditedStatus: 'remotelyChanged' });
   },
 );
+
+it('offers updates, and not conflicts, after a second recovery', async () => {
+  const { app: earlierApp, backupUri } = await createRecoveredApp('steps');
+  const { device } = earlierApp;
+  await earlierApp.database.close();
+  zeroPage(device, listPageNumbers(device, 'ingredients', 'internal')[0]);
+  const app = await createTransferApp(device);
+  await readNotebook(app);
+
+  expect(new Set(await listStatuses(app, backupUri))).toEqual(new Set(['remotelyChanged']));
+});
+
+it('restores the lost steps of a recipe when its earlier draft is saved', async () => {
+  const { device, recipes } = await createNotebook();
+  const { id, stepSections } = recipes[0];
+  const earlierApp = await launchServices(device);
+  const { initialForm, attachForm } = await earlierApp.openEditorSession(id);
+  const detachForm = attachForm({ getForm: () => ({ ...initialForm, notes: 'Edited' }), updateForm: jest.fn() });
+  detachForm();
+  await flushPromises();
+  await earlierApp.database.close();
+  zeroPage(device, listPageNumbers(device, 'steps', 'internal')[0]);
+  const app = await launchServices(device);
+
+  const session = await app.openEditorSession(id);
+  await session.saveRecipe(session.initialForm);
+
+  expect(await app.recipeService.findRecipe(id)).toMatchObject({ notes: 'Edited', stepSections });
+});
 
 it('restores the shopping items of a lost page', async () => {
   const { app, backupUri, content } = await createRecoveredApp('shoppingItems', 0);

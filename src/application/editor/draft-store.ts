@@ -9,6 +9,7 @@ import type { PhotoPicker } from '@domain/photos/photo-ports';
 
 import { addPickedImages, type PickedImageDependencies } from './add-picked-images';
 import { appendTargetPhoto } from './form/form-photos';
+import { findStoredForm, type StoredFormDependencies } from './stored-form';
 
 interface DraftState {
   /** The unsaved drafts of earlier launches, the most recent first. */
@@ -23,7 +24,7 @@ interface DraftState {
 
 export type DraftStore = StoreApi<DraftState>;
 
-interface Dependencies extends PickedImageDependencies {
+interface Dependencies extends PickedImageDependencies, StoredFormDependencies {
   readonly draftRepository: DraftRepository;
   readonly photoPicker: PhotoPicker;
   readonly notebookEvents: NotebookEvents;
@@ -42,6 +43,13 @@ export function createDraftStore(dependencies: Dependencies): DraftStore {
     await draftRepository.saveDraft({ ...draft, form: recoveredForm, pendingPhotoTarget: null });
   }
 
+  /** Gives a draft of schema 1 its `base`, before anything can change its recipe. */
+  async function addMissingBase({ recipeId, base }: RecipeDraft): Promise<void> {
+    if (base !== undefined) return;
+    const storedForm = await findStoredForm(dependencies, recipeId);
+    if (storedForm) await draftRepository.updateDraft(recipeId, (draft) => ({ ...draft, base: storedForm }));
+  }
+
   function findDraft(recipeId: string): Promise<RecipeDraft | null> {
     return mutex.runExclusive(() => draftRepository.findDraft(recipeId));
   }
@@ -55,7 +63,10 @@ export function createDraftStore(dependencies: Dependencies): DraftStore {
 
     loadDrafts: () =>
       mutex.runExclusive(async () => {
-        for (const draft of await draftRepository.listDrafts()) await recoverPendingPhotos(draft).catch(reportError);
+        for (const draft of await draftRepository.listDrafts()) {
+          await recoverPendingPhotos(draft).catch(reportError);
+          await addMissingBase(draft).catch(reportError);
+        }
         set({ drafts: await draftRepository.listDrafts() });
       }),
 

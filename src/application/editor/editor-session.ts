@@ -2,8 +2,6 @@ import debounce from 'lodash/debounce';
 import once from 'lodash/once';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { RecipeService } from '@application/recipes/recipe-service';
-import type { LanguageStore } from '@application/settings/language-store';
 import type { AppLifecycle } from '@domain/device/system-services';
 import {
   type DraftRepository,
@@ -13,9 +11,6 @@ import {
   type RecipeDraft,
   type RecipeForm,
 } from '@domain/drafts/recipe-draft';
-import type { IdGenerator } from '@domain/ids/id-generator';
-import { DECIMAL_MARKS } from '@domain/languages/language';
-import type { DecimalMark } from '@domain/measures/format-quantity';
 import { listFileNames, type Photo } from '@domain/photos/photo';
 import type { PhotoPicker } from '@domain/photos/photo-ports';
 import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
@@ -23,9 +18,10 @@ import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 import { addPickedImages, type PickedImageDependencies } from './add-picked-images';
 import type { DraftStore } from './draft-store';
 import { appendTargetPhoto, getTargetPhotos } from './form/form-photos';
-import { listSelectedNewTags, rebaseDraftTags } from './form/form-tags';
+import { listSelectedNewTags } from './form/form-tags';
 import { convertFormToRecipe, hasFormChanged } from './form/form-to-recipe';
-import { convertRecipeToForm, createEmptyForm } from './form/recipe-to-form';
+import { createEmptyForm } from './form/recipe-to-form';
+import { findStoredForm, getDecimalMark, rebaseDraft, type StoredFormDependencies } from './stored-form';
 
 const DRAFT_DELAY_MS = 300;
 const DRAFT_MAX_DELAY_MS = 500;
@@ -46,7 +42,7 @@ export interface EditorSession {
   readonly isNewRecipe: boolean;
   /** The form of the stored recipe, or the empty form. */
   readonly storedForm: RecipeForm;
-  /** The form of the resumed draft, or else `storedForm`. */
+  /** `storedForm` with the changes of the resumed draft, if there is one. */
   readonly initialForm: RecipeForm;
   /** Its state is stored in the draft. */
   readonly pasteStore: StoreApi<Pick<RecipeDraft, 'lastPaste'>>;
@@ -62,31 +58,26 @@ export interface EditorSession {
    * `onPicked` when the picker has returned, before it converts the images.
    */
   readonly pickPhotos: (source: PhotoSource, target: PhotoTarget, onPicked?: () => void) => Promise<void>;
-  /** `form` must be valid. A failure stores nothing, and keeps the draft. */
+  /** Applies the changes in `form`, which must be valid, to the current recipe. A failure keeps the draft. */
   readonly saveRecipe: (form: RecipeForm) => Promise<void>;
   readonly discardChanges: () => Promise<void>;
 }
 
-interface Dependencies extends PickedImageDependencies {
-  readonly recipeService: RecipeService;
+interface Dependencies extends PickedImageDependencies, StoredFormDependencies {
   readonly draftStore: DraftStore;
   readonly draftRepository: DraftRepository;
   readonly photoPicker: PhotoPicker;
   readonly appLifecycle: AppLifecycle;
-  readonly generateId: IdGenerator;
-  readonly languageStore: LanguageStore;
 }
 
 /** Opens the recipe that has `recipeId`, or a new one with that id, and resumes its draft if there is one. */
 export async function openEditorSession(dependencies: Dependencies, recipeId: string): Promise<EditorSession> {
   const { recipeService, draftStore, draftRepository, photoStorage, photoPicker, generateId, reportError } =
     dependencies;
-  const getDecimalMark = (): DecimalMark => DECIMAL_MARKS[dependencies.languageStore.getState().language];
-  const recipe = await recipeService.findRecipe(recipeId);
-  const storedForm =
-    recipe === null ? createEmptyForm(generateId) : convertRecipeToForm(recipe, generateId, getDecimalMark());
+  const base = await findStoredForm(dependencies, recipeId);
+  const storedForm = base?.form ?? createEmptyForm(generateId);
   const resumedDraft = await draftStore.getState().claimDraft(recipeId);
-  const initialForm = resumedDraft === null ? storedForm : rebaseDraftTags(resumedDraft, recipe);
+  const initialForm = resumedDraft === null ? storedForm : rebaseDraft(resumedDraft, base);
   const pasteStore: EditorSession['pasteStore'] = createStore(() => ({ lastPaste: resumedDraft?.lastPaste }));
   let formAccess: FormAccess | null = null;
   let pendingPhotoTarget: PhotoTarget | null = null;
@@ -102,8 +93,7 @@ export async function openEditorSession(dependencies: Dependencies, recipeId: st
     const form = formAccess.getForm();
     const { lastPaste } = pasteStore.getState();
     if (pendingPhotoTarget === null && !hasFormChanged(form, storedForm)) await draftRepository.deleteDraft(recipeId);
-    else
-      await draftRepository.saveDraft({ recipeId, form, baseTagIds: storedForm.tagIds, pendingPhotoTarget, lastPaste });
+    else await draftRepository.saveDraft({ recipeId, form, base, pendingPhotoTarget, lastPaste });
   }
 
   // A full disk fails every draft write, and a report after each keystroke would make typing impossible.
@@ -155,7 +145,7 @@ export async function openEditorSession(dependencies: Dependencies, recipeId: st
 
   return {
     recipeId,
-    isNewRecipe: recipe === null,
+    isNewRecipe: base === undefined,
     storedForm,
     initialForm,
     pasteStore,
@@ -182,9 +172,11 @@ export async function openEditorSession(dependencies: Dependencies, recipeId: st
     },
 
     saveRecipe: (form) =>
-      endSession(() =>
-        recipeService.saveRecipe(convertFormToRecipe(form, recipeId, getDecimalMark()), listSelectedNewTags(form)),
-      ),
+      endSession(async () => {
+        const rebasedForm = rebaseDraft({ form, base }, await findStoredForm(dependencies, recipeId));
+        const recipe = convertFormToRecipe(rebasedForm, recipeId, getDecimalMark(dependencies));
+        await recipeService.saveRecipe(recipe, listSelectedNewTags(form));
+      }),
 
     discardChanges: () => endSession(() => draftRepository.deleteDraft(recipeId)),
   };

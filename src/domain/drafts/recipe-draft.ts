@@ -59,12 +59,18 @@ export interface Paste {
   readonly filledForm: RecipeForm;
 }
 
+/** The form of a stored recipe. */
+export interface StoredForm {
+  readonly form: RecipeForm;
+  readonly revisionId: string;
+}
+
 /** Unsaved editor work. If no recipe has `recipeId`, saving the draft creates one. */
 export interface RecipeDraft {
   readonly recipeId: string;
   readonly form: RecipeForm;
-  /** The stored recipe's tags when `form` was opened. Absent from a draft of schema 1. */
-  readonly baseTagIds?: readonly string[];
+  /** The stored recipe when `form` was opened. Absent for a new recipe, and from a draft of schema 1 until it is loaded. */
+  readonly base?: StoredForm;
   /** Set while a picker is open, because Android may end the process behind the camera. */
   readonly pendingPhotoTarget: PhotoTarget | null;
   readonly lastPaste?: Paste;

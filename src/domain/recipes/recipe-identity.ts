@@ -38,16 +38,22 @@ export function uniteRevisionIds(...idLists: (readonly string[])[]): string[] {
   return union(...idLists).slice(-RECIPE_LIMITS.ancestorCount);
 }
 
+/** Returns the id that `revisionId` had before each recovery, the most recent first. An unknown id is empty. */
+function listIdsBeforeDamage(revisionId: string): string[] {
+  const previousId = DAMAGED_REVISION_PATTERN.exec(revisionId)?.[1];
+  return previousId === undefined ? [] : [previousId, ...listIdsBeforeDamage(previousId)];
+}
+
 /** Returns whether `revision` is damaged, and the recovery could not read which revision it was before. */
 export function hasLostRevisionId(revision: Revision): boolean {
-  return DAMAGED_REVISION_PATTERN.exec(revision.revisionId)?.[1] === '';
+  return listIdsBeforeDamage(revision.revisionId).includes('');
 }
 
 /** Returns whether `revisionId` is a damaged form of `revision`, of one of its ancestors, or of an unknown revision. */
 function isDamagedFormOf(revisionId: string, revision: Revision): boolean {
-  const intactId = DAMAGED_REVISION_PATTERN.exec(revisionId)?.[1];
-  if (intactId === undefined) return false;
-  return intactId === '' || intactId === revision.revisionId || revision.ancestorIds.includes(intactId);
+  return listIdsBeforeDamage(revisionId).some(
+    (id) => id === '' || id === revision.revisionId || revision.ancestorIds.includes(id),
+  );
 }
 
 /** A revision also supersedes its damaged forms, so that a Merge repairs them and never spreads them. */

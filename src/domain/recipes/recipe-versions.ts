@@ -50,7 +50,7 @@ export function listVersionsAfterEdit(storedRecipe: Recipe, newContent: RecipeCo
 function matchRows<Row, CurrentRow extends Row>(
   rows: readonly Row[],
   currentRows: readonly CurrentRow[],
-  getKey: (row: Row) => string,
+  getKey: (row: Row) => string | null,
 ): { matches: Map<Row, CurrentRow>; unmatchedRows: CurrentRow[] } {
   const matches = new Map<Row, CurrentRow>();
   const unmatchedRows = new Set(currentRows);
@@ -70,10 +70,11 @@ function matchRows<Row, CurrentRow extends Row>(
 }
 
 /**
- * Returns `recipe` with the text of `content`. A matching row keeps its id, and so its timers and photos.
+ * Returns `recipe` with the text of `content`. A matching row or section keeps its id, which timers and drafts refer to.
  * The photos of a step that `content` lacks follow the cover photos. Throws `LimitExceededError` if they do not fit.
  */
 export function applyVersion(recipe: Recipe, content: RecipeContent, generateId: IdGenerator): Recipe {
+  const getTitle = ({ title }: { readonly title: string | null }): string | null => title;
   const versionIngredients = content.ingredientSections.flatMap((section) => section.ingredients);
   const versionSteps = content.stepSections.flatMap((section) => section.steps);
   const ingredientMatches = matchRows(versionIngredients, listIngredients(recipe), ({ name }) => name).matches;
@@ -82,6 +83,8 @@ export function applyVersion(recipe: Recipe, content: RecipeContent, generateId:
     listSteps(recipe),
     ({ text }) => text,
   );
+  const ingredientSectionMatches = matchRows(content.ingredientSections, recipe.ingredientSections, getTitle).matches;
+  const stepSectionMatches = matchRows(content.stepSections, recipe.stepSections, getTitle).matches;
   const coverPhotos = [...recipe.coverPhotos, ...removedSteps.flatMap((step) => step.photos)];
   assertAtMost('coverPhotos.length', coverPhotos.length, Math.max(RECIPE_LIMITS.photoCount, recipe.coverPhotos.length));
 
@@ -89,15 +92,15 @@ export function applyVersion(recipe: Recipe, content: RecipeContent, generateId:
     ...recipe,
     ...content,
     coverPhotos,
-    ingredientSections: content.ingredientSections.map(({ title, ingredients }) => ({
-      id: generateId(),
-      title,
-      ingredients: ingredients.map((row) => ({ id: generateId(), ...ingredientMatches.get(row), ...row })),
+    ingredientSections: content.ingredientSections.map((section) => ({
+      id: ingredientSectionMatches.get(section)?.id ?? generateId(),
+      title: section.title,
+      ingredients: section.ingredients.map((row) => ({ id: generateId(), ...ingredientMatches.get(row), ...row })),
     })),
-    stepSections: content.stepSections.map(({ title, steps }) => ({
-      id: generateId(),
-      title,
-      steps: steps.map((row) => ({ id: generateId(), photos: [], ...stepMatches.get(row), ...row })),
+    stepSections: content.stepSections.map((section) => ({
+      id: stepSectionMatches.get(section)?.id ?? generateId(),
+      title: section.title,
+      steps: section.steps.map((row) => ({ id: generateId(), photos: [], ...stepMatches.get(row), ...row })),
     })),
   };
 }

@@ -1,10 +1,8 @@
-import difference from 'lodash/difference';
 import differenceBy from 'lodash/differenceBy';
 import union from 'lodash/union';
 
-import type { RecipeDraft, RecipeForm } from '@domain/drafts/recipe-draft';
+import type { RecipeForm } from '@domain/drafts/recipe-draft';
 import type { IdGenerator } from '@domain/ids/id-generator';
-import type { Recipe } from '@domain/recipes/recipe';
 import { findTagByName, getTagKey, type Tag } from '@domain/tags/tag';
 
 /** Returns every tag that `form` can select. A new tag replaces a stored one that has since taken its name. */
@@ -28,13 +26,4 @@ export function selectTagByName(
 /** Returns the new tags that saving `form` must create. */
 export function listSelectedNewTags({ newTags = [], tagIds }: RecipeForm): Tag[] {
   return newTags.filter((tag) => tagIds.includes(tag.id));
-}
-
-/** Returns the form of `draft`, with the tags that its recipe has gained or lost outside the editor added or removed. */
-export function rebaseDraftTags(draft: RecipeDraft, recipe: Pick<Recipe, 'tagIds'> | null): RecipeForm {
-  const storedTagIds = recipe?.tagIds ?? draft.baseTagIds ?? [];
-  const { form, baseTagIds = storedTagIds } = draft;
-  const addedTagIds = difference(storedTagIds, baseTagIds);
-  const removedTagIds = difference(baseTagIds, storedTagIds);
-  return { ...form, tagIds: union(difference(form.tagIds, removedTagIds), addedTagIds) };
 }

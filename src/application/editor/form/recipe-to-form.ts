@@ -50,7 +50,7 @@ export function createEmptyForm(generateId: IdGenerator): RecipeForm {
   };
 }
 
-function getSectionsOrDefault<Row>(sections: Sections<Row>, defaultSections: Sections<Row>): Sections<Row> {
+export function getSectionsOrDefault<Row>(sections: Sections<Row>, defaultSections: Sections<Row>): Sections<Row> {
   return sections.length > 0 ? sections : defaultSections;
 }
 
