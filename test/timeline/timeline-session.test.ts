@@ -31,6 +31,16 @@ describe('adding dishes', () => {
     expect(app.listStatuses(soup)).toEqual(['finished', 'finished', 'pending']);
   });
 
+  it('ignores the step in cook mode when it replaces the dishes', async () => {
+    const app = await launchApp();
+    const soup = await app.addRecipe('Soup', 'Chop.', 'Fry.');
+    await app.cookingStore.getState().setCurrentStep(soup, getStepId(soup, 1));
+
+    await app.timelineService.replaceDishes([soup.id]);
+
+    expect(app.listStatuses(soup)).toEqual(['pending', 'pending']);
+  });
+
   it('adds none past the limit', async () => {
     const { app } = await launchDinner();
     const recipes = await Promise.all(Array.from({ length: MAX_DISH_COUNT - 1 }, () => app.addRecipe('Dip', 'Stir.')));

@@ -2,6 +2,7 @@ import partition from 'lodash/partition';
 
 import type { CookingStore } from '@application/cooking/cooking-store';
 import type { UndoAction } from '@application/notebook/undo-action';
+import type { CookingProgress } from '@domain/cooking/cooking-progress';
 import { assertInRange } from '@domain/errors/limit-assertions';
 import type { RecipeRepository } from '@domain/recipes/recipe-repository';
 import type { EpochMinute } from '@domain/timeline/scheduling/epoch-minute';
@@ -23,7 +24,10 @@ export interface TimelineService extends StepOperations {
    * Rejects with `DishLimitError`, and then adds none.
    */
   readonly addDishes: (recipeIds: readonly string[]) => Promise<void>;
-  /** Like `addDishes`, but removes every other dish. The serving time stays only if a dish does. */
+  /**
+   * Like `addDishes`, but removes every other dish, and ignores the step in cook mode, which may only have been read.
+   * The serving time stays only if a dish does.
+   */
   readonly replaceDishes: (recipeIds: readonly string[]) => Promise<void>;
   /** The timeline ends with its last dish. */
   readonly removeDishes: (recipeIds: readonly string[]) => Promise<UndoAction>;
@@ -46,10 +50,10 @@ export function createTimelineService(dependencies: Dependencies): TimelineServi
 
   async function addRecipes(
     recipeIds: readonly string[],
+    progressList: readonly CookingProgress[],
     getBaseSession: (session: TimelineSession) => TimelineSession,
   ): Promise<void> {
     const recipes = await recipeRepository.findRecipes(recipeIds);
-    const { progressList } = cookingStore.getState();
     const stepIdsByRecipeId = new Map(progressList.map(({ recipeId, stepId }) => [recipeId, stepId]));
     await changeSession((session, now) => {
       const dishes = recipes.map((recipe) => createDish(recipe, stepIdsByRecipeId.get(recipe.id) ?? null, now));
@@ -78,10 +82,10 @@ export function createTimelineService(dependencies: Dependencies): TimelineServi
   return {
     ...createStepOperations(dependencies),
 
-    addDishes: (recipeIds) => addRecipes(recipeIds, (session) => session),
+    addDishes: (recipeIds) => addRecipes(recipeIds, cookingStore.getState().progressList, (session) => session),
 
     replaceDishes: (recipeIds) =>
-      addRecipes(recipeIds, (session) => {
+      addRecipes(recipeIds, [], (session) => {
         const dishes = session.dishes.filter(({ recipe }) => recipeIds.includes(recipe.id));
         return dishes.length > 0 ? { ...session, dishes } : EMPTY_SESSION;
       }),

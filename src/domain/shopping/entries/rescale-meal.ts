@@ -1,6 +1,5 @@
 import groupBy from 'lodash/groupBy';
 import maxBy from 'lodash/maxBy';
-import pull from 'lodash/pull';
 
 import type { IngredientContent } from '@domain/parsing/ingredient-line/ingredient';
 
@@ -44,7 +43,8 @@ function replaceAmounts(
     if (candidates === undefined) return contribution;
     const entry = maxBy(candidates, (candidate) => countEqualFields(candidate.source.ingredient, source.ingredient));
     if (entry === undefined) return [];
-    pull(candidates, entry);
+    // Equal lines share one entry object, so only one occurrence is removed.
+    candidates.splice(candidates.indexOf(entry), 1);
     return {
       ...contribution,
       source: entry.source,
