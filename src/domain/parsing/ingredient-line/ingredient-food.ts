@@ -56,10 +56,8 @@ const findMeasuredFood = memoizeRecent(
 );
 
 /** Returns the food of `ingredient`, with the qualifiers in its unit, name and note, or null if the catalogue lacks it. */
-export function findIngredientFood(
-  { quantity, unit, name, note }: IngredientContent,
-  language: Language,
-): FoodMatch | null {
+export function findIngredientFood(ingredient: IngredientContent, language: Language): FoodMatch | null {
+  const { quantity, unit, name, note } = ingredient;
   const text = name.replace(INNER_BRACKETS, '$1 $3 $2') + formatNote(note);
   if (unit === null) return findMeasuredFood(text, language, quantity === null ? undefined : 'count');
   const unitLine = createTokenLine(unit, language);

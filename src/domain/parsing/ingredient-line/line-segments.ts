@@ -54,9 +54,11 @@ export function namesFood(line: TokenLine, { startIndex, words, mentions: [menti
   if (mention === undefined || words[0]?.role === 'conjunction') return false;
   const nameIndex = readSimpleAmount(line, startIndex)?.endIndex ?? 0;
   const leadingWords = words.filter((word) => word.startIndex >= nameIndex && word.startIndex < mention.startIndex);
-  const isSubject = isVerbForm(words.find((word) => word.startIndex >= mention.endIndex))
-    ? !(line.hasAt(mention.endIndex, 'additionVerbs') && line.hasAt(mention.endIndex + 1, 'additionLinks'))
-    : line.hasAt(mention.endIndex, 'statementWords');
+  const nextWord = words.find((word) => word.startIndex >= mention.endIndex);
+  // The participles of "plus 1 lemon cut in half" and "apple tossed with sugar" describe a product.
+  const isAdded = nameIndex > 0 && line.hasBefore(startIndex, 'additionWords') && nextWord?.role === 'preparation';
+  const addsFood = line.hasAt(mention.endIndex, 'additionVerbs') && line.hasAt(mention.endIndex + 1, 'additionLinks');
+  const isSubject = isVerbForm(nextWord) ? !isAdded && !addsFood : line.hasAt(mention.endIndex, 'statementWords');
   return !isSubject && !leadingWords.some((word) => isRemarkWord(line, word));
 }
 

@@ -85,6 +85,9 @@ describe('createRecipeEntries', () => {
     ['1 tbsp medium curry powder', '1 tbsp medium curry powder'],
     ['500 g large peeled prawns', '500 g large prawns'],
     ['2 large bay leaves', '2 bay leaves'],
+    ['1 large or 2 smaller leeks', '1 leek'],
+    ['zest of 1 orange, plus 1 orange cut in half', '2 oranges'],
+    ['1 lemon grated zest and juice of', '1 lemon'],
     ['2 tbsp olive oil, plus additional oil for the pan', '2 tbsp olive oil'],
   ])('lists "%s" as "%s"', (line, expected) => {
     expect(formatRows(addRecipeLines([], [line]))).toEqual([expected]);

@@ -171,9 +171,6 @@ export function createTypedEntry(
   const { name, amounts } = splitAmounts(sizedIngredient);
   const [brackets = '', bracketedText = ''] = LEADING_BRACKETS.exec(name) ?? [];
   const remarks = [bracketedText, removeOuterBrackets(sizedIngredient.note ?? '')].filter((text) => text !== '');
-  return {
-    name: name.slice(brackets.length),
-    remark: remarks.join(', '),
-    amounts: sumAmounts([...amounts, ...extraAmounts]),
-  };
+  const totals = sumAmounts([...amounts, ...extraAmounts]);
+  return { name: name.slice(brackets.length), remark: remarks.join(', '), amounts: totals };
 }
