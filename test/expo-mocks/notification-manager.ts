@@ -1,9 +1,13 @@
 import * as Notifications from 'expo-notifications';
 
+/** Android 8.1 and later mute a notification this soon after the app's last sound. */
+const SOUND_INTERVAL_MS = 1000;
+
 /** Gives the mock of expo-notifications the foreground behaviour of `ExpoPresentationDelegate.kt`. */
 export function installNotificationManager() {
   const notifications = jest.mocked(Notifications);
   const presentedIds = new Set<string>();
+  let lastSoundTime = -Infinity;
   const manager = {
     presentedIds,
     /** How often a presented notification has started its channel's sound. */
@@ -16,7 +20,9 @@ export function installNotificationManager() {
       const behavior = await handler!.handleNotification({ request: { identifier, content: { data } } } as never);
       const isPresented = behavior.shouldShowBanner || behavior.shouldShowList;
       if (isPresented) presentedIds.add(identifier);
-      if (behavior.shouldPlaySound) manager[isPresented ? 'soundCount' : 'ringtoneCount'] += 1;
+      if (!behavior.shouldPlaySound || Date.now() - lastSoundTime < SOUND_INTERVAL_MS) return;
+      lastSoundTime = Date.now();
+      manager[isPresented ? 'soundCount' : 'ringtoneCount'] += 1;
     },
   };
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { installNotificationManager } from '@test/expo-mocks/notification-manager';
 import { pressButtons, runAndFlush } from '@test/support/screen-actions';
 
 import { createPhone, launchPhone } from './launch-phone';
@@ -114,6 +115,33 @@ describe('scheduling', () => {
     await runAndFlush(() => clock.advanceTime(DURATION_MS));
 
     expect(getBanner()).toHaveTextContent(/Done/);
+  });
+});
+
+describe("a timer's notification", () => {
+  async function countDeliverySounds(): Promise<number> {
+    const manager = installNotificationManager();
+    await manager.deliverNotification('timer-1');
+    return manager.soundCount;
+  }
+
+  it('rings during launch, before the app can', async () => {
+    const { launchApp } = await createPhone(EGGS);
+
+    const [, soundCount] = await Promise.all([launchApp(), countDeliverySounds()]);
+
+    expect(soundCount).toBe(1);
+  });
+
+  it.each([
+    ['active', 0],
+    ['background', 1],
+  ] as const)('plays, in the %s state, %i sounds', async (state, expectedCount) => {
+    const { appState } = await launchWithPermissions();
+
+    await runAndFlush(() => appState.setState(state));
+
+    expect(await countDeliverySounds()).toBe(expectedCount);
   });
 });
 

@@ -57,6 +57,7 @@ export function createAlarmController({ alarm, clock, reportError }: AlarmContro
 
     setEnabled(value) {
       isEnabled = value;
+      alarm.setEnabled?.(value);
       if (!isEnabled) setRingingTimers([]);
     },
   };

@@ -55,4 +55,6 @@ export interface Alarm {
   /** The platform may show `alert` as a notification while it rings. */
   readonly startRinging: (alert: TimerAlert) => Promise<void>;
   readonly stopRinging: () => void;
+  /** For an alarm that suppresses the notifications of timers, which it may do only while it would ring for them. */
+  readonly setEnabled?: (isEnabled: boolean) => void;
 }

@@ -3,7 +3,6 @@ import uniqueId from 'lodash/uniqueId';
 
 import type { Alarm, TimerAlert } from '@domain/timers/timer-ports';
 
-import { appLifecycle } from '../app-lifecycle';
 import { startVibration } from './expo-alarm';
 import { ignoreFailure } from '../ignore-failure';
 import {
@@ -13,6 +12,9 @@ import {
   readAlertReference,
   SOUND_DURATION_MS,
 } from './timer-channel';
+
+/** Android 8.1 and later mute a notification that follows the app's last sound within a second. */
+export const MIN_POST_INTERVAL_MS = 1500;
 
 /** The user can silence the channel while the app's notifications remain allowed. */
 async function isChannelAudible(): Promise<boolean> {
@@ -29,14 +31,14 @@ export function createChannelAlarm(playerAlarm: Alarm): Alarm {
   /** The notification id of the current ring, or null while the alarm is stopped. */
   let activeId: string | null = null;
   let repeatTimeoutId: ReturnType<typeof setTimeout> | undefined;
+  let postDelay = Promise.resolve();
+  let isEnabled = false;
 
   Notifications.setNotificationHandler({
     async handleNotification(notification) {
-      // In the foreground a timer's alert would double the alarm. Android also asks just after the activity pauses.
+      // A timer's alert would double an enabled alarm. The system also asks during launch, and just after a pause.
       const isPresented =
-        notification.request.identifier === activeId ||
-        readAlertReference(notification).kind === 'step' ||
-        !appLifecycle.isInForeground();
+        notification.request.identifier === activeId || readAlertReference(notification).kind === 'step' || !isEnabled;
       // The flags agree, because a sound without a notification plays as a ringtone that nothing can stop.
       return {
         shouldShowBanner: isPresented,
@@ -48,7 +50,9 @@ export function createChannelAlarm(playerAlarm: Alarm): Alarm {
   });
 
   async function postNotification(identifier: string, alert: TimerAlert): Promise<void> {
+    await postDelay;
     if (identifier !== activeId) return;
+    postDelay = new Promise((resolve) => setTimeout(resolve, MIN_POST_INTERVAL_MS));
     repeatTimeoutId = setTimeout(() => ignoreFailure(repeatNotification(identifier, alert)), SOUND_DURATION_MS);
     // This trigger is immediate, so it needs no exact-alarm permission.
     const trigger = { channelId: CHANNEL_ID };
@@ -85,6 +89,10 @@ export function createChannelAlarm(playerAlarm: Alarm): Alarm {
       if (activeId !== null) ignoreFailure(Notifications.dismissNotificationAsync(activeId));
       activeId = null;
       playerAlarm.stopRinging();
+    },
+
+    setEnabled(value) {
+      isEnabled = value;
     },
   };
 }

@@ -1,13 +1,13 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import * as Notifications from 'expo-notifications';
-import { AppState, Platform, Vibration } from 'react-native';
+import { Platform, Vibration } from 'react-native';
 
 import type { Alarm } from '@domain/timers/timer-ports';
 import { buildTimerAlert } from '@test/builders/timer-builders';
 import { createAudioModule } from '@test/expo-mocks/audio-module';
 import { installNotificationManager } from '@test/expo-mocks/notification-manager';
 
-import { createChannelAlarm } from '../channel-alarm';
+import { createChannelAlarm, MIN_POST_INTERVAL_MS } from '../channel-alarm';
 import { createExpoAlarm } from '../expo-alarm';
 import { SOUND_DURATION_MS } from '../timer-channel';
 
@@ -31,7 +31,6 @@ const countSounds = () => ({ channel: manager.soundCount, player: audioModule.li
 beforeEach(() => {
   jest.resetAllMocks();
   jest.useFakeTimers();
-  Object.assign(AppState, { currentState: 'active' });
   audioModule = createAudioModule();
   jest.mocked(createAudioPlayer).mockImplementation(() => audioModule.createPlayer() as never);
   jest.mocked(setAudioModeAsync).mockResolvedValue();
@@ -39,15 +38,16 @@ beforeEach(() => {
   setChannel({ importance: MAX, sound: 'custom' });
   setPermission('granted');
   alarm = createChannelAlarm(createExpoAlarm());
+  alarm.setEnabled!(true);
 });
 
 afterEach(() => jest.useRealTimers());
 
 it.each([
-  ['active', 0],
-  ['background', 1],
-])('in the %s state, a scheduled alert plays %i sounds', async (currentState, soundCount) => {
-  Object.assign(AppState, { currentState });
+  [true, 0],
+  [false, 1],
+])('after setEnabled(%s), a scheduled alert plays %i sounds', async (isEnabled, soundCount) => {
+  alarm.setEnabled!(isEnabled);
 
   await manager.deliverNotification(ALERT.id);
 
@@ -104,6 +104,19 @@ if (Platform.OS === 'android') {
     await manager.deliverNotification(ALERT.id);
 
     expect(countSounds()).toEqual({ channel: 1, player: 0 });
+  });
+
+  it('rings for a timer that ends within a second of another', async () => {
+    await alarm.startRinging(ALERT);
+    await jest.advanceTimersByTimeAsync(500);
+
+    alarm.stopRinging();
+    await Promise.all([
+      alarm.startRinging(buildTimerAlert({ id: 'timer-2' })),
+      jest.advanceTimersByTimeAsync(MIN_POST_INTERVAL_MS),
+    ]);
+
+    expect(manager.soundCount).toBe(2);
   });
 
   it('repeats the sound each time that it ends', async () => {
