@@ -6,12 +6,12 @@ import { isCountUnit, type UnitKey } from '@domain/measures/unit';
 import { toLookupKey } from '@domain/text/lookup-key';
 import { memoizeRecent } from '@domain/text/memoize-recent';
 
-import { findAmountGroups } from '../tokens/find-amounts';
-import { readUnit } from '../tokens/read-unit';
-import { createTokenLine, type TokenLine } from '../tokens/token-line';
 import { formatNote } from './format-ingredient';
 import type { IngredientContent } from './ingredient';
 import { skipFruitParts } from './word-spans';
+import { findAmountGroups } from '../tokens/find-amounts';
+import { readUnit } from '../tokens/read-unit';
+import { createTokenLine, type TokenLine } from '../tokens/token-line';
 
 /** Brackets that interrupt a name, as in "icing (powdered) sugar". Groups: the text before, the brackets, the rest. */
 const INNER_BRACKETS = /^([^()]+) (\([^()]*\)) ([^()\d+]+)$/;

@@ -1,8 +1,8 @@
 import type { FoodMention, WordRange } from '@domain/foods/food';
 
+import { isVerbForm, readWordSpan, type WordSpan } from './word-spans';
 import { readAmount, readSimpleAmount } from '../tokens/read-amount';
 import type { TokenLine } from '../tokens/token-line';
-import { isVerbForm, readWordSpan, type WordSpan } from './word-spans';
 
 /** The words between two commas or conjunctions. Indexes refer to the tokens of the whole line. */
 export interface Segment extends WordRange {

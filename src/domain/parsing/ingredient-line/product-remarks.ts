@@ -6,12 +6,12 @@ import { getProductKey } from '@domain/foods/product';
 import type { Language } from '@domain/languages/language';
 import { toLookupKey } from '@domain/text/lookup-key';
 
-import { readSimpleAmount } from '../tokens/read-amount';
-import { readUnit } from '../tokens/read-unit';
-import { createTokenLine, type TokenLine } from '../tokens/token-line';
 import { createUnparsedIngredient } from './ingredient';
 import { findIngredientFood } from './ingredient-food';
 import { isVerbForm, listWordSpans, type WordRole, type WordSpan } from './word-spans';
+import { readSimpleAmount } from '../tokens/read-amount';
+import { readUnit } from '../tokens/read-unit';
+import { createTokenLine, type TokenLine } from '../tokens/token-line';
 
 interface Clause {
   readonly text: string;

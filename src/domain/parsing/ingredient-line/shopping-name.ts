@@ -4,9 +4,6 @@ import { detectLanguage } from '@domain/languages/detect-locale';
 import type { Language } from '@domain/languages/language';
 import { type Unit, UNITS } from '@domain/measures/unit';
 
-import { readUnit } from '../tokens/read-unit';
-import { createTokenLine, type TokenLine } from '../tokens/token-line';
-import { findUnit } from '../tokens/unit-text';
 import { type IngredientContent, MAX_INGREDIENT_LINE_LENGTH } from './ingredient';
 import { skipMeasures } from './sizes';
 import { splitNote } from './split-note';
@@ -19,6 +16,9 @@ import {
   type WordRole,
   type WordSpan,
 } from './word-spans';
+import { readUnit } from '../tokens/read-unit';
+import { createTokenLine, type TokenLine } from '../tokens/token-line';
+import { findUnit } from '../tokens/unit-text';
 
 const OUTER_PUNCTUATION = /^[ ,;:.–—-]+|[ ,;:.]$/g;
 const LINK_ROLES = new Set<WordRole | undefined>(['connector', 'conjunction', 'symbol']);

@@ -5,9 +5,6 @@ import type { QualifierKey } from '@domain/languages/word-types/food-words';
 import { applyTextEdits } from '@domain/text/text-edits';
 import type { Token } from '@domain/text/tokenize';
 
-import { readSimpleAmount } from '../tokens/read-amount';
-import { createTokenLine, type TokenLine } from '../tokens/token-line';
-import { findUnit } from '../tokens/unit-text';
 import { moveDistributiveAfterAmount } from './distributive-amount';
 import { joinNameAndNote } from './format-ingredient';
 import type { IngredientContent } from './ingredient';
@@ -15,6 +12,9 @@ import { hasAmount, isSegmentBoundary, listSegments, namesFood, opensList, type 
 import { parseIngredientLine } from './parse-ingredient-line';
 import { endsSectionLabel, isHeading, splitNote } from './split-note';
 import { isProductWord, listWordSpans, readWordSpan, type WordRole } from './word-spans';
+import { readSimpleAmount } from '../tokens/read-amount';
+import { createTokenLine, type TokenLine } from '../tokens/token-line';
+import { findUnit } from '../tokens/unit-text';
 
 const COLOUR_KEYS = new Set<unknown>(['red', 'green', 'yellow', 'white', 'black'] satisfies QualifierKey[]);
 /** Two foods in one of these states are sold mixed: "frozen peas and carrots". */
