@@ -1,8 +1,8 @@
 // prettier-ignore
 export const listDrinksRows = (): string[][] => [
   ['sparkling-water', 'cup=237 liquid', 'sparkling water, soda water, club soda, seltzer, seltzer water, carbonated water, fizzy water', 'Mineralwasser, Sprudel, Sprudelwasser, Sodawasser', 'eau gazeuse, eau pétillante', 'agua con gas, soda, gaseosa', 'acqua frizzante, acqua gassata, soda', 'bruisend water, bruiswater, spa rood, sodawater'],
-  ['bottled-water', 'cup=237 liquid', 'bottled water, mineral water, spring water', 'stilles Wasser', 'eau minérale', 'agua mineral', 'acqua minerale', 'mineraalwater, bronwater'],
-  ['distilled-water', 'cup=237 liquid', 'distilled water', 'destilliertes Wasser', 'eau distillée', 'agua destilada', 'acqua distillata', 'gedestilleerd water'],
+  ['bottled-water', 'cup=237 liquid kind=water', 'bottled water, mineral water, spring water', 'stilles Wasser', 'eau minérale', 'agua mineral', 'acqua minerale', 'mineraalwater, bronwater'],
+  ['distilled-water', 'cup=237 liquid kind=water', 'distilled water', 'destilliertes Wasser', 'eau distillée', 'agua destilada', 'acqua distillata', 'gedestilleerd water'],
   ['tonic-water', 'cup=244 liquid', 'tonic water, tonic', 'Tonic Water, Tonic', 'tonic', 'tónica, agua tónica', 'acqua tonica', 'tonic'],
   ['coconut-water', 'cup=240 liquid', 'coconut water', 'Kokoswasser', 'eau de coco', 'agua de coco', 'acqua di cocco', 'kokoswater'],
   ['cola', 'cup=246 liquid', 'cola, Coca-Cola, Coke', 'Cola', 'cola, Coca-Cola', 'refresco de cola, Coca-Cola', 'cola, Coca-Cola', 'cola'],

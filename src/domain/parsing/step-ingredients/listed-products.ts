@@ -1,7 +1,5 @@
-import memoize from 'lodash/memoize';
-
 import { findFood } from '@domain/foods/find-food';
-import type { FoodMatch } from '@domain/foods/food';
+import type { Food, FoodMatch, FoodName } from '@domain/foods/food';
 import { getFoodNames } from '@domain/foods/food-catalogue';
 import type { Language } from '@domain/languages/language';
 import { getLexicon } from '@domain/languages/lexicon';
@@ -28,7 +26,7 @@ export interface ListedProduct {
   readonly words: NameWords;
   /** Those of `words` that can name a food, as opposed to describing one. */
   readonly nouns: NameWords;
-  /** The catalogue's synonyms, and `nouns` if the catalogue lacks their head. */
+  /** The name of `match`, and `nouns` if the catalogue lacks their head. */
   readonly names: readonly NameWords[];
   /** True for "turkey jus", which is made of its `match` and may be another product. */
   readonly hasUnknownHead: boolean;
@@ -45,11 +43,20 @@ export function orderHeadLast(words: readonly string[], language: Language): Nam
   return getLexicon(language).foods.headPosition === 'last' ? words : [...words].reverse();
 }
 
-const listSynonyms = memoize(
-  (foodId: string, language: Language): NameWords[] =>
-    getFoodNames(foodId, language).map(({ singular }) => orderHeadLast(listNameWords(tokenize(singular)), language)),
-  (foodId, language) => `${language} ${foodId}`,
-);
+function splitName({ singular }: FoodName, language: Language): NameWords {
+  return orderHeadLast(listNameWords(tokenize(singular)), language);
+}
+
+/** Returns the catalogue's names of `food`, the most usual first. */
+export function listSynonyms(food: Food, language: Language): NameWords[] {
+  return getFoodNames(food.id, language).map((name) => splitName(name, language));
+}
+
+/** Returns the name that `match` is written with, or its usual name if the head stands apart: "fish or beef stock". */
+function listKnownNames(match: FoodMatch, language: Language): NameWords[] {
+  const isIncomplete = (match.detachedRange?.startIndex ?? 0) > match.startIndex;
+  return isIncomplete ? listSynonyms(match.food, language).slice(0, 1) : [splitName(match.name, language)];
+}
 
 /** The note holds products if the name has none, or if it continues a list such as "dill, parsley, chives". */
 function readProductLine({ quantity, name, note }: IngredientContent, language: Language): TokenLine {
@@ -104,8 +111,8 @@ export function listProducts(ingredient: IngredientContent, language: Language):
     const nouns = orderHeadLast(listNouns(line), language);
     const knownWords = listNameWords(line.tokens.slice(matches[index]?.startIndex ?? 0, matches[index]?.endIndex ?? 0));
     const hasUnknownHead = nouns.length > 0 && !knownWords.includes(nouns.at(-1) ?? '');
-    const synonyms = match === null ? [] : listSynonyms(match.food.id, language);
-    const names = hasUnknownHead ? [...synonyms, nouns] : synonyms;
+    const knownNames = match === null ? [] : listKnownNames(match, language);
+    const names = hasUnknownHead ? [...knownNames, nouns] : knownNames;
     const words = orderHeadLast(listNameWords(line.tokens), language);
     return names.length === 0 ? [] : [{ ingredient, match, words, nouns, names, hasUnknownHead }];
   });

@@ -1,8 +1,13 @@
+import memoize from 'lodash/memoize';
+
+import type { Food } from '@domain/foods/food';
 import { listAncestorIds } from '@domain/foods/food-catalogue';
 import { getFoodIndex } from '@domain/foods/food-index';
+import type { Language } from '@domain/languages/language';
 import type { Lexicon } from '@domain/languages/lexicon';
+import type { Term } from '@domain/languages/word-lists';
 
-import { type ListedProduct, type NameWords, orderHeadLast } from './listed-products';
+import { type ListedProduct, listSynonyms, type NameWords, orderHeadLast } from './listed-products';
 import type { FoodSpan } from '../step-text/find-foods';
 
 /** How directly a step names a product. A lower rank has priority. */
@@ -14,9 +19,11 @@ export const FIT_RANKS = {
   withoutForm: 2,
   /** "The pasta" for spaghetti. */
   generalFood: 3,
-  /** "The lemon juice" for lemons, and "the olive oil" for oil. */
+  /** "The lemon juice" for lemons, and "the olive oil" for oil. The rank of the related food adds to it. */
   relatedFood: 4,
 } as const;
+
+const NON_NAME_TERMS = ['genericWords', 'statementWords', 'adverbs'] as const;
 
 export interface ProductFit {
   readonly product: ListedProduct;
@@ -61,26 +68,51 @@ function listFormlessKeys(name: NameWords, lexicon: Lexicon): string[] {
   return [...formWords.keys()].filter((form) => head.endsWith(form)).map((form) => head.slice(0, -form.length));
 }
 
+/**
+ * Returns whether `word` of a synonym stands for `food`, as "beans" does for chickpeas and "mustard" for mustard
+ * powder. "Meat" is no walnut, "garlic" no garlic powder, and "tender" no coriander.
+ */
+function standsForFood(word: string, food: Food, language: Language): boolean {
+  const aisle = getFoodIndex(language).get(word)?.food.aisle;
+  if (aisle === undefined) return false;
+  return aisle === food.aisle || (aisle !== 'produce' && listSynonyms(food, language)[0]?.includes(word) === true);
+}
+
+const listSynonymKeys = memoize(
+  (food: Food, lexicon: Lexicon): string[] =>
+    listSynonyms(food, lexicon.language).flatMap((name) =>
+      [...listHeadKeys(name, lexicon), ...listFormlessKeys(name, lexicon)].filter(
+        (key) => !name.includes(key) || standsForFood(key, food, lexicon.language),
+      ),
+    ),
+  ({ id }, { language }) => `${language} ${id}`,
+);
+
+/** Returns the "dulse" of "dulse seaweed". "Chicken stock" is never "chicken". */
+function listModifierKeys({ nouns, match }: ListedProduct, { language, getPhrases }: Lexicon): string[] {
+  const [usualWords = []] = match === null ? [nouns.slice(-1)] : listSynonyms(match.food, language);
+  const isDerived = usualWords.length > 1 || usualWords.some((word) => getPhrases('derivedWords').has(word));
+  return nouns
+    .slice(0, -1)
+    .filter((noun) => noun.length > 2 && !NON_NAME_TERMS.some((term) => getPhrases(term).has(noun)))
+    .filter((noun) => !isDerived || !getFoodIndex(language).has(noun));
+}
+
 /** Returns the keys of `product` in the order of `FIT_RANKS`. */
 function listKeysByRank(product: ListedProduct, lexicon: Lexicon, stepWords: ReadonlySet<string>): string[][] {
   const { names, nouns, match, hasUnknownHead } = product;
-  const derivedWords = lexicon.getPhrases('derivedWords');
-  const genericWords = lexicon.getPhrases('genericWords');
   const foodKeys = match === null ? [nouns.join('')] : listFoodKeys(match.food.id);
   const headKeys = names.flatMap((name) => listHeadKeys(name, lexicon));
   const formlessKeys = [...names, nouns].flatMap((name) => listFormlessKeys(name, lexicon));
-  // If no step says "seaweed", the steps call "dulse seaweed" by its other word. "Chicken stock" is never "chicken".
-  const isNamed = [...headKeys, ...formlessKeys].some((key) => stepWords.has(key));
-  const [usualName = []] = names;
-  const isDerived = derivedWords.has(usualName.at(-1) ?? '') || (match !== null && usualName.length > 1);
-  const modifierKeys = (isNamed ? [] : nouns.slice(0, -1)).filter(
-    (noun) => noun.length > 2 && !genericWords.has(noun) && !(isDerived && getFoodIndex(lexicon.language).has(noun)),
-  );
+  const synonymKeys = match === null || hasUnknownHead ? [] : listSynonymKeys(match.food, lexicon);
+  // If no step says "seaweed", the steps call "dulse seaweed" by its other word.
+  const isNamed = [...headKeys, ...formlessKeys, ...synonymKeys].some((key) => stepWords.has(key));
+  const modifierKeys = isNamed ? [] : listModifierKeys(product, lexicon);
   return [
     match !== null && hasUnknownHead ? [] : foodKeys,
     headKeys,
     [...foodKeys, ...formlessKeys, ...listFoodKeys(match?.food.purchaseFoodId)],
-    [...modifierKeys, ...listFoodKeys(...listAncestorIds(match && match.food))],
+    [...synonymKeys, ...modifierKeys, ...listFoodKeys(...listAncestorIds(match && match.food))],
   ];
 }
 
@@ -104,7 +136,9 @@ export function listProductFits(index: ProductIndex, { food, words }: FoodSpan, 
   const listFits = (keys: readonly string[]): ProductFit[] => keys.flatMap((key) => index.get(key) ?? []);
   const name = orderHeadLast(words, lexicon.language);
   const fits = listFits([...listFoodKeys(food?.id), name.join('')]);
-  if (fits.length > 0 || lexicon.getPhrases('genericWords').has(name.at(-1) ?? '')) return fits;
+  const hasHead = (term: Term): boolean => lexicon.getPhrases(term).has(name.at(-1) ?? '');
+  // "Chicken pieces" are chicken, but "tomato paste" is no tomato.
+  if (fits.length > 0 || (hasHead('genericWords') && !hasHead('pieceWords'))) return fits;
 
   // Olive oil is an oil, but a spring onion is no onion.
   const headKeys = food?.aisle === 'produce' ? [] : listHeadKeys(name, lexicon);
@@ -114,5 +148,7 @@ export function listProductFits(index: ProductIndex, { food, words }: FoodSpan, 
     // The first word of "kosher/sea salt" is a product of its own.
     ...listFits(name).filter(({ product }) => product.match === null),
     ...listFits(listFormlessKeys(name, lexicon).slice(0, 1)),
-  ].flatMap(({ product, rank }) => (rank <= FIT_RANKS.withoutForm ? [{ product, rank: FIT_RANKS.relatedFood }] : []));
+  ].flatMap(({ product, rank }) =>
+    rank <= FIT_RANKS.withoutForm ? [{ product, rank: FIT_RANKS.relatedFood + rank }] : [],
+  );
 }

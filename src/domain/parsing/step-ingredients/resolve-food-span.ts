@@ -2,6 +2,7 @@ import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
 import { getFoodIndex } from '@domain/foods/food-index';
+import { getSingularWord } from '@domain/languages/singular-word';
 
 import type { IngredientContent } from '../ingredient-line/ingredient';
 import { type FoodSpan, listNameWords } from '../step-text/find-foods';
@@ -34,13 +35,10 @@ function filterMinimal<T>(items: readonly T[], getCost: (item: T) => number): re
 }
 
 /** A spice and a vegetable may share a name: "salt and pepper" is no bell pepper, and "the peppers" no black pepper. */
-function isHomonym({ foods }: ParsedStep, spanIndex: number, { product: { match, words }, rank }: ProductFit): boolean {
+function isHomonym({ foods }: ParsedStep, spanIndex: number, { match }: ListedProduct): boolean {
   const span = foods[spanIndex];
-  if (span?.food?.aisle === 'produce' && match?.food.aisle === 'spices') {
-    // "Garlic" is the head of a synonym of garlic powder, but not of its written name.
-    const isSynonymHead = rank === FIT_RANKS.headNoun && !span.words.includes(words.at(-1) ?? '');
-    return isSynonymHead || (span.isPlural && !match.food.isCountable);
-  }
+  if (span?.food?.aisle === 'produce' && match?.food.aisle === 'spices')
+    return span.isPlural && !match.food.isCountable;
   if (span?.food?.aisle !== 'spices' || match?.food.aisle !== 'produce') return false;
   return [foods[spanIndex - 1], foods[spanIndex + 1]].some(
     (other) =>
@@ -70,18 +68,18 @@ function isTooGeneric(step: TokenLine, span: FoodSpan, product: ListedProduct): 
 export function resolveFoodSpan(step: RecipeStep, spanIndex: number): readonly ProductFit[] {
   const span = step.foods[spanIndex];
   if (span === undefined || span.role === 'verb' || span.role === 'incidental') return [];
-  const [nextWord = ''] = listNameWords(step.line.tokens.slice(span.endIndex, span.endIndex + 2));
-  const candidates = listProductFits(step.productIndex, span, step.line.lexicon).filter(
-    (fit) =>
-      (span.role !== 'modifier' || fit.product.words.includes(nextWord)) &&
-      !isHomonym(step, spanIndex, fit) &&
-      !isTooGeneric(step.line, span, fit.product),
+  const nextIndex = step.line.skip(span.endIndex, '-');
+  const nextWord = step.line.hasAt(nextIndex, 'boundaryWords') ? '' : getSingularWord(step.line.getKey(nextIndex));
+  const allFits = listProductFits(step.productIndex, span, step.line.lexicon);
+  const candidates = uniqBy(sortBy(allFits, 'rank'), 'product').filter(
+    ({ product }) =>
+      (span.role !== 'modifier' || product.words.includes(nextWord)) &&
+      !isHomonym(step, spanIndex, product) &&
+      !isTooGeneric(step.line, span, product),
   );
-  const fits = filterWithFallback(
-    uniqBy(sortBy(candidates, 'rank'), ({ product }) => product),
-    ({ product }) => step.preferredIngredients.has(product.ingredient),
-  );
-  if (fits.length <= 1) return fits;
+  // "Cinnamon rolls" means the listed rolls, and not the listed cinnamon.
+  const compoundFits = filterWithFallback(candidates, ({ product }) => product.words.includes(nextWord));
+  const fits = filterWithFallback(compoundFits, ({ product }) => step.preferredIngredients.has(product.ingredient));
   // "Sugar" means the ingredient of exactly that name, and "the sugars" every kind.
   const minRank = span.isPlural ? FIT_RANKS.headNoun : FIT_RANKS.sameFood;
   const bestFits = filterMinimal(fits, ({ rank }) => Math.max(rank, minRank));

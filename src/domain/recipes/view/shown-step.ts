@@ -34,7 +34,7 @@ function findMeasuredProduct(step: RecipeStep, { amounts, subject: { food, phras
   if (writtenProduct?.qualifiers.some(({ key }) => CUP_VARIANTS.some((variant) => variant === key)))
     return writtenProduct;
   const [fit] = resolveFoodSpan(step, step.foods.indexOf(food));
-  return fit === undefined || fit.rank === FIT_RANKS.relatedFood ? writtenProduct : fit.product.match;
+  return fit === undefined || fit.rank >= FIT_RANKS.relatedFood ? writtenProduct : fit.product.match;
 }
 
 function formatAmountAnnotation(step: RecipeStep, span: StepAmountSpan, view: RecipeView): string {

@@ -69,6 +69,12 @@ describe('listStepIngredients', () => {
     ['Melt the butter.', 'butter or olive oil'],
     ['Grate the ginger.', 'Ginger 1tbsp'],
     ['Add the half-and-half.', 'half and half'],
+    ['Add the broth.', 'chicken stock'],
+    ['Stir in the mustard.', 'mustard powder'],
+    ['Grind the coriander.', 'coriander seeds'],
+    ['Dry the chicken pieces.', 'chicken wings'],
+    ['Add the water.', 'mineral water'],
+    ['Add the chili garlic sauce.', 'chili garlic sauce'],
     ["Chauffer l'huile.", "huile d'olive"],
     ['玉ねぎを切る', '玉ねぎ'],
   ])('finds in "%s" the ingredient "%s"', (text, name) => {
@@ -92,6 +98,15 @@ describe('listStepIngredients', () => {
     ['Slice the peppers.', 'black pepper'],
     ['Add the red wine.', 'white wine'],
     ['Crush a clove of garlic.', 'ground cloves'],
+    ['Simmer until tender.', 'cilantro'],
+    ['Glaze the whole ham.', 'cloves'],
+    ['Shred the meat.', 'walnuts'],
+    ['Poach the fish.', 'fish or vegetable stock'],
+    ['Knead the dough.', 'pastry scraper'],
+    ['Fold in the tomato paste.', 'cherry tomatoes'],
+    ['Cream until pale.', 'double cream'],
+    ['Cube the butter. Cream until pale.', 'double cream'],
+    ['Cube the butter, then cream until pale.', 'double cream'],
   ])('does not find in "%s" the ingredient "%s"', (text, name) => {
     expect(matchNames(text, [name])).toEqual([]);
   });
@@ -103,6 +118,9 @@ describe('listStepIngredients', () => {
     ['Add the caster and brown sugar.', ['brown sugar', 'caster sugar'], ['caster sugar', 'brown sugar']],
     ['Add the chicken.', ['chicken or beef stock', 'chicken legs'], ['chicken legs']],
     ['Heat the olive oil until the oil smokes.', ['sesame oil', 'olive oil'], ['olive oil']],
+    ['Quarter the cinnamon rolls.', ['cinnamon', 'cinnamon rolls'], ['cinnamon rolls']],
+    ['Add the lime juice.', ['lime leaves', 'limes'], ['limes']],
+    ['Brown the meat.', ['ground beef', 'ground pork'], ['ground beef', 'ground pork']],
   ])('chooses for "%s" among %j', (text, names, expected) => {
     expect(matchNames(text, names)).toEqual(expected);
   });
