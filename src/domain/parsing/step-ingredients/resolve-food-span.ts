@@ -77,7 +77,7 @@ export function resolveFoodSpan(step: RecipeStep, spanIndex: number): readonly P
       !isHomonym(step, spanIndex, product) &&
       !isTooGeneric(step.line, span, product),
   );
-  // "Cinnamon rolls" means the listed rolls, and not the listed cinnamon.
+  // "Broccoli stems" means the listed stems, and not the listed florets.
   const compoundFits = filterWithFallback(candidates, ({ product }) => product.words.includes(nextWord));
   const fits = filterWithFallback(compoundFits, ({ product }) => step.preferredIngredients.has(product.ingredient));
   // "Sugar" means the ingredient of exactly that name, and "the sugars" every kind.

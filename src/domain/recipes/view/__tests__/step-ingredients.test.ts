@@ -118,7 +118,7 @@ describe('listStepIngredients', () => {
     ['Add the caster and brown sugar.', ['brown sugar', 'caster sugar'], ['caster sugar', 'brown sugar']],
     ['Add the chicken.', ['chicken or beef stock', 'chicken legs'], ['chicken legs']],
     ['Heat the olive oil until the oil smokes.', ['sesame oil', 'olive oil'], ['olive oil']],
-    ['Quarter the cinnamon rolls.', ['cinnamon', 'cinnamon rolls'], ['cinnamon rolls']],
+    ['Add the broccoli stems.', ['broccoli florets', 'broccoli stems'], ['broccoli stems']],
     ['Add the lime juice.', ['lime leaves', 'limes'], ['limes']],
     ['Brown the meat.', ['ground beef', 'ground pork'], ['ground beef', 'ground pork']],
   ])('chooses for "%s" among %j', (text, names, expected) => {
