@@ -76,6 +76,7 @@ function listNameSuggestions(name: string, fullName: string, language: Language)
 
 /** Restores the size that `getShoppingName` drops, where it is a grade: "medium oatmeal", unlike "medium onion". */
 function restoreGrade(name: string, fullName: string, language: Language): string {
+  if (fullName.startsWith(name)) return name;
   const line = createTokenLine(fullName, language);
   const product = line.findFood();
   const size = product?.qualifiers.find(({ key }) => SIZES.some((sizeKey) => sizeKey === key));
