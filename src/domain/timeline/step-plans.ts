@@ -1,5 +1,6 @@
 import clamp from 'lodash/clamp';
 import sumBy from 'lodash/sumBy';
+import takeWhile from 'lodash/takeWhile';
 
 import type { Language } from '@domain/languages/language';
 import type { OvenTemperature } from '@domain/measures/temperature';
@@ -111,7 +112,8 @@ function estimateSeconds({ typicalSeconds, activities }: TimedStep, shareFactor:
     clamp(typicalSeconds * (SHARE_FACTORS.max - 1), GROWTH_SECONDS.min, GROWTH_SECONDS.max),
     openWaitSeconds * (SHARE_FACTORS.maxForOpenWait - 1),
   );
-  return Math.min(typicalSeconds * shareFactor, typicalSeconds + maxGrowthSeconds);
+  const restSeconds = activities.find(({ isRest }) => isRest)?.seconds ?? 0;
+  return clamp(typicalSeconds * shareFactor, restSeconds, typicalSeconds + maxGrowthSeconds);
 }
 
 /** A setting applies until the next one. */
@@ -141,13 +143,7 @@ function buildStepPlans(recipe: Recipe): StepPlan[] {
     // A "Meanwhile" in the next step shows that this one does not need the cook throughout.
     const isUnattended =
       getOpeningMinutes(stepWork) === stepWork.totalMinutes && timedSteps[index + 1]?.isConcurrent === true;
-    const preparation = activities.slice(
-      0,
-      Math.max(
-        0,
-        activities.findIndex(({ isStated }) => isStated),
-      ),
-    );
+    const preparation = activities.some(({ isStated }) => isStated) ? takeWhile(activities, { isStated: false }) : [];
     const writtenSource = statedSeconds === null ? 'estimated' : 'stated';
     return {
       ...stepWork,

@@ -66,17 +66,17 @@ export interface TimingWords {
   readonly labourWords: PhraseList;
   /** Work that needs the cook for its whole duration, however long: "stirring constantly". */
   readonly continuousWords: PhraseList;
-  /** Waits of about ten minutes: "simmer", "cool". */
+  /** Waits of ten or twenty minutes: "simmer", "cool". */
   readonly shortWaitWords: PhraseList;
-  /** Those of `shortWaitWords` that take twice as long: "cool completely". */
-  readonly mediumWaitWords: PhraseList;
+  /** Those of `shortWaitWords` that take much longer: "cool completely". */
+  readonly fullCoolingWords: PhraseList;
   /** Waits of half an hour or more: "bake", "marinate". */
   readonly longWaitWords: PhraseList;
   /** Those of them that only put food aside if they end a sentence: "cover and refrigerate". */
   readonly holdingWords: PhraseList;
   /** The time of a wait that has no number: "for a few hours". */
   readonly severalHoursWords: PhraseList;
-  /** A wait of many hours with one of these may as well last all night: "marinate", "fridge". */
+  /** These make a wait a rest, which takes longer and, if it has many hours, may last all night: "cool", "fridge". */
   readonly restingWords: PhraseList;
   /** These make a wait without a time last only a few minutes: "briefly", "in iced water". */
   readonly brevityWords: PhraseList;

@@ -37,7 +37,6 @@ const MAX_PRODUCT_COUNT = 8;
 const MAX_TOKEN_COUNT = 40;
 
 const LIST_ROLES = new Set<WordRole>(['name', 'qualifier', 'separator', 'conjunction']);
-const REMARK_ROLES = new Set<WordRole>(['noteStart', 'separator']);
 
 export function orderHeadLast(words: readonly string[], language: Language): NameWords {
   return getLexicon(language).foods.headPosition === 'last' ? words : [...words].reverse();
@@ -58,13 +57,11 @@ function listKnownNames(match: FoodMatch, language: Language): NameWords[] {
   return isIncomplete ? listSynonyms(match.food, language).slice(0, 1) : [splitName(match.name, language)];
 }
 
-/** The note holds products if the name has none, or if it continues a list such as "dill, parsley, chives". */
+/** The note holds products if it continues a list such as "dill, parsley, chives". */
 function readProductLine({ quantity, name, note }: IngredientContent, language: Language): TokenLine {
-  const nameLine = createTokenLine(name, language);
   const isList =
     quantity === null && listWordSpans(createTokenLine(note ?? '', language)).every(({ role }) => LIST_ROLES.has(role));
-  const includesNote = note !== null && (isList || !listWordSpans(nameLine).some(isProductWord));
-  return includesNote ? createTokenLine(name + formatNote(note), language) : nameLine.slice(0, MAX_TOKEN_COUNT);
+  return createTokenLine(isList ? name + formatNote(note) : name, language).slice(0, MAX_TOKEN_COUNT);
 }
 
 /** Splits `line` at each "and", "or" and comma outside a food's name, and leaves out brackets and a closing remark. */
@@ -72,14 +69,12 @@ function splitAlternatives(line: TokenLine): TokenLine[] {
   const mentions = line.listFoods();
   const products: Token[][] = [[]];
   let hasNoun = false;
-  for (const word of listWordSpans(line)) {
-    const { role, startIndex, endIndex } = word;
+  for (const { role, startIndex, endIndex } of listWordSpans(line)) {
     const isInName = mentions.some((mention) => mention.startIndex <= startIndex && startIndex < mention.endIndex);
     if (!isInName && (isListSeparator(line, startIndex) || line.tokens[startIndex]?.key === '/')) products.push([]);
-    else if (!isInName && hasNoun && (REMARK_ROLES.has(role) || line.hasAt(startIndex, 'phraseBoundaries'))) break;
+    else if (!isInName && hasNoun && line.hasAt(startIndex, 'phraseBoundaries')) break;
     else if (role !== 'brackets') products.at(-1)?.push(...line.tokens.slice(startIndex, endIndex));
-    const isUnit = readUnit(line, startIndex) !== null;
-    hasNoun ||= isInName ? role !== 'foodPart' : role === 'name' && !isUnit;
+    hasNoun ||= role === 'name' && readUnit(line, startIndex) === null;
   }
   return products.slice(0, MAX_PRODUCT_COUNT).map((tokens) => line.withTokens(tokens));
 }
@@ -105,7 +100,7 @@ export function listProducts(ingredient: IngredientContent, language: Language):
     matches.findIndex((match) => match !== null),
   );
 
-  return productLines.flatMap((line, index) => {
+  return productLines.map((line, index) => {
     // The whole ingredient says more about its first food: "chicken or beef stock", "1 pepper", "flour, self-raising".
     const match = index === firstMatchIndex ? findIngredientFood(ingredient, language) : (matches[index] ?? null);
     const nouns = orderHeadLast(listNouns(line), language);
@@ -114,6 +109,6 @@ export function listProducts(ingredient: IngredientContent, language: Language):
     const knownNames = match === null ? [] : listKnownNames(match, language);
     const names = hasUnknownHead ? [...knownNames, nouns] : knownNames;
     const words = orderHeadLast(listNameWords(line.tokens), language);
-    return names.length === 0 ? [] : [{ ingredient, match, words, nouns, names, hasUnknownHead }];
+    return { ingredient, match, words, nouns, names, hasUnknownHead };
   });
 }

@@ -23,8 +23,6 @@ export const FIT_RANKS = {
   relatedFood: 4,
 } as const;
 
-const NON_NAME_TERMS = ['genericWords', 'statementWords', 'adverbs'] as const;
-
 export interface ProductFit {
   readonly product: ListedProduct;
   readonly rank: number;
@@ -36,36 +34,32 @@ export interface ProductFit {
  */
 export type ProductIndex = ReadonlyMap<string, readonly ProductFit[]>;
 
+function isTerm(word: string, { getPhrases }: Lexicon, ...terms: Term[]): boolean {
+  return terms.some((term) => getPhrases(term).has(word));
+}
+
 function listFoodKeys(...foodIds: readonly (string | undefined)[]): string[] {
   return foodIds.flatMap((foodId) => (foodId === undefined ? [] : `#${foodId}`));
 }
 
 /** Returns "extra virgin olive oil", "virgin olive oil", "olive oil" and "oil", and the "öl" of "Olivenöl". */
-function listHeadKeys(name: NameWords, { language, getPhrases, foods }: Lexicon): string[] {
+function listHeadKeys(name: NameWords, lexicon: Lexicon): string[] {
+  const { language, foods } = lexicon;
   const head = foods.hasCompounds ? (name.at(-1) ?? '') : '';
   const compoundHeads = Array.from(head, (_, index) => head.slice(index + 1)).filter(
     (key) => !foods.excludedHeads.has(key) && getFoodIndex(language).has(key),
   );
   const keys = [...name.map((_, index) => name.slice(index).join('')), ...compoundHeads];
   // In a script without spaces a word is one character, which names no product.
-  return keys.filter((key, index) => index === 0 || (key.length > 1 && !getPhrases('genericWords').has(key)));
+  return keys.filter((key, index) => index === 0 || (key.length > 1 && !isTerm(key, lexicon, 'genericWords')));
 }
 
-/** Returns "chicken" and "thigh" for "chicken thigh fillet", and "hähnchen" for "Hähnchenbrust". */
+/** Returns "chicken" for "chicken thigh fillet", and "chipotle" for "chipotles in adobo". */
 function listFormlessKeys(name: NameWords, lexicon: Lexicon): string[] {
-  const formWords = lexicon.getPhrases('formWords');
-  const boundaryWords = lexicon.getPhrases('boundaryWords');
-  // "Chipotles in adobo".
-  const linkIndex = lexicon.foods.headPosition === 'last' ? name.findIndex((word) => boundaryWords.has(word)) : -1;
-  if (linkIndex > 0) return listHeadKeys(name.slice(0, linkIndex), lexicon);
-
-  const endIndex =
-    name.findLastIndex((word) => !formWords.has(word) && !lexicon.getPhrases('partitives').has(word)) + 1;
-  if (endIndex === 0) return [];
-  const innerForms = name.slice(endIndex, -1).filter((word) => formWords.has(word));
-  if (endIndex < name.length) return [...listHeadKeys(name.slice(0, endIndex), lexicon), ...innerForms];
-  const head = lexicon.foods.hasCompounds ? (name.at(-1) ?? '') : '';
-  return [...formWords.keys()].filter((form) => head.endsWith(form)).map((form) => head.slice(0, -form.length));
+  const linkIndex = name.findIndex((word) => isTerm(word, lexicon, 'boundaryWords'));
+  const formIndex = name.findLastIndex((word) => !isTerm(word, lexicon, 'formWords', 'partitives')) + 1;
+  const endIndex = linkIndex > 0 ? linkIndex : formIndex;
+  return endIndex < name.length ? listHeadKeys(name.slice(0, endIndex), lexicon) : [];
 }
 
 /**
@@ -89,13 +83,13 @@ const listSynonymKeys = memoize(
 );
 
 /** Returns the "dulse" of "dulse seaweed". "Chicken stock" is never "chicken". */
-function listModifierKeys({ nouns, match }: ListedProduct, { language, getPhrases }: Lexicon): string[] {
-  const [usualWords = []] = match === null ? [nouns.slice(-1)] : listSynonyms(match.food, language);
-  const isDerived = usualWords.length > 1 || usualWords.some((word) => getPhrases('derivedWords').has(word));
+function listModifierKeys({ nouns, match }: ListedProduct, lexicon: Lexicon): string[] {
+  const [usualWords = []] = match === null ? [nouns.slice(-1)] : listSynonyms(match.food, lexicon.language);
+  const isDerived = usualWords.length > 1 || isTerm(usualWords.join(''), lexicon, 'derivedWords');
   return nouns
     .slice(0, -1)
-    .filter((noun) => noun.length > 2 && !NON_NAME_TERMS.some((term) => getPhrases(term).has(noun)))
-    .filter((noun) => !isDerived || !getFoodIndex(language).has(noun));
+    .filter((noun) => noun.length > 2 && !isTerm(noun, lexicon, 'genericWords', 'statementWords', 'adverbs'))
+    .filter((noun) => !isDerived || !getFoodIndex(lexicon.language).has(noun));
 }
 
 /** Returns the keys of `product` in the order of `FIT_RANKS`. */
@@ -136,7 +130,7 @@ export function listProductFits(index: ProductIndex, { food, words }: FoodSpan, 
   const listFits = (keys: readonly string[]): ProductFit[] => keys.flatMap((key) => index.get(key) ?? []);
   const name = orderHeadLast(words, lexicon.language);
   const fits = listFits([...listFoodKeys(food?.id), name.join('')]);
-  const hasHead = (term: Term): boolean => lexicon.getPhrases(term).has(name.at(-1) ?? '');
+  const hasHead = (term: Term): boolean => isTerm(name.at(-1) ?? '', lexicon, term);
   // "Chicken pieces" are chicken, but "tomato paste" is no tomato.
   if (fits.length > 0 || (hasHead('genericWords') && !hasHead('pieceWords'))) return fits;
 

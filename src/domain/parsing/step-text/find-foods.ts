@@ -6,7 +6,7 @@ import { type Token, tokenize, type TokenSpan } from '@domain/text/tokenize';
 import { readWordSpan } from '../ingredient-line/word-spans';
 import { readUnit } from '../tokens/read-unit';
 import type { TokenLine } from '../tokens/token-line';
-import { followsTerm, isListSeparator } from './span-context';
+import { findContextStart, followsTerm, isListSeparator } from './span-context';
 
 /**
  * Only an `ingredient` is the food itself. A `modifier` describes another noun ("flour mixture", "clove of garlic"), a
@@ -53,10 +53,11 @@ function isModifier(step: TokenLine, span: TokenSpan, mentionsByIndex: Map<numbe
 function isIncidental(step: TokenLine, { startIndex, endIndex }: TokenSpan): boolean {
   if (followsTerm(step, startIndex, 'byProductWords')) return true;
   if (!step.hasAt(endIndex - 1, 'genericWords')) return false;
-  const minIndex = startIndex - MAX_UNMEASURED_WORD_DISTANCE;
-  let index = startIndex;
-  while (index > minIndex && step.isWord(index - 1) && !isListSeparator(step, index - 1)) index--;
-  return step.includes('unmeasuredWords', index, startIndex);
+  const clauseIndex = findContextStart(
+    startIndex,
+    (index) => !step.isWord(index - 1) || isListSeparator(step, index - 1),
+  );
+  return step.includes('unmeasuredWords', Math.max(clauseIndex, startIndex - MAX_UNMEASURED_WORD_DISTANCE), startIndex);
 }
 
 /** Returns each food of the catalogue in `step`, and each other word whose singular is among `ingredientWords`. */

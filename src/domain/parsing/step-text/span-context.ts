@@ -16,18 +16,33 @@ export function startsSentence({ tokens }: TokenLine, index: number): boolean {
   return previousKey === ';' || (SENTENCE_MARKS.has(previousKey) && CAPITAL_LETTER.test(tokens[index]?.text ?? ''));
 }
 
+/** Returns the last index up to `index` that satisfies `isStart`, or else the start of the searched context. */
+export function findContextStart(index: number, isStart: (index: number) => boolean): number {
+  const minIndex = Math.max(0, index - MAX_CONTEXT_TOKEN_COUNT);
+  let startIndex = index;
+  while (startIndex > minIndex && !isStart(startIndex)) startIndex--;
+  return startIndex;
+}
+
+/** Returns the first index from `index` on that satisfies `isEnd`, or else the end of the searched context. */
+function findContextEnd(step: TokenLine, index: number, isEnd: (index: number) => boolean): number {
+  const maxIndex = Math.min(step.length, index + MAX_CONTEXT_TOKEN_COUNT);
+  let endIndex = index;
+  while (endIndex < maxIndex && !isEnd(endIndex)) endIndex++;
+  return endIndex;
+}
+
 export function findSentenceStart(step: TokenLine, { startIndex }: TokenSpan): number {
-  const minIndex = Math.max(0, startIndex - MAX_CONTEXT_TOKEN_COUNT);
-  let index = startIndex;
-  while (index > minIndex && !startsSentence(step, index)) index--;
-  return index;
+  return findContextStart(startIndex, (index) => startsSentence(step, index));
 }
 
 export function findSentenceEnd(step: TokenLine, { endIndex }: TokenSpan): number {
-  const maxIndex = Math.min(step.length, endIndex + MAX_CONTEXT_TOKEN_COUNT);
-  let index = endIndex;
-  while (index < maxIndex && !startsSentence(step, index)) index++;
-  return index;
+  return findContextEnd(step, endIndex, (index) => startsSentence(step, index));
+}
+
+/** Returns the index of the comma, "and" or "or" after a span. German and Dutch put the verb before it. */
+export function findClauseEnd(step: TokenLine, { endIndex }: TokenSpan): number {
+  return findContextEnd(step, endIndex, (index) => isListSeparator(step, index));
 }
 
 export function hasEarlierInSentence(step: TokenLine, span: TokenSpan, term: Term): boolean {

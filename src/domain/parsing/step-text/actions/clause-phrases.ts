@@ -12,7 +12,7 @@ export type Words = readonly TaggedWord[];
 export interface ClausePhrases {
   /** "Put the dough", "Den Teig". */
   readonly head: Words;
-  /** A second object: "and the butter". */
+  /** Further objects: ", the oil and the butter". */
   readonly coordination: Words;
   /** "In a bowl", where the verb needs it or has no object. */
   readonly complement: Words;
@@ -52,6 +52,13 @@ function readPrepositionalPhrase(words: Words): Words {
   return endsInAdjective ? [...phrase, ...readPhrase(rest)] : phrase;
 }
 
+/** Commas separate objects only in a list that has an "and" or an "or". */
+function readCoordination(step: TokenLine, words: Words): Words {
+  const list = takeWhile(words, ({ tag, startIndex }) => PHRASE_TAGS.includes(tag) || step.hasAt(startIndex, ','));
+  const lastObject = words[list.length]?.tag === 'conjunction' ? readPhrase(words.slice(list.length)) : [];
+  return lastObject.length === 0 ? [] : [...list, ...lastObject];
+}
+
 function hasVerb(step: TokenLine, words: Words, verbs: Term): boolean {
   const verb = sliceFromTag(words, 'finalVerb')[0] ?? words[0];
   return verb !== undefined && step.hasAt(verb.startIndex, verbs);
@@ -83,7 +90,7 @@ export function readClausePhrases(step: TokenLine, clauseWords: Words): ClausePh
   );
   return {
     head,
-    coordination: words[head.length]?.tag === 'conjunction' ? readPhrase(words.slice(head.length)) : [],
+    coordination: readCoordination(step, words.slice(head.length)),
     complement: readComplement(step, words, head, hasObject),
     needsComplement: !hasObject && hasVerb(step, words, 'motionVerbs'),
     finalVerbs,

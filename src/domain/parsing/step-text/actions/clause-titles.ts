@@ -40,21 +40,16 @@ function readPhrases(step: TokenLine, { words }: Clause): ClausePhrases {
   return readClausePhrases(step, words.slice(0, MAX_CLAUSE_WORD_COUNT));
 }
 
-/** Returns the predicate with its complement, and without. */
-function listPredicates({ head, complement, finalVerbs }: ClausePhrases): Words[] {
-  return [
-    [...head, ...complement, ...finalVerbs],
-    [...head, ...finalVerbs],
-  ];
+/** Returns the predicate with its complement and, if it is meaningful so, without. */
+function listPredicates({ head, complement, needsComplement, finalVerbs }: ClausePhrases): Words[] {
+  return (needsComplement ? [complement] : [complement, []]).map((words) => [...head, ...words, ...finalVerbs]);
 }
 
 /** Returns the ways to join two clauses of one sentence, the longest first: "Add the onions and cook". */
 function listJoinedPredicates(step: TokenLine, first: Clause | undefined, second: Clause | undefined): Words[] {
   const link = second?.link ?? null;
   if (first === undefined || second === undefined || link === null) return [];
-  const secondPhrases = readPhrases(step, second);
-  const secondPredicates = listPredicates(secondPhrases).slice(0, secondPhrases.needsComplement ? 1 : undefined);
-  return secondPredicates.flatMap((secondWords) =>
+  return listPredicates(readPhrases(step, second)).flatMap((secondWords) =>
     listPredicates(readPhrases(step, first)).map((firstWords) => [...firstWords, link, ...secondWords]),
   );
 }
@@ -74,7 +69,10 @@ function listTitleCandidates(step: TokenLine, clauses: readonly Clause[], index:
   if (clause === undefined) return [];
   const phrases = readPhrases(step, clause);
   const { head, coordination, complement, finalVerbs, condition, hasObject } = phrases;
-  if (hasObject) return [[...head, ...coordination, ...complement, ...finalVerbs], ...listPredicates(phrases)];
+  const fullPredicate = [...head, ...coordination, ...complement, ...finalVerbs];
+  // A list that ends the title is truncated, because "Combine oil" would misstate it.
+  const endsInList = coordination[0]?.tag === 'punctuation' && fullPredicate.at(-1) === coordination.at(-1);
+  if (hasObject) return endsInList ? [fullPredicate] : [fullPredicate, ...listPredicates(phrases)];
 
   // "Peel and chop the carrot"
   const sharesNextObject = clause.words[1] === clauses[index + 1]?.link;
@@ -117,13 +115,12 @@ function formatDurationTitle(parsedStep: ParsedStep, duration: DurationSpan): st
   if (duration.role === 'interval' && gerundIndex !== -1)
     return formatTitle(joinWords(step, readPhrase(words.slice(gerundIndex))));
   const titleWords = selectTitleWords(step, clauses, index);
-  const actionTitle = duration.role === 'interval' ? null : findActionTitle(parsedStep, duration, titleWords);
-  return actionTitle ?? formatTitle(joinWords(step, titleWords));
+  return findActionTitle(parsedStep, duration, titleWords) ?? formatTitle(joinWords(step, titleWords));
 }
 
 function parseClauses(step: TokenLine): ParsedStep {
   const words = tagWords(step);
-  return { step, words, clauses: splitClauses(words) };
+  return { step, words, clauses: splitClauses(step, words) };
 }
 
 /** Returns the title of the instruction of each of `durations`, such as "Boil the potatoes", or null if it has none. */
@@ -160,10 +157,10 @@ export function findMainClauseTitle(text: string, language?: Language): string |
   return readMainClause(createTokenLine(text, language)).title || null;
 }
 
-/** Returns a short title for any step. A verb alone gets its time: "Roast for 50 minutes". */
+/** Returns a short title for any step. A verb alone gets its time, as in "Roast for 50 minutes", or else its context. */
 export function getStepTitle(text: string, language?: Language): string {
   const { title, timedText } = readMainClause(createTokenLine(text, language));
-  if (title === '') return formatTitle(text);
-  const isVerbAlone = !title.includes(' ');
-  return isVerbAlone && timedText.startsWith(title) && timedText.length <= MAX_TITLE_LENGTH ? timedText : title;
+  if (title.includes(' ')) return title;
+  if (title === '' || timedText === '') return formatTitle(text);
+  return timedText.startsWith(title) && timedText.length <= MAX_TITLE_LENGTH ? timedText : title;
 }

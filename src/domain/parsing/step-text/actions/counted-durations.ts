@@ -2,7 +2,7 @@ import { SECONDS_PER_DAY } from '@domain/measures/time-units';
 
 import type { TokenLine } from '../../tokens/token-line';
 import type { DurationSpan } from '../find-durations';
-import { findSentenceStart, followsTerm, isListSeparator, MAX_CONTEXT_TOKEN_COUNT } from '../span-context';
+import { findClauseEnd, findContextStart, findSentenceStart, followsTerm } from '../span-context';
 import { hasInstruction, hasMinimumTime, skipCondition } from './instruction-words';
 
 export const MIN_SHELF_LIFE_SECONDS = 2 * SECONDS_PER_DAY;
@@ -13,19 +13,10 @@ export function describesWait(line: TokenLine): boolean {
   return hasInstruction(line, 'waitWords', 'unattendedWords', 'preheatWords');
 }
 
-/** Returns the index of the comma, "and" or "or" after `duration`. German and Dutch put the verb before it. */
-export function findDurationClauseEnd(sentence: TokenLine, duration: DurationSpan): number {
-  const maxIndex = Math.min(sentence.length, duration.endIndex + MAX_CONTEXT_TOKEN_COUNT);
-  let index = duration.endIndex;
-  while (index < maxIndex && !isListSeparator(sentence, index)) index++;
-  return index;
-}
-
 /** Returns the index of the bracket that is open at `index`, or null. */
 function findOpenBracket(sentence: TokenLine, index: number): number | null {
-  const minIndex = Math.max(0, index - MAX_CONTEXT_TOKEN_COUNT);
-  const keys = sentence.listKeys(minIndex, index);
-  return keys.lastIndexOf('(') > keys.lastIndexOf(')') ? minIndex + keys.lastIndexOf('(') : null;
+  const bracketIndex = findContextStart(index, (startIndex) => sentence.hasAt(startIndex, '()'));
+  return sentence.hasAt(bracketIndex, '(') ? bracketIndex : null;
 }
 
 /** True for the second duration of "4 hours or 8 hours on low" and of "10 minutes (15 minutes if frozen)". */
@@ -48,7 +39,7 @@ function isInOptionalRemark(sentence: TokenLine, { startIndex }: DurationSpan): 
 /** True for "save it for another day", and false for "leave it for another day". */
 function isDayIdiom(line: TokenLine, duration: DurationSpan): boolean {
   if (duration.unitSeconds !== SECONDS_PER_DAY || !line.isWord(duration.startIndex)) return false;
-  return !describesWait(line.slice(findSentenceStart(line, duration), findDurationClauseEnd(line, duration)));
+  return !describesWait(line.slice(findSentenceStart(line, duration), findClauseEnd(line, duration)));
 }
 
 /** True for "freeze for a month". */

@@ -1,9 +1,7 @@
-import range from 'lodash/range';
 import takeWhile from 'lodash/takeWhile';
 
 import type { TokenLine } from '../../tokens/token-line';
 import { readDuration } from '../read-duration';
-import { startsSentence } from '../span-context';
 import {
   findMainInstructionIndex,
   getMainClause,
@@ -11,6 +9,7 @@ import {
   hasMinimumTime,
   startsWithTerm,
 } from './instruction-words';
+import { splitSentences } from './split-sentences';
 
 const MAX_HEADING_TOKEN_COUNT = 8;
 /** A heading leaves shorter words, such as "the", in lower case. */
@@ -25,14 +24,6 @@ function isHeading({ tokens }: TokenLine): boolean {
     longWords.every(({ text }) => text !== text.toLowerCase()) &&
     tokens.every(({ kind, key }) => kind !== 'number' && key !== '.')
   );
-}
-
-function splitSentences(step: TokenLine): TokenLine[] {
-  const startsAside = (index: number): boolean => step.getKey(index) === '(' && step.getKey(index - 1) === '.';
-  const startIndexes = range(step.length).filter(
-    (index) => index === 0 || startsSentence(step, index) || startsAside(index),
-  );
-  return startIndexes.map((startIndex, index) => step.slice(startIndex, startIndexes[index + 1]));
 }
 
 /** "Tip:" and "No mixer?" open a note, and "Tip into the tin" does not. */

@@ -6,14 +6,8 @@ import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '@domain/measures/time-unit
 import type { TokenLine } from '../../tokens/token-line';
 import { type DurationSpan, findDurationSpans } from '../find-durations';
 import { readDuration } from '../read-duration';
-import { followsTerm } from '../span-context';
-import {
-  addsTime,
-  describesWait,
-  findDurationClauseEnd,
-  isAlternativeDuration,
-  MIN_SHELF_LIFE_SECONDS,
-} from './counted-durations';
+import { findClauseEnd, followsTerm } from '../span-context';
+import { addsTime, describesWait, isAlternativeDuration, MIN_SHELF_LIFE_SECONDS } from './counted-durations';
 import { findMainInstructionIndex, getMainClause, hasInstruction, skipCondition } from './instruction-words';
 
 /** A stretch of a step. Only `work` needs the cook. An `openWait` has no time and may take hours: "braise until tender". */
@@ -22,6 +16,8 @@ export interface Activity {
   readonly seconds: number;
   /** False if `seconds` is an estimate. */
   readonly isStated: boolean;
+  /** True for an estimate of cooling, chilling or rising, which a recipe's total time usually leaves out. */
+  readonly isRest?: boolean;
 }
 
 const TYPICAL_SECONDS = {
@@ -30,8 +26,9 @@ const TYPICAL_SECONDS = {
   preheat: 10 * SECONDS_PER_MINUTE,
   briefWait: 3 * SECONDS_PER_MINUTE,
   shortWait: 10 * SECONDS_PER_MINUTE,
-  mediumWait: 20 * SECONDS_PER_MINUTE,
+  shortRest: 20 * SECONDS_PER_MINUTE,
   longWait: 30 * SECONDS_PER_MINUTE,
+  longRest: 45 * SECONDS_PER_MINUTE,
   severalHours: 3 * SECONDS_PER_HOUR,
   overnight: 8 * SECONDS_PER_HOUR,
 };
@@ -47,23 +44,25 @@ function isHolding(sentence: TokenLine): boolean {
   return sentence.hasBefore(sentence.tokens.findLastIndex(({ kind }) => kind === 'word') + 1, 'holdingWords');
 }
 
+function estimateWait(sentence: TokenLine, isRest: boolean): Pick<Activity, 'kind' | 'seconds'> {
+  if (hasInstruction(sentence, 'severalHoursWords')) return { kind: 'wait', seconds: TYPICAL_SECONDS.severalHours };
+  if (sentence.includes('brevityWords')) return { kind: 'wait', seconds: TYPICAL_SECONDS.briefWait };
+  if (hasInstruction(sentence, 'longWaitWords') && !isHolding(sentence))
+    return { kind: 'openWait', seconds: isRest ? TYPICAL_SECONDS.longRest : TYPICAL_SECONDS.longWait };
+  if (hasInstruction(sentence, 'fullCoolingWords')) return { kind: 'wait', seconds: TYPICAL_SECONDS.longRest };
+  return { kind: 'wait', seconds: isRest ? TYPICAL_SECONDS.shortRest : TYPICAL_SECONDS.shortWait };
+}
+
 function estimateActivity(sentence: TokenLine): Activity {
-  const createEstimate = (kind: Activity['kind'], seconds: number): Activity => ({ kind, seconds, isStated: false });
   const instructs = (term: Term): boolean => hasInstruction(sentence, term);
-  if (instructs('preheatWords')) return createEstimate('preheat', TYPICAL_SECONDS.preheat);
-  if (instructs('severalHoursWords') && describesWait(sentence))
-    return createEstimate('wait', TYPICAL_SECONDS.severalHours);
-  if (instructs('waitWords')) {
-    if (sentence.includes('brevityWords')) return createEstimate('wait', TYPICAL_SECONDS.briefWait);
-    if (instructs('longWaitWords') && !isHolding(sentence)) return createEstimate('openWait', TYPICAL_SECONDS.longWait);
-    return createEstimate(
-      'wait',
-      instructs('mediumWaitWords') ? TYPICAL_SECONDS.mediumWait : TYPICAL_SECONDS.shortWait,
-    );
+  if (instructs('preheatWords')) return { kind: 'preheat', seconds: TYPICAL_SECONDS.preheat, isStated: false };
+  if (instructs('waitWords') || (instructs('severalHoursWords') && describesWait(sentence))) {
+    const isRest = instructs('restingWords');
+    return { ...estimateWait(sentence, isRest), isStated: false, isRest };
   }
   const wordCount = sentence.tokens.filter(({ kind }) => kind === 'word').length;
   const labourSeconds = instructs('labourWords') ? TYPICAL_SECONDS.labour : 0;
-  return createEstimate('work', wordCount * TYPICAL_SECONDS.word + labourSeconds);
+  return { kind: 'work', seconds: wordCount * TYPICAL_SECONDS.word + labourSeconds, isStated: false };
 }
 
 function getActivityKind(clause: TokenLine, duration: DurationSpan): Activity['kind'] {
@@ -77,7 +76,7 @@ function readStatedActivities(sentence: TokenLine, durations: readonly DurationS
   durations.forEach((duration, index) => {
     const { startIndex, endIndex, isPerSide } = duration;
     const isTotal = sentence.hasAt(endIndex, 'totalWords') || followsTerm(sentence, startIndex, 'totalWords');
-    const clause = sentence.slice(durations[index - 1]?.endIndex ?? 0, findDurationClauseEnd(sentence, duration));
+    const clause = sentence.slice(durations[index - 1]?.endIndex ?? 0, findClauseEnd(sentence, duration));
     const seconds = duration.seconds * (isPerSide && !isTotal ? 2 : 1);
     const activity = { kind: getActivityKind(clause, duration), seconds, isStated: true };
     if (isTotal && seconds >= sumBy(activities, 'seconds')) activities = [activity];
@@ -95,12 +94,15 @@ function isOvernight(sentence: TokenLine, durations: readonly DurationSpan[]): b
   return !sentence.includes('alternativeWords', previousEndIndex, index);
 }
 
-/** Returns the work, or the wait of several hours, of a "then carve" or a "before carving" from `minIndex` on. */
+/** Returns the work or the rest of a "then carve", a "before carving" or an "and let cool" from `minIndex` on. */
 function readFollowUp(sentence: TokenLine, minIndex = 1): Activity[] {
   const index = sentence.indexOf('followUpOpeners', minIndex);
   if (index === -1) return [];
-  const activity = estimateActivity(getMainClause(sentence.slice(sentence.skip(index, 'followUpOpeners'))));
-  return activity.kind === 'work' || activity.seconds >= TYPICAL_SECONDS.severalHours ? [activity] : [];
+  const verbIndex = sentence.skipBack(sentence.skip(index, 'followUpOpeners'), 'causativeVerbs');
+  const activity = estimateActivity(getMainClause(sentence.slice(verbIndex)));
+  return activity.kind === 'work' || activity.isRest || activity.seconds >= TYPICAL_SECONDS.severalHours
+    ? [activity]
+    : [];
 }
 
 /** Returns an activity for each time that `sentence` adds, or one estimate if it adds none, and the work after them. */

@@ -1,3 +1,5 @@
+import type { TokenLine } from '../../tokens/token-line';
+import { isSentenceStart } from './split-sentences';
 import type { TaggedWord, WordTag } from './tag-words';
 
 /** One instruction of a sentence. */
@@ -19,10 +21,11 @@ function hasTag(word: TaggedWord | undefined, ...tags: readonly WordTag[]): bool
   return word !== undefined && tags.includes(word.tag);
 }
 
-function splitSentences(words: readonly TaggedWord[]): TaggedWord[][] {
+/** Leaves out adverbs, remarks and what precedes the first word of a sentence. */
+function groupBySentence(step: TokenLine, words: readonly TaggedWord[]): TaggedWord[][] {
   const sentences: TaggedWord[][] = [];
   for (const word of words) {
-    if (word.isSentenceStart) sentences.push([]);
+    if (isSentenceStart(step, word.startIndex)) sentences.push([]);
     const sentence = sentences.at(-1) ?? [];
     const isPrefix = sentence.length === 0 && hasTag(word, ...PREFIX_TAGS);
     if (!isPrefix && !hasTag(word, ...IGNORED_TAGS)) sentence.push(word);
@@ -107,6 +110,6 @@ function splitSentence(sentence: readonly TaggedWord[]): Clause[] {
 }
 
 /** Returns the instructions of a step, without adverbs and remarks. A statement such as "This takes an hour" is none. */
-export function splitClauses(words: readonly TaggedWord[]): Clause[] {
-  return splitSentences(words).flatMap(splitSentence);
+export function splitClauses(step: TokenLine, words: readonly TaggedWord[]): Clause[] {
+  return groupBySentence(step, words).flatMap(splitSentence);
 }

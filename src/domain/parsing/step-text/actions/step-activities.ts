@@ -11,7 +11,7 @@ const MAX_RESTATEMENT_RATIO = 3;
 
 function isStatement(sentence: TokenLine): boolean {
   if (startsWithTerm(sentence, 'verbs')) return false;
-  return startsWithTerm(sentence, 'commentOpeners') || splitClauses(tagWords(sentence)).length === 0;
+  return startsWithTerm(sentence, 'commentOpeners') || splitClauses(sentence, tagWords(sentence)).length === 0;
 }
 
 function namesProcess(sentence: TokenLine): boolean {

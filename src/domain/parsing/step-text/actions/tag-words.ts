@@ -15,7 +15,7 @@ import type { TokenSpan } from '@domain/text/tokenize';
 
 import { findTemperatureSpans } from '../find-temperatures';
 import { readDuration } from '../read-duration';
-import { isListSeparator, startsSentence } from '../span-context';
+import { isListSeparator } from '../span-context';
 
 /**
  * A `content` word is in no list: a noun, an adjective or an unknown verb. A `remark` is text in brackets or a
@@ -43,11 +43,7 @@ export type WordTag =
 /** A word, or a phrase that acts as one. */
 export interface TaggedWord extends TokenSpan {
   readonly tag: WordTag;
-  readonly isSentenceStart: boolean;
 }
-
-/** Line breaks, and the punctuation of scripts that have no capital letters. */
-const SENTENCE_BREAK = /[\n。，、]/;
 
 const EM_DASH = '—';
 
@@ -63,11 +59,11 @@ const TAGGED_TERMS: readonly (readonly [WordTag, Term])[] = [
   ['verb', 'verbs'],
   ['finalVerb', 'allFinalVerbs'],
   ['statementWord', 'statementWords'],
+  ['adverb', 'approximations'],
   ['preposition', 'boundaryWords'],
   ['preposition', 'intervalWords'],
   ['conjunction', 'conjunctions'],
   ['conjunction', 'alternativeWords'],
-  ['adverb', 'approximations'],
   ['adverb', 'adverbs'],
 ];
 
@@ -114,10 +110,8 @@ export function tagWords(step: TokenLine): TaggedWord[] {
   for (const { startIndex, endIndex } of [...step.scanSpans(readDuration), ...findTemperatureSpans(step)]) {
     settingsByIndex.set(startIndex, { value: 'setting', endIndex });
   }
-  return step.scanSpans(({ text, tokens }, index) => {
+  return step.scanSpans((_, index) => {
     const { value: tag, endIndex } = settingsByIndex.get(index) ?? matchWord(step, index, tagIndex);
-    const previousText = text.slice(tokens[index - 1]?.start, tokens[index]?.start);
-    const isSentenceStart = index === 0 || startsSentence(step, index) || SENTENCE_BREAK.test(previousText);
-    return { ...step.getSpan(index, endIndex), tag, isSentenceStart };
+    return { ...step.getSpan(index, endIndex), tag };
   });
 }

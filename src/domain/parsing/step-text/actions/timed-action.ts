@@ -2,7 +2,7 @@ import { matchPhrase, type PhraseMatch } from '@domain/text/phrase-index';
 import type { TokenSpan } from '@domain/text/tokenize';
 
 import type { TokenLine } from '../../tokens/token-line';
-import { endsNounPhrase, findSentenceStart } from '../span-context';
+import { endsNounPhrase, findContextStart, findSentenceStart } from '../span-context';
 import type { Words } from './clause-phrases';
 
 /** Bounds the search before each duration of a very long clause. */
@@ -12,24 +12,21 @@ const MAX_SEARCH_TOKEN_COUNT = 60;
 function namesTimedAction(step: TokenLine, titleWords: Words): boolean {
   return titleWords.some(
     ({ tag, startIndex, endIndex }) =>
-      tag === 'finalVerb' ||
-      (tag === 'verb' &&
-        (step.includes('timedActions', startIndex, endIndex) || step.hasAt(startIndex, 'motionVerbs'))),
+      tag === 'verb' && (step.includes('timedActions', startIndex, endIndex) || step.hasAt(startIndex, 'motionVerbs')),
   );
 }
 
 /** True for the "cooked" of "until the rice is cooked". */
-function isInCondition(step: TokenLine, minIndex: number, index: number): boolean {
-  const startIndex = minIndex + step.listKeys(minIndex, index).findLastIndex((key) => key === ',' || key === '.') + 1;
-  return step.includes('endConditionWords', startIndex, index);
+function isInCondition(step: TokenLine, index: number): boolean {
+  const clauseIndex = findContextStart(index, (startIndex) => step.hasAt(startIndex, ',.', 'endConditionWords'));
+  return step.hasAt(clauseIndex, 'endConditionWords');
 }
 
 /** A single word is no action where it is a noun or an adjective: "the roast", "baking sheet". */
 function readAction(step: TokenLine, index: number): PhraseMatch<string> | null {
   const action = matchPhrase(step.tokens, index, step.lexicon.getPhrases('timedActions'));
   if (action === null || action.endIndex > index + 1) return action;
-  const followsArticle = step.hasAt(index - 1, 'determiners') && !step.hasAt(index - 1, 'particles');
-  if (followsArticle || step.isJoiningHyphen(index - 1)) return null;
+  if (step.hasAt(index - 1, 'determiners')) return null;
   return step.hasAt(action.endIndex, 'determiners') || endsNounPhrase(step, action.endIndex) ? action : null;
 }
 
@@ -40,8 +37,8 @@ function findPrecedingAction(step: TokenLine, duration: TokenSpan, titleIndex = 
   const minIndex = Math.max(contextIndex, startIndex - MAX_SEARCH_TOKEN_COUNT);
   for (let index = startIndex; index > minIndex; index--) {
     const actionIndex = step.skipBack(index, 'timedActions');
-    const action = actionIndex < index ? readAction(step, actionIndex) : null;
-    if (action !== null && !isInCondition(step, minIndex, actionIndex)) return action;
+    const action = readAction(step, actionIndex);
+    if (action !== null && !isInCondition(step, actionIndex)) return action;
   }
   return null;
 }
