@@ -33,3 +33,16 @@ it.each([
 
   expect(recipes).toMatchObject([{ remoteRecipe: expectedRecipe }]);
 });
+
+it('puts a Cooklang image on its step although the image before it is damaged', async () => {
+  const zip = buildForeignZip({
+    'Soup.cook': 'Slice the @leeks{2}.\n\nSimmer.',
+    'Soup.jpg': 'a',
+    'Soup.1.jpg': '',
+    'Soup.2.jpg': 'b',
+  });
+
+  const { recipes } = await previewFile(await createTransferApp(), writeExternalFile(zip));
+
+  expect(recipes[0]?.remoteRecipe).toMatchObject({ sections: [{}, { steps: [{ photos: [] }, { photos: [{}] }] }] });
+});

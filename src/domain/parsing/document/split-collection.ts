@@ -28,6 +28,8 @@ const MIN_SUBHEADED_RECIPE_COUNT = 4;
 const RULE = /^[-=*_]{3,200}\n(?!\n*##)/m;
 /** The start of YAML front matter that has a title. */
 const FRONT_MATTER = /^(?=---\n(?:(?!---).+\n){0,20}title:)/m;
+/** Its fences are no rules between recipes. */
+const LEADING_FRONT_MATTER = /^---\n[a-z_]+:[^]{0,2000}?\n---\n/;
 const SIGNATURES = Object.values(SHARED_TEXT_LABELS).map(({ signature }) => signature);
 const SIGNATURE_LINE = new RegExp(`^(?:${SIGNATURES.join('|')})\\n+(?=.)`, 'm');
 
@@ -79,8 +81,10 @@ function mergeIntoRecipes(chunks: readonly Chunk[]): Chunk[] {
 }
 
 function splitAtPattern(text: string, pattern: RegExp): Chunk[] {
-  const texts = text.split(pattern);
-  return texts.length > 1 ? mergeIntoRecipes(texts.map(parseMarkup).map(createChunk)) : [];
+  const [frontMatter = ''] = LEADING_FRONT_MATTER.exec(text) ?? [];
+  const [firstText, ...otherTexts] = text.slice(frontMatter.length).split(pattern);
+  if (otherTexts.length === 0) return [];
+  return mergeIntoRecipes([frontMatter + firstText, ...otherTexts].map(parseMarkup).map(createChunk));
 }
 
 function isTitleHeading({ marker, markerValue, text }: TextLine, maxLevel: number): boolean {
@@ -138,11 +142,7 @@ function findNextTitle(lines: readonly AssignedLine[]): number {
       : !canBeComponent(line) && !hasEvidence(line, 'clause', 'timing');
   };
   const headingIndex = lines.findIndex(({ headedPart }) => headedPart === 'ingredient');
-  const names = lines.slice(0, headingIndex === -1 ? undefined : headingIndex).filter(isTitle);
-  // A name below the title is its subtitle, or an ingredient without an amount.
-  const title =
-    names.findLast((line) => hasEvidence(line, 'titleCase', 'upperCase') || line.fields.length > 0) ?? names.at(-1);
-  return title === undefined ? -1 : lines.indexOf(title);
+  return lines.slice(0, headingIndex === -1 ? undefined : headingIndex).findLastIndex(isTitle);
 }
 
 /** Splits text without markup where a title and further ingredients follow the steps. */

@@ -59,3 +59,22 @@ it('takes the image of the same name as the cover', async () => {
 
   expect(recipe.images).toEqual([encodeText('photo')]);
 });
+
+it.each([
+  [
+    ['Leek.jpg', 'Leek.2.png'],
+    [null, 1],
+  ],
+  [
+    ['Leek.0.jpg', 'Leek.2.jpg'],
+    [0, 2],
+  ],
+  [['Leek.2.1.jpg'], [2]],
+])('assigns the images %j to their steps', async (imageNames, expectedStepIndexes) => {
+  const recipe = await readRecipe({
+    'Leek.cook': '= Soup\nSlice the @leeks{2}.\n\nSimmer.\n\n= Croutons\nFry the @bread.',
+    ...Object.fromEntries(imageNames.map((name) => [name, name])),
+  });
+
+  expect(recipe).toMatchObject({ images: imageNames.map(encodeText), imageStepIndexes: expectedStepIndexes });
+});

@@ -191,3 +191,12 @@ describe("a form's responses", () => {
     expect(await readTitles(table, FILE_NAME)).toEqual(['Toast', 'Omelette']);
   });
 });
+
+it('reads the ingredients under a question that does not name them', async () => {
+  const { ingredients } = await readRecipe(
+    "Dish,What's in it,Method\nEggy bread,2 eggs; 1 roll,Dip and fry.",
+    'family.csv',
+  );
+
+  expect(ingredients).toEqual(['2 eggs', '1 roll']);
+});

@@ -119,3 +119,13 @@ it.each([
 ])('finds a second recipe beside %s', async (_name, text) => {
   expect(await readTitles(text)).toEqual(['Pancakes', 'Leek soup']);
 });
+
+it.each([
+  ['chapters', `# Our recipes\n## Baking\n### ${PANCAKES}\n### ${OMELETTE}\n## Soups\n### Leek soup\n${PANCAKE_LISTS}`],
+  [
+    'numbered titles',
+    ['1. Pancakes', '2. Omelette', '3. Leek soup'].map((title) => `${title}\n${PANCAKE_LISTS}`).join('\n'),
+  ],
+])('finds each recipe of a collection with %s', async (_name, text) => {
+  expect(await readTitles(text)).toEqual(['Pancakes', 'Omelette', 'Leek soup']);
+});

@@ -220,3 +220,21 @@ describe('JSON-LD beside a visible recipe', () => {
     expect((await readWithJsonLd(INGREDIENTS_HTML + STEPS_HTML, fields)).steps).toEqual([]);
   });
 });
+
+it.each([
+  ["the site's name first", '<title>Nan at Home: Leek soup</title><h1><a href="/">Nan at Home</a></h1>'],
+  ['the title of all pages', '<title>Recipes - Hollow Farm</title>'],
+])('takes the title from the heading of a page with %s', async (_name, headHtml) => {
+  expect(await readRecipe(`<html>${headHtml}<h2>Leek soup</h2>${INGREDIENTS_HTML}${STEPS_HTML}</html>`)).toMatchObject(
+    EXPECTED_RECIPE,
+  );
+});
+
+it('joins a name to the "to taste" in the box beside it', async () => {
+  const buildRow = (amount: string, name: string) => `<div><p>${name}</p><p>${amount}</p></div>`;
+  const { ingredients } = await readArticle(
+    `<h2>Ingredients</h2>${buildRows(buildRow)}${buildRow('to taste', 'salt')}${STEPS_HTML}`,
+  );
+
+  expect(ingredients).toEqual([...INGREDIENT_LINES, 'salt, to taste']);
+});

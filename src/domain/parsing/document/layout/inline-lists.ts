@@ -4,7 +4,7 @@ import { containsProduct } from '@domain/parsing/ingredient-line/text-queries';
 
 import { getFields } from '../lines/fields';
 import { getWords, MAX_SAMPLE_LENGTH } from '../lines/line-tokens';
-import { isBareAmount, isControl, isInstruction } from '../lines/line-wording';
+import { isAmountCell, isControl, isInstruction } from '../lines/line-wording';
 import { canBePartHeading, findHeadedPart, matchPartHeading, type Part } from '../lines/part-headings';
 import { endsWithWord, isPhrase, listWords, startsWithPhrase } from '../lines/phrases';
 import { splitSentences, startsWithLowerCase, startsWithNumber } from '../lines/text-features';
@@ -33,7 +33,7 @@ function splitAtSlashes(text: string, isSpaced: boolean): string[] {
   const items: string[][] = [];
   parts.forEach((part, index) => {
     const isSameItem =
-      index > 0 && (isBareAmount(parts[index - 1] ?? '') || (index === parts.length - 1 && isBareAmount(part)));
+      index > 0 && (isAmountCell(parts[index - 1] ?? '') || (index === parts.length - 1 && isAmountCell(part)));
     if (isSameItem) items.at(-1)?.push(part);
     else items.push([part]);
   });

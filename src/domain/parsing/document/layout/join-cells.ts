@@ -9,7 +9,7 @@ import type { Token } from '@domain/text/tokenize';
 
 import { isPlainLine, joinLines, type JoinRule } from './join-lines';
 import { getFields, isNumericLabel, parseFieldLine } from '../lines/fields';
-import { isBareAmount, isControl, isInstruction, isTimeUnit, mentionsFood } from '../lines/line-wording';
+import { isAmountCell, isControl, isInstruction, isTimeUnit, mentionsFood } from '../lines/line-wording';
 import { isPhrase, listWords } from '../lines/phrases';
 import { startsWithNumber } from '../lines/text-features';
 import { mergeLines, type TextLine } from '../lines/text-line';
@@ -60,8 +60,8 @@ const countFieldCells: JoinRule = (line, index, lines) => {
   return !hasUnit && holdsField(countCells, false) ? countCells.length : 0;
 };
 
-function isAmountCell(cell: TextLine | undefined): boolean {
-  return cell !== undefined && isBareAmount(cell.text);
+function hasOnlyAmount(cell: TextLine | undefined): boolean {
+  return cell !== undefined && isAmountCell(cell.text);
 }
 
 /** A second amount in brackets does not count, since a name may start with one. */
@@ -83,13 +83,13 @@ function isNameCell(cell: TextLine | undefined): cell is TextLine {
 /** The cells of a copied table, such as "1", "pound" and "beef". */
 const countIngredientCells: JoinRule = (line, index, lines) => {
   const [previousLine, nextLine] = [lines[index - 1], lines[index + 1]];
-  if (!isAmountCell(line) || !isNameCell(nextLine)) return 0;
+  if (startsWithAmount(nextLine) || !hasOnlyAmount(line) || !isNameCell(nextLine)) return 0;
   // "1x", "2x" and "3x" in a row are buttons.
   if (MULTIPLIER.test(line.text)) return MULTIPLIER.test(previousLine?.text ?? '') ? 0 : 1;
   // One bare amount may be an ingredient, such as "4 cloves".
   const distance = /\d$/.test(line.text) ? MAX_NUMBER_DISTANCE : MAX_AMOUNT_DISTANCE;
   const nearbyLines = lines.slice(Math.max(index - distance, 0), index + distance + 1);
-  if (!nearbyLines.some((other) => other !== line && isAmountCell(other))) return 0;
+  if (!nearbyLines.some((other) => other !== line && hasOnlyAmount(other))) return 0;
   return isUnitCell(nextLine) && isNameCell(lines[index + 2]) ? 2 : 1;
 };
 
@@ -99,11 +99,11 @@ function joinTrailingAmounts(lines: readonly TextLine[], language: Language): Te
     isNameCell(cell) && !isInstruction(cell.text) && mentionsFood(cell.text, language);
   // Between two amounts, "1 15oz can" is one too.
   const continuesRun = (index: number): boolean =>
-    isAmountCell(lines[index]) || (startsWithAmount(lines[index]) && isAmountCell(lines[index + 2]));
+    hasOnlyAmount(lines[index]) || (startsWithAmount(lines[index]) && hasOnlyAmount(lines[index + 2]));
   const joinedLines: (TextLine | undefined)[] = [...lines];
   // The first line is the title.
   for (let index = 2; index < lines.length; index++) {
-    if (!isAmountCell(lines[index])) continue;
+    if (startsWithAmount(lines[index - 1]) || !hasOnlyAmount(lines[index])) continue;
     const startIndex = index - 1;
     while (continuesRun(index + 2) && isNameCell(lines[index + 1])) index += 2;
     const rows = chunk(lines.slice(startIndex, index + 1), 2);

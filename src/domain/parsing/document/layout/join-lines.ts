@@ -1,6 +1,7 @@
 import { getWords } from '../lines/line-tokens';
 import { findHeadedPart } from '../lines/part-headings';
 import { isPhrase, listWords } from '../lines/phrases';
+import { startsWithNumber } from '../lines/text-features';
 import { mergeLines, type TextLine } from '../lines/text-line';
 
 /** Returns how many of the lines after `line`, which is at `index` in `lines`, belong to it. */
@@ -39,6 +40,7 @@ const countMarkedLines: JoinRule = (line, index, lines) => {
   const isLabel = (): boolean =>
     line.marker !== 'heading' &&
     line.text.length <= MAX_LABEL_LENGTH &&
+    !startsWithNumber(line.text) &&
     isPhrase(getWords(line), 'remarkLabels') &&
     findHeadedPart(line) === null;
   return (line.text === '' || isLabel()) && isPlainLine(lines[index + 1]) ? 1 : 0;

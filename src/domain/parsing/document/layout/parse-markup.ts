@@ -6,7 +6,7 @@ import { splitLines } from '@domain/text/split-lines';
 import { parseFrontMatter } from './front-matter';
 import { markVideoChapters, unmarkOutline } from './outlines';
 import { isNumericLabel } from '../lines/fields';
-import { isBareAmount } from '../lines/line-wording';
+import { isAmountCell } from '../lines/line-wording';
 import { countWords, startsWithNumber } from '../lines/text-features';
 import { parseTextLine, type TextLine } from '../lines/text-line';
 
@@ -57,7 +57,7 @@ function moveAmountCell(row: string): string {
 }
 
 function separateAmount(line: string): string {
-  return line.replace(ATTACHED_AMOUNT, (text) => (isBareAmount(text) ? `${text} ` : text));
+  return line.replace(ATTACHED_AMOUNT, (text) => (isAmountCell(text) ? `${text} ` : text));
 }
 
 function formatCalloutLabel(_match: string, type: string, title: string): string {

@@ -70,8 +70,9 @@ function overflowsColumn(line: TextLine, previousLine: TextLine, { columnWidth }
 function continuesIngredient(line: TextLine, previousLine: TextLine, layout: Layout): boolean {
   const isBracketed = removeParentheses(line.text) === '';
   if (!(isBracketed || startsWithLowerCase(line.text))) return false;
+  const namesSection = startsWithPhrase(getWords(line), 'sectionOpeners') || isPhrase(getWords(line), 'sectionNouns');
   // A page may put "sliced" or "(contains milk)" in a box of its own.
-  if (!containsProduct(line.text) && !startsWithPhrase(getWords(line), 'sectionOpeners')) return true;
+  if (!containsProduct(line.text) && (isBracketed || !namesSection)) return true;
   if (layout.columnWidth === Infinity) return false;
   const breakIndex = getWords(previousLine).length;
   const foods = listFoods([...getWords(previousLine), ...getWords(line)], layout.language);

@@ -27,6 +27,18 @@ const getPrefixedVerbs = memoize((words: LanguageWords): ReadonlySet<string> => 
   return new Set(listKeys(words.finalVerbPrefixes).flatMap((prefix) => verbs.map((verb) => prefix + verb)));
 });
 
+/** Returns true for "Mit der Gabel zerdrücken". Without an article, the word may be a participle: "Käse gerieben". */
+function endsLikeVerb(sentence: TokenLine): boolean {
+  const lastWord = sentence.tokens.findLast(({ kind }) => kind === 'word')?.text ?? '';
+  return (
+    listKeys(sentence.lexicon.words.finalVerbEndings).some((ending) => lastWord.endsWith(ending)) &&
+    startsWithLowerCase(lastWord) &&
+    sentence.includes('clauseWords') &&
+    !sentence.includes(',') &&
+    !sentence.includes('narrativeWords')
+  );
+}
+
 /** Returns true for a verb that derives from a listed one: "J'ajoute du sel", "Pelas las patatas", "Kurz mitbraten". */
 export function hasDerivedVerb(sentence: TokenLine): boolean {
   const { words } = sentence.lexicon;
@@ -35,5 +47,8 @@ export function hasDerivedVerb(sentence: TokenLine): boolean {
   if (getInflectedVerbs(words).has(sentence.getKey(verbIndex)))
     return verbIndex > 0 || sentence.hasAt(1, 'clauseWords', 'particles') || sentence.isNumber(1);
   const prefixedVerbs = getPrefixedVerbs(words);
-  return sentence.tokens.some(({ key, text }) => prefixedVerbs.has(key) && startsWithLowerCase(text));
+  return (
+    endsLikeVerb(sentence) ||
+    sentence.tokens.some(({ key, text }) => prefixedVerbs.has(key) && startsWithLowerCase(text))
+  );
 }

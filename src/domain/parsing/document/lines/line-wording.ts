@@ -3,10 +3,10 @@ import type { FoodMention } from '@domain/foods/food';
 import type { Language } from '@domain/languages/language';
 import { getTimeUnits } from '@domain/languages/word-values';
 import { type AmountSpan, readAmount } from '@domain/parsing/tokens/read-amount';
+import { createTokenLine } from '@domain/parsing/tokens/token-line';
 import { matchPhrase } from '@domain/text/phrase-index';
 import type { Token } from '@domain/text/tokenize';
 
-import { createTokenLine } from '../../tokens/token-line';
 import { getWords, MAX_SAMPLE_LENGTH } from './line-tokens';
 import { containsPhrase, countPhraseWords, listWords, startsWithPhrase } from './phrases';
 import { isTitleCase, removeParentheses, splitSentences, startsWithNumber } from './text-features';
@@ -37,7 +37,7 @@ export function readLeadingAmount(text: string): AmountSpan | null {
 }
 
 /** Returns true for "200 g", "2x" and "1 cup (240 ml)". */
-export function isBareAmount(text: string): boolean {
+export function isAmountCell(text: string): boolean {
   if (text.length > MAX_AMOUNT_LENGTH || !startsWithNumber(text)) return false;
   const amountText = removeParentheses(text);
   return (

@@ -64,9 +64,7 @@ export function findPageTitle(lines: readonly AnalysedLine[], startIndex: number
   const authorNames = new Set(
     lines.map(({ words }, index) => isPhrase(words, 'authorLabels') && lines[index + 1]?.line.text),
   );
-  const headerEndIndex = lines
-    .slice(0, startIndex)
-    .findLastIndex((other) => hasEvidence(other, 'manyWords') || other.fields.some(({ name }) => name !== 'servings'));
+  const headerEndIndex = lines.slice(0, startIndex).findLastIndex((other) => hasEvidence(other, 'manyWords'));
 
   function scoreTitle(index: number): number | undefined {
     const analysis = lines[index];

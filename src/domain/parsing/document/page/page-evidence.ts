@@ -49,7 +49,6 @@ function listWordingEvidence(analysis: AnalysedLine): Evidence[] {
     sectionHeading: scores.ingredientHeading > 0,
     controlWord: !hasEvidence(analysis, 'food') && containsPhrase(words, 'controls'),
     lowerCase: startsWithLowerCase(line.text),
-    exclamation: line.text.includes('!'),
   });
 }
 
@@ -74,13 +73,12 @@ export function analysePage(analysedLines: readonly AnalysedLine[]): AnalysedLin
     (analysis) => hasEvidence(analysis, 'food'),
   );
   // An element's name counts only if the wording bears it out, since "preparation" may also name a time.
-  const hasIngredientRegion = lines.filter((other) => other.line.region === 'ingredient' && isAmount(other)).length > 1;
   const hasStepRegion = lines.some((other) => other.line.region === 'step' && isProse(other));
-  let part = { startIndex: 0, amountCount: 0, proseCount: 0 };
+  let part = { startIndex: 0, hasProse: false };
 
   return lines.map((analysis, index) => {
     const { line, headedPart } = analysis;
-    if (headedPart !== null) part = { startIndex: index, amountCount: 0, proseCount: 0 };
+    if (headedPart !== null) part = { startIndex: index, hasProse: false };
     const offset = index - part.startIndex;
     const position = offset <= MAX_PART_LENGTH ? analysis.position : 'start';
     const [isUnderIngredients, isUnderSteps] = [position === 'ingredient', position === 'step'];
@@ -91,7 +89,6 @@ export function analysePage(analysedLines: readonly AnalysedLine[]): AnalysedLin
       sameStyle: line.depth !== undefined && previousLines.slice(-1).some(hasSameStyle),
       newStyle: !previousLines.some(hasSameStyle),
       afterAmount: isAmount(lines[index - 1]),
-      afterProse: isProse(lines[index - 1]),
       belowSectionPhrase:
         hasEvidence(lines[index - 1], 'sectionPhrase') &&
         hasEvidence(analysis, 'food') &&
@@ -103,18 +100,14 @@ export function analysePage(analysedLines: readonly AnalysedLine[]): AnalysedLin
         !measureFlags.slice(Math.max(index - MAX_MEASURE_DISTANCE, 0), index + MAX_MEASURE_DISTANCE).includes(true),
       copiedIngredient: copyFlags[index],
       scaledCopy: scaledCopyFlags[index],
-      copiedHeading: copyFlags[index] && headedPart !== null,
-      startsIngredients: isUnderIngredients && part.amountCount === 0,
-      startsSteps: isUnderSteps && part.proseCount === 0,
+      startsSteps: isUnderSteps && !part.hasProse,
       // Stands in for the foods and verbs that no lexicon has.
       unknownLanguage: knownFoodRatio < MIN_KNOWN_FOOD_RATIO && (isUnderIngredients || isUnderSteps),
       inIngredientRegion: line.region === 'ingredient',
-      outsideIngredientRegion: hasIngredientRegion && line.region !== 'ingredient',
       inStepRegion: line.region === 'step',
       outsideStepRegion: hasStepRegion && line.region !== 'step' && line.region !== 'ingredient',
     });
-    part.amountCount += Number(isAmount(analysis));
-    part.proseCount += Number(isProse(analysis));
+    part.hasProse ||= isProse(analysis);
     const regionPosition = line.region === 'note' || line.region === 'aside' ? line.region : position;
     const evidence = listWordingEvidence(analysis).concat(
       analysis.evidence,
@@ -142,7 +135,6 @@ export function addStepEvidence(lines: readonly AnalysedLine[], startIndex: numb
       aboveIngredients: offset < 0,
       aboveStepsHeading: headingOffset !== -1 && offset < headingOffset,
       followsIngredients: offset >= 0 && offset <= proseOffset,
-      farFromIngredients: offset > MAX_PART_LENGTH,
       namesIngredient:
         !hasEvidence(analysis, 'fewWords') && listStems(analysis.words).some((stem) => ingredientStems.has(stem)),
       // Some pages list the ingredients of each step beside it.

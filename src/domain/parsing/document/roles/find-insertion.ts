@@ -1,8 +1,7 @@
 import { type AnalysedLine, hasEvidence, type Insertion } from './analysed-line';
 import type { Field } from '../lines/fields';
-import { isControl, isSignOff } from '../lines/line-wording';
+import { isControl, isInstruction, isSignOff } from '../lines/line-wording';
 import { containsPhrase, countPhraseWords, isPhrase, listWords } from '../lines/phrases';
-import { splitSentences } from '../lines/text-features';
 import { hasPlainBullet, type TextLine } from '../lines/text-line';
 
 const MAX_ABBREVIATION_LENGTH = 2;
@@ -16,8 +15,9 @@ const ADDRESS = /(?:^| )https?:\S+$|\d{3} \d{3,4} ?\d{3,4}$/;
 const ACCOUNT = /^(?:\S+ )?@[a-z]/i;
 const DATE = /^\d{4}-\d\d-\d\d/;
 
-/** Returns true for "Bake 10 minutes" and "25 minutes", which are fields only above the lists. */
+/** Returns true for "Bake 10 minutes", "25 minutes" and "Pour 2 glasses", which are fields only above the lists. */
 function canBeStep({ name, text, value }: Field): boolean {
+  if (name === 'yield') return isInstruction(text);
   const labelWords = listWords(text.replace(value, ''));
   return name.endsWith('Time') && (labelWords.length === 0 || isPhrase(labelWords, 'cookingVerbs'));
 }
@@ -47,7 +47,8 @@ function isReference(analysis: AnalysedLine): boolean {
   const { line, words } = analysis;
   if (DATE.test(line.text)) return true;
   if (hasEvidence(analysis, 'food') && hasEvidence(analysis, 'measure', 'count', 'bullet')) return false;
-  if (hasEvidence(analysis, 'instruction', 'laterInstruction') && splitSentences(line.text).length > 1) return false;
+  // A last step may end with a call to comment.
+  if (hasEvidence(analysis, 'instruction', 'laterInstruction') && line.text.includes('. ')) return false;
   const hasAddress = ADDRESS.test(line.text) && !hasEvidence(analysis, 'instruction');
   return hasAddress || ACCOUNT.test(line.text) || containsPhrase(words, 'promotionWords');
 }

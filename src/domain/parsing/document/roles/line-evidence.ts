@@ -8,7 +8,7 @@ import { type Token, tokenize } from '@domain/text/tokenize';
 import { type Evidence, listEvidence } from './analysed-line';
 import { hasDerivedVerb } from '../lines/has-derived-verb';
 import { getTokens, getWords, MAX_SAMPLE_LENGTH } from '../lines/line-tokens';
-import { isBareAmount, isImperative, isInstruction, listFoods } from '../lines/line-wording';
+import { isAmountCell, isImperative, isInstruction, listFoods } from '../lines/line-wording';
 import { containsPhrase, endsWithWord, removeSymbols, startsWithPhrase } from '../lines/phrases';
 import {
   countWords,
@@ -68,19 +68,6 @@ function isTiming(sentence: TokenLine, amountEvidence: Evidence | undefined, has
   if (amountEvidence !== undefined && hasFood) return false;
   const hasTemperature = text.includes('°') || (!hasFood && OVEN_SETTING.test(text));
   return duration !== undefined || (hasTemperature && amountEvidence !== 'measure');
-}
-
-/** Returns true for "Onions first", and for the many short words of "Käse mit der Gabel zerdrücken". */
-function hasStepGrammar(sentence: TokenLine): boolean {
-  if (/\d/.test(sentence.text)) return false;
-  const [firstClause = ''] = sentence.text.split(',', 1);
-  const functionWords = sentence.tokens.filter(
-    ({ end }, index) => end <= firstClause.length && sentence.hasAt(index, 'boundaryWords', 'clauseWords'),
-  );
-  return (
-    sentence.includes('directionWords') ||
-    (functionWords.length > 1 && sentence.includes('clauseWords') && !sentence.includes('purposeWords'))
-  );
 }
 
 function findSectionEvidence({ text }: TextLine, name: string, words: readonly Token[]): Evidence | undefined {
@@ -149,7 +136,11 @@ export function listLineEvidence(line: TextLine, style: TextStyle): Evidence[] {
     singleNoun: sectionEvidence !== undefined && words.length === 1,
     food: food !== undefined && (isNounPhrase || (!isClause && words.length <= MAX_FEW_WORD_COUNT)),
     onlyFood: sectionEvidence === undefined && isOnlyFood,
-    nameless: food === undefined && (isBareAmount(line.text) || containsPhrase(words, 'nutrientNames')),
+    nameless:
+      food === undefined &&
+      (isAmountCell(line.text) ||
+        containsPhrase(words, 'nutrientNames') ||
+        (hasAmount && !isQualified && endsWithWord(words, 'servingNouns'))),
     qualifier: isQualified,
     // The English food "fruit" is a Dutch verb.
     instruction: !isIngredient && isCommand && (!isOnlyFood || sentence.hasAt(0, 'cookingVerbs')),
@@ -157,7 +148,7 @@ export function listLineEvidence(line: TextLine, style: TextStyle): Evidence[] {
     cookingVerb:
       !isIngredient && !isCommand && (containsPhrase(words, 'cookingVerbs') || containsPhrase(words, 'finalVerbs')),
     kitchenWord: !isIngredient && containsPhrase(words, 'kitchenWords'),
-    stepGrammar: !isIngredient && !isCommand && hasStepGrammar(sentence),
+    directionWord: !isIngredient && !isCommand && !/\d/.test(firstSentence) && sentence.includes('directionWords'),
     narrative: narrativeWordCount > 0,
     muchNarrative: narrativeWordCount > 1 && !isCommand,
     fewWords: wordCount <= MAX_FEW_WORD_COUNT,

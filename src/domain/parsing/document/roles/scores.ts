@@ -33,9 +33,8 @@ const EVIDENCE_SCORES = {
   laterInstruction: [0, -2, 0, 2],
   cookingVerb: [0, -2, 0, 2],
   kitchenWord: [0, -2, 0, 3],
-  stepGrammar: [-2, -5, 1, 1],
+  directionWord: [-2, -5, 1, 1],
   narrative: [-2, -3, -1, -1],
-  muchNarrative: [0, 0, 0, -1],
   // Shape
   fewWords: [-4, 1, -4, -1],
   someWords: [-6, 1, -5, 0],

@@ -45,6 +45,8 @@ it.each([
     'a cooking mode below the card',
     [...CARD, 'Share this recipe', ...STEPS.flatMap((step, index) => [`Step ${index + 1} of 3`, step, ...INGREDIENTS])],
   ],
+  ['a call to subscribe between the steps', [...INGREDIENT_PART, STEPS.join('\nSign up to our newsletter\n')]],
+  ['a sentence about the yield', ['Ingredients', 'The original yields 8 servings', ...INGREDIENTS, ...STEP_PART]],
   ['no headings', [...INGREDIENTS, ...STEPS]],
 ])('reads a page with %s', (_name, lines) => {
   expect(parsePage(lines)).toMatchObject({ title: 'Creamy Leek Soup', ingredients: INGREDIENTS, steps: STEPS });
@@ -129,4 +131,12 @@ it.each([
   ['a product in the menu', ['Leeks with Butter and Stock', ...MENU, ...MENU, ...MENU, 'Cawl']],
 ])('does not take %s as the title', (_name, lines) => {
   expect(parseRecipe([...MENU, ...lines, 'Serves 4', ...CARD].join('\n')).title).toBe('Cawl');
+});
+
+it('keeps a last section that has no amount', () => {
+  expect(parsePage([...INGREDIENT_PART, 'To serve', 'Crusty bread', 'Add to list', ...STEP_PART]).ingredients).toEqual([
+    ...INGREDIENTS,
+    '# To serve',
+    'Crusty bread',
+  ]);
 });

@@ -138,3 +138,9 @@ describe('pasting the text back', () => {
     await fc.assert(property, { seed: 7, numRuns: 500 });
   });
 });
+
+it.each(['1 tbsp sugar - or honey', '400 g aubergine, (approx) 1 medium'])('reads back the note of %j', (line) => {
+  const ingredientSections = parseIngredientList(line);
+
+  expect(parseRecipe(formatRecipeText({ ...SOUP, ingredientSections }, LABELS))).toMatchObject({ ingredientSections });
+});

@@ -1,7 +1,7 @@
 import without from 'lodash/without';
 
 import { isNumericLabel } from '@domain/parsing/document/lines/fields';
-import { isBareAmount } from '@domain/parsing/document/lines/line-wording';
+import { isAmountCell } from '@domain/parsing/document/lines/line-wording';
 import { isPhrase, listWords } from '@domain/parsing/document/lines/phrases';
 import { countWords, endsSentence, startsWithNumber } from '@domain/parsing/document/lines/text-features';
 
@@ -21,7 +21,7 @@ function isCell({ text, itemNumber }: PageLine, index: number): boolean {
 /** Returns true for the cells "Leeks", "250 g" and a sentence. A bare number may be that of a step. */
 function endsWithRemark(cells: readonly PageLine[]): boolean {
   const leadingCells = cells.slice(0, -1);
-  const hasMeasure = leadingCells.some((cell) => /[a-z]$/i.test(cell.text) && isBareAmount(cell.text));
+  const hasMeasure = leadingCells.some((cell) => /[a-z]$/i.test(cell.text) && isAmountCell(cell.text));
   return leadingCells.length > 1 && hasMeasure && !cells.every(isCell);
 }
 
@@ -44,7 +44,7 @@ export function joinRow(tagName: string, cells: readonly PageLine[]): PageLine |
   const numberCells = cells.filter(({ text }) => startsWithNumber(text));
   const [amountCell] = numberCells.length === 1 ? numberCells : [];
   const hasBareAmount = (): boolean =>
-    amountCell !== undefined && cells.every(({ headingLevel }) => headingLevel === 0) && isBareAmount(amountCell.text);
+    amountCell !== undefined && cells.every(({ headingLevel }) => headingLevel === 0) && isAmountCell(amountCell.text);
   if (tagName !== 'li' && tagName !== 'tr' && !hasBareAmount() && !endsWithQualifier(cells)) return null;
   if (firstCell === undefined || !cells.every(isCell)) return null;
 
