@@ -1,12 +1,16 @@
 import { AndroidConfig, CodeGenerator, type ConfigPlugin, withMainActivity } from 'expo/config-plugins';
 
 const METHODS_KOTLIN = `  private fun normalizeTextShare(shareIntent: Intent) {
-    if (shareIntent.action != Intent.ACTION_SEND || shareIntent.type != "text/plain") return
+    if (shareIntent.action != Intent.ACTION_SEND) return
+    @Suppress("DEPRECATION")
+    val fileUri = shareIntent.getParcelableExtra<Uri>(Intent.EXTRA_STREAM)
+    if (fileUri != null && shareIntent.type != "text/plain") return
+    val hasTextFile = fileUri != null && contentResolver.getType(fileUri)?.startsWith("text/") == true
     val text = shareIntent.getCharSequenceExtra(Intent.EXTRA_TEXT)
-    if (text.isNullOrBlank()) {
+    if (hasTextFile || text.isNullOrBlank()) {
       shareIntent.setType("application/octet-stream")
     } else {
-      shareIntent.putExtra(Intent.EXTRA_TEXT, text.toString())
+      shareIntent.setType("text/plain").putExtra(Intent.EXTRA_TEXT, text.toString())
     }
   }
 
@@ -21,14 +25,18 @@ const INSERTIONS = [
 ];
 
 /**
- * Of a `text/plain` share, expo-sharing reads only an `EXTRA_TEXT` that is a `String`. So styled text is converted to
- * one, and a shared `.txt` file gets a type for which the library reads `EXTRA_STREAM`.
+ * expo-sharing reads only a `String` in `EXTRA_TEXT` of a `text/plain` share, and only `EXTRA_STREAM` of any other. So
+ * styled text and Markdown without a file become the former, and a `.txt` file, even with a caption, the latter.
  */
 const withPlainTextShares: ConfigPlugin = (expoConfig) =>
   withMainActivity(expoConfig, (config) => {
     config.modResults.contents = INSERTIONS.reduce(
       (src, insertion) => CodeGenerator.mergeContents({ ...insertion, src, offset: 0, comment: '    //' }).contents,
-      AndroidConfig.CodeMod.addImports(config.modResults.contents, ['android.content.Intent'], false),
+      AndroidConfig.CodeMod.addImports(
+        config.modResults.contents,
+        ['android.content.Intent', 'android.net.Uri'],
+        false,
+      ),
     );
     return config;
   });

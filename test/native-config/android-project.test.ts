@@ -53,6 +53,10 @@ it.each(['onCreate', 'onNewIntent'])('normalizes a text share in %s before the m
   ).toContain('normalizeTextShare(intent)');
 });
 
+it.each(['android.content.Intent', 'android.net.Uri'])('imports %s once for the inserted code', (className) => {
+  expect(readMainActivityStatements().split(`import ${className} `)).toHaveLength(2);
+});
+
 it('links the module that fills transparent images, and not that of the iOS share extension', () => {
   const cliArguments = [require.resolve('expo/bin/autolinking'), 'resolve', '--platform', 'android', '--json'];
 
