@@ -116,7 +116,6 @@ export const IngredientRowEditor = memo(function IngredientRowEditor({
             isInvalid={errors?.note !== undefined}
             multiline
             onChangeText={(note) => changeRow({ note })}
-            containerStyle={styles.noteContainer}
             style={styles.note}
           />
         )}
@@ -139,10 +138,8 @@ const useStyles = createStylesHook((colors) => ({
   amountColumn: { maxWidth: '100%' },
   quantity: { fontFamily: FONT_FAMILIES.bold, color: colors.primary },
   divider: { alignSelf: 'stretch', width: 1, marginVertical: SPACING.sm, backgroundColor: colors.cardOutline },
-  // The note takes over the name's bottom padding, so that the two read as one entry.
-  noteContainer: { marginTop: -SPACING.md },
+  // The note's text is at its top, so that it reads as one entry with the name.
   note: {
-    minHeight: SPACING.xxl,
     paddingTop: 2,
     paddingBottom: SPACING.sm,
     fontSize: TEXT_STYLES.caption.fontSize,
