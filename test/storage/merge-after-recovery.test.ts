@@ -1,6 +1,7 @@
-import pick from 'lodash/pick';
+import omit from 'lodash/omit';
 import sortBy from 'lodash/sortBy';
 
+import { CARD_PATTERNS } from '@domain/recipes/card-style';
 import { flushPromises } from '@test/support/test-core-services';
 import { editRecipe, listStatuses, mergeFile, selectLists } from '@test/transfer/merge-actions';
 import { createTransferApp, readNotebook, shareBackup } from '@test/transfer/transfer-app';
@@ -27,8 +28,10 @@ describe.each(['recipes', 'steps'])('the recipes that lost a page of %s', (table
 
     await mergeFile(app, backupUri, 'update');
 
-    const pickText = (recipe: object) => pick(recipe, 'title', 'description', 'stepSections');
-    expect(sortBy((await readNotebook(app)).recipes, 'title').map(pickText)).toEqual(content.recipes.map(pickText));
+    const omitHistory = (recipe: object) => omit(recipe, 'ancestorIds', 'earlierVersions');
+    expect(sortBy((await readNotebook(app)).recipes, 'title').map(omitHistory)).toEqual(
+      content.recipes.map(omitHistory),
+    );
   });
 
   it('are unchanged in a repeated Merge', async () => {
@@ -65,6 +68,21 @@ it.each(['recipes', 'steps'])(
     expect({ editedStatus, uneditedStatus }).toEqual({ editedStatus: 'conflict', uneditedStatus: 'remotelyChanged' });
   },
 );
+
+it('restores the card style of a recipe that lost its own row', async () => {
+  const { device, recipes } = await createNotebook();
+  const cardStyle = { cardColor: '#123456', cardPattern: CARD_PATTERNS.at(-1)! };
+  const earlierApp = await createTransferApp(device);
+  await earlierApp.recipeService.setCardStyle(recipes[0].id, cardStyle);
+  const backupUri = await shareBackup(earlierApp);
+  await earlierApp.database.close();
+  zeroPage(device, listPageNumbers(device, 'recipes', 'internal')[0]);
+  const app = await createTransferApp(device);
+
+  await mergeFile(app, backupUri);
+
+  expect(await app.recipeService.findRecipe(recipes[0].id)).toMatchObject(cardStyle);
+});
 
 it('offers updates, and not conflicts, after a second recovery', async () => {
   const { app: earlierApp, backupUri } = await createRecoveredApp('steps');

@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
 
 import type { IdGenerator } from '@domain/ids/id-generator';
 import type { Photo } from '@domain/photos/photo';
@@ -7,6 +8,7 @@ import { mergeCustomStepLengths } from '@domain/recipes/custom-step-lengths';
 import { type PhotoLists, setPhotoLists } from '@domain/recipes/photo-lists';
 import type { Recipe } from '@domain/recipes/recipe';
 import type { RecipeContent } from '@domain/recipes/recipe-content';
+import { hasLostRevisionId } from '@domain/recipes/recipe-identity';
 import { applyVersion, extractRecipeContent } from '@domain/recipes/recipe-versions';
 
 import { getRecipeContent, getReferenceLists, type PhotoReference, type PortableRecipe } from '../manifest';
@@ -73,6 +75,8 @@ export function applyMerge(merge: RecipeMerge, options: MergeOptions): Recipe {
   const { tagIds, tagCountKeys, generateId } = options;
   return {
     ...mergePersonalFields(mergeContent(merge, options), { ...merge.remoteRecipe, tagIds }, tagCountKeys),
+    // A recovery loses the card style with the row that holds the revision id.
+    ...(hasLostRevisionId(merge.localRecipe) && pick(merge.remoteRecipe, 'cardColor', 'cardPattern')),
     ...getMergedIdentity(merge, generateId),
   };
 }
