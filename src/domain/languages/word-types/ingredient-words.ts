@@ -25,6 +25,8 @@ export interface WordRoles {
 interface IngredientPhrases {
   /** Amounts without a number: "a few". */
   readonly vagueAmounts: PhraseList;
+  /** Vague amounts that scale as 2: "a couple of". */
+  readonly pairWords?: PhraseList;
   /** Words between an amount and its food that a shown line does without: "of". */
   readonly omittedLinks: PhraseList;
   /** Optional plural endings of a unit or a food: "(s)". */

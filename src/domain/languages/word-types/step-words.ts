@@ -53,6 +53,8 @@ interface TemperatureWords {
   readonly celsiusWords: PhraseList;
   readonly fahrenheitWords: PhraseList;
   readonly ovenWords: PhraseList;
+  /** Oven modes that only Celsius ovens have under this name: "170 fan". */
+  readonly fanWords: PhraseList;
   /** "Temperature", "heat". */
   readonly heatWords: PhraseList;
   readonly thermometerWords: PhraseList;

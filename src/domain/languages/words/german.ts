@@ -100,7 +100,7 @@ const INGREDIENT_WORDS: IngredientWords = {
   additionVerbs: 'verquirlt, verrührt, angerührt, vermischt, gemischt, aufgelöst, eingeweicht, mariniert, gebraten',
   packingVerbs: 'mariniert',
   foodGroups: 'kräuter, käse, fleisch, fisch, nüsse, gemüse, obst, früchte, gewürze',
-  fruitParts: 'saft, schale, abrieb',
+  fruitParts: 'saft, schale, abrieb, zesten, mark, kerne',
   fruitPartLinks: 'von',
   instructionLinks: 'und',
   exampleOpeners: 'z b, zb, am besten, alternativ',
@@ -220,6 +220,7 @@ const STEP_WORDS: StepWords = {
   degreeWords: 'grad',
   celsiusWords: 'celsius',
   fahrenheitWords: 'fahrenheit',
+  fanWords: 'umluft, heißluft',
   ovenWords:
     'ofen, backofen, backrohr, vorheizen, vorgeheizten, backen, umluft, heißluft, unterhitze, grill, frittieren',
   heatWords: 'temperatur, ofentemperatur, hitze',

@@ -185,6 +185,7 @@ const STEP_WORDS: StepWords = {
   degreeWords: 'gradi',
   celsiusWords: 'celsius, centigradi',
   fahrenheitWords: 'fahrenheit',
+  fanWords: 'ventilato',
   ovenWords: 'forno, preriscaldare, preriscaldate, preriscaldato, infornare, infornate, inforna, friggere',
   heatWords: 'temperatura',
   thermometerWords: 'al cuore, interna, termometro, sciroppo, caramello',

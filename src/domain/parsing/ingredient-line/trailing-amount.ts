@@ -1,7 +1,7 @@
 import type { UnitKey } from '@domain/measures/unit';
 
 import { type AmountSpan, readAmount } from '../tokens/read-amount';
-import { readUnit } from '../tokens/read-unit';
+import { readCountUnit, readUnit } from '../tokens/read-unit';
 import { createTokenLine, type TokenLine } from '../tokens/token-line';
 import { findCountedNoun } from './counted-noun';
 import { joinNameAndNote } from './format-ingredient';
@@ -41,17 +41,20 @@ function splitFinalAmount(line: TokenLine): LineAmount | null {
   if (amount === null || amount.terms !== null) return null;
 
   const startIndex = line.isMultiplicationSign(numberIndex - 1) ? numberIndex - 1 : numberIndex;
-  const endIndex = line.isMultiplicationSign(amount.endIndex) ? amount.endIndex + 1 : amount.endIndex;
+  // A length may describe a piece: "ginger - 1 inch piece".
+  const piece = amount.unit?.kind === 'length' ? readCountUnit(line, amount.endIndex) : null;
+  const amountEndIndex = (piece ?? amount).endIndex;
+  const endIndex = line.isMultiplicationSign(amountEndIndex) ? amountEndIndex + 1 : amountEndIndex;
   const name = line.slice(0, line.skipBack(startIndex, ':-,('));
   const continuesName = line.isAttached(startIndex) && !line.hasBefore(startIndex, '(:');
   if (continuesName || name.length === 0 || line.skip(endIndex, '.', 'pluralMarkers', ')') < line.length) return null;
 
-  const hasMultiplier = startIndex < numberIndex || endIndex > amount.endIndex;
+  const hasMultiplier = startIndex < numberIndex || endIndex > amountEndIndex;
   const words = listWordSpans(name);
   const hasRemark = words.length > MAX_NAME_WORD_COUNT || words.some(({ role }) => REMARK_ROLES.has(role));
   const isAmount = amount.unit !== null || line.hasBefore(startIndex, ':-') || isCountAfter(name, amount);
   if (!hasMultiplier && (hasRemark || !isAmount) && !isDescribedFood(name, amount)) return null;
-  const amountText = line.getText(numberIndex, amount.endIndex) + (amount.unit ? '' : ' ×');
+  const amountText = line.getText(numberIndex, amountEndIndex) + (amount.unit ? '' : ' ×');
   return splitLeadingAmount(createTokenLine(`${amountText} ${name.getText()}`, line.lexicon.language));
 }
 

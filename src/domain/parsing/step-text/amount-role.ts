@@ -9,7 +9,7 @@ import { readCountUnit } from '../tokens/read-unit';
 import type { TokenLine } from '../tokens/token-line';
 import { isDistributed } from './amount-clause';
 import type { AmountSubject, FoodsByIndex } from './amount-subject';
-import { findSentenceStart, followsTerm, hasEarlierInSentence, hasInSentence } from './span-context';
+import { findSentenceEnd, findSentenceStart, followsTerm, hasEarlierInSentence, hasInSentence } from './span-context';
 
 /**
  * Only a `total` grows with the recipe. A `portion` (per piece or per addition), a `condition` and an `unknown` amount
@@ -55,6 +55,11 @@ function isPortionOfMixture(step: TokenLine, amount: StepAmount): boolean {
   );
 }
 
+/** A larger batch has more rounds: "Fill one tortilla with ½ cup cheese. Repeat with the others." */
+function isRepeated(step: TokenLine, amount: StepAmount): boolean {
+  return step.includes('repetitionWords', amount.endIndex, findSentenceEnd(step, amount) + 1);
+}
+
 function isCondition(step: TokenLine, amount: StepAmount): boolean {
   const minIndex = findSentenceStart(step, amount);
   let index = amount.startIndex;
@@ -69,7 +74,8 @@ function measuresFood(step: TokenLine, { startIndex, amounts: [{ unit, notation 
   // "Un cucchiaio di legno" is a utensil.
   if (notation === 'article') return subject.isPartitive && step.hasAt(subject.phrase.startIndex + 1, 'determiners');
   const isSpoon = unit?.system === null;
-  return subject.isPartitive || isSpoon || followsTerm(step, startIndex, 'shareWords', 'measuringVerbs');
+  const isShare = step.hasAt(subject.phrase.startIndex, 'shareWords') || followsTerm(step, startIndex, 'shareWords');
+  return subject.isPartitive || isSpoon || isShare || followsTerm(step, startIndex, 'measuringVerbs');
 }
 
 /**
@@ -123,7 +129,7 @@ export function getStepAmountRole(step: TokenLine, foods: FoodsByIndex, amount: 
   if (!isMeasure && !countsFood(step, amount)) return 'unknown';
   if (amount.subject.kind === 'equipment') return 'equipment';
   const isPortion = isMeasure
-    ? isPieceSize(step, amount) || isPortionOfMixture(step, amount)
+    ? isPieceSize(step, amount) || isPortionOfMixture(step, amount) || isRepeated(step, amount)
     : step.includes('repetitionWords', amount.endIndex, amount.endIndex + MAX_REPETITION_DISTANCE);
   if (isPortion || isResultOfDividing(step, amount) || isDistributed(step, foods, amount, amount.subject.phrase))
     return 'portion';

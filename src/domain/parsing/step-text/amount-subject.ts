@@ -51,7 +51,11 @@ function continuesNounPhrase(step: TokenLine, foods: FoodsByIndex, startIndex: n
 function readNounPhrase(step: TokenLine, foods: FoodsByIndex, amountEndIndex: number): TokenSpan {
   const startIndex = skipFoodDistributive(step, foods, skipRemark(step, skipSizedUnit(step, amountEndIndex)));
   let index = startIndex;
-  while (index - startIndex < MAX_PHRASE_TOKEN_COUNT && continuesNounPhrase(step, foods, startIndex, index)) index++;
+  while (index - startIndex < MAX_PHRASE_TOKEN_COUNT && continuesNounPhrase(step, foods, startIndex, index)) {
+    // A remark may stand between an adjective and its food: "warm (110°F) water".
+    const foodIndex = step.skipBrackets(index + 1);
+    index = !foods[index] && foods[foodIndex] ? foodIndex : index + 1;
+  }
   return step.getSpan(startIndex, index);
 }
 

@@ -37,7 +37,10 @@ const MAX_RESTATEMENT_DISTANCE = 30;
 function inferScale(step: TokenLine, written: WrittenDegrees, hasOnlyUsUnits: boolean): TemperatureScale | null {
   const { hasDegreeSign, startIndex, endIndex } = written;
   const degrees = Math.max(...written.degrees);
-  if (!hasDegreeSign && (degrees < MIN_OVEN_CELSIUS || !endsNounPhrase(step, endIndex))) return null;
+  const precedesFan = step.hasAt(endIndex, 'fanWords');
+  if (!hasDegreeSign && (degrees < MIN_OVEN_CELSIUS || !(precedesFan || endsNounPhrase(step, endIndex)))) return null;
+  const isFanSetting = precedesFan || step.hasBefore(step.skipBack(startIndex, ':'), 'fanWords');
+  if (isFanSetting && degrees < MIN_IMPLIED_FAHRENHEIT) return 'C';
   // Of the six languages, only English is written by cooks with Fahrenheit ovens.
   const isEnglish = step.lexicon.language === 'en';
   if (hasDegreeSign && !isEnglish && degrees <= MIN_IMPLIED_FAHRENHEIT) {

@@ -74,7 +74,10 @@ export function findTargetForm(
     return conversion === null ? [] : [{ span, ...conversion }];
   });
   const conversion = conversions.find(({ isApproximate }) => !isApproximate) ?? conversions[0];
-  const needsWeight = system === 'metric' && conversion?.measure.unit.kind === 'mass' && writtenForms[0] !== spans[0];
+  // The ounces of "19 oz/540 ml" are fluid ounces.
+  const isFluidOunces = conversion?.span.unit.key === 'oz' && spans.length === 2;
+  const isWeight = conversion?.measure.unit.kind === 'mass' && !isFluidOunces;
+  const needsWeight = system === 'metric' && isWeight && writtenForms[0] !== spans[0];
   const written = needsWeight ? writtenForms.find(({ unit }) => unit.kind === 'mass') : writtenForms[0];
   if (written !== undefined) return { span: written, amount: scaleSpan(line, written, scaleFactor), isWritten: true };
   if (conversion === undefined) return null;

@@ -3,6 +3,7 @@ import type { RecipeView } from '@domain/languages/detect-locale';
 import type { Language } from '@domain/languages/language';
 import { type QuantityBounds, scaleRange } from '@domain/measures/measure';
 import { formatIngredientLine, formatNote } from '@domain/parsing/ingredient-line/format-ingredient';
+import { addImpliedCount } from '@domain/parsing/ingredient-line/implied-count';
 import { inflectCountedWords } from '@domain/parsing/ingredient-line/inflect-counted-words';
 import {
   type AmountMarks,
@@ -146,5 +147,6 @@ export function getShownIngredient<T extends IngredientContent>(ingredient: T, v
   // Release 1.0 stored "1 + ½ cups water" as a count of "+ ½ cups water".
   const isSplitNumber = ingredient.quantity !== null && ingredient.unit === null && ingredient.name.startsWith('+');
   const content = isSplitNumber ? parseIngredientLine(formatIngredientLine(ingredient), view.language) : ingredient;
-  return { ...ingredient, ...rewriteIngredient(content, view) };
+  const countedContent = view.scaleFactor === 1 ? content : addImpliedCount(content, view.language);
+  return { ...ingredient, ...rewriteIngredient(countedContent, view) };
 }

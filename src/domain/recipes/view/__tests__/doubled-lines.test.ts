@@ -104,6 +104,24 @@ describe('a doubled ingredient line', () => {
     expect(doubleLine(line, language)).toBe(expected);
   });
 
+  it.each([
+    ['en', 'Can of sweetcorn', '2 cans sweetcorn'],
+    ['en', 'small bunch of coriander, chopped', '2 small bunches coriander, chopped'],
+    ['en', 'A couple of carrots', '4 carrots'],
+    ['en', 'Ginger - 1 inch piece', '2 pieces Ginger (1 inch)'],
+    ['de', 'Bund Petersilie', '2 Bund Petersilie'],
+    ['de', 'Mark einer Vanilleschote', 'Mark von 2 Vanilleschoten'],
+  ] as const)('doubles the implied count of the %s line "%s"', (language, line, expected) => {
+    expect(doubleLine(line, language)).toBe(expected);
+  });
+
+  it.each(['Pinch of salt', 'Sprigs of mint', 'St. Agur cheese', 'sheet gelatine'])(
+    'implies no count in "%s"',
+    (line) => {
+      expect(doubleLine(line, 'en')).toBe(line);
+    },
+  );
+
   it('keeps the definition of a unit', () => {
     expect(doubleLine('1 cup rice (1 cup = 250 ml)', 'en')).toBe('2 cups rice (1 cup = 250 ml)');
   });

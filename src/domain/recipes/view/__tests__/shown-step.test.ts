@@ -37,6 +37,21 @@ describe('getStepTextSegments', () => {
     },
   );
 
+  it('keeps the amount of a round that the next sentence repeats', () => {
+    const text = 'Sprinkle 1 tortilla with 1/2 cup cheese. Repeat with the remaining tortillas.';
+    expect(annotateText(text, 'asWritten', 2)).toBe(text);
+  });
+
+  it('doubles an amount whose food follows a remark', () => {
+    const markedText = 'Dissolve the yeast in 1/4 cup{½ cup} warm (110°F) water.';
+    expect(annotateText(markedText, 'asWritten', 2)).toBe(markedText);
+  });
+
+  it('reads a bare fan setting as Celsius', () => {
+    const markedText = 'Preheat the oven to 190C{375°F} (170{340°F} fan).';
+    expect(annotateText(markedText, 'us')).toBe(markedText);
+  });
+
   it.each(['Add two{4} 400 g tins of beans.', 'Add 2{4} x 400 g cans tomatoes.', 'Pour into two 500 ml jars.'])(
     'doubles a count of packs of food, and not their size: "%s"',
     (markedText) => {
