@@ -57,10 +57,8 @@ const readStepText = memoizeRecent(
 
 /** Returns the steps under a title such as "Tips". The first section has instructions, regardless of its title. */
 function listNoteSteps({ stepSections }: Recipe, language: Language): Step[] {
-  return stepSections.slice(1).flatMap(({ title, steps }) => {
-    const titleLine = createTokenLine(title ?? '', language);
-    return startsWithTerm(titleLine, 'noteTitles') ? steps : [];
-  });
+  const isNoteTitle = (title: string): boolean => startsWithTerm(createTokenLine(title, language), 'noteTitles');
+  return stepSections.slice(1).flatMap(({ title, steps }) => (isNoteTitle(title ?? '') ? steps : []));
 }
 
 function readTimedSteps(recipe: Recipe): TimedStep[] {
@@ -87,7 +85,7 @@ function addImpliedWaits(timedSteps: readonly TimedStep[]): TimedStep[] {
   return timedSteps.map((timedStep, index) => {
     const seconds = timedSteps[index + 1]?.elapsedSeconds ?? 0;
     const isImplied = timedStep.statedSeconds === null && seconds > totalStatedSeconds;
-    totalStatedSeconds += isImplied ? seconds : (timedStep.statedSeconds ?? 0);
+    totalStatedSeconds += timedStep.statedSeconds ?? 0;
     if (!isImplied) return timedStep;
     const activities = [...timedStep.activities, { kind: 'wait', seconds, isStated: true } as const];
     return { ...timedStep, statedSeconds: seconds, activities };

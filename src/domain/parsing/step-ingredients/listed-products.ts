@@ -72,7 +72,7 @@ function splitAlternatives(line: TokenLine): TokenLine[] {
   for (const { role, startIndex, endIndex } of listWordSpans(line)) {
     const isInName = mentions.some((mention) => mention.startIndex <= startIndex && startIndex < mention.endIndex);
     if (!isInName && (isListSeparator(line, startIndex) || line.tokens[startIndex]?.key === '/')) products.push([]);
-    else if (!isInName && hasNoun && line.hasAt(startIndex, 'phraseBoundaries')) break;
+    else if (hasNoun && line.hasAt(startIndex, 'phraseBoundaries')) break;
     else if (role !== 'brackets') products.at(-1)?.push(...line.tokens.slice(startIndex, endIndex));
     hasNoun ||= role === 'name' && readUnit(line, startIndex) === null;
   }

@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy';
 import memoize from 'lodash/memoize';
 
 import type { Food } from '@domain/foods/food';
@@ -100,7 +101,7 @@ function listKeysByRank(product: ListedProduct, lexicon: Lexicon, stepWords: Rea
   const formlessKeys = [...names, nouns].flatMap((name) => listFormlessKeys(name, lexicon));
   const synonymKeys = match === null || hasUnknownHead ? [] : listSynonymKeys(match.food, lexicon);
   // If no step says "seaweed", the steps call "dulse seaweed" by its other word.
-  const isNamed = [...headKeys, ...formlessKeys, ...synonymKeys].some((key) => stepWords.has(key));
+  const isNamed = [...headKeys, ...formlessKeys].some((key) => stepWords.has(key));
   const modifierKeys = isNamed ? [] : listModifierKeys(product, lexicon);
   return [
     match !== null && hasUnknownHead ? [] : foodKeys,
@@ -112,17 +113,10 @@ function listKeysByRank(product: ListedProduct, lexicon: Lexicon, stepWords: Rea
 
 /** `stepWords` holds the singular of every word in the recipe's steps. */
 export function indexProducts(products: ListedProduct[], lexicon: Lexicon, stepWords: Set<string>): ProductIndex {
-  const fitsByKey = new Map<string, ProductFit[]>();
-  for (const product of products) {
-    for (const [rank, keys] of listKeysByRank(product, lexicon, stepWords).entries()) {
-      for (const key of keys) {
-        const fits = fitsByKey.get(key) ?? [];
-        if (fits.at(-1)?.product !== product) fits.push({ product, rank });
-        fitsByKey.set(key, fits);
-      }
-    }
-  }
-  return fitsByKey;
+  const fits = products.flatMap((product) =>
+    listKeysByRank(product, lexicon, stepWords).flatMap((keys, rank) => keys.map((key) => ({ key, product, rank }))),
+  );
+  return new Map(Object.entries(groupBy(fits, 'key')));
 }
 
 /** Returns every product that the food or the words of `span` may mean. A product may occur with several ranks. */

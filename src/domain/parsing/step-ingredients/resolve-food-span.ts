@@ -4,12 +4,12 @@ import uniqBy from 'lodash/uniqBy';
 import { getFoodIndex } from '@domain/foods/food-index';
 import { getSingularWord } from '@domain/languages/singular-word';
 
+import type { ListedProduct } from './listed-products';
+import { FIT_RANKS, listProductFits, type ProductFit, type ProductIndex } from './product-fit';
 import type { IngredientContent } from '../ingredient-line/ingredient';
 import { type FoodSpan, listNameWords } from '../step-text/find-foods';
 import type { ParsedStep } from '../step-text/parse-step';
 import type { TokenLine } from '../tokens/token-line';
-import type { ListedProduct } from './listed-products';
-import { FIT_RANKS, listProductFits, type ProductFit, type ProductIndex } from './product-fit';
 
 /** A parsed step, with what its recipe adds. */
 export interface RecipeStep extends ParsedStep {
@@ -24,8 +24,7 @@ const MAX_LIST_GAP = 2;
 
 /** Returns the `items` that satisfy `predicate`, or all of them if none does. */
 export function filterWithFallback<T>(items: readonly T[], predicate: (item: T) => boolean): readonly T[] {
-  const filteredItems = items.filter(predicate);
-  return filteredItems.length > 0 ? filteredItems : items;
+  return filterMinimal(items, (item) => (predicate(item) ? 0 : 1));
 }
 
 function filterMinimal<T>(items: readonly T[], getCost: (item: T) => number): readonly T[] {

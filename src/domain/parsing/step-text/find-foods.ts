@@ -3,10 +3,10 @@ import { getSingularWord } from '@domain/languages/singular-word';
 import { toLookupKey } from '@domain/text/lookup-key';
 import { type Token, tokenize, type TokenSpan } from '@domain/text/tokenize';
 
+import { findContextStart, isListSeparator } from './span-context';
 import { readWordSpan } from '../ingredient-line/word-spans';
 import { readUnit } from '../tokens/read-unit';
 import type { TokenLine } from '../tokens/token-line';
-import { findContextStart, followsTerm, isListSeparator } from './span-context';
 
 /**
  * Only an `ingredient` is the food itself. A `modifier` describes another noun ("flour mixture", "clove of garlic"), a
@@ -37,8 +37,7 @@ function isVerb(step: TokenLine, { startIndex, endIndex }: TokenSpan): boolean {
   return (
     step.hasAt(endIndex, 'determiners') ||
     startIndex === 0 ||
-    step.hasBefore(startIndex, '.;:!') ||
-    followsTerm(step, startIndex, 'sequenceWords', 'settingPrepositions') ||
+    step.hasBefore(startIndex, '.;:!', 'sequenceWords', 'settingPrepositions') ||
     readWordSpan(step, startIndex - 1).role === 'adverb'
   );
 }
@@ -51,7 +50,7 @@ function isModifier(step: TokenLine, span: TokenSpan, mentionsByIndex: Map<numbe
 }
 
 function isIncidental(step: TokenLine, { startIndex, endIndex }: TokenSpan): boolean {
-  if (followsTerm(step, startIndex, 'byProductWords')) return true;
+  if (step.hasBefore(startIndex, 'byProductWords')) return true;
   if (!step.hasAt(endIndex - 1, 'genericWords')) return false;
   const clauseIndex = findContextStart(
     startIndex,

@@ -42,13 +42,10 @@ export function listStepIngredients(recipe: Recipe, step: Step): StepIngredient[
     for (const ingredient of ingredients) ambiguityByIngredient.set(ingredient, ingredients.length > 1);
   }
 
-  const rows = recipe.ingredientSections.flatMap(({ title, ingredients }) =>
-    ingredients.map((ingredient) => ({
-      ingredient,
-      sectionTitle: ambiguityByIngredient.get(ingredient) ? title : null,
-    })),
-  );
-  return [...ambiguityByIngredient.keys()].flatMap(
-    (ingredient) => rows.find((row) => row.ingredient === ingredient) ?? [],
+  return [...ambiguityByIngredient].flatMap(([content, isAmbiguous]) =>
+    recipe.ingredientSections.flatMap(({ title, ingredients }) => {
+      const ingredient = ingredients.find((candidate) => candidate === content);
+      return ingredient === undefined ? [] : { ingredient, sectionTitle: isAmbiguous ? title : null };
+    }),
   );
 }

@@ -65,7 +65,7 @@ function hasVerb(step: TokenLine, words: Words, verbs: Term): boolean {
 }
 
 function readComplement(step: TokenLine, words: Words, head: Words, hasObject: boolean): Words {
-  const rest = takeWhile(words.slice(head.length), ({ tag }) => tag !== 'endCondition' && tag !== 'finalVerb');
+  const rest = words.slice(head.length);
   if (hasVerb(step, words, 'motionVerbs')) {
     return readPrepositionalPhrase(sliceFromTag(rest, 'preposition'));
   }
@@ -84,10 +84,7 @@ export function readClausePhrases(step: TokenLine, clauseWords: Words): ClausePh
   const finalVerbs = takeWhile(sliceFromTag(words, 'finalVerb'), ({ tag }) => tag === 'finalVerb');
   const head = readPhrase(takeWhile(words, ({ tag }) => tag !== 'finalVerb'));
   const hasObject = head.slice(finalVerbs.length > 0 ? 0 : 1).some(({ tag }) => tag === 'content');
-  const condition = takeWhile(
-    sliceFromTag(words, 'endCondition'),
-    ({ tag }) => tag !== 'punctuation' && tag !== 'setting',
-  );
+  const condition = takeWhile(sliceFromTag(words, 'endCondition'), ({ tag }) => tag !== 'punctuation');
   return {
     head,
     coordination: readCoordination(step, words.slice(head.length)),

@@ -90,12 +90,9 @@ function selectTitleWords(step: TokenLine, clauses: readonly Clause[], index: nu
   return candidates.find((words) => joinWords(step, words).length <= MAX_TITLE_LENGTH) ?? candidates.at(-1) ?? [];
 }
 
-/** Returns the index of the last clause that starts by `offset`, or 0. */
+/** Returns the index of the last clause that starts by `offset`, or else of the first. */
 function findClauseIndex(clauses: readonly Clause[], offset: number): number {
-  return Math.max(
-    0,
-    clauses.findLastIndex(({ start }) => start <= offset),
-  );
+  return clauses.findLastIndex(({ start }, index) => index === 0 || start <= offset);
 }
 
 /** Returns "Knead the dough" for "after kneading the dough for 5 minutes", or null if `duration` has no such action. */
@@ -161,6 +158,6 @@ export function findMainClauseTitle(text: string, language?: Language): string |
 export function getStepTitle(text: string, language?: Language): string {
   const { title, timedText } = readMainClause(createTokenLine(text, language));
   if (title.includes(' ')) return title;
-  if (title === '' || timedText === '') return formatTitle(text);
+  if (timedText === '') return formatTitle(text);
   return timedText.startsWith(title) && timedText.length <= MAX_TITLE_LENGTH ? timedText : title;
 }

@@ -1,6 +1,6 @@
 import { SECONDS_PER_DAY } from '@domain/measures/time-units';
+import type { TokenLine } from '@domain/parsing/tokens/token-line';
 
-import type { TokenLine } from '../../tokens/token-line';
 import type { DurationSpan } from '../find-durations';
 import { findClauseEnd, findContextStart, findSentenceStart, followsTerm } from '../span-context';
 import { hasInstruction, hasMinimumTime, skipCondition } from './instruction-words';
@@ -24,7 +24,7 @@ export function isAlternativeDuration(sentence: TokenLine, durations: readonly D
   const [previous, duration, next] = [durations[index - 1], durations[index], durations[index + 1]];
   if (previous === undefined || duration === undefined) return false;
   // The second duration of "20 minutes for rolls, 40 minutes for a loaf or 30 minutes for buns".
-  if (duration.isAlternative || (next?.isAlternative && sentence.hasBefore(duration.startIndex, ','))) return true;
+  if (duration.isAlternative || next?.isAlternative) return true;
   const bracketIndex = findOpenBracket(sentence, duration.startIndex);
   if (bracketIndex === null) return false;
   return !hasInstruction(sentence.slice(previous.endIndex, bracketIndex), 'labourWords', 'waitWords');

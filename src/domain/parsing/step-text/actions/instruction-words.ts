@@ -1,6 +1,6 @@
 import type { Term } from '@domain/languages/word-lists';
+import type { TokenLine } from '@domain/parsing/tokens/token-line';
 
-import type { TokenLine } from '../../tokens/token-line';
 import { isListSeparator, MAX_CONTEXT_TOKEN_COUNT } from '../span-context';
 
 const MAX_LABEL_TOKEN_COUNT = 8;

@@ -1,6 +1,7 @@
 import takeWhile from 'lodash/takeWhile';
 
-import type { TokenLine } from '../../tokens/token-line';
+import type { TokenLine } from '@domain/parsing/tokens/token-line';
+
 import { readDuration } from '../read-duration';
 import {
   findMainInstructionIndex,
@@ -11,13 +12,11 @@ import {
 } from './instruction-words';
 import { splitSentences } from './split-sentences';
 
-const MAX_HEADING_TOKEN_COUNT = 8;
 /** A heading leaves shorter words, such as "the", in lower case. */
 const MIN_CAPITALISED_WORD_LENGTH = 4;
 
 /** True for a heading that is stored as a step: "Marinate the Beef". */
 function isHeading({ tokens }: TokenLine): boolean {
-  if (tokens.length > MAX_HEADING_TOKEN_COUNT) return false;
   const longWords = tokens.filter(({ text }) => text.length >= MIN_CAPITALISED_WORD_LENGTH);
   return (
     longWords.length > 1 &&
@@ -30,8 +29,7 @@ function isHeading({ tokens }: TokenLine): boolean {
 function isNote(sentence: TokenLine, sentenceIndex: number): boolean {
   if (sentenceIndex === 0 && sentence.getKey(sentence.length - 1) === '?') return true;
   const wordIndex = sentence.tokens.findIndex(({ kind }) => kind === 'word');
-  const endIndex = sentence.skip(wordIndex, 'noteOpeners');
-  return endIndex > wordIndex && sentence.isSymbol(endIndex);
+  return sentence.isSymbol(sentence.skip(wordIndex, 'noteOpeners'));
 }
 
 function isStorageAdvice(sentence: TokenLine): boolean {

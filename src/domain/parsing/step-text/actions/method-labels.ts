@@ -1,4 +1,5 @@
-import type { TokenLine } from '../../tokens/token-line';
+import type { TokenLine } from '@domain/parsing/tokens/token-line';
+
 import { startsWithTerm } from './instruction-words';
 
 const METHOD_GROUPS = [
@@ -15,8 +16,7 @@ export type MethodGroup = (typeof METHOD_GROUPS)[number];
 
 /** Returns the groups of the methods that `label` names. "Heat the oven" and "To finish in the oven" name none. */
 export function listLabelGroups(label: TokenLine): MethodGroup[] {
-  const hasVerb = startsWithTerm(label, 'verbs') || label.includes('preheatWords');
-  const isInstruction = hasVerb && label.skip(0, 'cookingMethods') < label.length;
+  const isInstruction = startsWithTerm(label, 'verbs') && label.skip(0, 'cookingMethods') < label.length;
   return isInstruction || label.includes('stageWords') ? [] : METHOD_GROUPS.filter((group) => label.includes(group));
 }
 
@@ -24,5 +24,5 @@ export function listLabelGroups(label: TokenLine): MethodGroup[] {
 export function listStepGroups(step: TokenLine): MethodGroup[] {
   if (startsWithTerm(step, 'alternativeOpeners')) return ['alternativeLabels'];
   const endIndex = step.indexOf(':', 0, MAX_LABEL_TOKEN_COUNT);
-  return endIndex > 0 && !step.includes('.', 0, endIndex) ? listLabelGroups(step.slice(0, endIndex)) : [];
+  return endIndex > 0 ? listLabelGroups(step.slice(0, endIndex)) : [];
 }

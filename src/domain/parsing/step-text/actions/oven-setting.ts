@@ -1,7 +1,7 @@
 import type { Term } from '@domain/languages/word-lists';
 import { convertGasMark, convertThermostatMark, type OvenTemperature } from '@domain/measures/temperature';
+import type { TokenLine } from '@domain/parsing/tokens/token-line';
 
-import type { TokenLine } from '../../tokens/token-line';
 import { findTemperatureSpans } from '../find-temperatures';
 import { hasInstruction } from './instruction-words';
 

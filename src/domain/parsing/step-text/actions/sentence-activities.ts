@@ -2,8 +2,8 @@ import sumBy from 'lodash/sumBy';
 
 import type { Term } from '@domain/languages/word-lists';
 import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '@domain/measures/time-units';
+import type { TokenLine } from '@domain/parsing/tokens/token-line';
 
-import type { TokenLine } from '../../tokens/token-line';
 import { type DurationSpan, findDurationSpans } from '../find-durations';
 import { readDuration } from '../read-duration';
 import { findClauseEnd, followsTerm } from '../span-context';
@@ -74,12 +74,12 @@ function getActivityKind(clause: TokenLine, duration: DurationSpan): Activity['k
 function readStatedActivities(sentence: TokenLine, durations: readonly DurationSpan[]): Activity[] {
   let activities: Activity[] = [];
   durations.forEach((duration, index) => {
-    const { startIndex, endIndex, isPerSide } = duration;
-    const isTotal = sentence.hasAt(endIndex, 'totalWords') || followsTerm(sentence, startIndex, 'totalWords');
     const clause = sentence.slice(durations[index - 1]?.endIndex ?? 0, findClauseEnd(sentence, duration));
-    const seconds = duration.seconds * (isPerSide && !isTotal ? 2 : 1);
+    const seconds = duration.seconds * (duration.isPerSide ? 2 : 1);
     const activity = { kind: getActivityKind(clause, duration), seconds, isStated: true };
-    if (isTotal && seconds >= sumBy(activities, 'seconds')) activities = [activity];
+    const isTotal =
+      sentence.hasAt(duration.endIndex, 'totalWords') || followsTerm(sentence, duration.startIndex, 'totalWords');
+    if (isTotal) activities = [activity];
     else if (!isAlternativeDuration(sentence, durations, index)) activities.push(activity);
   });
   return activities;
@@ -89,20 +89,17 @@ function readStatedActivities(sentence: TokenLine, durations: readonly DurationS
 function isOvernight(sentence: TokenLine, durations: readonly DurationSpan[]): boolean {
   const endIndex = durations.find(({ seconds }) => seconds > MAX_WORK_SECONDS)?.startIndex;
   const index = findMainInstructionIndex(sentence.slice(0, endIndex), 'overnightWords');
-  if (index === undefined || followsTerm(sentence, index, 'limitWords')) return false;
+  if (index === undefined) return false;
   const previousEndIndex = durations.findLast((duration) => duration.endIndex <= index)?.endIndex ?? index;
   return !sentence.includes('alternativeWords', previousEndIndex, index);
 }
 
-/** Returns the work or the rest of a "then carve", a "before carving" or an "and let cool" from `minIndex` on. */
+/** Returns the estimate for a "then carve", a "before carving" or an "and let cool" from `minIndex` on. */
 function readFollowUp(sentence: TokenLine, minIndex = 1): Activity[] {
   const index = sentence.indexOf('followUpOpeners', minIndex);
   if (index === -1) return [];
   const verbIndex = sentence.skipBack(sentence.skip(index, 'followUpOpeners'), 'causativeVerbs');
-  const activity = estimateActivity(getMainClause(sentence.slice(verbIndex)));
-  return activity.kind === 'work' || activity.isRest || activity.seconds >= TYPICAL_SECONDS.severalHours
-    ? [activity]
-    : [];
+  return [estimateActivity(getMainClause(sentence.slice(verbIndex)))];
 }
 
 /** Returns an activity for each time that `sentence` adds, or one estimate if it adds none, and the work after them. */

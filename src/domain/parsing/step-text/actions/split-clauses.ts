@@ -1,4 +1,5 @@
-import type { TokenLine } from '../../tokens/token-line';
+import type { TokenLine } from '@domain/parsing/tokens/token-line';
+
 import { isSentenceStart } from './split-sentences';
 import type { TaggedWord, WordTag } from './tag-words';
 
@@ -46,8 +47,7 @@ function isInitialVerb(sentence: readonly TaggedWord[], index: number, isInCondi
   const [previousWord, word, nextWord] = [sentence[index - 1], sentence[index], sentence[index + 1]];
   if (index === 0) return hasTag(word, 'verb') || (hasTag(word, 'content') && !startsWithSubject(sentence));
   if (!hasTag(previousWord, ...LINK_TAGS) || hasTag(nextWord, 'statementWord')) return false;
-  if (hasTag(word, 'verb'))
-    return !(isInCondition && hasTag(previousWord, 'conjunction') && hasTag(nextWord, 'punctuation'));
+  if (hasTag(word, 'verb')) return !(isInCondition && hasTag(nextWord, 'punctuation'));
   // An unlisted verb: "and score the skin".
   return (
     !isInCondition &&

@@ -1,6 +1,7 @@
 import range from 'lodash/range';
 
-import type { TokenLine } from '../../tokens/token-line';
+import type { TokenLine } from '@domain/parsing/tokens/token-line';
+
 import { startsSentence } from '../span-context';
 
 /** Line breaks, and the punctuation of scripts that have no capital letters. */

@@ -97,7 +97,7 @@ function matchWord(step: TokenLine, index: number, tagIndex: PhraseIndex<WordTag
   // The point of "ca." is no punctuation.
   if (word.value === 'adverb') return { value: 'adverb', endIndex: step.skip(endIndex, '.') };
   // The apostrophe of "confectioners' sugar" is no punctuation.
-  if (text.endsWith('s') && step.isAttached(endIndex)) endIndex = step.skip(endIndex, "'");
+  if (step.isAttached(endIndex)) endIndex = step.skip(endIndex, "'");
   while (step.isJoiningHyphen(endIndex) && step.tokens[endIndex]?.text !== EM_DASH) endIndex += 2;
   // A compound is a verb if it starts with one, as "faites-les" does. "All-purpose" is no determiner.
   return { value: endIndex === word.endIndex || word.value === 'verb' ? word.value : 'content', endIndex };

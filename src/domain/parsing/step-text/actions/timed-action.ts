@@ -1,12 +1,9 @@
+import type { TokenLine } from '@domain/parsing/tokens/token-line';
 import { matchPhrase, type PhraseMatch } from '@domain/text/phrase-index';
 import type { TokenSpan } from '@domain/text/tokenize';
 
-import type { TokenLine } from '../../tokens/token-line';
-import { endsNounPhrase, findContextStart, findSentenceStart } from '../span-context';
+import { endsNounPhrase, findContextStart, findSentenceStart, MAX_CONTEXT_TOKEN_COUNT } from '../span-context';
 import type { Words } from './clause-phrases';
-
-/** Bounds the search before each duration of a very long clause. */
-const MAX_SEARCH_TOKEN_COUNT = 60;
 
 /** Returns whether `titleWords` say what takes the time, as "Bake" and "Put it in the fridge" do. */
 function namesTimedAction(step: TokenLine, titleWords: Words): boolean {
@@ -34,7 +31,7 @@ function readAction(step: TokenLine, index: number): PhraseMatch<string> | null 
 function findPrecedingAction(step: TokenLine, duration: TokenSpan, titleIndex = Infinity): PhraseMatch<string> | null {
   const { startIndex } = duration;
   const contextIndex = titleIndex < startIndex ? titleIndex : findSentenceStart(step, duration);
-  const minIndex = Math.max(contextIndex, startIndex - MAX_SEARCH_TOKEN_COUNT);
+  const minIndex = Math.max(contextIndex, startIndex - MAX_CONTEXT_TOKEN_COUNT);
   for (let index = startIndex; index > minIndex; index--) {
     const actionIndex = step.skipBack(index, 'timedActions');
     const action = readAction(step, actionIndex);

@@ -162,6 +162,7 @@ describe('listStepIngredients', () => {
       'caldo de pollo',
     ],
     ['Scolare la pasta e mescolare con le uova e il formaggio.', ['spaghetti', 'uovo', 'pecorino'], 'sale'],
+    ['Die Sahne mit dem Eis servieren.', ['Sahne'], 'Basmatireis'],
     ['Bak de uien met het gehakt in de olie.', ['ui', 'rundergehakt', 'olijfolie'], 'zout'],
   ])('reads "%s" in its own language', (text, expectedNames, otherName) => {
     expect(matchNames(text, [otherName, ...expectedNames])).toEqual(expectedNames);

@@ -48,12 +48,13 @@ describe('steps without a time', () => {
     expect(listPlans([text])).toMatchObject([{ minutes: 180, lengthSource: 'estimated' }]);
   });
 
-  it.each(['Bake for 1 hour. Chill for several hours.', 'Bake for 1 hour, then chill for several hours.'])(
-    'add three hours to the time in "%s"',
-    (text) => {
-      expect(listMinutes([text])).toEqual([240]);
-    },
-  );
+  it.each([
+    'Bake for 1 hour. Chill for several hours.',
+    'Bake for 1 hour, then chill for several hours.',
+    'Soak for 1 hour, then simmer for several hours.',
+  ])('add three hours to the time in "%s"', (text) => {
+    expect(listMinutes([text])).toEqual([240]);
+  });
 
   it('leave most of the time to a wait', () => {
     expect(listMinutes(['Chop the onions.', 'Braise until tender.', 'Serve.'], { cookMinutes: 180 })).toEqual([

@@ -9,6 +9,7 @@ describe('a stated length', () => {
     ['Bake for 20 to 25 minutes.', 20],
     ['Sear for 3 minutes per side.', 6],
     ['Sear for 3 minutes per side, about 6 minutes total.', 6],
+    ['Sear for 3 minutes per side, for a total of 6 minutes.', 6],
     ['Cook for 4 hours on high or 8 hours on low.', 240],
     ['Boil for 10 minutes (15 minutes if frozen).', 10],
     ['Fry the onion (5 minutes), add the stock and simmer (30 minutes).', 35],

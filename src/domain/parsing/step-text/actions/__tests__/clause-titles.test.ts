@@ -76,6 +76,7 @@ describe('listDurationTitles', () => {
     ['de', 'Ofen vorheizen. Die Kartoffeln in Salzwasser ca. 20 Min. kochen.', 'Die Kartoffeln kochen'],
     ['de', 'Butter zerlassen und den Teig 1 Stunde ruhen lassen.', 'Den Teig ruhen lassen'],
     ['de', 'Den Reis unter Rühren 2 Minuten andünsten.', 'Den Reis andünsten'],
+    ['de', 'Den Spinat 2 Minuten in Butter anwelken', 'Den Spinat anwelken'],
     ['fr', 'Salez, puis faites revenir l’oignon pendant 5 minutes.', 'Faites revenir l’oignon'],
     ['fr', 'Faites revenir à feu doux les poireaux 5 minutes.', 'Faites revenir les poireaux'],
     ['it', 'Salate le fette e lasciatele marinare per 10 minuti.', 'Salate le fette e lasciatele marinare'],
