@@ -45,7 +45,7 @@ export function listMultilingualPhrases(listName: ListName): string[] {
 /** Returns the phrases that `term` stands for in the language of `words`. */
 export function listTermPhrases(words: LanguageWords, term: Term): string[] {
   if (/^\W/.test(term)) return [...term];
-  const listNames = LIST_UNIONS[term as keyof typeof LIST_UNIONS] ?? [term];
+  const listNames = term in LIST_UNIONS ? LIST_UNIONS[term as keyof typeof LIST_UNIONS] : [term as ListName];
   return listNames.flatMap((listName) =>
     MULTILINGUAL_LISTS.includes(listName) ? listMultilingualPhrases(listName) : splitPhraseList(words[listName]),
   );

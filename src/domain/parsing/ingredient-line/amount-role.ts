@@ -5,14 +5,14 @@ import { isWeightOrVolume } from '@domain/measures/unit';
 import { matchPhrase } from '@domain/text/phrase-index';
 import type { TokenSpan } from '@domain/text/tokenize';
 
-import { type AmountGroup, skipApproximationBackward } from '../tokens/find-amounts';
-import { hasUnit, type MeasureSpan } from '../tokens/read-amount';
-import { readCountUnit } from '../tokens/read-unit';
-import type { TokenLine } from '../tokens/token-line';
 import { startsProductName } from './counted-noun';
 import { isFoodCount } from './food-count';
 import { findClause, followsApproximation, type JoinedFields } from './joined-fields';
 import { findLengthEndIndex, followsCount, isAmountByLength, isAttributive, isMultipack } from './sizes';
+import { type AmountGroup, skipApproximationBackward } from '../tokens/find-amounts';
+import { hasUnit, type MeasureSpan } from '../tokens/read-amount';
+import { readCountUnit } from '../tokens/read-unit';
+import type { TokenLine } from '../tokens/token-line';
 
 /**
  * What a number in an ingredient states.

@@ -2,13 +2,13 @@ import type { Aisle, FoodMention, FoodName } from '@domain/foods/food';
 import { inflectFoodName } from '@domain/foods/inflect-food-name';
 import type { TextSpan } from '@domain/text/scan-text';
 
+import { skipSize } from './sizes';
+import { splitNote } from './split-note';
+import { isProductWord, listWordSpans, type WordRole } from './word-spans';
 import type { AmountSpan } from '../tokens/read-amount';
 import { readCountUnit } from '../tokens/read-unit';
 import type { TokenLine } from '../tokens/token-line';
 import { inflectUnit } from '../tokens/unit-text';
-import { skipSize } from './sizes';
-import { splitNote } from './split-note';
-import { isProductWord, listWordSpans, type WordRole } from './word-spans';
 
 /** The words that agree in number with a count. */
 export interface CountedNoun extends TextSpan {

@@ -1,10 +1,10 @@
 import type { Language } from '@domain/languages/language';
 
-import { readAmount } from '../tokens/read-amount';
-import type { TokenLine } from '../tokens/token-line';
 import { joinNameAndNote } from './format-ingredient';
 import type { IngredientContent } from './ingredient';
 import { parseIngredientLine } from './parse-ingredient-line';
+import { readAmount } from '../tokens/read-amount';
+import type { TokenLine } from '../tokens/token-line';
 
 /** Returns the text before `endIndex`, without the comma or bracket that ends it. */
 function getListText(line: TokenLine, endIndex: number): string {

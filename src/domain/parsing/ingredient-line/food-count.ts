@@ -3,12 +3,12 @@ import { getSingularWord } from '@domain/languages/singular-word';
 import type { Term } from '@domain/languages/word-lists';
 import { isWeightOrVolume } from '@domain/measures/unit';
 
-import { skipApproximationBackward } from '../tokens/find-amounts';
-import type { AmountSpan } from '../tokens/read-amount';
 import { findCountedNoun, isCountOf } from './counted-noun';
 import { followsApproximation, type JoinedFields } from './joined-fields';
 import { skipSize, skipSizedUnit } from './sizes';
 import { isVerbForm, readWordSpan } from './word-spans';
+import { skipApproximationBackward } from '../tokens/find-amounts';
+import type { AmountSpan } from '../tokens/read-amount';
 
 const MAX_NAME_TOKEN_COUNT = 24;
 const MAX_FOOD_OFFSET = 3;

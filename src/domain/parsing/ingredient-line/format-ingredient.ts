@@ -8,11 +8,11 @@ import type { DecimalMark } from '@domain/measures/format-quantity';
 import { indexPhrases, matchPhrase } from '@domain/text/phrase-index';
 import { tokenize } from '@domain/text/tokenize';
 
-import { createTokenLine, type TokenLine } from '../tokens/token-line';
-import { findUnit, joinQuantityAndUnit } from '../tokens/unit-text';
 import type { AmountMarks, IngredientContent } from './ingredient';
 import { skipMeasures } from './sizes';
 import { skipFruitParts } from './word-spans';
+import { createTokenLine, type TokenLine } from '../tokens/token-line';
+import { findUnit, joinQuantityAndUnit } from '../tokens/unit-text';
 
 export interface IngredientParts {
   /** Quantity and unit, or an empty string when there is neither. */

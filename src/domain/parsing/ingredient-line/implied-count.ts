@@ -3,11 +3,11 @@ import lowerFirst from 'lodash/lowerFirst';
 import type { Language } from '@domain/languages/language';
 import type { UnitKey } from '@domain/measures/unit';
 
-import { readCountUnit } from '../tokens/read-unit';
-import { createTokenLine } from '../tokens/token-line';
 import { formatIngredientLine } from './format-ingredient';
 import type { IngredientContent } from './ingredient';
 import { parseIngredientLine } from './parse-ingredient-line';
+import { readCountUnit } from '../tokens/read-unit';
+import { createTokenLine } from '../tokens/token-line';
 
 /** Without a number, these units mean "to taste". */
 const SEASONING_UNIT_KEYS = new Set<UnitKey>(['dash', 'drizzle', 'drop', 'glug', 'pinch', 'splash', 'squeeze']);
@@ -25,5 +25,6 @@ export function addImpliedCount(ingredient: IngredientContent, language: Languag
   if (!isUnit && !line.hasAt(match.endIndex, 'partitives')) return ingredient;
   // Only a German noun keeps its capital letter after a number.
   const text = language === 'de' && match.spellingIndex === 0 ? line.text : lowerFirst(line.text);
-  return parseIngredientLine(`1 ${text}`, language);
+  const counted = parseIngredientLine(`1 ${text}`, language);
+  return counted.quantity === null ? ingredient : counted;
 }

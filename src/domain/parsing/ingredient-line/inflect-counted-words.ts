@@ -6,9 +6,9 @@ import { copyLetterCase } from '@domain/text/letter-case';
 import { createPhraseIndex, matchPhrase, type PhraseIndex, splitPhraseList } from '@domain/text/phrase-index';
 import type { TextEdit } from '@domain/text/text-edits';
 
+import { findCountedNoun } from './counted-noun';
 import type { TokenLine } from '../tokens/token-line';
 import { isPluralQuantity } from '../tokens/unit-text';
-import { findCountedNoun } from './counted-noun';
 
 const getAdjectiveIndex = memoize(({ words }: Lexicon): PhraseIndex<FoodName> => {
   const pairs = splitPhraseList(words.adjectivePairs).map((pair) => pair.split('/'));

@@ -7,11 +7,6 @@ import { isValidQuantity } from '@domain/measures/measure';
 import { isWeightOrVolume } from '@domain/measures/unit';
 import { tokenize } from '@domain/text/tokenize';
 
-import { type AmountGroup, findAmountGroups, skipApproximationBackward } from '../tokens/find-amounts';
-import { type AmountSpan, readAmount } from '../tokens/read-amount';
-import { readUnit } from '../tokens/read-unit';
-import { createTokenLine, type TokenLine } from '../tokens/token-line';
-import { findUnit } from '../tokens/unit-text';
 import { type AmountRole, getAmountRole } from './amount-role';
 import { formatNote } from './format-ingredient';
 import type { IngredientContent } from './ingredient';
@@ -19,6 +14,11 @@ import { findIngredientFood } from './ingredient-food';
 import { findClause, type JoinedFields } from './joined-fields';
 import { correctByPieceWeight } from './piece-weight';
 import { isProductWord, listWordSpans, type WordSpan } from './word-spans';
+import { type AmountGroup, findAmountGroups, skipApproximationBackward } from '../tokens/find-amounts';
+import { type AmountSpan, readAmount } from '../tokens/read-amount';
+import { readUnit } from '../tokens/read-unit';
+import { createTokenLine, type TokenLine } from '../tokens/token-line';
+import { findUnit } from '../tokens/unit-text';
 
 /** One amount of an ingredient, in each of the units that the line gives for it. */
 export interface IngredientAmount {

@@ -2,14 +2,14 @@ import type { QuantityRange } from '@domain/measures/measure';
 import { isCountUnit, isWeightOrVolume } from '@domain/measures/unit';
 import type { TokenSpan } from '@domain/text/tokenize';
 
-import { findAmountGroups } from '../tokens/find-amounts';
-import { type AmountSpan, hasUnit, type MeasureSpan, readAmount } from '../tokens/read-amount';
-import { readCountUnit, readUnit, type UnitMatch } from '../tokens/read-unit';
-import type { TokenLine } from '../tokens/token-line';
 import { isCountOf, isSingular, startsProductName } from './counted-noun';
 import { findLengthEndIndex, isAmountByLength, isMultipack, skipMeasures, skipSize } from './sizes';
 import { splitNote } from './split-note';
 import { readWordSpan } from './word-spans';
+import { findAmountGroups } from '../tokens/find-amounts';
+import { type AmountSpan, hasUnit, type MeasureSpan, readAmount } from '../tokens/read-amount';
+import { readCountUnit, readUnit, type UnitMatch } from '../tokens/read-unit';
+import type { TokenLine } from '../tokens/token-line';
 
 /** The amount of a line, and the text that remains without it. */
 export interface LineAmount extends QuantityRange {

@@ -1,13 +1,13 @@
 import compact from 'lodash/compact';
 
-import { hasUnit, readAmount } from '../tokens/read-amount';
-import { readUnit } from '../tokens/read-unit';
-import { createTokenLine, type TokenLine } from '../tokens/token-line';
-import { findUnit } from '../tokens/unit-text';
 import { type LineAmount, splitLeadingAmount } from './leading-amount';
 import { isFractionAfterArticle } from './sizes';
 import { endsInFood, splitAmountAfterName } from './trailing-amount';
 import { listWordSpans, readWordSpan, skipFruitParts } from './word-spans';
+import { hasUnit, readAmount } from '../tokens/read-amount';
+import { readUnit } from '../tokens/read-unit';
+import { createTokenLine, type TokenLine } from '../tokens/token-line';
+import { findUnit } from '../tokens/unit-text';
 
 function joinWords(...texts: readonly (string | undefined)[]): string {
   return compact(texts).join(' ');

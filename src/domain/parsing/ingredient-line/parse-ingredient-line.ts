@@ -1,12 +1,12 @@
 import type { Language } from '@domain/languages/language';
 import { cleanLine } from '@domain/text/clean-text';
 
-import { createTokenLine } from '../tokens/token-line';
 import { formatNote } from './format-ingredient';
 import { createUnparsedIngredient, type IngredientContent, MAX_INGREDIENT_LINE_LENGTH } from './ingredient';
 import { splitLineAmount } from './line-amount';
 import { splitNote } from './split-note';
 import { splitTrailingUnit } from './trailing-amount';
+import { createTokenLine } from '../tokens/token-line';
 
 /**
  * Splits `line` into quantity, range, unit, name and note. Without `language`, it is detected from `line`.

@@ -1,10 +1,10 @@
 import type { Product } from '@domain/foods/food';
 import { getGramsPerUnit } from '@domain/foods/food-weights';
 
-import type { AmountGroup } from '../tokens/find-amounts';
-import type { TokenLine } from '../tokens/token-line';
 import type { AmountRole } from './amount-role';
 import type { IngredientContent } from './ingredient';
+import type { AmountGroup } from '../tokens/find-amounts';
+import type { TokenLine } from '../tokens/token-line';
 
 /** Two pieces are too few: their total may be the weight of one large piece. */
 const MIN_COUNT = 3;

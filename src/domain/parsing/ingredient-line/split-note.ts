@@ -1,8 +1,8 @@
 import { MAX_NAME_WORD_COUNT } from '@domain/foods/phrase';
 
+import { isProductWord, isVerbForm, listWordSpans, type WordSpan } from './word-spans';
 import { readAmount } from '../tokens/read-amount';
 import type { TokenLine } from '../tokens/token-line';
-import { isProductWord, isVerbForm, listWordSpans, type WordSpan } from './word-spans';
 
 interface NameAndNote {
   readonly name: TokenLine;

@@ -1,13 +1,13 @@
 import type { UnitKey } from '@domain/measures/unit';
 
-import { type AmountSpan, readAmount } from '../tokens/read-amount';
-import { readCountUnit, readUnit } from '../tokens/read-unit';
-import { createTokenLine, type TokenLine } from '../tokens/token-line';
 import { findCountedNoun } from './counted-noun';
 import { joinNameAndNote } from './format-ingredient';
 import { type LineAmount, splitLeadingAmount } from './leading-amount';
 import { splitNote } from './split-note';
 import { listWordSpans, type WordRole } from './word-spans';
+import { type AmountSpan, readAmount } from '../tokens/read-amount';
+import { readCountUnit, readUnit } from '../tokens/read-unit';
+import { createTokenLine, type TokenLine } from '../tokens/token-line';
 
 /** A larger bare number after a name is a grade or a weight, as in "flour 405" and "mince 500". */
 const MAX_BARE_COUNT = 36;

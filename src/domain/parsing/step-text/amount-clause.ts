@@ -1,9 +1,9 @@
 import type { TokenSpan } from '@domain/text/tokenize';
 
-import { readAmountGroup } from '../tokens/find-amounts';
-import type { TokenLine } from '../tokens/token-line';
 import { findAmountSubject, type FoodsByIndex } from './amount-subject';
 import { findSentenceEnd, findSentenceStart, isListSeparator } from './span-context';
+import { readAmountGroup } from '../tokens/find-amounts';
+import type { TokenLine } from '../tokens/token-line';
 
 /** A list of foods continues past "and": "top each with 1 tbsp jam and 2 tbsp cream". */
 function isClauseBoundary(step: TokenLine, foods: FoodsByIndex, index: number): boolean {

@@ -2,14 +2,14 @@ import type { Aisle } from '@domain/foods/food';
 import { getFoodNames } from '@domain/foods/food-catalogue';
 import { isWeightOrVolume, type UnitKey } from '@domain/measures/unit';
 
+import { isDistributed } from './amount-clause';
+import type { AmountSubject, FoodsByIndex } from './amount-subject';
+import { findSentenceEnd, findSentenceStart, followsTerm, hasEarlierInSentence, hasInSentence } from './span-context';
 import { followsCount, isAttributive, skipSizedUnit } from '../ingredient-line/sizes';
 import type { AmountGroup } from '../tokens/find-amounts';
 import { hasUnit } from '../tokens/read-amount';
 import { readCountUnit } from '../tokens/read-unit';
 import type { TokenLine } from '../tokens/token-line';
-import { isDistributed } from './amount-clause';
-import type { AmountSubject, FoodsByIndex } from './amount-subject';
-import { findSentenceEnd, findSentenceStart, followsTerm, hasEarlierInSentence, hasInSentence } from './span-context';
 
 /**
  * Only a `total` grows with the recipe. A `portion` (per piece or per addition), a `condition` and an `unknown` amount

@@ -1,12 +1,12 @@
 import { isWeightOrVolume } from '@domain/measures/unit';
 import type { TokenSpan } from '@domain/text/tokenize';
 
+import type { FoodSpan } from './find-foods';
+import { endsNounPhrase, followsTerm, isListSeparator, MAX_CONTEXT_TOKEN_COUNT } from './span-context';
 import { skipSizedUnit } from '../ingredient-line/sizes';
 import { isProductWord, readWordSpan } from '../ingredient-line/word-spans';
 import { type AmountGroup, skipApproximationBackward } from '../tokens/find-amounts';
 import type { TokenLine } from '../tokens/token-line';
-import type { FoodSpan } from './find-foods';
-import { endsNounPhrase, followsTerm, isListSeparator, MAX_CONTEXT_TOKEN_COUNT } from './span-context';
 
 /** The food span that covers each token of a step. */
 export type FoodsByIndex = readonly (FoodSpan | undefined)[];

@@ -4,14 +4,14 @@ import { areEquivalent } from '@domain/measures/measure';
 import { isWeightOrVolume } from '@domain/measures/unit';
 import type { TokenSpan } from '@domain/text/tokenize';
 
+import { getStepAmountRole, type StepAmount, type StepAmountRole } from './amount-role';
+import { findAmountSubject } from './amount-subject';
+import type { FoodSpan } from './find-foods';
 import { type AmountGroup, findAmountGroups, skipApproximationBackward } from '../tokens/find-amounts';
 import { hasUnit } from '../tokens/read-amount';
 import { readWrittenNumber } from '../tokens/read-number';
 import { readUnit } from '../tokens/read-unit';
 import type { TokenLine } from '../tokens/token-line';
-import { getStepAmountRole, type StepAmount, type StepAmountRole } from './amount-role';
-import { findAmountSubject } from './amount-subject';
-import type { FoodSpan } from './find-foods';
 
 export interface StepAmountSpan extends StepAmount {
   readonly role: StepAmountRole;

@@ -1,10 +1,10 @@
 import type { Language } from '@domain/languages/language';
 import type { Term } from '@domain/languages/word-lists';
 
-import { skipApproximationBackward } from '../tokens/find-amounts';
-import { createTokenLine, type TokenLine } from '../tokens/token-line';
 import { type Duration, readDuration } from './read-duration';
 import { findSentenceEnd, findSentenceStart, followsTerm, hasEarlierInSentence } from './span-context';
+import { skipApproximationBackward } from '../tokens/find-amounts';
+import { createTokenLine, type TokenLine } from '../tokens/token-line';
 
 /**
  * Only a `wait` adds to the length of its step. An `interval` recurs ("every 10 minutes"), an `offset` counts from

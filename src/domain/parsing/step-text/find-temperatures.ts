@@ -1,9 +1,9 @@
 import { convertToCelsius, type TemperatureRole, type TemperatureScale } from '@domain/measures/temperature';
 import type { TokenSpan } from '@domain/text/tokenize';
 
-import type { TokenLine } from '../tokens/token-line';
 import { readDegrees, type WrittenDegrees } from './read-degrees';
 import { endsNounPhrase, followsTerm, hasEarlierInSentence, hasInSentence } from './span-context';
+import type { TokenLine } from '../tokens/token-line';
 
 interface Temperature extends TokenSpan, Pick<WrittenDegrees, 'degrees'> {
   readonly scale: TemperatureScale;

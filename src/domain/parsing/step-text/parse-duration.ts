@@ -5,9 +5,9 @@ import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '@domain/measures/time-unit
 import { cleanLine } from '@domain/text/clean-text';
 import { matchPhrase } from '@domain/text/phrase-index';
 
+import { readDuration } from './read-duration';
 import { readDigits } from '../tokens/read-number';
 import { createTokenLine, type TokenLine } from '../tokens/token-line';
-import { readDuration } from './read-duration';
 
 const ISO_DATE_PART = /(?:\d{1,4}Y)?(?:\d{1,4}M)?(?:\d{1,4}W)?(?:\d{1,4}D)?/;
 const ISO_TIME_PART = /T(?:\d{1,7}H)?(?:\d{1,7}M)?(?:\d{1,9}(?:[.,]\d+)?S)?/;

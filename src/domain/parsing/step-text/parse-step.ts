@@ -1,9 +1,9 @@
-import type { TokenLine } from '../tokens/token-line';
 import { findAmountSpans, type StepAmountSpan } from './find-amounts';
 import { findFoodSpans, type FoodSpan } from './find-foods';
 import { findTemperatureSpans, type TemperatureSpan } from './find-temperatures';
 import { findTinSpans } from './find-tins';
 import { readDuration } from './read-duration';
+import type { TokenLine } from '../tokens/token-line';
 
 /** The spans of one step. Each list is in text order. */
 export interface ParsedStep {

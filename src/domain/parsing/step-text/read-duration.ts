@@ -3,10 +3,10 @@ import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '@domain/measures/time-unit
 import { matchPhrase } from '@domain/text/phrase-index';
 import type { TokenSpan } from '@domain/text/tokenize';
 
+import { followsTerm } from './span-context';
 import { type NumberMatch, readWrittenNumber } from '../tokens/read-number';
 import { readUnit } from '../tokens/read-unit';
 import type { TokenLine } from '../tokens/token-line';
-import { followsTerm } from './span-context';
 
 export interface Duration extends TokenSpan {
   /** A whole number. For a range, its lower bound. */
