@@ -127,7 +127,7 @@ const plugins: ExpoConfig['plugins'] = [
   // Registers the icon font on iOS, so that icons draw in the first frame. Android's build embeds it without a plugin.
   '@react-native-vector-icons/ionicons',
   // Copies the files to `Paths.bundle`. An imported JSON file would be part of the bytecode.
-  ['expo-asset', { assets: ['./assets/licences.json'] }],
+  ['expo-asset', { assets: ['./assets/foods', './assets/licences.json'] }],
   ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
   ['expo-build-properties', { android: { extraProguardRules: KEEP_ERROR_CODES_RULE } }],
   ['expo-dev-client', { addGeneratedScheme: false }],

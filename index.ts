@@ -9,6 +9,7 @@ import { createChannelAlarm } from '@infrastructure/expo/alerts/channel-alarm';
 import { createExpoAlarm } from '@infrastructure/expo/alerts/expo-alarm';
 import { createExpoTimerAlerts } from '@infrastructure/expo/alerts/expo-timer-alerts';
 import { appLifecycle } from '@infrastructure/expo/app-lifecycle';
+import { readBundledFoodTable } from '@infrastructure/expo/bundled-food-tables';
 import { expoDatabaseDirectory } from '@infrastructure/expo/database/expo-database-directory';
 import { openExpoSqlConnection } from '@infrastructure/expo/database/expo-sql-connection';
 import { expoDeviceLocale } from '@infrastructure/expo/expo-device-locale';
@@ -38,6 +39,7 @@ const deviceServices: DeviceServices = {
   deviceLocale: expoDeviceLocale,
   getRandomBytes,
   computeSha256,
+  readFoodTable: readBundledFoodTable,
   photoPicker,
   imageConverter: createExpoImageConverter(fillImageBackground),
   timerAlerts: createExpoTimerAlerts(),

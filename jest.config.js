@@ -30,7 +30,11 @@ const sharedOptions = {
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   // Jest's sandbox makes each read of a global a slow native call.
   sandboxInjectedGlobals: ['Array', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Set', 'String', 'Uint8Array'],
-  setupFilesAfterEnv: ['<rootDir>/test/setup/cleanup.ts', '<rootDir>/test/setup/fail-on-console.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/node/register-food-tables.ts',
+    '<rootDir>/test/setup/cleanup.ts',
+    '<rootDir>/test/setup/fail-on-console.ts',
+  ],
 };
 
 /** Compiles for Hermes, as Metro does. jest-expo's default would also transform classes and async functions. */

@@ -12,6 +12,7 @@ import { createNotebookRepository } from '@infrastructure/sqlite/transfer/notebo
 import { englishStrings } from '@presentation/i18n/catalogues/english';
 import { getErrorMessage } from '@presentation/i18n/error-messages';
 import { nodeClock } from '@test/node/node-clock';
+import '@test/node/register-food-tables';
 import { runCleanups } from '@test/support/cleanups';
 import { createTestDevice } from '@test/support/test-device';
 

@@ -1,5 +1,7 @@
 import { readFileSync } from 'node:fs';
 
+import '@test/node/register-food-tables';
+
 /** Blank lines are kept, so that output line N describes input line N. */
 function readLines(filePath: string): string[] {
   const lines = new TextDecoder().decode(readFileSync(filePath)).split(/\r?\n/);

@@ -19,6 +19,7 @@ import { systemClock } from '@infrastructure/system-clock';
 import { browserDatabaseDirectory, openBrowserSqlConnection } from './browser-database';
 import { browserDirectories } from './browser-directories';
 import { createBrowserFileStorage } from './browser-file-storage';
+import { readBrowserFoodTable } from './browser-food-tables';
 import { type BrowserIncomingItems, createBrowserIncomingItems } from './browser-incoming-items';
 import { createBrowserSharing } from './browser-sharing';
 import { createBrowserTimerAlerts } from './browser-timer-alerts';
@@ -76,6 +77,7 @@ export function createBrowserDevice(): BrowserDevice {
     },
     getRandomBytes,
     computeSha256,
+    readFoodTable: readBrowserFoodTable,
     photoPicker,
     imageConverter: createExpoImageConverter(fillBackground),
     timerAlerts: createBrowserTimerAlerts(),

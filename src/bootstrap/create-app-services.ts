@@ -9,6 +9,7 @@ import { createRecoveryStore } from '@application/recovery/recovery-store';
 import { createShoppingStore } from '@application/shopping/shopping-store';
 import { createTickStore } from '@application/timers/tick-store';
 import { createTimerStore } from '@application/timers/timer-store';
+import { setFoodTableReader } from '@domain/foods/catalogue/food-tables';
 import { openDatabase } from '@infrastructure/sqlite/database';
 import { createTimerRepository } from '@infrastructure/sqlite/timer-repository';
 import { createAlertWording } from '@presentation/i18n/timer-text';
@@ -62,6 +63,8 @@ export async function createAppServices(
   launchServices: LaunchServices = createLaunchServices(device),
 ): Promise<AppServices> {
   const { maintenanceStore } = launchServices;
+  // Opening the database can run a migration, which looks up foods.
+  setFoodTableReader(device.readFoodTable);
   const database = await openDatabase(device, (maintenance) => maintenanceStore.setState({ maintenance }));
   try {
     const services = createFeatureServices(await createCoreServices(device, database, launchServices));

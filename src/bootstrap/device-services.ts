@@ -4,6 +4,7 @@ import type { DeviceLocale } from '@domain/device/device-locale';
 import type { DocumentPicker, IncomingItems, Sharing } from '@domain/device/file-exchange';
 import type { FileStorage } from '@domain/device/file-storage';
 import type { AppLifecycle, SystemServices } from '@domain/device/system-services';
+import type { FoodTableReader } from '@domain/foods/catalogue/food-tables';
 import type { ImageConverter, PhotoPicker, Sha256Hasher } from '@domain/photos/photo-ports';
 import type { Alarm, TimerAlerts } from '@domain/timers/timer-ports';
 import type { KeyValueStorage } from '@infrastructure/settings/settings-repository';
@@ -22,6 +23,7 @@ export interface DeviceServices {
   readonly deviceLocale: DeviceLocale;
   readonly getRandomBytes: (byteCount: number) => Uint8Array;
   readonly computeSha256: Sha256Hasher;
+  readonly readFoodTable: FoodTableReader;
   readonly photoPicker: PhotoPicker;
   readonly imageConverter: ImageConverter;
   readonly timerAlerts: TimerAlerts;

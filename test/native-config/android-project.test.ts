@@ -2,7 +2,9 @@ import { execFileSync } from 'node:child_process';
 import * as fs from 'node:fs';
 import * as path from 'node:path';
 
+import { AISLES } from '@domain/foods/food';
 import { LANGUAGES } from '@domain/languages/language';
+import { readNodeFoodTable } from '@test/node/node-food-tables';
 
 import { PROJECT_DIRECTORY } from './expo-cli';
 import { setUpPrebuild } from './prebuild';
@@ -74,6 +76,10 @@ it('offers every interface language in the per-app setting', () => {
 
 it('keeps the activity when the language changes', () => {
   expect(listManifestElements('.MainActivity')[0]).toMatch(/android:configChanges="[^"]*\blocale\b/);
+});
+
+it.each(AISLES)('bundles the food table of %s', (aisle) => {
+  expect(JSON.parse(readAndroidFile(`app/src/main/assets/${aisle}.json`))).toEqual(readNodeFoodTable(aisle));
 });
 
 it('bundles the licences', () => {

@@ -2,6 +2,7 @@ import * as fs from 'node:fs';
 import * as path from 'node:path';
 import { Script } from 'node:vm';
 
+import { AISLES } from '@domain/foods/food';
 import { LANGUAGES } from '@domain/languages/language';
 
 import { setUpPrebuild } from './prebuild';
@@ -55,6 +56,10 @@ it.each(LANGUAGES)('has the permission texts in "%s"', (language) => {
   expect(readIosFile(`Hobnote/Supporting/${language}.lproj/InfoPlist.strings`)).toMatch(
     /^"NSCameraUsageDescription" = "Hobnote .+";\n"NSPhotoLibraryUsageDescription" = "Hobnote .+";$/,
   );
+});
+
+it.each(AISLES)('bundles the food table of %s', (aisle) => {
+  expect(readIosFile('Hobnote.xcodeproj/project.pbxproj')).toContain(`${aisle}.json in Resources`);
 });
 
 it('bundles the licences', () => {

@@ -14,6 +14,7 @@ import { createNodeDatabaseDirectory } from '@test/node/node-database-directory'
 import { computeSha256 } from '@test/node/node-digest';
 import { createNodeDirectories } from '@test/node/node-directories';
 import { createNodeFileStorage } from '@test/node/node-file-storage';
+import { readNodeFoodTable } from '@test/node/node-food-tables';
 import { createNodeImageConverter } from '@test/node/node-image-converter';
 import { openNodeSqlConnection } from '@test/node/node-sql-connection';
 import { createTemporaryDirectory } from '@test/node/temporary-directory';
@@ -57,6 +58,7 @@ export function createTestDevice() {
     },
     getRandomBytes: (byteCount: number) => randomFillSync(new Uint8Array(byteCount)),
     computeSha256,
+    readFoodTable: readNodeFoodTable,
     photoPicker: createFakePhotoPicker(),
     imageConverter: createNodeImageConverter(path.join(rootDirectory, 'cache')),
     timerAlerts: createFakeTimerAlerts(clock),

@@ -6,7 +6,7 @@ import { type Language, LANGUAGES } from '@domain/languages/language';
 import { getLexicon } from '@domain/languages/lexicon';
 import { toLookupKey } from '@domain/text/lookup-key';
 
-import { CATALOGUE_TABLES } from './catalogue/catalogue-tables';
+import { readFoodTable } from './catalogue/food-tables';
 import { AISLES, type Food, type FoodName } from './food';
 import { parseFood } from './parse-food';
 import { pluraliseName } from './pluralise-name';
@@ -26,7 +26,7 @@ export interface CatalogueName extends FoodName {
 const getRowsById = once((): ReadonlyMap<string, CatalogueRow> => {
   const rowsById = new Map<string, CatalogueRow>();
   for (const aisle of AISLES) {
-    for (const columns of CATALOGUE_TABLES[aisle]()) {
+    for (const columns of readFoodTable(aisle)) {
       const id = columns[0];
       if (id) rowsById.set(id, { food: parseFood(id, aisle, columns[1] ?? ''), columns });
     }

@@ -1,15 +1,16 @@
 import { LANGUAGES } from '@domain/languages/language';
 import { ENGLISH_WORDS } from '@domain/languages/words/english';
 
-import { CATALOGUE_TABLES } from '../catalogue/catalogue-tables';
+import { readFoodTable } from '../catalogue/food-tables';
 import { findFood } from '../find-food';
+import { AISLES } from '../food';
 import type { Food, MeasureKind } from '../food';
 import { getFood, getFoodNames, isKindOf, listFoods } from '../food-catalogue';
 import { isFoodName } from '../food-index';
 import { parseFood } from '../parse-food';
 import { listWords, matchFood } from './match-food';
 
-const ROWS = Object.values(CATALOGUE_TABLES).flatMap((listRows) => listRows());
+const ROWS = AISLES.flatMap(readFoodTable);
 
 function listFoodIds(predicate: (food: Food) => boolean): string[] {
   return listFoods()
