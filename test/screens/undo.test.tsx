@@ -3,20 +3,39 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { DiskFullError } from '@domain/errors/errors';
 import { listFieldValues, openRecipeEditor } from '@test/support/editor-actions';
 import { openRice, openShoppingList } from '@test/support/sample-screens';
-import { listCheckboxLabels, pressButtons, runAndFlush } from '@test/support/screen-actions';
+import { listCheckboxLabels, pressButtons, pressControl, runAndFlush } from '@test/support/screen-actions';
 import { failSql, resetHooks } from '@test/support/storage-hooks';
+
+function deleteShoppingItem(name: string) {
+  return runAndFlush(() =>
+    fireEvent(screen.getByRole('checkbox', { name }), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } }),
+  );
+}
+
+describe('after a removal and then a tick', () => {
+  it.each([
+    ['Removed milk', { unchecked: ['milk'], checked: ['bread'] }],
+    ['Ticked bread', { unchecked: ['bread'], checked: [] }],
+  ])('the Undo of "%s" reverts only that change', async (message, expectedLabels) => {
+    await openShoppingList('milk\nbread');
+    await deleteShoppingItem('milk');
+    await pressControl('checkbox', 'bread');
+
+    await runAndFlush(() => fireEvent.press(screen.getByHintText(message)));
+
+    expect({
+      unchecked: listCheckboxLabels({ checked: false }),
+      checked: listCheckboxLabels({ checked: true }),
+    }).toEqual(expectedLabels);
+  });
+});
 
 describe('Undo', () => {
   it('restores every shopping item removed since its toast appeared', async () => {
     await openShoppingList('milk\nbread\njam');
     const expectedLabels = listCheckboxLabels();
-    for (const name of ['milk', 'bread']) {
-      await runAndFlush(() =>
-        fireEvent(screen.getByRole('checkbox', { name }), 'accessibilityAction', {
-          nativeEvent: { actionName: 'delete' },
-        }),
-      );
-    }
+    await deleteShoppingItem('milk');
+    await deleteShoppingItem('bread');
     expect(screen.getByText('Removed bread (2 changes to undo)')).toBeOnTheScreen();
 
     await pressButtons('Undo');

@@ -14,7 +14,6 @@ interface ToastContent {
   /** What the Undo button calls, the latest change first. Without one, the toast has no button. */
   readonly undoCallbacks: readonly UndoCallback[];
   readonly undoLabel?: string;
-  readonly isRemoval: boolean;
 }
 
 interface ShownToast extends ToastContent {
@@ -22,8 +21,8 @@ interface ShownToast extends ToastContent {
   readonly sheetKey: number | undefined;
 }
 
-/** Toasts with and without an Undo button have separate slots, so that a message never replaces an Undo. */
-export type ToastSlot = 'messageToast' | 'undoToast';
+/** Separate slots ensure that a message never replaces an Undo, and that no toast replaces the Undo of a removal. */
+export type ToastSlot = 'messageToast' | 'undoToast' | 'removalToast';
 
 interface OverlayActions {
   /** Shows `content`, which renders a `Sheet`. If a sheet is open, `content` replaces it. */
@@ -36,8 +35,9 @@ interface OverlayActions {
   readonly showToast: (message: string, onUndo?: UndoCallback, undoLabel?: string) => void;
   /** Shows `message` with an Undo button, which also undoes the earlier removals whose toast has not expired. */
   readonly showRemovalToast: (message: string, onUndo: UndoCallback) => void;
-  /** `slot` defaults to `undoToast`. */
-  readonly hideToast: (slot?: ToastSlot) => void;
+  readonly hideToast: (slot: ToastSlot) => void;
+  /** Hides every toast that has an Undo button. */
+  readonly hideUndoToasts: () => void;
 }
 
 interface OverlayState {
@@ -47,21 +47,16 @@ interface OverlayState {
   readonly sheetInputStatus: SheetInputStatus;
   readonly messageToast: ShownToast | null;
   readonly undoToast: ShownToast | null;
+  readonly removalToast: ShownToast | null;
   readonly actions: OverlayActions;
 }
 
 export function createOverlayStore(): StoreApi<OverlayState> {
-  function setToast(content: ToastContent): void {
+  function setToast(slot: ToastSlot, content: ToastContent): void {
     // The keyboard would cover the toast.
     Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(content.message);
-    const slot: ToastSlot = content.undoCallbacks.length === 0 ? 'messageToast' : 'undoToast';
     store.setState(({ sheet }) => ({ messageToast: null, [slot]: { ...content, sheetKey: sheet?.key } }));
-  }
-
-  function getRemovalToast(): ShownToast | null {
-    const { undoToast } = store.getState();
-    return undoToast?.isRemoval === true ? undoToast : null;
   }
 
   const store = createStore<OverlayState>((set, get) => ({
@@ -70,18 +65,13 @@ export function createOverlayStore(): StoreApi<OverlayState> {
     sheetInputStatus: 'unchanged',
     messageToast: null,
     undoToast: null,
+    removalToast: null,
     actions: {
       openSheet(content) {
         Keyboard.dismiss();
         const sheet = { key: (get().sheet?.key ?? 0) + 1, content };
         // A removal stays undoable, because the next one may be made through this sheet.
-        set({
-          sheet,
-          isSheetOpen: true,
-          sheetInputStatus: 'unchanged',
-          messageToast: null,
-          undoToast: getRemovalToast(),
-        });
+        set({ sheet, isSheetOpen: true, sheetInputStatus: 'unchanged', messageToast: null, undoToast: null });
       },
 
       closeSheet() {
@@ -99,15 +89,19 @@ export function createOverlayStore(): StoreApi<OverlayState> {
       setSheetInputStatus: (sheetInputStatus) => set({ sheetInputStatus }),
 
       showToast(message, onUndo, undoLabel) {
-        setToast({ message, undoCallbacks: onUndo === undefined ? [] : [onUndo], undoLabel, isRemoval: false });
+        if (onUndo === undefined) setToast('messageToast', { message, undoCallbacks: [] });
+        else setToast('undoToast', { message, undoCallbacks: [onUndo], undoLabel });
       },
 
       showRemovalToast(message, onUndo) {
-        const earlierCallbacks = getRemovalToast()?.undoCallbacks ?? [];
-        setToast({ message, undoCallbacks: [onUndo, ...earlierCallbacks], isRemoval: true });
+        const earlierCallbacks = get().removalToast?.undoCallbacks ?? [];
+        set({ undoToast: null });
+        setToast('removalToast', { message, undoCallbacks: [onUndo, ...earlierCallbacks] });
       },
 
-      hideToast: (slot = 'undoToast') => set({ [slot]: null }),
+      hideToast: (slot) => set({ [slot]: null }),
+
+      hideUndoToasts: () => set({ undoToast: null, removalToast: null }),
     },
   }));
   return store;

@@ -22,6 +22,7 @@ function useSlotTimeout(slot: ToastSlot, durationMs: number): void {
 export function useToastTimeout(): void {
   useSlotTimeout('messageToast', MOTION.toastMs);
   useSlotTimeout('undoToast', MOTION.actionToastMs);
+  useSlotTimeout('removalToast', MOTION.actionToastMs);
 }
 
 interface Props {
@@ -51,6 +52,7 @@ function SlotToast({ layer, slot }: Props & { readonly slot: ToastSlot }): React
         {undoCount > 0 && (
           <TextButton
             label={undoLabel}
+            accessibilityHint={message}
             color="inversePrimary"
             onPress={() => {
               hideToast(slot);
@@ -63,12 +65,13 @@ function SlotToast({ layer, slot }: Props & { readonly slot: ToastSlot }): React
   );
 }
 
-/** Shows the current toasts if `layer` is the topmost one. The Undo comes last, so that a message does not move it. */
+/** Shows the current toasts if `layer` is the topmost one. A new toast appears above those that stay, and moves none. */
 export function Toast({ layer }: Props): ReactNode {
   return (
     <>
       <SlotToast layer={layer} slot="messageToast" />
       <SlotToast layer={layer} slot="undoToast" />
+      <SlotToast layer={layer} slot="removalToast" />
     </>
   );
 }

@@ -49,7 +49,7 @@ interface Props {
 function RecipeEditor({ session, routeParams }: Props): ReactNode {
   const strings = useStrings();
   const navigation = useStackNavigation();
-  const { openSheet, hideToast } = useOverlays();
+  const { openSheet, hideUndoToasts } = useOverlays();
   const { editor, form, errors, isSaving, submitForm } = useRecipeForm(session);
   const isAddingPhotos = useStore(editor.viewStore, (state) => state.isPickerOpen || state.pendingPickCount > 0);
   const hasChanges = hasFormChanged(form, session.storedForm);
@@ -72,7 +72,7 @@ function RecipeEditor({ session, routeParams }: Props): ReactNode {
   }
 
   // An Undo for this form must not outlive it.
-  useEffect(() => hideToast, [hideToast]);
+  useEffect(() => hideUndoToasts, [hideUndoToasts]);
 
   return (
     <EditorContext value={editor}>

@@ -30,7 +30,7 @@ export function useLineSorter({
   const strings = useStrings();
   const navigation = useStackNavigation();
   const { importStore } = useServices();
-  const { openSheet, showToast, hideToast } = useOverlays();
+  const { openSheet, showToast, hideUndoToasts } = useOverlays();
   const [lines, setLines] = useState(initialLines);
   const [expandedIndexes, setExpandedIndexes] = useState<readonly number[]>([]);
   const hasChanges = lines.some(({ role }, index) => role !== initialLines[index]?.role);
@@ -42,7 +42,7 @@ export function useLineSorter({
   });
 
   // An Undo for these lines must not outlive them.
-  useEffect(() => hideToast, [hideToast]);
+  useEffect(() => hideUndoToasts, [hideUndoToasts]);
 
   function changeRole(index: number, role: LineRole, scope: RoleScope): void {
     setLines(setLineRoles(lines, role, index, scope === 'line' ? index + 1 : lines.length));
