@@ -173,3 +173,13 @@ describe.each(['stored', 'deflated'])('a %s archive', (compression) => {
     expect([...outcomes]).toEqual([REFUSED, await readContent(zip)]);
   });
 });
+
+it('refuses an invalid recipe before the preview, also if the notebook has its revision', async () => {
+  const app = await createSeededApp('Leek');
+  const { originId, revisionId } = app.soup;
+  const recipes = [buildRecipeRecord({ originId, revisionId, servings: 100 })];
+
+  await app.openFile(writeExternalFile(await buildHobnoteZip({ recipes })));
+
+  expect(getPhase(app, 'failed').error).toMatchObject({ reason: 'invalidManifest' });
+});

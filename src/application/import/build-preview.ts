@@ -7,7 +7,6 @@ import { listPhotoReferences } from '@domain/backup/manifest';
 import { classifyRecipes } from '@domain/backup/merge/classify-recipes';
 import { listComparedRecipeIds } from '@domain/backup/merge/match-recipes';
 import { listLocalRemovals } from '@domain/backup/merge/merge-counted-fields';
-import type { NotebookIndex } from '@domain/backup/notebook-index';
 import type { NotebookRepository } from '@domain/backup/notebook-repository';
 import type { ProgressReporter } from '@domain/backup/transfer-task';
 import type { FileStorage } from '@domain/device/file-storage';
@@ -30,9 +29,9 @@ function countDamagedPhotos({ recipes, photosByFileName }: ImportContent): numbe
 export async function buildPreview(
   { notebookRepository, fileStorage }: Dependencies,
   source: ImportContent,
-  index: NotebookIndex,
   reportProgress: ProgressReporter,
 ): Promise<ImportPreview> {
+  const index = await notebookRepository.readIndex();
   const recipesById = await readRecipesById(
     notebookRepository.findRecipes,
     listComparedRecipeIds(index.recipes, source),

@@ -138,7 +138,6 @@ export async function commitImport(
   let replacedFileNames: string[] | null = null;
 
   try {
-    await file.source.validateKnownRecipes();
     const plan = await planImport(
       dependencies,
       file.preview,

@@ -20,8 +20,6 @@ export interface ImportContent extends Pick<ForeignRecipe, 'roleGuess'> {
   /** Null for another app's file. */
   readonly manifestByteCount: number | null;
   readonly recipes: readonly PortableRecipe[];
-  /** Completes the validation of the recipes whose revision the notebook has. A commit awaits it first. */
-  readonly validateKnownRecipes: () => Promise<void>;
   readonly skippedRecipes: readonly SkippedRecipeSummary[];
   readonly tags: readonly ManifestTag[];
   readonly shoppingItems: readonly ManifestShoppingItem[];

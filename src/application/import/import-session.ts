@@ -5,7 +5,6 @@ import once from 'lodash/once';
 import type { TemporaryFiles } from '@application/backup/temporary-files';
 import { createTransferTask, type TransferTaskDependencies } from '@application/backup/transfer-task';
 import type { ImportChoice, ImportPreview, ImportResult } from '@domain/backup/import-preview';
-import type { NotebookIndex } from '@domain/backup/notebook-index';
 import { type ProgressReporter, scaleProgress } from '@domain/backup/transfer-task';
 import type { ExternalFile } from '@domain/device/file-exchange';
 import type { FileReader } from '@domain/device/file-storage';
@@ -62,7 +61,7 @@ export function createImportSession(
   file: ImportFile,
   onPhase: (phase: ImportPhase) => void,
 ): ImportSession {
-  const { fileStorage, notebookRepository, temporaryFiles, reportError } = dependencies;
+  const { fileStorage, temporaryFiles, reportError } = dependencies;
   const task = createTransferTask(dependencies);
   const fileScope = temporaryFiles.openImportScope();
   const copy = fileScope.allocateFile();
@@ -105,12 +104,8 @@ export function createImportSession(
     }
   }
 
-  async function previewSource(
-    source: ImportContent,
-    index: NotebookIndex,
-    reportProgress: ProgressReporter,
-  ): Promise<PreviewPhase> {
-    const preview = await buildPreview(dependencies, source, index, reportProgress);
+  async function previewSource(source: ImportContent, reportProgress: ProgressReporter): Promise<PreviewPhase> {
+    const preview = await buildPreview(dependencies, source, reportProgress);
     previewedFile = { source, preview };
     return { status: 'preview', preview };
   }
@@ -126,7 +121,6 @@ export function createImportSession(
       reader = await fileStorage.openReader(copy);
       await task.reportProgress(COPY_END_PROGRESS);
       const reportSourceProgress = scaleProgress(task.reportProgress, COPY_END_PROGRESS, SOURCE_END_PROGRESS);
-      const index = await notebookRepository.readIndex();
       const source = await readImportContent(
         dependencies,
         reader,
@@ -134,9 +128,8 @@ export function createImportSession(
         fileScope,
         task.yieldControl,
         reportSourceProgress,
-        new Map(index.recipes.map(({ originId, revisionId }) => [originId, revisionId])),
       );
-      return previewSource(source, index, scaleProgress(task.reportProgress, SOURCE_END_PROGRESS, 1));
+      return previewSource(source, scaleProgress(task.reportProgress, SOURCE_END_PROGRESS, 1));
     });
   }
 
@@ -145,7 +138,7 @@ export function createImportSession(
       const library = previewedFile?.source.roleGuess?.applyRoles(lines);
       if (library === undefined || reader === null) throw new Error('The previewed file has no roleGuess');
       const source = await readForeignSource(dependencies, library, reader.byteCount, fileScope, task.reportProgress);
-      return previewSource(source, await notebookRepository.readIndex(), task.yieldControl);
+      return previewSource(source, task.yieldControl);
     });
   }
 
@@ -158,7 +151,7 @@ export function createImportSession(
       if (outcome.isCommitted) return { status: 'done', result: outcome.result };
 
       const source = removePhotos(previewedFile.source, outcome.damagedFileNames);
-      return previewSource(source, await notebookRepository.readIndex(), task.yieldControl);
+      return previewSource(source, task.yieldControl);
     });
   }
 

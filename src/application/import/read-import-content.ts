@@ -5,7 +5,7 @@ import type { ImportFileScope } from '@application/backup/temporary-files';
 import type { PhotoStorage } from '@application/photos/photo-storage';
 import type { SettingsStore } from '@application/settings/settings-store';
 import type { TagStore } from '@application/tags/tag-store';
-import type { HobnoteArchive, ImportFileReader, KnownRevisions } from '@domain/backup/archive-ports';
+import type { HobnoteArchive, ImportFileReader } from '@domain/backup/archive-ports';
 import { convertForeignRecipe } from '@domain/backup/conversion/convert-foreign-recipe';
 import { type IdentifiedRecipe, readIdentifiedRecipes } from '@domain/backup/conversion/identity-text';
 import { deduplicateOrigins, getForeignRecipeIdentity } from '@domain/backup/derived-identity';
@@ -67,7 +67,6 @@ function buildHobnoteSource(photoStorage: PhotoStorage, archive: HobnoteArchive)
     ...EMPTY_BACKUP_RECORDS,
     ...archive.manifest,
     manifestByteCount: archive.manifestByteCount,
-    validateKnownRecipes: archive.validateKnownRecipes,
     skippedRecipes: [],
     photosByFileName,
   };
@@ -152,7 +151,6 @@ export async function readForeignSource(
     exportedAt: null,
     manifestByteCount: null,
     recipes,
-    validateKnownRecipes: () => Promise.resolve(),
     skippedRecipes,
     ...EMPTY_BACKUP_RECORDS,
     photosByFileName,
@@ -168,15 +166,8 @@ export async function readImportContent(
   fileScope: ImportFileScope,
   yieldControl: YieldControl,
   reportProgress: ProgressReporter,
-  knownRevisions?: KnownRevisions,
 ): Promise<ImportContent> {
-  const file = await dependencies.readImportFile(
-    reader,
-    dependencies.computeSha256,
-    yieldControl,
-    fileName,
-    knownRevisions,
-  );
+  const file = await dependencies.readImportFile(reader, dependencies.computeSha256, yieldControl, fileName);
   const source =
     file.format === 'hobnote'
       ? buildHobnoteSource(dependencies.photoStorage, file)

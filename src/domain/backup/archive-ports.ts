@@ -28,19 +28,11 @@ export interface ArchivedPhoto extends Pick<Photo, 'width' | 'height' | 'crc32'>
   readonly readContent: () => Promise<PhotoContent>;
 }
 
-/** The `revisionId` of each `originId` whose text the caller already has. */
-export type KnownRevisions = ReadonlyMap<string, string>;
-
 export interface HobnoteArchive {
   readonly format: 'hobnote';
   readonly manifest: Manifest;
   /** The size with which the manifest counts towards its limit. */
   readonly manifestByteCount: number;
-  /**
-   * Applies the record rules to the recipes of `KnownRevisions`, of which only the types have been checked.
-   * Rejects with `UnreadableFileError` if one is invalid.
-   */
-  readonly validateKnownRecipes: () => Promise<void>;
   /** The manifest's photos. One that is missing from the archive has no entry. */
   readonly photosByFileName: ReadonlyMap<string, ArchivedPhoto>;
 }
@@ -57,5 +49,4 @@ export type ImportFileReader = (
   computeSha256: Sha256Hasher,
   yieldControl: YieldControl,
   fileName?: string,
-  knownRevisions?: KnownRevisions,
 ) => Promise<RecognisedFile>;

@@ -8,6 +8,12 @@ export function isTimestamp(text: string): boolean {
   return ISO_TIMESTAMP.test(text) && !Number.isNaN(Date.parse(text));
 }
 
+/** Converts to UTC with milliseconds, because the database sorts timestamps as text. Throws `InvalidRecordError`. */
+export function parseTimestamp(fieldName: string, value: unknown): string {
+  if (typeof value === 'string' && isTimestamp(value)) return new Date(value).toISOString();
+  throw new InvalidRecordError(`${fieldName} is not an ISO 8601 timestamp`);
+}
+
 export function isHexColor(text: string): boolean {
   return /^#[\da-f]{6}$/i.test(text);
 }

@@ -1,6 +1,6 @@
 // Each parser throws `InvalidRecordError` or `LimitExceededError`, with a message that starts with the field's path.
 import { InvalidRecordError, LimitExceededError } from '@domain/errors/errors';
-import { isTimestamp } from '@domain/validation/field-assertions';
+import { parseTimestamp } from '@domain/validation/field-assertions';
 import { isJsonObject, isRecordError, type JsonObject } from '@infrastructure/validation/schemas';
 
 export function createFieldError(fieldName: string, expectedValue: string): InvalidRecordError {
@@ -20,12 +20,6 @@ export function parseNumber(fieldName: string, value: unknown): number {
 export function parseBoolean(fieldName: string, value: unknown): boolean {
   if (typeof value !== 'boolean') throw createFieldError(fieldName, 'a boolean');
   return value;
-}
-
-/** Converts to UTC with milliseconds, because the database sorts timestamps as text. */
-export function parseTimestamp(fieldName: string, value: unknown): string {
-  if (typeof value !== 'string' || !isTimestamp(value)) throw createFieldError(fieldName, 'an ISO 8601 timestamp');
-  return new Date(value).toISOString();
 }
 
 export function parseEnum<Member>(fieldName: string, value: unknown, members: readonly Member[]): Member {

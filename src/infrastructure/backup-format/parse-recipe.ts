@@ -1,5 +1,5 @@
 // Recipes are nearly all of a manifest. They have no valita schema, because an interpreter runs one several times slower
-// than these functions.
+// than these functions. Like a schema, they check only types and array lengths: the rules are in `assertValidRecipe`.
 import { getLegacyOriginId, getLegacyRevisionId } from '@domain/backup/derived-identity';
 import { getRecipeContent, type ManifestPhoto, type ManifestRecipe } from '@domain/backup/manifest';
 import { UnreadableFileError } from '@domain/errors/errors';
@@ -14,6 +14,7 @@ import type { IngredientSectionContent, RecipeContent, StepContent } from '@doma
 import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 import { cleanLine } from '@domain/text/clean-text';
 import { memoizeRecent } from '@domain/text/memoize-recent';
+import { parseTimestamp } from '@domain/validation/field-assertions';
 import { assertValidRecipe, assertValidTagName } from '@domain/validation/record-assertions';
 import { isJsonObject, isRecordError, type JsonObject } from '@infrastructure/validation/schemas';
 
@@ -28,7 +29,6 @@ import {
   parseObjects,
   parseString,
   parseStrings,
-  parseTimestamp,
 } from './field-parsers';
 
 const SHA256_PATTERN = /^[\da-f]{64}$/;
@@ -191,21 +191,14 @@ function addMissingIdentity(recipe: ManifestRecipe): ManifestRecipe {
   };
 }
 
-function mapRecordError<Result>(index: number, operation: () => Result): Result {
+/** Validates the manifest's `record` at `index`, and adds its defaults. Throws `UnreadableFileError`. */
+export function parseRecipe(record: unknown, index: number): ManifestRecipe {
   try {
-    return operation();
+    const recipe = addMissingIdentity(parseRecipeFields(record));
+    assertValidRecipe(recipe, recipe.sections);
+    return recipe;
   } catch (cause) {
     if (!isRecordError(cause)) throw cause;
     throw new UnreadableFileError(`Invalid recipe ${index}: ${cause.message}`, { cause, reason: 'invalidManifest' });
   }
-}
-
-/** Checks the types of the manifest's `record` at `index`, and adds its defaults. Throws `UnreadableFileError`. */
-export function parseRecipe(record: unknown, index: number): ManifestRecipe {
-  return mapRecordError(index, () => addMissingIdentity(parseRecipeFields(record)));
-}
-
-/** Applies the domain's rules to a result of `parseRecipe`. Throws `UnreadableFileError`. */
-export function assertRecipeRules(recipe: ManifestRecipe, index: number): void {
-  mapRecordError(index, () => assertValidRecipe(recipe, recipe.sections));
 }

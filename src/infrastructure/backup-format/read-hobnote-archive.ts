@@ -1,6 +1,6 @@
 import min from 'lodash/min';
 
-import type { ArchivedPhoto, HobnoteArchive, KnownRevisions } from '@domain/backup/archive-ports';
+import type { ArchivedPhoto, HobnoteArchive } from '@domain/backup/archive-ports';
 import { listPhotoReferences, type Manifest, type ManifestPhoto } from '@domain/backup/manifest';
 import { assertTransferLimit, TRANSFER_LIMITS } from '@domain/backup/transfer-limits';
 import type { YieldControl } from '@domain/backup/transfer-task';
@@ -79,11 +79,10 @@ export async function readHobnoteArchive(
   archiveByteCount: number,
   computeSha256: Sha256Hasher,
   yieldControl: YieldControl,
-  knownRevisions: KnownRevisions,
 ): Promise<HobnoteArchive | null> {
   const manifestEntry = findManifestEntry(archive.entries);
   if (manifestEntry === undefined) return null;
-  const content = await readManifest(archive, manifestEntry, knownRevisions, computeSha256, yieldControl);
+  const content = await readManifest(archive, manifestEntry, computeSha256, yieldControl);
   if (content === null) return null;
 
   const photoDirectory = manifestEntry.name.slice(0, -MANIFEST_NAME.length) + PHOTO_DIRECTORY;

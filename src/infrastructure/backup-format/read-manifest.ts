@@ -1,6 +1,6 @@
 import once from 'lodash/once';
 
-import type { HobnoteArchive, KnownRevisions } from '@domain/backup/archive-ports';
+import type { HobnoteArchive } from '@domain/backup/archive-ports';
 import type { Manifest, ManifestRecipe } from '@domain/backup/manifest';
 import { TRANSFER_LIMITS } from '@domain/backup/transfer-limits';
 import type { YieldControl } from '@domain/backup/transfer-task';
@@ -10,9 +10,9 @@ import type { ZipArchive, ZipEntry } from '@infrastructure/zip/zip-reader';
 
 import { matchesDigests } from './manifest-digests';
 import { decodeManifest, parseManifest } from './parse-manifest';
-import { assertRecipeRules, parseRecipe } from './parse-recipe';
+import { parseRecipe } from './parse-recipe';
 
-type ManifestContent = Pick<HobnoteArchive, 'manifest' | 'manifestByteCount' | 'validateKnownRecipes'>;
+type ManifestContent = Pick<HobnoteArchive, 'manifest' | 'manifestByteCount'>;
 
 /** Parses `entry` and verifies its integrity. Its bytes and its text can be collected once this returns. */
 async function readVerifiedManifest(
@@ -44,29 +44,16 @@ async function readVerifiedManifest(
 export async function readManifest(
   archive: ZipArchive,
   entry: ZipEntry,
-  knownRevisions: KnownRevisions,
   computeSha256: Sha256Hasher,
   yieldControl: YieldControl,
 ): Promise<ManifestContent | null> {
   const content = await readVerifiedManifest(archive, entry, computeSha256, yieldControl);
   if (content === null) return null;
 
-  const isKnown = ({ originId, revisionId }: ManifestRecipe): boolean => knownRevisions.get(originId) === revisionId;
   const recipes: ManifestRecipe[] = [];
   for (const record of content.manifest.recipes) {
     await yieldControl();
-    const recipe = parseRecipe(record, recipes.length);
-    if (!isKnown(recipe)) assertRecipeRules(recipe, recipes.length);
-    recipes.push(recipe);
+    recipes.push(parseRecipe(record, recipes.length));
   }
-
-  async function validateKnownRecipes(): Promise<void> {
-    for (const [index, recipe] of recipes.entries()) {
-      if (!isKnown(recipe)) continue;
-      await yieldControl();
-      assertRecipeRules(recipe, index);
-    }
-  }
-
-  return { ...content, manifest: { ...content.manifest, recipes }, validateKnownRecipes };
+  return { ...content, manifest: { ...content.manifest, recipes } };
 }

@@ -17,7 +17,7 @@ function upgradeShoppingItems(records: unknown): unknown {
 
 /**
  * Converts the version 1 values whose shape or meaning differs in version 2. A field that version 2 only adds, such as
- * a photo's checksums, needs no step here: its default is in `manifest-schema.ts`.
+ * a photo's checksums, needs no step here: its default is in `manifest-schema.ts` or `parse-recipe.ts`.
  */
 function upgradeVersion1(json: ManifestJson): ManifestJson {
   return { ...json, formatVersion: 2, shoppingItems: upgradeShoppingItems(json.shoppingItems) };

@@ -1,4 +1,4 @@
-import type { KnownRevisions, RecognisedFile } from '@domain/backup/archive-ports';
+import type { RecognisedFile } from '@domain/backup/archive-ports';
 import { assertTransferLimit } from '@domain/backup/transfer-limits';
 import type { YieldControl } from '@domain/backup/transfer-task';
 import type { FileReader } from '@domain/device/file-storage';
@@ -17,17 +17,10 @@ export async function readImportFile(
   computeSha256: Sha256Hasher,
   yieldControl: YieldControl,
   fileName = '',
-  knownRevisions: KnownRevisions = new Map(),
 ): Promise<RecognisedFile> {
   if (isZip(await reader.readBytes(0, ZIP_SIGNATURE_LENGTH))) {
     const archive = await openZipArchive(reader, yieldControl);
-    const hobnoteArchive = await readHobnoteArchive(
-      archive,
-      reader.byteCount,
-      computeSha256,
-      yieldControl,
-      knownRevisions,
-    );
+    const hobnoteArchive = await readHobnoteArchive(archive, reader.byteCount, computeSha256, yieldControl);
     return hobnoteArchive ?? { format: 'foreign', library: await readForeignArchive(archive, yieldControl) };
   }
   assertTransferLimit('documentByteCount', reader.byteCount);

@@ -1,7 +1,7 @@
 import * as v from '@badrap/valita';
 
 import { InvalidRecordError, LimitExceededError } from '@domain/errors/errors';
-import { isHexColor, isTimestamp } from '@domain/validation/field-assertions';
+import { assertTimestamp, isHexColor, parseTimestamp } from '@domain/validation/field-assertions';
 
 export type JsonObject = Readonly<Record<string, unknown>>;
 
@@ -80,9 +80,7 @@ export function createEnumSchema<const Value extends string>(values: readonly Va
 
 export const HEX_COLOR_SCHEMA = v.string().assert(isHexColor, 'Expected a #RRGGBB colour');
 
-/** The database sorts timestamps as text, so each is converted to UTC with milliseconds. */
-export const TIMESTAMP_SCHEMA = v
-  .string()
-  .assert(isTimestamp, 'Expected an ISO 8601 timestamp')
-  .map((text) => new Date(text).toISOString())
-  .assert(isTimestamp, 'Expected a four-digit year in UTC');
+export const TIMESTAMP_SCHEMA = addRules(
+  addParser(v.string(), (text) => parseTimestamp('value', text)),
+  (timestamp) => assertTimestamp('value', timestamp),
+);
