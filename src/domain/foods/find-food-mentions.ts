@@ -7,10 +7,12 @@ import { readCompound } from './split-compound';
 
 const MIN_WORD_PART_LENGTH = 3;
 
-/** Returns whether words spell a one-word name by chance: "poire au" is not "poireau", whereas "corn starch" is a name. */
-function isAccidentalJoin({ keys }: Phrase, { name, startIndex, endIndex }: FoodMention): boolean {
+/** Returns whether words spell a one-word name by chance, as "poire au" and "Sahne steif" do, unlike "corn starch". */
+function isAccidentalJoin({ keys, lexicon }: Phrase, { name, startIndex, endIndex }: FoodMention): boolean {
   if (endIndex === startIndex + 1 || removeSeparators(name.singular) !== name.singular) return false;
-  return keys.slice(startIndex, endIndex).some((key) => key !== '' && key.length < MIN_WORD_PART_LENGTH);
+  return keys
+    .slice(startIndex, endIndex)
+    .some((key) => (key !== '' && key.length < MIN_WORD_PART_LENGTH) || lexicon.clauseWords.has(key));
 }
 
 function readName(phrase: Phrase, startIndex: number, maxWordCount?: number): FoodMention | null {

@@ -52,7 +52,8 @@ describe('findFood', () => {
     ['fr', 'poire au sirop', 'pear'],
     ['es', 'pan al gusto', 'bread'],
     ['en', 'jam on the side', 'jam'],
-  ])('does not join a short word to a name by chance: %s "%s"', expectFood);
+    ['de', 'Sahne steif geschlagen', 'cream'],
+  ])('does not join a word to a name by chance: %s "%s"', expectFood);
 
   it.each<FoodCase>([
     ['de', 'roten Zwiebeln', 'red-onion'],

@@ -158,7 +158,7 @@ const FOOD_WORDS: FoodWords = {
   neutralWords: `ein${ENDING}, der, die, das, von, vom, etwas, einige, selbstgemacht${ENDING}, hausgemacht${ENDING},
     gekauft${ENDING}, gut${ENDING}, optional, nach Wahl`,
   conjunctions: 'oder, und, bzw, alternativ',
-  clauseWords: 'für, zum, zur, mit, ohne, in, im, aus, nach, plus, wie, als, à, je, ca',
+  clauseWords: 'für, zum, zur, mit, ohne, in, im, aus, nach, plus, wie, als, à, je, ca, steif',
   instructionWords: 'geschlagen, geröstet, gehobelt, passiert, geklärt',
   modifierSuffixes: 'Geschmack, Art',
   sameFoodWords: 'extra, mehr, zusätzlich',

@@ -49,7 +49,7 @@ function estimateWait(sentence: TokenLine, isRest: boolean): Pick<Activity, 'kin
   if (sentence.includes('brevityWords')) return { kind: 'wait', seconds: TYPICAL_SECONDS.briefWait };
   if (hasInstruction(sentence, 'longWaitWords') && !isHolding(sentence))
     return { kind: 'openWait', seconds: isRest ? TYPICAL_SECONDS.longRest : TYPICAL_SECONDS.longWait };
-  if (hasInstruction(sentence, 'fullCoolingWords')) return { kind: 'wait', seconds: TYPICAL_SECONDS.longRest };
+  if (hasInstruction(sentence, 'fullCoolingWords')) return { kind: 'wait', seconds: TYPICAL_SECONDS.longWait };
   return { kind: 'wait', seconds: isRest ? TYPICAL_SECONDS.shortRest : TYPICAL_SECONDS.shortWait };
 }
 

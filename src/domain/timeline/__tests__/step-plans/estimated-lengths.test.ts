@@ -16,12 +16,12 @@ describe('steps without a time', () => {
   });
 
   it.each([
-    ['Let the loaf cool completely.', 45],
+    ['Let the loaf cool completely.', 30],
     ['Let the dough rise until it doubles.', 45],
     ['Cool it under cold water.', 3],
     ['Boil the brine for 2 minutes and let it cool.', 22],
-    ['Cool in the tin for 5 minutes, then cool completely on a rack.', 50],
-    ['Den Kuchen in der Form auskühlen lassen.', 45],
+    ['Cool in the tin for 5 minutes, then cool completely on a rack.', 35],
+    ['Den Kuchen in der Form auskühlen lassen.', 30],
     ['Faites bouillir le sirop 2 minutes et laissez refroidir.', 22],
   ])('count the rest in "%s" as %i minutes', (text, minutes) => {
     expect(listMinutes([text])).toEqual([minutes]);
