@@ -1,5 +1,5 @@
 import { LimitExceededError } from '@domain/errors/errors';
-import { listSteps, type Recipe } from '@domain/recipes/recipe';
+import { listIngredients, listSteps, type Recipe } from '@domain/recipes/recipe';
 import { applyVersion, extractRecipeContent } from '@domain/recipes/recipe-versions';
 import { buildRecipe } from '@test/builders/recipe-builders';
 
@@ -98,6 +98,15 @@ describe('applyVersion', () => {
     const recipe = applyVersion(soup, buildContent(...stepTexts), generateId);
 
     expect(listSteps(recipe)[expectedIndex]).toMatchObject({ id, photos, text: stepTexts[expectedIndex] });
+  });
+
+  it('keeps the id of an ingredient that has the name of a removed one', async () => {
+    const { addRecipe, generateId } = await createTransferApp();
+    const pie = await addRecipe({ ingredients: [100, 50].map((quantity) => ({ quantity, name: 'butter' })) });
+    const ingredients = listIngredients(pie).slice(1);
+    const content = extractRecipeContent({ ...pie, ingredientSections: [{ title: null, ingredients }] });
+
+    expect(listIngredients(applyVersion(pie, content, generateId))).toEqual(ingredients);
   });
 
   it('moves the photos of a step that the version lacks to the cover', async () => {

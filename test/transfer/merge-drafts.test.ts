@@ -120,3 +120,17 @@ describe.each(Object.entries(EDIT_STARTERS))('saving %s', (_editName, startEdit)
     expect(await local.recipeService.findRecipe(id)).toMatchObject(expectedFields);
   });
 });
+
+it('moves a photo to the cover if a Merge added it to a step that the editor has deleted', async () => {
+  const { local, remote } = await createDevicePair();
+  const session = await openSession(local, (await getRecipe(local, SOUP)).id);
+  const step = listSteps(remote.soup)[0]!;
+  const photos = [...step.photos, await addPhoto(remote, buildPhotoBytes('added'))];
+  await editRecipe(remote, SOUP, { stepSections: [buildStepSection([{ ...step, photos }])] });
+  await mergeFile(local, await shareBackup(remote));
+  const [coverPhoto, , addedPhoto] = listPhotos(await getRecipe(local, SOUP));
+
+  await session.saveRecipe({ ...session.initialForm, stepSections: [{ id: 'empty', title: '', rows: [] }] });
+
+  expect(await getRecipe(local, SOUP)).toMatchObject({ coverPhotos: [coverPhoto, addedPhoto], stepSections: [] });
+});

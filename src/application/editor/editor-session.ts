@@ -21,7 +21,7 @@ import { appendTargetPhoto, getTargetPhotos } from './form/form-photos';
 import { listSelectedNewTags } from './form/form-tags';
 import { convertFormToRecipe, hasFormChanged } from './form/form-to-recipe';
 import { createEmptyForm } from './form/recipe-to-form';
-import { findStoredForm, getDecimalMark, rebaseDraft, type StoredFormDependencies } from './stored-form';
+import { findStoredForm, getDecimalMark, rebaseDraft, resumeDraft, type StoredFormDependencies } from './stored-form';
 
 const DRAFT_DELAY_MS = 300;
 const DRAFT_MAX_DELAY_MS = 500;
@@ -74,10 +74,10 @@ interface Dependencies extends PickedImageDependencies, StoredFormDependencies {
 export async function openEditorSession(dependencies: Dependencies, recipeId: string): Promise<EditorSession> {
   const { recipeService, draftStore, draftRepository, photoStorage, photoPicker, generateId, reportError } =
     dependencies;
-  const base = await findStoredForm(dependencies, recipeId);
-  const storedForm = base?.form ?? createEmptyForm(generateId);
+  const stored = await findStoredForm(dependencies, recipeId);
+  const storedForm = stored?.form ?? createEmptyForm(generateId);
   const resumedDraft = await draftStore.getState().claimDraft(recipeId);
-  const initialForm = resumedDraft === null ? storedForm : rebaseDraft(resumedDraft, base);
+  const { form: initialForm, base } = resumeDraft(resumedDraft ?? { form: storedForm }, stored);
   const pasteStore: EditorSession['pasteStore'] = createStore(() => ({ lastPaste: resumedDraft?.lastPaste }));
   let formAccess: FormAccess | null = null;
   let pendingPhotoTarget: PhotoTarget | null = null;
@@ -145,7 +145,7 @@ export async function openEditorSession(dependencies: Dependencies, recipeId: st
 
   return {
     recipeId,
-    isNewRecipe: base === undefined,
+    isNewRecipe: stored === undefined,
     storedForm,
     initialForm,
     pasteStore,

@@ -6,8 +6,10 @@ import { DECIMAL_MARKS } from '@domain/languages/language';
 import type { DecimalMark } from '@domain/measures/format-quantity';
 import { DAMAGED_REVISION_PREFIX } from '@domain/recipes/recipe-identity';
 
-import { rebaseForm } from './form/rebase-form';
+import { keepStoredPhotos, rebaseForm } from './form/rebase-form';
 import { convertRecipeToForm } from './form/recipe-to-form';
+
+type FormEdit = Pick<RecipeDraft, 'form' | 'base'>;
 
 export interface StoredFormDependencies {
   readonly recipeService: RecipeService;
@@ -30,9 +32,19 @@ export async function findStoredForm(
   return { form, revisionId: recipe.revisionId };
 }
 
+function isNewlyDamaged(stored: StoredForm | undefined, base: StoredForm | undefined): boolean {
+  if (stored === undefined || base === undefined) return false;
+  return stored.revisionId !== base.revisionId && stored.revisionId.startsWith(DAMAGED_REVISION_PREFIX);
+}
+
 /** Returns `form` with the changes from `base` to `stored`. What a recovery has lost is no change, so `form` restores it. */
-export function rebaseDraft({ form, base }: Pick<RecipeDraft, 'form' | 'base'>, stored?: StoredForm): RecipeForm {
+export function rebaseDraft({ form, base }: FormEdit, stored?: StoredForm): RecipeForm {
   if (base === undefined || stored === undefined) return form;
-  const isNewlyDamaged = stored.revisionId !== base.revisionId && stored.revisionId.startsWith(DAMAGED_REVISION_PREFIX);
-  return isNewlyDamaged ? form : rebaseForm(form, base.form, stored.form);
+  const rebasedForm = isNewlyDamaged(stored, base) ? form : rebaseForm(form, base.form, stored.form);
+  return keepStoredPhotos(rebasedForm, { base: base.form, edited: form, stored: stored.form });
+}
+
+/** Returns the edit with which an editor continues `draft`. A damaged recipe is no base, because a Merge may repair it. */
+export function resumeDraft(draft: FormEdit, stored?: StoredForm): FormEdit {
+  return isNewlyDamaged(stored, draft.base) ? draft : { form: rebaseDraft(draft, stored), base: stored };
 }

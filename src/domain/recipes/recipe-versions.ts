@@ -1,11 +1,13 @@
+import difference from 'lodash/difference';
 import isEqual from 'lodash/isEqual';
 
 import { assertAtMost } from '@domain/errors/limit-assertions';
 import type { IdGenerator } from '@domain/ids/id-generator';
 import type { IngredientContent } from '@domain/parsing/ingredient-line/ingredient';
 
+import { type KeyGetter, matchRows } from './match-rows';
 import { listIngredients, listSteps, type Recipe, type RecipeVersion } from './recipe';
-import type { RecipeContent } from './recipe-content';
+import type { RecipeContent, StepContent } from './recipe-content';
 import { RECIPE_LIMITS } from './recipe-limits';
 
 /** Returns `ingredient` without its id. */
@@ -46,45 +48,31 @@ export function listVersionsAfterEdit(storedRecipe: Recipe, newContent: RecipeCo
   return [{ savedAt, content }, ...earlierVersions].slice(0, RECIPE_LIMITS.versionCount);
 }
 
-/** Maps each of `rows` to the one of `currentRows` with an equal key, and the remaining rows to each other in order. */
-function matchRows<Row, CurrentRow extends Row>(
-  rows: readonly Row[],
-  currentRows: readonly CurrentRow[],
-  getKey: (row: Row) => string | null,
-): { matches: Map<Row, CurrentRow>; unmatchedRows: CurrentRow[] } {
-  const matches = new Map<Row, CurrentRow>();
-  const unmatchedRows = new Set(currentRows);
-
-  function matchWhere(isMatch: (row: Row, currentRow: Row) => boolean): void {
-    for (const row of rows.filter((candidate) => !matches.has(candidate))) {
-      const currentRow = [...unmatchedRows].find((candidate) => isMatch(row, candidate));
-      if (currentRow === undefined) continue;
-      matches.set(row, currentRow);
-      unmatchedRows.delete(currentRow);
-    }
-  }
-
-  matchWhere((row, currentRow) => getKey(row) === getKey(currentRow));
-  matchWhere(() => true);
-  return { matches, unmatchedRows: [...unmatchedRows] };
-}
+// Each list ends with a constant key, which pairs the remaining rows in order.
+const SECTION_KEY_GETTERS: KeyGetter<{ readonly title: string | null }>[] = [({ title }) => title, () => null];
+const STEP_KEY_GETTERS: KeyGetter<StepContent>[] = [({ text }) => text, () => null];
+const INGREDIENT_KEY_GETTERS: KeyGetter<IngredientContent>[] = [
+  (ingredient) => JSON.stringify(extractIngredientContent(ingredient)),
+  ({ name }) => name,
+  () => null,
+];
 
 /**
  * Returns `recipe` with the text of `content`. A matching row or section keeps its id, which timers and drafts refer to.
  * The photos of a step that `content` lacks follow the cover photos. Throws `LimitExceededError` if they do not fit.
  */
 export function applyVersion(recipe: Recipe, content: RecipeContent, generateId: IdGenerator): Recipe {
-  const getTitle = ({ title }: { readonly title: string | null }): string | null => title;
   const versionIngredients = content.ingredientSections.flatMap((section) => section.ingredients);
   const versionSteps = content.stepSections.flatMap((section) => section.steps);
-  const ingredientMatches = matchRows(versionIngredients, listIngredients(recipe), ({ name }) => name).matches;
-  const { matches: stepMatches, unmatchedRows: removedSteps } = matchRows(
-    versionSteps,
-    listSteps(recipe),
-    ({ text }) => text,
+  const ingredientMatches = matchRows(versionIngredients, listIngredients(recipe), INGREDIENT_KEY_GETTERS);
+  const stepMatches = matchRows(versionSteps, listSteps(recipe), STEP_KEY_GETTERS);
+  const ingredientSectionMatches = matchRows(
+    content.ingredientSections,
+    recipe.ingredientSections,
+    SECTION_KEY_GETTERS,
   );
-  const ingredientSectionMatches = matchRows(content.ingredientSections, recipe.ingredientSections, getTitle).matches;
-  const stepSectionMatches = matchRows(content.stepSections, recipe.stepSections, getTitle).matches;
+  const stepSectionMatches = matchRows(content.stepSections, recipe.stepSections, SECTION_KEY_GETTERS);
+  const removedSteps = difference(listSteps(recipe), [...stepMatches.values()]);
   const coverPhotos = [...recipe.coverPhotos, ...removedSteps.flatMap((step) => step.photos)];
   assertAtMost('coverPhotos.length', coverPhotos.length, Math.max(RECIPE_LIMITS.photoCount, recipe.coverPhotos.length));
 

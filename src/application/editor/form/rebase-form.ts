@@ -1,58 +1,36 @@
+import differenceBy from 'lodash/differenceBy';
 import groupBy from 'lodash/groupBy';
-import intersection from 'lodash/intersection';
-import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
-import pickBy from 'lodash/pickBy';
 import unionBy from 'lodash/unionBy';
 
-import type { FormSection, RecipeForm, StepRow } from '@domain/drafts/recipe-draft';
+import { type FormSection, listFormPhotos, type RecipeForm, type StepRow } from '@domain/drafts/recipe-draft';
+import { type KeyGetter, matchRows } from '@domain/recipes/match-rows';
 
-import type { Sections } from './form-sections';
+import type { Identified, Sections } from './form-sections';
 import { dropEmptyFormRows } from './form-to-recipe';
 import { getSectionsOrDefault } from './recipe-to-form';
+import { type ItemMerger, mergeFields, mergeList, mergeValue, type Versions } from './three-way-merge';
 
-/** The inputs of a three-way merge: `edited` and `stored` both descend from `base`. */
-type Versions<Value> = Readonly<Record<'base' | 'edited' | 'stored', Value>>;
-
-/** `isDeleted` means that the stored list no longer has the item, and `stored` is then `base`. */
-type ItemMerger<Item> = (versions: Versions<Item>, isDeleted: boolean) => Item;
-
-function mergeValue<Value>({ base, edited, stored }: Versions<Value>): Value {
-  return isEqual(edited, base) ? stored : edited;
+/** Returns the old and the new id of each item that `stored` has deleted and then inserted again. */
+function listChangedIds<Item extends Identified>(
+  { base, stored }: Versions<readonly Item[]>,
+  getKey: KeyGetter<Item>,
+): [string, string][] {
+  const matches = matchRows(differenceBy(base, stored, 'id'), differenceBy(stored, base, 'id'), [getKey]);
+  return Array.from(matches, ([baseItem, storedItem]) => [baseItem.id, storedItem.id]);
 }
 
-function mergeFields<Value extends object>({ base, edited, stored }: Versions<Value>): Value {
-  return { ...stored, ...pickBy(edited, (value, name) => !isEqual(value, base[name as keyof Value])) };
-}
-
-/** Returns the ids of both sides in the order of the side that moved any. Each other id follows its own predecessor. */
-function mergeOrder({ base, edited, stored }: Versions<string[]>): string[] {
-  const isReordered = !isEqual(intersection(edited, base), intersection(base, edited));
-  const ids = [...(isReordered ? edited : stored)];
-  let index = 0;
-  for (const id of isReordered ? stored : edited) {
-    if (!ids.includes(id)) ids.splice(index, 0, id);
-    index = ids.indexOf(id) + 1;
-  }
-  return ids;
-}
-
-/** Applies the insertions and deletions of both sides, except that `stored` cannot delete an edited item. */
-function mergeList<Item extends string | { readonly id: string }>(
-  lists: Versions<readonly Item[]>,
-  mergeItem: ItemMerger<Item> = mergeValue,
-): Item[] {
-  const maps = mapValues(
-    lists,
-    (items) => new Map(items.map((item) => [typeof item === 'string' ? item : item.id, item])),
+/** Gives all `lists` the stored ids of the rows and sections that came back, as they do when a Merge repairs a recipe. */
+function alignIds<Row extends Identified>(
+  lists: Versions<Sections<Row>>,
+  getRowKey: KeyGetter<Row>,
+): Versions<Sections<Row>> {
+  const rowLists = mapValues(lists, (sections) => sections.flatMap(({ rows }) => rows));
+  const newIds = new Map([...listChangedIds(lists, ({ title }) => title), ...listChangedIds(rowLists, getRowKey)]);
+  const updateId = <Item extends Identified>(item: Item): Item => ({ ...item, id: newIds.get(item.id) ?? item.id });
+  return mapValues(lists, (sections) =>
+    sections.map((section) => updateId({ ...section, rows: section.rows.map(updateId) })),
   );
-  return mergeOrder(mapValues(maps, (itemsById) => [...itemsById.keys()])).flatMap((id) => {
-    const { base, edited, stored } = mapValues(maps, (itemsById) => itemsById.get(id));
-    if (base === undefined) return edited ?? stored ?? [];
-    const isDeleted = stored === undefined;
-    if (edited === undefined || (isDeleted && isEqual(edited, base))) return [];
-    return mergeItem({ base, edited, stored: stored ?? base }, isDeleted);
-  });
 }
 
 /** The photos of a step that was deleted from the stored recipe are gone, or have moved to another list. */
@@ -62,7 +40,7 @@ function mergeStep(steps: Versions<StepRow>, isDeleted: boolean): StepRow {
 }
 
 /** The rows of all sections are merged as one list, because either side may have moved a row to another section. */
-function mergeSections<Row extends { readonly id: string }>(
+function mergeSections<Row extends Identified>(
   lists: Versions<Sections<Row>>,
   mergeRow: ItemMerger<Row>,
 ): FormSection<Row>[] {
@@ -95,14 +73,24 @@ export function rebaseForm(edited: RecipeForm, base: RecipeForm, stored: RecipeF
   const versions = { base, edited, stored: dropEmptyFormRows(stored) };
   const getVersions = <Name extends keyof RecipeForm>(name: Name): Versions<RecipeForm[Name]> =>
     mapValues(versions, (form) => form[name]);
+  const ingredientLists = alignIds(getVersions('ingredientSections'), ({ name }) => name);
+  const stepLists = alignIds(getVersions('stepSections'), ({ text }) => text);
   return {
     ...mergeFields(versions),
     tagIds: mergeList(getVersions('tagIds')),
     coverPhotos: mergeList(getVersions('coverPhotos')),
-    ingredientSections: getSectionsOrDefault(
-      mergeSections(getVersions('ingredientSections'), mergeValue),
-      stored.ingredientSections,
-    ),
-    stepSections: getSectionsOrDefault(mergeSections(getVersions('stepSections'), mergeStep), stored.stepSections),
+    ingredientSections: getSectionsOrDefault(mergeSections(ingredientLists, mergeValue), stored.ingredientSections),
+    stepSections: getSectionsOrDefault(mergeSections(stepLists, mergeStep), stored.stepSections),
   };
+}
+
+/**
+ * Appends to the cover each photo of `stored` that `form` lacks although `edited` has not removed it, such as one that
+ * was added to a deleted step. Earlier versions hold no photos, so saving `form` would delete it for good.
+ */
+export function keepStoredPhotos(form: RecipeForm, versions: Versions<RecipeForm>): RecipeForm {
+  const { base, edited, stored } = mapValues(versions, listFormPhotos);
+  const removedPhotos = differenceBy(base, edited, 'id');
+  const droppedPhotos = differenceBy(stored, [...listFormPhotos(form), ...removedPhotos], 'id');
+  return { ...form, coverPhotos: [...form.coverPhotos, ...droppedPhotos] };
 }

@@ -76,6 +76,19 @@ it.each([
   expect(formatLayout(rebaseForm(parseLayout(edited), parseLayout(base), parseLayout(stored)))).toBe(expectedLayout);
 });
 
+it('applies edits to the rows and sections that `stored` has under new ids', () => {
+  const base = parseLayout('A a b c | B d');
+  const ingredientSections = base.ingredientSections.map(({ title, rows }) => ({
+    id: generateId(),
+    title,
+    rows: rows.map((row) => ({ ...row, id: generateId() })),
+  }));
+
+  const form = rebaseForm(parseLayout('A a1 x c | B1 d'), base, { ...base, ingredientSections });
+
+  expect(formatLayout(form)).toBe('A a1 x c | B1 d');
+});
+
 it("does not combine one side's quantity with the other's unit", () => {
   const edited = buildIngredientForm({ quantity: '2' });
   const stored = buildIngredientForm({ quantity: '120', unit: 'g' });
