@@ -103,6 +103,16 @@ function joinRange({ quantity, quantityMax }: QuantityRange, formatNumber: (valu
   return quantityMax === null ? formatNumber(quantity) : `${formatNumber(quantity)}–${formatNumber(quantityMax)}`;
 }
 
+/** True for "1.15–1.25 kg", whose other bound must not be shown as "1¼". */
+function hasDecimalBound({ quantity, quantityMax }: QuantityRange, unit: Unit | null): boolean {
+  if (unit?.system !== 'metric' || quantity === null || quantityMax === null) return false;
+  const bounds = [quantity, quantityMax];
+  return (
+    bounds.every((bound) => hasAtMostDecimals(bound, 3)) &&
+    bounds.some((bound) => formatQuantity(bound, unit).includes('.'))
+  );
+}
+
 /**
  * Returns `range` for reading, such as "2–3½", or an empty string when it has no quantity. Only a range that `isTyped`,
  * as opposed to computed, may be an uncommon fraction.
@@ -113,6 +123,7 @@ export function formatQuantityRange(
   decimalMark: DecimalMark = '.',
 ): string {
   return joinRange(range, (quantity) => {
+    if (hasDecimalBound(range, unit)) return applyDecimalMark(String(round(quantity, 3)), unit, decimalMark);
     const typedFraction = range.isTyped && quantity % 1 > 0 ? formatTypedFraction(quantity, unit) : null;
     return typedFraction ?? formatQuantity(quantity, unit, decimalMark);
   });

@@ -19,6 +19,8 @@ export type StepAmountRole = 'total' | 'portion' | 'condition' | 'equipment' | '
 
 export interface StepAmount extends AmountGroup {
   readonly subject: AmountSubject;
+  /** True if a comma or an "and" joins the amount to a `total` before it. */
+  readonly continuesList: boolean;
 }
 
 /** In grams or millilitres. More batter or dough than this is a share of the whole, and no single piece. */
@@ -78,13 +80,30 @@ function measuresFood(step: TokenLine, { startIndex, amounts: [{ unit, notation 
   return subject.isPartitive || isSpoon || isShare || followsTerm(step, startIndex, 'measuringVerbs');
 }
 
+/** An article counts in "2 onions and a carrot", and not in "fill a pepper" or "2 eggs and a few olives". */
+function isCountingArticle({ amounts: [count], subject: { food, phrase }, continuesList }: StepAmount): boolean {
+  const isOnePiece = food?.food?.isCountable === true && !food.isPlural && food.endIndex === phrase.endIndex;
+  return (
+    continuesList &&
+    count.notation === 'article' &&
+    count.unit === null &&
+    isOnePiece &&
+    food.startIndex === count.endIndex
+  );
+}
+
 /**
  * "One" mostly picks out a piece ("roll out one ball"). It counts in "add one egg" and "beat one egg with 50 g sugar",
  * and before a pack, as an article does: "a stick of butter". A fraction counts in "half a lemon".
  */
-function isCountInWords(step: TokenLine, { startIndex, amounts: [count], subject }: StepAmount): boolean {
+function isCountInWords(step: TokenLine, amount: StepAmount): boolean {
+  const {
+    startIndex,
+    amounts: [count],
+    subject,
+  } = amount;
   if (PACK_UNIT_KEYS.has(count.unit?.key) && subject.isPartitive && subject.food?.isListed) return true;
-  if (count.notation !== 'words') return false;
+  if (count.notation !== 'words') return isCountingArticle(amount);
   if (count.quantity < 1) {
     // "Media cebolla" has no article, whereas "quarter onions" is an instruction.
     const isAdjective =

@@ -93,8 +93,11 @@ export function findAmountSpans(
 
   const spans: StepAmountSpan[] = [];
   for (const group of groups) {
-    const amount = { ...group, subject: findAmountSubject(step, foodsByIndex, group) };
     const previous = spans.at(-1);
+    const continuesList =
+      previous?.role === 'total' &&
+      step.skip(previous.subject.phrase.endIndex, ',', 'conjunctions') === group.startIndex;
+    const amount = { ...group, subject: findAmountSubject(step, foodsByIndex, group), continuesList };
     if (previous !== undefined && isRestatement(step, amount, previous)) {
       const span = step.getSpan(previous.startIndex, step.skip(amount.endIndex, ')'));
       spans[spans.length - 1] = { ...previous, ...span, amounts: [...previous.amounts, ...amount.amounts] };

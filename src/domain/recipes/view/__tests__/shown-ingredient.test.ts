@@ -23,6 +23,10 @@ describe('getShownIngredient', () => {
     expect(showLine('1 can (19 oz/540 mL) lentils', 'metric')).toBe('1 can lentils (19 oz/540 mL)');
   });
 
+  it('writes both bounds of a metric range in one notation', () => {
+    expect(showLine('5-6 lb brisket', 'metric')).toBe('2.25–2.7 kg brisket');
+  });
+
   it('weighs a food whose name is interrupted by brackets', () => {
     expect(showLine('1 cup icing (powdered) sugar', 'metric')).toMatch(/^≈ 120 g /);
   });

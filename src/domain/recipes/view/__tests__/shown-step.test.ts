@@ -42,6 +42,13 @@ describe('getStepTextSegments', () => {
     expect(annotateText(text, 'asWritten', 2)).toBe(text);
   });
 
+  it.each(['Dice 2{4} onions and a{2} carrot.', 'Add 2{4} onions and a little garlic.', 'Stuff a pepper.'])(
+    'doubles an article only in a list of counts: "%s"',
+    (markedText) => {
+      expect(annotateText(markedText, 'asWritten', 2)).toBe(markedText);
+    },
+  );
+
   it('doubles an amount whose food follows a remark', () => {
     const markedText = 'Dissolve the yeast in 1/4 cup{½ cup} warm (110°F) water.';
     expect(annotateText(markedText, 'asWritten', 2)).toBe(markedText);
