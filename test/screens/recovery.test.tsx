@@ -60,6 +60,15 @@ it("repairs an incomplete recipe with Merge's default answers, and makes no copy
   expect(screen.getByRole('checkbox', { name: '200 g lentils' })).toBeOnTheScreen();
 });
 
+it("lists an incomplete recipe as a repair in Merge's preview, and not as a newer version", async () => {
+  await launchWithDamage('ingredients');
+
+  await pressButtons('Dal', 'Restore from a backup');
+
+  expect(screen.getByText('To be repaired')).toBeOnTheScreen();
+  expect(screen.queryByText('Changed there')).toBeNull();
+});
+
 it('stays on the recovery screen if no backup is picked', async () => {
   const { device } = await launchWithDamage('recipes');
   device.documentPicker.pickedUri = null;

@@ -71,12 +71,12 @@ describe('with more results than are loaded', () => {
     expect(screen.getByText('Show 202 recipes')).toBeOnTheScreen();
   });
 
-  it('gives a lower bound under a food filter', async () => {
+  it('counts them all under a food filter', async () => {
     await pressButtons('Filters');
 
     await typeText('Foods I have', 'flour');
     await pressReturn('Foods I have');
 
-    expect(screen.getByText(/^Show \d+\+ recipes$/)).toBeOnTheScreen();
+    expect(await screen.findByText('Show 201 recipes')).toBeOnTheScreen();
   });
 });

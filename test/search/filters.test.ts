@@ -216,6 +216,17 @@ describe('foods to have', () => {
     expect(listTitles().filter((title) => title === 'Tart')).toHaveLength(1);
   });
 
+  it('stop being parsed when the signal of listAllIds is aborted', async () => {
+    const { getState, filterTitles } = await createSearchNotebook(fieldsList);
+    await filterTitles({ availableFoods });
+    const controller = new AbortController();
+
+    const pendingIds = getState().listAllIds(controller.signal);
+    controller.abort();
+
+    await expect(pendingIds).rejects.toThrow('aborted');
+  });
+
   it('page in the order of listAllIds', async () => {
     const otherLines = ['rice', 'leeks', 'feta', 'mint', 'honey', 'oats', 'tofu', 'capers'];
     const { getState, filterTitles, loadAllPages } = await createSearchNotebook(

@@ -45,8 +45,8 @@ export interface RecipeListState {
   /** Reads all loaded pages again, so that the grid keeps its scroll position. */
   readonly reloadPages: () => Promise<void>;
   readonly loadNextPage: () => Promise<void>;
-  /** Returns the ids of all results of `loadedQuery` in order, loaded or not. */
-  readonly listAllIds: () => Promise<readonly string[]>;
+  /** Returns the ids of all results of `loadedQuery` in order, loaded or not. It may reject once `signal` is aborted. */
+  readonly listAllIds: (signal?: AbortSignal) => Promise<readonly string[]>;
   /** Indexes the food names of one language after another, which the first keystroke would otherwise wait for. */
   readonly prepareSearch: () => Promise<void>;
   readonly setSearchText: (searchText: string) => Promise<void>;
@@ -162,7 +162,7 @@ export function createRecipeListStore(
       if (hasNextPage && !isRequestPending) await loadRange(summaries.length, summaries.length + pageSize);
     },
 
-    listAllIds: () => listMatchIds(dependencies, get().loadedQuery, Infinity),
+    listAllIds: (signal) => listMatchIds(dependencies, get().loadedQuery, Infinity, signal),
 
     async prepareSearch() {
       for (const language of LANGUAGES) {

@@ -19,7 +19,9 @@ async function findMatches(
   searchRepository: SearchRepository,
   recipeIds: readonly string[],
   { availableFoods, requiresAllFoods, avoidedFoods }: FoodFilters,
+  signal?: AbortSignal,
 ): Promise<IngredientList[]> {
+  if (signal?.aborted) throw new Error('The food filter was aborted');
   const minUsedFoodCount = requiresAllFoods ? availableFoods.length : Math.min(1, availableFoods.length);
   const recipes =
     avoidedFoods.length === 0
@@ -33,11 +35,12 @@ async function listFirstMatches(
   candidateIds: readonly string[],
   filters: FoodFilters,
   limit: number,
+  signal?: AbortSignal,
 ): Promise<string[]> {
   const matchIds: string[] = [];
   for (const batchIds of chunk(candidateIds, BATCH_RECIPE_COUNT)) {
     if (matchIds.length >= limit) break;
-    matchIds.push(...(await findMatches(searchRepository, batchIds, filters)).map(({ id }) => id));
+    matchIds.push(...(await findMatches(searchRepository, batchIds, filters, signal)).map(({ id }) => id));
   }
   return matchIds.slice(0, limit);
 }
@@ -62,6 +65,7 @@ async function listBestMatches(
   candidateIds: readonly string[],
   filters: FoodFilters,
   limit: number,
+  signal?: AbortSignal,
 ): Promise<string[]> {
   const estimateCoverage = createCoverageEstimator(filters);
   const texts = await searchRepository.findIngredientTexts(candidateIds);
@@ -74,7 +78,7 @@ async function listBestMatches(
   let matches: RankedRecipe[] = [];
   while (candidates.length > 0) {
     const batchIds = candidates.splice(0, BATCH_RECIPE_COUNT).map(({ id }) => id);
-    for (const { id, ingredients } of await findMatches(searchRepository, batchIds, filters)) {
+    for (const { id, ingredients } of await findMatches(searchRepository, batchIds, filters, signal)) {
       const missingCount = listMissingFoods(ingredients, filters).length;
       const usedFoodCount = countUsedFoods(ingredients, filters.availableFoods);
       matches.push({ id, rank: computeRank({ missingCount, usedFoodCount }) });
@@ -93,8 +97,9 @@ export async function filterByFoods(
   candidateIds: readonly string[],
   filters: RecipeFilters,
   limit: number,
+  signal?: AbortSignal,
 ): Promise<string[]> {
   const pantry = buildPantry(filters.availableFoods, await shoppingRepository.readProfile());
   const listMatches = isRankedByMissingFoods(filters) ? listBestMatches : listFirstMatches;
-  return listMatches(searchRepository, candidateIds, { ...filters, ...pantry }, limit);
+  return listMatches(searchRepository, candidateIds, { ...filters, ...pantry }, limit, signal);
 }

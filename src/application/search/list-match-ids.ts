@@ -20,11 +20,14 @@ export async function listMatchIds(
   dependencies: SearchDependencies,
   query: RecipeQuery,
   limit: number,
+  signal?: AbortSignal,
 ): Promise<string[]> {
   const { searchRepository } = dependencies;
   const { filters } = query;
   const candidateLimit = filters.isPossibleDuplicate || hasFoodFilter(filters) ? Infinity : limit;
   let recipeIds = await searchRepository.listCandidateIds(query, candidateLimit);
   if (filters.isPossibleDuplicate) recipeIds = listGroupedIds(recipeIds, await searchRepository.listDuplicateGroups());
-  return hasFoodFilter(filters) ? filterByFoods(dependencies, recipeIds, filters, limit) : recipeIds.slice(0, limit);
+  return hasFoodFilter(filters)
+    ? filterByFoods(dependencies, recipeIds, filters, limit, signal)
+    : recipeIds.slice(0, limit);
 }

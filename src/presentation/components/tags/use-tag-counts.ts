@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import { RECIPE_CONTENT_EVENTS } from '@application/notebook/notebook-events';
 import { useAsyncValue } from '@presentation/hooks/use-async-value';
 import { useNotebookEvents } from '@presentation/hooks/use-notebook-events';
@@ -8,7 +10,7 @@ export type TagCounts = ReadonlyMap<string, number> | null;
 
 export function useTagCounts(): { counts: TagCounts; isLoading: boolean } {
   const { tagStore } = useServices();
-  const [result, reloadCounts] = useAsyncValue(tagStore.getState().countRecipesByTag);
+  const [result, reloadCounts] = useAsyncValue(useCallback(() => tagStore.getState().countRecipesByTag(), [tagStore]));
 
   useNotebookEvents(RECIPE_CONTENT_EVENTS, reloadCounts);
 

@@ -25,6 +25,7 @@ describe.each(LANGUAGES)('the catalogue of "%s"', (language) => {
     [strings.import.merge, strings.import.backupHelp],
     [strings.import.replace, strings.import.backupHelp],
     [strings.import.merge, recovery.mergeHint],
+    [strings.import.merge, merge.groupHelp.repairable],
   ])('repeats the label "%s" in "%s"', (label, help) => {
     expect(help).toContain(label);
   });

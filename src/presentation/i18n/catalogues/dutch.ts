@@ -1064,6 +1064,7 @@ export const dutchStrings: Strings = {
 
   merge: {
     groups: {
+      repairable: 'Te herstellen',
       remotelyChanged: 'Daar gewijzigd',
       conflict: 'Aan beide kanten gewijzigd',
       remotelyDeleted: 'Daar verwijderd',
@@ -1074,6 +1075,7 @@ export const dutchStrings: Strings = {
       unchanged: 'Ongewijzigd',
     },
     groupHelp: {
+      repairable: 'Deze recepten zijn op deze telefoon beschadigd geraakt. ‘Samenvoegen’ herstelt ze uit het bestand.',
       remotelyChanged: 'Het bestand heeft nieuwere versies. Na het bijwerken staat je tekst onder ‘Eerdere versies’.',
       conflict: 'Tik op een recept om de verschillen te zien en te kiezen.',
       remotelyDeleted: 'Vink aan wat je ook van deze telefoon wilt verwijderen.',
@@ -1149,8 +1151,8 @@ export const dutchStrings: Strings = {
   },
 
   leftovers: {
-    title: 'Bewaard na schade',
-    help: 'Je kookboek gebruikt deze bestanden niet. Teruggezette recepten hebben hun eigen foto’s.',
+    title: 'Apart gezette bestanden',
+    help: 'Deze bestanden zijn na een storing bewaard. Je kookboek gebruikt ze niet. Teruggezette recepten hebben hun eigen foto’s.',
     savePhotos: 'Foto’s opslaan als ZIP',
     photosSaved: 'Foto’s opgeslagen',
     zipFileName: 'Hobnote-foto’s.zip',

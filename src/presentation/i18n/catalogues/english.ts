@@ -1061,6 +1061,7 @@ export const englishStrings = {
 
   merge: {
     groups: {
+      repairable: 'To be repaired',
       remotelyChanged: 'Changed there',
       conflict: 'Changed on both',
       remotelyDeleted: 'Deleted there',
@@ -1071,6 +1072,7 @@ export const englishStrings = {
       unchanged: 'Same as yours',
     },
     groupHelp: {
+      repairable: 'These were damaged on this phone. Merge repairs them from the file.',
       remotelyChanged: 'The file has newer versions. An update keeps your text under Earlier versions.',
       conflict: 'Tap a recipe to see the differences and choose.',
       remotelyDeleted: 'Tick any you want to delete from this phone too.',

@@ -804,7 +804,7 @@ export const frenchStrings: Strings = {
     formatMoveUp: (aisle) => `Monter ${aisle}`,
     formatMoveDown: (aisle) => `Descendre ${aisle}`,
     formatTakeOff: (title) => `Retirer ${title}`,
-    formatChecked: (name) => `Coché\u00a0: ${name}`,
+    formatChecked: (name) => `Article coché\u00a0: ${name}`,
     formatTakenOff: (title) => `Retiré de la liste\u00a0: ${title}`,
     formatIncludes: (parts) => `Dont ${joinList(parts, 'et')}`,
     formatAbout: (text) => `Environ ${text}`,
@@ -1087,6 +1087,7 @@ export const frenchStrings: Strings = {
 
   merge: {
     groups: {
+      repairable: 'À réparer',
       remotelyChanged: 'Modifiées ailleurs',
       conflict: 'Modifiées des deux côtés',
       remotelyDeleted: 'Supprimées ailleurs',
@@ -1097,6 +1098,8 @@ export const frenchStrings: Strings = {
       unchanged: 'Identiques',
     },
     groupHelp: {
+      repairable:
+        'Ces recettes ont été endommagées sur ce téléphone. «\u00a0Fusionner\u00a0» les répare à partir du fichier.',
       remotelyChanged:
         'Le fichier a des versions plus récentes. La mise à jour garde votre texte dans «\u00a0Versions précédentes\u00a0».',
       conflict: 'Touchez une recette pour voir les différences et choisir.',
@@ -1174,14 +1177,14 @@ export const frenchStrings: Strings = {
   },
 
   leftovers: {
-    title: 'Conservés après incident',
-    help: 'Votre carnet n’utilise pas ces fichiers. Les recettes restaurées ont leurs propres photos.',
-    savePhotos: 'Enregistrer les photos en ZIP',
+    title: 'Fichiers mis de côté',
+    help: 'Votre carnet n’utilise pas ces fichiers, conservés après un incident. Les recettes restaurées ont leurs propres photos.',
+    savePhotos: 'Enregistrer les photos dans un ZIP',
     photosSaved: 'Photos enregistrées',
     zipFileName: 'Photos Hobnote.zip',
     deleteFiles: 'Supprimer ces fichiers',
     deleteTitle: 'Supprimer ces fichiers\u00a0?',
-    deleteHelp: 'Leur contenu ne figure peut-être dans aucune sauvegarde. C’est irréversible.',
+    deleteHelp: 'Une partie de leur contenu ne figure peut-être dans aucune sauvegarde. C’est irréversible.',
     formatPhotoCount: (count) => formatCount(count, 'photo'),
     formatDatabaseCount: (count) => formatCount(count, 'fichier de carnet endommagé', 'fichiers de carnet endommagés'),
   },

@@ -1059,6 +1059,7 @@ export const germanStrings: Strings = {
 
   merge: {
     groups: {
+      repairable: 'Zu reparieren',
       remotelyChanged: 'Dort geändert',
       conflict: 'Hier und dort geändert',
       remotelyDeleted: 'Dort gelöscht',
@@ -1069,6 +1070,7 @@ export const germanStrings: Strings = {
       unchanged: 'Unverändert',
     },
     groupHelp: {
+      repairable: 'Diese Rezepte wurden auf diesem Handy beschädigt. „Abgleichen“ stellt sie aus der Datei wieder her.',
       remotelyChanged:
         'Die Datei hat neuere Versionen. Beim Aktualisieren bleibt dein Text unter „Frühere Versionen“ erhalten.',
       conflict: 'Tippe auf ein Rezept, um die Unterschiede zu sehen und zu wählen.',
@@ -1145,14 +1147,14 @@ export const germanStrings: Strings = {
   },
 
   leftovers: {
-    title: 'Nach Schaden aufbewahrt',
-    help: 'Dein Kochbuch verwendet diese Dateien nicht. Wiederhergestellte Rezepte haben ihre eigenen Fotos.',
+    title: 'Beiseitegelegte Dateien',
+    help: 'Diese Dateien sind nach einem Datenfehler übrig geblieben. Dein Kochbuch verwendet sie nicht, und wiederhergestellte Rezepte haben eigene Fotos.',
     savePhotos: 'Fotos als ZIP speichern',
     photosSaved: 'Fotos gespeichert',
     zipFileName: 'Hobnote-Fotos.zip',
     deleteFiles: 'Diese Dateien löschen',
     deleteTitle: 'Diese Dateien löschen?',
-    deleteHelp: 'Manches darin ist vielleicht in keinem Backup. Das lässt sich nicht rückgängig machen.',
+    deleteHelp: 'Manches davon ist vielleicht in keinem Backup enthalten. Das lässt sich nicht rückgängig machen.',
     formatPhotoCount: (count) => formatCount(count, 'Foto'),
     formatDatabaseCount: (count) => formatCount(count, 'beschädigte Kochbuchdatei', 'beschädigte Kochbuchdateien'),
   },

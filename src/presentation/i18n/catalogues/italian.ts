@@ -786,7 +786,7 @@ export const italianStrings: Strings = {
     formatMoveUp: (aisle) => `${aisle}, sposta su`,
     formatMoveDown: (aisle) => `${aisle}, sposta giù`,
     formatTakeOff: (title) => `Togli ${title}`,
-    formatChecked: (name) => `Hai preso ${name}`,
+    formatChecked: (name) => `Hai spuntato ${name}`,
     formatTakenOff: (title) => `Hai tolto ${title} dalla lista`,
     formatIncludes: (parts) => `Include ${joinList(parts, 'e')}`,
     formatAbout: (text) => `Circa ${text}`,
@@ -1069,6 +1069,7 @@ export const italianStrings: Strings = {
 
   merge: {
     groups: {
+      repairable: 'Da riparare',
       remotelyChanged: 'Modificate altrove',
       conflict: 'Modificate qui e altrove',
       remotelyDeleted: 'Eliminate altrove',
@@ -1079,6 +1080,7 @@ export const italianStrings: Strings = {
       unchanged: 'Uguali alle tue',
     },
     groupHelp: {
+      repairable: 'Queste ricette si sono danneggiate su questo telefono. «Unisci» le ripristina dal file.',
       remotelyChanged: 'Il file ha versioni più recenti. Aggiornando, il tuo testo resta in «Versioni precedenti».',
       conflict: 'Tocca una ricetta per vedere le differenze e scegliere.',
       remotelyDeleted: 'Spunta quelle da eliminare anche da questo telefono.',
@@ -1154,14 +1156,14 @@ export const italianStrings: Strings = {
   },
 
   leftovers: {
-    title: 'Conservati dopo un danno',
-    help: 'Il ricettario non usa questi file. Le ricette ripristinate hanno le proprie foto.',
-    savePhotos: 'Salva le foto in uno ZIP',
+    title: 'File messi da parte',
+    help: 'Questi file sono rimasti dopo un guasto e il ricettario non li usa. Le ricette ripristinate hanno già le loro foto.',
+    savePhotos: 'Salva le foto in un file ZIP',
     photosSaved: 'Foto salvate',
     zipFileName: 'Foto Hobnote.zip',
     deleteFiles: 'Elimina questi file',
     deleteTitle: 'Eliminare questi file?',
-    deleteHelp: 'Potrebbero contenere qualcosa che non è in nessun backup. Non si può annullare.',
+    deleteHelp: 'Potrebbero contenere dati che non si trovano in nessun backup. Non si può annullare.',
     formatPhotoCount: (count) => formatCount(count, 'foto', 'foto'),
     formatDatabaseCount: (count) =>
       formatCount(count, 'file del ricettario danneggiato', 'file del ricettario danneggiati'),

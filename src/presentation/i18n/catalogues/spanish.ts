@@ -1078,6 +1078,7 @@ export const spanishStrings: Strings = {
 
   merge: {
     groups: {
+      repairable: 'Por reparar',
       remotelyChanged: 'Modificadas allí',
       conflict: 'Modificadas aquí y allí',
       remotelyDeleted: 'Eliminadas allí',
@@ -1088,6 +1089,7 @@ export const spanishStrings: Strings = {
       unchanged: 'Iguales a las tuyas',
     },
     groupHelp: {
+      repairable: 'Estas recetas se dañaron en este teléfono. «Combinar» las repara a partir del archivo.',
       remotelyChanged:
         'El archivo tiene versiones más recientes. Al actualizar, tu texto queda en «Versiones anteriores».',
       conflict: 'Toca una receta para ver las diferencias y elegir.',
@@ -1164,14 +1166,14 @@ export const spanishStrings: Strings = {
   },
 
   leftovers: {
-    title: 'Conservados tras un daño',
-    help: 'Tu recetario no usa estos archivos. Las recetas restauradas tienen sus propias fotos.',
+    title: 'Archivos apartados',
+    help: 'Estos archivos se conservaron tras un fallo y tu recetario no los usa. Las recetas restauradas tienen sus propias fotos.',
     savePhotos: 'Guardar las fotos en un ZIP',
     photosSaved: 'Fotos guardadas',
     zipFileName: 'Fotos de Hobnote.zip',
     deleteFiles: 'Eliminar estos archivos',
     deleteTitle: '¿Eliminar estos archivos?',
-    deleteHelp: 'Puede que contengan algo que no está en ninguna copia. No se puede deshacer.',
+    deleteHelp: 'Puede que contengan algo que no esté en ninguna copia de seguridad. No se puede deshacer.',
     formatPhotoCount: (count) => formatCount(count, 'foto'),
     formatDatabaseCount: (count) => formatCount(count, 'archivo de recetario dañado', 'archivos de recetario dañados'),
   },

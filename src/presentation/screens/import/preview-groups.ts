@@ -1,9 +1,11 @@
 import groupBy from 'lodash/groupBy';
 
 import type { ImportPreview, RecipeComparison, RemoteDeletion } from '@domain/backup/import-preview';
+import { DAMAGED_REVISION_PREFIX } from '@domain/recipes/recipe-identity';
 
-/** The groups that need an answer come first. */
+/** Repairs come first, and then the groups that need an answer. */
 const GROUP_NAMES = [
+  'repairable',
   'remotelyChanged',
   'conflict',
   'remotelyDeleted',
@@ -38,6 +40,14 @@ export interface PreviewGroup {
   readonly rows: readonly (ComparisonRow | DeletionRow)[];
 }
 
+/** An update of a damaged revision is a repair, unless the file's revision is an edit of the damaged one. */
+export function getGroupName({ status, localRecipe, remoteRecipe }: RecipeComparison): GroupName {
+  if (status !== 'remotelyChanged') return status;
+  const { revisionId } = localRecipe;
+  const isRepair = revisionId.startsWith(DAMAGED_REVISION_PREFIX) && !remoteRecipe.ancestorIds.includes(revisionId);
+  return isRepair ? 'repairable' : status;
+}
+
 /** Returns the groups that have rows. */
 export function groupPreviewRows({ recipes, remoteDeletions }: ImportPreview): PreviewGroup[] {
   const comparisonRows = recipes.map((comparison, index): ComparisonRow => ({
@@ -51,10 +61,10 @@ export function groupPreviewRows({ recipes, remoteDeletions }: ImportPreview): P
     kind: 'deletion',
     key: deletion.localRecipe.id,
   }));
-  const rowsByStatus = groupBy(comparisonRows, ({ comparison }) => comparison.status);
+  const rowsByGroupName = groupBy(comparisonRows, ({ comparison }) => getGroupName(comparison));
   return GROUP_NAMES.map((key): PreviewGroup => ({
     kind: 'group',
     key,
-    rows: key === 'remotelyDeleted' ? deletionRows : (rowsByStatus[key] ?? []),
+    rows: key === 'remotelyDeleted' ? deletionRows : (rowsByGroupName[key] ?? []),
   })).filter(({ rows }) => rows.length > 0);
 }

@@ -8,6 +8,8 @@ import type {
   Resolution,
 } from '@domain/backup/import-preview';
 
+import { getGroupName } from './preview-groups';
+
 export type UpdateResolution = Exclude<Resolution, 'keepLocal'>;
 export type ConflictResolution = Exclude<Resolution, 'skip'>;
 
@@ -63,17 +65,22 @@ export function getMergeFlags(preview: ImportPreview, { flagOverrides }: MergeSe
   };
 }
 
+function getResolution(selection: MergeSelection, comparison: RecipeComparison, index: number): Resolution {
+  const groupName = getGroupName(comparison);
+  if (groupName === 'repairable') return 'update';
+  return groupName === 'remotelyChanged'
+    ? selection.updateResolution
+    : getConflictResolution(selection, comparison, index);
+}
+
 export function buildMergeChoice(preview: ImportPreview, selection: MergeSelection): ImportChoice {
   const { recipes } = preview;
-  const { updateResolution, deletedRecipeIds } = selection;
-  const resolutions = recipes.map((comparison, index) =>
-    comparison.status === 'remotelyChanged' ? updateResolution : getConflictResolution(selection, comparison, index),
-  );
+  const resolutions = recipes.map((comparison, index) => getResolution(selection, comparison, index));
   return {
     mode: 'merge',
     recipeIndexes: recipes.flatMap((comparison, index) => (isAdded(selection, comparison, index) ? index : [])),
     resolutions: new Map(resolutions.entries()),
-    deletedRecipeIds,
+    deletedRecipeIds: selection.deletedRecipeIds,
     ...getMergeFlags(preview, selection),
   };
 }

@@ -2,7 +2,6 @@ import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
 import { type RecipeListStore, RESULT_EVENTS } from '@application/recipes/recipe-list-store';
-import { hasFoodFilter } from '@domain/search/recipe-query';
 import { useAsyncValue } from '@presentation/hooks/use-async-value';
 import { useNotebookEvents } from '@presentation/hooks/use-notebook-events';
 
@@ -11,7 +10,7 @@ export function useResultIds(store: RecipeListStore, isEnabled = true): readonly
   const query = useStore(store, (state) => state.loadedQuery);
   const [result, reloadIds] = useAsyncValue(
     useCallback(
-      async () => ({ query, ids: isEnabled ? await store.getState().listAllIds() : null }),
+      async (signal: AbortSignal) => ({ query, ids: isEnabled ? await store.getState().listAllIds(signal) : null }),
       [store, query, isEnabled],
     ),
   );
@@ -19,9 +18,9 @@ export function useResultIds(store: RecipeListStore, isEnabled = true): readonly
   return isEnabled && result.status === 'ready' && result.value.query === query ? result.value.ids : null;
 }
 
-/** Counts the results after their first page is shown. A food filter would parse every recipe, so it has a lower bound. */
+/** Counts the results after their first page is shown. Until then, the loaded results are a lower bound. */
 export function useResultCount(store: RecipeListStore): { readonly count: number; readonly isLowerBound: boolean } {
-  const { summaries, hasNextPage, loadedQuery } = useStore(store);
-  const ids = useResultIds(store, hasNextPage && !hasFoodFilter(loadedQuery.filters));
+  const { summaries, hasNextPage } = useStore(store);
+  const ids = useResultIds(store, hasNextPage);
   return { count: (ids ?? summaries).length, isLowerBound: ids === null && hasNextPage };
 }
