@@ -51,22 +51,45 @@ describe.each(['recipes', 'steps'])('the recipes that lost a page of %s', (table
   });
 });
 
-it.each(['recipes', 'steps'])(
-  'asks about a recipe that was edited after the backup, and then lost its row of %s',
-  async (tableName) => {
-    const { device, backupUri, recipes } = await createNotebook();
+describe.each(['recipes', 'steps'])('a recipe that was edited, and then lost its rows of %s', (tableName) => {
+  /** Returns its notebook, and another one without the edit or the damage. */
+  async function createEditedPair() {
+    const { device, recipes } = await createNotebook();
     const earlierApp = await createTransferApp(device);
     await editRecipe(earlierApp, recipes[0].title, { ingredientSections: [] });
     await earlierApp.database.close();
     zeroPage(device, listPageNumbers(device, tableName, 'internal')[0]);
-    const app = await createTransferApp(device);
-    await readNotebook(app);
+    const damagedApp = await createTransferApp(device);
+    await readNotebook(damagedApp);
+    return { damagedApp, intactApp: await createTransferApp((await createNotebook()).device) };
+  }
 
-    const [editedStatus, uneditedStatus] = await listStatuses(app, backupUri);
+  it('is the only conflict in its own notebook', async () => {
+    const { damagedApp, intactApp } = await createEditedPair();
 
-    expect({ editedStatus, uneditedStatus }).toEqual({ editedStatus: 'conflict', uneditedStatus: 'remotelyChanged' });
-  },
-);
+    const [status, ...otherStatuses] = await listStatuses(damagedApp, await shareBackup(intactApp));
+
+    expect([status, ...new Set(otherStatuses)]).toEqual(['conflict', 'remotelyChanged']);
+  });
+
+  it('is the only conflict in the other notebook', async () => {
+    const { damagedApp, intactApp } = await createEditedPair();
+
+    const [status, ...otherStatuses] = await listStatuses(intactApp, await shareBackup(damagedApp));
+
+    expect([status, ...new Set(otherStatuses)]).toEqual(['conflict', 'locallyChanged']);
+  });
+
+  it.each(['update', 'keepLocal', 'keepBoth'] as const)('is no conflict after the answer %s', async (resolution) => {
+    const { damagedApp, intactApp } = await createEditedPair();
+    const damagedUri = await shareBackup(damagedApp);
+
+    await mergeFile(intactApp, damagedUri, resolution);
+
+    expect(await listStatuses(intactApp, damagedUri)).not.toContain('conflict');
+    expect(await listStatuses(damagedApp, await shareBackup(intactApp))).not.toContain('conflict');
+  });
+});
 
 it('restores the card style of a recipe that lost its own row', async () => {
   const { device, recipes } = await createNotebook();

@@ -13,6 +13,7 @@ import { recordStorageCalls } from './storage-calls';
 import { confirmAllRecipes, createTransferApp, getPhase, getStatus, type TransferApp } from './transfer-app';
 
 const LONGEST_NOTES = 'a'.repeat(RECIPE_LIMITS.notesLength);
+const MAX_LONG_RECIPE_COUNT = Math.floor(TRANSFER_LIMITS.mergedRecipeByteCount / LONGEST_NOTES.length);
 
 async function createAppWithRecipes(recipeCount: number, notes: string | null = null) {
   const app = await createTransferApp();
@@ -35,9 +36,8 @@ async function openBackup(app: TransferApp, recipeCount: number, fields: object 
   await app.openFile(writeExternalFile(await buildHobnoteZip({ recipes }, { 'photos/a.jpg': 'bytes' })));
 }
 
-it('refuses a Merge that outgrows the manifest before it writes anything, and accepts a smaller one', async () => {
-  const maxRecipeCount = Math.floor(TRANSFER_LIMITS.mergedRecipeByteCount / LONGEST_NOTES.length);
-  const app = await createAppWithRecipes(maxRecipeCount - 10, LONGEST_NOTES);
+it('refuses a Merge that outgrows the manifest before it writes anything', async () => {
+  const app = await createAppWithRecipes(MAX_LONG_RECIPE_COUNT - 10, LONGEST_NOTES);
   await openBackup(app, 11, { notes: LONGEST_NOTES });
   const calls = recordStorageCalls(app.device.hooks);
 
@@ -45,8 +45,14 @@ it('refuses a Merge that outgrows the manifest before it writes anything, and ac
 
   expect(getPhase(app, 'failed').error).toBeInstanceOf(NotebookFullError);
   expect(calls.filter((call) => !call.startsWith('SELECT'))).toEqual([]);
+});
+
+it('accepts a Merge that just fits the manifest', async () => {
+  const app = await createAppWithRecipes(MAX_LONG_RECIPE_COUNT - 10, LONGEST_NOTES);
   await openBackup(app, 1, { notes: LONGEST_NOTES });
+
   await confirmAllRecipes(app, 'merge');
+
   expect(getStatus(app)).toBe('done');
 });
 

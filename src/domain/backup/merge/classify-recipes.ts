@@ -37,6 +37,11 @@ function compareRevisions(local: RecipeIdentity, remote: RecipeIdentity, isForei
   return hasLegacyOrigin(local) ? 'legacyImport' : 'conflict';
 }
 
+/** A recipe that lost its revision id counts as older than any other, but the rows that it kept may be newer. */
+function isAssumedAncestor(recipe: RecipeIdentity, otherRecipe: RecipeIdentity): boolean {
+  return hasLostRevisionId(recipe) && !otherRecipe.ancestorIds.includes(recipe.revisionId);
+}
+
 function hasSameRows(localContent: RecipeContent | null, remoteRecipe: PortableRecipe): boolean {
   if (localContent === null) return false;
   const local = extractRecipeContent(localContent);
@@ -65,10 +70,11 @@ function compareRecipes(
   function getStatus(): MatchStatus {
     const status = compareRevisions(localRecipe, remoteRecipe, remote.kind === 'foreign');
     if (status === 'conflict' || status === 'legacyImport') return hasSameText ? 'unchanged' : status;
-    if (status !== 'remotelyChanged') return status;
+    if (status === 'unchanged') return status;
+    const isOrderAssumed = isAssumedAncestor(localRecipe, remoteRecipe) || isAssumedAncestor(remoteRecipe, localRecipe);
+    if (isOrderAssumed && !hasSameRows(localContent, remoteRecipe)) return 'conflict';
+    if (status === 'locallyChanged') return status;
     if (droppedPhotoCount > 0) return 'conflict';
-    // The ingredients and steps that a recovery has kept may be newer than the file's.
-    if (hasLostRevisionId(localRecipe) && !hasSameRows(localContent, remoteRecipe)) return 'conflict';
     const localChecksums = intactPhotos.map(({ crc32 }) => crc32);
     const remoteChecksums = listRemoteChecksums(remoteRecipe, remote.photosByFileName);
     return hasSameText && isEqual(localChecksums, remoteChecksums) ? 'unchanged' : status;
