@@ -28,7 +28,7 @@ export interface DocumentWords {
   readonly componentNouns: PhraseList;
   /** The `componentNouns` that after another word name a whole dish, such as "Soup". */
   readonly dishNouns?: PhraseList;
-  /** Words in the title of a file of several recipes. */
+  /** Words in the title of a file of several recipes, or of a magazine's section. */
   readonly collectionNouns: PhraseList;
   /** The names of a cookbook's chapters. */
   readonly chapterNouns: PhraseList;

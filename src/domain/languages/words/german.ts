@@ -371,8 +371,9 @@ const DOCUMENT_WORDS: DocumentWords = {
     hefeteig, knetteig, biskuitteig, vorteig, hauptteig, zuckerguss`,
   componentNouns: 'soße, creme, salat, gewürze',
   dishNouns: 'salat',
-  collectionNouns: 'rezepte, kochbuch, rezeptsammlung',
-  chapterNouns: 'beilagen, hauptgerichte, nachspeisen, salate, suppen, vorspeisen, inhalt',
+  collectionNouns: 'rezepte, kochbuch, rezeptsammlung, küche, gerichte, ideen, der woche, des monats',
+  chapterNouns: `beilagen, hauptgerichte, nachspeisen, salate, suppen, vorspeisen, inhalt, schnell einfach, schnell und
+    einfach, vegetarisch`,
   titleLabels: 'titel, rezept',
   subjectLabels: 'betreff',
   servingsLabels: 'portionen, personen',

@@ -10,6 +10,7 @@ import { splitRunOnLines, splitUnseparatedList } from './layout/run-on-lines';
 import { markStepNumbers } from './layout/step-numbers';
 import { joinWrappedLines } from './layout/wrapped-lines';
 import { getWords } from './lines/line-tokens';
+import { isScaleControl } from './lines/line-wording';
 import { getMatchRatio, removeParentheses, startsWithNumber } from './lines/text-features';
 import { assertLineCount } from './lines/text-limits';
 import type { DocumentLine, TextLine } from './lines/text-line';
@@ -73,7 +74,7 @@ export function classifyLines(sourceLines: readonly TextLine[]): AssignedLine[] 
   assertLineCount(lines.length);
   const analysedLines = analyseLines(lines, language);
   // Without a list, nothing shows which lines of a page could be left out.
-  return (isWholePage(analysedLines) ? assignPageRoles(analysedLines) : null) ?? assignNoteRoles(analysedLines);
+  return (isWholePage(analysedLines) && assignPageRoles(analysedLines)) || assignNoteRoles(analysedLines, language);
 }
 
 /**
@@ -119,7 +120,8 @@ export function readList(
   const getStyle = once(() => getTextStyle(lines, language));
   const getNeighbourAnalyser = once(() => createNeighbourAnalyser(lines, false));
   return lines.map((line, index) => {
-    if (line.role !== undefined || line.marker === 'heading') return { ...line, role: line.role ?? 'heading' };
+    if (line.role !== undefined || line.marker === 'heading' || isScaleControl(line))
+      return { ...line, role: line.role ?? 'heading' };
     if (line === lines.at(-1) || !canBeHeading(line)) return { ...line, role: rowRole };
     const evidence: Evidence[] = [
       'inList',

@@ -36,7 +36,7 @@ export function assembleRecipeContent(fields: RawFields, lists: RecipeLists, lab
   const { noteLines, ...times } = parseTimes(fields, labels);
   const noteParagraphs = [cleanText(fields.notes ?? ''), noteLines.join('\n'), ...formatExtraFields(fields, labels)];
   const content: RecipeContent = {
-    title: cleanLine(fields.title ?? '') || createFallbackTitle(lists, labels),
+    title: cleanLine(fields.title ?? '').normalize() || createFallbackTitle(lists, labels),
     description: cleanOptionalText(fields.description),
     source: cleanOptionalLine(fields.source),
     notes: compact(noteParagraphs).join('\n\n'),

@@ -1,3 +1,6 @@
+import partition from 'lodash/partition';
+
+import { isScaleControl } from '@domain/parsing/document/lines/line-wording';
 import {
   createHeadingLine,
   createTextLine,
@@ -64,9 +67,8 @@ function convertStepLine(line: string | HeadingLine | StepContent, labels: Recip
  * Throws `LimitExceededError` if the notes then exceed their own limit.
  */
 export function buildRecipeContent(raw: RawRecipe, labels: RecipeLabels): RecipeContent {
-  const lists = parseLists(
-    (raw.ingredientLines ?? []).flatMap(convertIngredientLine),
-    (raw.stepLines ?? []).flatMap((line) => convertStepLine(line, labels)),
-  );
-  return assembleRecipeContent(raw, lists, labels);
+  const [buttonLines, ingredientLines] = partition(raw.ingredientLines?.flatMap(convertIngredientLine), isScaleControl);
+  const stepLines = (raw.stepLines ?? []).flatMap((line) => convertStepLine(line, labels));
+  const extraFields = (raw.extraFields ?? []).concat(buttonLines.map(({ text }) => ({ label: 'otherText', text })));
+  return assembleRecipeContent({ ...raw, extraFields }, parseLists(ingredientLines, stepLines), labels);
 }

@@ -42,6 +42,7 @@ export function hasOpenEnding(text: string): boolean {
   if (previousWord?.kind !== 'word' || !startsWithLowerCase(lastWord.text)) return false;
   return (
     endsWithWord(words, 'connectors') ||
+    endsWithWord(words, 'partitives') ||
     (endsWithWord(words, 'instructionOpeners') && isPhrase([previousWord], 'conjunctions'))
   );
 }
@@ -84,7 +85,8 @@ function continuesIngredient(line: TextLine, previousLine: TextLine, layout: Lay
 
 function continuesSentence({ text }: TextLine, firstLine: TextLine, layout: Layout): boolean {
   // From an author who types no capitals, only a full stop shows that a line completes a sentence.
-  if (startsWithLowerCase(firstLine.text)) return endsSentence(text) && !isInstruction(text);
+  if (startsWithLowerCase(firstLine.text))
+    return startsWithLowerCase(text) && endsSentence(text) && !isInstruction(text);
   if (!startsWithLowerCase(text)) return hasSentenceEnd(text) && !isTitleCase(removeParentheses(firstLine.text));
   return (
     hasSentenceEnd(text) ||

@@ -104,3 +104,8 @@ export function isControl(line: TextLine): boolean {
   // The tokenizer finds no words in a script such as Arabic or Thai.
   return getWords(line).length > 0 || !LETTER.test(text);
 }
+
+/** Returns true for "1X 2X 3X". A single "2x" is the quantity of the ingredient below it. */
+export function isScaleControl(line: TextLine): boolean {
+  return line.text.split(MULTIPLIER).length > 2 && isControl(line);
+}

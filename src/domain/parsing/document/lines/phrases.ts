@@ -42,8 +42,8 @@ export function listWords(text: string): Token[] {
 }
 
 /** Returns the first letters of each of `words` that is not short, so that an ending does not matter. */
-export function listStems(words: readonly Token[]): string[] {
-  return words.filter(({ key }) => key.length >= STEM_LENGTH).map(({ key }) => key.slice(0, STEM_LENGTH));
+export function listStems(words: readonly Token[], stemLength = STEM_LENGTH): string[] {
+  return words.filter(({ key }) => key.length >= stemLength).map(({ key }) => key.slice(0, stemLength));
 }
 
 /** Returns the word count of the longest phrase of `listName` at `startIndex` in `words`, or 0 if there is none. */

@@ -1,10 +1,13 @@
 import takeWhile from 'lodash/takeWhile';
 
+import type { Language } from '@domain/languages/language';
+
 import type { AnalysedLine, AssignedLine, Evidence } from './analysed-line';
 import { findBestPath } from './find-best-path';
 import { countPreambleLines, findNoteTitle } from './find-title';
 import { listPositionEvidence } from './positions';
 import { scoreLine, type State } from './scores';
+import { listTopicEvidence } from './topic-evidence';
 import type { LineRole } from '../lines/text-line';
 
 const LIST_ROLES: Partial<Record<State, LineRole>> = {
@@ -24,15 +27,14 @@ function getOtherRole({ insertion, fields, headedPart, position }: AnalysedLine,
 }
 
 /** Chooses the roles that suit the lines of a note or a chat best as a whole. Only buttons are left out. */
-export function assignNoteRoles(analysedLines: readonly AnalysedLine[]): AssignedLine[] {
+export function assignNoteRoles(analysedLines: readonly AnalysedLine[], language: Language): AssignedLine[] {
   const positionEvidence = listPositionEvidence(analysedLines);
   const titleIndex = findNoteTitle(analysedLines);
   const bodyIndex = Math.max(titleIndex + 1, countPreambleLines(analysedLines));
+  const topicEvidence = listTopicEvidence(analysedLines.slice(bodyIndex), language);
   const lines = analysedLines.map((analysis, index): AnalysedLine => {
-    const isKnown = analysis.line.role === 'ingredient';
-    const evidence: Evidence[] = isKnown
-      ? ['knownIngredient']
-      : [...analysis.evidence, ...(positionEvidence[index] ?? [])];
+    const allEvidence = analysis.evidence.concat(positionEvidence[index] ?? [], topicEvidence[index - bodyIndex] ?? []);
+    const evidence: Evidence[] = analysis.line.role === 'ingredient' ? ['knownIngredient'] : allEvidence;
     return { ...analysis, evidence, scores: scoreLine(evidence) };
   });
   const searchedLines = lines.filter(

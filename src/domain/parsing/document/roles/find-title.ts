@@ -5,7 +5,7 @@ import upperFirst from 'lodash/upperFirst';
 import { type AnalysedLine, hasEvidence } from './analysed-line';
 import { isGreeting } from '../lines/line-wording';
 import { containsPhrase, isPhrase, listWords, countPhraseWords, startsWithPhrase } from '../lines/phrases';
-import { isTitleCase, startsWithLowerCase, startsWithNumber } from '../lines/text-features';
+import { isTitleCase, startsWithLowerCase, startsWithNumber, trimDecoration } from '../lines/text-features';
 
 const MAX_TITLE_LENGTH = 300;
 const MAX_DISH_WORD_COUNT = 5;
@@ -21,7 +21,7 @@ function isPreamble({ line, words, insertion }: AnalysedLine): boolean {
     line.role === 'field' ||
     line.role === 'description' ||
     isQuoteHeader ||
-    (/[,?]$/.test(line.text) && !startsWithNumber(line.text)) ||
+    (/[,?]!?$/.test(trimDecoration(line.text)) && !startsWithNumber(line.text)) ||
     isGreeting(line.text, words)
   );
 }
@@ -54,13 +54,16 @@ export function canBeTitle(analysis: AnalysedLine): boolean {
   return !line.text.endsWith('.') || !hasEvidence(analysis, 'instruction', 'manyWords', 'clause');
 }
 
-/** Returns true for chat, the name of an account or a collection, and the running head of a book's page. */
+/** Returns true for chat, the name of an account, a collection or a magazine's section, and a book's running head. */
 function isDoubtfulTitle(analysis: AnalysedLine): boolean {
   const { line, words } = analysis;
-  if (!hasEvidence(analysis, 'fewWords')) return startsWithLowerCase(line.text) || /[.!:]$/.test(line.text);
-  const isOtherName =
-    startsWithPhrase(words, 'greetings') || containsPhrase(words, 'collectionNouns') || isPhrase(words, 'chapterNouns');
-  return NON_TITLE.test(line.text) || (isOtherName && !hasEvidence(analysis, 'food'));
+  const text = trimDecoration(line.text);
+  const isLong = !hasEvidence(analysis, 'fewWords');
+  if (isLong ? startsWithLowerCase(text) || /[.!:]$/.test(text) : NON_TITLE.test(text)) return true;
+  const isChat =
+    startsWithPhrase(words, 'greetings') || (!isTitleCase(text) && (isLong || hasEvidence(analysis, 'narrative')));
+  const isOtherName = containsPhrase(words, 'collectionNouns') || isPhrase(words, 'chapterNouns');
+  return (isChat || (isOtherName && words.length <= MAX_DISH_WORD_COUNT)) && !hasEvidence(analysis, 'food');
 }
 
 function isDishName(analysis: AnalysedLine): boolean {
@@ -95,7 +98,8 @@ export function findNoteTitle(lines: readonly AnalysedLine[]): number {
   const nextLine = otherLines.find(
     (other) => !isDoubtfulTitle(other) && (isDishName(other) || hasEvidence(other, 'food')),
   );
-  if (nextLine !== undefined && isDishName(nextLine)) return header.indexOf(nextLine);
+  const nameIndex = nextLine !== undefined && isDishName(nextLine) ? header.indexOf(nextLine) : -1;
+  if (nameIndex !== -1 && !hasEvidence(header[nameIndex + 1], 'onlyFood')) return nameIndex;
   return header.some(isSubject) ? -1 : header.indexOf(firstLine);
 }
 

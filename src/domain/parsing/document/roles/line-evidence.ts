@@ -155,7 +155,7 @@ export function listLineEvidence(line: TextLine, style: TextStyle): Evidence[] {
     someWords: wordCount > MAX_FEW_WORD_COUNT && wordCount <= MAX_SOME_WORD_COUNT,
     manyWords: wordCount > MAX_SOME_WORD_COUNT,
     clause: isClause,
-    question: firstSentence.endsWith('?'),
+    question: firstSentence.includes('? ') || firstSentence.endsWith('?'),
     sentence: endsSentence(line.text) || otherSentences.length > 0,
   });
   return wordingEvidence.concat(sectionEvidence ?? [], listMarkupEvidence(line, isName ? fullText : null, style));

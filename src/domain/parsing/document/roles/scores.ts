@@ -41,7 +41,7 @@ const EVIDENCE_SCORES = {
   manyWords: [-12, -2, -12, 0],
   clause: [-1, 0, 0, 1],
   sentence: [-8, -1, -8, 1],
-  question: [0, -4, 0, -4],
+  question: [0, -4, 0, -5],
   // Markup
   markedHeading: [9, -8, 9, -8],
   colon: [10, -8, 7, -3],
@@ -61,6 +61,8 @@ const EVIDENCE_SCORES = {
   outsideList: [0, -4, 0, 0],
   loneSentence: [0, -4, 0, 0],
   withinStep: [-6, -10, 0, 6],
+  listedFood: [-4, -4, 2, 2],
+  offTopic: [0, 0, -1, -3],
   // Position
   inList: [0, 0, 1, 0],
   aboveHeadings: [-2, -8, -6, -8],

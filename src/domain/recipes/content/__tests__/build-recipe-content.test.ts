@@ -138,3 +138,14 @@ describe('notes', () => {
     expect(() => buildContent({ notes: 'a'.repeat(RECIPE_LIMITS.notesLength + 1) })).toThrow(LimitExceededError);
   });
 });
+
+it("moves a site's scale buttons from the ingredients to the notes", () => {
+  expect(buildRecipeContent({ ingredientLines: ['1X 2X 3X', '2 eggs'] }, LABELS)).toMatchObject({
+    ingredientSections: [{ title: null, ingredients: [{ name: 'eggs' }] }],
+    notes: `${LABELS.otherText}: 1X 2X 3X`,
+  });
+});
+
+it('composes the decomposed accents of a title', () => {
+  expect(buildRecipeContent({ title: 'Cre\u0300me' }, LABELS).title).toBe('Crème');
+});

@@ -14,6 +14,9 @@ it.each([
   'Gerne! Hier ist ein einfaches Rezept:\nFlapjacks',
   'greenspoon.kitchen\nFlapjacks',
   '142 CAKES AND BISCUITS\nFlapjacks',
+  'WEEKNIGHT DINNERS\nFlapjacks',
+  'Who else loves oats?! 🙋\nFlapjacks',
+  'Ihr habt so oft danach gefragt 🙈\nFlapjacks',
   'Recipe for: Flapjacks',
   'Flapjacks\nRecipe:',
   'De : Paul\nObjet : Flapjacks\nÀ : Inès\nBonjour Inès,',
@@ -28,6 +31,8 @@ it.each([
   'Follow @greenspoon for more',
   'Dis-moi en commentaire si tu testes',
   'Give my love to the children.\n12 Orchard Lane\n01584 555 019',
+  'Sag Bescheid, ob es geklappt hat. Grüß die Kinder!',
+  'What do you bake in summer? 👇',
   'Edit 2: yes you can add raisins',
   '2027-02-03: used 2 apples too',
 ])('moves the closing %j to the notes', (notes) => {
@@ -67,6 +72,9 @@ it.each([
   ['4 patatas\n2 cucharadas de aceite', 'Pelas las patatas'],
   ['4 œufs\n100 g de jambon', "J'ajoute le jambon"],
   ['300 g kipfilet\n2 eetlepels kerrie', 'Kip aanbakken met de ui'],
+  ['3 bananas\n1 egg', 'Smush bananas'],
+  ['4 poireaux\n20 g de beurre', 'Fendre les poireaux'],
+  ['1 kg festkochende Kartoffeln\n3 EL Essig', 'Kartoffeln pellen'],
   ['2 tins chickpeas\n1 onion', 'Onion first, then spices'],
   ['250 g Käse\n2 EL Butter', 'Käse mit der Gabel zerdrücken'],
 ])('ends the ingredients %j at the step %j', (ingredients, step) => {
@@ -112,6 +120,6 @@ it('resumes the steps at the next number after a heading', () => {
   expect(parseRecipe('Flapjacks\n250 g oats\n1. Mix.\nNotes\nAny oats will do.\n2. Bake.').steps.at(-1)).toBe('Bake.');
 });
 
-it('does not take an ingredient with articles for a step', () => {
-  expect(parseRecipe('Cake\n3 eggs\nThe juice of a lemon\nMix.').steps).toEqual(['Mix.']);
+it.each(['The juice of a lemon', 'Extra butter', 'Demerara sugar'])('does not take %j for a step', (ingredient) => {
+  expect(parseRecipe(`Cake\n90 g butter\n90 g sugar\n${ingredient}\nMix.`).steps).toEqual(['Mix.']);
 });

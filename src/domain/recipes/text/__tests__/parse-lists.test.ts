@@ -105,3 +105,9 @@ describe('parseStepList', () => {
 it.each([parseIngredientList, parseStepList])('%p rejects text past the length limit', (parseList) => {
   expect(() => parseList('a'.repeat(MAX_RECIPE_TEXT_LENGTH + 1))).toThrow(LimitExceededError);
 });
+
+it('does not join a measured ingredient to a long one above it', () => {
+  const [section] = parseIngredientList('fish sauce to taste (I use 1 tablespoon or so)\n1 pound rice noodles.');
+
+  expect(section?.ingredients).toMatchObject([{ name: 'fish sauce' }, { quantity: 1, unit: 'pound' }]);
+});

@@ -6,6 +6,7 @@ const WRAPPED_STEPS =
 it.each([
   ['1 large onion, finely\nchopped', ['1 large onion, finely chopped']],
   ['2 litres good chicken\nstock', ['2 litres good chicken stock']],
+  ['750 ml caldo de verduras o de\npollo', ['750 ml caldo de verduras o de pollo']],
   ['1 kg beef (from the\nShoulder)', ['1 kg beef (from the Shoulder)']],
   ['400 g gnocchi\n(contains wheat)', ['400 g gnocchi (contains wheat)']],
   ['200 g red lentils, rinsed well and drained\nsalt', ['200 g red lentils, rinsed well and drained', 'salt']],

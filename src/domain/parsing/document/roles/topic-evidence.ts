@@ -1,0 +1,62 @@
+import type { FoodMention } from '@domain/foods/food';
+import type { Language } from '@domain/languages/language';
+import { getLexicon } from '@domain/languages/lexicon';
+import type { Term } from '@domain/languages/word-lists';
+import { containsProduct } from '@domain/parsing/ingredient-line/text-queries';
+import { TokenLine } from '@domain/parsing/tokens/token-line';
+
+import { type AnalysedLine, type Evidence, hasEvidence, listEvidence } from './analysed-line';
+import { listStems } from '../lines/phrases';
+
+/** Short enough for "egg" and "eggs" to be equal. */
+const FOOD_STEM_LENGTH = 3;
+const COOKING_TERMS: Term[] = ['verbs', 'allFinalVerbs', 'kitchenWords', 'equipmentAndTinWords', 'allMixtureWords'];
+const INGREDIENT_EVIDENCE: Evidence[] = ['measure', 'count', 'qualifier', 'onlyFood', 'sectionNoun', 'titleCase'];
+const STEP_EVIDENCE: Evidence[] = ['timing', 'directionWord', 'laterInstruction', 'number', 'bullet'];
+/** A last word that is a German or Dutch infinitive, and no participle. */
+const INFINITIVE_END = / (?!ge)[a-zà-ÿß]+e[lr]?n$/;
+
+/** Returns true for "Smush the bananas" and "Kartoffeln pellen", and false for "Cold butter" and "Oil for frying". */
+function hasUnknownVerb(words: TokenLine, foods: readonly FoodMention[]): boolean {
+  if (words.includes('purposeWords')) return false;
+  if (foods[0]?.startIndex === words.skip(1, 'particles', 'determiners')) return containsProduct(words.getKey(0));
+  return (
+    words.lexicon.words.finalVerbs !== undefined &&
+    INFINITIVE_END.test(words.text) &&
+    foods.at(-1)?.endIndex !== words.length
+  );
+}
+
+/**
+ * Returns, for each of `lines`, the evidence in how it relates to those above it. A step refers to a food that is
+ * already listed, whatever its verb, and small talk after a step has no word of cooking in `language`.
+ */
+export function listTopicEvidence(lines: readonly AnalysedLine[], language: Language): Evidence[][] {
+  const listedStems = new Set<string>();
+  let isAfterStep = false;
+  return lines.map((analysis) => {
+    const words = new TokenLine(analysis.line.text, analysis.words, getLexicon(language));
+    const foods = words.listFoods();
+    const stems = foods.flatMap(({ startIndex, endIndex }) =>
+      listStems(words.tokens.slice(startIndex, endIndex), FOOD_STEM_LENGTH),
+    );
+    const hasListedFood = stems.some((stem) => listedStems.has(stem));
+    const isCommand = hasEvidence(analysis, 'instruction') && !hasEvidence(analysis, 'narrative');
+    const isAboutCooking =
+      foods.length > 0 ||
+      isCommand ||
+      hasEvidence(analysis, ...STEP_EVIDENCE) ||
+      COOKING_TERMS.some((term) => words.includes(term));
+    const evidence = listEvidence({
+      listedFood:
+        hasListedFood &&
+        !hasEvidence(analysis, 'narrative', 'manyWords', ...INGREDIENT_EVIDENCE) &&
+        (isAfterStep || hasUnknownVerb(words, foods)),
+      offTopic: isAfterStep && !isAboutCooking,
+    });
+    // A verb of another language may match by chance, so only a command about a listed food counts.
+    isAfterStep ||= hasEvidence(analysis, 'instruction') && hasListedFood;
+    stems.forEach((stem) => listedStems.add(stem));
+    return evidence;
+  });
+}
