@@ -19,6 +19,7 @@ it.each([
   ['adds no product', ['100 g rice'], ['1 leek', '100 g rice'], ['200 g rice']],
   ['keeps a product that the recipe no longer names', ['100 g rice', '1 leek'], ['1 leek'], ['100 g rice', '2 leeks']],
   ['adds no second line of a product', ['20 g butter'], ['100 g butter', '20 g butter'], ['40 g butter']],
+  ['rescales both of two equal lines', ['1 leek', '1 leek'], ['1 leek', '1 leek'], ['4 leeks']],
   ['counts two lines that became one once', ['100 g butter', '20 g butter'], ['120 g butter'], ['240 g butter']],
 ])('%s', (_name, listedLines, recipeLines, expected) => {
   expect(doubleMeal(addMeal(listedLines), recipeLines)).toEqual(expected);
