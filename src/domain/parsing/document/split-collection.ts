@@ -130,13 +130,8 @@ function findNextTitle(lines: readonly AssignedLine[]): number {
   const hasOwnHeader = lines.some(({ headedPart, insertion }) => headedPart === 'ingredient' || insertion === 'field');
   const isTitle = (line: AssignedLine): boolean => {
     if (line.fields.some(({ name }) => name === 'title')) return true;
-    if (
-      line.insertion !== null ||
-      !canBeTitle(line) ||
-      hasEvidence(line, 'sentence', 'manyWords') ||
-      line.line.marker === 'heading'
-    )
-      return false;
+    if (line.insertion !== null || line.line.marker === 'heading') return false;
+    if (!canBeTitle(line) || hasEvidence(line, 'sentence', 'manyWords')) return false;
     return hasOwnHeader
       ? !isPhrase(line.words, 'sectionNouns')
       : !canBeComponent(line) && !hasEvidence(line, 'clause', 'timing');
@@ -167,12 +162,8 @@ function splitAtTitles(lines: readonly AssignedLine[]): Chunk[] {
   );
   const hasComponents = nameIndex !== -1 && (laterHeadingIndex === undefined || nameIndex < headingIndex);
   if (hasComponents || titleIndexes.length === 0) return [];
-  return mergeIntoRecipes(
-    splitAt(
-      lines.map(({ line }) => line),
-      titleIndexes,
-    ),
-  );
+  const textLines = lines.map(({ line }) => line);
+  return mergeIntoRecipes(splitAt(textLines, titleIndexes));
 }
 
 /**

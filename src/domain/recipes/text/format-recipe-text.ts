@@ -16,10 +16,6 @@ const { bullet, factorSuffix, indent, sectionBreak } = SHARED_TEXT_LAYOUT;
 
 const NOTE_SEPARATORS = [', ', ' – '];
 
-function joinNonEmpty(parts: readonly (string | null)[], separator: string): string {
-  return compact(parts).join(separator);
-}
-
 function formatField(label: string, value: string | null): string | null {
   return value && formatLabelledText(label, value);
 }
@@ -37,7 +33,7 @@ function formatFields(content: RecipeContent, labels: RecipeLabels, scaleFactor:
     formatField(labels.waitingTime, formatMinutes(content.waitingMinutes)),
     formatField(labels.source, content.source),
   ];
-  return joinNonEmpty(lines, '\n');
+  return compact(lines).join('\n');
 }
 
 function formatSectionTitle(title: string | null, sectionIndex: number): string | null {
@@ -49,7 +45,7 @@ function formatSectionTitle(title: string | null, sectionIndex: number): string 
 function formatList(heading: string, sections: readonly Section<string>[]): string | null {
   const paragraphs = sections
     .filter(({ rows }) => rows.length > 0)
-    .map(({ title, rows }, index) => joinNonEmpty([formatSectionTitle(title, index), ...rows], '\n'));
+    .map(({ title, rows }, index) => compact([formatSectionTitle(title, index), ...rows]).join('\n'));
   return paragraphs.length === 0 ? null : `${heading}\n${paragraphs.join('\n\n')}`;
 }
 
@@ -97,5 +93,5 @@ export function formatRecipeText(content: RecipeContent, labels: RecipeLabels, s
     content.notes && `${labels.notesHeading}\n${content.notes}`,
     labels.signature,
   ];
-  return joinNonEmpty(paragraphs, '\n\n');
+  return compact(paragraphs).join('\n\n');
 }

@@ -32,8 +32,8 @@ export function parseTimestamp(text: string): string | null {
 }
 
 /** Returns `lines` under `heading`, unless either is empty. */
-export function addHeading<Line>(heading: string, lines: readonly Line[]): readonly (Line | HeadingLine)[] {
-  return heading === '' || lines.length === 0 ? lines : [{ heading }, ...lines];
+export function addHeading<Line>(heading: string | null, lines: readonly Line[]): readonly (Line | HeadingLine)[] {
+  return heading && lines.length > 0 ? [{ heading }, ...lines] : lines;
 }
 
 /** Returns "Leek soup" for "Leek soup.txt" and "leek-soup.md". */

@@ -2,6 +2,7 @@ import { DomUtils, parseDocument } from 'htmlparser2';
 
 import { assertAtMost } from '@domain/errors/limit-assertions';
 import { assertTextSize } from '@domain/parsing/document/lines/text-limits';
+import { cleanLine } from '@domain/text/clean-text';
 import { countOccurrences } from '@domain/text/count-occurrences';
 
 export type MarkupElement = ReturnType<typeof DomUtils.findAll>[number];
@@ -22,6 +23,10 @@ export function parseMarkupRecord(markup: string, options?: { readonly xmlMode: 
     depths.set(element, depth);
   }
   return elements;
+}
+
+export function getElementText(element: MarkupElement): string {
+  return cleanLine(element.attribs.content ?? DomUtils.textContent(element));
 }
 
 export function listImageSources(elements: readonly MarkupElement[]): string[] {

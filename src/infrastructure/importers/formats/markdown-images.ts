@@ -1,4 +1,4 @@
-import { listWords } from '@domain/parsing/document/lines/phrases';
+import { joinWordKeys, listWords } from '@domain/parsing/document/lines/phrases';
 import { parseTextLine, type TextLine } from '@domain/parsing/document/lines/text-line';
 import type { Chunk } from '@domain/parsing/document/split-collection';
 import { splitLines } from '@domain/text/split-lines';
@@ -22,16 +22,10 @@ function listImagePaths(line: string): string[] {
   return [...line.matchAll(IMAGE_REFERENCE)].map(([, ...groups]) => groups.join('').trim()).filter(isLocalImagePath);
 }
 
-function joinWordKeys(text: string): string {
-  return listWords(text)
-    .map(({ key }) => key)
-    .join();
-}
-
 function isSameLine(rawLine: string, line: TextLine | undefined): boolean {
   if (line === undefined) return false;
   // A field of front matter has lost its quotes, and its key is capitalised.
-  if (line.role === 'field') return joinWordKeys(rawLine) === joinWordKeys(line.text);
+  if (line.role === 'field') return joinWordKeys(listWords(rawLine)) === joinWordKeys(listWords(line.text));
   const parsedLine = parseTextLine(rawLine);
   return parsedLine?.text === line.text && parsedLine.marker === line.marker;
 }

@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual';
 import uniq from 'lodash/uniq';
 
 import { splitInlineSteps } from '@domain/parsing/document/layout/inline-lists';
-import { listWords } from '@domain/parsing/document/lines/phrases';
+import { joinWordKeys, listWords } from '@domain/parsing/document/lines/phrases';
 import { removeTrailingColon } from '@domain/parsing/document/lines/text-features';
 import type { HeadingLine } from '@domain/recipes/content/raw-recipe';
 import { cleanLine } from '@domain/text/clean-text';
@@ -79,9 +79,8 @@ export function readIngredientLines(recipe: JsonObject): (string | HeadingLine)[
 }
 
 function joinLetters(text: string): string {
-  return listWords(text)
-    .map(({ kind, key }) => (kind === 'word' ? key : ''))
-    .join('');
+  const words = listWords(text).filter(({ kind }) => kind === 'word');
+  return joinWordKeys(words, '');
 }
 
 /** Many sites fill a step's name with its number, or with the start of its text. */

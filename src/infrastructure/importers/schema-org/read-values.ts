@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
 
 import { isJsonObject, type JsonObject } from '@infrastructure/validation/schemas';
@@ -40,8 +41,5 @@ export function readText(property: unknown): string {
 
 /** Returns the names in `property`, whose values may be comma-separated lists. */
 export function readNames(property: unknown): string[] {
-  return readTexts(property)
-    .flatMap((text) => text.split(/[,;\n、，]/))
-    .map((name) => name.trim())
-    .filter((name) => name !== '');
+  return compact(readTexts(property).flatMap((text) => text.split(/[,;\n、，]/).map((name) => name.trim())));
 }

@@ -51,8 +51,8 @@ function insertHeadings(rows: readonly string[], visibleLines: readonly ListLine
 }
 
 function completeIngredients(
-  lines: readonly IngredientLine[],
-  visibleLines: readonly IngredientLine[],
+  { ingredientLines: lines = [] }: ForeignFields,
+  { ingredientLines: visibleLines = [] }: ForeignFields,
   steps: readonly string[],
 ): readonly IngredientLine[] {
   const rows = listRows(lines);
@@ -63,10 +63,8 @@ function completeIngredients(
 /** Fills what the structured data of a recipe leaves out from `visibleFields`, unless those are of another recipe. */
 export function completeFields(fields: ForeignFields, visibleFields: ForeignFields): ForeignFields {
   const listName = listRows(fields.ingredientLines).length > 0 ? 'ingredientLines' : 'stepLines';
-  const [words, visibleWords] = [
-    collectWords(listRows(fields[listName])),
-    collectWords(listRows(visibleFields[listName])),
-  ];
+  const words = collectWords(listRows(fields[listName]));
+  const visibleWords = collectWords(listRows(visibleFields[listName]));
   if (words.size > 0 && getOverlapRatio(words, visibleWords) < MIN_OVERLAP_RATIO) return fields;
 
   const hasTimes = Boolean(fields.prepTime || fields.cookTime || fields.totalTime);
@@ -83,11 +81,7 @@ export function completeFields(fields: ForeignFields, visibleFields: ForeignFiel
     cookTime,
     totalTime,
     waitingTime: fields.waitingTime || visibleFields.waitingTime,
-    ingredientLines: completeIngredients(
-      fields.ingredientLines ?? [],
-      visibleFields.ingredientLines ?? [],
-      listRows(stepLines),
-    ),
+    ingredientLines: completeIngredients(fields, visibleFields, listRows(stepLines)),
     stepLines,
   };
 }

@@ -5,7 +5,6 @@ import type { ForeignLibrary } from '@domain/backup/foreign-recipe';
 
 import { readWebPage } from './read-web-page';
 import { openMhtml } from '../containers/mhtml';
-import type { PageArchive } from '../containers/page-archive';
 import type { SourceFile } from '../containers/source-file';
 import { openWebArchive } from '../containers/web-archive';
 
@@ -17,16 +16,12 @@ function readHtmlFile({ text, images }: SourceFile): ForeignLibrary | null {
   return isHtml ? readWebPage(text, '', async (url) => (await images.readImages([url]))[0] ?? null) : null;
 }
 
-function readPageArchive(archive: PageArchive | null): ForeignLibrary | null {
-  if (archive === null) return null;
+/** Reads a page in any form in which a browser saves it. Returns null for any other file, or a page without a recipe. */
+export function readSavedPage(file: SourceFile): ForeignLibrary | null {
+  const archive = openMhtml(file.bytes) ?? openWebArchive(file.bytes);
+  if (archive === null) return readHtmlFile(file);
   return readWebPage(archive.html, archive.url, async (url) => {
     const absoluteUrl = attempt(() => new URL(url, archive.url).href);
     return archive.imageReaders.get(isError(absoluteUrl) ? url : absoluteUrl)?.() ?? null;
   });
-}
-
-/** Reads a page in any form in which a browser saves it. Returns null for any other file, or a page without a recipe. */
-export function readSavedPage(file: SourceFile): ForeignLibrary | null {
-  const archive = openMhtml(file.bytes) ?? openWebArchive(file.bytes);
-  return archive === null ? readHtmlFile(file) : readPageArchive(archive);
 }

@@ -88,14 +88,8 @@ export function splitRunOnLines(lines: readonly TextLine[], language: Language):
   let isAmongSteps = false;
   return lines.flatMap((line, index) => {
     isAmongSteps ||= findHeadedPart(line) === 'step' || (hasList && isInstruction(line.text));
-    if (
-      isAmongSteps ||
-      index < headingIndex ||
-      line.marker !== null ||
-      line.role !== undefined ||
-      line.text.length > MAX_RUN_ON_LENGTH
-    )
-      return line;
+    const isProse = line.marker === null && line.role === undefined && line.text.length <= MAX_RUN_ON_LENGTH;
+    if (isAmongSteps || index < headingIndex || !isProse) return line;
     // A title such as "Leek, potato and bacon soup" also enumerates foods.
     const canBeTitle = index === 0 && lines.length > 1 && !line.text.includes(':');
     const splitLines = splitEnumeration(

@@ -99,14 +99,8 @@ function continuesSentence({ text }: TextLine, firstLine: TextLine, layout: Layo
 function continuesLine(line: TextLine, previousLine: TextLine, firstLine: TextLine, layout: Layout): boolean {
   const [text, previousText] = [line.text, previousLine.text];
   const isLowerCase = startsWithLowerCase(text);
-  if (
-    line.isEmphasised ||
-    line.startsMessage ||
-    text.endsWith(':') ||
-    previousText.endsWith(':') ||
-    endsSentence(previousText)
-  )
-    return false;
+  const isPreviousClosed = previousText.endsWith(':') || endsSentence(previousText);
+  if (isPreviousClosed || line.isEmphasised || line.startsMessage || text.endsWith(':')) return false;
   if (previousText.lastIndexOf('(') > previousText.lastIndexOf(')') && /^[^(:]+\)/.test(text)) return true;
   const isMeasured = startsWithNumber(firstLine.text);
   if (isMeasured && startsWithNumber(text)) return false;

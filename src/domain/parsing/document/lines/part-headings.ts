@@ -25,17 +25,10 @@ export function findHeadedPart(line: TextLine): Part | null {
   // "Jo's tips"
   if (words.length <= MAX_TIP_HEADING_WORD_COUNT && words[0]?.key.endsWith("'s") && endsWithWord(words, 'tipHeadings'))
     return 'tip';
-  // A page's heading has a whole part under it, where a note's "Tip" labels one line.
-  if (
-    line.region !== undefined &&
-    line.marker === 'heading' &&
-    isPhrase(words, 'remarkLabels') &&
-    !isPhrase(words, 'noteHeadings') &&
-    !isPhrase(words, 'asideHeadings')
-  )
-    return 'tip';
   const heading = matchPartHeading(words);
+  // A page's heading has a whole part under it, where a note's "Tip" labels one line.
+  if (heading?.endIndex !== words.length)
+    return line.region !== undefined && line.marker === 'heading' && isPhrase(words, 'remarkLabels') ? 'tip' : null;
   // "Process." is a step.
-  const isCommand = line.text.endsWith('.') && isPhrase(words, 'cookingVerbs');
-  return heading?.endIndex === words.length && !isCommand ? heading.value : null;
+  return line.text.endsWith('.') && isPhrase(words, 'cookingVerbs') ? null : heading.value;
 }

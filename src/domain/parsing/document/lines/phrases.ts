@@ -41,6 +41,10 @@ export function listWords(text: string): Token[] {
   return removeSymbols(tokenize(text));
 }
 
+export function joinWordKeys(words: readonly Token[], separator = ' '): string {
+  return words.map(({ key }) => key).join(separator);
+}
+
 /** Returns the first letters of each of `words` that is not short, so that an ending does not matter. */
 export function listStems(words: readonly Token[], stemLength = STEM_LENGTH): string[] {
   return words.filter(({ key }) => key.length >= stemLength).map(({ key }) => key.slice(0, stemLength));

@@ -4,6 +4,7 @@ import range from 'lodash/range';
 
 import { findUnit } from '@domain/parsing/tokens/unit-text';
 
+import { joinWordKeys } from '../lines/phrases';
 import { getMatchRatio } from '../lines/text-features';
 import { type AnalysedLine, hasEvidence, isAmount, isProse } from '../roles/analysed-line';
 
@@ -18,10 +19,7 @@ const PREFIX_LENGTH = 2;
 
 /** Returns a key that a row shares with its copies elsewhere on the page. */
 export function getRowKey({ words }: AnalysedLine): string {
-  return words
-    .slice(0, ROW_KEY_WORD_COUNT)
-    .map(({ key }) => key)
-    .join(' ');
+  return joinWordKeys(words.slice(0, ROW_KEY_WORD_COUNT));
 }
 
 export function isSameList(rows: readonly AnalysedLine[], otherRows: readonly AnalysedLine[]): boolean {

@@ -14,20 +14,18 @@ export interface PageList {
  * none scores above 0.
  */
 export function findList(lines: readonly AnalysedLine[], weights: Weights, otherList?: PageList): PageList {
-  const scores = lines.map(({ evidence }) => {
-    const [first, row, gap, next] = sumWeights(evidence, weights);
-    return { first, row, gap, next };
-  });
+  const scores = lines.map(({ evidence }) => sumWeights(evidence, weights));
   const gapIndexes = new Set<number>();
   let run = { startIndex: 0, score: -Infinity };
   let bestRun = { startIndex: 0, endIndex: 0, score: 0 };
-  scores.forEach(({ first, row, gap }, index) => {
+  scores.forEach(([first, row, gap], index) => {
     if (otherList !== undefined && index >= otherList.startIndex && index < otherList.endIndex) {
       run.score = -Infinity;
       return;
     }
     const rowRun = first > run.score ? { startIndex: index, score: first + row } : { ...run, score: run.score + row };
-    const score = rowRun.score + (scores[index + 1]?.next ?? 0);
+    const [, , , next = 0] = scores[index + 1] ?? [];
+    const score = rowRun.score + next;
     if (score > bestRun.score) bestRun = { ...rowRun, endIndex: index + 1, score };
     const isGap = run.score + gap > rowRun.score;
     if (isGap) gapIndexes.add(index);

@@ -7,10 +7,8 @@ const MIN_MISSED_ROW_COUNT = 2;
 
 function hasRowWording(line: AssignedLine): boolean {
   const { region } = line.line;
-  const isIngredient =
-    region === 'ingredient'
-      ? isAmount(line)
-      : region !== 'aside' && hasEvidence(line, 'measure') && hasEvidence(line, 'food');
+  const isMeasured = hasEvidence(line, 'measure') && hasEvidence(line, 'food');
+  const isIngredient = region === 'ingredient' ? isAmount(line) : region !== 'aside' && isMeasured;
   const isStep = isCommandSentence(line) && !hasEvidence(line, 'narrative');
   return line.insertion === null && (isIngredient || isStep);
 }

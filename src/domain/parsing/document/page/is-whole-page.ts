@@ -1,21 +1,11 @@
-import { type AnalysedLine, hasEvidence } from '../roles/analysed-line';
+import { type AnalysedLine, type Evidence, hasEvidence } from '../roles/analysed-line';
 
 const MIN_MENU_LINE_COUNT = 8;
 const MIN_MENU_LINE_RATIO = 0.12;
+const ROW_EVIDENCE: Evidence[] = ['food', 'measure', 'count', 'timing', 'instruction', 'sentence', 'number', 'bullet'];
 
 function canBeMenuItem(analysis: AnalysedLine): boolean {
-  const hasContent = hasEvidence(
-    analysis,
-    'food',
-    'measure',
-    'count',
-    'timing',
-    'instruction',
-    'sentence',
-    'number',
-    'bullet',
-  );
-  return analysis.insertion === null && hasEvidence(analysis, 'fewWords') && !hasContent;
+  return analysis.insertion === null && hasEvidence(analysis, 'fewWords') && !hasEvidence(analysis, ...ROW_EVIDENCE);
 }
 
 /** Returns true for a web page, and when many of `lines` are buttons and menu items, as after "Select all" in a browser. */

@@ -21,13 +21,9 @@ export function isWholeRemark(analysis: AnalysedLine | undefined): boolean {
 }
 
 /** Also accepts "How to make leek soup" and "Leek soup ingredients". A heading above no content is a menu item. */
-function findOpenedPart(
-  analysis: AnalysedLine,
-  previousLine: AnalysedLine | undefined,
-  nextLines: readonly AnalysedLine[],
-): Part | null {
+function findOpenedPart(analysis: AnalysedLine, index: number, lines: readonly AnalysedLine[]): Part | null {
   // Of the tabs "Ingredients" and "Nutrition", the first is open.
-  if (hasEvidence(previousLine, 'ingredientsHeading', 'stepsHeading')) return null;
+  if (hasEvidence(lines[index - 1], 'ingredientsHeading', 'stepsHeading')) return null;
   const { words, headedPart, insertion } = analysis;
   const isCaption = insertion === null && !hasEvidence(analysis, 'sentence', 'measure');
   const namedPart = isCaption ? (matchPartHeading(words) ?? matchPartHeading(words.slice(-1)))?.value : null;
@@ -36,6 +32,7 @@ function findOpenedPart(
     return null;
   // "Sign up for baking tips" ends a list, but heads none of the recipe's notes.
   const part = headedPart ?? (namedPart === 'note' || namedPart === 'tip' ? 'aside' : namedPart);
+  const nextLines = lines.slice(index + 1, index + NEAR_DISTANCE);
   return part && nextLines.some((next) => isProse(next) || /\d/.test(next.line.text)) ? part : null;
 }
 
@@ -55,14 +52,7 @@ function listWordingEvidence(analysis: AnalysedLine): Evidence[] {
 /** Adds to each line the evidence in its neighbours, in the heading above it and in the elements around it. */
 export function analysePage(analysedLines: readonly AnalysedLine[]): AnalysedLine[] {
   const lines = assignPositions(
-    analysedLines.map((analysis, index) => ({
-      ...analysis,
-      headedPart: findOpenedPart(
-        analysis,
-        analysedLines[index - 1],
-        analysedLines.slice(index + 1, index + NEAR_DISTANCE),
-      ),
-    })),
+    analysedLines.map((line, index) => ({ ...line, headedPart: findOpenedPart(line, index, analysedLines) })),
   );
   // A recipe card is no copy of the article above it.
   const copyFlags = markCopies(lines, ({ headedPart }) => headedPart === 'step');

@@ -14,10 +14,7 @@ import { findHeadedPart, type Part } from '../lines/part-headings';
 import { countPhraseWords } from '../lines/phrases';
 import type { TextLine } from '../lines/text-line';
 
-function getHeadingEvidence(part: Part): Evidence {
-  if (part === 'ingredient') return 'ingredientsHeading';
-  return part === 'step' ? 'stepsHeading' : 'otherHeading';
-}
+const HEADING_EVIDENCE: Partial<Record<Part, Evidence>> = { ingredient: 'ingredientsHeading', step: 'stepsHeading' };
 
 /** Returns what the wording and the markup of each line and its neighbours say. */
 export function analyseLines(lines: readonly TextLine[], language: Language): AnalysedLine[] {
@@ -29,7 +26,7 @@ export function analyseLines(lines: readonly TextLine[], language: Language): An
     const evidence =
       headedPart === null
         ? [...listLineEvidence(line, style), ...listNeighbourEvidence(line, index)]
-        : [getHeadingEvidence(headedPart)];
+        : [HEADING_EVIDENCE[headedPart] ?? 'otherHeading'];
     // "12 comments" is a footer too.
     const wordIndex = words.findIndex(({ kind }) => kind === 'word');
     const isPlain = headedPart === null && line.marker !== 'number';

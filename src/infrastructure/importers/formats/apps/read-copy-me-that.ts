@@ -1,12 +1,10 @@
-import { DomUtils } from 'htmlparser2';
-
 import type { ForeignLibrary } from '@domain/backup/foreign-recipe';
 import type { HeadingLine } from '@domain/recipes/content/raw-recipe';
-import { cleanLine } from '@domain/text/clean-text';
 import type { ImageFiles } from '@infrastructure/importers/containers/image-files';
 import type { SourceFile } from '@infrastructure/importers/containers/source-file';
 import { createLazyRecipeReader, type ForeignFields } from '@infrastructure/importers/fields/build-foreign-recipe';
 import {
+  getElementText,
   listImageSources,
   type MarkupElement,
   parseMarkupRecord,
@@ -19,10 +17,6 @@ const RECIPE_START = /<div class ?= ?"recipe"/g;
 /** The export names an element by its id or its class, and repeats the ids in every recipe. */
 function getElementName({ attribs }: MarkupElement): string {
   return attribs.id ?? attribs.class ?? '';
-}
-
-function getElementText(element: MarkupElement): string {
-  return cleanLine(DomUtils.textContent(element));
 }
 
 async function readFields(html: string, images: ImageFiles): Promise<ForeignFields> {

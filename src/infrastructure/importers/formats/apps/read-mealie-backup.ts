@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy';
 import memoize from 'lodash/memoize';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
@@ -22,14 +23,9 @@ function listRows(table: unknown): JsonObject[] {
   return Array.isArray(table) ? table.filter(isJsonObject) : [];
 }
 
-function indexRows(table: unknown, columnName: string): Map<unknown, JsonObject[]> {
-  const rowsByValue = new Map<unknown, JsonObject[]>();
-  for (const row of sortBy(listRows(table), ({ position }) => NUMBER_SCHEMA.parse(position))) {
-    const rows = rowsByValue.get(row[columnName]) ?? [];
-    rows.push(row);
-    rowsByValue.set(row[columnName], rows);
-  }
-  return rowsByValue;
+function indexRows(table: unknown, columnName: string): Map<string, JsonObject[]> {
+  const rows = sortBy(listRows(table), ({ position }) => NUMBER_SCHEMA.parse(position));
+  return new Map(Object.entries(groupBy(rows, (row) => TEXT_SCHEMA.parse(row[columnName]))));
 }
 
 function createRowSelector(tables: JsonObject): RowSelector {
@@ -37,7 +33,8 @@ function createRowSelector(tables: JsonObject): RowSelector {
     (tableName: string, columnName: string) => indexRows(tables[tableName], columnName),
     (tableName, columnName) => `${tableName}.${columnName}`,
   );
-  return (tableName, columnName, value) => (value ? (getIndex(tableName, columnName).get(value) ?? []) : []);
+  return (tableName, columnName, value) =>
+    value ? (getIndex(tableName, columnName).get(TEXT_SCHEMA.parse(value)) ?? []) : [];
 }
 
 /** Joins the rows of one recipe into the record that Mealie's export has for it. */

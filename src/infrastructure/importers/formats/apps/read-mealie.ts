@@ -84,15 +84,11 @@ function convertIngredient(
   return isTextOnly ? note || row.original_text : convertStructuredIngredient({ quantity, unit, name: note });
 }
 
-function joinNonEmpty(parts: readonly (string | number)[], separator: string): string {
-  return compact(parts).join(separator);
-}
-
 /** Reads one recipe, whose images are under `directoryPath`, which is empty or ends with a slash. */
 export async function readMealieFields(json: unknown, images: ImageFiles, directoryPath = ''): Promise<ForeignFields> {
   const recipe = parseRecord(RECIPE_SCHEMA, json, 'Mealie recipe');
   assertTextSize(recipe.recipe_ingredient.map(({ food, note }) => food + note).join('\n'));
-  const batchYield = joinNonEmpty([recipe.recipe_yield_quantity, recipe.recipe_yield], ' ');
+  const batchYield = compact([recipe.recipe_yield_quantity, recipe.recipe_yield]).join(' ');
   const hasServings = recipe.recipe_servings > 0;
   const coverPaths = images.findImagePaths(`${directoryPath}images/original`, `${directoryPath}original`);
   const assetPaths = recipe.assets.map(({ file_name }) => `${directoryPath}assets/${file_name}`);
@@ -104,7 +100,7 @@ export async function readMealieFields(json: unknown, images: ImageFiles, direct
     description: recipe.description,
     source: recipe.org_url,
     notes: [...recipe.notes, ...recipe.comments]
-      .map(({ title, text }) => joinNonEmpty([title, text], '\n'))
+      .map(({ title, text }) => compact([title, text]).join('\n'))
       .join('\n\n'),
     yieldText: hasServings ? String(recipe.recipe_servings) : batchYield,
     prepTime: recipe.prep_time,
@@ -114,7 +110,7 @@ export async function readMealieFields(json: unknown, images: ImageFiles, direct
       addHeading(row.title, [convertIngredient(row, recipe.settings.disable_amount)]),
     ),
     stepLines: recipe.recipe_instructions.flatMap(({ title, summary, text }) =>
-      addHeading(title, [joinNonEmpty([summary, text], '\n')]),
+      addHeading(title, [compact([summary, text]).join('\n')]),
     ),
     extraFields: [
       { label: 'yield', text: hasServings && /\d/.test(batchYield) ? batchYield : '' },

@@ -8,6 +8,7 @@ import { createLazyRecipeReader, type ForeignFields } from '@infrastructure/impo
 import { createSourceNameField } from '@infrastructure/importers/fields/common-fields';
 import { convertHtmlToListLines, convertHtmlToText } from '@infrastructure/importers/fields/html-text';
 import {
+  getElementText,
   listImageSources,
   type MarkupElement,
   parseMarkupRecord,
@@ -19,10 +20,6 @@ const RECIPE_START = /<div\s[^<>]{0,200}?class=["']?(?:[\w -]{0,100} )?recipe-de
 
 /** Property names that Recipe Keeper has and schema.org lacks. */
 const SIGNATURE = /itemprop=["']?recipe(?:Id|IsFavourite|Directions|Ingredients)\b/;
-
-function getElementText(element: MarkupElement): string {
-  return cleanLine(element.attribs.content ?? DomUtils.textContent(element));
-}
 
 /** A nutrient's `meta` holds a bare number. Its label and unit are in the text around it. */
 function formatNutrition(elements: readonly MarkupElement[]): string {

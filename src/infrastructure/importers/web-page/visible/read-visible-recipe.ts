@@ -1,6 +1,6 @@
+import map from 'lodash/map';
 import takeWhile from 'lodash/takeWhile';
 
-import type { Section } from '@domain/parsing/document/group-sections';
 import { countWords } from '@domain/parsing/document/lines/text-features';
 import {
   createTextLine,
@@ -9,9 +9,9 @@ import {
   type TextLine,
 } from '@domain/parsing/document/lines/text-line';
 import { readDocument } from '@domain/parsing/document/read-document';
-import type { HeadingLine } from '@domain/recipes/content/raw-recipe';
 import { collectTextFields } from '@domain/recipes/text/build-text-recipe';
 import type { ForeignFields } from '@infrastructure/importers/fields/build-foreign-recipe';
+import { addHeading } from '@infrastructure/importers/fields/common-fields';
 
 import { findHeadingTitle } from './find-heading-title';
 import { locateRecipe } from './locate-recipe';
@@ -30,13 +30,6 @@ export interface VisibleRecipe {
 const TRUNCATED_TEXT = /(?:\.{3}|…|[^.!?])$/;
 const MAX_CAPTION_WORD_COUNT = 3;
 
-function flattenSections<Row>(
-  sections: readonly Section<Row>[],
-  getText: (row: Row) => string,
-): (string | HeadingLine)[] {
-  return sections.flatMap(({ title, rows }) => [...(title === null ? [] : [{ heading: title }]), ...rows.map(getText)]);
-}
-
 function leaveOutLine(line: TextLine): DocumentLine {
   return { ...line, role: 'leftOut' };
 }
@@ -51,12 +44,6 @@ function leaveOutArticleNotes(lines: readonly DocumentLine[]): DocumentLine[] {
     [cardNotes, firstSectionNotes].find((group) => group.some(({ text }) => countWords(text) > MAX_CAPTION_WORD_COUNT)),
   );
   return lines.map((line) => (line.role !== 'note' || keptNotes.has(line) ? line : leaveOutLine(line)));
-}
-
-function removeTitleHeading<Row>(sections: readonly Section<Row>[], recipeTitle: string | undefined): Section<Row>[] {
-  return sections.map((section, index) =>
-    index === 0 && section.title === recipeTitle ? { ...section, title: null } : section,
-  );
 }
 
 /** Gives `role` only to the line that has `text`, which is added at the top if no such line is free. */
@@ -74,8 +61,10 @@ export function convertLinesToFields(lines: readonly DocumentLine[]): ForeignFie
   const { rawFields, lists, tagNames } = collectTextFields(lines);
   return {
     ...rawFields,
-    ingredientLines: flattenSections(removeTitleHeading(lists.ingredientSections, rawFields.title), ({ text }) => text),
-    stepLines: flattenSections(lists.stepSections, (text) => text),
+    ingredientLines: lists.ingredientSections.flatMap(({ title, rows }, index) =>
+      addHeading(index === 0 && title === rawFields.title ? null : title, map(rows, 'text')),
+    ),
+    stepLines: lists.stepSections.flatMap(({ title, rows }) => addHeading(title, rows)),
     tagNames,
     images: [],
   };
