@@ -35,7 +35,7 @@ function hasValidQuantity({ quantity, quantityMax }: IngredientContent): boolean
   return quantityMax === null || (quantityMax > quantity && isInRange(quantityMax, RECIPE_LIMITS.quantity));
 }
 
-function fitIngredient(ingredient: IngredientContent, label: string, overflow: Overflow): IngredientContent {
+function fitIngredient(ingredient: IngredientContent, labels: RecipeLabels, overflow: Overflow): IngredientContent {
   const isValid =
     hasValidQuantity(ingredient) &&
     ingredient.name !== '' &&
@@ -45,18 +45,18 @@ function fitIngredient(ingredient: IngredientContent, label: string, overflow: O
   if (isValid) return ingredient;
   // An empty name leaves a stray separator before the note.
   const line = formatIngredientLine(ingredient).replace(/^, /, '').replace(' , ', ', ').trim();
-  return createUnparsedIngredient(fitLine(line, RECIPE_LIMITS.ingredientNameLength, label, overflow));
+  return createUnparsedIngredient(fitLine(line, RECIPE_LIMITS.ingredientNameLength, labels.fullIngredient, overflow));
 }
 
-function fitStep(step: StepContent, label: string, overflow: Overflow): StepContent {
-  return { ...step, text: fitParagraphs(step.text, RECIPE_LIMITS.stepTextLength, label, overflow) };
+function fitStep(step: StepContent, labels: RecipeLabels, overflow: Overflow): StepContent {
+  return { ...step, text: fitParagraphs(step.text, RECIPE_LIMITS.stepTextLength, labels.continuedStep, overflow) };
 }
 
 /** Keeps the first `RECIPE_LIMITS.rowCount` rows of `sections`, and appends the others to `overflow`. */
 function fitSections<Row>(
   sections: readonly Section<Row>[],
   label: string,
-  titleLabel: string,
+  labels: RecipeLabels,
   formatRow: (row: Row) => string,
   overflow: Overflow,
 ): Section<Row>[] {
@@ -66,7 +66,7 @@ function fitSections<Row>(
   for (const { title, rows } of sections) {
     if (remainingRowCount > 0) {
       keptSections.push({
-        title: title && fitLine(title, RECIPE_LIMITS.sectionTitleLength, titleLabel, overflow),
+        title: title && fitLine(title, RECIPE_LIMITS.sectionTitleLength, labels.fullSectionTitle, overflow),
         rows: rows.slice(0, remainingRowCount),
       });
     } else if (title !== null) {
@@ -92,8 +92,8 @@ function joinNotes(paragraphs: readonly string[]): string | null {
 export function fitToLimits(content: RecipeContent, labels: RecipeLabels): RecipeContent {
   const overflow: Overflow = [];
   const { title, description, source, yieldText } = content;
-  const ingredientSections = content.ingredientSections.map((section) => ({ ...section, rows: section.ingredients }));
-  const stepSections = content.stepSections.map((section) => ({ ...section, rows: section.steps }));
+  const allIngredients = content.ingredientSections.map((section) => ({ ...section, rows: section.ingredients }));
+  const allSteps = content.stepSections.map((section) => ({ ...section, rows: section.steps }));
   const fittedContent: RecipeContent = {
     ...content,
     title: fitLine(title, RECIPE_LIMITS.titleLength, labels.fullTitle, overflow),
@@ -101,26 +101,12 @@ export function fitToLimits(content: RecipeContent, labels: RecipeLabels): Recip
       description && fitParagraphs(description, RECIPE_LIMITS.descriptionLength, labels.continuedDescription, overflow),
     source: source && fitLine(source, RECIPE_LIMITS.sourceLength, labels.source, overflow),
     yieldText: yieldText && fitLine(yieldText, RECIPE_LIMITS.yieldTextLength, labels.yield, overflow),
-    ingredientSections: fitSections(
-      ingredientSections,
-      labels.moreIngredients,
-      labels.fullSectionTitle,
-      (ingredient) => formatIngredientLine(ingredient),
-      overflow,
-    ).map((section) => ({
-      title: section.title,
-      ingredients: section.rows.map((row) => fitIngredient(row, labels.fullIngredient, overflow)),
-    })),
-    stepSections: fitSections(
-      stepSections,
-      labels.moreSteps,
-      labels.fullSectionTitle,
-      (step) => step.text,
-      overflow,
-    ).map((section) => ({
-      title: section.title,
-      steps: section.rows.map((row) => fitStep(row, labels.continuedStep, overflow)),
-    })),
+    ingredientSections: fitSections(allIngredients, labels.moreIngredients, labels, formatIngredientLine, overflow).map(
+      ({ rows, ...section }) => ({ ...section, ingredients: rows.map((row) => fitIngredient(row, labels, overflow)) }),
+    ),
+    stepSections: fitSections(allSteps, labels.moreSteps, labels, (step) => step.text, overflow).map(
+      ({ rows, ...section }) => ({ ...section, steps: rows.map((row) => fitStep(row, labels, overflow)) }),
+    ),
   };
   return { ...fittedContent, notes: joinNotes([content.notes ?? '', ...overflow]) };
 }

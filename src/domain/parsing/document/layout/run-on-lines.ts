@@ -92,11 +92,8 @@ export function splitRunOnLines(lines: readonly TextLine[], language: Language):
     if (isAmongSteps || index < headingIndex || !isProse) return line;
     // A title such as "Leek, potato and bacon soup" also enumerates foods.
     const canBeTitle = index === 0 && lines.length > 1 && !line.text.includes(':');
-    const splitLines = splitEnumeration(
-      line.text,
-      language,
-      itemLines.every((itemLine) => itemLine === line) && !canBeTitle,
-    );
+    const acceptsUnmeasured = !canBeTitle && itemLines.every((itemLine) => itemLine === line);
+    const splitLines = splitEnumeration(line.text, language, acceptsUnmeasured);
     hasList ||= splitLines !== null;
     return splitLines ?? line;
   });

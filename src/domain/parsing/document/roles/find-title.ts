@@ -60,8 +60,8 @@ function isDoubtfulTitle(analysis: AnalysedLine): boolean {
   const text = trimDecoration(line.text);
   const isLong = !hasEvidence(analysis, 'fewWords');
   if (isLong ? startsWithLowerCase(text) || /[.!:]$/.test(text) : NON_TITLE.test(text)) return true;
-  const isChat =
-    startsWithPhrase(words, 'greetings') || (!isTitleCase(text) && (isLong || hasEvidence(analysis, 'narrative')));
+  const isSentence = !isTitleCase(text) && (isLong || hasEvidence(analysis, 'narrative', 'clause'));
+  const isChat = isSentence || /[!?]|, [a-zà-ÿ]/.test(text) || startsWithPhrase(words, 'greetings');
   const isOtherName = containsPhrase(words, 'collectionNouns') || isPhrase(words, 'chapterNouns');
   return (isChat || (isOtherName && words.length <= MAX_DISH_WORD_COUNT)) && !hasEvidence(analysis, 'food');
 }

@@ -2,6 +2,7 @@ import type { Language } from '@domain/languages/language';
 import { getLexicon } from '@domain/languages/lexicon';
 import { readDuration } from '@domain/parsing/step-text/read-duration';
 import { findAmountGroups } from '@domain/parsing/tokens/find-amounts';
+import { readAmount } from '@domain/parsing/tokens/read-amount';
 import { TokenLine } from '@domain/parsing/tokens/token-line';
 import { type Token, tokenize } from '@domain/text/tokenize';
 
@@ -105,8 +106,10 @@ export function listLineEvidence(line: TextLine, style: TextStyle): Evidence[] {
 
   // The first verb of "Brown mince, add onion, simmer" could also be an adjective.
   const laterClauses = firstSentence.split(', ').slice(1);
+  // The Dutch number "halve" is an English verb.
+  const isNumberWord = !sentence.hasAt(0, 'cookingVerbs') && readAmount(sentence, 0)?.notation === 'words';
   const isCommand =
-    isImperative(firstSentence, firstWords) ||
+    isImperative(firstSentence, isNumberWord ? firstWords.slice(1) : firstWords) ||
     hasDerivedVerb(sentence) ||
     laterClauses.filter(isInstruction).length > 1;
   const hasLaterCommand = !isCommand && otherSentences.some(isInstruction);

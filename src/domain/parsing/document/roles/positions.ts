@@ -47,6 +47,7 @@ export function assignPositions(lines: readonly AnalysedLine[]): AnalysedLine[] 
     const { line, headedPart, insertion } = analysis;
     const isFooter = hasEvidence(analysis, 'footer') && !interruptsSteps(lines, index);
     const isEnd = insertion === 'signOff' || (isFooter && (insertion === null || position !== 'start'));
+    const canHaveSteps = position === 'step' || position === 'start';
     if (headedPart !== null) {
       if (headedPart !== position || line.marker === 'heading') heading = line;
       position = headedPart;
@@ -56,11 +57,7 @@ export function assignPositions(lines: readonly AnalysedLine[]): AnalysedLine[] 
       stepNumber = position === 'step' || position === 'start' ? line.markerValue : NaN;
     } else if (position === 'end' && isMeasuredFood(analysis)) {
       position = 'start';
-    } else if (
-      isEnd
-        ? position !== 'ingredient'
-        : (position === 'step' || position === 'start') && endsSteps(analysis, lines[index - 1], heading)
-    ) {
+    } else if (isEnd ? position !== 'ingredient' : canHaveSteps && endsSteps(analysis, lines[index - 1], heading)) {
       position = 'end';
     }
     return { ...analysis, position };

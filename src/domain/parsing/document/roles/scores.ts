@@ -62,7 +62,8 @@ const EVIDENCE_SCORES = {
   loneSentence: [0, -4, 0, 0],
   withinStep: [-6, -10, 0, 6],
   listedFood: [-4, -4, 2, 2],
-  offTopic: [0, 0, -1, -3],
+  offTopic: [0, 0, -2, -4],
+  finalEmoji: [0, -3, 0, -4],
   // Position
   inList: [0, 0, 1, 0],
   aboveHeadings: [-2, -8, -6, -8],

@@ -5,8 +5,9 @@ import type { Term } from '@domain/languages/word-lists';
 import { containsProduct } from '@domain/parsing/ingredient-line/text-queries';
 import { TokenLine } from '@domain/parsing/tokens/token-line';
 
-import { type AnalysedLine, type Evidence, hasEvidence, listEvidence } from './analysed-line';
+import { type AnalysedLine, type Evidence, hasEvidence, isMeasuredFood, listEvidence } from './analysed-line';
 import { listStems } from '../lines/phrases';
+import { trimDecoration } from '../lines/text-features';
 
 /** Short enough for "egg" and "eggs" to be equal. */
 const FOOD_STEM_LENGTH = 3;
@@ -35,10 +36,11 @@ export function listTopicEvidence(lines: readonly AnalysedLine[], language: Lang
   const listedStems = new Set<string>();
   let isAfterStep = false;
   return lines.map((analysis) => {
+    isAfterStep &&= !isMeasuredFood(analysis);
     const words = new TokenLine(analysis.line.text, analysis.words, getLexicon(language));
     const foods = words.listFoods();
-    const stems = foods.flatMap(({ startIndex, endIndex }) =>
-      listStems(words.tokens.slice(startIndex, endIndex), FOOD_STEM_LENGTH),
+    const stems = foods.flatMap(({ food, startIndex, endIndex }) =>
+      listStems(words.tokens.slice(startIndex, endIndex), FOOD_STEM_LENGTH).concat(food.id),
     );
     const hasListedFood = stems.some((stem) => listedStems.has(stem));
     const isCommand = hasEvidence(analysis, 'instruction') && !hasEvidence(analysis, 'narrative');
@@ -47,15 +49,15 @@ export function listTopicEvidence(lines: readonly AnalysedLine[], language: Lang
       isCommand ||
       hasEvidence(analysis, ...STEP_EVIDENCE) ||
       COOKING_TERMS.some((term) => words.includes(term));
+    const canBeStep = hasListedFood && !hasEvidence(analysis, 'narrative', 'manyWords', ...INGREDIENT_EVIDENCE);
+    const isTerseStep = canBeStep && (isAfterStep || hasUnknownVerb(words, foods));
     const evidence = listEvidence({
-      listedFood:
-        hasListedFood &&
-        !hasEvidence(analysis, 'narrative', 'manyWords', ...INGREDIENT_EVIDENCE) &&
-        (isAfterStep || hasUnknownVerb(words, foods)),
+      listedFood: isTerseStep,
       offTopic: isAfterStep && !isAboutCooking,
+      finalEmoji: isAfterStep && !words.text.endsWith(trimDecoration(words.text)),
     });
-    // A verb of another language may match by chance, so only a command about a listed food counts.
-    isAfterStep ||= hasEvidence(analysis, 'instruction') && hasListedFood;
+    // A verb of another language may match by chance, so a command also needs a listed food or a time.
+    isAfterStep ||= isTerseStep || (isCommand && (hasListedFood || hasEvidence(analysis, 'timing')));
     stems.forEach((stem) => listedStems.add(stem));
     return evidence;
   });

@@ -17,6 +17,7 @@ it.each([
   'WEEKNIGHT DINNERS\nFlapjacks',
   'Who else loves oats?! 🙋\nFlapjacks',
   'Ihr habt so oft danach gefragt 🙈\nFlapjacks',
+  'Hija, apunta:\nFlapjacks',
   'Recipe for: Flapjacks',
   'Flapjacks\nRecipe:',
   'De : Paul\nObjet : Flapjacks\nÀ : Inès\nBonjour Inès,',
@@ -33,6 +34,7 @@ it.each([
   'Give my love to the children.\n12 Orchard Lane\n01584 555 019',
   'Sag Bescheid, ob es geklappt hat. Grüß die Kinder!',
   'What do you bake in summer? 👇',
+  'Send this to your oat bestie 🍯',
   'Edit 2: yes you can add raisins',
   '2027-02-03: used 2 apples too',
 ])('moves the closing %j to the notes', (notes) => {
@@ -44,6 +46,7 @@ it.each([
   'Bake until set. Tag me if you do!',
   'Leave until 10:30',
   'Pour 2 glasses',
+  'Top with berries 🍓',
 ])('keeps the step %j', (step) => {
   expect(parseRecipe(`Flapjacks\n${LISTS}\n${step}`).steps).toEqual([...STEPS, step]);
 });
@@ -75,6 +78,7 @@ it.each([
   ['3 bananas\n1 egg', 'Smush bananas'],
   ['4 poireaux\n20 g de beurre', 'Fendre les poireaux'],
   ['1 kg festkochende Kartoffeln\n3 EL Essig', 'Kartoffeln pellen'],
+  ['250 g bloem\n2 eieren\nhalve liter melk', 'Klop het beslag glad'],
   ['2 tins chickpeas\n1 onion', 'Onion first, then spices'],
   ['250 g Käse\n2 EL Butter', 'Käse mit der Gabel zerdrücken'],
 ])('ends the ingredients %j at the step %j', (ingredients, step) => {
