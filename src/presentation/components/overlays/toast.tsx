@@ -8,7 +8,7 @@ import { createStylesHook } from '@presentation/theme/theme-context';
 import { CONTENT_COLUMN, MOTION, RADII, SHADOWS, SIZES, SPACING } from '@presentation/theme/tokens';
 
 import { type ToastSlot, useOverlays, useOverlayState } from './overlay-store';
-import { AppText } from '../base/app-text';
+import { AppText, BarView } from '../base/app-text';
 import { TextButton } from '../controls/text-button';
 
 function useSlotTimeout(slot: ToastSlot, durationMs: number): void {
@@ -45,7 +45,7 @@ function SlotToast({ layer, slot }: Props & { readonly slot: ToastSlot }): React
 
   return (
     <View style={[styles.container, undoCount === 0 && styles.nonInteractive]}>
-      <View style={styles.toast}>
+      <BarView style={styles.toast}>
         <AppText color="background" numberOfLines={4} style={styles.message}>
           {undoCount > 1 ? strings.common.appendRemovalCount(message, undoCount) : message}
         </AppText>
@@ -60,7 +60,7 @@ function SlotToast({ layer, slot }: Props & { readonly slot: ToastSlot }): React
             }}
           />
         )}
-      </View>
+      </BarView>
     </View>
   );
 }

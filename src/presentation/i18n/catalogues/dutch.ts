@@ -662,6 +662,7 @@ export const dutchStrings: Strings = {
     readyEarlier: 'Dit gerecht vervroegen',
     resolveClash: 'Een gerecht vervroegen',
     dishes: 'Gerechten',
+    dishesHelp: 'Een gerecht eerder klaar hebben of verwijderen',
     readyWithMeal: 'Klaar op etenstijd',
     clear: 'Tijdlijn wissen',
     clearHelp: 'Je timers lopen door',

@@ -690,6 +690,7 @@ export const englishStrings = {
     readyEarlier: 'Have this dish ready earlier',
     resolveClash: 'Have one ready earlier',
     dishes: 'Dishes',
+    dishesHelp: 'Have one ready earlier, or remove it',
     readyWithMeal: 'Ready with the meal',
     clear: 'Clear the timeline',
     clearHelp: 'Your timers keep running',

@@ -686,6 +686,7 @@ export const frenchStrings: Strings = {
     readyEarlier: 'Avancer ce plat',
     resolveClash: 'Avancer un plat',
     dishes: 'Plats',
+    dishesHelp: 'Terminer un plat plus tôt ou le retirer',
     readyWithMeal: 'Prêt pour le repas',
     clear: 'Effacer le déroulé',
     clearHelp: 'Vos minuteurs continuent',

@@ -681,6 +681,7 @@ export const spanishStrings: Strings = {
     readyEarlier: 'Adelantar este plato',
     resolveClash: 'Adelantar uno',
     dishes: 'Platos',
+    dishesHelp: 'Adelanta un plato o quítalo',
     readyWithMeal: 'Listo al servir',
     clear: 'Borrar el horario',
     clearHelp: 'Tus temporizadores siguen en marcha',

@@ -7,7 +7,7 @@ import {
 } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppText } from '@presentation/components/base/app-text';
+import { AppText, BarView } from '@presentation/components/base/app-text';
 import { Chip } from '@presentation/components/controls/chip';
 import { ScrollingRow } from '@presentation/components/layout/rows';
 import { CountdownText } from '@presentation/components/timers/countdown-text';
@@ -42,30 +42,32 @@ export function RecipeChips({ activeRecipes, currentRecipeId, onSelect }: Props)
   }
 
   return (
-    <ScrollingRow ref={rowRef} gutter={SPACING.lg}>
-      {activeRecipes.map(({ recipeId, recipeTitle }) => {
-        const nextTimer = timers.find((timer) => timer.recipeId === recipeId);
-        const isSelected = recipeId === currentRecipeId;
-        const color = isSelected ? 'onPrimary' : 'primary';
-        return (
-          <Chip
-            key={recipeId}
-            testID="recipe-chip"
-            label={recipeTitle}
-            isSelected={isSelected}
-            onPress={() => onSelect(recipeId)}
-            onLayout={(event) => storeLayout(recipeId, event)}
-            style={{ maxWidth: width / 2 }}
-          >
-            {nextTimer !== undefined && (
-              <>
-                <AppText color={color}>·</AppText>
-                <CountdownText timer={nextTimer} variant="bodyBold" color={color} />
-              </>
-            )}
-          </Chip>
-        );
-      })}
-    </ScrollingRow>
+    <BarView>
+      <ScrollingRow ref={rowRef} gutter={SPACING.lg}>
+        {activeRecipes.map(({ recipeId, recipeTitle }) => {
+          const nextTimer = timers.find((timer) => timer.recipeId === recipeId);
+          const isSelected = recipeId === currentRecipeId;
+          const color = isSelected ? 'onPrimary' : 'primary';
+          return (
+            <Chip
+              key={recipeId}
+              testID="recipe-chip"
+              label={recipeTitle}
+              isSelected={isSelected}
+              onPress={() => onSelect(recipeId)}
+              onLayout={(event) => storeLayout(recipeId, event)}
+              style={{ maxWidth: width / 2 }}
+            >
+              {nextTimer !== undefined && (
+                <>
+                  <AppText color={color}>·</AppText>
+                  <CountdownText timer={nextTimer} variant="bodyBold" color={color} />
+                </>
+              )}
+            </Chip>
+          );
+        })}
+      </ScrollingRow>
+    </BarView>
   );
 }

@@ -8,7 +8,7 @@ import { useStrings } from '@presentation/i18n/use-strings';
 export function useToggleItem(): (item: ShoppingItem) => void {
   const { shopping } = useStrings();
   const { shoppingStore, system, reportError } = useServices();
-  const { showToast } = useOverlays();
+  const { showToast, hideToast } = useOverlays();
   const { toggleItem } = shoppingStore.getState();
 
   async function uncheckItem(itemId: string): Promise<void> {
@@ -18,7 +18,8 @@ export function useToggleItem(): (item: ShoppingItem) => void {
   return (item) => {
     system.playSelectionHaptic();
     toggleItem(item.id).then(() => {
-      if (!item.checked) showToast(shopping.formatChecked(summarizeItem(item).name), () => uncheckItem(item.id));
+      if (item.checked) hideToast('undoToast');
+      else showToast(shopping.formatChecked(summarizeItem(item).name), () => uncheckItem(item.id));
     }, reportError);
   };
 }

@@ -21,7 +21,12 @@ export function TimelineMenuSheet({ onFinish }: { readonly onFinish: () => void 
 
   return (
     <MenuSheet title={strings.menu}>
-      <MenuItem icon="restaurant-outline" label={strings.dishes} onPress={() => openSheet(<DishesSheet />)} />
+      <MenuItem
+        icon="restaurant-outline"
+        label={strings.dishes}
+        help={strings.dishesHelp}
+        onPress={() => openSheet(<DishesSheet />)}
+      />
       <MenuItem icon="time-outline" label={strings.setTime} onPress={() => openSheet(<ServingTimeSheet />)} />
       <MenuItem icon="checkmark" label={cookingNotes.markAsCooked} onPress={onFinish} />
       <MenuItem

@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import type { Sections } from '@application/editor/form/form-sections';
 import type { IngredientRow } from '@domain/drafts/recipe-draft';
 
-import { computeUnitColumnWidth } from './column-widths';
-import { IngredientRowEditor, UnitColumnWidthContext } from './ingredient-row-editor';
+import { computeColumnLayout, getUnitColumnLength } from './column-layout';
+import { ColumnLayoutContext, IngredientRowEditor } from './ingredient-row-editor';
 import { IngredientLineField } from './section-footers';
 import { SectionListEditor } from './section-list-editor';
 import { INGREDIENT_LIST } from '../form/list-kinds';
@@ -17,11 +17,12 @@ interface Props {
 }
 
 export function IngredientListEditor({ sections, errors }: Props): ReactNode {
-  const rows = sections.flatMap((section) => section.rows);
-  const unitColumnWidth = computeUnitColumnWidth(rows, useWindowDimensions());
+  const { width, fontScale } = useWindowDimensions();
+  const unitLength = getUnitColumnLength(sections.flatMap(({ rows }) => rows.map(({ unit }) => unit)));
+  const layout = useMemo(() => computeColumnLayout(unitLength, width, fontScale), [unitLength, width, fontScale]);
 
   return (
-    <UnitColumnWidthContext value={unitColumnWidth}>
+    <ColumnLayoutContext value={layout}>
       <SectionListEditor
         kind={INGREDIENT_LIST}
         sections={sections}
@@ -29,6 +30,6 @@ export function IngredientListEditor({ sections, errors }: Props): ReactNode {
         RowEditor={IngredientRowEditor}
         SectionFooter={IngredientLineField}
       />
-    </UnitColumnWidthContext>
+    </ColumnLayoutContext>
   );
 }

@@ -1,5 +1,5 @@
-import { createContext, memo, type ReactNode, useContext } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { createContext, memo, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { isIngredientRowEmpty } from '@application/editor/form/form-rows';
 import { hasLineInQuantity } from '@application/editor/form/split-typed-lines';
@@ -9,12 +9,13 @@ import { Chip } from '@presentation/components/controls/chip';
 import { QUANTITY_INPUT_PROPS } from '@presentation/components/fields/quantity-input';
 import { ScrollingRow } from '@presentation/components/layout/rows';
 import { MenuItem } from '@presentation/components/overlays/menu-sheet';
+import { useRequiredContext } from '@presentation/hooks/use-required-context';
 import { useStrings } from '@presentation/i18n/use-strings';
 import { createStylesHook } from '@presentation/theme/theme-context';
 import { SPACING } from '@presentation/theme/tokens';
 import { FONT_FAMILIES, TEXT_STYLES } from '@presentation/theme/typography';
 
-import { MIN_COLUMN_WIDTHS } from './column-widths';
+import { type ColumnLayout, getUnitFieldWidth } from './column-layout';
 import { RowDetail, RowError, RowLayout } from './row-layout';
 import { type RowEditorProps, useRowActions } from './use-row-actions';
 import { useActiveFieldName, useEditor } from '../form/editor-context';
@@ -22,7 +23,7 @@ import { FormField, useIsFieldInUse } from '../form/form-field';
 import { INGREDIENT_LIST } from '../form/list-kinds';
 import { getQuantityError } from '../form/recipe-form-schema';
 
-export const UnitColumnWidthContext = createContext(MIN_COLUMN_WIDTHS.unit);
+export const ColumnLayoutContext = createContext<ColumnLayout | null>(null);
 
 export const IngredientRowEditor = memo(function IngredientRowEditor({
   row,
@@ -33,14 +34,15 @@ export const IngredientRowEditor = memo(function IngredientRowEditor({
   const styles = useStyles();
   const { viewStore, focusField, focusNextField } = useEditor();
   const { changeRow, openMenu } = useRowActions(INGREDIENT_LIST, row.id);
-  const { fontScale } = useWindowDimensions();
-  const unitColumnWidth = useContext(UnitColumnWidthContext);
+  const layout = useRequiredContext(ColumnLayoutContext, 'ColumnLayoutContext');
+  const { isStacked, fontSize } = layout;
   const activeFieldName = useActiveFieldName(row.id);
   const isNoteShown = useIsFieldInUse(row.id, 'note') || row.note !== '';
   const rowName = strings.editor.lists.ingredient.formatRow(rowNumber);
   // Whether a quantity is ambiguous depends on its unit, so the check waits until the focus has left both fields.
   const isTypingAmount = activeFieldName === 'quantity' || activeFieldName === 'unit';
   const quantityError = isTypingAmount && errors?.quantity === undefined ? undefined : getQuantityError(row, strings);
+  const unitWidth = getUnitFieldWidth(layout, row.quantity || strings.editor.quantity);
   const cellProps = { ownerId: row.id, variant: 'cell', autoCapitalize: 'none' } as const;
 
   function changeName(name: string): void {
@@ -68,34 +70,36 @@ export const IngredientRowEditor = memo(function IngredientRowEditor({
 
   return (
     <RowLayout rowName={rowName} onMenuPress={() => openMenu(rowName, row.note === '' && noteItem)}>
-      <FormField
-        {...QUANTITY_INPUT_PROPS}
-        {...cellProps}
-        name="quantity"
-        label={strings.editor.formatQuantityLabel(rowName)}
-        placeholder={strings.editor.quantity}
-        value={row.quantity}
-        isInvalid={quantityError !== undefined}
-        onChangeText={(quantity) => changeRow({ quantity })}
-        onSubmitEditing={submitQuantity}
-        containerStyle={styles.amountColumn}
-        style={[row.quantity !== '' && styles.quantity, { minWidth: MIN_COLUMN_WIDTHS.quantity * fontScale }]}
-      />
-      <View style={styles.divider} />
-      <FormField
-        {...cellProps}
-        name="unit"
-        label={strings.editor.formatUnitLabel(rowName)}
-        placeholder={strings.editor.unit}
-        value={row.unit}
-        isInvalid={errors?.unit !== undefined}
-        autoCorrect={false}
-        onChangeText={(unit) => changeRow({ unit })}
-        containerStyle={styles.amountColumn}
-        style={{ minWidth: unitColumnWidth }}
-      />
-      <View style={styles.divider} />
-      <View style={{ flex: 1, minWidth: MIN_COLUMN_WIDTHS.name * fontScale }}>
+      <View style={[styles.amount, isStacked ? { width: '100%' } : { minWidth: layout.amountWidth }]}>
+        <FormField
+          {...QUANTITY_INPUT_PROPS}
+          {...cellProps}
+          name="quantity"
+          label={strings.editor.formatQuantityLabel(rowName)}
+          placeholder={strings.editor.quantity}
+          value={row.quantity}
+          isInvalid={quantityError !== undefined}
+          onChangeText={(quantity) => changeRow({ quantity })}
+          onSubmitEditing={submitQuantity}
+          containerStyle={{ flexShrink: 1, minWidth: layout.quantityWidth }}
+          style={[row.quantity !== '' && styles.quantity, { fontSize }]}
+        />
+        <View style={styles.divider} />
+        <FormField
+          {...cellProps}
+          name="unit"
+          label={strings.editor.formatUnitLabel(rowName)}
+          placeholder={strings.editor.unit}
+          value={row.unit}
+          isInvalid={errors?.unit !== undefined}
+          autoCorrect={false}
+          onChangeText={(unit) => changeRow({ unit })}
+          containerStyle={isStacked ? { flex: 1 } : { flexShrink: 1, minWidth: unitWidth }}
+          style={{ fontSize }}
+        />
+      </View>
+      {!isStacked && <View style={styles.divider} />}
+      <View style={{ flex: 1, minWidth: layout.nameWidth }}>
         <FormField
           {...cellProps}
           name="name"
@@ -105,6 +109,7 @@ export const IngredientRowEditor = memo(function IngredientRowEditor({
           isInvalid={errors?.name !== undefined}
           multiline
           onChangeText={changeName}
+          style={{ fontSize }}
         />
         {isNoteShown && (
           <FormField
@@ -135,7 +140,7 @@ export const IngredientRowEditor = memo(function IngredientRowEditor({
 });
 
 const useStyles = createStylesHook((colors) => ({
-  amountColumn: { maxWidth: '100%' },
+  amount: { flexDirection: 'row', alignSelf: 'stretch', maxWidth: '100%' },
   quantity: { fontFamily: FONT_FAMILIES.bold, color: colors.primary },
   divider: { alignSelf: 'stretch', width: 1, marginVertical: SPACING.sm, backgroundColor: colors.cardOutline },
   // The note's text is at its top, so that it reads as one entry with the name.
