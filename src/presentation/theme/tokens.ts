@@ -14,6 +14,8 @@ export const SIZES = {
   contentWidth: 720,
 } as const;
 
+export const FONT_SIZES = { body: 15, caption: 13 } as const;
+
 export const ICON_SIZES = { small: 16, medium: 20, large: 24, hero: 36 } as const;
 
 export const COVER_ASPECT_RATIO = 4 / 3;

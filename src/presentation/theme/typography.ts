@@ -3,6 +3,8 @@ import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/70
 import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold';
 import { StyleSheet } from 'react-native';
 
+import { FONT_SIZES } from './tokens';
+
 export const FONT_FAMILIES = {
   medium: 'PlusJakartaSans-Medium',
   bold: 'PlusJakartaSans-Bold',
@@ -22,13 +24,13 @@ export const TEXT_STYLES = StyleSheet.create({
   title: { fontFamily: FONT_FAMILIES.extraBold, fontSize: 26, lineHeight: 34 },
   recipeTitle: { fontFamily: FONT_FAMILIES.extraBold, fontSize: 23, lineHeight: 29 },
   heading: { fontFamily: FONT_FAMILIES.bold, fontSize: 18, lineHeight: 24 },
-  body: { fontFamily: FONT_FAMILIES.medium, fontSize: 15, lineHeight: 22 },
-  bodyBold: { fontFamily: FONT_FAMILIES.bold, fontSize: 15, lineHeight: 20 },
-  caption: { fontFamily: FONT_FAMILIES.medium, fontSize: 13, lineHeight: 18, letterSpacing: 0.2 },
-  captionBold: { fontFamily: FONT_FAMILIES.bold, fontSize: 13, lineHeight: 18 },
+  body: { fontFamily: FONT_FAMILIES.medium, fontSize: FONT_SIZES.body, lineHeight: 22 },
+  bodyBold: { fontFamily: FONT_FAMILIES.bold, fontSize: FONT_SIZES.body, lineHeight: 20 },
+  caption: { fontFamily: FONT_FAMILIES.medium, fontSize: FONT_SIZES.caption, lineHeight: 18, letterSpacing: 0.2 },
+  captionBold: { fontFamily: FONT_FAMILIES.bold, fontSize: FONT_SIZES.caption, lineHeight: 18 },
   label: {
     fontFamily: FONT_FAMILIES.bold,
-    fontSize: 13,
+    fontSize: FONT_SIZES.caption,
     lineHeight: 18,
     letterSpacing: 0.4,
     textTransform: 'uppercase',

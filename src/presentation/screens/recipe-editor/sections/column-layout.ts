@@ -1,7 +1,6 @@
 import sum from 'lodash/sum';
 
-import { SIZES, SPACING } from '@presentation/theme/tokens';
-import { TEXT_STYLES } from '@presentation/theme/typography';
+import { FONT_SIZES, SIZES, SPACING } from '@presentation/theme/tokens';
 
 /** The characters for which a row must have room to be one line. The unit's are those of "tablespoons". */
 const CHARACTER_COUNTS = { quantity: 4, unit: 11, name: 10 };
@@ -40,8 +39,8 @@ export function computeColumnLayout(unitLength: number, windowWidth: number, fon
   const characterCounts = Object.values(CHARACTER_COUNTS);
   const textWidth = Math.min(windowWidth, SIZES.contentWidth) - ROW_INSET - characterCounts.length * FIELD_INSET;
   const maxFontSize = Math.floor(textWidth / (sum(characterCounts) * CHARACTER_WIDTH * fontScale));
-  const isStacked = maxFontSize < TEXT_STYLES.caption.fontSize;
-  const fontSize = isStacked ? TEXT_STYLES.body.fontSize : Math.min(maxFontSize, TEXT_STYLES.body.fontSize);
+  const isStacked = maxFontSize < FONT_SIZES.caption;
+  const fontSize = isStacked ? FONT_SIZES.body : Math.min(maxFontSize, FONT_SIZES.body);
   const getFieldWidth = (characterCount: number): number =>
     Math.floor(characterCount * CHARACTER_WIDTH * fontSize * fontScale) + FIELD_INSET;
   const quantityWidth = getFieldWidth(CHARACTER_COUNTS.quantity);
