@@ -32,12 +32,14 @@ export function TabHeader({ title, children }: TabHeaderProps): ReactNode {
 interface StackHeaderProps extends TabHeaderProps {
   /** Shows a close button with this name instead of the back button. */
   readonly closeLabel?: string;
+  /** The width reserved on each side of the title. It centres the title if `children` fit in it. */
+  readonly sideWidth?: number;
 }
 
-export function StackHeader({ title, closeLabel, children }: StackHeaderProps): ReactNode {
+export function StackHeader({ title, closeLabel, sideWidth = SIDE_WIDTH, children }: StackHeaderProps): ReactNode {
   const strings = useStrings();
   const navigation = useNavigation();
-  const sideStyle = { minWidth: useWindowDimensions().width < NARROW_WINDOW_WIDTH ? SIZES.touchTarget : SIDE_WIDTH };
+  const sideStyle = { minWidth: useWindowDimensions().width < NARROW_WINDOW_WIDTH ? SIZES.touchTarget : sideWidth };
   return (
     <HeaderBar>
       <View style={[styles.start, sideStyle]}>

@@ -21,7 +21,7 @@ import { useServices } from '@presentation/hooks/use-services';
 import { useSuspendedBackups } from '@presentation/hooks/use-suspended-backups';
 import { useStrings } from '@presentation/i18n/use-strings';
 import { useStackNavigation } from '@presentation/navigation/routes';
-import { SPACING } from '@presentation/theme/tokens';
+import { SIZES, SPACING } from '@presentation/theme/tokens';
 
 import { ServingHeader } from './serving-header';
 import { TimelineList } from './timeline-list';
@@ -79,6 +79,7 @@ function TimelineView({ timeline }: { readonly timeline: Timeline }): ReactNode 
       <StackHeader
         title={strings.timeline.mealNames[getMealName(timeline.serveAt ?? timeline.readyAt)]}
         closeLabel={strings.timeline.close}
+        sideWidth={2 * SIZES.touchTarget + SPACING.sm}
       >
         <View style={styles.headerButtons}>
           <IconButton icon="add" label={strings.timeline.addDish} onPress={openDishPicker} />
