@@ -39,7 +39,8 @@ interface StackHeaderProps extends TabHeaderProps {
 export function StackHeader({ title, closeLabel, sideWidth = SIDE_WIDTH, children }: StackHeaderProps): ReactNode {
   const strings = useStrings();
   const navigation = useNavigation();
-  const sideStyle = { minWidth: useWindowDimensions().width < NARROW_WINDOW_WIDTH ? SIZES.touchTarget : sideWidth };
+  const { width, fontScale } = useWindowDimensions();
+  const sideStyle = { minWidth: width / fontScale < NARROW_WINDOW_WIDTH ? SIZES.touchTarget : sideWidth };
   return (
     <HeaderBar>
       <View style={[styles.start, sideStyle]}>
@@ -59,7 +60,7 @@ export function StackHeader({ title, closeLabel, sideWidth = SIDE_WIDTH, childre
 
 /** Fits the Save button, so that the title is centred with or without one. */
 const SIDE_WIDTH = 64;
-/** Below this width, a translated title needs the space that would centre it. */
+/** Below this width at the default text size, a translated title needs the space that would centre it. */
 const NARROW_WINDOW_WIDTH = 360;
 
 const styles = StyleSheet.create({
