@@ -13,7 +13,7 @@ import { buildRecipe } from '@test/builders/recipe-builders';
 
 it.each([
   ['1.2 kg flour', '1,2 kg flour'],
-  ['0.125 l milk', '0,125 l milk'],
+  ['0.175 l milk', '0,175 l milk'],
   ['1.125 kg flour', '1,125 kg flour'],
   ['1.125 g saffron', '1,1250 g saffron'],
   ['1.2-1.4 kg beef', '1,2–1,4 kg beef'],
