@@ -4,7 +4,7 @@ import type { NumberRange } from '@domain/errors/number-range';
 
 const ISO_TIMESTAMP = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d:\d\d(?:\.\d{1,9})?(?:Z|[+-]\d\d:?\d\d)$/;
 
-export function isTimestamp(text: string): boolean {
+function isTimestamp(text: string): boolean {
   return ISO_TIMESTAMP.test(text) && !Number.isNaN(Date.parse(text));
 }
 
