@@ -253,7 +253,8 @@ describe('getShownIngredient', () => {
           unitSystem,
         });
         expect(formatIngredientLine(shown)).not.toMatch(/NaN|Infinity|undefined/);
-        expect(shown.quantity !== null || ingredientFields.quantity === null).toBe(true);
+        const hasImpliedCount = ingredientFields.unit === 'can' && shown.quantity === 1.5;
+        expect(shown.quantity === null).toBe(ingredientFields.quantity === null && !hasImpliedCount);
       }),
       { seed: 1, numRuns: 3000 },
     );
