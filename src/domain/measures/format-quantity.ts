@@ -122,8 +122,9 @@ export function formatQuantityRange(
   unit: Unit | null = null,
   decimalMark: DecimalMark = '.',
 ): string {
+  if (hasDecimalBound(range, unit))
+    return joinRange(range, (quantity) => applyDecimalMark(String(round(quantity, 3)), unit, decimalMark));
   return joinRange(range, (quantity) => {
-    if (hasDecimalBound(range, unit)) return applyDecimalMark(String(round(quantity, 3)), unit, decimalMark);
     const typedFraction = range.isTyped && quantity % 1 > 0 ? formatTypedFraction(quantity, unit) : null;
     return typedFraction ?? formatQuantity(quantity, unit, decimalMark);
   });

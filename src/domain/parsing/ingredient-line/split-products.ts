@@ -133,9 +133,8 @@ function hasNoun(name: TokenLine): boolean {
 }
 
 /** Gives a name without a noun that of the next one: "50 g dark and 50 g milk chocolate", "1 red pepper and 1 green". */
-function completeName(names: readonly string[], index: number, language: Language): string {
-  const name = createTokenLine(names[index] ?? '', language);
-  const model = [...names.slice(index), ...names].map((text) => createTokenLine(text, language)).find(hasNoun);
+function completeName(name: TokenLine, index: number, names: readonly TokenLine[]): string {
+  const model = [...names.slice(index), ...names].find(hasNoun);
   if (model === undefined || hasNoun(name)) return name.text;
   // The first name of "1 tbsp (about) plus 1 tsp mirin" has no adjective either.
   const hasAdjectives = model.length > 1 && name.skipBrackets(0) < name.length;
@@ -187,6 +186,6 @@ export function splitProducts(fields: IngredientContent, language: Language): In
     const { name, note } = splitNote(part);
     return { ...ingredient, name: name.getText(), note };
   });
-  const names = products.map(({ name }) => name);
-  return products.map((product, index) => ({ ...product, name: completeName(names, index, language) }));
+  const names = products.map(({ name }) => createTokenLine(name, language)).map(completeName);
+  return products.map((product, index) => ({ ...product, name: names[index] ?? product.name }));
 }

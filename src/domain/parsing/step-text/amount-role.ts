@@ -59,7 +59,11 @@ function isPortionOfMixture(step: TokenLine, amount: StepAmount): boolean {
 
 /** A larger batch has more rounds: "Fill one tortilla with ½ cup cheese. Repeat with the others." */
 function isRepeated(step: TokenLine, amount: StepAmount): boolean {
-  return step.includes('repetitionWords', amount.endIndex, findSentenceEnd(step, amount) + 1);
+  // A weight or a volume further from the "repeat" than one sentence may serve every round.
+  const maxIndex = isWeightOrVolume(amount.amounts[0].unit)
+    ? findSentenceEnd(step, amount) + 1
+    : amount.endIndex + MAX_REPETITION_DISTANCE;
+  return step.includes('repetitionWords', amount.endIndex, maxIndex);
 }
 
 function isCondition(step: TokenLine, amount: StepAmount): boolean {
@@ -147,9 +151,8 @@ export function getStepAmountRole(step: TokenLine, foods: FoodsByIndex, amount: 
   const isMeasure = isWeightOrVolume(amount.amounts[0].unit);
   if (!isMeasure && !countsFood(step, amount)) return 'unknown';
   if (amount.subject.kind === 'equipment') return 'equipment';
-  const isPortion = isMeasure
-    ? isPieceSize(step, amount) || isPortionOfMixture(step, amount) || isRepeated(step, amount)
-    : step.includes('repetitionWords', amount.endIndex, amount.endIndex + MAX_REPETITION_DISTANCE);
+  const isPortion =
+    isRepeated(step, amount) || (isMeasure && (isPieceSize(step, amount) || isPortionOfMixture(step, amount)));
   if (isPortion || isResultOfDividing(step, amount) || isDistributed(step, foods, amount, amount.subject.phrase))
     return 'portion';
   if (isCondition(step, amount)) return 'condition';

@@ -23,7 +23,7 @@ const MAX_TIME_LENGTH = 30;
 /** A text that ends in its only number or range, such as "about 1 1/2" or "20-25". */
 const UNITLESS_TIME = /^[a-z ]{0,20}[\d.,/ –-]{0,20}[\d½¼¾]$/i;
 const WEB_ADDRESS = /^https?:\/\//i;
-const TRUE_FLAG = /^(?:true|yes|y|x|1|✓|wahr|ja|vrai|oui|verdadero|s[iíì]|vero|waar)$/i;
+const TRUE_FLAG_VALUES = new Set('true yes y x 1 ✓ wahr ja vrai oui verdadero si sí sì vero waar'.split(' '));
 /** Group 1 is a number out of five, and group 2 a row of stars. */
 const RATING = /^(?:(\d(?:[.,]\d+)?)(?: ?\/ ?5| [^\d\s]+)?|([★⭐*]{1,5})☆*)$/;
 
@@ -95,7 +95,7 @@ export async function readLabelledValues(values: readonly LabelledValue[], image
       label: null,
       text: label.text === '' ? text : formatLabelledText(capitalize(label.text), text),
     })),
-    isFavourite: TRUE_FLAG.test(getText('favourite')),
+    isFavourite: TRUE_FLAG_VALUES.has(getText('favourite').toLowerCase()),
     rating: parseRating(getText('rating')),
     tagNames: getText('tags').split(/[,;|\n]/),
     images: await images.readImages(listTexts('image').flatMap(splitLines).filter(isLocalImagePath)),

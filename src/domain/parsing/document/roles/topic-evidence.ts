@@ -30,7 +30,7 @@ function hasUnknownVerb(words: TokenLine, foods: readonly FoodMention[]): boolea
 
 /**
  * Returns, for each of `lines`, the evidence in how it relates to those above it. A step refers to a food that is
- * already listed, whatever its verb, and small talk after a step has no word of cooking in `language`.
+ * already listed, whatever its verb, and an off-topic line after a step has no cooking term of `language`.
  */
 export function listTopicEvidence(lines: readonly AnalysedLine[], language: Language): Evidence[][] {
   const listedStems = new Set<string>();
