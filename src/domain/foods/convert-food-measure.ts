@@ -4,7 +4,7 @@ import { getRegionalUnit, type Region, type Unit, UNITS } from '@domain/measures
 
 import { type Aisle, type Food, PIECE_UNITS, type Product } from './food';
 import { isKindOf } from './food-catalogue';
-import { getGramsPerMillilitre, getGramsPerUnit } from './food-weights';
+import { getFillFactor, getGramsPerMillilitre, getGramsPerUnit } from './food-weights';
 import { getAisle } from './product';
 
 export interface Conversion {
@@ -27,7 +27,7 @@ function getGramsInUnit(unit: Unit, product: Product | null): number | null {
   if (product === null) return null;
   if (unit.kind === 'volume') {
     const density = getGramsPerMillilitre(product);
-    return density === null ? null : density * unit.baseAmount;
+    return density === null ? null : density * unit.baseAmount * getFillFactor(product);
   }
   const isPacket = unit.key === 'pack' || unit.key === 'sachet' || unit.key === 'envelope';
   const pieceUnit = isPacket ? 'packet' : PIECE_UNITS.find((key) => key === unit.key);
@@ -56,9 +56,9 @@ function convertSticks(measure: Measure, product: Product | null): Conversion | 
 
 /** Returns whether US cooks measure `product` by volume. They weigh the other foods. */
 function isMeasuredInCups(product: Product): boolean {
-  const { id, isLiquid, gramsPerCupByVariant } = product.food;
+  const { id, isLiquid, gramsPerCup } = product.food;
   // A food that has to be cut up to fill a cup is sold by the ounce.
-  if ('chopped' in gramsPerCupByVariant || 'grated' in gramsPerCupByVariant) return false;
+  if ('chopped' in gramsPerCup || 'grated' in gramsPerCup) return false;
   if (WEIGHED_FOOD_IDS.some((foodId) => foodId === id || isKindOf(product.food, foodId))) return false;
   return isLiquid || CUP_AISLES.includes(getAisle(product));
 }
@@ -75,7 +75,7 @@ function convertToCups(weight: Measure, product: Product | null): Conversion | n
 
 /** "2 oz gin" is a volume. Oils, syrups and tinned sauces, which are denser or lighter than water, are sold by weight. */
 function hasFluidOunces({ isLiquid, aisle, gramsPerCup }: Food): boolean {
-  return isLiquid && aisle !== 'condiments' && (aisle !== 'tins' || gramsPerCup === UNITS.cup.baseAmount);
+  return isLiquid && aisle !== 'condiments' && (aisle !== 'tins' || gramsPerCup.cup === UNITS.cup.baseAmount);
 }
 
 /** Returns false for a `unit` that stays as written in `system` for every food. */

@@ -16,6 +16,7 @@ import {
   type MeasureKind,
   type Qualifier,
 } from './food';
+import { isKindOf } from './food-catalogue';
 import { toHomonymKey } from './food-index';
 import {
   createPhrase,
@@ -46,7 +47,9 @@ function listQualifiers({ keys, lexicon }: Phrase, head: FoodHead, clauseEndInde
     const entry = findLongestEntry(lexicon.qualifierKeys, remainingKeys, startIndex);
     const key = entry ? entry.value : wordKey;
     endIndex = entry?.endIndex ?? startIndex + 1;
-    if (key !== null) qualifiers.push({ key, startIndex, endIndex, isTrailing: startIndex > clauseEndIndex });
+    if (key === null) return;
+    const form = lexicon.measuredForms.get(key) ?? key;
+    qualifiers.push({ key, form, startIndex, endIndex, isTrailing: startIndex > clauseEndIndex });
   });
   return qualifiers;
 }
@@ -83,6 +86,18 @@ function canBeHead({ keys }: Phrase, mention: FoodMention, language: Language, m
   return !isComment && !(food.isLiquid && followsLink && !getPhrases('verbs').has(firstKey));
 }
 
+function findExampleFood(
+  { keys }: Phrase,
+  mentions: FoodMention[],
+  { id }: Food,
+  language: Language,
+): Food | undefined {
+  const openers = getLexicon(language).getPhrases('exampleOpeners');
+  const openerIndex = keys.findIndex((key) => openers.has(key));
+  const example = mentions.find(({ startIndex }) => openerIndex >= 0 && startIndex > openerIndex);
+  return example && isKindOf(example.food, id) ? example.food : undefined;
+}
+
 /**
  * Returns the food that a phrase names, or null if the catalogue has none of its words. `words` are the token keys of
  * an ingredient's name and note. Each word outside the name that is neither neutral nor punctuation is in a qualifier.
@@ -100,5 +115,6 @@ export function findFood(words: readonly string[], language: Language, measureKi
     .find((entry) => entry && !head.detachedRange);
   const { food, name } = homonym ?? head;
   const state = measureKind === 'tin' ? 'tinned' : findState(food, qualifiers, skipPunctuation(phrase, clauseEndIndex));
-  return { ...head, food, name, qualifiers, state, measureKind };
+  const exampleFood = findExampleFood(phrase, mentions, food, language);
+  return { ...head, food, name, qualifiers, state, measureKind, exampleFood };
 }

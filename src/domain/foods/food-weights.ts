@@ -1,26 +1,37 @@
 import { UNITS } from '@domain/measures/unit';
 
-import { CUP_VARIANTS, type CupVariant, CUT_QUALIFIER_KEYS, type Food, type PieceUnit, type Product } from './food';
+import { CUP_VARIANTS, type Food, type PieceUnit, type Product } from './food';
 import { getFood } from './food-catalogue';
 import { getAisle } from './product';
 
 /** Weight of a small or a large piece of produce, relative to a medium one. */
 const SIZE_FACTORS = { small: 0.7, large: 1.35 };
-
-type VariantWeights = Food['gramsPerCupByVariant'];
+/** Content of a measure, relative to a level one. Model-labelled. */
+const CUP_FILL_FACTORS = { heaped: 1.17, rounded: 1.1, scant: 0.9 };
+const SPOON_FILL_FACTORS = { heaped: 1.45, rounded: 1.25, scant: 0.85 };
 
 /** Grams per cup of produce whose row and general foods lack the variant. Model-labelled. */
 const DEFAULT_PRODUCE_WEIGHTS = {
   vegetable: { mashed: 240, cooked: 160, tinned: 160 },
-  fruit: { mashed: 240, cooked: 220, tinned: 230, dried: 140 },
-  herb: { mashed: 240, dried: 40, ground: 90 },
-} satisfies Record<string, VariantWeights>;
+  fruit: { mashed: 240, crushed: 235, cooked: 220, tinned: 210, dried: 140 },
+  herb: { mashed: 240, flaked: 28, dried: 40, ground: 90 },
+};
 
+/** The variant that also describes a form, in all languages. It applies if the food has no figure for the form itself. */
+const SIMILAR_VARIANTS = new Map(
+  Object.entries({ minced: 'chopped', crushed: 'chopped', ground: 'crushed', pickled: 'tinned' }),
+);
+
+/** Forms that describe the measure wherever they stand: "1 cup brown sugar, packed". */
+const MEASURE_FORMS = ['packed', ...Object.keys(CUP_FILL_FACTORS)];
+const CUT_FORMS = ['chopped', 'minced', 'sliced', 'grated', 'crushed', 'mashed', 'fine', 'coarse'];
 /** States that exclude each other. Only `Product.state` applies: "fresh or frozen spinach" is fresh. */
-const EXCLUSIVE_STATES: readonly string[] = ['dried', 'frozen', 'tinned'] satisfies CupVariant[];
+const EXCLUSIVE_STATES = ['fresh', 'dried', 'frozen', 'tinned'];
 
 /** Heavier pieces do not fill a cup unless they are cut. */
 const MAX_UNCUT_PIECE_GRAMS = 30;
+/** An uncountable food up to this weight is leaves or flakes. A heavier one that can be cut is a block. */
+const MAX_LOOSE_CUP_GRAMS = 60;
 
 /** Drying changes a weight severalfold, so the figures of the fresh food do not apply. */
 function isDehydrated({ food, state }: Product): boolean {
@@ -28,65 +39,66 @@ function isDehydrated({ food, state }: Product): boolean {
   return food.aisle === 'produce' ? state === 'dried' || state === 'ground' : food.isLiquid && state === 'ground';
 }
 
-/** Returns `food` and its general foods in the same aisle, the nearest first. */
-function listWeightSources(food: Food): Food[] {
-  const parent = getFood(food.parentFoodId ?? '');
-  return parent?.aisle === food.aisle ? [food, ...listWeightSources(parent)] : [food];
+function isSpooned({ measureKind }: Product): boolean {
+  return measureKind === 'spoon' || measureKind === 'teaspoon';
 }
 
-function getDefaultWeights({ aisle, category, isLiquid }: Food): VariantWeights {
-  if (aisle !== 'produce' || isLiquid) return {};
-  return DEFAULT_PRODUCE_WEIGHTS[category === 'fruit' || category === 'herb' ? category : 'vegetable'];
-}
-
-/** Returns the cup weight of each variant of `food`, from the nearest source that has it. */
-function getVariantWeights(food: Food): VariantWeights {
-  return listWeightSources(food).reduceRight(
-    (weights, source) => ({ ...weights, ...source.gramsPerCupByVariant }),
-    getDefaultWeights(food),
-  );
+/** Returns the cup weights of `food`. Each is from its row, else from its nearest general food in the same aisle. */
+function getCupWeights(food: Food): Food['gramsPerCup'] {
+  const { aisle, category, isLiquid, parentFoodId = '', gramsPerCup } = food;
+  const parent = getFood(parentFoodId);
+  const group = category === 'fruit' || category === 'herb' ? category : 'vegetable';
+  const defaults = aisle === 'produce' && !isLiquid ? DEFAULT_PRODUCE_WEIGHTS[group] : {};
+  return { ...(parent?.aisle === aisle ? getCupWeights(parent) : defaults), ...gramsPerCup };
 }
 
 /**
- * Returns whether the qualifier `key` describes `food` as it is measured although it follows the name. "1 cup rice,
- * cooked" is measured raw, whereas "1 cup onion, sliced" and "1 tbsp parsley, chopped" do not fit until they are cut.
+ * Returns whether a cut after the name precedes the measuring. "1 cup onion, sliced" and "1 tbsp parsley, chopped" do not
+ * fit until they are cut, unlike "1 cup almonds, sliced" and "1 cup diced mango, puréed".
  */
-function precedesMeasuring(key: string, { food, measureKind }: Product): boolean {
-  if (!CUT_QUALIFIER_KEYS.includes(key)) return key === 'packed' || key === 'grated';
-  return (
-    measureKind === 'spoon' || measureKind === 'teaspoon' || (food.gramsPerUnit.piece ?? 0) > MAX_UNCUT_PIECE_GRAMS
-  );
+function isCutBeforeMeasuring(product: Product): boolean {
+  const { food, qualifiers } = product;
+  if (qualifiers.some(({ form, isTrailing }) => !isTrailing && CUT_FORMS.includes(form))) return false;
+  if (isSpooned(product)) return true;
+  if (food.isCountable) return (food.gramsPerUnit.piece ?? 0) > MAX_UNCUT_PIECE_GRAMS;
+  return (getCupWeights(food).cup ?? 0) > MAX_LOOSE_CUP_GRAMS;
 }
 
-/** Returns the state and the qualifier keys that hold for `product` when it is measured. */
-function listMeasuredKeys(product: Product): string[] {
-  const keys = product.qualifiers
-    .filter(
-      ({ key, isTrailing }) => !EXCLUSIVE_STATES.includes(key) && (!isTrailing || precedesMeasuring(key, product)),
+/** Returns the state and the forms that hold for `product` when it is measured: "1 cup rice, cooked" is measured raw. */
+function listMeasuredForms(product: Product): string[] {
+  const trailingForms = isCutBeforeMeasuring(product) ? [...MEASURE_FORMS, ...CUT_FORMS] : MEASURE_FORMS;
+  return product.qualifiers
+    .filter(({ key, form, isTrailing }) =>
+      isTrailing ? trailingForms.includes(form) : !EXCLUSIVE_STATES.includes(key),
     )
-    .map(({ key }) => (key === 'minced' ? 'chopped' : key));
-  return product.state === null ? keys : [product.state, ...keys];
+    .map(({ form }) => form)
+    .concat(product.state ?? [], isSpooned(product) ? 'spoon' : [])
+    .flatMap((form) => [form, SIMILAR_VARIANTS.get(form) ?? form]);
 }
 
-function getGramsPerCup(product: Product): number | undefined {
-  const weights = getVariantWeights(product.food);
-  const keys: (string | null)[] = isDehydrated(product) ? [product.state] : listMeasuredKeys(product);
-  const variant = CUP_VARIANTS.find((candidate) => candidate in weights && keys.includes(candidate));
-  if (variant || isDehydrated(product)) return variant && weights[variant];
-  return listWeightSources(product.food).find(({ gramsPerCup }) => gramsPerCup !== undefined)?.gramsPerCup;
+/** Returns the first of `factors` whose key is a measured form of `product`, or 1. */
+function findFactor(factors: Record<string, number>, product: Product): number {
+  const forms = listMeasuredForms(product);
+  return Object.entries(factors).find(([form]) => forms.includes(form))?.[1] ?? 1;
+}
+
+/** Returns the content of a heaped, rounded or scant measure of `product`, relative to a level one. */
+export function getFillFactor(product: Product): number {
+  return findFactor(isSpooned(product) ? SPOON_FILL_FACTORS : CUP_FILL_FACTORS, product);
 }
 
 /** Returns the density of the product as it is measured (packed, grated, cooked…), or null if it is unknown. */
 export function getGramsPerMillilitre(product: Product): number | null {
-  const gramsPerCup = getGramsPerCup(product);
-  return gramsPerCup === undefined ? null : gramsPerCup / UNITS.cup.baseAmount;
+  const weights = getCupWeights(product.exampleFood ?? product.food);
+  const forms: (string | null)[] = isDehydrated(product) ? [product.state] : [...listMeasuredForms(product), 'cup'];
+  const variant = CUP_VARIANTS.find((candidate) => candidate in weights && forms.includes(candidate));
+  const grams = variant && weights[variant];
+  return grams === undefined ? null : grams / UNITS.cup.baseAmount;
 }
 
 /** Returns the weight of one `unit` of the product, such as a stick of butter, or null if it is unknown. */
 export function getGramsPerUnit(product: Product, unit: PieceUnit): number | null {
   const grams = product.food.gramsPerUnit[unit];
   if (grams === undefined || isDehydrated(product)) return null;
-  if (getAisle(product) !== 'produce') return grams;
-  const size = listMeasuredKeys(product).find((key) => key === 'small' || key === 'large');
-  return size ? grams * SIZE_FACTORS[size] : grams;
+  return getAisle(product) === 'produce' ? grams * findFactor(SIZE_FACTORS, product) : grams;
 }

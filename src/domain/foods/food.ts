@@ -19,21 +19,14 @@ export const AISLES = [
 
 export type Aisle = (typeof AISLES)[number];
 
-/** Preparations that change what a cup weighs. The first that applies decides: "cooked ground beef" is cooked. */
-export const CUP_VARIANTS = [
-  'mashed',
-  'cooked',
-  'dried',
-  'ground',
-  'frozen',
-  'tinned',
-  'chopped',
-  'packed',
-  'sifted',
-  'grated',
-  'sliced',
-  'whole',
-] as const;
+const TEXTURE_VARIANTS = ['mashed', 'melted', 'whipped', 'puffed', 'cooked', 'flaked'] as const;
+const STATE_VARIANTS = ['ground', 'dried', 'frozen', 'tinned', 'raw'] as const;
+const CUT_VARIANTS = ['fine', 'coarse', 'crushed', 'chopped', 'packed', 'grated', 'sliced'] as const;
+/** `spoon` is the density in a spoon, which is dipped into a powder and holds a herb only if that is chopped. */
+const UNCUT_VARIANTS = ['sifted', 'whole', 'spoon', 'fresh', 'cup'] as const;
+
+/** The forms that change what a cup weighs. The first that applies decides: "cooked ground beef" is cooked. */
+export const CUP_VARIANTS = [...TEXTURE_VARIANTS, ...STATE_VARIANTS, ...CUT_VARIANTS, ...UNCUT_VARIANTS] as const;
 
 export type CupVariant = (typeof CUP_VARIANTS)[number];
 
@@ -75,9 +68,8 @@ export interface Food {
   readonly isLiquid: boolean;
   /** Whether it keeps for weeks although its aisle holds fresh food, as onions and butter do. */
   readonly isLongLife: boolean;
-  /** Per US cup. */
-  readonly gramsPerCup?: number;
-  readonly gramsPerCupByVariant: Readonly<Partial<Record<CupVariant, number>>>;
+  /** Per US cup. The key `cup` is for the form that a recipe means if it names none. */
+  readonly gramsPerCup: Readonly<Partial<Record<CupVariant, number>>>;
   readonly gramsPerUnit: Readonly<Partial<Record<PieceUnit, number>>>;
   /** The unit that a bare count stands for: "2 garlic cloves" equals "2 cloves garlic". */
   readonly countUnit?: PieceUnit;
@@ -133,6 +125,8 @@ export interface FoodHead extends FoodMention {
 export interface Qualifier extends WordRange {
   /** A `QualifierKey` if the lexicon has the words, otherwise the folded word. */
   readonly key: string;
+  /** The `MeasuredForm` of the word, otherwise `key`. It affects the weight of a volume, and not the product. */
+  readonly form: string;
   /** True after the food's own clause, as in "rice, cooked". False in "cooked rice". */
   readonly isTrailing: boolean;
 }
@@ -143,6 +137,8 @@ export interface Product {
   readonly state: FoodState | null;
   readonly qualifiers: readonly Qualifier[];
   readonly measureKind?: MeasureKind;
+  /** The kind of `food` that the line suggests, whose weights apply: orzo in "small pasta, such as orzo". */
+  readonly exampleFood?: Food;
 }
 
 export type FoodMatch = FoodHead & Product;

@@ -16,7 +16,7 @@ function isOneOf<Value extends string>(values: readonly Value[], text: string): 
 
 /** Builds a food from the properties column of its catalogue row. */
 export function parseFood(id: string, aisle: Aisle, propertyList: string): Food {
-  const gramsPerCupByVariant: Partial<Record<CupVariant, number>> = {};
+  const gramsPerCup: Partial<Record<CupVariant, number>> = {};
   const gramsPerUnit: Partial<Record<PieceUnit, number>> = {};
   const food: MutableFood = {
     id,
@@ -24,7 +24,7 @@ export function parseFood(id: string, aisle: Aisle, propertyList: string): Food 
     isCountable: false,
     isLiquid: false,
     isLongLife: false,
-    gramsPerCupByVariant,
+    gramsPerCup,
     gramsPerUnit,
   };
 
@@ -32,8 +32,7 @@ export function parseFood(id: string, aisle: Aisle, propertyList: string): Food 
     const valueOffset = property.indexOf('=') + 1;
     const name = valueOffset === 0 ? property : property.slice(0, valueOffset - 1);
     const value = property.slice(valueOffset);
-    if (name === 'cup') food.gramsPerCup = Number(value);
-    else if (name === 'count') food.isCountable = true;
+    if (name === 'count') food.isCountable = true;
     else if (name === 'liquid') food.isLiquid = true;
     else if (name === 'longlife') food.isLongLife = true;
     else if (name === 'kind') food.parentFoodId = value;
@@ -43,7 +42,7 @@ export function parseFood(id: string, aisle: Aisle, propertyList: string): Food 
     else if (name === 'yield') food.gramsPerPurchasedPiece = Number(value);
     else if (name === 'unit' && isOneOf(PIECE_UNITS, value)) food.countUnit = value;
     else if (isOneOf(PIECE_UNITS, name)) gramsPerUnit[name] = Number(value);
-    else if (isOneOf(CUP_VARIANTS, name)) gramsPerCupByVariant[name] = Number(value);
+    else if (isOneOf(CUP_VARIANTS, name)) gramsPerCup[name] = Number(value);
     else if (isOneOf(FOOD_CATEGORIES, name)) food.category = name;
     else throw new Error(`Unknown property "${property}" in catalogue row "${id}"`);
   }

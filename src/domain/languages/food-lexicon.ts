@@ -15,6 +15,7 @@ interface PluralRule {
 export interface FoodLexicon extends Pick<FoodWords, 'headPosition' | 'adjectiveEndings' | 'pluralVariantEnding'> {
   /** The `QualifierKey` of a phrase, or null if the phrase is neutral. */
   readonly qualifierKeys: ReadonlyMap<string, string | null>;
+  readonly measuredForms: ReadonlyMap<string, string>;
   readonly conjunctions: ReadonlySet<string>;
   readonly clauseWords: ReadonlySet<string>;
   readonly instructionWords: ReadonlySet<string>;
@@ -47,6 +48,13 @@ function listKeys(phraseList: PhraseList = ''): string[] {
   return splitPhraseList(toLookupKey(phraseList)).flatMap(expandAlternation);
 }
 
+/** Pairs each phrase of `phraseLists` with the name of its list. */
+function listNamedKeys(phraseLists: Readonly<Record<string, PhraseList>>): [string, string][] {
+  return Object.entries(phraseLists).flatMap(([name, list]) =>
+    listKeys(list).map((key): [string, string] => [key, name]),
+  );
+}
+
 function indexPluralRules(ruleList: PhraseList): FoodLexicon['pluralRules'] {
   const rules = splitPhraseList(ruleList).map((rule) => {
     const [singularEnding = '', pluralEnding = ''] = rule.split('>');
@@ -58,17 +66,14 @@ function indexPluralRules(ruleList: PhraseList): FoodLexicon['pluralRules'] {
 
 export function buildFoodLexicon(words: FoodWords): FoodLexicon {
   const conjunctions = [...listKeys(words.conjunctions), ...CONJUNCTION_SYMBOLS];
-  const qualifierKeys = new Map<string, string | null>();
-  for (const key of [...listKeys(words.neutralWords), ...conjunctions]) qualifierKeys.set(key, null);
-  for (const [qualifierKey, phraseList] of Object.entries(words.qualifiers)) {
-    for (const key of listKeys(phraseList)) qualifierKeys.set(key, qualifierKey);
-  }
+  const neutralEntries = [...listKeys(words.neutralWords), ...conjunctions].map((key) => [key, null] as const);
 
   return {
     headPosition: words.headPosition,
     adjectiveEndings: words.adjectiveEndings,
     pluralVariantEnding: words.pluralVariantEnding,
-    qualifierKeys,
+    qualifierKeys: new Map<string, string | null>([...neutralEntries, ...listNamedKeys(words.qualifiers)]),
+    measuredForms: new Map(listNamedKeys(words.measuredForms)),
     conjunctions: new Set(conjunctions),
     clauseWords: new Set(listKeys(words.clauseWords)),
     instructionWords: new Set(listKeys(words.instructionWords)),

@@ -142,9 +142,9 @@ describe('findFood', () => {
       startIndex: 1,
       endIndex: 3,
       qualifiers: [
-        { key: 'large', startIndex: 0, endIndex: 1, isTrailing: false },
-        { key: 'thinly', startIndex: 4, endIndex: 5, isTrailing: true },
-        { key: 'sliced', startIndex: 5, endIndex: 6, isTrailing: true },
+        { key: 'large', form: 'large', startIndex: 0, endIndex: 1, isTrailing: false },
+        { key: 'thinly', form: 'thinly', startIndex: 4, endIndex: 5, isTrailing: true },
+        { key: 'sliced', form: 'sliced', startIndex: 5, endIndex: 6, isTrailing: true },
       ],
     });
   });

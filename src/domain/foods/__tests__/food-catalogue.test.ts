@@ -57,15 +57,13 @@ describe('the food catalogue', () => {
   });
 
   it('has densities between those of popcorn and syrup', () => {
-    const hasPlausibleDensities = ({ gramsPerCup, gramsPerCupByVariant }: Food): boolean =>
-      [gramsPerCup, ...Object.values(gramsPerCupByVariant)].every(
-        (grams) => grams === undefined || (grams >= 8 && grams <= 345),
-      );
+    const hasPlausibleDensities = ({ gramsPerCup }: Food): boolean =>
+      Object.values(gramsPerCup).every((grams) => grams >= 8 && grams <= 345);
     expect(listFoodIds((food) => !hasPlausibleDensities(food))).toEqual([]);
   });
 
   it('gives each liquid at least the density of alcohol', () => {
-    expect(listFoodIds(({ isLiquid, gramsPerCup = 0 }) => isLiquid && gramsPerCup < 186)).toEqual([]);
+    expect(listFoodIds(({ isLiquid, gramsPerCup: { cup = 0 } }) => isLiquid && cup < 186)).toEqual([]);
   });
 
   it('has positive piece weights of at most 5 kg', () => {

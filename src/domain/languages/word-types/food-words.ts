@@ -41,6 +41,11 @@ export type QualifierKey =
   | 'lowSalt'
   | 'organic';
 
+type Texture = 'mashed' | 'melted' | 'whipped' | 'puffed' | 'cooked' | 'flaked' | 'ground';
+type Cut = 'fine' | 'coarse' | 'crushed' | 'chopped' | 'grated' | 'sliced';
+type Fill = 'packed' | 'heaped' | 'rounded' | 'scant';
+type MeasuredForm = Texture | Cut | Fill;
+
 /**
  * The words and word order that surround a food name in one language. Case, accents, spaces and hyphens in a phrase
  * are insignificant, and `rot(e|er)` stands for "rote" and "roter".
@@ -49,6 +54,8 @@ export interface FoodWords {
   /** Position of the head noun: last in "chicken stock", first in "bouillon de poulet". */
   readonly headPosition: 'first' | 'last';
   readonly qualifiers: Readonly<Record<QualifierKey, PhraseList>>;
+  /** Single words that weigh alike although they are no synonyms: "roasted" and "stewed" weigh as `cooked`. */
+  readonly measuredForms: Readonly<Partial<Record<MeasuredForm, PhraseList>>>;
   /** Words that never distinguish two products. */
   readonly neutralWords: PhraseList;
   readonly conjunctions: PhraseList;

@@ -141,6 +141,18 @@ const FOOD_WORDS: FoodWords = {
     lowSalt: 'zoutarm(|e), minder zout',
     organic: 'biologisch(|e), bio',
   },
+  measuredForms: {
+    melted: 'gesmolten',
+    whipped: 'opgeklopt(|e)',
+    puffed: 'gepoft(|e)',
+    cooked: 'gebakken, gegrild(|e), gestoofd(|e)',
+    flaked: 'vlokken',
+    fine: 'fijn',
+    coarse: 'grof, grove',
+    crushed: 'verkruimeld(|e)',
+    heaped: 'opgehoopt(|e)',
+    scant: 'krap(|pe)',
+  },
   neutralWords:
     'een, de, het, van, wat, beetje, zelfgemaakt(|e), kant-en-klaar, kant-en-klare, goede, optioneel, naar keuze',
   conjunctions: 'of, en',
