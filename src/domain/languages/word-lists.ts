@@ -10,7 +10,7 @@ export type ListName = Exclude<keyof LanguageWords, TableName>;
 const LIST_UNIONS = {
   adverbs: ['instructionOpeners', 'otherAdverbs'],
   allFinalVerbs: ['finalVerbs', 'otherFinalVerbs'],
-  allMixtureWords: ['mixtureWords', 'portionedWords'],
+  allMixtureWords: ['mixtureWords', 'liquidWords', 'portionedWords'],
   equipmentAndTinWords: ['equipmentWords', 'tinWords'],
   phraseBoundaries: ['boundaryWords', 'sequenceWords'],
   sumLinks: ['additionWords', 'conjunctions'],

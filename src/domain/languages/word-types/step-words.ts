@@ -87,16 +87,26 @@ interface AmountRoleWords {
   readonly capacityWords: PhraseList;
   /** After an amount, these make it the size of one piece: "50 g balls". */
   readonly pieceWords: PhraseList;
-  /** Foods that the steps make, and that no catalogue lists: "liquid", "marinade". */
+  /** Foods that the steps make, and that no catalogue lists: "mixture", "topping". */
   readonly mixtureWords: PhraseList;
+  /** Further mixtures, which are liquid: "marinade". */
+  readonly liquidWords: PhraseList;
+  /** Other words that show that an unnamed volume after them is liquid: "strain", "reduce". */
+  readonly pouringWords: PhraseList;
   /** Further mixtures, which are used a portion at a time: "batter". */
   readonly portionedWords: PhraseList;
+  /** Pieces that are filled or topped one at a time, in the singular: "wrapper", "pancake". */
+  readonly wrapperWords: PhraseList;
+  /** Parts of a food that are counted without its name, in the plural: "4 whites". */
+  readonly countedPartWords: PhraseList;
   readonly portioningVerbs: PhraseList;
   /** Verbs that make pieces, with the `resultPrepositions` that precede those: "cut … into 8 wedges". */
   readonly dividingVerbs: PhraseList;
   readonly resultPrepositions: PhraseList;
   /** Words that make the amount after them a share of the whole recipe: "reserve", "remaining". */
   readonly shareWords: PhraseList;
+  /** These may stand between an amount and its food: "a cup or so of water". */
+  readonly amountHedges: PhraseList;
   /** Before a unit without a number, these stand for one: "the remaining tablespoon". */
   readonly remainderWords?: PhraseList;
   /** Verbs whose object is a food even where it is left out: "add", "weigh out". */

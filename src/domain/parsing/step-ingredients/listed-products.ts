@@ -1,8 +1,11 @@
+import round from 'lodash/round';
+
 import { findFood } from '@domain/foods/find-food';
 import type { Food, FoodMatch, FoodName } from '@domain/foods/food';
 import { getFoodNames } from '@domain/foods/food-catalogue';
 import type { Language } from '@domain/languages/language';
 import { getLexicon } from '@domain/languages/lexicon';
+import { isCountUnit, type Unit } from '@domain/measures/unit';
 import { matchPhrase } from '@domain/text/phrase-index';
 import { type Token, tokenize } from '@domain/text/tokenize';
 
@@ -12,8 +15,10 @@ import { findIngredientFood } from '../ingredient-line/ingredient-food';
 import { isProductWord, listWordSpans, type WordRole } from '../ingredient-line/word-spans';
 import { listNameWords } from '../step-text/find-foods';
 import { isListSeparator } from '../step-text/span-context';
+import type { AmountGroup } from '../tokens/find-amounts';
 import { readUnit } from '../tokens/read-unit';
 import { createTokenLine, type TokenLine } from '../tokens/token-line';
+import { findUnit } from '../tokens/unit-text';
 
 /** The words of a name in the singular, ordered so that the head noun is last in every language. */
 export type NameWords = readonly string[];
@@ -22,6 +27,8 @@ export type NameWords = readonly string[];
 export interface ListedProduct {
   readonly ingredient: IngredientContent;
   readonly match: FoodMatch | null;
+  /** The unit of `ingredient`, if the lexicon has it. */
+  readonly unit: Unit | null;
   /** Every word of the product as written. */
   readonly words: NameWords;
   /** Those of `words` that can name a food, as opposed to describing one. */
@@ -93,6 +100,7 @@ function listNouns(line: TokenLine): string[] {
 
 export function listProducts(ingredient: IngredientContent, language: Language): ListedProduct[] {
   const productLines = splitAlternatives(readProductLine(ingredient, language));
+  const unit = findUnit(ingredient.unit, getLexicon(language));
   const matches = productLines.map((line) => findFood(line.listKeys(), language));
   // Without a match, the brackets or the note may name the food: "Haferflocken (oats)".
   const firstMatchIndex = Math.max(
@@ -109,6 +117,19 @@ export function listProducts(ingredient: IngredientContent, language: Language):
     const knownNames = match === null ? [] : listKnownNames(match, language);
     const names = hasUnknownHead ? [...knownNames, nouns] : knownNames;
     const words = orderHeadLast(listNameWords(line.tokens), language);
-    return { ingredient, match, words, nouns, names, hasUnknownHead };
+    return { ingredient, match, unit, words, nouns, names, hasUnknownHead };
   });
+}
+
+/** Returns the amount of `group` as a fraction of that of `product`, or null if they have no kind of unit in common. */
+export function getListedShare(
+  { ingredient, match, unit: listedUnit }: ListedProduct,
+  group: AmountGroup,
+): number | null {
+  const getDimension = (unit: Unit | null): string | undefined =>
+    unit === null || isCountUnit(unit) ? (unit?.key ?? match?.food.countUnit) : unit.kind;
+  const amount = group.amounts.find(({ unit }) => getDimension(unit) === getDimension(listedUnit));
+  if (amount === undefined || !ingredient.quantity) return null;
+  const unitRatio = (amount.unit?.baseAmount ?? 1) / (listedUnit?.baseAmount ?? 1);
+  return round((amount.quantity * unitRatio) / ingredient.quantity, 2);
 }

@@ -4,15 +4,17 @@ import uniqBy from 'lodash/uniqBy';
 import { getFoodIndex } from '@domain/foods/food-index';
 import { getSingularWord } from '@domain/languages/singular-word';
 
-import type { ListedProduct } from './listed-products';
+import { getListedShare, type ListedProduct } from './listed-products';
 import { FIT_RANKS, listProductFits, type ProductFit, type ProductIndex } from './product-fit';
 import type { IngredientContent } from '../ingredient-line/ingredient';
 import { type FoodSpan, listNameWords } from '../step-text/find-foods';
-import type { ParsedStep } from '../step-text/parse-step';
+import type { AmountGroup } from '../tokens/find-amounts';
 import type { TokenLine } from '../tokens/token-line';
 
-/** A parsed step, with what its recipe adds. */
-export interface RecipeStep extends ParsedStep {
+/** The foods of a step in text order, with what its recipe lists. */
+export interface StepFoods {
+  readonly line: TokenLine;
+  readonly foods: readonly FoodSpan[];
   readonly productIndex: ProductIndex;
   /** The ingredients of the sections that are named like the step's own section. */
   readonly preferredIngredients: ReadonlySet<IngredientContent>;
@@ -34,7 +36,7 @@ function filterMinimal<T>(items: readonly T[], getCost: (item: T) => number): re
 }
 
 /** A spice and a vegetable may share a name: "salt and pepper" is no bell pepper, and "the peppers" no black pepper. */
-function isHomonym({ foods }: ParsedStep, spanIndex: number, { match }: ListedProduct): boolean {
+function isHomonym({ foods }: StepFoods, spanIndex: number, { match }: ListedProduct): boolean {
   const span = foods[spanIndex];
   if (span?.food?.aisle === 'produce' && match?.food.aisle === 'spices')
     return span.isPlural && !match.food.isCountable;
@@ -63,8 +65,14 @@ function isTooGeneric(step: TokenLine, span: FoodSpan, product: ListedProduct): 
   return product.nouns.filter((noun) => getFoodIndex(language).has(noun)).length > 1;
 }
 
-/** Returns the products that `step.foods[spanIndex]` fits best. */
-export function resolveFoodSpan(step: RecipeStep, spanIndex: number): readonly ProductFit[] {
+/** A step that takes `amount` most likely means a product with that amount, and cannot mean one with less. */
+function getAmountCost(product: ListedProduct, amount: AmountGroup | undefined): number {
+  const share = (amount && getListedShare(product, amount)) ?? 0;
+  return share === 1 ? -1 : Number(share > 1);
+}
+
+/** Returns the products that `step.foods[spanIndex]` fits best. `amount` is what the step takes of it, if it says. */
+export function resolveFoodSpan(step: StepFoods, spanIndex: number, amount?: AmountGroup): readonly ProductFit[] {
   const span = step.foods[spanIndex];
   if (span === undefined || span.role === 'verb' || span.role === 'incidental') return [];
   const nextIndex = step.line.skip(span.endIndex, '-');
@@ -82,5 +90,6 @@ export function resolveFoodSpan(step: RecipeStep, spanIndex: number): readonly P
   // "Sugar" means the ingredient of exactly that name, and "the sugars" every kind.
   const minRank = span.isPlural ? FIT_RANKS.headNoun : FIT_RANKS.sameFood;
   const bestFits = filterMinimal(fits, ({ rank }) => Math.max(rank, minRank));
-  return filterMinimal(bestFits, ({ product }) => -countSharedWords(step.line, span, product));
+  const namedFits = filterMinimal(bestFits, ({ product }) => -countSharedWords(step.line, span, product));
+  return filterMinimal(namedFits, ({ product }) => getAmountCost(product, amount));
 }

@@ -1,12 +1,21 @@
+import range from 'lodash/range';
+
 import type { Aisle } from '@domain/foods/food';
-import { getFoodNames } from '@domain/foods/food-catalogue';
 import { isWeightOrVolume, type UnitKey } from '@domain/measures/unit';
 
 import { isDistributed } from './amount-clause';
 import type { AmountSubject, FoodsByIndex } from './amount-subject';
-import { findSentenceEnd, findSentenceStart, followsTerm, hasEarlierInSentence, hasInSentence } from './span-context';
+import type { FoodSpan } from './find-foods';
+import {
+  endsNounPhrase,
+  findSentenceEnd,
+  findSentenceStart,
+  followsTerm,
+  hasEarlierInSentence,
+  hasInSentence,
+} from './span-context';
 import { followsCount, isAttributive, skipSizedUnit } from '../ingredient-line/sizes';
-import type { AmountGroup } from '../tokens/find-amounts';
+import { type AmountGroup, readAmountGroup } from '../tokens/find-amounts';
 import { hasUnit } from '../tokens/read-amount';
 import { readCountUnit } from '../tokens/read-unit';
 import type { TokenLine } from '../tokens/token-line';
@@ -21,12 +30,16 @@ export interface StepAmount extends AmountGroup {
   readonly subject: AmountSubject;
   /** True if a comma or an "and" joins the amount to a `total` before it. */
   readonly continuesList: boolean;
+  /** True if the ingredients list exactly this amount of the food. */
+  readonly isListedAmount: boolean;
 }
 
 /** In grams or millilitres. More batter or dough than this is a share of the whole, and no single piece. */
 const MAX_PORTION_BASE_AMOUNT = 250;
 /** The most tokens from a count to the "repeat" that makes it one of several rounds. */
 const MAX_REPETITION_DISTANCE = 120;
+/** A piece that is at most this share of the listed count stands for each of the pieces. */
+const MAX_PIECE_SHARE = 1 / 4;
 const PACK_UNIT_KEYS = new Set<UnitKey | undefined>(['bag', 'block', 'bottle', 'can', 'pack', 'sachet', 'stick']);
 /** A food of another aisle that the ingredients do not list is what the steps make: "cook 3 pancakes at once". */
 const RAW_FOOD_AISLES = new Set<Aisle | undefined>(['produce', 'dairy', 'spices']);
@@ -45,25 +58,40 @@ function isResultOfDividing(step: TokenLine, amount: StepAmount): boolean {
   return followsTerm(step, amount.startIndex, 'resultPrepositions') && hasInSentence(step, amount, 'dividingVerbs');
 }
 
-/** A larger batch has more pancakes or dumplings, not larger ones: "pour ¼ cup batter into the pan". */
-function isPortionOfMixture(step: TokenLine, amount: StepAmount): boolean {
+/** Returns whether the words at `index` pick out one of many pieces: "the wrapper", or "a pepper" of six listed. */
+function isSinglePiece(step: TokenLine, foods: FoodsByIndex, index: number): boolean {
+  if (step.hasAt(index, 'wrapperWords'))
+    return endsNounPhrase(step, index + 1) || step.hasAt(index + 1, 'allFinalVerbs');
+  const count = step.isWord(index) ? readAmountGroup(step, index) : null;
+  if (count?.amounts[0].quantity !== 1 || isWeightOrVolume(count.amounts[0].unit)) return false;
+  const food = foods[step.skip(count.endIndex, 'partitives')];
+  // "Add one onion", "and a carrot" and "beat one egg" happen once.
+  if (followsTerm(step, index, 'measuringVerbs', 'conjunctions') || food?.food?.category === 'egg') return false;
+  return (food?.getListedShare(count) ?? 1) <= MAX_PIECE_SHARE;
+}
+
+/** A larger batch has more pancakes or dumplings, not larger ones: "pour in ¼ cup batter", "put 1 tbsp jam on a crêpe". */
+function isAmountPerPiece(step: TokenLine, foods: FoodsByIndex, amount: StepAmount): boolean {
   const { quantity, unit } = amount.amounts[0];
   const { kind, phrase } = amount.subject;
-  if (quantity * (unit?.baseAmount ?? 1) > MAX_PORTION_BASE_AMOUNT) return false;
+  if (amount.isListedAmount || quantity * (unit?.baseAmount ?? 1) > MAX_PORTION_BASE_AMOUNT) return false;
   if (followsTerm(step, amount.startIndex, 'shareWords')) return false;
   return (
     step.includes('portionedWords', phrase.startIndex, phrase.endIndex) ||
-    (kind !== 'food' && hasEarlierInSentence(step, amount, 'portioningVerbs'))
+    (kind !== 'food' && hasEarlierInSentence(step, amount, 'portioningVerbs')) ||
+    range(findSentenceStart(step, amount), findSentenceEnd(step, amount)).some((index) =>
+      isSinglePiece(step, foods, index),
+    )
   );
 }
 
 /** A larger batch has more rounds: "Fill one tortilla with ½ cup cheese. Repeat with the others." */
 function isRepeated(step: TokenLine, amount: StepAmount): boolean {
+  if (amount.isListedAmount) return false;
   // A weight or a volume further from the "repeat" than one sentence may serve every round.
-  const maxIndex = isWeightOrVolume(amount.amounts[0].unit)
-    ? findSentenceEnd(step, amount) + 1
-    : amount.endIndex + MAX_REPETITION_DISTANCE;
-  return step.includes('repetitionWords', amount.endIndex, maxIndex);
+  return isWeightOrVolume(amount.amounts[0].unit)
+    ? step.includes('repetitionWords', amount.endIndex, findSentenceEnd(step, amount) + 1)
+    : step.includes('repetitionWords', findSentenceStart(step, amount), amount.endIndex + MAX_REPETITION_DISTANCE);
 }
 
 function isCondition(step: TokenLine, amount: StepAmount): boolean {
@@ -84,67 +112,64 @@ function measuresFood(step: TokenLine, { startIndex, amounts: [{ unit, notation 
   return subject.isPartitive || isSpoon || isShare || followsTerm(step, startIndex, 'measuringVerbs');
 }
 
-/** An article counts in "2 onions and a carrot", and not in "fill a pepper" or "2 eggs and a few olives". */
-function isCountingArticle({ amounts: [count], subject: { food, phrase }, continuesList }: StepAmount): boolean {
-  const isOnePiece = food?.food?.isCountable === true && !food.isPlural && food.endIndex === phrase.endIndex;
-  return (
-    continuesList &&
-    count.notation === 'article' &&
-    count.unit === null &&
-    isOnePiece &&
-    food.startIndex === count.endIndex
-  );
+/** "A" and "one" mostly pick out a piece: "fill a pepper". They count if one is listed, and in "2 onions and a carrot". */
+function isCountOfOne(step: TokenLine, amount: StepAmount, food: FoodSpan): boolean {
+  const { startIndex, endIndex, unit, notation } = amount.amounts[0];
+  const { phrase } = amount.subject;
+  if (unit !== null) return amount.isListedAmount && notation === 'words';
+  // "Add one egg" and "beat one egg with 50 g sugar".
+  if (notation === 'words' && (followsTerm(step, startIndex, 'measuringVerbs') || step.isNumber(phrase.endIndex + 1)))
+    return true;
+  // Neither "a little garlic" nor "a lemon wedge" is one piece, and "the size of an egg" uses none.
+  const isOnePiece =
+    food.food?.isCountable === true &&
+    food.startIndex <= step.skip(endIndex, 'unitModifiers') &&
+    step.skip(food.endIndex, 'adverbs', 'allFinalVerbs') >= phrase.endIndex;
+  const isComparison = step.hasBefore(startIndex, 'partitives') && !step.hasAt(startIndex - 2, 'fruitParts');
+  return isOnePiece && !isComparison && (amount.isListedAmount || amount.continuesList);
 }
 
-/**
- * "One" mostly picks out a piece ("roll out one ball"). It counts in "add one egg" and "beat one egg with 50 g sugar",
- * and before a pack, as an article does: "a stick of butter". A fraction counts in "half a lemon".
- */
-function isCountInWords(step: TokenLine, amount: StepAmount): boolean {
-  const {
-    startIndex,
-    amounts: [count],
-    subject,
-  } = amount;
-  if (PACK_UNIT_KEYS.has(count.unit?.key) && subject.isPartitive && subject.food?.isListed) return true;
-  if (count.notation !== 'words') return isCountingArticle(amount);
-  if (count.quantity < 1) {
-    // "Media cebolla" has no article, whereas "quarter onions" is an instruction.
-    const isAdjective =
-      step.lexicon.foods.headPosition === 'first' &&
-      (count.unit !== null || subject.food?.startIndex === count.endIndex);
-    return isAdjective || step.includes('articles', startIndex, count.endIndex);
-  }
-  if (count.quantity > 1 || count.unit !== null) return count.quantity > 1;
-  return followsTerm(step, startIndex, 'measuringVerbs') || step.isNumber(subject.phrase.endIndex + 1);
+/** "A stick of butter", "half a lemon" and "media cebolla" count, whereas "quarter onions" is an instruction. */
+function isCountInWords(step: TokenLine, amount: StepAmount, food: FoodSpan): boolean {
+  const { startIndex, endIndex, quantity, unit, notation } = amount.amounts[0];
+  if (PACK_UNIT_KEYS.has(unit?.key) && amount.subject.isPartitive && food.isListed) return true;
+  if (notation === 'foreignWords') return false;
+  if (quantity >= 1) return quantity > 1 || isCountOfOne(step, amount, food);
+  const isAdjective = step.lexicon.foods.headPosition === 'first' && (unit !== null || food.startIndex === endIndex);
+  return isAdjective || step.includes('articles', startIndex, endIndex);
 }
 
-/** "2 eggs" and "two 400 g tins of beans" count a food. "Half the butter", "a pinch of salt" and "step 2" do not. */
+/** "Step 2", and the number of the step itself in "(4) Transfer the potatoes". */
+function isLabel(step: TokenLine, { startIndex, endIndex }: StepAmount): boolean {
+  const isStepNumber = startIndex === step.skip(0, '(') && step.hasAt(endIndex, ')', 'verbs');
+  return isStepNumber || followsTerm(step, startIndex, 'labelWords');
+}
+
+/** "2 eggs", "two 400 g tins of beans" and "1 inch ginger" count a food. "Half the butter" and "1 part oil" do not. */
 function countsFood(step: TokenLine, amount: StepAmount): boolean {
   const [count] = amount.amounts;
   const { food, phrase, isPartitive } = amount.subject;
-  if (food === null || followsTerm(step, count.startIndex, 'labelWords')) return false;
+  if (food === null) return count.quantity > 1 && step.hasAt(count.endIndex, 'countedPartWords');
+  if (isLabel(step, amount) || step.hasAt(count.endIndex, 'ratioWords')) return false;
   if (count.notation !== 'article' && skipSizedUnit(step, count.endIndex) > count.endIndex) return true;
-  if (count.notation !== 'digits' && !isCountInWords(step, amount)) return false;
+  if (count.notation !== 'digits' && !isCountInWords(step, amount, food)) return false;
+  const hasUnitAfterFood = readCountUnit(step, food.endIndex) !== null;
+  if (count.unit?.kind === 'length')
+    return (
+      step.includes('foodsByLength', food.startIndex, food.endIndex) && !hasUnitAfterFood && !isPieceSize(step, amount)
+    );
   if (hasUnit(count)) return !step.hasAt(count.unitMatch.spellingIndex, 'equipmentWords');
-  // The number of "4 Transfer the potatoes" is that of the step.
-  if (count.startIndex === 0 && step.hasAt(count.endIndex, 'verbs')) return false;
   if (!food.isListed && !RAW_FOOD_AISLES.has(food.food?.aisle)) return false;
 
-  const hasUnitAfterFood = readCountUnit(step, food.endIndex) !== null && !step.hasAt(food.endIndex, 'pieceWords');
-  const isCountable = food.food?.isCountable !== false || food.food.countUnit !== undefined || hasUnitAfterFood;
-  if (!isCountable || (count.quantity < 1 && isPartitive)) return false;
+  const isCountable =
+    food.food?.isCountable !== false ||
+    food.food.countUnit !== undefined ||
+    amount.isListedAmount ||
+    (hasUnitAfterFood && !step.hasAt(food.endIndex, 'pieceWords'));
   // Another noun before the food is what is counted: "2 layers of potatoes".
   const hasOtherNoun = step.includes('partitives', phrase.startIndex + 1, food.startIndex);
-  const [name] = getFoodNames(food.food?.id ?? '', step.lexicon.language);
-  const isInvariable = name !== undefined && name.plural === name.singular;
-  const isPlural = food.isPlural || isInvariable || hasUnitAfterFood;
-  // Some authors leave out the plural ending: "add 2 tomato".
-  const isAdded =
-    food.isListed && food.endIndex === phrase.endIndex && followsTerm(step, count.startIndex, 'measuringVerbs');
-  const agreesInNumber =
-    isPlural || isAdded || (count.quantityMax ?? count.quantity) < 2 || step.lexicon.language !== 'en';
-  return !hasOtherNoun && agreesInNumber && !step.hasAt(phrase.startIndex, 'determiners');
+  const isShare = (count.quantity < 1 && isPartitive) || step.hasAt(phrase.startIndex, 'determiners');
+  return isCountable && !hasOtherNoun && !isShare;
 }
 
 export function getStepAmountRole(step: TokenLine, foods: FoodsByIndex, amount: StepAmount): StepAmountRole {
@@ -152,9 +177,11 @@ export function getStepAmountRole(step: TokenLine, foods: FoodsByIndex, amount: 
   if (!isMeasure && !countsFood(step, amount)) return 'unknown';
   if (amount.subject.kind === 'equipment') return 'equipment';
   const isPortion =
-    isRepeated(step, amount) || (isMeasure && (isPieceSize(step, amount) || isPortionOfMixture(step, amount)));
-  if (isPortion || isResultOfDividing(step, amount) || isDistributed(step, foods, amount, amount.subject.phrase))
-    return 'portion';
+    (isMeasure && (isPieceSize(step, amount) || isAmountPerPiece(step, foods, amount))) ||
+    isRepeated(step, amount) ||
+    isResultOfDividing(step, amount) ||
+    isDistributed(step, amount, amount.subject);
+  if (isPortion) return 'portion';
   if (isCondition(step, amount)) return 'condition';
   return !isMeasure || measuresFood(step, amount) ? 'total' : 'unknown';
 }

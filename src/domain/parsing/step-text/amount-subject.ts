@@ -2,28 +2,41 @@ import { isWeightOrVolume } from '@domain/measures/unit';
 import type { TokenSpan } from '@domain/text/tokenize';
 
 import type { FoodSpan } from './find-foods';
-import { endsNounPhrase, followsTerm, isListSeparator, MAX_CONTEXT_TOKEN_COUNT } from './span-context';
+import {
+  endsNounPhrase,
+  findContextStart,
+  findSentenceStart,
+  followsTerm,
+  isListSeparator,
+  MAX_CONTEXT_TOKEN_COUNT,
+} from './span-context';
 import { skipSizedUnit } from '../ingredient-line/sizes';
 import { isProductWord, readWordSpan } from '../ingredient-line/word-spans';
 import { type AmountGroup, skipApproximationBackward } from '../tokens/find-amounts';
+import { readWrittenNumber } from '../tokens/read-number';
 import type { TokenLine } from '../tokens/token-line';
 
+export interface MeasurableFood extends FoodSpan {
+  /** Returns `amount` as a fraction of what the ingredients list of this food, or null if the two are not comparable. */
+  readonly getListedShare: (amount: AmountGroup) => number | null;
+}
+
 /** The food span that covers each token of a step. */
-export type FoodsByIndex = readonly (FoodSpan | undefined)[];
+export type FoodsByIndex = readonly (MeasurableFood | undefined)[];
 
 /** What an amount is an amount of. */
 export interface AmountSubject {
   /** A `mixture` is a food that the steps make. An `other` is any noun that the lexicon and the catalogue lack. */
   readonly kind: 'food' | 'mixture' | 'equipment' | 'other' | 'none';
   /** Set if `kind` is `food`. */
-  readonly food: FoodSpan | null;
+  readonly food: MeasurableFood | null;
   /** The words after the amount that belong to it, such as "of the brown sugar". It may be empty. */
   readonly phrase: TokenSpan;
   /** True if `phrase` starts with "of". */
   readonly isPartitive: boolean;
 }
 
-type SubjectNoun = FoodSpan | 'mixture' | 'equipment' | undefined;
+type SubjectNoun = MeasurableFood | 'mixture' | 'equipment' | undefined;
 
 const MAX_PHRASE_TOKEN_COUNT = 10;
 
@@ -49,7 +62,8 @@ function continuesNounPhrase(step: TokenLine, foods: FoodsByIndex, startIndex: n
 }
 
 function readNounPhrase(step: TokenLine, foods: FoodsByIndex, amountEndIndex: number): TokenSpan {
-  const startIndex = skipFoodDistributive(step, foods, skipRemark(step, skipSizedUnit(step, amountEndIndex)));
+  const remarkIndex = step.skip(skipSizedUnit(step, amountEndIndex), 'amountHedges');
+  const startIndex = skipFoodDistributive(step, foods, skipRemark(step, remarkIndex));
   let index = startIndex;
   while (index - startIndex < MAX_PHRASE_TOKEN_COUNT && continuesNounPhrase(step, foods, startIndex, index)) {
     // A remark may stand between an adjective and its food: "warm (110°F) water".
@@ -60,7 +74,7 @@ function readNounPhrase(step: TokenLine, foods: FoodsByIndex, amountEndIndex: nu
 }
 
 /** Foil and paper are in the catalogue too, but their amounts do not follow the servings. */
-function findPhraseFood({ lexicon }: TokenLine, foods: FoodsByIndex, phrase: TokenSpan): FoodSpan | undefined {
+function findPhraseFood({ lexicon }: TokenLine, foods: FoodsByIndex, phrase: TokenSpan): SubjectNoun {
   let food = foods.slice(phrase.startIndex, phrase.endIndex).find((span) => span && span.role !== 'modifier');
   // "Anchovy kelp stock" is stock.
   const maxIndex = lexicon.foods.headPosition === 'last' ? phrase.endIndex : 0;
@@ -94,10 +108,37 @@ function findFollowingNoun(step: TokenLine, foods: FoodsByIndex, phrase: TokenSp
   return isVessel ? 'equipment' : undefined;
 }
 
+/** Returns whether `count` leaves out its noun, as in "the remaining 6", "les 4 autres" and "the juice of 2". */
+function isEllipticCount(step: TokenLine, { startIndex, endIndex }: TokenSpan): boolean {
+  const nextIndex = step.skip(endIndex, 'shareWords');
+  if (!endsNounPhrase(step, nextIndex) && !step.hasAt(nextIndex, 'allFinalVerbs')) return false;
+  return (
+    nextIndex > endIndex || step.hasBefore(step.skipBack(startIndex, 'fruitPartLinks'), 'shareWords', 'fruitParts')
+  );
+}
+
+/** Returns the earlier food that `amount` refers to without naming it, if the ingredient list confirms that. */
+function findAntecedent(step: TokenLine, foods: FoodsByIndex, amount: AmountGroup): SubjectNoun {
+  const [{ unit, notation, quantity }] = amount.amounts;
+  if (notation === 'article') return undefined;
+  if (isWeightOrVolume(unit))
+    return foods
+      .slice(findSentenceStart(step, amount), amount.startIndex)
+      .findLast((food) => food?.getListedShare(amount) === 1);
+  if (quantity < 2 || !isEllipticCount(step, amount)) return undefined;
+  // A number after the last plural food may count something else.
+  const isNumber = (index: number): boolean => (readWrittenNumber(step, index)?.notation ?? 'article') !== 'article';
+  const food = foods[findContextStart(amount.startIndex - 1, (index) => foods[index]?.isPlural || isNumber(index))];
+  return (food?.getListedShare(amount) ?? Infinity) <= 1 ? food : undefined;
+}
+
 export function findAmountSubject(step: TokenLine, foods: FoodsByIndex, amount: AmountGroup): AmountSubject {
   const phrase = readNounPhrase(step, foods, amount.endIndex);
   const isPartitive = step.hasAt(phrase.startIndex, 'partitives');
-  const noun = findFollowingNoun(step, foods, phrase) ?? findPrecedingNoun(step, foods, amount);
+  const noun =
+    findFollowingNoun(step, foods, phrase) ??
+    findPrecedingNoun(step, foods, amount) ??
+    (isPartitive ? undefined : findAntecedent(step, foods, amount));
   if (typeof noun === 'object') return { kind: 'food', food: noun, phrase, isPartitive };
   return { kind: noun ?? (phrase.endIndex > phrase.startIndex ? 'other' : 'none'), food: null, phrase, isPartitive };
 }

@@ -5,8 +5,9 @@ import { isWeightOrVolume } from '@domain/measures/unit';
 import type { TokenSpan } from '@domain/text/tokenize';
 
 import { getStepAmountRole, type StepAmount, type StepAmountRole } from './amount-role';
-import { findAmountSubject } from './amount-subject';
-import type { FoodSpan } from './find-foods';
+import { findAmountSubject, type MeasurableFood } from './amount-subject';
+import { findTinSpans } from './find-tins';
+import { readDuration } from './read-duration';
 import { type AmountGroup, findAmountGroups, skipApproximationBackward } from '../tokens/find-amounts';
 import { hasUnit } from '../tokens/read-amount';
 import { readWrittenNumber } from '../tokens/read-number';
@@ -79,16 +80,21 @@ function isPlausibleAmount(step: TokenLine, { role, amounts: [amount], subject }
   return isNumber && hasUnit(amount) && step.getKey(amount.unitMatch.spellingIndex) !== 'c';
 }
 
-/** Returns the weights, volumes and counts of food in `step`. A number within `otherSpans` is no amount. */
+/** Returns the weights, volumes and counts of food in `step`. */
 export function findAmountSpans(
   step: TokenLine,
-  foods: readonly FoodSpan[],
-  otherSpans: readonly TokenSpan[],
+  foods: readonly MeasurableFood[],
+  temperatures: readonly TokenSpan[],
 ): StepAmountSpan[] {
   const foodsByIndex = indexSpans(step, foods);
-  const otherSpansByIndex = indexSpans(step, [...otherSpans, ...foods.filter(({ food }) => food !== null)]);
+  const otherSpansByIndex = indexSpans(step, [
+    ...temperatures,
+    ...step.scanSpans(readDuration),
+    ...findTinSpans(step),
+    ...foods.filter(({ food }) => food !== null),
+  ]);
   const groups = sortBy([...findAmountGroups(step), ...step.scanSpans(readImpliedAmount)], 'startIndex')
-    .filter(({ startIndex, amounts }) => !otherSpansByIndex[startIndex] && amounts[0].unit?.kind !== 'length')
+    .filter(({ startIndex }) => !otherSpansByIndex[startIndex])
     .flatMap((group) => splitContainerSize(step, group));
 
   const spans: StepAmountSpan[] = [];
@@ -97,7 +103,8 @@ export function findAmountSpans(
     const continuesList =
       previous?.role === 'total' &&
       step.skip(previous.subject.phrase.endIndex, ',', 'conjunctions') === group.startIndex;
-    const amount = { ...group, subject: findAmountSubject(step, foodsByIndex, group), continuesList };
+    const subject = findAmountSubject(step, foodsByIndex, group);
+    const amount = { ...group, subject, continuesList, isListedAmount: subject.food?.getListedShare(group) === 1 };
     if (previous !== undefined && isRestatement(step, amount, previous)) {
       const span = step.getSpan(previous.startIndex, step.skip(amount.endIndex, ')'));
       spans[spans.length - 1] = { ...previous, ...span, amounts: [...previous.amounts, ...amount.amounts] };

@@ -3,17 +3,29 @@ import memoize from 'lodash/memoize';
 
 import type { Language } from '@domain/languages/language';
 import { getLexicon, type Lexicon } from '@domain/languages/lexicon';
-import { listProducts } from '@domain/parsing/step-ingredients/listed-products';
+import { getListedShare, listProducts } from '@domain/parsing/step-ingredients/listed-products';
 import { indexProducts } from '@domain/parsing/step-ingredients/product-fit';
-import { filterWithFallback, type RecipeStep } from '@domain/parsing/step-ingredients/resolve-food-span';
-import { listNameWords } from '@domain/parsing/step-text/find-foods';
-import { parseStep } from '@domain/parsing/step-text/parse-step';
+import {
+  filterWithFallback,
+  resolveFoodSpan,
+  type StepFoods,
+} from '@domain/parsing/step-ingredients/resolve-food-span';
+import type { MeasurableFood } from '@domain/parsing/step-text/amount-subject';
+import { findAmountSpans, type StepAmountSpan } from '@domain/parsing/step-text/find-amounts';
+import { findFoodSpans, listNameWords } from '@domain/parsing/step-text/find-foods';
+import { findTemperatureSpans, type TemperatureSpan } from '@domain/parsing/step-text/find-temperatures';
 import { createTokenLine } from '@domain/parsing/tokens/token-line';
 import { findUnit } from '@domain/parsing/tokens/unit-text';
 import { tokenize } from '@domain/text/tokenize';
 
 import type { IngredientSectionContent, RecipeContent, StepContent } from '../recipe-content';
 import { getRecipeLocale } from './recipe-view';
+
+/** The spans of one step. Each list is in text order. */
+export interface RecipeStep extends StepFoods {
+  readonly amounts: readonly StepAmountSpan[];
+  readonly temperatures: readonly TemperatureSpan[];
+}
 
 type StepReader = (step: StepContent) => RecipeStep;
 
@@ -47,6 +59,18 @@ function hasOnlyUsUnits(recipe: RecipeContent, lexicon: Lexicon): boolean {
   return systems.has('us') && !systems.has('metric') && getRecipeLocale(recipe).region === 'us';
 }
 
+function parseStep(step: StepFoods, isUsRecipe: boolean): RecipeStep {
+  const foods = step.foods.map<MeasurableFood>((span, spanIndex) => ({
+    ...span,
+    getListedShare: (amount) => {
+      const [fit] = resolveFoodSpan(step, spanIndex, amount);
+      return fit === undefined ? null : getListedShare(fit.product, amount);
+    },
+  }));
+  const temperatures = findTemperatureSpans(step.line, isUsRecipe);
+  return { ...step, foods, temperatures, amounts: findAmountSpans(step.line, foods, temperatures) };
+}
+
 function createStepReader(recipe: RecipeContent, language: Language): StepReader {
   const { ingredientSections, stepSections } = recipe;
   const lexicon = getLexicon(language);
@@ -65,7 +89,11 @@ function createStepReader(recipe: RecipeContent, language: Language): StepReader
     const sectionTitle = stepSections.find(({ steps }) => steps.includes(step))?.title ?? null;
     const sections = findSectionsByTitle(ingredientSections, sectionTitle, lexicon);
     const preferredIngredients = new Set(sections.flatMap(({ ingredients }) => ingredients));
-    return { ...parseStep(getStepTokens(step), ingredientWords, isUsRecipe), productIndex, preferredIngredients };
+    const line = getStepTokens(step);
+    return parseStep(
+      { line, foods: findFoodSpans(line, ingredientWords), productIndex, preferredIngredients },
+      isUsRecipe,
+    );
   });
 }
 

@@ -4,13 +4,14 @@ import { parseFood } from '@domain/foods/parse-food';
 import type { RecipeView } from '@domain/languages/detect-locale';
 import { convertDegrees } from '@domain/measures/temperature';
 import { FIT_RANKS } from '@domain/parsing/step-ingredients/product-fit';
-import { type RecipeStep, resolveFoodSpan } from '@domain/parsing/step-ingredients/resolve-food-span';
+import { resolveFoodSpan } from '@domain/parsing/step-ingredients/resolve-food-span';
 import type { StepAmountSpan } from '@domain/parsing/step-text/find-amounts';
 import type { TemperatureSpan } from '@domain/parsing/step-text/find-temperatures';
+import { MAX_CONTEXT_TOKEN_COUNT } from '@domain/parsing/step-text/span-context';
 
 import type { RecipeContent, StepContent } from '../recipe-content';
 import { findTargetForm, formatShownAmount, scaleSpan } from './amount-rewrites';
-import { readRecipeStep } from './recipe-steps';
+import { readRecipeStep, type RecipeStep } from './recipe-steps';
 
 export interface StepTextSegment {
   readonly text: string;
@@ -24,16 +25,29 @@ interface Annotation {
   readonly text: string;
 }
 
-/** The product of an amount that names no food, so that "reduce to 1 cup" converts as a volume. */
-const UNNAMED_MIXTURE: Product = { food: parseFood('mixture', 'other', 'liquid'), state: null, qualifiers: [] };
+/** The product of a liquid that the catalogue lacks, so that "reduce to 1 cup" converts as a volume. */
+const UNNAMED_LIQUID: Product = { food: parseFood('mixture', 'other', 'liquid'), state: null, qualifiers: [] };
+
+/** Returns whether the last food or mixture before `endIndex` is a liquid. "Mixture" alone may be either. */
+function followsLiquid({ line, foods }: RecipeStep, endIndex: number): boolean {
+  const span = foods.findLast(({ food, startIndex }) => food !== null && startIndex < endIndex);
+  for (let index = endIndex - 1; index >= endIndex - MAX_CONTEXT_TOKEN_COUNT; index--) {
+    if (line.hasAt(index, 'liquidWords', 'pouringWords')) return true;
+    if (index === span?.startIndex) return span.food?.isLiquid === true;
+    if (line.hasAt(index, 'allMixtureWords') && !line.hasAt(index, 'genericWords')) return false;
+  }
+  return false;
+}
 
 /** "1 cup of the sugar" weighs what the listed packed brown sugar does, unless the step says "sifted" or the like. */
-function findMeasuredProduct(step: RecipeStep, { amounts, subject: { food, phrase } }: StepAmountSpan): Product | null {
-  if (food === null) return amounts[0].unit?.kind === 'volume' ? UNNAMED_MIXTURE : null;
+function findMeasuredProduct(step: RecipeStep, span: StepAmountSpan): Product | null {
+  const { food, phrase } = span.subject;
+  if (food === null)
+    return span.amounts[0].unit?.kind === 'volume' && followsLiquid(step, phrase.endIndex) ? UNNAMED_LIQUID : null;
   const writtenProduct = step.line.findFood(Math.min(phrase.startIndex, food.startIndex), food.endIndex);
   if (writtenProduct?.qualifiers.some(({ key }) => CUP_VARIANTS.some((variant) => variant === key)))
     return writtenProduct;
-  const [fit] = resolveFoodSpan(step, step.foods.indexOf(food));
+  const [fit] = resolveFoodSpan(step, step.foods.indexOf(food), span);
   return fit === undefined || fit.rank >= FIT_RANKS.relatedFood ? writtenProduct : fit.product.match;
 }
 

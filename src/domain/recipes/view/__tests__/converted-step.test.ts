@@ -84,6 +84,16 @@ describe('a converted step', () => {
     expect(annotateText(expected, 'metric', 1, ['de harina', 'de leche'])).toBe(expected);
   });
 
+  it.each([
+    'Grate the carrots; you should have about 3 cups.',
+    'Set aside 1 cup of the flour mixture.',
+    'Warm the sauce and spread 1 cup of the topping over it.',
+    'Warm the stock and reserve 1 cup{240 ml}.',
+    'Stir in ½ cup{120 ml} of the marinade.',
+  ])('converts cups without a named food only for a liquid: "%s"', (expected) => {
+    expect(annotateText(expected, 'metric')).toBe(expected);
+  });
+
   it('reads a bare fan setting as Celsius', () => {
     const markedText = 'Preheat the oven to 190C{375°F} (170{340°F} fan).';
     expect(annotateText(markedText, 'us')).toBe(markedText);

@@ -125,12 +125,37 @@ describe('listStepIngredients', () => {
     expect(matchNames(text, names)).toEqual(expected);
   });
 
-  it('shows both ingredients that fit with their sections, and others without', () => {
-    expect(matchCakeStep('Beat the butter and eggs.', null)).toEqual([
+  it('shows both ingredients that fit with their sections', () => {
+    expect(matchCakeStep('Soften the butter.', null)).toEqual([
       ['Sponge: butter', 'Sponge'],
       ['For the icing: butter', 'For the icing'],
+    ]);
+  });
+
+  it('prefers the section that has the other ingredients of the step', () => {
+    expect(matchCakeStep('Beat the butter and eggs.', null)).toEqual([
+      ['Sponge: butter', null],
       ['Sponge: eggs', null],
     ]);
+  });
+
+  it('prefers the line near the other ingredients of the step', () => {
+    const names = ['olive oil', 'leek', 'rice', 'stock', 'peas', 'mint', 'sesame oil'];
+    expect(matchNames('Fry the leek in the oil.', names)).toEqual(['leek', 'olive oil']);
+  });
+
+  it.each([
+    ['Heat 2 tbsp oil.', 'olive oil'],
+    ['Add 1 tsp oil.', 'sesame oil'],
+  ])('chooses the line for "%s" by its amount', (text, expectedName) => {
+    const recipe = buildRecipe({
+      ingredients: [
+        { quantity: 60, unit: 'ml', name: 'olive oil' },
+        { quantity: 1, unit: 'tsp', name: 'sesame oil' },
+      ],
+      steps: [{ text }],
+    });
+    expect(listStepIngredients(recipe, listSteps(recipe)[0])).toMatchObject([{ ingredient: { name: expectedName } }]);
   });
 
   it.each(['Icing', 'Make the icing:'])('prefers the ingredient section named like "%s"', (title) => {

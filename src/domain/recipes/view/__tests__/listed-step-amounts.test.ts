@@ -1,0 +1,51 @@
+import { annotateText } from './step-annotations';
+
+describe('a doubled step beside its ingredient list', () => {
+  it.each([
+    ['Place 1 tbsp ricotta on a wrapper.', ['250 g ricotta']],
+    ['Fill a pepper with 50 g rice.', ['4 peppers', '200 g rice']],
+    ['Eine Tortilla mit 25 g Käse bestreuen.', ['8 Tortillas', '200 g Käse']],
+    ['Déposer 25 g de chèvre sur une feuille de brick.', ['8 feuilles de brick', '200 g de chèvre']],
+    ['Poner 20 g de atún en el centro de una oblea.', ['240 g de atún']],
+    ['Spalmare 30 g di ricotta su una crespella.', ['240 g di ricotta']],
+    ['Beleg een wrap met 25 g kaas.', ['8 wraps', '200 g kaas']],
+  ])('keeps the amount for one of many pieces: "%s"', (text, lines) => {
+    expect(annotateText(text, 'asWritten', 2, lines)).toBe(text);
+  });
+
+  it.each([
+    ['Spread 3 tbsp{6 tbsp} jam over the pancake.', ['3 tbsp jam']],
+    ['Slice a{2} large onion.', ['1 onion']],
+    ['Add the 12{24} shrimp.', ['12 shrimp']],
+    ['Rinse 200 g{400 g} rice. Repeat twice.', ['200 g rice']],
+    ['Add enough water to cover (1 cup{2 cups}).', ['1 cup water']],
+    ['Émincer un{2} oignon dans le beurre.', ['1 oignon']],
+  ])('scales an amount that equals the listed one: "%s"', (expected, lines) => {
+    expect(annotateText(expected, 'asWritten', 2, lines)).toBe(expected);
+  });
+
+  it.each([
+    ['Roll a ball the size of an egg.', ['1 egg']],
+    ['Add a little onion.', ['1 onion']],
+    ['Add a pinch of salt.', ['1 pinch salt']],
+  ])('keeps an article that counts no piece: "%s"', (text, lines) => {
+    expect(annotateText(text, 'asWritten', 2, lines)).toBe(text);
+  });
+
+  it.each([
+    ['Boil 2{4} eggs and beat the remaining 6{12}.', ['8 eggs']],
+    ['Zest the lemons, then add the juice of 2{4}.', ['3 lemons']],
+    ['Couper 2{4} tomates en dés et farcir les 4{8} autres.', ['6 tomates']],
+    ['Monter les 4{8} blancs en neige et ajouter 3{6} jaunes.', ['4 œufs']],
+    ['2{4} Eier trennen und die restlichen 4{8} verquirlen.', ['6 Eier']],
+  ])('scales a count that leaves out its food: "%s"', (expected, lines) => {
+    expect(annotateText(expected, 'asWritten', 2, lines)).toBe(expected);
+  });
+
+  it.each(['Fry 2 eggs. Repeat with the remaining 6.', 'Add the eggs, fill 2 tins and chill the other 2.'])(
+    'keeps a remainder that is no share of the listed food: "%s"',
+    (text) => {
+      expect(annotateText(text, 'asWritten', 2, ['8 eggs'])).toBe(text);
+    },
+  );
+});
