@@ -15,16 +15,16 @@ function replaceEnding(text: string, source: string, target: string): string {
 
 /**
  * Returns `writtenName`, the original text of the mention's words, in the singular or the plural. Only the letters
- * that differ change, so the author's spelling stays. The name of an uncountable food is returned unchanged.
+ * that differ change, so the author's spelling stays.
  */
 export function inflectFoodName(
   writtenName: string,
-  { food, name }: Pick<FoodMention, 'food' | 'name'>,
+  { name }: Pick<FoodMention, 'name'>,
   form: keyof FoodName,
 ): string {
   const source = name[form === 'plural' ? 'singular' : 'plural'].toLowerCase();
   const target = name[form].toLowerCase();
-  if (!food.isCountable || !toLookupKey(writtenName).endsWith(toLookupKey(source))) return writtenName;
+  if (!toLookupKey(writtenName).endsWith(toLookupKey(source))) return writtenName;
 
   const sourceWords: string[] = source.match(WORD) ?? [];
   const targetWords: string[] = target.match(WORD) ?? [];

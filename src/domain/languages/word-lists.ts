@@ -5,7 +5,7 @@ import { PARTIAL_WORDS } from './words/partial';
 import { WORDS_BY_LANGUAGE } from './words-by-language';
 
 type TableName = 'units' | 'timeUnits' | 'timeUnitsAfterDigits' | 'roles' | 'endings' | 'remarks' | 'elision' | 'foods';
-export type ListName = Exclude<keyof LanguageWords, TableName>;
+export type ListName = Exclude<keyof LanguageWords, TableName | 'capitalisesNouns'>;
 
 const LIST_UNIONS = {
   adverbs: ['instructionOpeners', 'otherAdverbs'],

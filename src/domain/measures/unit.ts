@@ -12,11 +12,14 @@ interface UnitDefinition {
   readonly system: 'metric' | 'us' | 'imperial' | null;
   /** True for a unit that is an amount without a number, as in "pinch of salt". */
   readonly isStandalone?: boolean;
+  /** True for a unit that means "to taste" without a number, and is then not scaled. */
+  readonly isSeasoning?: boolean;
 }
 
 const CONTAINER: UnitDefinition = { kind: 'container', baseAmount: 1, system: null };
 const PORTION: UnitDefinition = { kind: 'portion', baseAmount: 1, system: null };
 const STANDALONE_PORTION: UnitDefinition = { ...PORTION, isStandalone: true };
+const SEASONING: UnitDefinition = { ...STANDALONE_PORTION, isSeasoning: true };
 
 const UNIT_DEFINITIONS = {
   mg: { kind: 'mass', baseAmount: 0.001, system: 'metric' },
@@ -74,13 +77,13 @@ const UNIT_DEFINITIONS = {
   chunk: PORTION,
   clove: PORTION,
   cube: PORTION,
-  dash: STANDALONE_PORTION,
+  dash: SEASONING,
   dollop: STANDALONE_PORTION,
-  drizzle: STANDALONE_PORTION,
-  drop: STANDALONE_PORTION,
+  drizzle: SEASONING,
+  drop: SEASONING,
   ear: PORTION,
   glass: PORTION,
-  glug: STANDALONE_PORTION,
+  glug: SEASONING,
   handful: STANDALONE_PORTION,
   head: PORTION,
   jigger: PORTION,
@@ -91,7 +94,7 @@ const UNIT_DEFINITIONS = {
   link: PORTION,
   mug: PORTION,
   piece: STANDALONE_PORTION,
-  pinch: STANDALONE_PORTION,
+  pinch: SEASONING,
   pod: PORTION,
   rasher: PORTION,
   rib: PORTION,
@@ -101,11 +104,11 @@ const UNIT_DEFINITIONS = {
   slab: PORTION,
   slice: PORTION,
   spear: PORTION,
-  splash: STANDALONE_PORTION,
+  splash: SEASONING,
   spoon: PORTION,
   sprig: STANDALONE_PORTION,
   square: PORTION,
-  squeeze: STANDALONE_PORTION,
+  squeeze: SEASONING,
   stalk: PORTION,
   stem: PORTION,
   stick: PORTION,

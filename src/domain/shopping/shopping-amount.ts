@@ -3,10 +3,11 @@ import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 
 import { type Unit, UNITS } from '@domain/measures/unit';
-import { findMeasuresEnd, readInitialAmount } from '@domain/parsing/ingredient-line/text-queries';
-import { readUnit } from '@domain/parsing/tokens/read-unit';
-import { createTokenLine } from '@domain/parsing/tokens/token-line';
-import { findUnit } from '@domain/parsing/tokens/unit-text';
+import { skipMeasures } from '@domain/parsing/ingredient-line/sizes';
+import { readSimpleAmount } from '@domain/parsing/tokens/read-amount';
+import { getModifierText } from '@domain/parsing/tokens/read-unit';
+import { createTokenLine, type TokenLine } from '@domain/parsing/tokens/token-line';
+import { getFinalUnit, inflectUnit } from '@domain/parsing/tokens/unit-text';
 import { memoizeRecent } from '@domain/text/memoize-recent';
 
 import { getItemKey } from './item-key';
@@ -26,6 +27,7 @@ interface UnitParts {
   /** Equal for all spellings of one unit. Empty for a size that no unit follows. */
   readonly key: string;
   readonly sizeKey: string | null;
+  readonly modifierKey?: string;
   /** The unit without its size and its modifiers. */
   readonly spelling: string;
 }
@@ -47,27 +49,28 @@ export function isBareCount({ quantity, unit }: ShoppingAmount): boolean {
 }
 
 /** Returns one key for "15-ounce", "15 oz" and "15oz". */
-function getSizeKey(size: string): string {
-  const amount = readInitialAmount(size);
-  return amount?.unit ? `${amount.quantity} ${amount.unit.key}` : getItemKey(size);
+function getSizeKey(size: TokenLine): string {
+  const amount = readSimpleAmount(size, 0);
+  return amount?.unit ? `${amount.quantity} ${amount.unit.key}` : getItemKey(size.getText());
 }
 
 export const splitUnit = memoizeRecent(
   (unit: string | null): UnitParts => {
     if (unit === null) return COUNT_UNIT;
-    const sizeEnd = unit.startsWith(SIZE_PREFIX)
-      ? SIZE_PREFIX.length + findMeasuresEnd(unit.slice(SIZE_PREFIX.length))
-      : 0;
-    const sizeKey = sizeEnd === 0 ? null : getSizeKey(unit.slice(SIZE_PREFIX.length, sizeEnd));
-    const unitText = unit.slice(sizeEnd).trimStart();
-    const line = createTokenLine(unitText);
-    const knownUnit = findUnit(unitText, line.lexicon);
-    if (knownUnit === null) return { knownUnit, key: getItemKey(unitText), sizeKey, spelling: unitText };
+    const line = createTokenLine(unit);
+    const unitIndex = unit.startsWith(SIZE_PREFIX) ? skipMeasures(line, 1) : 0;
+    const sizeKey = unitIndex === 0 ? null : getSizeKey(line.slice(1, unitIndex));
+    const unitText = line.getText(unitIndex);
+    const match = getFinalUnit(unitText);
+    if (match?.startIndex !== 0) return { knownUnit: null, key: getItemKey(unitText), sizeKey, spelling: unitText };
 
-    const spellingIndex = readUnit(line, 0)?.spellingIndex ?? 0;
+    // The plural gives "kleines Glas" and "kleine Gläser" one key.
+    const plural = getFinalUnit(inflectUnit(unitText, 2)) ?? match;
+    const modifierKey = getItemKey(getModifierText(plural.line, plural));
     // A large tin and a small tin are different packs, whereas a large bunch and a small bunch are two bunches.
-    const modifierKey = knownUnit.kind === 'container' ? getItemKey(line.getText(0, spellingIndex)) : '';
-    return { knownUnit, key: modifierKey + knownUnit.key, sizeKey, spelling: line.getText(spellingIndex) };
+    const key = (match.unit.kind === 'container' ? modifierKey : '') + match.unit.key;
+    const spelling = match.line.getText(match.spellingIndex, match.line.skip(match.spellingEndIndex, '.'));
+    return { knownUnit: match.unit, key, sizeKey, modifierKey, spelling };
   },
   (unit) => (unit === null ? '' : ` ${unit}`),
 );
@@ -81,10 +84,9 @@ function getSumKey({ quantity, unit }: ShoppingAmount, sizedUnits: readonly Unit
 
 function chooseUnit(amounts: readonly ShoppingAmount[]): string | null {
   const unit = (amounts.find((amount) => splitUnit(amount.unit).sizeKey !== null) ?? amounts[0])?.unit ?? null;
-  const { sizeKey, spelling } = splitUnit(unit);
+  const { sizeKey, modifierKey, spelling } = splitUnit(unit);
   if (unit === null || sizeKey !== null) return unit;
-  const modifiers = unit.slice(0, -spelling.length).toLowerCase();
-  return amounts.every((amount) => amount.unit?.toLowerCase().startsWith(modifiers)) ? unit : spelling;
+  return amounts.every((amount) => splitUnit(amount.unit).modifierKey === modifierKey) ? unit : spelling;
 }
 
 function sumEqualUnits(amounts: readonly ShoppingAmount[]): ShoppingAmount {

@@ -5,10 +5,10 @@ import sumBy from 'lodash/sumBy';
 
 import { getFoodNames } from '@domain/foods/food-catalogue';
 import type { Language } from '@domain/languages/language';
-import { inflectCountedWords } from '@domain/parsing/ingredient-line/inflect-counted-words';
+import { inflectCountedWords } from '@domain/parsing/ingredient-line/counted-noun';
 import { findMeasuresEnd } from '@domain/parsing/ingredient-line/text-queries';
+import { getGrammaticalNumber } from '@domain/parsing/tokens/counted-word';
 import { createTokenLine } from '@domain/parsing/tokens/token-line';
-import { isPluralQuantity } from '@domain/parsing/tokens/unit-text';
 import { applyTextEdits } from '@domain/text/text-edits';
 
 import { type IdentifiableEntry, identifyContributions, identifyEntry, type ProductIdentity } from './identify-product';
@@ -53,7 +53,7 @@ export function inflectName(name: string, amount: ShoppingAmount | undefined, la
 function chooseName(entries: readonly ShoppingEntry[], total: ShoppingAmount | undefined, language: Language): string {
   const [name = '', ...laterNames] = entries.map((entry) => entry.name);
   const inflectedName = inflectName(name, total, language);
-  if (total === undefined || !isBareCount(total) || !isPluralQuantity(total.quantity ?? 1)) return inflectedName;
+  if (total === undefined || !isBareCount(total) || (total.quantity ?? 1) <= 1) return inflectedName;
   const spellings = laterNames.filter((other) => other.length > name.length && getItemKey(other) === getItemKey(name));
   return maxBy([inflectedName, ...spellings], 'length') ?? name;
 }
@@ -117,7 +117,7 @@ export function countWholePieces(parts: readonly PartTotal[], { product, languag
   const [cuts, sharedParts] = partition(parts, 'isCut');
   const quantity = sumBy(cuts, 'pieceCount') + Math.max(0, ...sharedParts.map(({ pieceCount }) => pieceCount));
   const [foodName] = getFoodNames(product?.food.id ?? '', language);
-  const name = foodName?.[isPluralQuantity(quantity) ? 'plural' : 'singular'] ?? '';
+  const name = foodName?.[getGrammaticalNumber(quantity)] ?? '';
   return { name, remark: '', amounts: [{ quantity, unit: null }] };
 }
 

@@ -60,5 +60,5 @@ export function tokenize(text: string): Token[] {
 /** Returns whether the token at `index` is a hyphen with no space on either side, as in "T-bone" and "15-ounce". */
 export function isJoiningHyphen(tokens: readonly Token[], index: number): boolean {
   const token = tokens[index];
-  return token?.key === '-' && token.isAttached && tokens[index + 1]?.isAttached === true;
+  return token?.key === '-' && token.text !== '—' && token.isAttached && tokens[index + 1]?.isAttached === true;
 }

@@ -33,6 +33,8 @@ interface IngredientPhrases {
   readonly pluralMarkers: PhraseList;
   /** Adjectives that agree with a counted noun, as "petit/petits". A plural takes the singular of its first pair. */
   readonly adjectivePairs: PhraseList;
+  /** Nouns that count pieces of a food but are no unit, because they may belong to its name: "rack/racks". */
+  readonly nounPairs: PhraseList;
   /** Between the sides of a rectangle: "by". */
   readonly sideSeparators: PhraseList;
   /** After a length: "thick". */
@@ -81,6 +83,7 @@ export interface IngredientWords extends Partial<IngredientPhrases> {
   readonly roles: Partial<WordRoles>;
   /** The regular endings by which a word that no list has is known. */
   readonly endings?: { readonly participle?: RegExp; readonly plural?: RegExp };
+  readonly capitalisesNouns?: boolean;
   /** The words that the reader adds to a recipe's own text, for "~", for the size of one piece and in "juice 1 lemon". */
   readonly remarks: { readonly about: string; readonly each: string; readonly of: string };
   /** The form of `remarks.of` before a folded name that matches `namePattern`. */

@@ -33,7 +33,7 @@ const MIN_CELSIUS = 20;
 const MAX_EQUIPMENT_OFFSET = 4;
 
 function startsName({ line, nameIndex }: JoinedFields, { startIndex }: TokenSpan): boolean {
-  return startIndex === line.skip(nameIndex, '(');
+  return startIndex === line.skip(nameIndex, '(', 'unitModifiers');
 }
 
 /** The count of the line itself is not among the tokens. */

@@ -1,20 +1,15 @@
-import type { Aisle, FoodMention, FoodName } from '@domain/foods/food';
+import type { Aisle, FoodMention } from '@domain/foods/food';
 import { inflectFoodName } from '@domain/foods/inflect-food-name';
-import type { TextSpan } from '@domain/text/scan-text';
+import type { TextEdit } from '@domain/text/text-edits';
 
 import { skipSize } from './sizes';
 import { splitNote } from './split-note';
 import { isProductWord, listWordSpans, type WordRole } from './word-spans';
+import { type CountedWord, inflectWords, readWordPair } from '../tokens/counted-word';
 import type { AmountSpan } from '../tokens/read-amount';
 import { readCountUnit } from '../tokens/read-unit';
 import type { TokenLine } from '../tokens/token-line';
 import { inflectUnit } from '../tokens/unit-text';
-
-/** The words that agree in number with a count. */
-export interface CountedNoun extends TextSpan {
-  readonly singular: string;
-  readonly plural: string;
-}
 
 const MAX_PHRASE_TOKEN_COUNT = 16;
 const PHRASE_END_ROLES = new Set<WordRole>(['separator', 'brackets', 'conjunction', 'noteStart', 'symbol']);
@@ -24,47 +19,74 @@ const MAX_NUMBER_IN_NAME = 10;
 
 /** Returns the noun phrase that starts at `index`, after any size. It is empty for "lemon or lime", which has two nouns. */
 function sliceNounPhrase(line: TokenLine, index: number): TokenLine {
-  const startIndex = skipSize(line, line.isMultiplicationSign(index) ? index + 1 : index);
+  const startIndex = skipSize(line, line.skipMultiplicationSign(index));
   const phrase = line.slice(startIndex, startIndex + MAX_PHRASE_TOKEN_COUNT);
+  const words = listWordSpans(phrase);
   let endIndex = 0;
-  // The "of" of "leg of lamb" does not end the phrase.
-  const isInName = (tokenIndex: number): boolean =>
-    phrase.listFoods().some((mention) => mention.startIndex < tokenIndex && tokenIndex < mention.endIndex);
-  for (const word of listWordSpans(phrase)) {
-    if (word.role === 'connector' && isInName(word.startIndex)) continue;
+  for (const [wordIndex, word] of words.entries()) {
     if (isProductWord(word) || (endIndex > 0 && word.role === 'qualifier')) endIndex = word.endIndex;
-    else if (endIndex > 0 && word.role === 'conjunction' && phrase.isWord(word.endIndex)) return phrase.slice(0, 0);
-    else if (word.role === 'connector' || (endIndex > 0 && PHRASE_END_ROLES.has(word.role))) break;
+    else if (endIndex > 0 && word.role === 'conjunction' && phrase.isWord(word.endIndex)) {
+      // "Serrano or jalapeño pepper" has one noun.
+      if (!isProductWord(words[wordIndex + 1]) || !isProductWord(words[wordIndex + 2])) return phrase.slice(0, 0);
+    } else if (word.role === 'connector' || (endIndex > 0 && PHRASE_END_ROLES.has(word.role))) {
+      // The "of" of "leg of lamb" does not end the phrase.
+      if (word.role !== 'connector' || !phrase.findFoodAcross(word.startIndex)) break;
+    }
   }
   return phrase.slice(0, endIndex);
 }
 
-/** Returns the mention of the head noun of `phrase`, if that is a countable food. */
-function findCountableHead(phrase: TokenLine): FoodMention | null {
-  const isHeadLast = phrase.lexicon.foods.headPosition === 'last';
-  const mention = phrase.listFoods().at(isHeadLast ? -1 : 0);
-  if (!mention?.food.isCountable) return null;
-  const isHead =
-    mention.endIndex === phrase.length || (!isHeadLast && mention.startIndex === phrase.skip(0, 'unitModifiers'));
-  return isHead ? mention : null;
+/** Returns the food that is the head of `phrase`. A final one must be countable, unlike that of "2 pâtes brisées". */
+function findHeadFood(phrase: TokenLine): FoodMention | undefined {
+  const mentions = phrase.listFoods();
+  const isFinalHead = ({ food, endIndex }: FoodMention): boolean => food.isCountable && endIndex === phrase.length;
+  if (phrase.lexicon.foods.headPosition === 'last') return mentions.find(isFinalHead);
+  return mentions
+    .slice(0, 1)
+    .find((first) => first.startIndex === phrase.skip(0, 'unitModifiers') || isFinalHead(first));
 }
 
-/** Returns the countable food or the piece that a count before `index` counts: "onions", "lemon wedges". */
-export function findCountedNoun(line: TokenLine, index: number): CountedNoun | null {
+/** Reads a noun that counts pieces of a food: "wedge", "batch". */
+function readPieceNoun(phrase: TokenLine, index: number): CountedWord | null {
+  if (readCountUnit(phrase, index) === null) return readWordPair(phrase, index, 'nounPairs');
+  const [singular = '', plural = ''] = [1, 2].map((count) =>
+    inflectUnit(phrase.getText(index, index + 1), count, phrase.lexicon),
+  );
+  return { ...phrase.getSpan(index, index + 1), singular, plural };
+}
+
+/** Returns the food or the piece that a count before `index` counts: "onions", "lemon wedges", "racks pork ribs". */
+export function findCountedNoun(line: TokenLine, index: number): CountedWord | null {
   const phrase = sliceNounPhrase(line, index);
-  const mention = findCountableHead(phrase);
-  const { startIndex, endIndex } = mention ?? { startIndex: phrase.length - 1, endIndex: phrase.length };
-  if (mention === null && readCountUnit(phrase, startIndex) === null) return null;
+  const firstIndex = phrase.skip(0, 'unitModifiers');
+  const firstNoun = readWordPair(phrase, firstIndex, 'nounPairs');
+  if (firstNoun !== null && !phrase.findFoodAcross(firstIndex + 1)) return firstNoun;
+
+  const mention = findHeadFood(phrase);
+  const startIndex = mention?.startIndex ?? phrase.length - 1;
   // "2 x 400 g tomatoes" counts packs.
   const isPacked =
     line.isMultiplicationSign(index) && line.isNumber(index + 1) && PACKED_AISLES.has(mention?.food.aisle);
   if (isPacked || phrase.includes('partitives', 0, startIndex)) return null;
+  if (mention === undefined) return readPieceNoun(phrase, startIndex);
+  const text = phrase.getText(startIndex, mention.endIndex);
+  const [singular, plural] = [inflectFoodName(text, mention, 'singular'), inflectFoodName(text, mention, 'plural')];
+  return { ...phrase.getSpan(startIndex, mention.endIndex), singular, plural };
+}
 
-  const text = phrase.getText(startIndex, endIndex);
-  const { start, end } = phrase.getSpan(startIndex, endIndex);
-  const inflectName = (form: keyof FoodName): string =>
-    mention ? inflectFoodName(text, mention, form) : inflectUnit(text, form === 'plural' ? 2 : 1, line.lexicon);
-  return { start, end, singular: inflectName('singular'), plural: inflectName('plural') };
+/** Returns the edits that make the noun that a count before `index` counts, and its adjectives, agree with `quantity`. */
+export function inflectCountedWords(line: TokenLine, index: number, quantity: number): TextEdit[] {
+  const noun = findCountedNoun(line, index);
+  const adjectives: CountedWord[] = [];
+  for (let wordIndex = index; noun !== null && line.isWord(wordIndex); wordIndex++) {
+    const adjective = readWordPair(line, wordIndex, 'adjectivePairs');
+    const { start, end } = adjective ?? line.getSpan(wordIndex, wordIndex + 1);
+    if (start >= noun.start && end <= noun.end) continue;
+    if (adjective === null) break;
+    adjectives.push(adjective);
+  }
+  // A pair that includes its noun, such as "uovo intero/uova intere", comes first and so has priority.
+  return inflectWords([...adjectives, noun], quantity);
 }
 
 /** Returns false in a language whose plurals have no regular ending. */

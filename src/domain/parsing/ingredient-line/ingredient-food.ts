@@ -2,6 +2,7 @@ import { findFood } from '@domain/foods/find-food';
 import type { FoodMatch, MeasureKind } from '@domain/foods/food';
 import { getFoodIndex } from '@domain/foods/food-index';
 import type { Language } from '@domain/languages/language';
+import { getLexicon } from '@domain/languages/lexicon';
 import { isCountUnit, type UnitKey } from '@domain/measures/unit';
 import { toLookupKey } from '@domain/text/lookup-key';
 import { memoizeRecent } from '@domain/text/memoize-recent';
@@ -10,8 +11,9 @@ import { formatNote } from './format-ingredient';
 import type { IngredientContent } from './ingredient';
 import { skipFruitParts } from './word-spans';
 import { findAmountGroups } from '../tokens/find-amounts';
-import { readUnit } from '../tokens/read-unit';
+import { getModifierText } from '../tokens/read-unit';
 import { createTokenLine, type TokenLine } from '../tokens/token-line';
+import { getFinalUnit } from '../tokens/unit-text';
 
 /** Brackets that interrupt a name, as in "icing (powdered) sugar". Groups: the text before, the brackets, the rest. */
 const INNER_BRACKETS = /^([^()]+) (\([^()]*\)) ([^()\d+]+)$/;
@@ -60,9 +62,11 @@ export function findIngredientFood(ingredient: IngredientContent, language: Lang
   const { quantity, unit, name, note } = ingredient;
   const text = name.replace(INNER_BRACKETS, '$1 $3 $2') + formatNote(note);
   if (unit === null) return findMeasuredFood(text, language, quantity === null ? undefined : 'count');
-  const unitLine = createTokenLine(unit, language);
-  const unitMatch = readUnit(unitLine, 0);
-  const modifiers = unit.slice(0, unitLine.tokens[unitMatch?.spellingIndex ?? 0]?.start);
-  const measure = MEASURE_UNITS.find(([, unitKeys]) => unitMatch && unitKeys.includes(unitMatch.unit.key));
-  return findMeasuredFood(modifiers + text, language, measure?.[0]);
+  const match = getFinalUnit(unit, getLexicon(language));
+  const measure = MEASURE_UNITS.find(([, unitKeys]) => match && unitKeys.includes(match.unit.key));
+  return findMeasuredFood(
+    `${match ? getModifierText(match.line, match) : ''} ${text}`.trimStart(),
+    language,
+    measure?.[0],
+  );
 }

@@ -16,10 +16,12 @@ export interface JoinedFields {
 
 const MAX_CLAUSE_TOKEN_COUNT = 12;
 
-/** Returns the tokens around `group`, as far as the nearest bracket or separator. */
+/** Returns the tokens around `group`, as far as the nearest bracket, separator or "and tossed". */
 export function findClause(line: TokenLine, group: AmountGroup): WordRange {
   const isInClause = (index: number): boolean =>
-    line.getKey(index) !== '' && !line.hasAt(index, line.isAttached(index) ? '()[];,' : '()[];,-');
+    line.getKey(index) !== '' &&
+    !line.hasAt(index, line.isAttached(index) ? '()[];,' : '()[];,-') &&
+    !(line.hasAt(index, 'conjunctions') && line.hasAt(index + 1, 'additionVerbs'));
   let { startIndex, endIndex } = group;
   while (isInClause(startIndex - 1) && group.startIndex - startIndex < MAX_CLAUSE_TOKEN_COUNT) startIndex--;
   while (isInClause(endIndex) && endIndex - group.endIndex < MAX_CLAUSE_TOKEN_COUNT) endIndex++;

@@ -9,7 +9,7 @@ import { readWordSpan } from './word-spans';
 import { findAmountGroups } from '../tokens/find-amounts';
 import { type AmountSpan, hasUnit, type MeasureSpan, readAmount } from '../tokens/read-amount';
 import { readCountUnit, readUnit, type UnitMatch } from '../tokens/read-unit';
-import type { TokenLine } from '../tokens/token-line';
+import { createTokenLine, type TokenLine } from '../tokens/token-line';
 
 /** The amount of a line, and the text that remains without it. */
 export interface LineAmount extends QuantityRange {
@@ -98,10 +98,12 @@ function splitRestatedUnit(rest: TokenLine, range: QuantityRange): LineAmount | 
   return amount && { ...amount, namePrefix: rest.getText(0, unitIndex) };
 }
 
-/** Reads a line that starts with a size. "2-inch piece" is one piece, and "8 1/2-inch slices" is eight slices. */
+/** Reads a line that starts with a size. "2-inch piece" is one piece, "8 1/2-inch slices" eight, and "1-15 oz can" no range. */
 function splitUncountedSize(line: TokenLine): LineAmount | null {
-  const isPlural = readUnit(line, skipSize(line, 0))?.spelling.isPlural;
-  if (!isPlural && readWordSpan(line, 1).role !== 'separator') return splitSizedUnit(line, 0, QUANTITY_OF_ONE);
+  const { unit, spelling } = readUnit(line, skipSize(line, 0)) ?? {};
+  const isOnePack = unit?.kind === 'container' && /^1-\d+(?![\d/])/.test(line.getText());
+  const startsWithCount = spelling?.isPlural || isOnePack || readWordSpan(line, 1).role === 'separator';
+  if (!startsWithCount) return splitSizedUnit(line, 0, QUANTITY_OF_ONE);
   const count = readAmount(line.slice(0, 1), 0);
   return count && splitSizedUnit(line, line.skip(1, '-'), count);
 }
@@ -111,6 +113,17 @@ function countsSizedFood(line: TokenLine, count: AmountSpan): boolean {
   if (count.notation !== 'article') return true;
   const isEquipment = line.includes('equipmentAndTinWords') && !line.includes('partitives');
   return !isEquipment && !line.hasAt(0, 'shareWords');
+}
+
+/** Adds the half of "1 cebolla y media" to `count`. */
+function addFinalHalf({ quantity, quantityMax }: AmountSpan, rest: TokenLine): LineAmount {
+  const endIndex = (quantityMax === null && rest.skipBack(rest.length, 'halfSuffixes')) || rest.length;
+  return {
+    quantity: quantity + (endIndex < rest.length ? 0.5 : 0),
+    quantityMax,
+    unit: null,
+    rest: rest.slice(0, endIndex),
+  };
 }
 
 /** Reads a number that no unit follows directly: "2 eggs", "3x milk", "2 x 400g tins". */
@@ -133,7 +146,7 @@ function splitCount(line: TokenLine, count: AmountSpan): LineAmount | null {
   }
   const unitMatch = readUnit(rest, 0);
   const amountWithUnit = unitMatch && splitAfterUnit(rest, range, unitMatch);
-  return amountWithUnit ?? (isCountOf(count, rest) ? { ...range, unit: null, rest } : null);
+  return amountWithUnit ?? (isCountOf(count, rest) ? addFinalHalf(count, rest) : null);
 }
 
 /** "1 x 5cm piece" and "4 x 20cm tortillas" start with a count, and "3 x 5cm strip" with the sides of one piece. */
@@ -157,20 +170,34 @@ function splitMeasure(line: TokenLine, amount: MeasureSpan): LineAmount | null {
   return (isSize ? splitUncountedSize(line) : null) ?? result;
 }
 
-/** Reads a unit that has no number: "pinch of salt". That of "heaped teaspoon salt" and "cup of milk" stands for one. */
-function splitStandaloneUnit(line: TokenLine): LineAmount | null {
-  const unitMatch = readUnit(line, 0);
-  if (unitMatch === null || unitMatch.spelling.isPlural) return null;
-  const { unit, spellingIndex, endIndex } = unitMatch;
-  if (unit.isStandalone) return splitAfterUnit(line, NO_QUANTITY, unitMatch);
-  const isMeasure = spellingIndex > 0 || line.hasAt(endIndex, 'partitives');
-  return unit.kind === 'volume' && isMeasure ? splitAfterUnit(line, QUANTITY_OF_ONE, unitMatch) : null;
+/** Returns the unit that starts `line` without a number and stands for one: "cup of milk", "tin tomatoes", not "tin foil". */
+export function readBareUnit(line: TokenLine): UnitMatch | null {
+  const match = readUnit(line, 0);
+  if (match === null || match.spelling.isPlural || match.unit.kind === 'length') return null;
+  const { unit, spellingIndex, endIndex } = match;
+  // A gram or a millilitre has lost its number.
+  if (isWeightOrVolume(unit) && unit.baseAmount <= 1) return null;
+  if (line.hasAt(endIndex, 'partitives', 'halfSuffixes')) return match;
+  // The "St." of "St. Agur" is no piece.
+  if (unit.isStandalone) return line.hasBefore(endIndex, '.') ? null : match;
+  if (!isCountUnit(unit)) return unit.kind === 'volume' && spellingIndex > 0 ? match : null;
+  const mention = line.listFoods().find((food) => food.endIndex > endIndex);
+  const isPackOfFood = unit.kind === 'container' && mention !== undefined && mention.startIndex >= endIndex;
+  return isPackOfFood || mention?.food.countUnit === unit.key ? match : null;
+}
+
+/** Reads a unit that has no number. "Cup of milk" and "taza y media" get their quantity, and "pinch of salt" keeps none. */
+function splitBareUnit(line: TokenLine): LineAmount | null {
+  const match = readBareUnit(line);
+  if (match?.unit.isStandalone) return splitAfterUnit(line, NO_QUANTITY, match);
+  if (!isWeightOrVolume(match?.unit)) return null;
+  return splitLeadingAmount(createTokenLine(`1 ${line.getText()}`, line.lexicon.language));
 }
 
 /** Splits `line` after the amount that starts it. Returns null if it does not start with one. */
 export function splitLeadingAmount(line: TokenLine): LineAmount | null {
   const amount = readAmount(line, 0);
-  if (amount === null) return splitStandaloneUnit(line);
+  if (amount === null) return splitBareUnit(line);
   if (amount.notation === 'foreignWords' || startsProductName(line, amount)) return null;
   if (hasUnit(amount)) return splitMeasure(line, amount);
   return startsWithSides(line, amount) ? splitUncountedSize(line) : splitCount(line, amount);

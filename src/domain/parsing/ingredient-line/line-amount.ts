@@ -42,16 +42,19 @@ function splitFruitCount(line: TokenLine): LineAmount | null {
   return { ...amount, namePrefix: joinWords(line.getText(0, linkIndex), link) };
 }
 
-/** Reads "For the topping: 50 g almonds". The label goes to the note. */
+/** Reads "For the topping: 50 g almonds" and "(optional) 1 lime". The label goes to the note. */
 function splitLabelledAmount(line: TokenLine): LineAmount | null {
-  const colonIndex = line.tokens.findIndex(({ key, kind }) => key === ':' || key === '(' || kind === 'number');
-  if (colonIndex < 1 || !line.hasAt(colonIndex, ':')) return null;
+  const startIndex = line.skip(0, '(');
+  const endIndex = line.indexOf('():', startIndex);
+  const label = line.slice(startIndex, endIndex);
+  if (endIndex <= startIndex || line.hasAt(endIndex, '(') || label.tokens.some(({ kind }) => kind === 'number'))
+    return null;
   // In "Flour: 200 g, sifted" the text before the colon is the product.
-  if (readWordSpan(line, 0).role !== 'noteStart' && endsInFood(line.slice(0, colonIndex))) return null;
-  const rest = line.slice(colonIndex + 1);
+  if (readWordSpan(label, 0).role !== 'noteStart' && endsInFood(label)) return null;
+  const rest = line.slice(endIndex + 1);
   const amount = splitLeadingAmount(rest) ?? splitQualifiedAmount(rest);
   if (!amount?.quantity || !listWordSpans(amount.rest).some(({ role }) => role === 'name')) return null;
-  return { ...amount, notePrefix: joinWords(amount.notePrefix, `(${line.getText(0, colonIndex)})`) };
+  return { ...amount, notePrefix: joinWords(amount.notePrefix, `(${label.getText()})`) };
 }
 
 /** Reads "gr. 200 di farina", which has its unit first. */

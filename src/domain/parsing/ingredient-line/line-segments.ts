@@ -2,6 +2,7 @@ import type { FoodMention, WordRange } from '@domain/foods/food';
 
 import { isVerbForm, readWordSpan, type WordSpan } from './word-spans';
 import { readAmount, readSimpleAmount } from '../tokens/read-amount';
+import { readUnit } from '../tokens/read-unit';
 import type { TokenLine } from '../tokens/token-line';
 
 /** The words between two commas or conjunctions. Indexes refer to the tokens of the whole line. */
@@ -50,13 +51,17 @@ function isRemarkWord(line: TokenLine, { role, startIndex }: WordSpan): boolean 
 }
 
 /** Returns whether `segment` is a food with its description, unlike "fat removed", "soaked in milk" and "dill is best". */
-export function namesFood(line: TokenLine, { startIndex, words, mentions: [mention] }: Segment): boolean {
+export function namesFood(line: TokenLine, { startIndex, endIndex, words, mentions: [mention] }: Segment): boolean {
   if (mention === undefined || words[0]?.role === 'conjunction') return false;
+  const isAddition = line.hasBefore(startIndex, 'additionWords');
+  // "Plus 1 tbsp oil from the jar" comes with the food before it.
+  if (isAddition && mention.endIndex < endIndex && readUnit(line, endIndex - 1)?.unit.kind === 'container')
+    return false;
   const nameIndex = readSimpleAmount(line, startIndex)?.endIndex ?? 0;
   const leadingWords = words.filter((word) => word.startIndex >= nameIndex && word.startIndex < mention.startIndex);
   const nextWord = words.find((word) => word.startIndex >= mention.endIndex);
   // The participles of "plus 1 lemon cut in half" and "apple tossed with sugar" describe a product.
-  const isAdded = nameIndex > 0 && line.hasBefore(startIndex, 'additionWords') && nextWord?.role === 'preparation';
+  const isAdded = nameIndex > 0 && isAddition && nextWord?.role === 'preparation';
   const addsFood = line.hasAt(mention.endIndex, 'additionVerbs') && line.hasAt(mention.endIndex + 1, 'additionLinks');
   const isSubject = isVerbForm(nextWord) ? !isAdded && !addsFood : line.hasAt(mention.endIndex, 'statementWords');
   return !isSubject && !leadingWords.some((word) => isRemarkWord(line, word));

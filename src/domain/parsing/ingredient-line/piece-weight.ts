@@ -31,9 +31,8 @@ export function correctByPieceWeight(
   if (pieceGrams === null) return role;
 
   const pieceCount = (amount.quantity * amount.unit.baseAmount) / pieceGrams;
-  const fitsCount = (count: number): boolean => Math.max(pieceCount / count, count / pieceCount) <= MAX_WEIGHT_RATIO;
-  if (fitsCount(quantity)) return fitsCount(1) ? role : 'equivalent';
+  if (pieceCount >= quantity / MAX_WEIGHT_RATIO) return pieceCount <= MAX_WEIGHT_RATIO ? role : 'equivalent';
   // Only cuts are sold by their size. The weight after small fruit or vegetables is still their total.
   const isCut = product?.food.aisle === 'meat' || product?.food.aisle === 'fish';
-  return isCut && fitsCount(1) ? 'size' : role;
+  return isCut && Math.max(pieceCount, 1 / pieceCount) <= MAX_WEIGHT_RATIO ? 'size' : role;
 }

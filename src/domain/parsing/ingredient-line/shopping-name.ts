@@ -113,8 +113,7 @@ function removeTrailingRemark(line: TokenLine, words: readonly WordSpan[]): read
   while (!startsRemark(line, words, endIndex)) endIndex++;
   if (endIndex === words.length) return words;
   // The participle of "carne picada" is part of the food's name.
-  const startIndex = words[endIndex]?.startIndex ?? 0;
-  const food = line.listFoods().find((mention) => mention.startIndex < startIndex && startIndex < mention.endIndex);
+  const food = line.findFoodAcross(words[endIndex]?.startIndex ?? 0);
   if (food !== undefined) return words.filter((word) => word.startIndex < food.endIndex);
   return dropRightWhile(words.slice(0, endIndex), (word) => !canEndProduct(line, word));
 }

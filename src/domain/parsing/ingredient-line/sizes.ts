@@ -64,7 +64,7 @@ export function skipSize(line: TokenLine, index: number, amount?: AmountSpan): n
 
 /** Returns the index after a size with its container or piece, such as "400 g tins" or "x 2 oz slices", or `index`. */
 export function skipSizedUnit(line: TokenLine, index: number): number {
-  const sizeIndex = line.isMultiplicationSign(index) ? index + 1 : index;
+  const sizeIndex = line.skipMultiplicationSign(index);
   const unitIndex = skipSize(line, sizeIndex);
   return unitIndex > sizeIndex ? (readCountUnit(line, unitIndex)?.endIndex ?? index) : index;
 }

@@ -50,8 +50,7 @@ export function isHeading(line: TokenLine, startIndex = 0): boolean {
 function linksFoodName(line: TokenLine, index: number): boolean {
   if (line.lexicon.foods.headPosition === 'last') return false;
   const startIndex = Math.max(0, index - MAX_NAME_WORD_COUNT);
-  const mentions = line.slice(startIndex, index + MAX_NAME_WORD_COUNT).listFoods();
-  return mentions.some((mention) => mention.startIndex < index - startIndex && index - startIndex < mention.endIndex);
+  return line.slice(startIndex, index + MAX_NAME_WORD_COUNT).findFoodAcross(index - startIndex) !== undefined;
 }
 
 function startsNote(line: TokenLine, words: readonly WordSpan[], index: number): boolean {

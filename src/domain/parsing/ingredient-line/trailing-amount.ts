@@ -1,10 +1,12 @@
+import dropRightWhile from 'lodash/dropRightWhile';
+
 import type { UnitKey } from '@domain/measures/unit';
 
 import { findCountedNoun } from './counted-noun';
-import { joinNameAndNote } from './format-ingredient';
+import { formatNote } from './format-ingredient';
 import { type LineAmount, splitLeadingAmount } from './leading-amount';
 import { splitNote } from './split-note';
-import { listWordSpans, type WordRole } from './word-spans';
+import { listWordSpans, readWordSpan, type WordRole } from './word-spans';
 import { type AmountSpan, readAmount } from '../tokens/read-amount';
 import { readCountUnit, readUnit } from '../tokens/read-unit';
 import { createTokenLine, type TokenLine } from '../tokens/token-line';
@@ -14,6 +16,7 @@ const MAX_BARE_COUNT = 36;
 /** More words before a final amount are a sentence, whose order must stay. */
 const MAX_NAME_WORD_COUNT = 7;
 const REMARK_ROLES = new Set<WordRole>(['connector', 'noteStart', 'separator', 'brackets']);
+const NOTE_ROLES = new Set<WordRole>(['noteStart', 'separator', 'brackets', 'preparation', 'adverb']);
 /** Units that may follow any food: "thyme sprigs". */
 const TRAILING_UNIT_KEYS = new Set<UnitKey>(['sprig', 'slice', 'rasher']);
 
@@ -21,7 +24,7 @@ export function endsInFood(line: TokenLine): boolean {
   return line.listFoods().at(-1)?.endIndex === line.length;
 }
 
-/** Where a food's description follows it, that may stand between the food and its `amount`: "Uova (medie) 3". */
+/** Where a food's description follows it, that may stand between the food and its `amount`: "Uova medie 3". */
 function isDescribedFood(name: TokenLine, amount: AmountSpan): boolean {
   if (name.lexicon.foods.headPosition === 'last') return false;
   const [mention] = name.listFoods();
@@ -30,43 +33,47 @@ function isDescribedFood(name: TokenLine, amount: AmountSpan): boolean {
 }
 
 /** A bare number may belong to the name, as in "omega 3" and "nappies size 4". */
-function isCountAfter(name: TokenLine, { quantity }: AmountSpan): boolean {
+function isCountAfter(text: TokenLine, { quantity }: AmountSpan): boolean {
+  const { name } = splitNote(text);
   return quantity <= MAX_BARE_COUNT && (endsInFood(name) || findCountedNoun(name, 0)?.end === name.tokens.at(-1)?.end);
 }
 
-/** Reads an amount that ends `line`: "flour 200 g", "flour (200 g)", "tea lights: 2", "eggs 6" and "milk x3". */
-function splitFinalAmount(line: TokenLine): LineAmount | null {
+/** Reads an amount that only a size and a note may follow: "flour (200 g)", "milk x3", "onions - 2 large, sliced". */
+export function splitAmountAfterName(line: TokenLine): LineAmount | null {
   const numberIndex = line.tokens.findIndex(({ kind }, index) => kind === 'number' && readAmount(line, index));
   const amount = numberIndex > 0 ? readAmount(line, numberIndex) : null;
   if (amount === null || amount.terms !== null) return null;
 
   const startIndex = line.isMultiplicationSign(numberIndex - 1) ? numberIndex - 1 : numberIndex;
-  // A length may describe a piece: "ginger - 1 inch piece".
-  const piece = amount.unit?.kind === 'length' ? readCountUnit(line, amount.endIndex) : null;
-  const amountEndIndex = (piece ?? amount).endIndex;
-  const endIndex = line.isMultiplicationSign(amountEndIndex) ? amountEndIndex + 1 : amountEndIndex;
   const name = line.slice(0, line.skipBack(startIndex, ':-,('));
-  const continuesName = line.isAttached(startIndex) && !line.hasBefore(startIndex, '(:');
-  if (continuesName || name.length === 0 || line.skip(endIndex, '.', 'pluralMarkers', ')') < line.length) return null;
+  if (
+    !name.tokens.some(({ kind }) => kind === 'word') ||
+    (line.isAttached(startIndex) && !line.hasBefore(startIndex, '(:'))
+  )
+    return null;
 
-  const hasMultiplier = startIndex < numberIndex || endIndex > amountEndIndex;
-  const words = listWordSpans(name);
-  const hasRemark = words.length > MAX_NAME_WORD_COUNT || words.some(({ role }) => REMARK_ROLES.has(role));
+  // A length may describe a piece: "ginger - 1 inch piece".
+  const { endIndex } = (amount.unit?.kind === 'length' && readCountUnit(line, amount.endIndex)) || amount;
+  const hasMultiplier = startIndex < numberIndex || line.isMultiplicationSign(endIndex);
+  const rest = line.slice(line.skipMultiplicationSign(endIndex));
+  const sizeEndIndex = listWordSpans(rest).find(({ role }) => role !== 'size')?.startIndex ?? rest.length;
+  const note = rest.slice(rest.skip(sizeEndIndex, '.', 'pluralMarkers', ')'));
+  // Brackets that hold more than the amount are a remark.
+  const openIndex = line.tokens.findLastIndex(({ key }, index) => key === '(' && index < startIndex);
+  const closeIndex = line.skipBrackets(openIndex);
+  if (closeIndex > startIndex && (openIndex < name.length || closeIndex > line.length - note.length)) return null;
+  if (note.length > 0 && !NOTE_ROLES.has(readWordSpan(note, 0).role)) return null;
+
+  const words = dropRightWhile(listWordSpans(name), { role: 'brackets' });
+  const isSentence = words.length > MAX_NAME_WORD_COUNT || words.some(({ role }) => REMARK_ROLES.has(role));
   const isAmount = amount.unit !== null || line.hasBefore(startIndex, ':-') || isCountAfter(name, amount);
-  if (!hasMultiplier && (hasRemark || !isAmount) && !isDescribedFood(name, amount)) return null;
-  const amountText = line.getText(numberIndex, amountEndIndex) + (amount.unit ? '' : ' ×');
-  return splitLeadingAmount(createTokenLine(`${amountText} ${name.getText()}`, line.lexicon.language));
-}
-
-/** Reads an amount that ends the line, or that only a note follows: "milk x2 (skimmed)". */
-export function splitAmountAfterName(line: TokenLine): LineAmount | null {
-  const finalAmount = splitFinalAmount(line);
-  if (finalAmount !== null) return finalAmount;
-  // In "Cream: 4 dl, chilled" and "Sugar - 100 g, sifted" the separator introduces the amount, and not the note.
-  const amountIndex = line.tokens.findIndex((_, index) => line.isNumber(index + 1) && line.hasAt(index, ':-')) + 1;
-  const { name, note } = splitNote(line.slice(amountIndex));
-  const amount = note === null ? null : splitFinalAmount(line.slice(0, amountIndex + name.length));
-  return amount && { ...amount, rest: joinNameAndNote({ name: amount.rest.getText(), note }, line.lexicon.language) };
+  if (!hasMultiplier && (isSentence || !isAmount) && !isDescribedFood(name, amount)) return null;
+  const amountText = line.getText(numberIndex, endIndex) + (amount.unit ? '' : ' ×');
+  const noteText = formatNote(note.getText(note.skip(0, ',;:-')));
+  const nameParts = [name.getText(), rest.getText(0, sizeEndIndex)];
+  if (line.lexicon.foods.headPosition === 'last') nameParts.reverse();
+  const text = `${amountText} ${nameParts.join(' ').trim()}${noteText}`;
+  return splitLeadingAmount(createTokenLine(text, line.lexicon.language));
 }
 
 /** Splits "large garlic cloves" into the unit "large cloves" and the name "garlic". Returns null for other names. */

@@ -42,9 +42,12 @@ function readSymbol(line: TokenLine, startIndex: number): WordSpan {
   const bracketsEndIndex = line.skipBrackets(startIndex);
   if (bracketsEndIndex > startIndex) return { role: 'brackets', startIndex, endIndex: bracketsEndIndex };
   const endIndex = Math.max(line.skip(startIndex, '-', '-'), startIndex + 1);
-  const isDash = line.hasAt(startIndex, '-') && !line.isAttached(startIndex) && !line.isAttached(endIndex);
-  const isRatio = line.hasAt(startIndex, ':') && line.isNumber(endIndex) && line.isAttached(endIndex);
-  return { role: isDash || (line.hasAt(startIndex, ',;:') && !isRatio) ? 'separator' : 'symbol', startIndex, endIndex };
+  const isSpaced = !line.isAttached(startIndex) && !line.isAttached(endIndex);
+  const isDash = line.hasAt(startIndex, '-') && (isSpaced || line.tokens[startIndex]?.text === '—');
+  // The colons of "1:2" and "https://" separate nothing.
+  const isInnerColon = line.hasAt(startIndex, ':') && line.isAttached(endIndex) && !line.isWord(endIndex);
+  const isSeparator = isDash || (line.hasAt(startIndex, ',;:') && !isInnerColon);
+  return { role: isSeparator ? 'separator' : 'symbol', startIndex, endIndex };
 }
 
 export function readWordSpan(line: TokenLine, startIndex: number): WordSpan {

@@ -1,10 +1,11 @@
+import { inflectFoodName } from '@domain/foods/inflect-food-name';
 import { isInSystem } from '@domain/measures/convert-measure';
 import { getBaseAmount, getQuantityInUnit, isValidQuantity, type QuantityBounds } from '@domain/measures/measure';
-import { isWeightOrVolume, type Unit } from '@domain/measures/unit';
+import { isCountUnit, isWeightOrVolume, type Unit } from '@domain/measures/unit';
 import type { TokenSpan } from '@domain/text/tokenize';
 
 import { hasThousandsSeparator, type NumberMatch, type NumberNotation, readWrittenNumber } from './read-number';
-import { readUnit, type UnitMatch } from './read-unit';
+import { readCountUnit, readUnit, type UnitMatch } from './read-unit';
 import type { TokenLine } from './token-line';
 
 interface RangeMatch extends QuantityBounds {
@@ -30,6 +31,7 @@ export interface MeasureSpan extends AmountSpan {
 
 /** Two numbers of two digits, unless they are sixteenths or thirty-seconds. */
 const GRADE = /^\d\d\/(?!16|32)\d\d$/;
+const MAX_FOOD_TOKEN_COUNT = 3;
 
 export function hasUnit(amount: AmountSpan | null): amount is MeasureSpan {
   return amount !== null && amount.unit !== null;
@@ -59,10 +61,35 @@ function isOrdinalOrGrade(line: TokenLine, index: number, { value, endIndex }: N
   return Number.isInteger(value) && line.isAttached(endIndex) && line.hasAt(endIndex, 'ordinalSuffixes');
 }
 
+/** Returns whether `words` start with the plural of a food, unlike "of the eggs". That of "16/20 prawns" has a grade. */
+function startsWithPluralFood(words: TokenLine, mayBeGrade: boolean): boolean {
+  const [mention] = words.listFoods();
+  if (mention === undefined || (mayBeGrade && mention.food.aisle === 'fish')) return false;
+  const name = words.getText(mention.startIndex, mention.endIndex);
+  const isPlural =
+    readCountUnit(words, mention.endIndex)?.spelling.isPlural ?? inflectFoodName(name, mention, 'singular') !== name;
+  return isPlural && !words.hasAt(0, 'partitives', 'determiners');
+}
+
+/** Reads the ranges "2/3 cloves" and "200/250 g". A fraction takes no plural, except in "2/3 cups" and the like. */
+function readSlashRange(line: TokenLine, index: number): RangeMatch | null {
+  if (line.tokens[index + 1]?.text !== '/') return null;
+  const [quantity, quantityMax, endIndex] = [Number(line.getKey(index)), Number(line.getKey(index + 2)), index + 3];
+  if (!(quantity > 1 && quantityMax > quantity && quantityMax <= 2 * quantity && isValidQuantity(quantityMax)))
+    return null;
+  const { unit, spelling } = readUnit(line, endIndex) ?? {};
+  const isRange = unit
+    ? (spelling?.isPlural && (isCountUnit(unit) || unit.key === 'tbsp')) || (unit.system === 'metric' && quantity >= 10)
+    : index === 0 && startsWithPluralFood(line.slice(endIndex, endIndex + MAX_FOOD_TOKEN_COUNT), quantity >= 10);
+  return isRange ? { quantity, quantityMax, notation: 'digits', endIndex } : null;
+}
+
 /** Returns the number, or the ascending range ("2-3", "two or three"), that starts at `index`. */
 function readRange(line: TokenLine, index: number): RangeMatch | null {
   const lower = readWrittenNumber(line, index);
-  if (lower === null || !isValidQuantity(lower.value) || isOrdinalOrGrade(line, index, lower)) return null;
+  if (lower === null || !isValidQuantity(lower.value)) return null;
+  const slashRange = readSlashRange(line, index);
+  if (slashRange !== null || isOrdinalOrGrade(line, index, lower)) return slashRange;
   const { value: quantity, endIndex } = lower;
   const upperIndex = skipRangeLink(line, index, endIndex);
   const upper = upperIndex > endIndex ? readWrittenNumber(line, upperIndex) : null;
@@ -102,16 +129,19 @@ function isCommensurable(first: MeasureSpan, second: AmountSpan | null): second 
   return second?.unit?.kind === first.unit.kind && isInSystem(first.unit, 'us') === isInSystem(second.unit, 'us');
 }
 
-/** Extends `first` over a remainder that has no unit: "un litre et demi", "1 kg 500 de pommes". */
+/** Extends `first` over a remainder that has no unit: "un litre et demi", "1 verre ½ de lait", "1 kg 500 de pommes". */
 function appendBareRemainder(line: TokenLine, first: MeasureSpan, second: AmountSpan | null): MeasureSpan {
-  const isGrams = first.unit.key === 'kg' && second?.unit === null && second.quantity >= 100 && second.quantity < 1000;
-  if (isGrams && line.hasAt(second.endIndex, 'partitives')) {
-    return { ...first, quantity: first.quantity + second.quantity / 1000, endIndex: second.endIndex, end: second.end };
-  }
-  const endIndex = line.skip(first.endIndex, 'halfSuffixes');
+  const extend = (fraction: number, endIndex: number): MeasureSpan =>
+    fraction < 1
+      ? { ...first, quantity: first.quantity + fraction, ...line.getSpan(first.startIndex, endIndex) }
+      : first;
+  const halfEndIndex = line.skip(first.endIndex, 'halfSuffixes');
   // In "1 cup and a half teaspoon" the half starts an amount of its own.
-  if (endIndex === first.endIndex || readUnit(line, endIndex) !== null) return first;
-  return { ...first, quantity: first.quantity + 0.5, ...line.getSpan(first.startIndex, endIndex) };
+  if (halfEndIndex > first.endIndex && readUnit(line, halfEndIndex) === null) return extend(0.5, halfEndIndex);
+  if (second?.notation !== 'digits') return first;
+  if (!line.hasAt(second.endIndex, 'partitives') && second.start > first.end) return first;
+  const isGrams = first.unit.key === 'kg' && second.quantity >= 100;
+  return extend(isGrams ? second.quantity / 1000 : second.quantity, second.endIndex);
 }
 
 /** Extends `first` over the terms that may follow it in ever smaller units: "1 lb 2 oz", "1 cup minus 2 tbsp". */

@@ -56,8 +56,15 @@ export function readDigits(line: TokenLine, index: number): NumberMatch | null {
     const value = Number(key.replace(/[.,]/, hasThousandsSeparator(key) ? '' : '.'));
     return DECIMAL_NUMBER.test(key) ? { value, notation: 'digits', endIndex: index + 1 } : null;
   }
-  if (line.isNumber(index + 1) && THOUSANDS_GROUP.test(line.getKey(index + 1))) {
-    return { value: Number(key + line.getKey(index + 1)), notation: 'digits', endIndex: index + 2 };
+  // An apostrophe is a decimal mark in the Spanish "1'5", and groups thousands in the Swiss "1'500".
+  const groupIndex = line.isAttached(index + 2) ? line.skip(index + 1, "'") : index + 1;
+  const group = line.getKey(groupIndex);
+  if (line.isNumber(groupIndex) && (groupIndex > index + 1 ? /^\d+$/ : THOUSANDS_GROUP).test(group)) {
+    return {
+      value: Number(key + (group.length === 3 ? '' : '.') + group),
+      notation: 'digits',
+      endIndex: groupIndex + 1,
+    };
   }
   const part = readFraction(line, line.skip(index + 1, '-'));
   return part !== null && part.value < 1

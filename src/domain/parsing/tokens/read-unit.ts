@@ -10,6 +10,7 @@ export interface UnitMatch {
   readonly startIndex: number;
   /** The index of the unit's own spelling. */
   readonly spellingIndex: number;
+  readonly spellingEndIndex: number;
   readonly endIndex: number;
   readonly spelling: UnitSpelling;
 }
@@ -31,7 +32,14 @@ function skipAbbreviationPoint(line: TokenLine, index: number, { singular, plura
   return isSpoon && !line.hasAt(index + 1, 'verbs', 'adverbs', 'determiners', 'statementWords') ? index + 1 : index;
 }
 
-/** Returns the unit, with the modifiers before it, that starts at `startIndex`. */
+/** Where adjectives follow their noun, so may a modifier: "cucharada rasa de sal". */
+function skipFinalModifier(line: TokenLine, index: number): number {
+  if (line.lexicon.words.foods.headPosition === 'last') return index;
+  const endIndex = line.skip(index, 'unitModifiers');
+  return endIndex === line.length || line.hasAt(endIndex, 'partitives') ? endIndex : index;
+}
+
+/** Returns the unit, with its modifiers, that starts at `startIndex`. */
 export function readUnit(line: TokenLine, startIndex: number): UnitMatch | null {
   let spellingIndex = startIndex;
   let match = matchPhrase(line.tokens, spellingIndex, line.lexicon.units);
@@ -48,14 +56,21 @@ export function readUnit(line: TokenLine, startIndex: number): UnitMatch | null 
   if (startsCompound && unit.kind !== 'length' && !line.isJoiningHyphen(startIndex - 1)) return null;
   // The apostrophe of "3 pounds' worth" belongs to the unit.
   const isPossessive = spelling.isPlural && line.hasAt(endIndex, "'") && !line.isAttached(endIndex + 1);
+  const spellingEndIndex = isPossessive ? endIndex + 1 : skipAbbreviationPoint(line, endIndex, spelling);
   return {
     // A capital T is a tablespoon and a small t a teaspoon. Letter case matters nowhere else.
     unit: unit.key === 'tsp' && line.tokens[spellingIndex]?.text === 'T' ? UNITS.tbsp : unit,
     startIndex,
     spellingIndex,
-    endIndex: isPossessive ? endIndex + 1 : skipAbbreviationPoint(line, endIndex, spelling),
+    spellingEndIndex,
+    endIndex: skipFinalModifier(line, spellingEndIndex),
     spelling,
   };
+}
+
+/** Returns the "heaped" of "heaped tsp", or an empty string. */
+export function getModifierText(line: TokenLine, match: UnitMatch): string {
+  return `${line.getText(match.startIndex, match.spellingIndex)} ${line.getText(match.spellingEndIndex, match.endIndex)}`.trim();
 }
 
 /** Like `readUnit`, for a container or a portion only. */

@@ -74,6 +74,10 @@ export class TokenLine {
     return this.getKey(index) === 'x' || this.getKey(index) === '×';
   }
 
+  skipMultiplicationSign(index: number): number {
+    return this.isMultiplicationSign(index) ? index + 1 : index;
+  }
+
   slice(startIndex: number, endIndex?: number): TokenLine {
     return this.withTokens(this.tokens.slice(startIndex, endIndex));
   }
@@ -152,6 +156,11 @@ export class TokenLine {
 
   listFoods(): FoodMention[] {
     return findFoodMentions(this.listKeys(), this.lexicon.language);
+  }
+
+  /** Returns the food whose name starts before `index` and continues there. */
+  findFoodAcross(index: number): FoodMention | undefined {
+    return this.listFoods().find(({ startIndex, endIndex }) => startIndex < index && index < endIndex);
   }
 
   findFood(startIndex?: number, endIndex?: number): FoodMatch | null {

@@ -1,5 +1,6 @@
 import once from 'lodash/once';
 
+import { type Language, LANGUAGES } from '@domain/languages/language';
 import { getLexicon, type Lexicon } from '@domain/languages/lexicon';
 import { ALL_WORDS } from '@domain/languages/word-lists';
 import { listUnitEntries } from '@domain/languages/word-values';
@@ -8,10 +9,11 @@ import type { Measure, QuantityRange } from '@domain/measures/measure';
 import type { Unit } from '@domain/measures/unit';
 import { copyLetterCase } from '@domain/text/letter-case';
 import { memoizeRecent } from '@domain/text/memoize-recent';
-import { tokenize } from '@domain/text/tokenize';
+import { applyTextEdits } from '@domain/text/text-edits';
 
+import { getGrammaticalNumber, inflectWords, readWordPair } from './counted-word';
 import { readUnit, type UnitMatch } from './read-unit';
-import { createTokenLine } from './token-line';
+import { createTokenLine, type TokenLine } from './token-line';
 
 /** A quantity with its unit as the cook wrote it. */
 export interface WrittenAmount extends QuantityRange {
@@ -20,14 +22,11 @@ export interface WrittenAmount extends QuantityRange {
   readonly isTyped?: boolean;
 }
 
-/** The unit that ends a text, as "tin" does in "× 400 g tin". */
+/** A text with the unit that ends it, as "tin" does in "× 400 g tin". */
 interface FinalUnit extends UnitMatch {
-  /** The offset of the token at `spellingIndex`. */
-  readonly spellingStart: number;
+  readonly line: TokenLine;
 }
 
-/** The smallest quantity that is not shown as "1". */
-const MIN_PLURAL_QUANTITY = 1.005;
 const INCH_MARK = /^["”″]/;
 
 /** The spellings that have no plural in another language than English: "2 Liter", "250 gram". */
@@ -36,26 +35,24 @@ const getForeignInvariableUnits = once((): ReadonlySet<string> => {
   return new Set(entries.filter(([, { singular, plural }]) => singular === plural).map(([spelling]) => spelling));
 });
 
-function readFinalUnit(unitText: string, recipeLexicon: Lexicon | undefined): FinalUnit | null {
+function readFinalUnit(unitText: string, recipeLexicon?: Lexicon): FinalUnit | null {
   // Every lexicon has all units, but only its own modifiers.
-  const line = createTokenLine(unitText, recipeLexicon?.language ?? (tokenize(unitText).length > 1 ? undefined : 'en'));
+  const hasModifier = (language: Language): boolean =>
+    unitText.includes(' ') && createTokenLine(unitText, language).includes('unitModifiers');
+  const line = createTokenLine(unitText, recipeLexicon?.language ?? LANGUAGES.find(hasModifier) ?? 'en');
   const firstMatch = readUnit(line, 0);
   const isWhole = firstMatch !== null && line.skip(firstMatch.endIndex, '.') === line.length;
   const match = isWhole ? firstMatch : readUnit(line, line.length - 1);
-  return match && { ...match, spellingStart: line.tokens[match.spellingIndex]?.start ?? 0 };
+  return match && { ...match, line };
 }
 
 /** Memoised, because each shown line asks several times about one of a few dozen spellings. */
-const getFinalUnit = memoizeRecent(readFinalUnit, (unitText, lexicon) => `${lexicon?.language} ${unitText}`);
+export const getFinalUnit = memoizeRecent(readFinalUnit, (unitText, lexicon?) => `${lexicon?.language} ${unitText}`);
 
 /** Returns the unit that all of `unitText` denotes, such as "Tbsp." or "heaped teaspoons", or null. */
 export function findUnit(unitText: string | null, lexicon?: Lexicon): Unit | null {
   const match = unitText === null ? null : getFinalUnit(unitText, lexicon);
   return match?.startIndex === 0 ? match.unit : null;
-}
-
-export function isPluralQuantity(quantity: number): boolean {
-  return quantity > MIN_PLURAL_QUANTITY;
 }
 
 /**
@@ -65,11 +62,19 @@ export function isPluralQuantity(quantity: number): boolean {
 export function inflectUnit(unitText: string, quantity: number, lexicon?: Lexicon): string {
   const match = getFinalUnit(unitText, lexicon);
   if (match === null) return unitText;
-  const { singular, plural, isPlural } = match.spelling;
-  if (isPlural === isPluralQuantity(quantity) || singular === plural) return unitText;
-  if (lexicon === undefined && !isPlural && getForeignInvariableUnits().has(singular)) return unitText;
-  const start = match.spellingStart;
-  return unitText.slice(0, start) + copyLetterCase(unitText.slice(start), isPlural ? singular : plural);
+  const { line, spellingIndex, spellingEndIndex, spelling } = match;
+  const adjectives = line.tokens.map((_, index) => readWordPair(line, index, 'adjectivePairs'));
+  const edits = inflectWords(adjectives, quantity);
+  const form = spelling[getGrammaticalNumber(quantity)];
+  const writtenForm = spelling.isPlural ? spelling.plural : spelling.singular;
+  if (
+    form !== writtenForm &&
+    (lexicon !== undefined || spelling.isPlural || !getForeignInvariableUnits().has(writtenForm))
+  ) {
+    const { start, end } = line.getSpan(spellingIndex, line.skip(spellingEndIndex, '.'));
+    edits.push({ start, end, text: copyLetterCase(unitText.slice(start, end), form) });
+  }
+  return applyTextEdits(unitText, edits);
 }
 
 /** Returns quantity and unit for reading, with the unit exactly as `amount` spells it. */

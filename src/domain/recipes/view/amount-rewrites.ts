@@ -6,6 +6,7 @@ import { normalizeSum } from '@domain/measures/normalize-sum';
 import { getRegionalUnit, isWeightOrVolume } from '@domain/measures/unit';
 import { type IngredientAmount, isScalable } from '@domain/parsing/ingredient-line/ingredient-spans';
 import { type AmountSpan, getUnitText, hasUnit, type MeasureSpan } from '@domain/parsing/tokens/read-amount';
+import { getModifierText } from '@domain/parsing/tokens/read-unit';
 import type { TokenLine } from '@domain/parsing/tokens/token-line';
 import { formatWrittenAmount } from '@domain/parsing/tokens/unit-text';
 
@@ -85,7 +86,7 @@ export function findTargetForm(
   const { span, measure, isApproximate } = conversion;
   const origin = isApproximate
     ? { estimateOf: scaleSpan(line, span, scaleFactor) }
-    : { droppedModifier: line.getText(span.unitMatch.startIndex, span.unitMatch.spellingIndex) };
+    : { droppedModifier: getModifierText(line, span.unitMatch) };
   return { span, amount: { ...measure, unit: measure.unit.key, ...origin }, isWritten: false };
 }
 

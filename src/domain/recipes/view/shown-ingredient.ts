@@ -1,10 +1,11 @@
 import { APPROXIMATION_SIGN } from '@domain/foods/convert-food-measure';
 import type { RecipeView } from '@domain/languages/detect-locale';
 import type { Language } from '@domain/languages/language';
+import { getLexicon } from '@domain/languages/lexicon';
 import { type QuantityBounds, scaleRange } from '@domain/measures/measure';
+import { inflectCountedWords } from '@domain/parsing/ingredient-line/counted-noun';
 import { formatIngredientLine, formatNote } from '@domain/parsing/ingredient-line/format-ingredient';
 import { addImpliedCount } from '@domain/parsing/ingredient-line/implied-count';
-import { inflectCountedWords } from '@domain/parsing/ingredient-line/inflect-counted-words';
 import {
   type AmountMarks,
   type IngredientContent,
@@ -19,8 +20,9 @@ import {
 import { followsApproximation } from '@domain/parsing/ingredient-line/joined-fields';
 import { parseIngredientLine } from '@domain/parsing/ingredient-line/parse-ingredient-line';
 import { skipFruitParts } from '@domain/parsing/ingredient-line/word-spans';
+import { getGrammaticalNumber } from '@domain/parsing/tokens/counted-word';
 import type { TokenLine } from '@domain/parsing/tokens/token-line';
-import { inflectUnit, isPluralQuantity } from '@domain/parsing/tokens/unit-text';
+import { findUnit, inflectUnit } from '@domain/parsing/tokens/unit-text';
 import { applyTextEdits, type TextEdit } from '@domain/text/text-edits';
 
 import { type AmountRewrite, formatRemainder, formatShownAmount, listAmountRewrites } from './amount-rewrites';
@@ -44,7 +46,8 @@ function inflectCountedNoun(
   count: QuantityBounds,
 ): TextEdit[] {
   const quantity = count.quantityMax ?? count.quantity;
-  const agrees = isPluralQuantity(quantity) === isPluralQuantity(writtenCount.quantityMax ?? writtenCount.quantity);
+  const agrees =
+    getGrammaticalNumber(quantity) === getGrammaticalNumber(writtenCount.quantityMax ?? writtenCount.quantity);
   return agrees ? [] : inflectCountedWords(line, index, quantity);
 }
 
@@ -147,6 +150,8 @@ export function getShownIngredient<T extends IngredientContent>(ingredient: T, v
   // Release 1.0 stored "1 + ½ cups water" as a count of "+ ½ cups water".
   const isSplitNumber = ingredient.quantity !== null && ingredient.unit === null && ingredient.name.startsWith('+');
   const content = isSplitNumber ? parseIngredientLine(formatIngredientLine(ingredient), view.language) : ingredient;
-  const countedContent = view.scaleFactor === 1 ? content : addImpliedCount(content, view.language);
-  return { ...ingredient, ...rewriteIngredient(countedContent, view) };
+  const counted = view.scaleFactor === 1 ? content : addImpliedCount(content, view.language);
+  const isToTaste =
+    counted !== content && counted.quantity === 1 && findUnit(counted.unit, getLexicon(view.language))?.isSeasoning;
+  return { ...ingredient, ...rewriteIngredient(isToTaste ? content : counted, view) };
 }

@@ -71,6 +71,11 @@ describe('createRecipeEntries', () => {
     ['Any kind of soft, white, sliced bread', 'soft, white, sliced bread'],
     ['2 sticks, or 16 tbsp, butter', '2 sticks butter'],
     ['small pack mint, leaves picked', '1 small pack mint'],
+    ['Pinch of saffron', '1 pinch saffron'],
+    ['a couple of carrots', '2 carrots'],
+    ['St. Agur cheese', 'St. Agur cheese'],
+    ['1 kg 200 g flour', '1 kg flour + 200 g'],
+    ['4 anchovies, plus 1 tbsp oil from the tin', '4 anchovies'],
     ['a bottle of cider', '1 bottle cider'],
     ['1 cup kefir, or 1 cup milk plus 1 tsp vinegar', '1 cup kefir (or 1 cup milk plus 1 tsp vinegar)'],
     ['1 cup herbs, such as dill, mint, and basil', '1 cup herbs (such as dill, mint, and basil)'],
@@ -124,6 +129,7 @@ describe('createRecipeEntries', () => {
     "2 c. à soupe d'huile",
     '200 g de haricots verts',
     '3 tazas de harina',
+    '1 cucharada rasa de sal',
     '2 spicchi di aglio',
   ])('keeps the link word of "%s"', (line) => {
     expect(formatRows(addRecipeLines([], [line]))).toEqual([line]);
@@ -148,6 +154,11 @@ describe('createRecipeEntries', () => {
   it('scales an extra amount that follows the name', () => {
     const list = addRecipeLines([], ['100 g butter plus 20 g extra'], 'pie', { scaleFactor: 2 });
     expect(formatRows(list)).toEqual(['240 g butter']);
+  });
+
+  it('scales a pack that has no number', () => {
+    const list = addRecipeLines([], ['small pack mint'], 'pie', { scaleFactor: 2 });
+    expect(formatRows(list)).toEqual(['2 small packs mint']);
   });
 
   it('keeps distilled water apart from tap water', () => {
@@ -189,6 +200,7 @@ describe('createRecipeEntries', () => {
     ['1 cup milk, cream or kefir; 1 cup milk', '2 cups milk'],
     ['100 g bacon (9%); 100 g bacon', '200 g bacon'],
     ['Juice from 1 lime; 1 lime', '2 limes'],
+    ['1 kleines Glas Tomaten; 2 kleine Gläser Tomaten', '3 kleine Gläser Tomaten'],
     ['1 thumb ginger; 2 thumbs ginger', '3 thumbs ginger'],
     ['2 table-spoonfuls of flour; 1 tbsp flour', '3 table-spoonfuls flour'],
     ['2 servings of udon; 100 g udon', '2 servings udon + 100 g'],

@@ -1,7 +1,8 @@
+import { detectLanguage } from '@domain/languages/detect-locale';
 import type { Language } from '@domain/languages/language';
-import { isCountUnit, isWeightOrVolume } from '@domain/measures/unit';
 import { findAddedIngredientText } from '@domain/parsing/ingredient-line/added-ingredient';
-import { formatNote, joinNameAndNote } from '@domain/parsing/ingredient-line/format-ingredient';
+import { joinNameAndNote } from '@domain/parsing/ingredient-line/format-ingredient';
+import { addImpliedCount } from '@domain/parsing/ingredient-line/implied-count';
 import {
   type AmountMarks,
   createUnparsedIngredient,
@@ -16,11 +17,10 @@ import { splitProducts } from '@domain/parsing/ingredient-line/split-products';
 import { containsProduct } from '@domain/parsing/ingredient-line/text-queries';
 import { splitTrailingUnit } from '@domain/parsing/ingredient-line/trailing-amount';
 import { readWordSpan } from '@domain/parsing/ingredient-line/word-spans';
-import { getUnitText, readSimpleAmount } from '@domain/parsing/tokens/read-amount';
+import { type AmountSpan, getUnitText, hasUnit, readSimpleAmount } from '@domain/parsing/tokens/read-amount';
 import { createTokenLine, type TokenLine } from '@domain/parsing/tokens/token-line';
-import { findUnit } from '@domain/parsing/tokens/unit-text';
 
-import { isBareCount, type ShoppingAmount, splitUnit, sumAmounts, UNSPECIFIED_AMOUNT } from '../shopping-amount';
+import { isBareCount, type ShoppingAmount, sumAmounts, UNSPECIFIED_AMOUNT } from '../shopping-amount';
 import type { ShoppingEntry } from '../shopping-item';
 import { SHOPPING_LIMITS } from '../shopping-limits';
 import { inflectName } from '../summarize-item';
@@ -30,64 +30,56 @@ import { moveSizeToUnit } from './pack-size';
 
 const LEADING_BRACKETS = /^\(([^()]*)\) /;
 
-/** A range counts as its upper end, and "pinch of salt" as one pinch. */
-function getMainAmount(ingredient: IngredientContent & AmountMarks): ShoppingAmount {
-  const { quantity, quantityMax, unit, isApproximate } = ingredient;
-  if (quantity === null)
-    return unit !== null && isCountUnit(splitUnit(unit).knownUnit) ? { quantity: 1, unit } : UNSPECIFIED_AMOUNT;
-  return {
-    quantity: Math.max(quantityMax ?? quantity, SHOPPING_LIMITS.quantity.min),
-    unit,
-    ...(isApproximate && { isApproximate }),
-  };
+/** A range counts as its upper end. */
+function getMainAmount({
+  quantity,
+  quantityMax,
+  unit,
+  isApproximate,
+}: IngredientContent & AmountMarks): ShoppingAmount {
+  if (quantity === null) return UNSPECIFIED_AMOUNT;
+  const upperQuantity = Math.max(quantityMax ?? quantity, SHOPPING_LIMITS.quantity.min);
+  return { quantity: upperQuantity, unit, ...(isApproximate && { isApproximate }) };
 }
 
-/** Reads the amount in digits that starts at `index`. */
-function readAddition(line: TokenLine, index: number): { amount: ShoppingAmount; rest: TokenLine } | null {
-  const span = readSimpleAmount(line, index);
-  if (span?.notation !== 'digits') return null;
-  const amount = { quantity: span.quantityMax ?? span.quantity, unit: getUnitText(line, span) };
-  return { amount, rest: line.slice(span.endIndex) };
+function convertSpan(line: TokenLine, span: AmountSpan): ShoppingAmount {
+  return { quantity: span.quantityMax ?? span.quantity, unit: getUnitText(line, span) };
 }
 
 /** Returns each term of "1 cup plus 1 tbsp milk" or "1 lb 2 oz flour", and the name without them. */
-function splitAmounts(ingredient: IngredientContent, language?: Language): Pick<ShoppingEntry, 'name' | 'amounts'> {
-  const { name, unit } = ingredient;
-  const amounts = [getMainAmount(ingredient)];
-  if (unit === null) return { name, amounts };
+function splitAmounts(ingredient: IngredientContent, language: Language): Pick<ShoppingEntry, 'name' | 'amounts'> {
+  const whole = { name: ingredient.name, amounts: [getMainAmount(ingredient)] };
+  if (ingredient.unit === null) return whole;
+  const line = createTokenLine(ingredient.name, language);
+  const term = readSimpleAmount(line, line.skip(0, 'sumLinks'));
+  if (!hasUnit(term) || term.notation !== 'digits') return whole;
 
-  const line = createTokenLine(name, language);
-  const index = line.skip(0, 'sumLinks');
-  const addition = readAddition(line, index);
-  if (!addition?.amount.unit) return { name, amounts };
-  const rest = addition.rest.slice(addition.rest.skip(0, ','));
-  const isPoundsAndOunces = splitUnit(unit).key === 'lb' && splitUnit(addition.amount.unit).key === 'oz';
-  const product = rest.getText(rest.skip(0, 'partitives'));
-  if ((index === 0 && !isPoundsAndOunces) || product === '' || rest.tokens[0]?.isAttached) return { name, amounts };
-  const remainder = splitAmounts({ ...createUnparsedIngredient(product), ...addition.amount }, language);
-  return { name: remainder.name, amounts: [...amounts, ...remainder.amounts] };
+  const isSum = term.startIndex > 0 || readIngredientSpans(ingredient, language).amounts[0]?.spans[0].terms;
+  const restIndex = line.skip(term.endIndex, ',');
+  const product = line.getText(line.skip(restIndex, 'partitives'));
+  if (!isSum || product === '' || line.isAttached(restIndex)) return whole;
+  const { name, amounts } = splitAmounts(
+    { ...createUnparsedIngredient(product), ...convertSpan(line, term) },
+    language,
+  );
+  return { name, amounts: [...whole.amounts, ...amounts] };
 }
 
 /** Returns the amount of "plus 20 g for the tin" or "plus 2 whites", and nothing for "plus 2 tbsp of their juice". */
 function findNoteAmounts(ingredient: IngredientContent, language: Language): ShoppingAmount[] {
-  const isCount = isBareCount(ingredient);
-  const note = joinNameAndNote(ingredient, language);
-  const wordIndex = note.indexOf('additionWords');
-  const addition = wordIndex === -1 ? null : readAddition(note, note.skip(wordIndex, 'additionWords'));
+  const line = joinNameAndNote(ingredient, language);
+  const wordIndex = line.indexOf('additionWords');
+  const addition = readSimpleAmount(line, line.skip(wordIndex, 'additionWords'));
+  if (addition?.notation !== 'digits' || (addition.unit === null && !isBareCount(ingredient))) return [];
   // In "50 ml (3 tbsp + 1 tsp)" and "9 tbsp (1 stick plus 1 tbsp)" the sum restates the amount.
-  const previousUnit = findUnit(note.tokens[wordIndex - 1]?.text ?? null, note.lexicon);
-  const followsCount = previousUnit !== null && note.tokens[wordIndex - 2]?.kind === 'number';
-  if (addition === null || followsCount || isWeightOrVolume(previousUnit)) return [];
-  const rest = addition.rest.slice(addition.rest.skipBrackets(0));
-  const { role, endIndex } = readWordSpan(rest, 0);
-  const isOtherCount = isBareCount(addition.amount);
-  if (isOtherCount && !isCount) return [];
+  if (line.scanSpans(readSimpleAmount).some(({ unit, endIndex }) => unit && endIndex === wordIndex)) return [];
+  const { role, startIndex, endIndex } = readWordSpan(line, line.skipBrackets(addition.endIndex));
   const isSameProduct =
-    rest.tokens[0]?.kind !== 'word' ||
+    !line.isWord(startIndex) ||
     role === 'noteStart' ||
-    (isOtherCount && endIndex === rest.tokens.length && (role === 'foodPart' || role === 'qualifier')) ||
-    rest.lexicon.foods.sameFoodWords.has(rest.tokens[0].key);
-  return isSameProduct ? [addition.amount] : [];
+    (addition.unit === null && endIndex === line.length && (role === 'foodPart' || role === 'qualifier')) ||
+    line.lexicon.foods.sameFoodWords.has(line.getKey(startIndex));
+  return isSameProduct ? [convertSpan(line, addition)] : [];
 }
 
 /** In "2 tbsp juice from 1 lime" the lime is what to buy. */
@@ -104,23 +96,18 @@ function findTextAmount(ingredient: IngredientContent, description: string, lang
   if (amount === undefined || otherAmounts.length > 0) return null;
   const [span] = amount.spans;
   const isLabel = getProduct() === null || readWordSpan(createTokenLine(description, language), 0).role === 'noteStart';
-  if (isLabel || description.includes(line.text.slice(span.start, span.end))) return null;
-  return { quantity: span.quantityMax ?? span.quantity, unit: getUnitText(line, span) };
+  return isLabel || description.includes(line.text.slice(span.start, span.end)) ? null : convertSpan(line, span);
 }
 
 /** Takes a unit out of the name: "small pack basil", or "garlic cloves" in a row that was typed field by field. */
 function resolveUnit(fields: IngredientContent, language: Language): IngredientContent {
-  if (fields.unit !== null) return fields;
-  const line = createTokenLine(fields.name, language);
-  if (fields.quantity !== null) return { ...fields, ...splitTrailingUnit(line) };
-  const text = line.getText(line.skip(line.skipBrackets(0), 'articles'));
-  const pack = parseIngredientLine(`1 ${text}${formatNote(fields.note)}`, language);
-  return findUnit(pack.unit, line.lexicon)?.kind === 'container' && findTextFood(pack.name, language) ? pack : fields;
+  if (!isBareCount(fields)) return addImpliedCount(fields, language);
+  return { ...fields, ...splitTrailingUnit(createTokenLine(fields.name, language)) };
 }
 
 function createRecipeEntry(fields: IngredientContent, language: Language, isSplit: boolean): ShoppingEntry {
   const ingredient = resolveUnit(fields, language);
-  const { name: remainingName, amounts } = splitAmounts(moveSizeToUnit(ingredient), language);
+  const { name: remainingName, amounts } = splitAmounts(moveSizeToUnit(ingredient, language), language);
   const noteAmounts = findNoteAmounts({ ...ingredient, name: remainingName }, language);
   const { name, remark } = describeProduct(ingredient, language);
   const textAmount = amounts[0]?.quantity === null ? findTextAmount(ingredient, `${name} ${remark}`, language) : null;
@@ -167,8 +154,12 @@ export function createTypedEntry(
   ingredient: IngredientContent,
   extraAmounts: readonly ShoppingAmount[],
 ): ShoppingEntry {
-  const sizedIngredient = moveSizeToUnit(ingredient);
-  const { name, amounts } = splitAmounts(sizedIngredient);
+  const language = detectLanguage([ingredient.unit, ingredient.name].join(' '));
+  const sizedIngredient = moveSizeToUnit(
+    ingredient.unit ? addImpliedCount(ingredient, language) : ingredient,
+    language,
+  );
+  const { name, amounts } = splitAmounts(sizedIngredient, language);
   const [brackets = '', bracketedText = ''] = LEADING_BRACKETS.exec(name) ?? [];
   const remarks = [bracketedText, removeOuterBrackets(sizedIngredient.note ?? '')].filter((text) => text !== '');
   const totals = sumAmounts([...amounts, ...extraAmounts]);

@@ -38,12 +38,50 @@ describe('a doubled ingredient line', () => {
     ['en', '2 à 3 carottes', '4–6 carottes'],
     ['fr', 'un demi-citron', '1 citron'],
     ['fr', '1 c.s de miel', '2 c.s de miel'],
+    ['es', "1'5 kg de pollo", '3 kg de pollo'],
+    ['de', "1'200 g Mehl", '2400 g Mehl'],
+    ['fr', '1kg500 moules', '3 kg moules'],
     ['es', '2 c/s de aceite', '4 c/s de aceite'],
   ] as const)('reads the amount of the %s line "%s"', (language, line, expected) => {
     expect(doubleLine(line, language)).toBe(expected);
   });
 
   it.each([
+    ['en', '2/3 cloves garlic', '4–6 cloves garlic'],
+    ['en', '4/5 ripe plums', '8–10 ripe plums'],
+    ['en', '8/10 sage leaves', '16–20 sage leaves'],
+    ['en', '10/12 radishes', '20–24 radishes'],
+    ['fr', '3/4 pommes de terre', '6–8 pommes de terre'],
+    ['it', '2/3 cucchiai di olio', '4–6 cucchiai di olio'],
+    ['it', '300/350 g di farina', '600–700 g di farina'],
+  ] as const)('reads the slash of the %s line "%s" as a range', (language, line, expected) => {
+    expect(doubleLine(line, language)).toBe(expected);
+  });
+
+  it.each([
+    ['2/3 cups milk', '1⅓ cups milk'],
+    ['3/4 teaspoons salt', '1½ teaspoons salt'],
+    ['3/4 can lentils', '1½ cans lentils'],
+    ['3/4 l stock', '1½ l stock'],
+    ['3/4 onion', '1½ onions'],
+    ['¾ cloves garlic', '1½ cloves garlic'],
+  ])('reads a fraction in "%s"', (line, expected) => {
+    expect(doubleLine(line, 'en')).toBe(expected);
+  });
+
+  it.each([
+    ['es', 'taza y media de harina', '3 tazas de harina'],
+    ['es', 'kilo y medio de patatas', '3 kilos de patatas'],
+    ['es', '1 taza y 1/2 de leche', '3 tazas de leche'],
+    ['es', '2 cebollas y media', '5 cebollas'],
+    ['fr', '1 verre 1/2 de lait', '3 verres de lait'],
+  ] as const)('adds the half of the %s line "%s"', (language, line, expected) => {
+    expect(doubleLine(line, language)).toBe(expected);
+  });
+
+  it.each([
+    ['en', '2 large 300 g potatoes', '4 large 300 g potatoes'],
+    ['en', '1-15oz can pinto beans', '2 cans pinto beans (15oz)'],
     ['en', '4 salmon fillets of 150 g', '8 salmon fillets of 150 g'],
     ['de', '500 g Rindfleisch, in Würfeln von 30 g', '1000 g Rindfleisch, in Würfeln von 30 g'],
     ['fr', '4 pavés de saumon de 150 g', '8 pavés de saumon de 150 g'],
@@ -77,6 +115,9 @@ describe('a doubled ingredient line', () => {
     ['4 (800 g) chicken breasts', '8 (1600 g) chicken breasts'],
     ['zest of 2 limes and juice of 1', 'zest of 4 limes and juice of 2'],
     ['3 tbsp butter, plus 1 for the pan', '6 tbsp butter, plus 2 for the pan'],
+    ['1 kg pork ribs (about 1 rack)', '2 kg pork ribs (about 2 racks)'],
+    ['6 (2 pounds) plums', '12 (4 pounds) plums'],
+    ['2 leeks, cut into rings and tossed with 1 tsp oil', '4 leeks, cut into rings and tossed with 2 tsp oil'],
     ['300 g leeks (2)', '600 g leeks (4)'],
     ['3 limes, 2 juiced, 1 thinly sliced', '6 limes, 4 juiced, 2 thinly sliced'],
     ['5cm/2in ginger', '10 cm (4 in) ginger'],
@@ -99,12 +140,30 @@ describe('a doubled ingredient line', () => {
     ['fr', '1 petit oignon', '2 petits oignons'],
     ['es', '1 cebolla grande picada', '2 cebollas grandes picadas'],
     ['it', '1 uovo intero', '2 uova intere'],
+    ['de', '1 kleines Glas Kapern', '2 kleine Gläser Kapern'],
+    ['fr', '1 grosse boîte de tomates', '2 grosses boîtes de tomates'],
+    ['es', '1 cucharada rasa de sal', '2 cucharadas rasas de sal'],
     ['nl', '1 groot ei', '2 grote eieren'],
   ] as const)('makes the adjectives of the %s line "%s" agree', (language, line, expected) => {
     expect(doubleLine(line, language)).toBe(expected);
   });
 
   it.each([
+    ['en', '1 recipe pie crust', '2 recipes pie crust'],
+    ['en', '1 rack baby back ribs', '2 racks baby back ribs'],
+    ['en', '1 herring fillet', '2 herring fillets'],
+    ['en', '1 plum or beef tomato', '2 plum or beef tomatoes'],
+    ['en', '1 green chile—seeded', '2 green chiles, seeded'],
+    ['fr', '1 pâte feuilletée', '2 pâtes feuilletées'],
+    ['it', '1 rotolo di pasta sfoglia', '2 rotoli di pasta sfoglia'],
+  ] as const)('makes the counted noun of the %s line "%s" agree', (language, line, expected) => {
+    expect(doubleLine(line, language)).toBe(expected);
+  });
+
+  it.each([
+    ['en', 'small pack basil', '2 small packs basil'],
+    ['de', 'Dose Mais', '2 Dosen Mais'],
+    ['nl', 'teentje knoflook', '2 teentjes knoflook'],
     ['en', 'Can of sweetcorn', '2 cans sweetcorn'],
     ['en', 'small bunch of coriander, chopped', '2 small bunches coriander, chopped'],
     ['en', 'A couple of carrots', '4 carrots'],
@@ -115,12 +174,17 @@ describe('a doubled ingredient line', () => {
     expect(doubleLine(line, language)).toBe(expected);
   });
 
-  it.each(['Pinch of salt', 'Sprigs of mint', 'St. Agur cheese', 'sheet gelatine'])(
-    'implies no count in "%s"',
-    (line) => {
-      expect(doubleLine(line, 'en')).toBe(line);
-    },
-  );
+  it.each([
+    'Pinch of salt',
+    'Sprigs of mint',
+    'St. Agur cheese',
+    'sheet gelatine',
+    'tin foil',
+    'bottle gourd',
+    'ml of milk',
+  ])('implies no count in "%s"', (line) => {
+    expect(doubleLine(line, 'en')).toBe(line);
+  });
 
   it('keeps the definition of a unit', () => {
     expect(doubleLine('1 cup rice (1 cup = 250 ml)', 'en')).toBe('2 cups rice (1 cup = 250 ml)');
