@@ -57,10 +57,11 @@ function convertSticks(measure: Measure, product: Product | null): Conversion | 
 /** Returns whether US cooks measure `product` by volume. They weigh the other foods. */
 function isMeasuredInCups(product: Product): boolean {
   const { id, isLiquid, gramsPerCup } = product.food;
-  // A food that has to be cut up to fill a cup is sold by the ounce.
-  if ('chopped' in gramsPerCup || 'grated' in gramsPerCup) return false;
+  const aisle = getAisle(product);
+  // A food that has to be cut up to fill a cup is sold by the ounce, unless it is a dried herb.
+  if (aisle !== 'spices' && ('chopped' in gramsPerCup || 'grated' in gramsPerCup)) return false;
   if (WEIGHED_FOOD_IDS.some((foodId) => foodId === id || isKindOf(product.food, foodId))) return false;
-  return isLiquid || CUP_AISLES.includes(getAisle(product));
+  return isLiquid || CUP_AISLES.includes(aisle);
 }
 
 function convertToCups(weight: Measure, product: Product | null): Conversion | null {

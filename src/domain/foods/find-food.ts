@@ -34,7 +34,7 @@ const CONTRARY_QUALIFIERS: Partial<Record<MeasureKind, readonly string[]>> = {
   spoon: ['fresh', 'leaf', ...CUT_QUALIFIER_KEYS],
 };
 
-function listQualifiers({ keys, lexicon }: Phrase, head: FoodHead, clauseEndIndex: number): Qualifier[] {
+function listQualifiers({ keys, lexicon, language }: Phrase, head: FoodHead, clauseEndIndex: number): Qualifier[] {
   // Punctuation in place of the name keeps a qualifier of several words from spanning it.
   const remainingKeys = keys.slice().fill(',', head.startIndex, head.endIndex);
   if (head.detachedRange) remainingKeys.fill(',', head.detachedRange.startIndex, head.detachedRange.endIndex);
@@ -49,7 +49,8 @@ function listQualifiers({ keys, lexicon }: Phrase, head: FoodHead, clauseEndInde
     endIndex = entry?.endIndex ?? startIndex + 1;
     if (key === null) return;
     const form = lexicon.measuredForms.get(key) ?? key;
-    qualifiers.push({ key, form, startIndex, endIndex, isTrailing: startIndex > clauseEndIndex });
+    const isInstruction = startIndex >= head.endIndex && getLexicon(language).words.endings?.participle?.test(key);
+    qualifiers.push({ key, form, startIndex, endIndex, isTrailing: isInstruction || startIndex > clauseEndIndex });
   });
   return qualifiers;
 }
@@ -75,7 +76,7 @@ function listHomonymKinds(qualifiers: readonly Qualifier[], measureKind: Measure
 }
 
 /** Returns false for a food in a comment, for the liquid of "kelp in brine", and for the size of "2 fat leeks". */
-function canBeHead({ keys }: Phrase, mention: FoodMention, language: Language, measureKind?: MeasureKind): boolean {
+function canBeHead({ keys, language }: Phrase, mention: FoodMention, measureKind?: MeasureKind): boolean {
   const { food, startIndex, endIndex } = mention;
   const { foods, getPhrases } = getLexicon(language);
   if (endIndex === 1) return measureKind !== 'count' || !getPhrases('unitModifiers').has(keys[0] ?? '');
@@ -86,12 +87,7 @@ function canBeHead({ keys }: Phrase, mention: FoodMention, language: Language, m
   return !isComment && !(food.isLiquid && followsLink && !getPhrases('verbs').has(firstKey));
 }
 
-function findExampleFood(
-  { keys }: Phrase,
-  mentions: FoodMention[],
-  { id }: Food,
-  language: Language,
-): Food | undefined {
+function findExampleFood({ keys, language }: Phrase, mentions: FoodMention[], { id }: Food): Food | undefined {
   const openers = getLexicon(language).getPhrases('exampleOpeners');
   const openerIndex = keys.findIndex((key) => openers.has(key));
   const example = mentions.find(({ startIndex }) => openerIndex >= 0 && startIndex > openerIndex);
@@ -104,7 +100,10 @@ function findExampleFood(
  */
 export function findFood(words: readonly string[], language: Language, measureKind?: MeasureKind): FoodMatch | null {
   const phrase = createPhrase(words, language);
-  const mentions = scanMentions(phrase).filter((mention) => canBeHead(phrase, mention, language, measureKind));
+  const mentions = scanMentions(phrase)
+    // A later food after a percentage is a content: "dark chocolate 70% cocoa".
+    .filter(({ startIndex }, index) => index === 0 || phrase.keys[startIndex - 1] !== '%')
+    .filter((mention) => canBeHead(phrase, mention, measureKind));
   const head = findHead(phrase, mentions);
   if (!head) return null;
 
@@ -115,6 +114,5 @@ export function findFood(words: readonly string[], language: Language, measureKi
     .find((entry) => entry && !head.detachedRange);
   const { food, name } = homonym ?? head;
   const state = measureKind === 'tin' ? 'tinned' : findState(food, qualifiers, skipPunctuation(phrase, clauseEndIndex));
-  const exampleFood = findExampleFood(phrase, mentions, food, language);
-  return { ...head, food, name, qualifiers, state, measureKind, exampleFood };
+  return { ...head, food, name, qualifiers, state, measureKind, exampleFood: findExampleFood(phrase, mentions, food) };
 }

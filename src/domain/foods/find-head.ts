@@ -84,9 +84,10 @@ function findGeneralHead(phrase: Phrase, mention: FoodMention, alternative: Food
   for (let headIndex = startIndex + 1; headIndex < endIndex; headIndex++) {
     const modifier = phrase.foodIndex.get(joinKeys(phrase, { startIndex, endIndex: headIndex }))?.food;
     const head = phrase.foodIndex.get(joinKeys(phrase, { startIndex: headIndex, endIndex }));
-    // Any food but dairy is a flavour of a frozen one: "caramel or vanilla ice cream".
+    // Any food but dairy is a flavour of a frozen one, and a nut or a grain gives a liquid: "rice or soy milk".
     const isModifier = head?.food.aisle === 'frozen' ? food.aisle !== 'dairy' : modifier?.aisle === food.aisle;
-    if (head && isModifier && modifier !== food) return { ...head, startIndex: headIndex, endIndex };
+    const isSource = head?.food.isLiquid && (food.aisle === 'snacks' || food.aisle === 'grains');
+    if (head && (isModifier || isSource) && modifier !== food) return { ...head, startIndex: headIndex, endIndex };
   }
   return null;
 }

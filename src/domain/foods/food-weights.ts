@@ -13,13 +13,16 @@ const SPOON_FILL_FACTORS = { heaped: 1.45, rounded: 1.25, scant: 0.85 };
 /** Grams per cup of produce whose row and general foods lack the variant. Model-labelled. */
 const DEFAULT_PRODUCE_WEIGHTS = {
   vegetable: { mashed: 240, cooked: 160, tinned: 160 },
-  fruit: { mashed: 240, crushed: 235, cooked: 220, tinned: 210, dried: 140 },
+  fruit: { mashed: 240, crushed: 235, cooked: 220, tinned: 210, dried: 140, freezeDried: 30 },
   herb: { mashed: 240, flaked: 28, dried: 40, ground: 90 },
 };
 
+/** The liquid, batter or filling that is made from any food is mostly water. */
+const DEFAULT_WEIGHTS = { fluid: 245 };
+
 /** The variant that also describes a form, in all languages. It applies if the food has no figure for the form itself. */
 const SIMILAR_VARIANTS = new Map(
-  Object.entries({ minced: 'chopped', crushed: 'chopped', ground: 'crushed', pickled: 'tinned' }),
+  Object.entries({ minced: 'chopped', crushed: 'chopped', ground: 'crushed', pickled: 'tinned', roasted: 'cooked' }),
 );
 
 /** Forms that describe the measure wherever they stand: "1 cup brown sugar, packed". */
@@ -49,17 +52,16 @@ function getCupWeights(food: Food): Food['gramsPerCup'] {
   const parent = getFood(parentFoodId);
   const group = category === 'fruit' || category === 'herb' ? category : 'vegetable';
   const defaults = aisle === 'produce' && !isLiquid ? DEFAULT_PRODUCE_WEIGHTS[group] : {};
-  return { ...(parent?.aisle === aisle ? getCupWeights(parent) : defaults), ...gramsPerCup };
+  return { ...DEFAULT_WEIGHTS, ...(parent?.aisle === aisle ? getCupWeights(parent) : defaults), ...gramsPerCup };
 }
 
 /**
- * Returns whether a cut after the name precedes the measuring. "1 cup onion, sliced" and "1 tbsp parsley, chopped" do not
- * fit until they are cut, unlike "1 cup almonds, sliced" and "1 cup diced mango, puréed".
+ * Returns whether a cut after the name precedes the measuring. It does in "1 cup onion, sliced", "1 tbsp dill, chopped"
+ * and "1 bunch dill, chopped (1 cup)". "1 cup almonds, sliced" and "1 cup diced mango, puréed" fill the cup as they are.
  */
-function isCutBeforeMeasuring(product: Product): boolean {
-  const { food, qualifiers } = product;
+function isCutBeforeMeasuring({ food, qualifiers, measureKind }: Product): boolean {
   if (qualifiers.some(({ form, isTrailing }) => !isTrailing && CUT_FORMS.includes(form))) return false;
-  if (isSpooned(product)) return true;
+  if (measureKind !== undefined) return true;
   if (food.isCountable) return (food.gramsPerUnit.piece ?? 0) > MAX_UNCUT_PIECE_GRAMS;
   return (getCupWeights(food).cup ?? 0) > MAX_LOOSE_CUP_GRAMS;
 }

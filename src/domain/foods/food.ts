@@ -19,8 +19,8 @@ export const AISLES = [
 
 export type Aisle = (typeof AISLES)[number];
 
-const TEXTURE_VARIANTS = ['mashed', 'melted', 'whipped', 'puffed', 'cooked', 'flaked'] as const;
-const STATE_VARIANTS = ['ground', 'dried', 'frozen', 'tinned', 'raw'] as const;
+const TEXTURE_VARIANTS = ['fluid', 'mashed', 'melted', 'whipped', 'puffed', 'roasted', 'cooked', 'flaked'] as const;
+const STATE_VARIANTS = ['freezeDried', 'ground', 'dried', 'frozen', 'tinned', 'raw'] as const;
 const CUT_VARIANTS = ['fine', 'coarse', 'crushed', 'chopped', 'packed', 'grated', 'sliced'] as const;
 /** `spoon` is the density in a spoon, which is dipped into a powder and holds a herb only if that is chopped. */
 const UNCUT_VARIANTS = ['sifted', 'whole', 'spoon', 'fresh', 'cup'] as const;
@@ -93,7 +93,7 @@ export interface FoodName {
 
 /**
  * How a line measures its food: `count` is a number without a unit, `spoon` a spoon or a pinch, `tin` a tin or a jar,
- * and `solid` a stick, a pod or a cube. It separates "1 pepper" from "1 tsp pepper", and "1 stick cinnamon" from the powder.
+ * and `solid` a stick, a pod or a bunch. It separates "1 pepper" from "1 tsp pepper", and "1 stick cinnamon" from the powder.
  * A `teaspoon` or less is also a `spoon`: "1 tsp coriander" is the spice, and "2 tbsp coriander" the herb.
  * `cut` is implied by a qualifier instead: "1 cup diced pepper".
  */
@@ -127,7 +127,7 @@ export interface Qualifier extends WordRange {
   readonly key: string;
   /** The `MeasuredForm` of the word, otherwise `key`. It affects the weight of a volume, and not the product. */
   readonly form: string;
-  /** True after the food's own clause, as in "rice, cooked". False in "cooked rice". */
+  /** True after the food's own clause, as in "rice, cooked" and "rice cooked". False in "cooked rice". */
   readonly isTrailing: boolean;
 }
 

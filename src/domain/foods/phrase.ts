@@ -19,6 +19,7 @@ export interface Phrase {
   readonly words: readonly string[];
   /** The lookup key of each word. It is empty for a hyphen, an apostrophe and an optional ending such as "(s)". */
   readonly keys: readonly string[];
+  readonly language: Language;
   readonly lexicon: FoodLexicon;
   readonly foodIndex: FoodIndex;
 }
@@ -30,7 +31,7 @@ export function createPhrase(words: readonly string[], language: Language): Phra
     const isOptionalEnding = keys[index + 2] === ')' && lexicon.optionalEndings.has(keys[index + 1] ?? '');
     if (isOptionalEnding) keys.fill('', index, index + OPTIONAL_ENDING_LENGTH);
   }
-  return { words, keys, lexicon, foodIndex: getFoodIndex(language) };
+  return { words, keys, language, lexicon, foodIndex: getFoodIndex(language) };
 }
 
 /** Returns the index after the "(s)" that starts at `index`, or `index` if none does. */

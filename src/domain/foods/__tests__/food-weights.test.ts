@@ -98,14 +98,14 @@ describe('getGramsPerMillilitre', () => {
     expect(weighCup(text)).toBe(grams);
   });
 
-  it.each(['dried sliced carrots', 'powdered kefir'])('does not give "%s" the density of the fresh food', (text) => {
+  it.each(['dried sliced parsnips', 'powdered kefir'])('does not give "%s" the density of the fresh food', (text) => {
     expect(weighCup(text)).toBeNull();
   });
 
   it.each([
-    ['freeze-dried mango', 'en'],
-    ['gefriergetrocknete Mango', 'de'],
-  ] as const)('returns null for "%s", which has no row of its own', (text, language) => {
+    ['freeze-dried peas', 'en'],
+    ['gefriergetrocknete Erbsen', 'de'],
+  ] as const)('returns null for "%s", whose row has no such weight', (text, language) => {
     expect(getGramsPerMillilitre(matchFood(text, language))).toBeNull();
   });
 

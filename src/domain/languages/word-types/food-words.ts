@@ -41,7 +41,7 @@ export type QualifierKey =
   | 'lowSalt'
   | 'organic';
 
-type Texture = 'mashed' | 'melted' | 'whipped' | 'puffed' | 'cooked' | 'flaked' | 'ground';
+type Texture = 'fluid' | 'mashed' | 'melted' | 'whipped' | 'puffed' | 'roasted' | 'cooked' | 'flaked' | 'ground';
 type Cut = 'fine' | 'coarse' | 'crushed' | 'chopped' | 'grated' | 'sliced';
 type Fill = 'packed' | 'heaped' | 'rounded' | 'scant';
 type MeasuredForm = Texture | Cut | Fill;

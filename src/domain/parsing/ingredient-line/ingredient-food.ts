@@ -23,7 +23,7 @@ const MEASURE_UNITS: readonly (readonly [MeasureKind, readonly UnitKey[]])[] = [
   ['spoon', ['dsp', 'tbsp']],
   ['tin', ['can', 'jar']],
   ['count', ['piece']],
-  ['solid', ['stick', 'stalk', 'branch', 'sprig', 'pod', 'clove', 'cube']],
+  ['solid', ['stick', 'stalk', 'branch', 'sprig', 'pod', 'clove', 'cube', 'bunch', 'head']],
 ];
 
 /** Returns the index of the fruit in "(30 ml) juice from 1 lime", or 0 if `line` takes no part from a fruit. */

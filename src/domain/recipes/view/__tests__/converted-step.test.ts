@@ -75,7 +75,7 @@ describe('a converted step', () => {
   });
 
   it('weighs a food as the ingredient that the step refers to', () => {
-    const expected = 'Add 1 cup{≈ 160 g} of the flour.';
+    const expected = 'Add 1 cup{≈ 150 g} of the flour.';
     expect(annotateText(expected, 'metric', 1, ['rice flour'])).toBe(expected);
   });
 
