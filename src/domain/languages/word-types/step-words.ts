@@ -121,6 +121,8 @@ interface AmountRoleWords {
   readonly foodDistributives: PhraseList;
   readonly repetitionWords: PhraseList;
   readonly conditionWords: PhraseList;
+  /** Before a food, these make it a comparison: "the size of an egg". */
+  readonly comparisonWords: PhraseList;
 }
 
 interface FoodRoleWords {

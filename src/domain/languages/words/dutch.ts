@@ -249,6 +249,7 @@ const STEP_WORDS: StepWords = {
   foodDistributives: '',
   repetitionWords: 'herhaal, herhalen',
   conditionWords: 'als, indien',
+  comparisonWords: 'als, grootte van, vorm van',
 
   foodVerbs: '',
   derivedWords: 'mengsel',

@@ -394,6 +394,7 @@ const STEP_WORDS: StepWords = {
   foodDistributives: 'each',
   repetitionWords: 'repeat, repeating',
   conditionWords: 'if, unless',
+  comparisonWords: 'like, as, than, size of, shape of, weight of',
 
   foodVerbs: `cream, mince, chop, roll, toast, wrap, roast, spread, stick, season, top, dip, cover, fry, grill, shell, skin,
     bone, peel, juice, zest, crumble, brown, coat, stuff, puff, stew, bake, split, ice, sandwich, squash`,

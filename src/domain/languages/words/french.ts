@@ -245,6 +245,7 @@ const STEP_WORDS: StepWords = {
   foodDistributives: '',
   repetitionWords: 'répéter, répétez, recommencer, recommencez, renouveler, renouvelez',
   conditionWords: 'si',
+  comparisonWords: "comme, qu', taille d', grosseur d', forme d'",
 
   foodVerbs: '',
   derivedWords: 'moulin',

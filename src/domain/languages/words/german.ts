@@ -278,6 +278,7 @@ const STEP_WORDS: StepWords = {
   foodDistributives: 'je, jeweils',
   repetitionWords: 'wiederholen, ebenso verfahren, fortfahren',
   conditionWords: 'falls',
+  comparisonWords: 'wie, als, größe',
 
   foodVerbs: 'braten',
   derivedWords: 'mischung, masse',

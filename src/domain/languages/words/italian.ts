@@ -240,6 +240,7 @@ const STEP_WORDS: StepWords = {
   foodDistributives: '',
   repetitionWords: 'ripetere, ripetete, ripeti',
   conditionWords: 'se',
+  comparisonWords: 'come, quanto, grandezza di, dimensione di, dimensioni di, forma di',
 
   foodVerbs: '',
   derivedWords: 'composto',

@@ -229,7 +229,7 @@ const STEP_WORDS: StepWords = {
   liquidWords: 'líquido, salsa, adobo, marinada, jugo, almíbar, grasa',
   pouringWords: 'verter, vierte, reducir, colar, cuela',
   portionedWords: 'masa, relleno',
-  wrapperWords: 'tortilla, crepe, oblea, disco',
+  wrapperWords: 'crepe, oblea, disco',
   countedPartWords: 'claras',
   portioningVerbs: 'formar, forma, tomar, toma, coger, coge',
   dividingVerbs: 'dividir, divide, dividimos, cortar, corta, cortamos, formar, forma, formamos',
@@ -243,6 +243,7 @@ const STEP_WORDS: StepWords = {
   foodDistributives: '',
   repetitionWords: 'repetir, repite, repetimos',
   conditionWords: 'si',
+  comparisonWords: 'como, que, tamaño de, forma de',
 
   foodVerbs: '',
   derivedWords: 'molinillo',

@@ -23,9 +23,15 @@ import { findUnit } from '../tokens/unit-text';
 /** The words of a name in the singular, ordered so that the head noun is last in every language. */
 export type NameWords = readonly string[];
 
-/** One product that an ingredient lists. "Salt and pepper" and "butter or oil" each list two. */
-export interface ListedProduct {
+interface ListedLine {
   readonly ingredient: IngredientContent;
+  /** Among all ingredients of the recipe. */
+  readonly lineIndex: number;
+  readonly sectionTitle: string | null;
+}
+
+/** One product that an ingredient lists. "Salt and pepper" and "butter or oil" each list two. */
+export interface ListedProduct extends ListedLine {
   readonly match: FoodMatch | null;
   /** The unit of `ingredient`, if the lexicon has it. */
   readonly unit: Unit | null;
@@ -92,21 +98,17 @@ function listNouns(line: TokenLine): string[] {
     readUnit(line, index) === null &&
     !line.hasAt(index, 'determiners', 'boundaryWords', 'partitives') &&
     matchPhrase(tokens, index, lexicon.numbers) === null;
-  const words = listWordSpans(line).filter(
-    (word) => isProductWord(word) && word.endIndex === word.startIndex + 1 && isNoun(word.startIndex),
-  );
-  return listNameWords(words.flatMap(({ startIndex }) => tokens[startIndex] ?? []));
+  const words = listWordSpans(line).filter((word) => isProductWord(word) && word.endIndex === word.startIndex + 1);
+  return listNameWords(words.flatMap(({ startIndex }) => (isNoun(startIndex) ? (tokens[startIndex] ?? []) : [])));
 }
 
-export function listProducts(ingredient: IngredientContent, language: Language): ListedProduct[] {
+export function listProducts(listedLine: ListedLine, language: Language): ListedProduct[] {
+  const { ingredient } = listedLine;
   const productLines = splitAlternatives(readProductLine(ingredient, language));
   const unit = findUnit(ingredient.unit, getLexicon(language));
   const matches = productLines.map((line) => findFood(line.listKeys(), language));
   // Without a match, the brackets or the note may name the food: "Haferflocken (oats)".
-  const firstMatchIndex = Math.max(
-    0,
-    matches.findIndex((match) => match !== null),
-  );
+  const firstMatchIndex = Math.max(0, matches.findIndex(Boolean));
 
   return productLines.map((line, index) => {
     // The whole ingredient says more about its first food: "chicken or beef stock", "1 pepper", "flour, self-raising".
@@ -117,15 +119,13 @@ export function listProducts(ingredient: IngredientContent, language: Language):
     const knownNames = match === null ? [] : listKnownNames(match, language);
     const names = hasUnknownHead ? [...knownNames, nouns] : knownNames;
     const words = orderHeadLast(listNameWords(line.tokens), language);
-    return { ingredient, match, unit, words, nouns, names, hasUnknownHead };
+    return { ...listedLine, match, unit, words, nouns, names, hasUnknownHead };
   });
 }
 
 /** Returns the amount of `group` as a fraction of that of `product`, or null if they have no kind of unit in common. */
-export function getListedShare(
-  { ingredient, match, unit: listedUnit }: ListedProduct,
-  group: AmountGroup,
-): number | null {
+export function getListedShare(product: ListedProduct, group: AmountGroup): number | null {
+  const { ingredient, match, unit: listedUnit } = product;
   const getDimension = (unit: Unit | null): string | undefined =>
     unit === null || isCountUnit(unit) ? (unit?.key ?? match?.food.countUnit) : unit.kind;
   const amount = group.amounts.find(({ unit }) => getDimension(unit) === getDimension(listedUnit));

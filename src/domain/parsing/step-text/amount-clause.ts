@@ -1,7 +1,7 @@
 import type { TokenSpan } from '@domain/text/tokenize';
 
-import type { AmountSubject } from './amount-subject';
-import { findSentenceEnd, findSentenceStart, isListSeparator } from './span-context';
+import type { StepAmount } from './amount-subject';
+import { findContextEnd, findContextStart, findSentenceStart, isListSeparator, startsSentence } from './span-context';
 import { readAmountGroup } from '../tokens/find-amounts';
 import type { TokenLine } from '../tokens/token-line';
 
@@ -31,14 +31,11 @@ function findClauseStart(step: TokenLine, amount: TokenSpan): number {
 }
 
 /** The clause of a total ends before its own portion: "3 cups of flour 1 cup at a time", "2 Dosen Mais (à 400 g)". */
-function findClauseEnd(step: TokenLine, phrase: TokenSpan): number {
-  const maxIndex = findSentenceEnd(step, phrase);
-  for (let index = phrase.startIndex; index < maxIndex; index++) {
-    const opensSize =
-      step.hasAt(index, '(') && step.isNumber(step.skip(index + 1, 'distributiveWords', 'approximations'));
-    if (isClauseBoundary(step, index) || opensSize || findPortionEnd(step, index) !== null) return index;
-  }
-  return maxIndex;
+export function findAmountClauseEnd(step: TokenLine, { phrase }: StepAmount): number {
+  return findContextEnd(step, phrase.startIndex, (index) => {
+    if (step.hasAt(index, '(')) return step.isNumber(step.skip(index + 1, 'distributiveWords', 'approximations'));
+    return startsSentence(step, index) || isClauseBoundary(step, index) || findPortionEnd(step, index) !== null;
+  });
 }
 
 function hasDistributiveBetween(step: TokenLine, startIndex: number, endIndex: number): boolean {
@@ -51,7 +48,8 @@ function hasDistributiveBetween(step: TokenLine, startIndex: number, endIndex: n
 }
 
 /** Returns whether a word such as "each" applies `amount` to each of several pieces or additions. */
-export function isDistributed(step: TokenLine, amount: TokenSpan, { food, phrase }: AmountSubject): boolean {
+export function isDistributed(step: TokenLine, amount: StepAmount): boolean {
+  const { food, phrase } = amount;
   // The "je" of "je 1 TL Salz und Pfeffer" refers to the foods.
   const isSeasoningList = food?.food?.aisle === 'spices' && isListSeparator(step, phrase.endIndex);
   if (isSeasoningList && step.hasBefore(amount.startIndex, 'foodDistributives')) return false;
@@ -59,6 +57,13 @@ export function isDistributed(step: TokenLine, amount: TokenSpan, { food, phrase
   return (
     step.includes('distributiveOpeners', sentenceIndex, Math.min(sentenceIndex + 2, amount.startIndex)) ||
     hasDistributiveBetween(step, findClauseStart(step, amount), amount.startIndex) ||
-    hasDistributiveBetween(step, phrase.startIndex, findClauseEnd(step, phrase))
+    hasDistributiveBetween(step, phrase.startIndex, findAmountClauseEnd(step, amount))
   );
+}
+
+/** True in "if your chicken is four pounds", and false in "if it is dry add 1 tbsp water". */
+export function isCondition(step: TokenLine, { startIndex }: TokenSpan): boolean {
+  const startsClause = (index: number): boolean => step.hasAt(index - 1, ',:)') || startsSentence(step, index);
+  const clause = step.slice(findContextStart(startIndex, startsClause), startIndex);
+  return clause.includes('conditionWords') && !clause.includes('measuringVerbs');
 }

@@ -2,14 +2,7 @@ import { isWeightOrVolume } from '@domain/measures/unit';
 import type { TokenSpan } from '@domain/text/tokenize';
 
 import type { FoodSpan } from './find-foods';
-import {
-  endsNounPhrase,
-  findContextStart,
-  findSentenceStart,
-  followsTerm,
-  isListSeparator,
-  MAX_CONTEXT_TOKEN_COUNT,
-} from './span-context';
+import { endsNounPhrase, findContextStart, findSentenceStart, followsTerm, isListSeparator } from './span-context';
 import { skipSizedUnit } from '../ingredient-line/sizes';
 import { isProductWord, readWordSpan } from '../ingredient-line/word-spans';
 import { type AmountGroup, skipApproximationBackward } from '../tokens/find-amounts';
@@ -17,34 +10,29 @@ import { readWrittenNumber } from '../tokens/read-number';
 import type { TokenLine } from '../tokens/token-line';
 
 export interface MeasurableFood extends FoodSpan {
-  /** Returns `amount` as a fraction of what the ingredients list of this food, or null if the two are not comparable. */
-  readonly getListedShare: (amount: AmountGroup) => number | null;
+  /** Returns `amount` as a fraction of each comparable amount that the ingredients list of this food. */
+  readonly listShares: (amount: AmountGroup) => number[];
 }
 
 /** The food span that covers each token of a step. */
 export type FoodsByIndex = readonly (MeasurableFood | undefined)[];
 
-/** What an amount is an amount of. */
-export interface AmountSubject {
-  /** A `mixture` is a food that the steps make. An `other` is any noun that the lexicon and the catalogue lack. */
-  readonly kind: 'food' | 'mixture' | 'equipment' | 'other' | 'none';
-  /** Set if `kind` is `food`. */
+/** An amount, with what it is an amount of. */
+export interface StepAmount extends AmountGroup {
+  /** A `mixture` is a food that the steps make. Undefined if the amount has no known noun. */
+  readonly subjectKind: 'food' | 'mixture' | 'equipment' | undefined;
   readonly food: MeasurableFood | null;
   /** The words after the amount that belong to it, such as "of the brown sugar". It may be empty. */
   readonly phrase: TokenSpan;
   /** True if `phrase` starts with "of". */
   readonly isPartitive: boolean;
+  /** True if the ingredients list exactly this amount of `food`. */
+  readonly isListedAmount: boolean;
 }
 
 type SubjectNoun = MeasurableFood | 'mixture' | 'equipment' | undefined;
 
 const MAX_PHRASE_TOKEN_COUNT = 10;
-
-/** Returns the index after the brackets at `index`, or after the bracket that closes around an amount. */
-function skipRemark(step: TokenLine, index: number): number {
-  if (!step.hasAt(index, '(')) return step.skip(index, ')');
-  return Math.max(index, step.indexOf(')', index, index + MAX_CONTEXT_TOKEN_COUNT) + 1);
-}
 
 /** In "1 tsp each of salt and pepper", "each" refers to the foods. */
 function skipFoodDistributive(step: TokenLine, foods: FoodsByIndex, index: number): number {
@@ -63,7 +51,7 @@ function continuesNounPhrase(step: TokenLine, foods: FoodsByIndex, startIndex: n
 
 function readNounPhrase(step: TokenLine, foods: FoodsByIndex, amountEndIndex: number): TokenSpan {
   const remarkIndex = step.skip(skipSizedUnit(step, amountEndIndex), 'amountHedges');
-  const startIndex = skipFoodDistributive(step, foods, skipRemark(step, remarkIndex));
+  const startIndex = skipFoodDistributive(step, foods, step.skip(step.skipBrackets(remarkIndex), ')'));
   let index = startIndex;
   while (index - startIndex < MAX_PHRASE_TOKEN_COUNT && continuesNounPhrase(step, foods, startIndex, index)) {
     // A remark may stand between an adjective and its food: "warm (110°F) water".
@@ -112,33 +100,31 @@ function findFollowingNoun(step: TokenLine, foods: FoodsByIndex, phrase: TokenSp
 function isEllipticCount(step: TokenLine, { startIndex, endIndex }: TokenSpan): boolean {
   const nextIndex = step.skip(endIndex, 'shareWords');
   if (!endsNounPhrase(step, nextIndex) && !step.hasAt(nextIndex, 'allFinalVerbs')) return false;
-  return (
-    nextIndex > endIndex || step.hasBefore(step.skipBack(startIndex, 'fruitPartLinks'), 'shareWords', 'fruitParts')
-  );
+  const linkIndex = step.skipBack(startIndex, 'fruitPartLinks');
+  return nextIndex > endIndex || step.hasBefore(linkIndex, 'shareWords', 'fruitParts');
 }
 
 /** Returns the earlier food that `amount` refers to without naming it, if the ingredient list confirms that. */
 function findAntecedent(step: TokenLine, foods: FoodsByIndex, amount: AmountGroup): SubjectNoun {
   const [{ unit, notation, quantity }] = amount.amounts;
   if (notation === 'article') return undefined;
-  if (isWeightOrVolume(unit))
-    return foods
-      .slice(findSentenceStart(step, amount), amount.startIndex)
-      .findLast((food) => food?.getListedShare(amount) === 1);
+  const earlierFoods = foods.slice(findSentenceStart(step, amount), amount.startIndex);
+  if (isWeightOrVolume(unit)) return earlierFoods.findLast((food) => food?.listShares(amount).includes(1));
   if (quantity < 2 || !isEllipticCount(step, amount)) return undefined;
   // A number after the last plural food may count something else.
   const isNumber = (index: number): boolean => (readWrittenNumber(step, index)?.notation ?? 'article') !== 'article';
   const food = foods[findContextStart(amount.startIndex - 1, (index) => foods[index]?.isPlural || isNumber(index))];
-  return (food?.getListedShare(amount) ?? Infinity) <= 1 ? food : undefined;
+  return food?.listShares(amount).some((share) => share <= 1) ? food : undefined;
 }
 
-export function findAmountSubject(step: TokenLine, foods: FoodsByIndex, amount: AmountGroup): AmountSubject {
+export function readStepAmount(step: TokenLine, foods: FoodsByIndex, amount: AmountGroup): StepAmount {
   const phrase = readNounPhrase(step, foods, amount.endIndex);
   const isPartitive = step.hasAt(phrase.startIndex, 'partitives');
   const noun =
     findFollowingNoun(step, foods, phrase) ??
     findPrecedingNoun(step, foods, amount) ??
     (isPartitive ? undefined : findAntecedent(step, foods, amount));
-  if (typeof noun === 'object') return { kind: 'food', food: noun, phrase, isPartitive };
-  return { kind: noun ?? (phrase.endIndex > phrase.startIndex ? 'other' : 'none'), food: null, phrase, isPartitive };
+  const [subjectKind, food] = typeof noun === 'object' ? (['food', noun] as const) : [noun, null];
+  const isListedAmount = food?.listShares(amount).includes(1) === true;
+  return { ...amount, subjectKind, food, phrase, isPartitive, isListedAmount };
 }

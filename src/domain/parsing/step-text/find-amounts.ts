@@ -4,8 +4,8 @@ import { areEquivalent } from '@domain/measures/measure';
 import { isWeightOrVolume } from '@domain/measures/unit';
 import type { TokenSpan } from '@domain/text/tokenize';
 
-import { getStepAmountRole, type StepAmount, type StepAmountRole } from './amount-role';
-import { findAmountSubject, type MeasurableFood } from './amount-subject';
+import { isTotalAmount } from './amount-role';
+import { readStepAmount, type MeasurableFood, type StepAmount } from './amount-subject';
 import { findTinSpans } from './find-tins';
 import { readDuration } from './read-duration';
 import { type AmountGroup, findAmountGroups, skipApproximationBackward } from '../tokens/find-amounts';
@@ -15,7 +15,8 @@ import { readUnit } from '../tokens/read-unit';
 import type { TokenLine } from '../tokens/token-line';
 
 export interface StepAmountSpan extends StepAmount {
-  readonly role: StepAmountRole;
+  /** Only a total grows with the recipe. Any other amount is only converted. */
+  readonly isTotal: boolean;
 }
 
 /** Returns the span of `spans` that covers each token. */
@@ -41,41 +42,39 @@ function readImpliedAmount(step: TokenLine, startIndex: number): AmountGroup | n
   if (unitMatch === null || unitMatch.spelling.isPlural || !isWeightOrVolume(unitMatch.unit)) return null;
   if (readWrittenNumber(step, startIndex - 2) !== null) return null;
   const span = step.getSpan(startIndex, unitMatch.endIndex);
-  const { unit } = unitMatch;
-  return {
-    ...span,
-    amounts: [{ ...span, quantity: 1, quantityMax: null, notation: 'article', unit, unitMatch, terms: null }],
-  };
+  const one = { quantity: 1, quantityMax: null, notation: 'article', terms: null } as const;
+  return { ...span, amounts: [{ ...span, ...one, unit: unitMatch.unit, unitMatch }] };
+}
+
+/** Returns the key of the one token between the food of `previous` and `amount`, or an empty string. */
+function getLinkKey(step: TokenLine, amount: StepAmount, previous: StepAmount): string {
+  const index = skipApproximationBackward(step, amount.startIndex) - 1;
+  return index === previous.phrase.endIndex ? step.getKey(index) : '';
 }
 
 /** Returns whether `amount` is the size of each container that `previous` counts: "2 cans of beans (400 g)". */
 function isContainerSize(step: TokenLine, amount: StepAmount, previous: StepAmount | undefined): boolean {
   if (previous?.amounts[0].unit?.kind !== 'container') return false;
-  const markIndex = skipApproximationBackward(step, amount.startIndex) - 1;
-  return (
-    markIndex === previous.subject.phrase.endIndex &&
-    step.hasAt(markIndex, '(') &&
-    !step.hasAt(amount.endIndex, 'totals')
-  );
+  return getLinkKey(step, amount, previous) === '(' && !step.hasAt(amount.endIndex, 'totals');
 }
 
 /** Returns whether `amount` gives `previous` again, after its food: "1 cup of milk (250 ml)". */
 function isRestatement(step: TokenLine, amount: StepAmount, previous: StepAmount): boolean {
   const [measure] = amount.amounts;
   if (!hasUnit(measure) || !isWeightOrVolume(measure.unit)) return false;
-  const markIndex = skipApproximationBackward(step, amount.startIndex) - 1;
-  const isInBrackets = step.hasAt(markIndex, '(') && step.hasAt(amount.endIndex, ')');
-  const followsComma = step.hasAt(markIndex, ',') && amount.subject.kind === 'none';
-  if (markIndex !== previous.subject.phrase.endIndex || !(isInBrackets || followsComma)) return false;
+  const linkKey = getLinkKey(step, amount, previous);
+  const isInBrackets = linkKey === '(' && step.hasAt(amount.endIndex, ')');
+  if (!isInBrackets && !(linkKey === ',' && amount.phrase.startIndex === amount.phrase.endIndex)) return false;
   return previous.amounts
     .filter(hasUnit)
     .filter(({ unit }) => isWeightOrVolume(unit))
     .some((other) => areEquivalent(other, measure) || (isInBrackets && other.unit.kind !== measure.unit.kind));
 }
 
-/** Without a food, "a cup" is a vessel and "4 C" a temperature. */
-function isPlausibleAmount(step: TokenLine, { role, amounts: [amount], subject }: StepAmountSpan): boolean {
-  if (role === 'total' || (hasUnit(amount) && (subject.kind === 'food' || subject.kind === 'mixture'))) return true;
+/** The size of equipment is nominal. Without a food, "a cup" is a vessel and "4 C" a temperature. */
+function isPlausibleAmount(step: TokenLine, { isTotal, amounts: [amount], subjectKind }: StepAmountSpan): boolean {
+  if (subjectKind === 'equipment') return false;
+  if (isTotal || (hasUnit(amount) && subjectKind !== undefined)) return true;
   const isNumber = amount.notation === 'digits' || amount.notation === 'words';
   return isNumber && hasUnit(amount) && step.getKey(amount.unitMatch.spellingIndex) !== 'c';
 }
@@ -87,12 +86,8 @@ export function findAmountSpans(
   temperatures: readonly TokenSpan[],
 ): StepAmountSpan[] {
   const foodsByIndex = indexSpans(step, foods);
-  const otherSpansByIndex = indexSpans(step, [
-    ...temperatures,
-    ...step.scanSpans(readDuration),
-    ...findTinSpans(step),
-    ...foods.filter(({ food }) => food !== null),
-  ]);
+  const settings = [...temperatures, ...step.scanSpans(readDuration), ...findTinSpans(step)];
+  const otherSpansByIndex = indexSpans(step, [...settings, ...foods.filter(({ food }) => food !== null)]);
   const groups = sortBy([...findAmountGroups(step), ...step.scanSpans(readImpliedAmount)], 'startIndex')
     .filter(({ startIndex }) => !otherSpansByIndex[startIndex])
     .flatMap((group) => splitContainerSize(step, group));
@@ -100,17 +95,13 @@ export function findAmountSpans(
   const spans: StepAmountSpan[] = [];
   for (const group of groups) {
     const previous = spans.at(-1);
-    const continuesList =
-      previous?.role === 'total' &&
-      step.skip(previous.subject.phrase.endIndex, ',', 'conjunctions') === group.startIndex;
-    const subject = findAmountSubject(step, foodsByIndex, group);
-    const amount = { ...group, subject, continuesList, isListedAmount: subject.food?.getListedShare(group) === 1 };
+    const amount = readStepAmount(step, foodsByIndex, group);
     if (previous !== undefined && isRestatement(step, amount, previous)) {
       const span = step.getSpan(previous.startIndex, step.skip(amount.endIndex, ')'));
       spans[spans.length - 1] = { ...previous, ...span, amounts: [...previous.amounts, ...amount.amounts] };
     } else {
-      const role = isContainerSize(step, amount, previous) ? 'portion' : getStepAmountRole(step, foodsByIndex, amount);
-      spans.push({ ...amount, role });
+      const isTotal = !isContainerSize(step, amount, previous) && isTotalAmount(step, foodsByIndex, amount);
+      spans.push({ ...amount, isTotal });
     }
   }
   return spans.filter((span) => isPlausibleAmount(step, span));

@@ -52,15 +52,13 @@ function isModifier(step: TokenLine, span: TokenSpan, mentionsByIndex: Map<numbe
 function isIncidental(step: TokenLine, { startIndex, endIndex }: TokenSpan): boolean {
   if (step.hasBefore(startIndex, 'byProductWords')) return true;
   if (!step.hasAt(endIndex - 1, 'genericWords')) return false;
-  const clauseIndex = findContextStart(
-    startIndex,
-    (index) => !step.isWord(index - 1) || isListSeparator(step, index - 1),
-  );
+  const followsBreak = (index: number): boolean => !step.isWord(index - 1) || isListSeparator(step, index - 1);
+  const clauseIndex = findContextStart(startIndex, followsBreak);
   return step.includes('unmeasuredWords', Math.max(clauseIndex, startIndex - MAX_UNMEASURED_WORD_DISTANCE), startIndex);
 }
 
-/** Returns each food of the catalogue in `step`, and each other word whose singular is among `ingredientWords`. */
-export function findFoodSpans(step: TokenLine, ingredientWords: ReadonlySet<string>): FoodSpan[] {
+/** Returns each food of the catalogue in `step`, and each other word whose singular is a key of `ingredientWords`. */
+export function findFoodSpans(step: TokenLine, ingredientWords: ReadonlyMap<string, unknown>): FoodSpan[] {
   const mentionsByIndex = new Map(step.listFoods().map((mention) => [mention.startIndex, mention]));
 
   function getFoodRole(span: TokenSpan): FoodRole {

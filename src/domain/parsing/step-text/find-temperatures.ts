@@ -2,7 +2,7 @@ import { convertToCelsius, type TemperatureRole, type TemperatureScale } from '@
 import type { TokenSpan } from '@domain/text/tokenize';
 
 import { readDegrees, type WrittenDegrees } from './read-degrees';
-import { endsNounPhrase, followsTerm, hasEarlierInSentence, hasInSentence } from './span-context';
+import { countTokensBetween, endsNounPhrase, followsTerm, hasEarlierInSentence, hasInSentence } from './span-context';
 import type { TokenLine } from '../tokens/token-line';
 
 interface Temperature extends TokenSpan, Pick<WrittenDegrees, 'degrees'> {
@@ -97,7 +97,7 @@ function readTemperature(step: TokenLine, startIndex: number, hasOnlyUsUnits: bo
 function isRestatedBy(temperature: Temperature, other: Temperature): boolean {
   if (other.scale === temperature.scale) return false;
   // One separator, as in "180°C / 350°F", makes two temperatures equivalents regardless of their values.
-  if (Math.max(other.startIndex - temperature.endIndex, temperature.startIndex - other.endIndex) <= 1) return true;
+  if (countTokensBetween(temperature, other) <= 1) return true;
   const distance = Math.max(other.start - temperature.end, temperature.start - other.end);
   const error =
     convertToCelsius(temperature.degrees[0], temperature.scale) - convertToCelsius(other.degrees[0], other.scale);

@@ -50,11 +50,8 @@ function readSides(step: TokenLine, startIndex: number): Sides {
 function separatesSizeFromNoun(step: TokenLine, index: number): boolean {
   // The "in" of "20 cm/8 in" is a unit, and the "by" of "(23 by 33 cm)" a sign.
   if (step.isNumber(index - 1) && step.isWord(index)) return false;
-  return (
-    step.getKey(index) === '' ||
-    step.hasAt(index, '.;', 'conjunctions', 'equipmentWords') ||
-    (step.hasAt(index, 'phraseBoundaries') && !step.isAttached(index))
-  );
+  const isBoundary = step.hasAt(index, 'phraseBoundaries') && !step.isAttached(index);
+  return isBoundary || step.hasAt(index, '.;', 'conjunctions', 'equipmentWords');
 }
 
 /** Returns `size` extended over the tin that it describes: "9-inch cake pan", "moule de 24 cm". */

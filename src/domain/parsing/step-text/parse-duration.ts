@@ -20,8 +20,6 @@ const ISO_START_DATE = new Date(2001, 0, 1);
 
 const CLOCK_TIME = /^(\d{1,3}):([0-5]\d)(?::([0-5]\d))?(?!\d)/;
 const BOUND_SIGNS = new Set('<>±');
-/** "20+" and "20'". */
-const MINUTE_SUFFIXES = new Set("+'");
 
 /** Reads "1:30" as hours and minutes, and "1:30 min" as minutes and seconds. */
 function parseClockTime(field: string, { tokens }: TokenLine): number | null {
@@ -36,13 +34,13 @@ function parseClockTime(field: string, { tokens }: TokenLine): number | null {
     : Number(first) * SECONDS_PER_HOUR + Number(second) * SECONDS_PER_MINUTE + Number(third ?? 0);
 }
 
-/** Reads a number or a range without a unit, such as "~20" or "15-20". */
+/** Reads a number or a range without a unit, such as "~20", "20+", "20'" or "15-20". */
 function parseBareMinutes(line: TokenLine): number | null {
   const lower = readDigits(line, BOUND_SIGNS.has(line.getKey(0)) ? 1 : line.skip(0, 'approximations', '.'));
   if (lower === null || !Number.isFinite(lower.value)) return null;
   const upperIndex = line.skip(lower.endIndex, '-', 'timeRangeWords');
   const { endIndex } = (upperIndex > lower.endIndex ? readDigits(line, upperIndex) : null) ?? lower;
-  const isWholeField = line.listKeys(endIndex).every((key) => MINUTE_SUFFIXES.has(key));
+  const isWholeField = line.skip(endIndex, "+'", "+'") === line.length;
   return isWholeField ? Math.round(lower.value * SECONDS_PER_MINUTE) : null;
 }
 

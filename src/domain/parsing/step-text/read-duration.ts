@@ -70,19 +70,15 @@ function readBareMinutes(step: TokenLine, index: number): TimeTerm | null {
 }
 
 /** Returns `term` plus the terms of smaller units that follow it: "1 hr 15 min", "1 hour and 15 minutes". */
-function addSmallerTerms(step: TokenLine, term: TimeTerm): TimeTerm {
+function addSmallerTerms(step: TokenLine, term: TimeTerm | null): TimeTerm | null {
+  if (term === null) return null;
   const index = step.skip(skipUnitPunctuation(step, term.endIndex), 'timeConjunctions');
   const nextTerm =
     readTerm(step, readWrittenNumber(step, index)) ??
     (term.unitSeconds === SECONDS_PER_HOUR ? readBareMinutes(step, term.endIndex) : null);
-  if (nextTerm === null || Math.max(nextTerm.seconds, nextTerm.unitSeconds) >= term.unitSeconds) return term;
-  const { seconds, endIndex } = addSmallerTerms(step, nextTerm);
-  return { seconds: term.seconds + seconds, unitSeconds: term.unitSeconds, endIndex };
-}
-
-function readSum(step: TokenLine, count: NumberMatch | null): TimeTerm | null {
-  const term = readTerm(step, count);
-  return term && addSmallerTerms(step, term);
+  const isSmaller = nextTerm !== null && Math.max(nextTerm.seconds, nextTerm.unitSeconds) < term.unitSeconds;
+  const rest = isSmaller ? addSmallerTerms(step, nextTerm) : null;
+  return rest === null ? term : { ...term, seconds: term.seconds + rest.seconds, endIndex: rest.endIndex };
 }
 
 /** Returns the index after the text at `index` that joins the bounds of the range that begins at `startIndex`. */
@@ -94,42 +90,31 @@ function skipRangeLink(step: TokenLine, startIndex: number, index: number): numb
   return isBetween ? index + 1 : step.skip(index, '-', '-', 'timeRangeWords', '-', '-');
 }
 
-function createDuration(step: TokenLine, startIndex: number, lower: TimeTerm, upper: TimeTerm | null): Duration {
-  const isRange = upper !== null && upper.seconds > lower.seconds;
-  return {
-    seconds: Math.round(lower.seconds),
-    maxSeconds: isRange ? Math.round(upper.seconds) : null,
-    unitSeconds: lower.unitSeconds,
-    ...step.getSpan(startIndex, isRange ? upper.endIndex : lower.endIndex),
-  };
-}
-
-/** Returns the range from `count`, in the unit of `upper`, to `upper`, or null if it does not ascend. */
-function createSharedUnitRange(step: TokenLine, startIndex: number, count: number, upper: TimeTerm): Duration | null {
-  const lower = { ...upper, seconds: count * upper.unitSeconds };
-  const isLabel = followsTerm(step, startIndex, 'labelWords');
-  return lower.seconds < upper.seconds && !isLabel ? createDuration(step, startIndex, lower, upper) : null;
-}
-
-function readSlashRange(step: TokenLine, startIndex: number): Duration | null {
-  const lowerText = step.getKey(startIndex);
-  if (!step.hasAt(startIndex + 1, '/') || !SLASH_RANGE_BOUND.test(lowerText)) return null;
-  const upper = readTerm(step, readWrittenNumber(step, startIndex + 2));
-  if (upper === null || upper.unitSeconds >= SECONDS_PER_HOUR) return null;
-  return createSharedUnitRange(step, startIndex, Number(lowerText), upper);
+/** Reads the 20 of "20/25 minutes". */
+function readSlashBound(step: TokenLine, index: number): NumberMatch | null {
+  if (!step.hasAt(index + 1, '/') || !SLASH_RANGE_BOUND.test(step.getKey(index))) return null;
+  const value = Number(step.getKey(index));
+  const upper = readTerm(step, readWrittenNumber(step, index + 2));
+  const isRange = upper !== null && upper.unitSeconds < SECONDS_PER_HOUR && upper.seconds > value * upper.unitSeconds;
+  return isRange ? { value, notation: 'digits', endIndex: index + 1 } : null;
 }
 
 /** Returns the duration that starts at `startIndex`: "1½ hours", "20 to 25 minutes", "45 minutes to 1 hour". */
 export function readDuration(step: TokenLine, startIndex: number): Duration | null {
-  const count = readWrittenNumber(step, startIndex);
-  if (count === null) return null;
-  const slashRange = readSlashRange(step, startIndex);
-  if (slashRange !== null) return slashRange;
-
-  const lower = readSum(step, count);
+  const number = readWrittenNumber(step, startIndex);
+  if (number === null) return null;
+  const count = readSlashBound(step, startIndex) ?? number;
+  const lower = addSmallerTerms(step, readTerm(step, count));
   const linkIndex = (lower ?? count).endIndex;
-  const upperIndex = skipRangeLink(step, startIndex, linkIndex);
-  const upper = upperIndex > linkIndex ? readSum(step, readWrittenNumber(step, upperIndex)) : null;
-  if (lower !== null) return createDuration(step, startIndex, lower, upper);
-  return upper && createSharedUnitRange(step, startIndex, count.value, upper);
+  const upperIndex = count === number ? skipRangeLink(step, startIndex, linkIndex) : linkIndex + 1;
+  const upperCount = upperIndex > linkIndex ? readWrittenNumber(step, upperIndex) : null;
+  const upper = addSmallerTerms(step, readTerm(step, upperCount));
+
+  // A lower bound without a unit has that of `upper`, unless it is a label: "step 2 - 10 minutes".
+  const first = lower ?? (upper === null || followsTerm(step, startIndex, 'labelWords') ? null : upper);
+  if (first === null) return null;
+  const seconds = Math.round(lower?.seconds ?? count.value * first.unitSeconds);
+  const maxSeconds = upper !== null && Math.round(upper.seconds) > seconds ? Math.round(upper.seconds) : null;
+  const last = maxSeconds === null ? lower : upper;
+  return last && { seconds, maxSeconds, unitSeconds: first.unitSeconds, ...step.getSpan(startIndex, last.endIndex) };
 }

@@ -9,11 +9,16 @@ export const MAX_CONTEXT_TOKEN_COUNT = 24;
 
 const SENTENCE_MARKS = new Set('.!?');
 const CAPITAL_LETTER = /^[A-ZÀ-Þ]/;
+/** Line breaks, and the punctuation of scripts that have no capital letters. */
+const SENTENCE_BREAK = /[\n。，、]/;
 
 /** The point of an abbreviation, as in "ca. 20 Min. backen", precedes no capital letter. */
-export function startsSentence({ tokens }: TokenLine, index: number): boolean {
-  const previousKey = tokens[tokens[index - 1]?.key === ')' ? index - 2 : index - 1]?.key ?? '';
-  return previousKey === ';' || (SENTENCE_MARKS.has(previousKey) && CAPITAL_LETTER.test(tokens[index]?.text ?? ''));
+export function startsSentence(step: TokenLine, index: number): boolean {
+  const [previous, token] = [step.tokens[index - 1], step.tokens[index]];
+  if (previous === undefined || SENTENCE_BREAK.test(step.text.slice(previous.start, token?.start))) return true;
+  const mark = step.getKey(previous.key === ')' ? index - 2 : index - 1);
+  const startsAside = previous.key === '.' && token?.key === '(' && !step.isNumber(index + 1);
+  return mark === ';' || startsAside || (SENTENCE_MARKS.has(mark) && CAPITAL_LETTER.test(token?.text ?? ''));
 }
 
 /** Returns the last index up to `index` that satisfies `isStart`, or else the start of the searched context. */
@@ -25,7 +30,7 @@ export function findContextStart(index: number, isStart: (index: number) => bool
 }
 
 /** Returns the first index from `index` on that satisfies `isEnd`, or else the end of the searched context. */
-function findContextEnd(step: TokenLine, index: number, isEnd: (index: number) => boolean): number {
+export function findContextEnd(step: TokenLine, index: number, isEnd: (index: number) => boolean): number {
   const maxIndex = Math.min(step.length, index + MAX_CONTEXT_TOKEN_COUNT);
   let endIndex = index;
   while (endIndex < maxIndex && !isEnd(endIndex)) endIndex++;
@@ -51,6 +56,10 @@ export function hasEarlierInSentence(step: TokenLine, span: TokenSpan, term: Ter
 
 export function hasInSentence(step: TokenLine, span: TokenSpan, term: Term): boolean {
   return step.includes(term, findSentenceStart(step, span), findSentenceEnd(step, span));
+}
+
+export function countTokensBetween(first: TokenSpan, second: TokenSpan): number {
+  return Math.max(second.startIndex - first.endIndex, first.startIndex - second.endIndex);
 }
 
 /** Returns whether any of `terms` ends before `index`, directly or with an "about" between them. */

@@ -3,26 +3,27 @@ import memoize from 'lodash/memoize';
 
 import type { Language } from '@domain/languages/language';
 import { getLexicon, type Lexicon } from '@domain/languages/lexicon';
-import { getListedShare, listProducts } from '@domain/parsing/step-ingredients/listed-products';
-import { indexProducts } from '@domain/parsing/step-ingredients/product-fit';
+import { listProducts } from '@domain/parsing/step-ingredients/listed-products';
+import { indexProducts, type ProductIndex } from '@domain/parsing/step-ingredients/product-fit';
 import {
   filterWithFallback,
-  resolveFoodSpan,
-  type StepFoods,
-} from '@domain/parsing/step-ingredients/resolve-food-span';
-import type { MeasurableFood } from '@domain/parsing/step-text/amount-subject';
+  type ResolvedFood,
+  resolveFoodSpans,
+} from '@domain/parsing/step-ingredients/resolve-foods';
 import { findAmountSpans, type StepAmountSpan } from '@domain/parsing/step-text/find-amounts';
-import { findFoodSpans, listNameWords } from '@domain/parsing/step-text/find-foods';
+import { listNameWords } from '@domain/parsing/step-text/find-foods';
 import { findTemperatureSpans, type TemperatureSpan } from '@domain/parsing/step-text/find-temperatures';
-import { createTokenLine } from '@domain/parsing/tokens/token-line';
-import { findUnit } from '@domain/parsing/tokens/unit-text';
+import { createTokenLine, type TokenLine } from '@domain/parsing/tokens/token-line';
 import { tokenize } from '@domain/text/tokenize';
 
-import type { IngredientSectionContent, RecipeContent, StepContent } from '../recipe-content';
+import type { RecipeContent, StepContent } from '../recipe-content';
 import { getRecipeLocale } from './recipe-view';
 
 /** The spans of one step. Each list is in text order. */
-export interface RecipeStep extends StepFoods {
+export interface RecipeStep {
+  readonly line: TokenLine;
+  readonly productIndex: ProductIndex;
+  readonly foods: readonly ResolvedFood[];
   readonly amounts: readonly StepAmountSpan[];
   readonly temperatures: readonly TemperatureSpan[];
 }
@@ -37,38 +38,15 @@ function listTitleWords(title: string | null, { getPhrases }: Lexicon): string[]
   return listNameWords(tokenize(title ?? '').filter(({ key }) => !fillers.some((words) => words.has(key))));
 }
 
-/** Returns the `sections` named `title`, or else those whose name contains it or is contained in it. */
-function findSectionsByTitle(
-  sections: readonly IngredientSectionContent[],
-  title: string | null,
-  lexicon: Lexicon,
-): IngredientSectionContent[] {
-  const titleWords = listTitleWords(title, lexicon);
-  const candidates = sections.flatMap((section) => {
-    const words = listTitleWords(section.title, lexicon);
-    const sharedCount = intersection(words, titleWords).length;
-    const isContained = sharedCount > 0 && sharedCount === Math.min(words.length, titleWords.length);
-    return isContained ? { section, isEqual: words.length === titleWords.length } : [];
+/** Returns the `titles` with the words of `title`, or else those that contain them or are contained in them. */
+function listMatchingTitles(titles: (string | null)[], title: string | null, lexicon: Lexicon): (string | null)[] {
+  const words = listTitleWords(title, lexicon);
+  const candidates = titles.filter((otherTitle) => {
+    const otherWords = listTitleWords(otherTitle, lexicon);
+    const sharedCount = intersection(words, otherWords).length;
+    return sharedCount > 0 && sharedCount === Math.min(words.length, otherWords.length);
   });
-  return filterWithFallback(candidates, ({ isEqual }) => isEqual).map(({ section }) => section);
-}
-
-function hasOnlyUsUnits(recipe: RecipeContent, lexicon: Lexicon): boolean {
-  const ingredients = recipe.ingredientSections.flatMap((section) => section.ingredients);
-  const systems = new Set(ingredients.map(({ unit }) => findUnit(unit, lexicon)?.system));
-  return systems.has('us') && !systems.has('metric') && getRecipeLocale(recipe).region === 'us';
-}
-
-function parseStep(step: StepFoods, isUsRecipe: boolean): RecipeStep {
-  const foods = step.foods.map<MeasurableFood>((span, spanIndex) => ({
-    ...span,
-    getListedShare: (amount) => {
-      const [fit] = resolveFoodSpan(step, spanIndex, amount);
-      return fit === undefined ? null : getListedShare(fit.product, amount);
-    },
-  }));
-  const temperatures = findTemperatureSpans(step.line, isUsRecipe);
-  return { ...step, foods, temperatures, amounts: findAmountSpans(step.line, foods, temperatures) };
+  return filterWithFallback(candidates, (otherTitle) => listTitleWords(otherTitle, lexicon).length === words.length);
 }
 
 function createStepReader(recipe: RecipeContent, language: Language): StepReader {
@@ -78,22 +56,20 @@ function createStepReader(recipe: RecipeContent, language: Language): StepReader
   const stepWords = new Set(
     stepSections.flatMap(({ steps }) => steps.flatMap((step) => listNameWords(getStepTokens(step).tokens))),
   );
-  const products = ingredientSections.flatMap(({ ingredients }) =>
-    ingredients.flatMap((ingredient) => listProducts(ingredient, language)),
-  );
+  const products = ingredientSections
+    .flatMap(({ title, ingredients }) => ingredients.map((ingredient) => ({ ingredient, sectionTitle: title })))
+    .flatMap((listedLine, lineIndex) => listProducts({ ...listedLine, lineIndex }, language));
   const productIndex = indexProducts(products, lexicon, stepWords);
-  const ingredientWords = new Set(productIndex.keys());
-  const isUsRecipe = hasOnlyUsUnits(recipe, lexicon);
+  const sectionTitles = ingredientSections.map(({ title }) => title);
+  const systems = new Set(products.map(({ unit }) => unit?.system));
+  const hasOnlyUsUnits = systems.has('us') && !systems.has('metric') && getRecipeLocale(recipe).region === 'us';
 
   return memoize((step: StepContent) => {
-    const sectionTitle = stepSections.find(({ steps }) => steps.includes(step))?.title ?? null;
-    const sections = findSectionsByTitle(ingredientSections, sectionTitle, lexicon);
-    const preferredIngredients = new Set(sections.flatMap(({ ingredients }) => ingredients));
     const line = getStepTokens(step);
-    return parseStep(
-      { line, foods: findFoodSpans(line, ingredientWords), productIndex, preferredIngredients },
-      isUsRecipe,
-    );
+    const title = stepSections.find(({ steps }) => steps.includes(step))?.title ?? null;
+    const foods = resolveFoodSpans(line, productIndex, listMatchingTitles(sectionTitles, title, lexicon));
+    const temperatures = findTemperatureSpans(line, hasOnlyUsUnits);
+    return { line, productIndex, foods, temperatures, amounts: findAmountSpans(line, foods, temperatures) };
   });
 }
 

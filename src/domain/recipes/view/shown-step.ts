@@ -4,7 +4,6 @@ import { parseFood } from '@domain/foods/parse-food';
 import type { RecipeView } from '@domain/languages/detect-locale';
 import { convertDegrees } from '@domain/measures/temperature';
 import { FIT_RANKS } from '@domain/parsing/step-ingredients/product-fit';
-import { resolveFoodSpan } from '@domain/parsing/step-ingredients/resolve-food-span';
 import type { StepAmountSpan } from '@domain/parsing/step-text/find-amounts';
 import type { TemperatureSpan } from '@domain/parsing/step-text/find-temperatures';
 import { MAX_CONTEXT_TOKEN_COUNT } from '@domain/parsing/step-text/span-context';
@@ -41,19 +40,18 @@ function followsLiquid({ line, foods }: RecipeStep, endIndex: number): boolean {
 
 /** "1 cup of the sugar" weighs what the listed packed brown sugar does, unless the step says "sifted" or the like. */
 function findMeasuredProduct(step: RecipeStep, span: StepAmountSpan): Product | null {
-  const { food, phrase } = span.subject;
+  const { food, phrase } = span;
   if (food === null)
     return span.amounts[0].unit?.kind === 'volume' && followsLiquid(step, phrase.endIndex) ? UNNAMED_LIQUID : null;
   const writtenProduct = step.line.findFood(Math.min(phrase.startIndex, food.startIndex), food.endIndex);
   if (writtenProduct?.qualifiers.some(({ key }) => CUP_VARIANTS.some((variant) => variant === key)))
     return writtenProduct;
-  const [fit] = resolveFoodSpan(step, step.foods.indexOf(food), span);
+  const fit = step.foods.find((other) => other === food)?.listFits(span)[0];
   return fit === undefined || fit.rank >= FIT_RANKS.relatedFood ? writtenProduct : fit.product.match;
 }
 
 function formatAmountAnnotation(step: RecipeStep, span: StepAmountSpan, view: RecipeView): string {
-  if (span.role === 'equipment') return '';
-  const scaleFactor = span.role === 'total' ? view.scaleFactor : 1;
+  const scaleFactor = span.isTotal ? view.scaleFactor : 1;
   const amount = { spans: span.amounts, getProduct: () => findMeasuredProduct(step, span) };
   const target = findTargetForm(step.line, amount, { ...view, scaleFactor });
   if (scaleFactor === 1 && (target === null || target.isWritten)) return '';
@@ -63,10 +61,8 @@ function formatAmountAnnotation(step: RecipeStep, span: StepAmountSpan, view: Re
   return target?.amount.estimateOf === undefined ? text : `${APPROXIMATION_SIGN} ${text}`;
 }
 
-function formatTemperatureAnnotation(
-  { degrees, scale, role, isRestated }: TemperatureSpan,
-  { unitSystem }: RecipeView,
-): string {
+function formatTemperatureAnnotation(temperature: TemperatureSpan, { unitSystem }: RecipeView): string {
+  const { degrees, scale, role, isRestated } = temperature;
   const targetScale = unitSystem === 'metric' ? 'C' : 'F';
   if (unitSystem === 'asWritten' || scale === targetScale || isRestated) return '';
   const values = new Set(degrees.map((value) => convertDegrees(value, scale, role)));

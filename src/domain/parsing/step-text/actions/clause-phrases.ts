@@ -8,20 +8,12 @@ import type { TaggedWord, WordTag } from './tag-words';
 
 export type Words = readonly TaggedWord[];
 
-/** The parts of "Put the dough in a bowl until doubled" or "Den Teig in eine Schüssel geben". Each may be empty. */
-export interface ClausePhrases {
-  /** "Put the dough", "Den Teig". */
-  readonly head: Words;
-  /** Further objects: ", the oil and the butter". */
-  readonly coordination: Words;
-  /** "In a bowl", where the verb needs it or has no object. */
-  readonly complement: Words;
-  /** True if the verb is meaningless without `complement`: "Place", "Transfer". */
-  readonly needsComplement: boolean;
-  /** "Geben". */
-  readonly finalVerbs: Words;
-  /** "Until doubled". */
-  readonly condition: Words;
+/** The ways to word a clause such as "Put the dough in a bowl" or "Den Teig in eine Schüssel geben", the longest first. */
+interface ClausePhrases {
+  /** The verb with its first object or its complement. */
+  readonly predicates: readonly Words[];
+  /** `predicates`, after those with further objects or with a condition such as "until doubled". */
+  readonly titles: readonly Words[];
   readonly hasObject: boolean;
 }
 
@@ -76,6 +68,16 @@ function readComplement(step: TokenLine, words: Words, head: Words, hasObject: b
     : [];
 }
 
+/** Returns a condition, and its part before an "and" unless that joins two subjects: "until leeks and peas are soft". */
+function listConditions(words: Words): Words[] {
+  const condition = dropTrailingFunctionWords(takeWhile(words, ({ tag }) => tag !== 'punctuation'));
+  const firstPart = takeWhile(condition, ({ tag }) => tag !== 'conjunction');
+  const isCutInSubject =
+    firstPart.filter(({ tag }) => tag === 'content').length === 1 &&
+    condition.findIndex(({ tag }) => tag === 'statementWord') > firstPart.length;
+  return (isCutInSubject ? [condition] : [condition, firstPart]).filter(({ length }) => length > 0);
+}
+
 /** Leaves out amounts, which scaling would make wrong. */
 export function readClausePhrases(step: TokenLine, clauseWords: Words): ClausePhrases {
   const words = clauseWords.filter(
@@ -84,15 +86,19 @@ export function readClausePhrases(step: TokenLine, clauseWords: Words): ClausePh
   const finalVerbs = takeWhile(sliceFromTag(words, 'finalVerb'), ({ tag }) => tag === 'finalVerb');
   const head = readPhrase(takeWhile(words, ({ tag }) => tag !== 'finalVerb'));
   const hasObject = head.slice(finalVerbs.length > 0 ? 0 : 1).some(({ tag }) => tag === 'content');
-  const condition = takeWhile(sliceFromTag(words, 'endCondition'), ({ tag }) => tag !== 'punctuation');
-  return {
-    head,
-    coordination: readCoordination(step, words.slice(head.length)),
-    complement: readComplement(step, words, head, hasObject),
-    needsComplement: !hasObject && hasVerb(step, words, 'motionVerbs'),
-    finalVerbs,
+  const complement = readComplement(step, words, head, hasObject);
+  // "Place" and "Transfer" are meaningless alone.
+  const complements = !hasObject && hasVerb(step, words, 'motionVerbs') ? [complement] : [complement, []];
+  const predicates = complements.map((complementWords) => [...head, ...complementWords, ...finalVerbs]);
+  if (!hasObject) {
     // Where verbs come last, so does that of the condition, and no shorter part of it can stand alone.
-    condition: finalVerbs.length > 0 ? [] : dropTrailingFunctionWords(condition),
-    hasObject,
-  };
+    const conditions = finalVerbs.length > 0 ? [] : listConditions(sliceFromTag(words, 'endCondition'));
+    const titles = [...conditions.map((condition) => [...head, ...complement, ...condition]), ...predicates];
+    return { predicates, titles, hasObject };
+  }
+  const coordination = readCoordination(step, words.slice(head.length));
+  const fullPredicate = [...head, ...coordination, ...complement, ...finalVerbs];
+  // A list that ends the title is truncated, because "Combine oil" would misstate it.
+  const endsInList = coordination[0]?.tag === 'punctuation' && fullPredicate.at(-1) === coordination.at(-1);
+  return { predicates, titles: endsInList ? [fullPredicate] : [fullPredicate, ...predicates], hasObject };
 }

@@ -6,7 +6,7 @@ import { createTokenLine, type TokenLine } from '@domain/parsing/tokens/token-li
 import { cleanLine, shortenText } from '@domain/text/clean-text';
 
 import { type DurationSpan, findDurationSpans } from '../find-durations';
-import { type ClausePhrases, readClausePhrases, readPhrase, type Words } from './clause-phrases';
+import { readClausePhrases, readPhrase, type Words } from './clause-phrases';
 import { addsTime } from './counted-durations';
 import { listInstructions } from './list-instructions';
 import { type Clause, splitClauses } from './split-clauses';
@@ -14,9 +14,6 @@ import { tagWords } from './tag-words';
 import { findTimedAction } from './timed-action';
 
 const MAX_TITLE_LENGTH = 48;
-
-/** Bounds the work for each duration of a very long clause. */
-const MAX_CLAUSE_WORD_COUNT = 60;
 
 interface ParsedStep {
   readonly step: TokenLine;
@@ -36,57 +33,24 @@ function formatTitle(text: string): string {
   return shortenText(upperFirst(cleanLine(text)), MAX_TITLE_LENGTH);
 }
 
-function readPhrases(step: TokenLine, { words }: Clause): ClausePhrases {
-  return readClausePhrases(step, words.slice(0, MAX_CLAUSE_WORD_COUNT));
-}
-
-/** Returns the predicate with its complement and, if it is meaningful so, without. */
-function listPredicates({ head, complement, needsComplement, finalVerbs }: ClausePhrases): Words[] {
-  return (needsComplement ? [complement] : [complement, []]).map((words) => [...head, ...words, ...finalVerbs]);
-}
-
 /** Returns the ways to join two clauses of one sentence, the longest first: "Add the onions and cook". */
 function listJoinedPredicates(step: TokenLine, first: Clause | undefined, second: Clause | undefined): Words[] {
   const link = second?.link ?? null;
   if (first === undefined || second === undefined || link === null) return [];
-  return listPredicates(readPhrases(step, second)).flatMap((secondWords) =>
-    listPredicates(readPhrases(step, first)).map((firstWords) => [...firstWords, link, ...secondWords]),
+  return readClausePhrases(step, second.words).predicates.flatMap((secondWords) =>
+    readClausePhrases(step, first.words).predicates.map((firstWords) => [...firstWords, link, ...secondWords]),
   );
 }
 
-/** Returns `condition`, and its part before an "and" unless that joins two subjects: "until leeks and peas are soft". */
-function listConditions(condition: Words): Words[] {
-  const firstPart = takeWhile(condition, ({ tag }) => tag !== 'conjunction');
-  const isCutInSubject =
-    firstPart.filter(({ tag }) => tag === 'content').length === 1 &&
-    condition.findIndex(({ tag }) => tag === 'statementWord') > firstPart.length;
-  return (isCutInSubject ? [condition] : [condition, firstPart]).filter(({ length }) => length > 0);
-}
-
-/** Returns the possible titles of `clauses[index]`, the most specific first. A verb without an object needs context. */
-function listTitleCandidates(step: TokenLine, clauses: readonly Clause[], index: number): Words[] {
-  const clause = clauses[index];
-  if (clause === undefined) return [];
-  const phrases = readPhrases(step, clause);
-  const { head, coordination, complement, finalVerbs, condition, hasObject } = phrases;
-  const fullPredicate = [...head, ...coordination, ...complement, ...finalVerbs];
-  // A list that ends the title is truncated, because "Combine oil" would misstate it.
-  const endsInList = coordination[0]?.tag === 'punctuation' && fullPredicate.at(-1) === coordination.at(-1);
-  if (hasObject) return endsInList ? [fullPredicate] : [fullPredicate, ...listPredicates(phrases)];
-
-  // "Peel and chop the carrot"
-  const sharesNextObject = clause.words[1] === clauses[index + 1]?.link;
-  return [
-    ...listJoinedPredicates(step, clauses[index - 1], clause),
-    ...(sharesNextObject ? listJoinedPredicates(step, clause, clauses[index + 1]) : []),
-    ...listConditions(condition).map((words) => [...head, ...complement, ...words]),
-    ...listPredicates(phrases),
-  ];
-}
-
 /** Returns the most specific title of `clauses[index]` that fits, or else the shortest. */
-function selectTitleWords(step: TokenLine, clauses: readonly Clause[], index: number): Words {
-  const candidates = listTitleCandidates(step, clauses, index);
+function selectTitleWords({ step, clauses }: ParsedStep, index: number): Words {
+  const [previous, clause, next] = [clauses[index - 1], clauses[index], clauses[index + 1]];
+  const { titles, hasObject } = readClausePhrases(step, clause?.words ?? []);
+  // A verb without an object needs the previous clause, or the object of the next: "Peel and chop the carrot".
+  const objectClause = clause?.words[1] === next?.link ? next : undefined;
+  const candidates = hasObject
+    ? titles
+    : [...listJoinedPredicates(step, previous, clause), ...listJoinedPredicates(step, clause, objectClause), ...titles];
   return candidates.find((words) => joinWords(step, words).length <= MAX_TITLE_LENGTH) ?? candidates.at(-1) ?? [];
 }
 
@@ -107,11 +71,11 @@ function findActionTitle({ step, words }: ParsedStep, duration: DurationSpan, ti
 function formatDurationTitle(parsedStep: ParsedStep, duration: DurationSpan): string {
   const { step, clauses } = parsedStep;
   const index = findClauseIndex(clauses, duration.start);
-  const words = clauses[index]?.words.slice(0, MAX_CLAUSE_WORD_COUNT) ?? [];
+  const words = clauses[index]?.words ?? [];
   const gerundIndex = words.findLastIndex(({ tag, start }) => tag === 'gerund' && start < duration.start);
   if (duration.role === 'interval' && gerundIndex !== -1)
     return formatTitle(joinWords(step, readPhrase(words.slice(gerundIndex))));
-  const titleWords = selectTitleWords(step, clauses, index);
+  const titleWords = selectTitleWords(parsedStep, index);
   return findActionTitle(parsedStep, duration, titleWords) ?? formatTitle(joinWords(step, titleWords));
 }
 
@@ -144,7 +108,7 @@ function readMainClause(step: TokenLine): { readonly title: string; readonly tim
   const { clauses } = parsedStep;
   const wait = findMainWait(step);
   if (wait === undefined)
-    return { title: formatTitle(joinWords(step, selectTitleWords(step, clauses, 0))), timedText: '' };
+    return { title: formatTitle(joinWords(step, selectTitleWords(parsedStep, 0))), timedText: '' };
   const timedWords = takeWhile(clauses[findClauseIndex(clauses, wait.start)]?.words, ({ end }) => end <= wait.end);
   return { title: formatDurationTitle(parsedStep, wait), timedText: upperFirst(joinWords(step, timedWords)) };
 }

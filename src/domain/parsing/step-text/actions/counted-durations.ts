@@ -13,10 +13,10 @@ export function describesWait(line: TokenLine): boolean {
   return hasInstruction(line, 'waitWords', 'unattendedWords', 'preheatWords');
 }
 
-/** Returns the index of the bracket that is open at `index`, or null. */
-function findOpenBracket(sentence: TokenLine, index: number): number | null {
+/** Returns the index of the bracket that is open at `index`, or `index`. */
+function findOpenBracket(sentence: TokenLine, index: number): number {
   const bracketIndex = findContextStart(index, (startIndex) => sentence.hasAt(startIndex, '()'));
-  return sentence.hasAt(bracketIndex, '(') ? bracketIndex : null;
+  return sentence.hasAt(bracketIndex, '(') ? bracketIndex : index;
 }
 
 /** True for the second duration of "4 hours or 8 hours on low" and of "10 minutes (15 minutes if frozen)". */
@@ -26,14 +26,13 @@ export function isAlternativeDuration(sentence: TokenLine, durations: readonly D
   // The second duration of "20 minutes for rolls, 40 minutes for a loaf or 30 minutes for buns".
   if (duration.isAlternative || next?.isAlternative) return true;
   const bracketIndex = findOpenBracket(sentence, duration.startIndex);
-  if (bracketIndex === null) return false;
+  if (bracketIndex === duration.startIndex) return false;
   return !hasInstruction(sentence.slice(previous.endIndex, bracketIndex), 'labourWords', 'waitWords');
 }
 
 /** True in "(it can wait, but then reheat for 1 hour)". */
 function isInOptionalRemark(sentence: TokenLine, { startIndex }: DurationSpan): boolean {
-  const bracketIndex = findOpenBracket(sentence, startIndex);
-  return bracketIndex !== null && sentence.includes('optionalWords', bracketIndex, startIndex);
+  return sentence.includes('optionalWords', findOpenBracket(sentence, startIndex), startIndex);
 }
 
 /** True for "save it for another day", and false for "leave it for another day". */

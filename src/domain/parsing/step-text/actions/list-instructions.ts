@@ -1,8 +1,10 @@
+import range from 'lodash/range';
 import takeWhile from 'lodash/takeWhile';
 
 import type { TokenLine } from '@domain/parsing/tokens/token-line';
 
 import { readDuration } from '../read-duration';
+import { startsSentence } from '../span-context';
 import {
   findMainInstructionIndex,
   getMainClause,
@@ -10,10 +12,15 @@ import {
   hasMinimumTime,
   startsWithTerm,
 } from './instruction-words';
-import { splitSentences } from './split-sentences';
 
 /** A heading leaves shorter words, such as "the", in lower case. */
 const MIN_CAPITALISED_WORD_LENGTH = 4;
+
+/** The token indexes of each sentence count from its start, and the offsets from the start of `step`. */
+function splitSentences(step: TokenLine): TokenLine[] {
+  const startIndexes = range(step.length).filter((index) => startsSentence(step, index));
+  return startIndexes.map((startIndex, index) => step.slice(startIndex, startIndexes[index + 1]));
+}
 
 /** True for a heading that is stored as a step: "Marinate the Beef". */
 function isHeading({ tokens }: TokenLine): boolean {

@@ -1,11 +1,8 @@
-import sumBy from 'lodash/sumBy';
-
 import type { Term } from '@domain/languages/word-lists';
 import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '@domain/measures/time-units';
 import type { TokenLine } from '@domain/parsing/tokens/token-line';
 
 import { type DurationSpan, findDurationSpans } from '../find-durations';
-import { readDuration } from '../read-duration';
 import { findClauseEnd, followsTerm } from '../span-context';
 import { addsTime, describesWait, isAlternativeDuration, MIN_SHELF_LIFE_SECONDS } from './counted-durations';
 import { findMainInstructionIndex, getMainClause, hasInstruction, skipCondition } from './instruction-words';
@@ -34,10 +31,6 @@ const TYPICAL_SECONDS = {
 };
 /** A longer duration is a wait, unless its clause has one of `continuousWords`. */
 const MAX_WORK_SECONDS = 15 * SECONDS_PER_MINUTE;
-
-export function sumActivitySeconds(activities: readonly Activity[], isStated: boolean): number {
-  return sumBy(activities, (activity) => (activity.isStated === isStated ? activity.seconds : 0));
-}
 
 /** True for "cover and refrigerate", where nothing follows that says for how long. */
 function isHolding(sentence: TokenLine): boolean {
@@ -121,10 +114,4 @@ export function readActivities(sentence: TokenLine): Activity[] {
   if (estimate.kind === 'work') return [estimate];
   // The estimate already covers every wait of the sentence.
   return [estimate, ...readFollowUp(mainClause).filter(({ kind }) => kind === 'work')];
-}
-
-/** Returns the seconds of an opening "After 2 hours", or 0. */
-export function readElapsedSeconds(sentence: TokenLine): number {
-  if (!sentence.hasAt(0, 'elapsedOpeners')) return 0;
-  return readDuration(sentence, sentence.skip(0, 'elapsedOpeners', 'approximations'))?.seconds ?? 0;
 }

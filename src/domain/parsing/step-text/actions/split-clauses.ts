@@ -1,6 +1,6 @@
 import type { TokenLine } from '@domain/parsing/tokens/token-line';
 
-import { isSentenceStart } from './split-sentences';
+import { startsSentence } from '../span-context';
 import type { TaggedWord, WordTag } from './tag-words';
 
 /** One instruction of a sentence. */
@@ -13,6 +13,8 @@ export interface Clause {
   readonly link: TaggedWord | null;
 }
 
+/** Bounds the work for each duration of a very long clause. */
+const MAX_CLAUSE_WORD_COUNT = 60;
 const LINK_TAGS: readonly WordTag[] = ['conjunction', 'punctuation', 'sequenceWord'];
 /** Tags of the words that may precede the verb of a sentence, such as a bullet or a step number. */
 const PREFIX_TAGS: readonly WordTag[] = [...LINK_TAGS, 'amount'];
@@ -26,7 +28,7 @@ function hasTag(word: TaggedWord | undefined, ...tags: readonly WordTag[]): bool
 function groupBySentence(step: TokenLine, words: readonly TaggedWord[]): TaggedWord[][] {
   const sentences: TaggedWord[][] = [];
   for (const word of words) {
-    if (isSentenceStart(step, word.startIndex)) sentences.push([]);
+    if (startsSentence(step, word.startIndex)) sentences.push([]);
     const sentence = sentences.at(-1) ?? [];
     const isPrefix = sentence.length === 0 && hasTag(word, ...PREFIX_TAGS);
     if (!isPrefix && !hasTag(word, ...IGNORED_TAGS)) sentence.push(word);
@@ -36,10 +38,7 @@ function groupBySentence(step: TokenLine, words: readonly TaggedWord[]): TaggedW
 
 /** True for "Bread dough should double". */
 function startsWithSubject(sentence: readonly TaggedWord[]): boolean {
-  return hasTag(
-    sentence.find(({ tag }) => tag !== 'content'),
-    'statementWord',
-  );
+  return sentence.find(({ tag }) => tag !== 'content')?.tag === 'statementWord';
 }
 
 /** `isInCondition` is true after an "until", where "and set" describes a result. */
@@ -72,10 +71,8 @@ function listInitialVerbIndexes(sentence: readonly TaggedWord[]): number[] {
   let isInCondition = false;
   for (const [index, { tag }] of sentence.entries()) {
     if (tag === 'endCondition') isInCondition = true;
-    if (
-      isInitialVerb(sentence, index, isInCondition) ||
-      (indexes.length === 0 && followsOpeningPhrase(sentence, index))
-    ) {
+    const isFirstVerb = indexes.length === 0 && followsOpeningPhrase(sentence, index);
+    if (isFirstVerb || isInitialVerb(sentence, index, isInCondition)) {
       indexes.push(index);
       isInCondition = false;
     }
@@ -104,7 +101,7 @@ function splitSentence(sentence: readonly TaggedWord[]): Clause[] {
   const startIndexes = hasVerbsLast ? listObjectIndexes(sentence, lastVerbIndex) : listInitialVerbIndexes(sentence);
   return startIndexes.map((startIndex, clauseIndex) => ({
     start: sentence[clauseIndex === 0 ? 0 : startIndex]?.start ?? 0,
-    words: sentence.slice(startIndex, startIndexes[clauseIndex + 1]),
+    words: sentence.slice(startIndex, startIndexes[clauseIndex + 1]).slice(0, MAX_CLAUSE_WORD_COUNT),
     link: clauseIndex === 0 ? null : (sentence[startIndex - 1] ?? null),
   }));
 }

@@ -1,16 +1,11 @@
+import keyBy from 'lodash/keyBy';
 import memoize from 'lodash/memoize';
 
 import type { Lexicon } from '@domain/languages/lexicon';
-import { listTermPhrases, type Term } from '@domain/languages/word-lists';
+import { listTermPhrases } from '@domain/languages/word-lists';
 import { readAmountGroup } from '@domain/parsing/tokens/find-amounts';
 import type { TokenLine } from '@domain/parsing/tokens/token-line';
-import {
-  createPhraseIndex,
-  matchPhrase,
-  type PhraseIndex,
-  type PhraseMatch,
-  splitPhraseList,
-} from '@domain/text/phrase-index';
+import { createPhraseIndex, matchPhrase, type PhraseMatch, splitPhraseList } from '@domain/text/phrase-index';
 import type { TokenSpan } from '@domain/text/tokenize';
 
 import { findTemperatureSpans } from '../find-temperatures';
@@ -21,24 +16,7 @@ import { isListSeparator } from '../span-context';
  * A `content` word is in no list: a noun, an adjective or an unknown verb. A `remark` is text in brackets or a
  * mark of emphasis, and a `setting` is a time or a temperature.
  */
-export type WordTag =
-  | 'adjunctOpener'
-  | 'adverb'
-  | 'amount'
-  | 'conjunction'
-  | 'content'
-  | 'determiner'
-  | 'endCondition'
-  | 'finalVerb'
-  | 'gerund'
-  | 'particle'
-  | 'preposition'
-  | 'punctuation'
-  | 'remark'
-  | 'sequenceWord'
-  | 'setting'
-  | 'statementWord'
-  | 'verb';
+export type WordTag = (typeof TAGGED_TERMS)[number][0] | 'amount' | 'content' | 'punctuation' | 'remark' | 'setting';
 
 /** A word, or a phrase that acts as one. */
 export interface TaggedWord extends TokenSpan {
@@ -48,7 +26,7 @@ export interface TaggedWord extends TokenSpan {
 const EM_DASH = '—';
 
 /** Of two lists that match equally many tokens, the first applies. */
-const TAGGED_TERMS: readonly (readonly [WordTag, Term])[] = [
+const TAGGED_TERMS = [
   ['particle', 'particles'],
   ['determiner', 'determiners'],
   ['determiner', 'articles'],
@@ -65,10 +43,10 @@ const TAGGED_TERMS: readonly (readonly [WordTag, Term])[] = [
   ['conjunction', 'conjunctions'],
   ['conjunction', 'alternativeWords'],
   ['adverb', 'adverbs'],
-];
+] as const;
 
-const getTagIndex = memoize(({ words }: Lexicon): PhraseIndex<WordTag> =>
-  createPhraseIndex(
+const getTagIndex = memoize(({ words }: Lexicon) =>
+  createPhraseIndex<WordTag>(
     TAGGED_TERMS.flatMap(([tag, term]) => listTermPhrases(words, term).map((phrase) => [phrase, tag] as const)),
   ),
 );
@@ -88,8 +66,8 @@ function matchUnlistedWord(step: TokenLine, index: number): PhraseMatch<WordTag>
   return { value: isUnlistedFinalVerb(step, index) ? 'finalVerb' : 'content', endIndex: index + 1 };
 }
 
-function matchWord(step: TokenLine, index: number, tagIndex: PhraseIndex<WordTag>): PhraseMatch<WordTag> {
-  const word = matchPhrase(step.tokens, index, tagIndex) ?? matchUnlistedWord(step, index);
+function matchWord(step: TokenLine, index: number): PhraseMatch<WordTag> {
+  const word = matchPhrase(step.tokens, index, getTagIndex(step.lexicon)) ?? matchUnlistedWord(step, index);
   const text = step.getText(index, index + 1);
   let { endIndex } = word;
   // German capitalises a verb that is used as a noun: "unter Rühren".
@@ -105,13 +83,10 @@ function matchWord(step: TokenLine, index: number, tagIndex: PhraseIndex<WordTag
 
 /** Returns all of `step` as words with their parts of speech. */
 export function tagWords(step: TokenLine): TaggedWord[] {
-  const tagIndex = getTagIndex(step.lexicon);
-  const settingsByIndex = new Map<number, PhraseMatch<WordTag>>();
-  for (const { startIndex, endIndex } of [...step.scanSpans(readDuration), ...findTemperatureSpans(step)]) {
-    settingsByIndex.set(startIndex, { value: 'setting', endIndex });
-  }
-  return step.scanSpans((_, index) => {
-    const { value: tag, endIndex } = settingsByIndex.get(index) ?? matchWord(step, index, tagIndex);
+  const settings = keyBy([...step.scanSpans(readDuration), ...findTemperatureSpans(step)], 'startIndex');
+  return step.scanSpans<TaggedWord>((_, index) => {
+    if (settings[index] !== undefined) return { ...settings[index], tag: 'setting' };
+    const { value: tag, endIndex } = matchWord(step, index);
     return { ...step.getSpan(index, endIndex), tag };
   });
 }

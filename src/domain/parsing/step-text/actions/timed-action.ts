@@ -2,7 +2,7 @@ import type { TokenLine } from '@domain/parsing/tokens/token-line';
 import { matchPhrase, type PhraseMatch } from '@domain/text/phrase-index';
 import type { TokenSpan } from '@domain/text/tokenize';
 
-import { endsNounPhrase, findContextStart, findSentenceStart, MAX_CONTEXT_TOKEN_COUNT } from '../span-context';
+import { endsNounPhrase, findContextStart, MAX_CONTEXT_TOKEN_COUNT } from '../span-context';
 import type { Words } from './clause-phrases';
 
 /** Returns whether `titleWords` say what takes the time, as "Bake" and "Put it in the fridge" do. */
@@ -27,11 +27,9 @@ function readAction(step: TokenLine, index: number): PhraseMatch<string> | null 
   return step.hasAt(action.endIndex, 'determiners') || endsNounPhrase(step, action.endIndex) ? action : null;
 }
 
-/** The search goes back to `titleIndex` or, if that follows `duration`, to the start of the sentence. */
-function findPrecedingAction(step: TokenLine, duration: TokenSpan, titleIndex = Infinity): PhraseMatch<string> | null {
-  const { startIndex } = duration;
-  const contextIndex = titleIndex < startIndex ? titleIndex : findSentenceStart(step, duration);
-  const minIndex = Math.max(contextIndex, startIndex - MAX_CONTEXT_TOKEN_COUNT);
+/** The search ends at a `titleIndex` before `startIndex`. The action of "After 5 minutes, flip" is in an earlier sentence. */
+function findPrecedingAction(step: TokenLine, startIndex: number, titleIndex = 0): PhraseMatch<string> | null {
+  const minIndex = Math.max(titleIndex < startIndex ? titleIndex : 0, startIndex - MAX_CONTEXT_TOKEN_COUNT);
   for (let index = startIndex; index > minIndex; index--) {
     const actionIndex = step.skipBack(index, 'timedActions');
     const action = readAction(step, actionIndex);
@@ -49,5 +47,5 @@ export function findTimedAction(step: TokenLine, duration: TokenSpan, titleWords
   const nextAction = readAction(step, nextIndex);
   if (nextAction !== null && nextAction.endIndex > nextIndex + 1) return nextAction;
   if (namesTimedAction(step, titleWords)) return null;
-  return nextAction ?? findPrecedingAction(step, duration, titleWords[0]?.startIndex);
+  return nextAction ?? findPrecedingAction(step, duration.startIndex, titleWords[0]?.startIndex);
 }

@@ -26,6 +26,7 @@ describe('a doubled step beside its ingredient list', () => {
 
   it.each([
     ['Roll a ball the size of an egg.', ['1 egg']],
+    ['Former des boules grosses comme un œuf.', ['1 œuf']],
     ['Add a little onion.', ['1 onion']],
     ['Add a pinch of salt.', ['1 pinch salt']],
   ])('keeps an article that counts no piece: "%s"', (text, lines) => {
@@ -40,6 +41,11 @@ describe('a doubled step beside its ingredient list', () => {
     ['2{4} Eier trennen und die restlichen 4{8} verquirlen.', ['6 Eier']],
   ])('scales a count that leaves out its food: "%s"', (expected, lines) => {
     expect(annotateText(expected, 'asWritten', 2, lines)).toBe(expected);
+  });
+
+  it('scales an amount before a clause that picks out one piece', () => {
+    const expected = 'Heat 1 tbsp{2 tbsp} oil and fry a pepper.';
+    expect(annotateText(expected, 'asWritten', 2, ['3 tbsp oil', '4 peppers'])).toBe(expected);
   });
 
   it.each(['Fry 2 eggs. Repeat with the remaining 6.', 'Add the eggs, fill 2 tins and chill the other 2.'])(

@@ -31,9 +31,9 @@ describe('getStepTextSegments', () => {
   });
 
   it.each(['Dice 2{4} onions and a{2} carrot.', 'Add 2{4} onions and a little garlic.', 'Stuff a pepper.'])(
-    'doubles an article only in a list of counts: "%s"',
+    'doubles an article only for the one listed piece: "%s"',
     (markedText) => {
-      expect(annotateText(markedText, 'asWritten', 2)).toBe(markedText);
+      expect(annotateText(markedText, 'asWritten', 2, ['1 carrot', '1 clove garlic', '4 peppers'])).toBe(markedText);
     },
   );
 

@@ -47,6 +47,7 @@ describe('listDurationTitles', () => {
     ['a statement', 'Whip the cream. This should take 3 minutes.', 'Whip the cream'],
     ['a statement without an article', 'Knead the dough. Gluten should form in 8 minutes.', 'Knead the dough'],
     ['a time before its verb', 'Heat the oil. After 4 minutes, flip the fish.', 'Flip the fish'],
+    ['an action of the previous sentence', 'Leave it to simmer. After 2 hours, remove the bones.', 'Simmer'],
     ['an unlisted verb', 'Pat dry and confit the legs for 3 hours.', 'Confit the legs'],
     ['a step number and emphasis', '3. **Simmer** the sauce for 10 minutes.', 'Simmer the sauce'],
     ['a passive', 'The buns can be steamed for 8 minutes.', 'Steam'],
