@@ -40,12 +40,6 @@ export function weighMeasure(measure: Measure, product: Product | null, region: 
   return grams === null ? null : { ...scaleRange(measure, grams), unit: UNITS.g };
 }
 
-function convertToWeight(measure: Measure, product: Product | null, region: Region | null): Conversion | null {
-  const exactWeight = weighMeasure(measure, product, region);
-  const weight = exactWeight && roundMeasure(exactWeight, 'metric');
-  return weight && { measure: weight, isApproximate: true };
-}
-
 /** A stick from the dairy aisle is a standard pack, so its weight is exact. Other sticks stay sticks. */
 function convertSticks(measure: Measure, product: Product | null): Conversion | null {
   const weight = product?.food.aisle === 'dairy' ? weighMeasure(measure, product, null) : null;
@@ -94,15 +88,17 @@ export function convertFoodMeasure(
   system: TargetSystem,
   region: Region | null,
 ): Conversion | null {
-  const { quantity, quantityMax } = measure;
   const unit =
     measure.unit.key === 'oz' && product !== null && hasFluidOunces(product.food) ? UNITS['fl oz'] : measure.unit;
   if (system === 'metric' && unit.key === 'stick') return convertSticks(measure, product);
-  const converted = convertMeasure({ quantity, quantityMax, unit }, system, region);
+  const converted = convertMeasure({ ...measure, unit }, system, region);
   const exactConversion = converted && { measure: converted, isApproximate: false };
 
   if (system === 'us') return convertToCups(measure, product) ?? exactConversion;
   if (converted === null || unit.kind !== 'volume' || unit.key === 'fl oz' || product?.food.isLiquid)
     return exactConversion;
-  return convertToWeight(measure, product, region) ?? (unit.key === 'cup' ? null : exactConversion);
+  const exactWeight = weighMeasure(measure, product, region);
+  const weight = exactWeight && roundMeasure(exactWeight, 'metric');
+  if (weight !== null) return { measure: weight, isApproximate: true };
+  return unit.key === 'cup' ? null : exactConversion;
 }

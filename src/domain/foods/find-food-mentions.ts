@@ -22,11 +22,6 @@ function readName(phrase: Phrase, startIndex: number, maxWordCount?: number): Fo
   return isAccidentalJoin(phrase, mention) ? readName(phrase, startIndex, entry.endIndex - startIndex - 1) : mention;
 }
 
-function readMention(phrase: Phrase, startIndex: number): FoodMention | null {
-  if (phrase.keys[startIndex] === '') return null;
-  return readName(phrase, startIndex) ?? readCompound(phrase, startIndex);
-}
-
 /** Returns whether the name only describes another food: "sugar-free", "low-fat", "Hühner- oder Gemüsebrühe". */
 function isAdjectival({ words, keys, lexicon }: Phrase, { startIndex, endIndex }: FoodMention): boolean {
   // A hyphen has an empty key.
@@ -44,7 +39,7 @@ export function scanMentions(phrase: Phrase): FoodMention[] {
   const mentions: FoodMention[] = [];
   let index = 0;
   while (index < phrase.keys.length) {
-    const mention = readMention(phrase, index);
+    const mention = phrase.keys[index] === '' ? null : (readName(phrase, index) ?? readCompound(phrase, index));
     if (mention && !isAdjectival(phrase, mention)) {
       mentions.push({ ...mention, endIndex: skipOptionalEnding(phrase, mention.endIndex) });
     }

@@ -6,7 +6,6 @@ import { getLexicon } from '@domain/languages/lexicon';
 import { scanMentions } from './find-food-mentions';
 import { findHead } from './find-head';
 import {
-  CUT_QUALIFIER_KEYS,
   type Food,
   FOOD_STATES,
   type FoodHead,
@@ -28,6 +27,7 @@ import {
   skipPunctuation,
 } from './phrase';
 
+const CUT_QUALIFIER_KEYS = ['chopped', 'minced', 'sliced', 'mashed'];
 /** Qualifiers that overrule the measure: "2 tbsp chopped red pepper" is the vegetable. */
 const CONTRARY_QUALIFIERS: Partial<Record<MeasureKind, readonly string[]>> = {
   count: ['ground'],

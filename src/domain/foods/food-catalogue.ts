@@ -24,14 +24,10 @@ export interface CatalogueName extends FoodName {
 }
 
 const getRowsById = once((): ReadonlyMap<string, CatalogueRow> => {
-  const rowsById = new Map<string, CatalogueRow>();
-  for (const aisle of AISLES) {
-    for (const columns of readFoodTable(aisle)) {
-      const id = columns[0];
-      if (id) rowsById.set(id, { food: parseFood(id, aisle, columns[1] ?? ''), columns });
-    }
-  }
-  return rowsById;
+  const rows = AISLES.flatMap((aisle) =>
+    readFoodTable(aisle).map((columns) => ({ food: parseFood(columns[0] ?? '', aisle, columns[1] ?? ''), columns })),
+  );
+  return new Map(rows.map((row) => [row.food.id, row]));
 });
 
 export const listFoods = once((): readonly Food[] => Array.from(getRowsById().values(), (row) => row.food));

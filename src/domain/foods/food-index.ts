@@ -5,14 +5,11 @@ import { getLexicon } from '@domain/languages/lexicon';
 import { foldText } from '@domain/text/fold-text';
 import { toLookupKey } from '@domain/text/lookup-key';
 
-import type { Food, FoodName } from './food';
+import type { FoodMention } from './food';
 import { getFoodNames, getJoinedNames, listFoods } from './food-catalogue';
 import { declineAdjective } from './pluralise-name';
 
-export interface IndexEntry {
-  readonly food: Food;
-  readonly name: FoodName;
-}
+export type IndexEntry = Pick<FoodMention, 'food' | 'name'>;
 
 /** Entries by the lookup key of each inflected form. */
 export type FoodIndex = ReadonlyMap<string, IndexEntry>;
@@ -60,9 +57,7 @@ export const getFoodIndex = memoize((language: Language): FoodIndex => {
   const forms = listForms(language);
   // Folding all forms as one string is several times faster than folding each.
   const keys = toLookupKey(forms.map(({ text }) => text).join(FORM_SEPARATOR)).split(FORM_SEPARATOR);
-  const foodIndex = new Map<string, IndexEntry>();
-  forms.forEach(({ entry }, index) => foodIndex.set(keys[index] ?? '', entry));
-  return foodIndex;
+  return new Map(forms.map(({ entry }, index) => [keys[index] ?? '', entry]));
 });
 
 /** Returns whether `name` is a food in `language`. It builds the index only if the catalogue has each word of `name`. */

@@ -16,11 +16,10 @@ const DEFAULT_PRODUCE_WEIGHTS = {
   fruit: { mashed: 240, crushed: 235, cooked: 220, tinned: 210, dried: 140, freezeDried: 30 },
   herb: { mashed: 240, flaked: 28, dried: 40, ground: 90 },
 };
-
 /** The liquid, batter or filling that is made from any food is mostly water. */
 const DEFAULT_WEIGHTS = { fluid: 245 };
 
-/** The variant that also describes a form, in all languages. It applies if the food has no figure for the form itself. */
+/** The variant that applies to a form for which a food has no figure. */
 const SIMILAR_VARIANTS = new Map(
   Object.entries({ minced: 'chopped', crushed: 'chopped', ground: 'crushed', pickled: 'tinned', roasted: 'cooked' }),
 );

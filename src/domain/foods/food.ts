@@ -28,10 +28,6 @@ const UNCUT_VARIANTS = ['sifted', 'whole', 'spoon', 'fresh', 'cup'] as const;
 /** The forms that change what a cup weighs. The first that applies decides: "cooked ground beef" is cooked. */
 export const CUP_VARIANTS = [...TEXTURE_VARIANTS, ...STATE_VARIANTS, ...CUT_VARIANTS, ...UNCUT_VARIANTS] as const;
 
-export type CupVariant = (typeof CUP_VARIANTS)[number];
-
-export const CUT_QUALIFIER_KEYS: readonly string[] = ['chopped', 'minced', 'sliced', 'mashed'];
-
 /** Units whose weight depends on the food. `piece` is a count without a unit. */
 export const PIECE_UNITS = [
   'piece',
@@ -69,7 +65,7 @@ export interface Food {
   /** Whether it keeps for weeks although its aisle holds fresh food, as onions and butter do. */
   readonly isLongLife: boolean;
   /** Per US cup. The key `cup` is for the form that a recipe means if it names none. */
-  readonly gramsPerCup: Readonly<Partial<Record<CupVariant, number>>>;
+  readonly gramsPerCup: Readonly<Partial<Record<(typeof CUP_VARIANTS)[number], number>>>;
   readonly gramsPerUnit: Readonly<Partial<Record<PieceUnit, number>>>;
   /** The unit that a bare count stands for: "2 garlic cloves" equals "2 cloves garlic". */
   readonly countUnit?: PieceUnit;

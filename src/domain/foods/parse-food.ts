@@ -1,14 +1,6 @@
-import {
-  type Aisle,
-  CUP_VARIANTS,
-  type CupVariant,
-  type Food,
-  FOOD_CATEGORIES,
-  PIECE_UNITS,
-  type PieceUnit,
-} from './food';
+import { type Aisle, CUP_VARIANTS, type Food, FOOD_CATEGORIES, PIECE_UNITS } from './food';
 
-type MutableFood = { -readonly [Key in keyof Food]: Food[Key] };
+type Mutable<Value> = { -readonly [Key in keyof Value]: Value[Key] };
 
 function isOneOf<Value extends string>(values: readonly Value[], text: string): text is Value {
   return (values as readonly string[]).includes(text);
@@ -16,9 +8,9 @@ function isOneOf<Value extends string>(values: readonly Value[], text: string): 
 
 /** Builds a food from the properties column of its catalogue row. */
 export function parseFood(id: string, aisle: Aisle, propertyList: string): Food {
-  const gramsPerCup: Partial<Record<CupVariant, number>> = {};
-  const gramsPerUnit: Partial<Record<PieceUnit, number>> = {};
-  const food: MutableFood = {
+  const gramsPerCup: Mutable<Food['gramsPerCup']> = {};
+  const gramsPerUnit: Mutable<Food['gramsPerUnit']> = {};
+  const food: Mutable<Food> = {
     id,
     aisle,
     isCountable: false,

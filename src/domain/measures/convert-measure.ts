@@ -73,9 +73,7 @@ export function isInSystem(unit: Unit, system: TargetSystem): boolean {
 /** Returns the nearest multiple of any of `steps`. */
 export function roundToSteps(value: number, steps: readonly number[]): number {
   // Division by the reciprocal gives 1.2 where multiplication by 0.1 gives 1.2000000000000002.
-  const multiples = steps.map((step) =>
-    step < 1 ? Math.round(value / step) / (1 / step) : Math.round(value / step) * step,
-  );
+  const multiples = steps.map((step) => Math.round(value / step) / (1 / step));
   return minBy(multiples, (multiple) => Math.abs(multiple - value)) ?? value;
 }
 
@@ -97,8 +95,11 @@ function roundBaseAmount(baseAmount: number, rules: readonly RoundingRule[]): Me
   return closest;
 }
 
-/** Rounds both bounds in one unit. A range whose bounds round to the same quantity becomes that quantity. */
-function roundRange(minAmount: number, maxAmount: number, rules: readonly RoundingRule[]): Measure | null {
+/** Rounds both bounds of a range in one unit. If they round to the same quantity, the result is that quantity. */
+function applyRoundingRules(measure: Measure, rules: readonly RoundingRule[]): Measure | null {
+  const minAmount = getBaseAmount(measure);
+  if (measure.quantityMax === null) return roundBaseAmount(minAmount, rules);
+  const maxAmount = measure.quantityMax * measure.unit.baseAmount;
   const ranges = [...new Set(rules.map(([unit]) => unit))].flatMap((rangeUnit) => {
     const unitRules = rules.filter(([unit]) => unit === rangeUnit);
     const lower = roundBaseAmount(minAmount, unitRules);
@@ -111,12 +112,6 @@ function roundRange(minAmount: number, maxAmount: number, rules: readonly Roundi
     return [{ measure: { ...lower, quantityMax: max > lower.quantity ? max : null }, error, isPreferred }];
   });
   return (ranges.find(({ isPreferred }) => isPreferred) ?? minBy(ranges, ({ error }) => error))?.measure ?? null;
-}
-
-function applyRoundingRules(measure: Measure, rules: readonly RoundingRule[]): Measure | null {
-  return measure.quantityMax === null
-    ? roundBaseAmount(getBaseAmount(measure), rules)
-    : roundRange(getBaseAmount(measure), measure.quantityMax * measure.unit.baseAmount, rules);
 }
 
 /** Returns `measure` in the units of `system`, rounded to what kitchen scales and cups measure, or null if none fits. */

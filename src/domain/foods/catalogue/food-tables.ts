@@ -10,7 +10,7 @@ import type { Aisle } from '../food';
  * - `pepper@count` applies only with that `MeasureKind`; otherwise the name belongs to another food.
  *
  * Properties are space-separated, and weights are in grams.
- * - `cup=125`, a `CupVariant` such as `packed=220`, or a `PieceUnit` such as `piece=50`
+ * - `cup=125`, another of `CUP_VARIANTS` such as `packed=220`, or a `PieceUnit` such as `piece=50`
  * - `count` (implied by `piece`), `liquid`, `longlife`, or one of `FOOD_CATEGORIES`
  * - `kind=cheese` for `parentFoodId`, `usual=vegetable-oil` for `usualKindId`, `unit=clove` for `countUnit`
  * - `implied=boneless,skinless` for `impliedQualifierKeys`

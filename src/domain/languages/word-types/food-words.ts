@@ -41,7 +41,8 @@ export type QualifierKey =
   | 'lowSalt'
   | 'organic';
 
-type Texture = 'fluid' | 'mashed' | 'melted' | 'whipped' | 'puffed' | 'roasted' | 'cooked' | 'flaked' | 'ground';
+type Texture =
+  'fluid' | 'mashed' | 'melted' | 'whipped' | 'puffed' | 'roasted' | 'cooked' | 'flaked' | 'ground' | 'frozen';
 type Cut = 'fine' | 'coarse' | 'crushed' | 'chopped' | 'grated' | 'sliced';
 type Fill = 'packed' | 'heaped' | 'rounded' | 'scant';
 type MeasuredForm = Texture | Cut | Fill;

@@ -143,6 +143,9 @@ const FOOD_WORDS: FoodWords = {
     organic: 'biologisch(|e), bio',
   },
   measuredForms: {
+    fluid: 'vocht, beslag, vulling',
+    roasted: 'geroosterd(|e)',
+    frozen: 'ontdooid(|e)',
     melted: 'gesmolten',
     whipped: 'opgeklopt(|e)',
     puffed: 'gepoft(|e)',

@@ -161,6 +161,9 @@ const FOOD_WORDS: FoodWords = {
     organic: `Bio, unbehandelt${ENDING}`,
   },
   measuredForms: {
+    fluid: 'Flüssigkeit, Sud, Füllung',
+    roasted: `geröstet${ENDING}`,
+    frozen: `aufgetaut${ENDING}`,
     melted: `geschmolzen${ENDING}, zerlassen${ENDING}`,
     whipped: `geschlagen${ENDING}`,
     puffed: `gepufft${ENDING}`,
