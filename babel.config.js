@@ -2,6 +2,8 @@
 const LAZY_IMPORT_PATTERNS = [
   /^@presentation\/screens\/.+-screen$/,
   /^\.\/catalogues\//,
+  /^@domain\/(parsing|foods|backup\/merge)\//,
+  /^@domain\/languages\/(lexicon|detect-locale)$/,
   /\/(read-import-file|archive-writer|zip-writer|read-damaged-database|is-bare-link)$/,
 ];
 

@@ -39,3 +39,7 @@ it.each([/^fflate/, /^htmlparser2/, /^js-yaml/, /^papaparse/, /^formik/, /^yup/,
     expect(EAGER_SPECIFIERS.filter((specifier) => pattern.test(specifier))).toEqual([]);
   },
 );
+
+it('imports no reader, lexicon or food catalogue of the text engine at launch', () => {
+  expect(EAGER_SPECIFIERS.filter((specifier) => /parsing\/|words\/|food-catalogue/.test(specifier))).toEqual([]);
+});
