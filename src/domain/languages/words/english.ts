@@ -369,7 +369,7 @@ const STEP_WORDS: StepWords = {
   oblongWords: 'loaf, rectangular, oblong, oval',
   nonSideWords: 'thick, high, tall, from, away, apart, above, below, of, up',
   diameterSuffixes: '',
-  capacityWords: 'hold, holds, capacity, capacity of, size of',
+  capacityWords: 'hold, holds, capacity, capacity of, size of, fits',
   pieceWords: `portion, portions, serving, servings, increments, batches, patty, patties, rounds, mounds, size, sized, ball,
     balls, piece, pieces, chunk, chunks, slices, squares, slab, steaks, fillets`,
   mixtureWords: `mixture, mix, paste, purée, zest, topping, frosting, icing, ganache, rub, seasoning, spice, spices,

@@ -1,7 +1,14 @@
 import type { TokenSpan } from '@domain/text/tokenize';
 
 import type { StepAmount } from './amount-subject';
-import { findContextEnd, findContextStart, findSentenceStart, isListSeparator, startsSentence } from './span-context';
+import {
+  findContextEnd,
+  findContextStart,
+  findSentenceStart,
+  followsTerm,
+  isListSeparator,
+  startsSentence,
+} from './span-context';
 import { readAmountGroup } from '../tokens/find-amounts';
 import type { TokenLine } from '../tokens/token-line';
 
@@ -61,8 +68,9 @@ export function isDistributed(step: TokenLine, amount: StepAmount): boolean {
   );
 }
 
-/** True in "if your chicken is four pounds", and false in "if it is dry add 1 tbsp water". */
+/** True in "if your chicken is four pounds" and "it holds 1 kg of dough", and false in "if it is dry add 1 tbsp water". */
 export function isCondition(step: TokenLine, { startIndex }: TokenSpan): boolean {
+  if (followsTerm(step, startIndex, 'capacityWords')) return true;
   const startsClause = (index: number): boolean => step.hasAt(index - 1, ',:)') || startsSentence(step, index);
   const clause = step.slice(findContextStart(startIndex, startsClause), startIndex);
   return clause.includes('conditionWords') && !clause.includes('measuringVerbs');

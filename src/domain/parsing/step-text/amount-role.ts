@@ -73,14 +73,16 @@ function isRepeated(step: TokenLine, amount: StepAmount): boolean {
     : step.includes('repetitionWords', findSentenceStart(step, amount), amount.endIndex + MAX_REPETITION_DISTANCE);
 }
 
-/** A weight or volume measures a food that it names, or one that the sentence leaves out: "reserve 1 cup". */
-function measuresFood(step: TokenLine, { startIndex, amounts, subjectKind, phrase, isPartitive }: StepAmount): boolean {
+/** A weight or volume measures a food that it names, or one that it leaves out: "reserve 1 cup", "add some (1 cup)". */
+function measuresFood(step: TokenLine, amount: StepAmount): boolean {
+  const { startIndex, amounts, subjectKind, phrase, isPartitive } = amount;
   if (subjectKind !== undefined) return subjectKind !== 'equipment';
   // "Un cucchiaio di legno" is a utensil.
   if (amounts[0].notation === 'article') return isPartitive && step.hasAt(phrase.startIndex + 1, 'determiners');
   const isSpoon = amounts[0].unit?.system === null;
   const isShare = step.hasAt(phrase.startIndex, 'shareWords') || followsTerm(step, startIndex, 'shareWords');
-  return isPartitive || isSpoon || isShare || followsTerm(step, startIndex, 'measuringVerbs');
+  const isRemark = followsTerm(step, startIndex, '(') && hasEarlierInSentence(step, amount, 'measuringVerbs');
+  return isPartitive || isSpoon || isShare || isRemark || followsTerm(step, startIndex, 'measuringVerbs');
 }
 
 /** Returns whether `amount` grows with the recipe: it is an amount of food, and no size, portion or condition. */

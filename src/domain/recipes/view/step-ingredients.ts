@@ -33,8 +33,8 @@ function listMentions(step: RecipeStep): ListedProduct[][] {
   const totalsByFood = new Map(step.amounts.filter(({ isTotal }) => isTotal).map((amount) => [amount.food, amount]));
   const fitLists = step.foods.flatMap((span) => {
     const fits = span.listFits(totalsByFood.get(span));
-    // "The chillies" and "the meat" mean each of their kinds.
-    const isCollective = span.isPlural || fits[0]?.rank === FIT_RANKS.generalFood;
+    // "The sugars" and "the meat" mean each of their kinds.
+    const isCollective = (span.isPlural && !span.food?.isCountable) || fits[0]?.rank === FIT_RANKS.generalFood;
     const kinds = isCollective ? Object.values(groupBy(fits, ({ product }) => product.words.join())) : [fits];
     return [resolveSharedHead(step, span), ...kinds];
   });
@@ -50,7 +50,11 @@ function filterByNeighbours(candidates: ListedProduct[], mentions: ListedProduct
     return mentions.filter((products) => !some(products, { lineIndex }) && products.some(isNear)).length;
   });
   const maxCount = Math.max(...counts);
-  return candidates.filter((_, index) => maxCount === 0 || 2 * (counts[index] ?? 0) > maxCount);
+  const nearest = candidates.filter((_, index) => maxCount === 0 || 2 * (counts[index] ?? 0) > maxCount);
+  // Adjacent lines, such as a red and a yellow onion, are used together.
+  return candidates.filter(({ lineIndex, sectionTitle }) =>
+    nearest.some((other) => other.sectionTitle === sectionTitle && Math.abs(other.lineIndex - lineIndex) <= 1),
+  );
 }
 
 /** Returns the ingredients that `step` mentions, in order of first mention. */

@@ -144,6 +144,16 @@ describe('listStepIngredients', () => {
     expect(matchNames('Fry the leek in the oil.', names)).toEqual(['leek', 'olive oil']);
   });
 
+  it('takes a plural for one line if the other is far from the ingredients of the step', () => {
+    const names = ['yellow onions', 'rice', 'stock', 'peas', 'mint', 'red onions'];
+    expect(matchNames('Fry the onions with the rice.', names)).toEqual(['yellow onions', 'rice']);
+  });
+
+  it('keeps adjacent lines that fit one mention', () => {
+    const names = ['yellow onion', 'red onion', 'stock', 'peas', 'rice'];
+    expect(matchNames('Fry the onions with the rice.', names)).toEqual(['yellow onion', 'red onion', 'rice']);
+  });
+
   it.each([
     ['Heat 2 tbsp oil.', 'olive oil'],
     ['Add 1 tsp oil.', 'sesame oil'],
