@@ -98,19 +98,14 @@ export function formatQuantity(quantity: number, unit: Unit | null = null, decim
   return applyDecimalMark(text, unit, decimalMark);
 }
 
-function joinRange({ quantity, quantityMax }: QuantityRange, formatNumber: (value: number) => string): string {
-  if (quantity === null) return '';
-  return quantityMax === null ? formatNumber(quantity) : `${formatNumber(quantity)}–${formatNumber(quantityMax)}`;
+function listBounds({ quantity, quantityMax }: QuantityRange): number[] {
+  return quantity === null ? [] : [quantity, quantityMax].filter((bound) => bound !== null);
 }
 
 /** True for "1.15–1.25 kg", whose other bound must not be shown as "1¼". */
-function hasDecimalBound({ quantity, quantityMax }: QuantityRange, unit: Unit | null): boolean {
-  if (unit?.system !== 'metric' || quantity === null || quantityMax === null) return false;
-  const bounds = [quantity, quantityMax];
-  return (
-    bounds.every((bound) => hasAtMostDecimals(bound, 3)) &&
-    bounds.some((bound) => formatQuantity(bound, unit).includes('.'))
-  );
+function hasDecimalBound(bounds: readonly number[], unit: Unit | null): boolean {
+  const isShortRange = bounds.length > 1 && bounds.every((bound) => hasAtMostDecimals(bound, 3));
+  return isShortRange && unit?.system === 'metric' && bounds.some((bound) => formatQuantity(bound, unit).includes('.'));
 }
 
 /**
@@ -122,17 +117,12 @@ export function formatQuantityRange(
   unit: Unit | null = null,
   decimalMark: DecimalMark = '.',
 ): string {
-  if (hasDecimalBound(range, unit))
-    return joinRange(range, (quantity) => applyDecimalMark(String(round(quantity, 3)), unit, decimalMark));
-  return joinRange(range, (quantity) => {
-    const typedFraction = range.isTyped && quantity % 1 > 0 ? formatTypedFraction(quantity, unit) : null;
-    return typedFraction ?? formatQuantity(quantity, unit, decimalMark);
+  const texts = listBounds(range).map((bound, _, bounds) => {
+    if (hasDecimalBound(bounds, unit)) return applyDecimalMark(String(round(bound, 3)), unit, decimalMark);
+    const typedFraction = range.isTyped && bound % 1 > 0 ? formatTypedFraction(bound, unit) : null;
+    return typedFraction ?? formatQuantity(bound, unit, decimalMark);
   });
-}
-
-function formatFieldQuantity(quantity: number, unit: Unit | null): string {
-  const text = formatExactQuantity(quantity, unit) ?? formatTypedFraction(quantity, unit);
-  return text?.replace('⁄', '/') ?? String(round(quantity, 6));
+  return texts.join('–');
 }
 
 /** Returns `range` for editing: `parseQuantityField` reads the same numbers back, to six decimals. */
@@ -141,5 +131,9 @@ export function formatQuantityField(
   unit: Unit | null = null,
   decimalMark: DecimalMark = '.',
 ): string {
-  return joinRange(range, (quantity) => applyDecimalMark(formatFieldQuantity(quantity, unit), unit, decimalMark));
+  const texts = listBounds(range).map((bound) => {
+    const text = formatExactQuantity(bound, unit) ?? formatTypedFraction(bound, unit) ?? String(round(bound, 6));
+    return applyDecimalMark(text.replace('⁄', '/'), unit, decimalMark);
+  });
+  return texts.join('–');
 }

@@ -49,16 +49,13 @@ export function convertToCelsius(degrees: number, scale: TemperatureScale): numb
 
 /** Returns `degrees` of `scale` in the other scale, rounded as `role` requires. */
 export function convertDegrees(degrees: number, scale: TemperatureScale, role: TemperatureRole): number {
-  if (role === 'difference') {
+  if (role === 'difference')
     return Math.round(scale === 'C' ? degrees * FAHRENHEIT_PER_CELSIUS : degrees / FAHRENHEIT_PER_CELSIUS);
-  }
-  if (scale === 'F')
-    return roundToSteps(convertToCelsius(degrees, scale), [role === 'reading' ? 1 : OVEN_STEP_DEGREES]);
+  const step = role === 'reading' ? 1 : OVEN_STEP_DEGREES;
+  if (scale === 'F') return roundToSteps(convertToCelsius(degrees, scale), [step]);
 
   const fahrenheit = degrees * FAHRENHEIT_PER_CELSIUS + FREEZING_POINT_FAHRENHEIT;
-  if (role === 'reading') return Math.round(fahrenheit);
   const dialSetting = roundToSteps(fahrenheit, [FAHRENHEIT_DIAL_STEP_DEGREES]);
-  return Math.abs(dialSetting - fahrenheit) <= MAX_FAHRENHEIT_DIAL_ERROR
-    ? dialSetting
-    : roundToSteps(fahrenheit, [OVEN_STEP_DEGREES]);
+  const isOnDial = role === 'ovenSetting' && Math.abs(dialSetting - fahrenheit) <= MAX_FAHRENHEIT_DIAL_ERROR;
+  return isOnDial ? dialSetting : roundToSteps(fahrenheit, [step]);
 }

@@ -7,7 +7,7 @@ import { type Language, LANGUAGES } from '@domain/languages/language';
 import { getLexicon } from '@domain/languages/lexicon';
 import { findIngredientFood } from '@domain/parsing/ingredient-line/ingredient-food';
 import { findTextFood, listProductRemarks } from '@domain/parsing/ingredient-line/product-remarks';
-import { findMeasuresEnd } from '@domain/parsing/ingredient-line/text-queries';
+import { getLeadingMeasures } from '@domain/parsing/ingredient-line/text-queries';
 import { toLookupKey } from '@domain/text/lookup-key';
 import { memoizeRecent } from '@domain/text/memoize-recent';
 
@@ -84,7 +84,7 @@ function readIdentity(entry: IdentifiableEntry): ProductIdentity {
   const usualKind = source ? replaceFood(namedProduct, usualKindId) : null;
   const product = wholeProduct ?? usualKind ?? namedProduct;
   // The catalogue skips measures, yet "30L bin bags" are not "50L bin bags".
-  const sizeKey = /^\d/.test(name) ? toLookupKey(name.slice(0, findMeasuresEnd(name))) : '';
+  const sizeKey = /^\d/.test(name) ? toLookupKey(getLeadingMeasures(name)) : '';
   return {
     key: sizeKey + getProductKey(product),
     language,

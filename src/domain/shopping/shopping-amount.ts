@@ -5,7 +5,6 @@ import uniq from 'lodash/uniq';
 import { type Unit, UNITS } from '@domain/measures/unit';
 import { skipMeasures } from '@domain/parsing/ingredient-line/sizes';
 import { readSimpleAmount } from '@domain/parsing/tokens/read-amount';
-import { getModifierText } from '@domain/parsing/tokens/read-unit';
 import { createTokenLine, type TokenLine } from '@domain/parsing/tokens/token-line';
 import { getFinalUnit, inflectUnit } from '@domain/parsing/tokens/unit-text';
 import { memoizeRecent } from '@domain/text/memoize-recent';
@@ -65,8 +64,7 @@ export const splitUnit = memoizeRecent(
     if (match?.startIndex !== 0) return { knownUnit: null, key: getItemKey(unitText), sizeKey, spelling: unitText };
 
     // The plural gives "kleines Glas" and "kleine Gläser" one key.
-    const plural = getFinalUnit(inflectUnit(unitText, 2)) ?? match;
-    const modifierKey = getItemKey(getModifierText(plural.line, plural));
+    const modifierKey = match.modifiers && getItemKey(getFinalUnit(inflectUnit(unitText, 2))?.modifiers ?? '');
     // A large tin and a small tin are different packs, whereas a large bunch and a small bunch are two bunches.
     const key = (match.unit.kind === 'container' ? modifierKey : '') + match.unit.key;
     const spelling = match.line.getText(match.spellingIndex, match.line.skip(match.spellingEndIndex, '.'));

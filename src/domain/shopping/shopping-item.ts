@@ -46,20 +46,6 @@ export interface ShoppingItem {
 }
 
 /** Returns a contribution that belongs to no recipe. */
-export function createOwnContribution(
-  { name, remark, amounts, language }: ShoppingEntry,
-  id: string,
-  addedAt: string,
-): Contribution {
-  return {
-    id,
-    name,
-    remark,
-    amounts,
-    ...(language && { language }),
-    addedAt,
-    recipeId: null,
-    mealId: null,
-    source: null,
-  };
+export function createOwnContribution(entry: ShoppingEntry, id: string, addedAt: string): Contribution {
+  return { ...entry, id, addedAt, recipeId: null, mealId: null, source: null };
 }

@@ -4,7 +4,8 @@ import uniqBy from 'lodash/uniqBy';
 
 import { getFoodNames, listFoods } from '@domain/foods/food-catalogue';
 import type { Language } from '@domain/languages/language';
-import { readInitialAmount } from '@domain/parsing/ingredient-line/text-queries';
+import { readSimpleAmount } from '@domain/parsing/tokens/read-amount';
+import { createTokenLine } from '@domain/parsing/tokens/token-line';
 import { foldText } from '@domain/text/fold-text';
 
 import { getItemKey } from './item-key';
@@ -42,9 +43,10 @@ function findNames(candidates: readonly Candidate[], query: string): string[] {
 /** Returns completions of the line that the cook is typing, with its amount: earlier items, then catalogue foods. */
 export function suggestItems(text: string, recentNames: readonly string[], language: Language): string[] {
   if (text.length > MAX_TEXT_LENGTH || text.includes('\n')) return [];
-  const amount = readInitialAmount(text);
+  const line = createTokenLine(text);
   // The "can" of "2 can" may be the start of "candles".
-  const nameStart = (amount?.end === text.length ? amount.quantityEnd : amount?.end) ?? 0;
+  const amount = readSimpleAmount(line.isWord(line.length - 1) && !text.endsWith(' ') ? line.slice(0, -1) : line, 0);
+  const nameStart = amount?.notation === 'digits' ? amount.end : 0;
   const query = foldText(text.slice(nameStart)).trim();
   if (query.length < MIN_QUERY_LENGTH) return [];
 

@@ -6,8 +6,8 @@ import sumBy from 'lodash/sumBy';
 import { getFoodNames } from '@domain/foods/food-catalogue';
 import type { Language } from '@domain/languages/language';
 import { inflectCountedWords } from '@domain/parsing/ingredient-line/counted-noun';
-import { findMeasuresEnd } from '@domain/parsing/ingredient-line/text-queries';
-import { getGrammaticalNumber } from '@domain/parsing/tokens/counted-word';
+import { getLeadingMeasures } from '@domain/parsing/ingredient-line/text-queries';
+import { getGrammaticalNumber } from '@domain/parsing/tokens/inflect-words';
 import { createTokenLine } from '@domain/parsing/tokens/token-line';
 import { applyTextEdits } from '@domain/text/text-edits';
 
@@ -63,7 +63,7 @@ function joinRemarks(entries: readonly ShoppingEntry[]): string {
   const remarks: string[] = [];
   for (const { remark } of entries.filter((entry) => entry.remark !== '')) {
     remarks.push(
-      ...remark.split(REMARK_SEPARATOR).filter((text) => !remarks.includes(text) || findMeasuresEnd(text) > 0),
+      ...remark.split(REMARK_SEPARATOR).filter((text) => !remarks.includes(text) || getLeadingMeasures(text) !== ''),
     );
   }
   return remarks.join(REMARK_SEPARATOR);
@@ -86,15 +86,10 @@ function applyCountUnit(entries: readonly ShoppingEntry[], { product }: ProductI
   );
   if (model === undefined) return entries;
   const unit = model.amounts[0]?.unit ?? null;
-  return entries.map((entry) =>
-    entry.amounts.some(isBareCount)
-      ? {
-          ...entry,
-          name: model.name,
-          amounts: entry.amounts.map((amount) => (isBareCount(amount) ? { ...amount, unit } : amount)),
-        }
-      : entry,
-  );
+  return entries.map((entry) => {
+    const amounts = entry.amounts.map((amount) => (isBareCount(amount) ? { ...amount, unit } : amount));
+    return entry.amounts.some(isBareCount) ? { ...entry, name: model.name, amounts } : entry;
+  });
 }
 
 function sumPart(contributions: readonly IdentifiableEntry[], language: Language): PartTotal {

@@ -5,7 +5,7 @@ import type { TextEdit } from '@domain/text/text-edits';
 import { skipSize } from './sizes';
 import { splitNote } from './split-note';
 import { isProductWord, listWordSpans, type WordRole } from './word-spans';
-import { type CountedWord, inflectWords, readWordPair } from '../tokens/counted-word';
+import { getGrammaticalNumber, inflectPair } from '../tokens/inflect-words';
 import type { AmountSpan } from '../tokens/read-amount';
 import { readCountUnit } from '../tokens/read-unit';
 import type { TokenLine } from '../tokens/token-line';
@@ -24,43 +24,37 @@ function sliceNounPhrase(line: TokenLine, index: number): TokenLine {
   const words = listWordSpans(phrase);
   let endIndex = 0;
   for (const [wordIndex, word] of words.entries()) {
+    // The "of" of "leg of lamb" does not end the phrase, and nor does the "or" of "plum or beef tomato".
+    if (word.role === 'connector' && phrase.findFoodAcross(word.startIndex)) continue;
+    if (word.role === 'conjunction' && [1, 2].every((offset) => words[wordIndex + offset]?.role === 'name')) continue;
     if (isProductWord(word) || (endIndex > 0 && word.role === 'qualifier')) endIndex = word.endIndex;
-    else if (endIndex > 0 && word.role === 'conjunction' && phrase.isWord(word.endIndex)) {
-      // "Serrano or jalapeño pepper" has one noun.
-      if (!isProductWord(words[wordIndex + 1]) || !isProductWord(words[wordIndex + 2])) return phrase.slice(0, 0);
-    } else if (word.role === 'connector' || (endIndex > 0 && PHRASE_END_ROLES.has(word.role))) {
-      // The "of" of "leg of lamb" does not end the phrase.
-      if (word.role !== 'connector' || !phrase.findFoodAcross(word.startIndex)) break;
-    }
+    else if (endIndex > 0 && word.role === 'conjunction' && phrase.isWord(word.endIndex)) return phrase.slice(0, 0);
+    else if (word.role === 'connector' || (endIndex > 0 && PHRASE_END_ROLES.has(word.role))) break;
   }
   return phrase.slice(0, endIndex);
 }
 
 /** Returns the food that is the head of `phrase`. A final one must be countable, unlike that of "2 pâtes brisées". */
 function findHeadFood(phrase: TokenLine): FoodMention | undefined {
-  const mentions = phrase.listFoods();
-  const isFinalHead = ({ food, endIndex }: FoodMention): boolean => food.isCountable && endIndex === phrase.length;
-  if (phrase.lexicon.foods.headPosition === 'last') return mentions.find(isFinalHead);
-  return mentions
-    .slice(0, 1)
-    .find((first) => first.startIndex === phrase.skip(0, 'unitModifiers') || isFinalHead(first));
+  const isHeadLast = phrase.lexicon.foods.headPosition === 'last';
+  const mention = phrase.listFoods().at(isHeadLast ? -1 : 0);
+  const isFirst = !isHeadLast && mention?.startIndex === phrase.skip(0, 'unitModifiers');
+  return isFirst || (mention?.food.isCountable && mention.endIndex === phrase.length) ? mention : undefined;
 }
 
-/** Reads a noun that counts pieces of a food: "wedge", "batch". */
-function readPieceNoun(phrase: TokenLine, index: number): CountedWord | null {
-  if (readCountUnit(phrase, index) === null) return readWordPair(phrase, index, 'nounPairs');
-  const [singular = '', plural = ''] = [1, 2].map((count) =>
-    inflectUnit(phrase.getText(index, index + 1), count, phrase.lexicon),
-  );
-  return { ...phrase.getSpan(index, index + 1), singular, plural };
+/** Inflects a noun that counts pieces of a food: "wedge", "batch". Returns null for any other word. */
+function inflectPieceNoun(phrase: TokenLine, index: number, quantity: number): TextEdit | null {
+  if (readCountUnit(phrase, index) === null) return inflectPair(phrase, index, 'nounPairs', quantity);
+  const text = inflectUnit(phrase.getText(index, index + 1), quantity, phrase.lexicon);
+  return { ...phrase.getSpan(index, index + 1), text };
 }
 
-/** Returns the food or the piece that a count before `index` counts: "onions", "lemon wedges", "racks pork ribs". */
-export function findCountedNoun(line: TokenLine, index: number): CountedWord | null {
+/** Returns what a count before `index` counts, in the form for `quantity`: "onions", "lemon wedges", "racks pork ribs". */
+export function findCountedNoun(line: TokenLine, index: number, quantity = 1): TextEdit | null {
   const phrase = sliceNounPhrase(line, index);
   const firstIndex = phrase.skip(0, 'unitModifiers');
-  const firstNoun = readWordPair(phrase, firstIndex, 'nounPairs');
-  if (firstNoun !== null && !phrase.findFoodAcross(firstIndex + 1)) return firstNoun;
+  const piece = phrase.isWord(firstIndex + 1) ? inflectPieceNoun(phrase, firstIndex, quantity) : null;
+  if (piece && !phrase.findFoodAcross(firstIndex + 1) && !phrase.hasAt(firstIndex, 'amountLikeProducts')) return piece;
 
   const mention = findHeadFood(phrase);
   const startIndex = mention?.startIndex ?? phrase.length - 1;
@@ -68,25 +62,25 @@ export function findCountedNoun(line: TokenLine, index: number): CountedWord | n
   const isPacked =
     line.isMultiplicationSign(index) && line.isNumber(index + 1) && PACKED_AISLES.has(mention?.food.aisle);
   if (isPacked || phrase.includes('partitives', 0, startIndex)) return null;
-  if (mention === undefined) return readPieceNoun(phrase, startIndex);
-  const text = phrase.getText(startIndex, mention.endIndex);
-  const [singular, plural] = [inflectFoodName(text, mention, 'singular'), inflectFoodName(text, mention, 'plural')];
-  return { ...phrase.getSpan(startIndex, mention.endIndex), singular, plural };
+  if (mention === undefined) return inflectPieceNoun(phrase, startIndex, quantity);
+  const text = inflectFoodName(phrase.getText(startIndex, mention.endIndex), mention, getGrammaticalNumber(quantity));
+  return { ...phrase.getSpan(startIndex, mention.endIndex), text };
 }
 
 /** Returns the edits that make the noun that a count before `index` counts, and its adjectives, agree with `quantity`. */
 export function inflectCountedWords(line: TokenLine, index: number, quantity: number): TextEdit[] {
-  const noun = findCountedNoun(line, index);
-  const adjectives: CountedWord[] = [];
-  for (let wordIndex = index; noun !== null && line.isWord(wordIndex); wordIndex++) {
-    const adjective = readWordPair(line, wordIndex, 'adjectivePairs');
+  const noun = findCountedNoun(line, index, quantity);
+  if (noun === null) return [];
+  const adjectives: TextEdit[] = [];
+  for (let wordIndex = index; line.isWord(wordIndex); wordIndex++) {
+    const adjective = inflectPair(line, wordIndex, 'adjectivePairs', quantity);
     const { start, end } = adjective ?? line.getSpan(wordIndex, wordIndex + 1);
     if (start >= noun.start && end <= noun.end) continue;
     if (adjective === null) break;
     adjectives.push(adjective);
   }
   // A pair that includes its noun, such as "uovo intero/uova intere", comes first and so has priority.
-  return inflectWords([...adjectives, noun], quantity);
+  return [...adjectives, noun];
 }
 
 /** Returns false in a language whose plurals have no regular ending. */

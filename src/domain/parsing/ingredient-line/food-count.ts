@@ -1,6 +1,5 @@
 import type { WordRange } from '@domain/foods/food';
 import { getSingularWord } from '@domain/languages/singular-word';
-import type { Term } from '@domain/languages/word-lists';
 import { isWeightOrVolume } from '@domain/measures/unit';
 
 import { findCountedNoun, isCountOf } from './counted-noun';
@@ -10,21 +9,31 @@ import { isVerbForm, readWordSpan } from './word-spans';
 import { skipApproximationBackward } from '../tokens/find-amounts';
 import type { AmountSpan } from '../tokens/read-amount';
 
+/** A larger number without a noun is a grade or a weight, as in "flour 405" and "mince 500". */
+export const MAX_BARE_COUNT = 36;
 const MAX_NAME_TOKEN_COUNT = 24;
 const MAX_FOOD_OFFSET = 3;
 
-/** Returns whether `count` opens a clause about the line's own food: "(about 8 thighs)", "2 limes, 1 juiced", "(3)". */
-function countsMainFood({ line, hasQuantity, mainUnit }: JoinedFields, count: AmountSpan, clause: WordRange): boolean {
-  if (!hasQuantity || skipApproximationBackward(line, count.startIndex) > clause.startIndex) return false;
+/** Returns whether `count` opens a clause about the line's own food: "(about 8 thighs)", "(1 red, 1 juiced)", "(3)". */
+function countsMainFood({ line, mainUnit }: JoinedFields, count: AmountSpan, clause: WordRange): boolean {
+  if (skipApproximationBackward(line, count.startIndex) > clause.startIndex) return false;
   const name = line.slice(0, Math.min(clause.startIndex, MAX_NAME_TOKEN_COUNT));
   if (count.endIndex === clause.endIndex) {
     // After prawns or flour, a bare number is a grade.
     const food = isWeightOrVolume(mainUnit) && line.hasAt(count.endIndex, ')') ? name.findFood()?.food : undefined;
     return food?.aisle === 'produce' && food.isCountable;
   }
-  if (isVerbForm(readWordSpan(line, count.endIndex))) return mainUnit === null && name.length > 1;
-  const noun = getSingularWord(line.getKey(count.endIndex));
-  return line.isWord(count.endIndex) && name.listKeys().some((key) => getSingularWord(key) === noun);
+  const [word, key] = [readWordSpan(line, count.endIndex), line.getKey(count.endIndex)];
+  const isAdjective = isVerbForm(word) || word.role === 'qualifier' || line.lexicon.foods.qualifierKeys.get(key);
+  if (isAdjective) return name.length > 1;
+  return line.isWord(count.endIndex) && name.listKeys().map(getSingularWord).includes(getSingularWord(key));
+}
+
+/** What joins or replaces an amount is one, also without its noun: "plus 1 for the pan", "(or 2)", "and juice of 1". */
+function followsLink({ line, mainUnit }: JoinedFields, { notation, startIndex, endIndex }: AmountSpan): boolean {
+  if (notation !== 'digits') return line.hasBefore(startIndex, 'additionWords') && line.isWord(endIndex);
+  if (line.hasBefore(startIndex, 'conjunctions')) return !isWeightOrVolume(mainUnit) && line.isWord(endIndex);
+  return line.hasBefore(line.skipBack(startIndex, 'fruitPartLinks'), 'additionWords', 'alternativeWords', 'fruitParts');
 }
 
 /** Returns whether a number without a unit counts food, as opposed to minutes, degrees or a grade. */
@@ -33,26 +42,16 @@ export function isFoodCount(fields: JoinedFields, count: AmountSpan, clause: Wor
   const { startIndex, endIndex } = count;
   const isInDigits = count.notation === 'digits';
   const skipCountedSize = count.notation === 'words' ? skipSize : skipSizedUnit;
-  if (skipCountedSize(line, endIndex) > endIndex || (isInDigits && countsMainFood(fields, count, clause))) return true;
+  if (skipCountedSize(line, endIndex) > endIndex) return true;
   // The brackets of "240 g (8) egg whites" stand between the count and its noun.
   if (startIndex === nameIndex + 1 && isWeightOrVolume(mainUnit) && line.hasAt(endIndex, ')'))
     return findCountedNoun(line, endIndex + 1) !== null;
-  // "Zest of 2 limes and juice of 1" and "3 tbsp butter, plus 1 for the pan" leave out the noun.
-  const isElliptic = endIndex === clause.endIndex || readWordSpan(line, endIndex).role === 'noteStart';
-  const followsLink =
-    line.hasBefore(startIndex, 'additionWords') ||
-    line.hasBefore(line.skipBack(startIndex, 'fruitPartLinks'), 'fruitParts');
-  if (hasQuantity && isInDigits && isElliptic && followsLink) return true;
-  if (endIndex === clause.endIndex) return followsApproximation(line, count) && (isInDigits || count.quantity >= 1);
   const rest = line.slice(endIndex, clause.endIndex);
-  if (line.isAttached(endIndex) || !isCountOf(count, rest)) return false;
-  if (readWordSpan(line, endIndex).role === 'size' || findCountedNoun(line, endIndex) !== null) return true;
-
-  // What joins or replaces a count is a count: "2 eggs plus 2 whites". So is the "1 more" after any amount.
-  const links: Term[] = isInDigits ? ['sumLinks', 'alternativeWords'] : ['additionWords'];
-  const hasMainUnit =
-    mainUnit === null || mainUnit.kind === 'portion' || line.lexicon.foods.sameFoodWords.has(rest.getKey(0));
-  if (line.hasBefore(startIndex, ...links) && hasQuantity && hasMainUnit) return true;
+  if (rest.isAttached(0) || !isCountOf(count, rest)) return false;
+  const mayOmitNoun = hasQuantity && count.quantity <= MAX_BARE_COUNT;
+  if (mayOmitNoun && (followsLink(fields, count) || (isInDigits && countsMainFood(fields, count, clause)))) return true;
+  if (rest.length === 0) return followsApproximation(line, count) && (isInDigits || count.quantity >= 1);
+  if (readWordSpan(rest, 0).role === 'size' || findCountedNoun(line, endIndex) !== null) return true;
   // A grade such as "55 flour" is never a fraction.
   const nextFoods = isInDigits ? rest.slice(0, MAX_FOOD_OFFSET).listFoods() : [];
   return nextFoods.some(({ food }) => food.isCountable || count.quantity < 1);

@@ -1,15 +1,11 @@
-import once from 'lodash/once';
-
 import { APPROXIMATION_SIGN } from '@domain/foods/convert-food-measure';
 import type { Language } from '@domain/languages/language';
 import { getLexicon } from '@domain/languages/lexicon';
-import { listMultilingualPhrases } from '@domain/languages/word-lists';
 import type { DecimalMark } from '@domain/measures/format-quantity';
-import { indexPhrases, matchPhrase } from '@domain/text/phrase-index';
-import { tokenize } from '@domain/text/tokenize';
 
 import type { AmountMarks, IngredientContent } from './ingredient';
 import { skipMeasures } from './sizes';
+import { matchesInAnyLanguage } from './text-queries';
 import { skipFruitParts } from './word-spans';
 import { createTokenLine, type TokenLine } from '../tokens/token-line';
 import { findUnit, joinQuantityAndUnit } from '../tokens/unit-text';
@@ -45,15 +41,10 @@ function formatStandaloneUnit(unitText: string, name: string): string {
   return takesPartitive && !name.toLowerCase().startsWith(`${partitive} `) ? `${unitText} ${partitive}` : unitText;
 }
 
-/** The remarks that `parseIngredientLine` makes of the "about" before an amount, in any language. */
-const getApproximations = once(() => indexPhrases(listMultilingualPhrases('approximations')));
-
-/** Splits "(about) plums" into "about" and "plums". The first is empty for other names. */
+/** Splits "(about) plums", which `parseIngredientLine` makes of "about 6 plums". The first is empty for other names. */
 function splitApproximation(name: string): [approximation: string, rest: string] {
   const [brackets = '', words = ''] = /^\(([^()\d]+)\) /.exec(name) ?? [];
-  const tokens = tokenize(words).filter(({ key }) => key !== '.');
-  const isApproximation = words !== '' && matchPhrase(tokens, 0, getApproximations())?.endIndex === tokens.length;
-  return isApproximation ? [words, name.slice(brackets.length)] : ['', name];
+  return matchesInAnyLanguage(words, 'approximations', '.') ? [words, name.slice(brackets.length)] : ['', name];
 }
 
 function formatAmountAndName(
@@ -72,7 +63,8 @@ function formatAmountAndName(
 
   const line = createTokenLine(name);
   const fruitIndex = skipFruitParts(line);
-  if (fruitIndex > 0) return { amount: `${line.getText(0, fruitIndex)} ${amount}`, name: line.getText(fruitIndex) };
+  if (fruitIndex > 0 && !line.isAttached(fruitIndex))
+    return { amount: `${line.getText(0, fruitIndex)} ${amount}`, name: line.getText(fruitIndex) };
   // The sign keeps a new count apart from a size: "1½ × 3 kg hens".
   return { amount: isScaled && line.isNumber(0) && skipMeasures(line, 0) > 0 ? `${amount} ×` : amount, name };
 }

@@ -11,15 +11,14 @@ import { createTokenLine } from '../tokens/token-line';
 
 /** Gives "can of beans" the quantity 1, and "a couple of carrots" the quantity 2. Returns other ingredients unchanged. */
 export function addImpliedCount(ingredient: IngredientContent, language: Language): IngredientContent {
-  if (ingredient.quantity !== null) return ingredient;
-  const line = ingredient.unit ? createTokenLine(ingredient.unit, language) : joinNameAndNote(ingredient, language);
+  const { quantity, unit } = ingredient;
+  if (quantity !== null) return ingredient;
+  const line = unit ? createTokenLine(unit, language) : joinNameAndNote(ingredient, language);
   if (line.hasAt(0, 'pairWords')) return parseIngredientLine(`2 ${line.getText(line.skip(0, 'pairWords'))}`, language);
 
-  const match = ingredient.unit ? readCountUnit(line, 0) : readBareUnit(line);
+  const match = unit ? readCountUnit(line, 0) : readBareUnit(line);
   if (match === null || match.spelling.isPlural) return ingredient;
   const text = line.lexicon.words.capitalisesNouns && match.spellingIndex === 0 ? line.text : lowerFirst(line.text);
-  const counted = ingredient.unit
-    ? { ...ingredient, quantity: 1, unit: text }
-    : parseIngredientLine(`1 ${text}`, language);
+  const counted = unit ? { ...ingredient, quantity: 1, unit: text } : parseIngredientLine(`1 ${text}`, language);
   return counted.unit === null ? ingredient : counted;
 }

@@ -11,7 +11,6 @@ import { formatNote } from './format-ingredient';
 import type { IngredientContent } from './ingredient';
 import { skipFruitParts } from './word-spans';
 import { findAmountGroups } from '../tokens/find-amounts';
-import { getModifierText } from '../tokens/read-unit';
 import { createTokenLine, type TokenLine } from '../tokens/token-line';
 import { getFinalUnit } from '../tokens/unit-text';
 
@@ -64,9 +63,5 @@ export function findIngredientFood(ingredient: IngredientContent, language: Lang
   if (unit === null) return findMeasuredFood(text, language, quantity === null ? undefined : 'count');
   const match = getFinalUnit(unit, getLexicon(language));
   const measure = MEASURE_UNITS.find(([, unitKeys]) => match && unitKeys.includes(match.unit.key));
-  return findMeasuredFood(
-    `${match ? getModifierText(match.line, match) : ''} ${text}`.trimStart(),
-    language,
-    measure?.[0],
-  );
+  return findMeasuredFood(`${match?.modifiers ?? ''} ${text}`.trimStart(), language, measure?.[0]);
 }

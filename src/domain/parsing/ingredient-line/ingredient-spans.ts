@@ -12,7 +12,7 @@ import { formatNote } from './format-ingredient';
 import type { IngredientContent } from './ingredient';
 import { findIngredientFood } from './ingredient-food';
 import { findClause, type JoinedFields } from './joined-fields';
-import { correctByPieceWeight } from './piece-weight';
+import { getRoleByPieceWeight } from './piece-weight';
 import { isProductWord, listWordSpans, type WordSpan } from './word-spans';
 import { type AmountGroup, findAmountGroups, skipApproximationBackward } from '../tokens/find-amounts';
 import { type AmountSpan, readAmount } from '../tokens/read-amount';
@@ -30,13 +30,13 @@ export interface IngredientAmount {
 
 /** Its `line` holds the quantity if that has a known unit, the unit, the name and the note. */
 export interface IngredientSpans extends JoinedFields {
-  /** The offset of the name in `line.text`. */
+  /** The offsets of the name in `line.text`. */
   readonly nameStart: number;
+  readonly nameEnd: number;
   /** True for "100 g pasta per person" and "3 parts oil", which hold for any number of servings. */
   readonly isRate: boolean;
   /** In text order. A main count without a unit is not among them. */
   readonly amounts: readonly IngredientAmount[];
-  readonly getProduct: () => Product | null;
 }
 
 /** Eight decimals cannot be taken for a group of thousands, or join a fraction that starts the name. */
@@ -75,11 +75,13 @@ function findMeasuredProduct(fields: JoinedFields, group: AmountGroup, mainProdu
 }
 
 /** A later amount or clause may have a rate of its own: "400 g pasta (100 g per person)". */
-function isRate({ line, nameIndex }: JoinedFields): boolean {
+function isRate({ line, nameIndex, mainUnit }: JoinedFields): boolean {
   if (line.hasAt(0, 'ratioWords') && !line.isJoiningHyphen(1)) return true;
   for (let index = line.skipBrackets(nameIndex); line.isWord(index) || line.isJoiningHyphen(index); index++) {
     if (!line.hasAt(index, 'distributiveWords')) continue;
-    return line.hasAt(index + 1, 'servingNouns') || isWeightOrVolume(readUnit(line, index + 1)?.unit);
+    // After a count, an amount is the size of each: "4 Schnitzel je 150 g".
+    const base = readUnit(line, index + 1) ?? (isWeightOrVolume(mainUnit) ? readAmount(line, index + 1) : null);
+    return line.hasAt(index + 1, 'servingNouns') || isWeightOrVolume(base?.unit);
   }
   return false;
 }
@@ -110,15 +112,17 @@ export function readIngredientSpans(ingredient: IngredientContent, language: Lan
   const mainUnit = findUnit(ingredient.unit, getLexicon(language));
   const amountText = mainUnit === null ? '' : formatExactAmount(ingredient);
   const line = createTokenLine(amountText + ingredient.name + formatNote(ingredient.note), language);
-  const nameIndex = line.tokens.findIndex(({ start }) => start >= amountText.length);
-  const fields = { line, nameIndex, hasQuantity: ingredient.quantity !== null, mainUnit };
+  const nameStart = amountText.length;
+  const nameIndex = line.tokens.findIndex(({ start }) => start >= nameStart);
   const getProduct = once(() => findIngredientFood(ingredient, language));
+  const fields = { line, nameIndex, hasQuantity: ingredient.quantity !== null, mainUnit, getProduct };
 
+  const bareCount = ingredient.unit === null ? (ingredient.quantity ?? 0) : 0;
   const main = amountText === '' ? null : readAmount(line, 0);
   const amounts: IngredientAmount[] = main === null ? [] : [{ role: 'main', spans: [main], getProduct }];
   let lastTotalIndex = amounts.length - 1;
   for (const group of findAmountGroups(line, main?.endIndex)) {
-    const role = correctByPieceWeight(getAmountRole(fields, group), group, line, ingredient, getProduct);
+    const role = getRoleByPieceWeight(fields, group, bareCount) ?? getAmountRole(fields, group);
     const getOwnProduct = once(() => findMeasuredProduct(fields, group, getProduct()));
     const amount = { role, spans: group.amounts, getProduct: getOwnProduct };
     const total = amounts[lastTotalIndex];
@@ -129,5 +133,12 @@ export function readIngredientSpans(ingredient: IngredientContent, language: Lan
       amounts.push(amount);
     }
   }
-  return { ...fields, nameStart: amountText.length, isRate: isRate(fields), amounts, getProduct };
+  return {
+    ...fields,
+    nameStart,
+    nameEnd: nameStart + ingredient.name.length,
+    isRate: isRate(fields),
+    amounts,
+    getProduct,
+  };
 }

@@ -1,4 +1,4 @@
-import type { WordRange } from '@domain/foods/food';
+import type { FoodMatch, WordRange } from '@domain/foods/food';
 import type { Unit } from '@domain/measures/unit';
 
 import { type AmountGroup, skipApproximationBackward } from '../tokens/find-amounts';
@@ -12,6 +12,7 @@ export interface JoinedFields {
   readonly nameIndex: number;
   readonly hasQuantity: boolean;
   readonly mainUnit: Unit | null;
+  readonly getProduct: () => FoodMatch | null;
 }
 
 const MAX_CLAUSE_TOKEN_COUNT = 12;

@@ -6,7 +6,6 @@ import { isCountOf, isSingular, startsProductName } from './counted-noun';
 import { findLengthEndIndex, isAmountByLength, isMultipack, skipMeasures, skipSize } from './sizes';
 import { splitNote } from './split-note';
 import { readWordSpan } from './word-spans';
-import { findAmountGroups } from '../tokens/find-amounts';
 import { type AmountSpan, hasUnit, type MeasureSpan, readAmount } from '../tokens/read-amount';
 import { readCountUnit, readUnit, type UnitMatch } from '../tokens/read-unit';
 import { createTokenLine, type TokenLine } from '../tokens/token-line';
@@ -20,9 +19,6 @@ export interface LineAmount extends QuantityRange {
   /** Text that goes before the note, such as the "(15 ounce)" of "2 x 15 ounce cans". */
   readonly notePrefix?: string;
 }
-
-const QUANTITY_OF_ONE: QuantityRange = { quantity: 1, quantityMax: null };
-const NO_QUANTITY: QuantityRange = { quantity: null, quantityMax: null };
 
 /** Returns the line from `index` on, without the comma or "of" that joins it to an amount. */
 function sliceRest(line: TokenLine, index: number): TokenLine {
@@ -45,11 +41,10 @@ function formatSize(size: TokenLine, { unit }: UnitMatch): string {
     .getText()
     .replace(/^[([]|[)\]]$/g, '')
     .replace(/ ?[([](?!.*[)\]])/, '/');
-  const isLength = findAmountGroups(size).some(({ amounts }) => amounts[0].unit?.kind === 'length');
+  const isLength = size.scanSpans(readAmount).some((amount) => amount.unit?.kind === 'length');
   const isExplicit = size.includes('sizeSuffixes') || size.includes('sizePrefixes') || size.includes('totals');
-  return unit.kind === 'container' || isLength || isExplicit
-    ? `(${text})`
-    : `(${text} ${size.lexicon.words.remarks.each})`;
+  const needsEach = unit.kind !== 'container' && !isLength && !isExplicit;
+  return needsEach ? `(${text} ${size.lexicon.words.remarks.each})` : `(${text})`;
 }
 
 /** Completes an amount with the text after its unit. Returns null if the unit's word is, or starts, the product. */
@@ -103,7 +98,7 @@ function splitUncountedSize(line: TokenLine): LineAmount | null {
   const { unit, spelling } = readUnit(line, skipSize(line, 0)) ?? {};
   const isOnePack = unit?.kind === 'container' && /^1-\d+(?![\d/])/.test(line.getText());
   const startsWithCount = spelling?.isPlural || isOnePack || readWordSpan(line, 1).role === 'separator';
-  if (!startsWithCount) return splitSizedUnit(line, 0, QUANTITY_OF_ONE);
+  if (!startsWithCount) return splitSizedUnit(line, 0, { quantity: 1, quantityMax: null });
   const count = readAmount(line.slice(0, 1), 0);
   return count && splitSizedUnit(line, line.skip(1, '-'), count);
 }
@@ -117,13 +112,9 @@ function countsSizedFood(line: TokenLine, count: AmountSpan): boolean {
 
 /** Adds the half of "1 cebolla y media" to `count`. */
 function addFinalHalf({ quantity, quantityMax }: AmountSpan, rest: TokenLine): LineAmount {
-  const endIndex = (quantityMax === null && rest.skipBack(rest.length, 'halfSuffixes')) || rest.length;
-  return {
-    quantity: quantity + (endIndex < rest.length ? 0.5 : 0),
-    quantityMax,
-    unit: null,
-    rest: rest.slice(0, endIndex),
-  };
+  const name = rest.slice(0, rest.skipBack(rest.length, 'halfSuffixes'));
+  const hasHalf = quantityMax === null && name.length > 0 && name.length < rest.length;
+  return { quantity: hasHalf ? quantity + 0.5 : quantity, quantityMax, unit: null, rest: hasHalf ? name : rest };
 }
 
 /** Reads a number that no unit follows directly: "2 eggs", "3x milk", "2 x 400g tins". */
@@ -189,7 +180,7 @@ export function readBareUnit(line: TokenLine): UnitMatch | null {
 /** Reads a unit that has no number. "Cup of milk" and "taza y media" get their quantity, and "pinch of salt" keeps none. */
 function splitBareUnit(line: TokenLine): LineAmount | null {
   const match = readBareUnit(line);
-  if (match?.unit.isStandalone) return splitAfterUnit(line, NO_QUANTITY, match);
+  if (match?.unit.isStandalone) return splitAfterUnit(line, { quantity: null, quantityMax: null }, match);
   if (!isWeightOrVolume(match?.unit)) return null;
   return splitLeadingAmount(createTokenLine(`1 ${line.getText()}`, line.lexicon.language));
 }

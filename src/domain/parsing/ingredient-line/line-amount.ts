@@ -67,12 +67,22 @@ function splitInvertedAmount(line: TokenLine): LineAmount | null {
   return splitLeadingAmount(createTokenLine(text, line.lexicon.language));
 }
 
+/** Returns whether the first token adds nothing to the amount after it: "• 2", "x3", "a ½ cup", "1 scant ½ cup". */
+function startsWithFiller(line: TokenLine): boolean {
+  if (line.getKey(0) === '1' && line.hasAt(1, 'unitModifiers')) {
+    const amount = readAmount(line, line.skip(1, 'unitModifiers'));
+    return amount?.unit?.kind === 'volume' && amount.quantity < 1;
+  }
+  const isBullet = line.hasAt(0, '*-•▢') && !line.isAttached(1);
+  return isBullet || (line.isMultiplicationSign(0) && line.isNumber(1)) || isFractionAfterArticle(line, 1);
+}
+
 /** Takes the amount out of `line`, whether it starts the line, ends it, or follows a label or "juice of". */
 export function splitLineAmount(line: TokenLine): LineAmount {
-  const skipsFirstToken = (line.isMultiplicationSign(0) && line.isNumber(1)) || isFractionAfterArticle(line, 1);
+  const start = startsWithFiller(line) ? line.slice(1) : line;
   const amount =
-    splitLeadingAmount(skipsFirstToken ? line.slice(1) : line) ??
-    splitQualifiedAmount(line) ??
+    splitLeadingAmount(start) ??
+    splitQualifiedAmount(start) ??
     splitInvertedAmount(line) ??
     splitFruitCount(line) ??
     splitLabelledAmount(line) ??

@@ -1,7 +1,8 @@
 import compact from 'lodash/compact';
 
-import type { Aisle, FoodMatch } from '@domain/foods/food';
-import { isKindOf } from '@domain/foods/food-catalogue';
+import { GRADED_FOOD_IDS } from '@domain/foods/catalogue/graded-foods';
+import type { Aisle, Food, FoodMatch } from '@domain/foods/food';
+import { isKindOf, listAncestorIds } from '@domain/foods/food-catalogue';
 import { getProductKey } from '@domain/foods/product';
 import type { Language } from '@domain/languages/language';
 import { toLookupKey } from '@domain/text/lookup-key';
@@ -25,8 +26,6 @@ const CLAUSE_BOUNDARY = /[;:()[\]*]|(?:,|(?<!(?:^|[ .(;])[a-z])\.)(?!\d)| [-â€“â
 const QUALIFIER_ROLES = new Set<WordRole>(['name', 'qualifier', 'processing', 'conjunction']);
 /** A longer clause is a sentence about the dish. */
 const MAX_QUALIFIER_WORD_COUNT = 3;
-/** Apart from dairy, the foods that are sold by a percentage of fat, cocoa or acid. */
-const GRADED_FOOD_ID = /chocolate|mince|vinegar/;
 /** The fat content of the richest cream. */
 const MAX_LIQUID_GRADE_PERCENT = 55;
 /** In these aisles, and for an unknown food, "hot" is a variety. */
@@ -58,10 +57,11 @@ function namesKind(clause: string, name: string, language: Language): boolean {
 }
 
 /** Tells the content of a product, as in "milk (2%)" and "flour (12% protein)", from its share of the recipe. */
-function isGrade({ tokens, lexicon }: TokenLine, name: string): boolean {
-  const { id = '', aisle, isLiquid } = findTextFood(name, lexicon.language)?.food ?? {};
+function isGrade({ tokens }: TokenLine, food: Food | null = null): boolean {
+  const { id = '', aisle, isLiquid } = food ?? {};
   if (isLiquid && tokens.some(({ key }) => Number(key) > MAX_LIQUID_GRADE_PERCENT)) return false;
-  if (aisle === 'dairy' || GRADED_FOOD_ID.test(id)) return true;
+  if (aisle === 'dairy' || [id, ...listAncestorIds(food)].some((kindId) => GRADED_FOOD_IDS.includes(kindId)))
+    return true;
   return (aisle === 'meat' || aisle === 'baking') && tokens.some(({ kind }) => kind === 'word');
 }
 
@@ -78,7 +78,7 @@ function classifyClause(line: TokenLine, words: readonly WordSpan[], name: strin
   const { language } = lexicon;
   if (line.hasAt(0, 'alternativeWords', 'exampleOpeners')) return findTextFood(clause, language) && 'suggestion';
   if (tokens.some(({ key }) => lexicon.foods.commentWords.has(key))) return null;
-  if (tokens.some(({ key }) => key === '%')) return isGrade(line, name) ? 'qualifier' : null;
+  if (line.includes('%')) return isGrade(line, findTextFood(name, language)?.food) ? 'qualifier' : null;
   if (measuresOtherFood(line, name)) return 'suggestion';
   if (words.length > MAX_QUALIFIER_WORD_COUNT)
     return !words.some(isVerbForm) && namesKind(clause, name, language) ? 'suggestion' : null;

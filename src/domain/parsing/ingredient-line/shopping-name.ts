@@ -82,21 +82,19 @@ function findProductStart(line: TokenLine, words: readonly WordSpan[], unit: Uni
 function startsRemark(line: TokenLine, words: readonly WordSpan[], index: number): boolean {
   const [previousWord, word, nextWord] = [words[index - 1], words[index], words[index + 1]];
   if (word === undefined || line.hasAt(word.startIndex, 'productEnds')) return true;
+  if (line.hasAt(word.startIndex, 'additionWords') && !line.isNumber(word.startIndex - 1)) return true;
   // A point ends a sentence after a food, unlike in "St. Agur".
   if (line.hasAt(word.startIndex, '.')) return line.listFoods().some(({ endIndex }) => endIndex === word.startIndex);
   if (word.role === 'number') {
     const nextKey = line.getKey(word.endIndex);
     const isLinked =
       previousWord?.role === 'conjunction' ||
-      line.hasBefore(word.startIndex, '+') ||
       (previousWord?.role === 'connector' && !line.hasAt(previousWord.startIndex, 'partitives', 'rangeWords'));
     return (isLinked && nextKey !== '%') || nextKey === '°' || skipMeasures(line, word.startIndex) === line.length;
   }
-  // "Salt + more" ends in links, which would read as an amount of the row.
+  // "Salt or more" ends in links.
   if (words.slice(index).every(({ role }) => LINK_ROLES.has(role)) && words.at(-1)?.role !== 'symbol') return true;
-  if (nextWord === undefined) return word.role === 'preparation';
-  const precedesLastPreparation = nextWord.role === 'preparation' && index === words.length - 2;
-  if (nextWord.role === 'adverb' || precedesLastPreparation) return word.role === 'preparation';
+  if (nextWord === undefined || nextWord.role === 'adverb') return word.role === 'preparation';
   return isVerbForm(word) && line.skip(nextWord.startIndex, 'instructionLinks') === nextWord.endIndex;
 }
 

@@ -32,22 +32,14 @@ export function findLengthEndIndex(line: TokenLine, amount: AmountSpan): number 
   return line.hasAt(wordIndex, 'dimensions') ? line.skip(wordIndex, 'dimensions') : side.endIndex;
 }
 
-/** Returns the index after the weight, volume or length that `amount` starts, or null. */
-function findMeasureEndIndex(line: TokenLine, amount: AmountSpan | null): number | null {
-  if (amount === null || amount.notation === 'article') return null;
-  return isWeightOrVolume(amount.unit) ? amount.endIndex : findLengthEndIndex(line, amount);
-}
-
-/**
- * Returns the index after the weights, volumes and lengths at `index`, such as "500g/1lb 2oz", or `index`.
- * `amount` is the amount at `index`.
- */
-export function skipMeasures(line: TokenLine, index: number, amount = readAmount(line, index)): number {
-  let endIndex = findMeasureEndIndex(line, amount) ?? index;
-  for (let count = 1; endIndex > index && count < MAX_MEASURE_COUNT; count++) {
-    const measureEndIndex = findMeasureEndIndex(line, readAmount(line, line.skip(endIndex, '-/x×+')));
-    if (measureEndIndex === null) break;
+/** Returns the index after the weights, volumes and lengths at `index`, such as "500g/1lb 2oz", or `index`. */
+export function skipMeasures(line: TokenLine, index: number, firstAmount = readAmount(line, index)): number {
+  let endIndex = index;
+  for (let count = 0, amount = firstAmount; amount && count < MAX_MEASURE_COUNT; count++) {
+    const measureEndIndex = isWeightOrVolume(amount.unit) ? amount.endIndex : findLengthEndIndex(line, amount);
+    if (measureEndIndex === null || amount.notation === 'article') break;
     endIndex = measureEndIndex;
+    amount = readAmount(line, line.skip(endIndex, '-/x×+'));
   }
   return endIndex;
 }
@@ -56,10 +48,8 @@ export function skipMeasures(line: TokenLine, index: number, amount = readAmount
 export function skipSize(line: TokenLine, index: number, amount?: AmountSpan): number {
   const bracketIndex = skipMeasures(line, index, amount);
   const endIndex = line.skipBrackets(bracketIndex);
-  for (let offset = 0; offset < MAX_NUMBER_OFFSET && bracketIndex + offset < endIndex; offset++) {
-    if (line.isNumber(bracketIndex + offset)) return endIndex;
-  }
-  return bracketIndex;
+  const firstTokens = line.tokens.slice(bracketIndex, Math.min(endIndex, bracketIndex + MAX_NUMBER_OFFSET));
+  return firstTokens.some(({ kind }) => kind === 'number') ? endIndex : bracketIndex;
 }
 
 /** Returns the index after a size with its container or piece, such as "400 g tins" or "x 2 oz slices", or `index`. */

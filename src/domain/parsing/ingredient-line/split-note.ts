@@ -4,17 +4,8 @@ import { isProductWord, isVerbForm, listWordSpans, type WordSpan } from './word-
 import { readAmount } from '../tokens/read-amount';
 import type { TokenLine } from '../tokens/token-line';
 
-interface NameAndNote {
-  readonly name: TokenLine;
-  readonly note: string | null;
-}
-
 /** Bounds the look-ahead at each comma. */
 const MAX_LIST_WORD_COUNT = 24;
-
-function isComma(line: TokenLine, word: WordSpan | undefined): boolean {
-  return word !== undefined && line.hasAt(word.startIndex, ',');
-}
 
 function isRemark(listItem: readonly WordSpan[]): boolean {
   const isAlternative = listItem[0]?.role === 'conjunction';
@@ -31,7 +22,7 @@ function continuesProductList(line: TokenLine, words: readonly WordSpan[]): bool
   const listItem = (endIndex === -1 ? words : words.slice(0, endIndex)).filter(({ role }) => role !== 'symbol');
   if (isRemark(listItem)) return false;
   if (listItem.some(({ role }) => role === 'conjunction')) return isProductWord(listItem.at(-1));
-  return isComma(line, words[endIndex]) && continuesProductList(line, words.slice(endIndex + 1));
+  return line.hasAt(words[endIndex]?.startIndex ?? -1, ',') && continuesProductList(line, words.slice(endIndex + 1));
 }
 
 /** Returns whether the token at `index` is the colon of a leading "Garnish:" or "Topping:". */
@@ -57,7 +48,7 @@ function startsNote(line: TokenLine, words: readonly WordSpan[], index: number):
   const { role, startIndex = 0 } = words[index] ?? {};
   if (role !== 'separator') return role === 'noteStart' && !linksFoodName(line, startIndex);
   if (index === words.length - 1) return false;
-  if (!isComma(line, words[index])) return !endsSectionLabel(line, startIndex);
+  if (!line.hasAt(startIndex, ',')) return !endsSectionLabel(line, startIndex);
   const separatesQualifiers =
     words[index - 1]?.role === 'qualifier' &&
     words[index + 1]?.role === 'qualifier' &&
@@ -69,7 +60,7 @@ function startsNote(line: TokenLine, words: readonly WordSpan[], index: number):
  * Splits the text after an ingredient's amount where its note starts: at punctuation, at a phrase such as
  * "to taste", or at brackets that no more of the name follows. A note keeps its brackets.
  */
-export function splitNote(line: TokenLine): NameAndNote {
+export function splitNote(line: TokenLine): { readonly name: TokenLine; readonly note: string | null } {
   const words = listWordSpans(line);
   // The name of "plus 2 tsp, olive oil" does not end at the comma.
   const termIndex = line.skip(0, 'sumLinks');

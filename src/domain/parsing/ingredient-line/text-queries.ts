@@ -1,45 +1,28 @@
-import type { QuantityBounds } from '@domain/measures/measure';
-import type { Unit } from '@domain/measures/unit';
+import { LANGUAGES } from '@domain/languages/language';
+import type { Term } from '@domain/languages/word-lists';
 
-import { findLengthEndIndex, skipMeasures } from './sizes';
+import { skipMeasures } from './sizes';
 import { isProductWord, listWordSpans } from './word-spans';
-import { getUnitText, readAmount, readSimpleAmount } from '../tokens/read-amount';
+import { readSimpleAmount } from '../tokens/read-amount';
 import { createTokenLine } from '../tokens/token-line';
 
-/** The amount that starts a text. Offsets refer to that text. */
-interface InitialAmount extends QuantityBounds {
-  readonly unit: Unit | null;
-  readonly unitText: string | null;
-  readonly quantityEnd: number;
-  readonly end: number;
-}
-
-/** Returns the number or range in digits that starts `text`, with its unit. */
-export function readInitialAmount(text: string): InitialAmount | null {
+/** Returns whether `text` is one amount in digits and nothing else, such as "200 g". */
+export function isBareAmount(text: string): boolean {
   const line = createTokenLine(text);
   const amount = readSimpleAmount(line, 0);
-  if (amount?.notation !== 'digits') return null;
-  const quantityEnd = line.tokens[(amount.unitMatch?.startIndex ?? amount.endIndex) - 1]?.end ?? 0;
-  return { ...amount, unitText: getUnitText(line, amount), quantityEnd };
+  return amount?.notation === 'digits' && line.skip(amount.endIndex, '.') === line.length;
 }
 
-/** Returns whether `text` is one amount and nothing else, such as "200 g". */
-export function isBareAmount(text: string): boolean {
-  return readInitialAmount(text)?.end === text.replace(/\.$/, '').length;
-}
-
-/** Returns the offset after the weights, volumes and lengths that start `text`, or 0. */
-export function findMeasuresEnd(text: string): number {
+/** Returns the weights, volumes and lengths that start `text`, or an empty string. */
+export function getLeadingMeasures(text: string): string {
   const line = createTokenLine(text);
-  return line.tokens[skipMeasures(line, 0) - 1]?.end ?? 0;
+  return line.getText(0, skipMeasures(line, 0));
 }
 
-/** Returns the offset after the length that starts `text`, or 0. */
-export function findLengthEnd(text: string): number {
-  const line = createTokenLine(text);
-  const amount = readAmount(line, 0);
-  const endIndex = amount && findLengthEndIndex(line, amount);
-  return endIndex === null ? 0 : (line.tokens[endIndex - 1]?.end ?? 0);
+/** Returns whether `text` consists of `terms` in any language. Each term may be missing. */
+export function matchesInAnyLanguage(text: string, ...terms: Term[]): boolean {
+  const lines = text === '' ? [] : LANGUAGES.map((language) => createTokenLine(text, language));
+  return lines.some((line) => line.skip(0, ...terms) === line.length);
 }
 
 /** Returns false for text that only leads up to a product, such as "(200 g)" or "peeled, cored". */

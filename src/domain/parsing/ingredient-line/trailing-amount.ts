@@ -3,6 +3,7 @@ import dropRightWhile from 'lodash/dropRightWhile';
 import type { UnitKey } from '@domain/measures/unit';
 
 import { findCountedNoun } from './counted-noun';
+import { MAX_BARE_COUNT } from './food-count';
 import { formatNote } from './format-ingredient';
 import { type LineAmount, splitLeadingAmount } from './leading-amount';
 import { splitNote } from './split-note';
@@ -11,8 +12,6 @@ import { type AmountSpan, readAmount } from '../tokens/read-amount';
 import { readCountUnit, readUnit } from '../tokens/read-unit';
 import { createTokenLine, type TokenLine } from '../tokens/token-line';
 
-/** A larger bare number after a name is a grade or a weight, as in "flour 405" and "mince 500". */
-const MAX_BARE_COUNT = 36;
 /** More words before a final amount are a sentence, whose order must stay. */
 const MAX_NAME_WORD_COUNT = 7;
 const REMARK_ROLES = new Set<WordRole>(['connector', 'noteStart', 'separator', 'brackets']);

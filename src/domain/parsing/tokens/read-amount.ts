@@ -61,35 +61,32 @@ function isOrdinalOrGrade(line: TokenLine, index: number, { value, endIndex }: N
   return Number.isInteger(value) && line.isAttached(endIndex) && line.hasAt(endIndex, 'ordinalSuffixes');
 }
 
-/** Returns whether `words` start with the plural of a food, unlike "of the eggs". That of "16/20 prawns" has a grade. */
-function startsWithPluralFood(words: TokenLine, mayBeGrade: boolean): boolean {
-  const [mention] = words.listFoods();
-  if (mention === undefined || (mayBeGrade && mention.food.aisle === 'fish')) return false;
-  const name = words.getText(mention.startIndex, mention.endIndex);
-  const isPlural =
-    readCountUnit(words, mention.endIndex)?.spelling.isPlural ?? inflectFoodName(name, mention, 'singular') !== name;
-  return isPlural && !words.hasAt(0, 'partitives', 'determiners');
-}
+/** Returns whether "2/3 cloves" or "200/250 g" starts at `index`. A fraction takes no plural, except in "2/3 cups". */
+function isSlashRange(line: TokenLine, index: number, min: number, max: number): boolean {
+  if (!(min > 1 && max > min && max <= 2 * min && isValidQuantity(max))) return false;
+  const words = line.slice(index + 3, index + 3 + MAX_FOOD_TOKEN_COUNT);
+  const { unit, spelling } = readUnit(words, 0) ?? {};
+  if (unit?.system === 'metric') return min >= 10;
+  if (unit && spelling) return spelling.isPlural && (isCountUnit(unit) || unit.key === 'tbsp');
 
-/** Reads the ranges "2/3 cloves" and "200/250 g". A fraction takes no plural, except in "2/3 cups" and the like. */
-function readSlashRange(line: TokenLine, index: number): RangeMatch | null {
-  if (line.tokens[index + 1]?.text !== '/') return null;
-  const [quantity, quantityMax, endIndex] = [Number(line.getKey(index)), Number(line.getKey(index + 2)), index + 3];
-  if (!(quantity > 1 && quantityMax > quantity && quantityMax <= 2 * quantity && isValidQuantity(quantityMax)))
-    return null;
-  const { unit, spelling } = readUnit(line, endIndex) ?? {};
-  const isRange = unit
-    ? (spelling?.isPlural && (isCountUnit(unit) || unit.key === 'tbsp')) || (unit.system === 'metric' && quantity >= 10)
-    : index === 0 && startsWithPluralFood(line.slice(endIndex, endIndex + MAX_FOOD_TOKEN_COUNT), quantity >= 10);
-  return isRange ? { quantity, quantityMax, notation: 'digits', endIndex } : null;
+  const [mention] = index === 0 && !words.hasAt(0, 'partitives', 'determiners') ? words.listFoods() : [];
+  // "16/20 prawns" have a grade.
+  if (mention === undefined || (min >= 10 && mention.food.aisle === 'fish')) return false;
+  const name = words.getText(mention.startIndex, mention.endIndex);
+  return (
+    readCountUnit(words, mention.endIndex)?.spelling.isPlural ?? inflectFoodName(name, mention, 'singular') !== name
+  );
 }
 
 /** Returns the number, or the ascending range ("2-3", "two or three"), that starts at `index`. */
 function readRange(line: TokenLine, index: number): RangeMatch | null {
   const lower = readWrittenNumber(line, index);
   if (lower === null || !isValidQuantity(lower.value)) return null;
-  const slashRange = readSlashRange(line, index);
-  if (slashRange !== null || isOrdinalOrGrade(line, index, lower)) return slashRange;
+  if (line.tokens[index + 1]?.text === '/') {
+    const [min, max] = [Number(line.getKey(index)), Number(line.getKey(index + 2))];
+    if (isSlashRange(line, index, min, max)) return { ...lower, quantity: min, quantityMax: max, endIndex: index + 3 };
+  }
+  if (isOrdinalOrGrade(line, index, lower)) return null;
   const { value: quantity, endIndex } = lower;
   const upperIndex = skipRangeLink(line, index, endIndex);
   const upper = upperIndex > endIndex ? readWrittenNumber(line, upperIndex) : null;
@@ -131,17 +128,15 @@ function isCommensurable(first: MeasureSpan, second: AmountSpan | null): second 
 
 /** Extends `first` over a remainder that has no unit: "un litre et demi", "1 verre ½ de lait", "1 kg 500 de pommes". */
 function appendBareRemainder(line: TokenLine, first: MeasureSpan, second: AmountSpan | null): MeasureSpan {
-  const extend = (fraction: number, endIndex: number): MeasureSpan =>
-    fraction < 1
-      ? { ...first, quantity: first.quantity + fraction, ...line.getSpan(first.startIndex, endIndex) }
-      : first;
   const halfEndIndex = line.skip(first.endIndex, 'halfSuffixes');
   // In "1 cup and a half teaspoon" the half starts an amount of its own.
-  if (halfEndIndex > first.endIndex && readUnit(line, halfEndIndex) === null) return extend(0.5, halfEndIndex);
+  if (halfEndIndex > first.endIndex && readUnit(line, halfEndIndex) === null)
+    return { ...first, quantity: first.quantity + 0.5, ...line.getSpan(first.startIndex, halfEndIndex) };
   if (second?.notation !== 'digits') return first;
-  if (!line.hasAt(second.endIndex, 'partitives') && second.start > first.end) return first;
-  const isGrams = first.unit.key === 'kg' && second.quantity >= 100;
-  return extend(isGrams ? second.quantity / 1000 : second.quantity, second.endIndex);
+  const { quantity, start, end, endIndex } = second;
+  const fraction = first.unit.key === 'kg' && quantity >= 100 ? quantity / 1000 : quantity;
+  const isRemainder = fraction < 1 && (start === first.end || line.hasAt(endIndex, 'partitives'));
+  return isRemainder ? { ...first, quantity: first.quantity + fraction, endIndex, end } : first;
 }
 
 /** Extends `first` over the terms that may follow it in ever smaller units: "1 lb 2 oz", "1 cup minus 2 tbsp". */

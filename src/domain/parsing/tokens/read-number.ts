@@ -60,11 +60,8 @@ export function readDigits(line: TokenLine, index: number): NumberMatch | null {
   const groupIndex = line.isAttached(index + 2) ? line.skip(index + 1, "'") : index + 1;
   const group = line.getKey(groupIndex);
   if (line.isNumber(groupIndex) && (groupIndex > index + 1 ? /^\d+$/ : THOUSANDS_GROUP).test(group)) {
-    return {
-      value: Number(key + (group.length === 3 ? '' : '.') + group),
-      notation: 'digits',
-      endIndex: groupIndex + 1,
-    };
+    const value = Number(group.length === 3 ? key + group : `${key}.${group}`);
+    return { value, notation: 'digits', endIndex: groupIndex + 1 };
   }
   const part = readFraction(line, line.skip(index + 1, '-'));
   return part !== null && part.value < 1

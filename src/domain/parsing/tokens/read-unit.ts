@@ -13,6 +13,8 @@ export interface UnitMatch {
   readonly spellingEndIndex: number;
   readonly endIndex: number;
   readonly spelling: UnitSpelling;
+  /** The "heaped" of "heaped tsp", or an empty string. */
+  readonly modifiers: string;
 }
 
 const MAX_MODIFIER_COUNT = 2;
@@ -57,20 +59,17 @@ export function readUnit(line: TokenLine, startIndex: number): UnitMatch | null 
   // The apostrophe of "3 pounds' worth" belongs to the unit.
   const isPossessive = spelling.isPlural && line.hasAt(endIndex, "'") && !line.isAttached(endIndex + 1);
   const spellingEndIndex = isPossessive ? endIndex + 1 : skipAbbreviationPoint(line, endIndex, spelling);
+  const unitEndIndex = skipFinalModifier(line, spellingEndIndex);
   return {
     // A capital T is a tablespoon and a small t a teaspoon. Letter case matters nowhere else.
     unit: unit.key === 'tsp' && line.tokens[spellingIndex]?.text === 'T' ? UNITS.tbsp : unit,
     startIndex,
     spellingIndex,
     spellingEndIndex,
-    endIndex: skipFinalModifier(line, spellingEndIndex),
+    endIndex: unitEndIndex,
+    modifiers: `${line.getText(startIndex, spellingIndex)} ${line.getText(spellingEndIndex, unitEndIndex)}`.trim(),
     spelling,
   };
-}
-
-/** Returns the "heaped" of "heaped tsp", or an empty string. */
-export function getModifierText(line: TokenLine, match: UnitMatch): string {
-  return `${line.getText(match.startIndex, match.spellingIndex)} ${line.getText(match.spellingEndIndex, match.endIndex)}`.trim();
 }
 
 /** Like `readUnit`, for a container or a portion only. */

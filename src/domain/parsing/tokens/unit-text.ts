@@ -7,11 +7,10 @@ import { listUnitEntries } from '@domain/languages/word-values';
 import { type DecimalMark, formatQuantityRange } from '@domain/measures/format-quantity';
 import type { Measure, QuantityRange } from '@domain/measures/measure';
 import type { Unit } from '@domain/measures/unit';
-import { copyLetterCase } from '@domain/text/letter-case';
 import { memoizeRecent } from '@domain/text/memoize-recent';
 import { applyTextEdits } from '@domain/text/text-edits';
 
-import { getGrammaticalNumber, inflectWords, readWordPair } from './counted-word';
+import { getGrammaticalNumber, inflectPair, replaceWords } from './inflect-words';
 import { readUnit, type UnitMatch } from './read-unit';
 import { createTokenLine, type TokenLine } from './token-line';
 
@@ -22,11 +21,6 @@ export interface WrittenAmount extends QuantityRange {
   readonly isTyped?: boolean;
 }
 
-/** A text with the unit that ends it, as "tin" does in "× 400 g tin". */
-interface FinalUnit extends UnitMatch {
-  readonly line: TokenLine;
-}
-
 const INCH_MARK = /^["”″]/;
 
 /** The spellings that have no plural in another language than English: "2 Liter", "250 gram". */
@@ -35,7 +29,8 @@ const getForeignInvariableUnits = once((): ReadonlySet<string> => {
   return new Set(entries.filter(([, { singular, plural }]) => singular === plural).map(([spelling]) => spelling));
 });
 
-function readFinalUnit(unitText: string, recipeLexicon?: Lexicon): FinalUnit | null {
+/** Returns the unit that ends `unitText`, as "tin" does in "× 400 g tin". */
+function readFinalUnit(unitText: string, recipeLexicon?: Lexicon): (UnitMatch & { readonly line: TokenLine }) | null {
   // Every lexicon has all units, but only its own modifiers.
   const hasModifier = (language: Language): boolean =>
     unitText.includes(' ') && createTokenLine(unitText, language).includes('unitModifiers');
@@ -63,17 +58,11 @@ export function inflectUnit(unitText: string, quantity: number, lexicon?: Lexico
   const match = getFinalUnit(unitText, lexicon);
   if (match === null) return unitText;
   const { line, spellingIndex, spellingEndIndex, spelling } = match;
-  const adjectives = line.tokens.map((_, index) => readWordPair(line, index, 'adjectivePairs'));
-  const edits = inflectWords(adjectives, quantity);
+  const edits = line.tokens.flatMap((_, index) => inflectPair(line, index, 'adjectivePairs', quantity) ?? []);
   const form = spelling[getGrammaticalNumber(quantity)];
-  const writtenForm = spelling.isPlural ? spelling.plural : spelling.singular;
-  if (
-    form !== writtenForm &&
-    (lexicon !== undefined || spelling.isPlural || !getForeignInvariableUnits().has(writtenForm))
-  ) {
-    const { start, end } = line.getSpan(spellingIndex, line.skip(spellingEndIndex, '.'));
-    edits.push({ start, end, text: copyLetterCase(unitText.slice(start, end), form) });
-  }
+  const agrees = form === (spelling.isPlural ? spelling.plural : spelling.singular);
+  if (!agrees && (lexicon || spelling.isPlural || !getForeignInvariableUnits().has(spelling.singular)))
+    edits.push(replaceWords(line, spellingIndex, line.skip(spellingEndIndex, '.'), form));
   return applyTextEdits(unitText, edits);
 }
 
@@ -87,8 +76,7 @@ export function joinQuantityAndUnit(amount: WrittenAmount, decimalMark?: Decimal
 /** Like `joinQuantityAndUnit`, with the unit inflected as by `inflectUnit`. */
 export function formatWrittenAmount(amount: WrittenAmount, decimalMark?: DecimalMark, lexicon?: Lexicon): string {
   const { quantity, quantityMax } = amount;
-  const unit =
-    amount.unit && quantity !== null ? inflectUnit(amount.unit, quantityMax ?? quantity, lexicon) : amount.unit;
+  const unit = amount.unit && inflectUnit(amount.unit, quantityMax ?? quantity ?? 1, lexicon);
   return joinQuantityAndUnit({ quantity, quantityMax, unit }, decimalMark, lexicon);
 }
 

@@ -6,7 +6,6 @@ import { normalizeSum } from '@domain/measures/normalize-sum';
 import { getRegionalUnit, isWeightOrVolume } from '@domain/measures/unit';
 import { type IngredientAmount, isScalable } from '@domain/parsing/ingredient-line/ingredient-spans';
 import { type AmountSpan, getUnitText, hasUnit, type MeasureSpan } from '@domain/parsing/tokens/read-amount';
-import { getModifierText } from '@domain/parsing/tokens/read-unit';
 import type { TokenLine } from '@domain/parsing/tokens/token-line';
 import { formatWrittenAmount } from '@domain/parsing/tokens/unit-text';
 
@@ -36,23 +35,16 @@ export function formatShownAmount(line: TokenLine, amount: ShownAmount, view: Re
 }
 
 export function scaleSpan(line: TokenLine, span: AmountSpan, scaleFactor: number): ShownAmount {
-  const attachUnit = ({ quantity, quantityMax }: QuantityBounds, term: AmountSpan): ShownAmount => ({
-    quantity,
-    quantityMax,
-    unit: getUnitText(line, term),
-  });
-  if (span.terms === null) return attachUnit(scaleRange(span, scaleFactor), span);
+  if (span.terms === null) return { ...scaleRange(span, scaleFactor), unit: getUnitText(line, span) };
 
   const [firstTerm, secondTerm] = span.terms;
   const separator = line.text.slice(firstTerm.end, secondTerm.start);
+  const [first, second] = [scaleSpan(line, firstTerm, scaleFactor), scaleSpan(line, secondTerm, scaleFactor)];
   // Volumes keep their terms, because the size of a pint or a cup depends on the author's country.
-  if (firstTerm.unit.kind === 'volume') {
-    const remainder = { ...scaleSpan(line, secondTerm, scaleFactor), separator };
-    return { ...scaleSpan(line, firstTerm, scaleFactor), remainder };
-  }
-  const [first, second] = normalizeSum(scaleMeasure(firstTerm, scaleFactor), scaleMeasure(secondTerm, scaleFactor));
-  if (second === undefined) return attachUnit(first, first.unit === firstTerm.unit ? firstTerm : secondTerm);
-  return { ...attachUnit(first, firstTerm), remainder: { ...attachUnit(second, secondTerm), separator } };
+  if (firstTerm.unit.kind === 'volume') return { ...first, remainder: { ...second, separator } };
+  const [quantity, rest] = normalizeSum(scaleMeasure(firstTerm, scaleFactor), scaleMeasure(secondTerm, scaleFactor));
+  const remainder = { quantity: rest, quantityMax: null, unit: getUnitText(line, secondTerm), separator };
+  return quantity === 0 ? remainder : { ...first, quantity, ...(rest > 0 && { remainder }) };
 }
 
 /**
@@ -86,7 +78,7 @@ export function findTargetForm(
   const { span, measure, isApproximate } = conversion;
   const origin = isApproximate
     ? { estimateOf: scaleSpan(line, span, scaleFactor) }
-    : { droppedModifier: getModifierText(line, span.unitMatch) };
+    : { droppedModifier: span.unitMatch.modifiers };
   return { span, amount: { ...measure, unit: measure.unit.key, ...origin }, isWritten: false };
 }
 

@@ -1,8 +1,7 @@
 import { APPROXIMATION_SIGN } from '@domain/foods/convert-food-measure';
 import type { RecipeView } from '@domain/languages/detect-locale';
 import type { Language } from '@domain/languages/language';
-import { getLexicon } from '@domain/languages/lexicon';
-import { type QuantityBounds, scaleRange } from '@domain/measures/measure';
+import { scaleRange } from '@domain/measures/measure';
 import { inflectCountedWords } from '@domain/parsing/ingredient-line/counted-noun';
 import { formatIngredientLine, formatNote } from '@domain/parsing/ingredient-line/format-ingredient';
 import { addImpliedCount } from '@domain/parsing/ingredient-line/implied-count';
@@ -12,7 +11,6 @@ import {
   MAX_INGREDIENT_LINE_LENGTH,
 } from '@domain/parsing/ingredient-line/ingredient';
 import {
-  type IngredientAmount,
   type IngredientSpans,
   isScalable,
   readIngredientSpans,
@@ -20,8 +18,6 @@ import {
 import { followsApproximation } from '@domain/parsing/ingredient-line/joined-fields';
 import { parseIngredientLine } from '@domain/parsing/ingredient-line/parse-ingredient-line';
 import { skipFruitParts } from '@domain/parsing/ingredient-line/word-spans';
-import { getGrammaticalNumber } from '@domain/parsing/tokens/counted-word';
-import type { TokenLine } from '@domain/parsing/tokens/token-line';
 import { findUnit, inflectUnit } from '@domain/parsing/tokens/unit-text';
 import { applyTextEdits, type TextEdit } from '@domain/text/text-edits';
 
@@ -36,19 +32,6 @@ function getIngredientSpans(ingredient: IngredientContent, language: Language): 
   const spans = readIngredientSpans(ingredient, language);
   spansByIngredient.set(ingredient, spans);
   return spans;
-}
-
-/** Returns the edits that make the words from `index` on agree with `count`, if they do not already. */
-function inflectCountedNoun(
-  line: TokenLine,
-  index: number,
-  writtenCount: QuantityBounds,
-  count: QuantityBounds,
-): TextEdit[] {
-  const quantity = count.quantityMax ?? count.quantity;
-  const agrees =
-    getGrammaticalNumber(quantity) === getGrammaticalNumber(writtenCount.quantityMax ?? writtenCount.quantity);
-  return agrees ? [] : inflectCountedWords(line, index, quantity);
 }
 
 /** Returns the edits for an amount inside the name or the note. */
@@ -70,11 +53,12 @@ function listInnerEdits(
   }
   if (span.unit === null && line.isNumber(span.endIndex)) text = `${text} ×`;
   else if (view.scaleFactor === 1 && line.isNumber(span.startIndex - 1)) text = `× ${text}`;
-  return [{ start, end, text }, ...(span.unit === null ? inflectCountedNoun(line, span.endIndex, span, amount) : [])];
+  const nounEdits = span.unit ? [] : inflectCountedWords(line, span.endIndex, amount.quantityMax ?? amount.quantity);
+  return [{ start, end, text }, ...nounEdits];
 }
 
 /** A bare number in the note, as in "see page 15", is no amount. A leading length, as in "9 inch crust", may be one. */
-function hasUnreadAmount(amounts: readonly IngredientAmount[], nameEnd: number): boolean {
+function hasUnreadAmount({ amounts, nameEnd }: IngredientSpans): boolean {
   return (
     !amounts.some(({ role }) => isScalable(role)) &&
     amounts.some(
@@ -91,17 +75,11 @@ function prependNote(prefix: string | undefined, note: string | null): string | 
 }
 
 /** Adds the written amount that an estimate stands for: to the brackets of its equivalents, or else after the name. */
-function addWrittenAmount(
-  { name, note }: NameAndNote,
-  text: string,
-  spans: IngredientSpans,
-  stored: NameAndNote,
-): NameAndNote {
-  const { amounts, nameIndex, nameStart } = spans;
+function addWrittenAmount({ name, note }: NameAndNote, text: string, spans: IngredientSpans): NameAndNote {
+  const { amounts, nameIndex, nameEnd } = spans;
   if (name.startsWith('(') && amounts[0]?.spans[1]?.startIndex === nameIndex + 1)
     return { name: `(${text}/${name.slice(1)}`, note };
   // After "sugar or 60 g honey", it would read as the honey's.
-  const nameEnd = nameStart + stored.name.length;
   const hasAlternative = amounts.some(({ role, spans: [{ start }] }) => role === 'alternative' && start < nameEnd);
   return hasAlternative ? { name: `(${text}) ${name}`, note } : { name, note: prependNote(`(${text})`, note) };
 }
@@ -119,9 +97,9 @@ function rewriteIngredient(ingredient: IngredientContent, recipeView: RecipeView
 
   let main = rewrites.find(({ span }) => span.start < nameStart)?.amount;
   if (nameStart === 0 && ingredient.quantity !== null) {
-    const count = { quantity: ingredient.quantity, quantityMax: ingredient.quantityMax };
-    main = { ...scaleRange(count, view.scaleFactor), unit: ingredient.unit };
-    if (ingredient.unit === null) edits.push(...inflectCountedNoun(line, skipFruitParts(line), count, main));
+    main = { ...scaleRange({ ...ingredient, quantity: ingredient.quantity }, view.scaleFactor), unit: ingredient.unit };
+    if (main.unit === null && view.scaleFactor !== 1)
+      edits.push(...inflectCountedWords(line, skipFruitParts(line), main.quantityMax ?? main.quantity));
   }
 
   const { quantity, quantityMax } = main ?? ingredient;
@@ -129,14 +107,12 @@ function rewriteIngredient(ingredient: IngredientContent, recipeView: RecipeView
   const note = ingredient.note && applyTextEdits(ingredient.note, edits, line.text.length - ingredient.note.length);
   const namePrefix = main?.remainder && formatRemainder(line, main, view).trimStart();
   const words = { name: namePrefix ? `${namePrefix} ${name}` : name, note: prependNote(main?.droppedModifier, note) };
-  const isUnscaled = view.scaleFactor !== 1 && quantity === null && hasUnreadAmount(amounts, ingredient.name.length);
+  const isUnscaled = view.scaleFactor !== 1 && quantity === null && hasUnreadAmount(spans);
   return {
     quantity,
     quantityMax,
     unit: main?.unit ? inflectUnit(main.unit, main.quantityMax ?? main.quantity, line.lexicon) : ingredient.unit,
-    ...(main?.estimateOf
-      ? addWrittenAmount(words, formatShownAmount(line, main.estimateOf, view), spans, ingredient)
-      : words),
+    ...(main?.estimateOf ? addWrittenAmount(words, formatShownAmount(line, main.estimateOf, view), spans) : words),
     ...(view.scaleFactor !== 1 && quantity !== null && { isScaled: true }),
     ...(main?.estimateOf && { isApproximate: true }),
     ...(isUnscaled && { unscaledMark: view.unscaledMark }),
@@ -151,7 +127,6 @@ export function getShownIngredient<T extends IngredientContent>(ingredient: T, v
   const isSplitNumber = ingredient.quantity !== null && ingredient.unit === null && ingredient.name.startsWith('+');
   const content = isSplitNumber ? parseIngredientLine(formatIngredientLine(ingredient), view.language) : ingredient;
   const counted = view.scaleFactor === 1 ? content : addImpliedCount(content, view.language);
-  const isToTaste =
-    counted !== content && counted.quantity === 1 && findUnit(counted.unit, getLexicon(view.language))?.isSeasoning;
+  const isToTaste = counted !== content && counted.quantity === 1 && findUnit(counted.unit)?.isSeasoning;
   return { ...ingredient, ...rewriteIngredient(isToTaste ? content : counted, view) };
 }

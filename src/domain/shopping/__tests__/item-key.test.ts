@@ -16,6 +16,18 @@ describe('getItemKey', () => {
   });
 
   it.each([
+    ['cookies', 'cookie'],
+    ['berries', 'berry'],
+    ['chillies', 'chilli'],
+    ['roes', 'roe'],
+    ['heroes', 'hero'],
+    ['molasses', 'molasses'],
+    ['hummus', 'hummus'],
+  ])('gives "%s" the stored key "%s"', (name, expected) => {
+    expect(getItemKey(name)).toBe(expected);
+  });
+
+  it.each([
     ['pasta', 'paste'],
     ['peas', 'pears'],
     ['bass', 'base'],

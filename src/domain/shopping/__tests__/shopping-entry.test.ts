@@ -71,6 +71,8 @@ describe('createRecipeEntries', () => {
     ['Any kind of soft, white, sliced bread', 'soft, white, sliced bread'],
     ['2 sticks, or 16 tbsp, butter', '2 sticks butter'],
     ['small pack mint, leaves picked', '1 small pack mint'],
+    ['4 (8 inch) flour tortillas', '4 flour tortillas (8 inch)'],
+    ['300 g flour + extra for dusting', '300 g flour'],
     ['Pinch of saffron', '1 pinch saffron'],
     ['a couple of carrots', '2 carrots'],
     ['St. Agur cheese', 'St. Agur cheese'],

@@ -82,13 +82,6 @@ function findNoteAmounts(ingredient: IngredientContent, language: Language): Sho
   return isSameProduct ? [convertSpan(line, addition)] : [];
 }
 
-/** In "2 tbsp juice from 1 lime" the lime is what to buy. */
-function resolveCountedFruit(ingredient: IngredientContent, language: Language): IngredientContent {
-  const line = createTokenLine(ingredient.name, language);
-  const index = findFruitIndex(line);
-  return index > 0 && line.isNumber(index) ? parseIngredientLine(line.getText(index), language) : ingredient;
-}
-
 /** Returns the amount that a line has only in its text, unless `description` shows it: "stock, about 1 litre". */
 function findTextAmount(ingredient: IngredientContent, description: string, language: Language): ShoppingAmount | null {
   const { line, amounts, getProduct } = readIngredientSpans(ingredient, language);
@@ -99,14 +92,16 @@ function findTextAmount(ingredient: IngredientContent, description: string, lang
   return isLabel || description.includes(line.text.slice(span.start, span.end)) ? null : convertSpan(line, span);
 }
 
-/** Takes a unit out of the name: "small pack basil", or "garlic cloves" in a row that was typed field by field. */
-function resolveUnit(fields: IngredientContent, language: Language): IngredientContent {
-  if (!isBareCount(fields)) return addImpliedCount(fields, language);
-  return { ...fields, ...splitTrailingUnit(createTokenLine(fields.name, language)) };
+/** Takes the amount to buy out of the name: "2 tbsp juice from 1 lime", "small pack basil", or a typed "garlic cloves". */
+function resolveAmount(fields: IngredientContent, language: Language): IngredientContent {
+  const line = createTokenLine(fields.name, language);
+  const fruitIndex = findFruitIndex(line);
+  if (fruitIndex > 0 && line.isNumber(fruitIndex)) return parseIngredientLine(line.getText(fruitIndex), language);
+  return isBareCount(fields) ? { ...fields, ...splitTrailingUnit(line) } : addImpliedCount(fields, language);
 }
 
 function createRecipeEntry(fields: IngredientContent, language: Language, isSplit: boolean): ShoppingEntry {
-  const ingredient = resolveUnit(fields, language);
+  const ingredient = resolveAmount(fields, language);
   const { name: remainingName, amounts } = splitAmounts(moveSizeToUnit(ingredient, language), language);
   const noteAmounts = findNoteAmounts({ ...ingredient, name: remainingName }, language);
   const { name, remark } = describeProduct(ingredient, language);
@@ -143,7 +138,7 @@ function listAddedEntries(product: IngredientContent, entry: ShoppingEntry, lang
 export function createRecipeEntries(ingredient: IngredientContent, language: Language): ShoppingEntry[] {
   return splitProducts(ingredient, language)
     .flatMap((product) => {
-      const entry = createRecipeEntry(resolveCountedFruit(product, language), language, product !== ingredient);
+      const entry = createRecipeEntry(product, language, product !== ingredient);
       return [entry, ...listAddedEntries(product, entry, language)];
     })
     .filter((entry) => isPurchasable(entry, language));

@@ -8,14 +8,17 @@ import type { IngredientContent } from '@domain/parsing/ingredient-line/ingredie
 import { findIngredientFood } from '@domain/parsing/ingredient-line/ingredient-food';
 import { findTextFood, listProductRemarks } from '@domain/parsing/ingredient-line/product-remarks';
 import { getShoppingName } from '@domain/parsing/ingredient-line/shopping-name';
+import { findLengthEndIndex } from '@domain/parsing/ingredient-line/sizes';
 import { splitNote } from '@domain/parsing/ingredient-line/split-note';
-import { containsProduct, findLengthEnd } from '@domain/parsing/ingredient-line/text-queries';
+import { containsProduct } from '@domain/parsing/ingredient-line/text-queries';
 import { endsInFood } from '@domain/parsing/ingredient-line/trailing-amount';
 import { listWordSpans, type WordRole } from '@domain/parsing/ingredient-line/word-spans';
+import { readAmount } from '@domain/parsing/tokens/read-amount';
 import { createTokenLine } from '@domain/parsing/tokens/token-line';
 import { cleanLine } from '@domain/text/clean-text';
 import { memoizeRecent } from '@domain/text/memoize-recent';
 
+import { splitUnit } from '../shopping-amount';
 import type { ShoppingEntry } from '../shopping-item';
 import { removeOuterBrackets } from './extra-amounts';
 
@@ -30,10 +33,16 @@ const BRACKETS = /\([^()]*\)/g;
 /** Brackets inside a name, and the note that a name from the editor may still hold. */
 const NAME_REMARKS = /\([^()]*\)|,.*/g;
 
-/** Returns the length that starts `text`, without which a piece of ginger is no amount: "(2-inch), peeled". */
-function listLengthRemarks(text: string, start: number, endPattern: RegExp): string[] {
-  const end = start + (/[\d¼-¾]/.test(text.charAt(start)) ? findLengthEnd(text.slice(start)) : 0);
-  return end > start && endPattern.test(text.charAt(end)) ? [text.slice(start, end)] : [];
+/** Returns a length that starts the name or brackets, without which a piece of ginger is no amount: "(2-inch), peeled". */
+function listLengthRemarks({ unit, name, note }: IngredientContent, language: Language): string[] {
+  if (splitUnit(unit).knownUnit?.kind === 'length') return [];
+  return (note?.startsWith('(') ? [name, note] : [name]).flatMap((text) => {
+    const line = createTokenLine(text, language);
+    const amount = readAmount(line, line.skip(0, '('));
+    const endIndex = amount?.notation === 'digits' ? findLengthEndIndex(line, amount) : null;
+    const isWhole = endIndex !== null && (amount?.startIndex === 0 || line.hasAt(endIndex, ')/'));
+    return isWhole ? line.getText(amount?.startIndex, endIndex) : [];
+  });
 }
 
 /** Returns what a shorter wording of `ingredient` must preserve. */
@@ -66,12 +75,12 @@ function joinAdjective({ name, remark }: Description, note: string, language: La
     : { name, remark };
 }
 
-/** Returns the choice that `fullName` offers after the food `name`: "or 2 tbsp cream", "like parsley". */
-function listNameSuggestions(name: string, fullName: string, language: Language): string[] {
-  const rest = fullName.split(name).slice(1).join(name);
-  return listProductRemarks(name, rest, language)
-    .filter(({ kind }) => kind === 'suggestion')
-    .map(({ text }) => text);
+/** Returns the choice that `fullName` offers after `product`: "or 2 tbsp cream", "like parsley". */
+function listNameSuggestions(product: IngredientContent, fullName: string, language: Language): string[] {
+  const rest = fullName.split(product.name).slice(1).join(product.name);
+  const suggestions = listProductRemarks(product.name, rest, language).filter(({ kind }) => kind === 'suggestion');
+  // In "2 long or 4 short cucumbers" the food follows the "or".
+  return suggestions.flatMap(({ text }) => (findIngredientFood(product, language) ? text : []));
 }
 
 /** Restores the size that `getShoppingName` drops, where it is a grade: "medium oatmeal", unlike "medium onion". */
@@ -91,13 +100,10 @@ function shortenLine(fields: IngredientContent, language: Language): Description
   const note = ingredient.note ?? '';
   if (name === ingredient.name + formatNote(note)) return { name, remark: '' };
 
-  // In "2 long or 4 short cucumbers" the food follows the "or".
-  const isFood = findIngredientFood({ ...ingredient, name, note: null }, language) !== null;
   const droppedTexts = [...(ingredient.name.match(NAME_REMARKS) ?? []), note];
   const remarks = uniq([
-    ...listLengthRemarks(ingredient.name, 0, / /),
-    ...(note.startsWith('(') ? listLengthRemarks(note, 1, /[)/]/) : []),
-    ...(isFood ? listNameSuggestions(name, fullName, language) : []),
+    ...listLengthRemarks(ingredient, language),
+    ...listNameSuggestions({ ...ingredient, name, note: null }, fullName, language),
     ...listProductRemarks(name, droppedTexts.join(';'), language).map(({ text }) => text),
   ]);
   const addRemarks = (shownName: string): Description => ({

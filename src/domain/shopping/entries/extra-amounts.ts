@@ -1,6 +1,6 @@
-import { LANGUAGES } from '@domain/languages/language';
 import { AMOUNT_LABELS } from '@domain/languages/shared-text-labels';
-import { readInitialAmount } from '@domain/parsing/ingredient-line/text-queries';
+import { matchesInAnyLanguage } from '@domain/parsing/ingredient-line/text-queries';
+import { readSimpleAmount } from '@domain/parsing/tokens/read-amount';
 import { createTokenLine } from '@domain/parsing/tokens/token-line';
 import { inflectUnit } from '@domain/parsing/tokens/unit-text';
 
@@ -12,26 +12,21 @@ const AMOUNT_SEPARATOR = ' + ';
 /** Group 1 is the enclosed text, which may contain one level of brackets. */
 const OUTER_BRACKETS = /^\(((?:[^()]|\([^()]*\))*)\)$/;
 
-/** Accepts "some", "etwas" and "un peu", since a list may be shared in any language. */
-function isVagueAmount(text: string): boolean {
-  return LANGUAGES.some((language) => {
-    const line = createTokenLine(text, language);
-    const wordIndex = line.skip(0, 'articles');
-    return wordIndex < line.length && line.skip(wordIndex, 'vagueAmounts') === line.length;
-  });
-}
-
 /** Returns whether `unit` is the word that a shared list, in any language, adds to a bare count. */
 function isCountLabel(unit: string, quantity: number): boolean {
   return Object.values(AMOUNT_LABELS).some(({ countUnit }) => inflectUnit(countUnit, quantity) === unit);
 }
 
 function parseExtraAmount(text: string): ShoppingAmount | null {
-  const amount = readInitialAmount(text);
-  if (amount === null) return isVagueAmount(text) ? UNSPECIFIED_AMOUNT : null;
-  if (amount.quantityMax !== null || text[amount.quantityEnd] !== ' ') return null;
-  const unit = text.slice(amount.quantityEnd + 1);
-  if (unit.length > SHOPPING_LIMITS.unitLength) return null;
+  // A list may be shared in any language: "some", "etwas", "un peu".
+  if (matchesInAnyLanguage(text, 'articles', 'vagueAmounts'))
+    return matchesInAnyLanguage(text, 'articles') ? null : UNSPECIFIED_AMOUNT;
+  const line = createTokenLine(text);
+  const amount = readSimpleAmount(line, 0);
+  if (amount?.notation !== 'digits' || amount.quantityMax !== null) return null;
+  const unitIndex = amount.unitMatch?.startIndex ?? amount.endIndex;
+  const unit = line.getText(unitIndex);
+  if (unit === '' || line.isAttached(unitIndex) || unit.length > SHOPPING_LIMITS.unitLength) return null;
   return { quantity: amount.quantity, unit: isCountLabel(unit, amount.quantity) ? null : unit };
 }
 

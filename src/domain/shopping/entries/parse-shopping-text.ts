@@ -66,8 +66,7 @@ function areTwoFoods(first: string, second: string): boolean {
   const describesFirst = firstFood !== undefined && findTypedFood(`${first}, ${second}`)?.food !== firstFood;
   // In "crisps, cheese and onion" the singular shows that the pair is a flavour.
   const [, pairedName] = splitGroceryPair(second);
-  const isFlavour =
-    pairedName !== undefined && findCountedNoun(createTokenLine(pairedName), 0)?.singular === pairedName;
+  const isFlavour = pairedName !== undefined && findCountedNoun(createTokenLine(pairedName), 0)?.text === pairedName;
   return findTypedFood(second) !== null && !describesFirst && !isFlavour;
 }
 
@@ -90,9 +89,7 @@ function splitCommaList(line: TextLine): TextLine[] {
 /** The weight or volume of countable household goods is their size, and part of their name: "30L bin bags". */
 function parseProductLine(text: string): IngredientContent {
   const ingredient = parseIngredientLine(text);
-  const food = isWeightOrVolume(splitUnit(ingredient.unit).knownUnit)
-    ? findTypedFood(ingredient.name)?.food
-    : undefined;
+  const food = isWeightOrVolume(splitUnit(ingredient.unit).knownUnit) ? findTypedFood(ingredient.name)?.food : null;
   return food?.aisle === 'household' && food.isCountable ? createUnparsedIngredient(text) : ingredient;
 }
 

@@ -17,6 +17,8 @@ describe('a doubled ingredient line', () => {
     ['en', '2 eggs plus 2 whites', '4 eggs plus 4 whites'],
     ['en', 'seven grain bread', 'seven grain bread'],
     ['en', 'two cheese blend', 'two cheese blend'],
+    ['en', '1 scant 1/4 cup oats', '½ scant cup oats'],
+    ['en', '▢ 1 can beans (15 oz)', '2 cans beans (15 oz)'],
     ['en', '1 liter water', '2 liters water'],
     ['de', '1 Liter Wasser', '2 Liter Wasser'],
     ['de', 'Abrieb einer Zitrone', 'Abrieb von 2 Zitronen'],
@@ -95,6 +97,7 @@ describe('a doubled ingredient line', () => {
   it.each([
     ['en', '100 g pasta per person'],
     ['en', '1 tsp (5 g) salt per litre of water'],
+    ['en', '1 tbsp oil per 500 g meat'],
     ['en', '1 part vinegar to 3 parts oil'],
     ['de', '1 Ei pro Person'],
     ['it', '80 g di riso a persona'],
@@ -118,6 +121,8 @@ describe('a doubled ingredient line', () => {
     ['1 kg pork ribs (about 1 rack)', '2 kg pork ribs (about 2 racks)'],
     ['6 (2 pounds) plums', '12 (4 pounds) plums'],
     ['2 leeks, cut into rings and tossed with 1 tsp oil', '4 leeks, cut into rings and tossed with 2 tsp oil'],
+    ['3 peppers (2 red, 1 green)', '6 peppers (4 red, 2 green)'],
+    ['1 tbsp sugar (or 2)', '2 tbsp sugar (or 4)'],
     ['300 g leeks (2)', '600 g leeks (4)'],
     ['3 limes, 2 juiced, 1 thinly sliced', '6 limes, 4 juiced, 2 thinly sliced'],
     ['5cm/2in ginger', '10 cm (4 in) ginger'],
@@ -129,6 +134,8 @@ describe('a doubled ingredient line', () => {
 
   it.each([
     ['en', '80/20 ground beef, 1 lb', '80/20 ground beef, 2 lb'],
+    ['en', '16/20 prawns, 1 lb', '16/20 prawns, 2 lb'],
+    ['en', '200 g T45 flour (or 55)', '400 g T45 flour (or 55)'],
     ['en', '500 g prawns (21-25)', '1000 g prawns (21-25)'],
     ['fr', '50 g de beurre 1/2 sel', '100 g de beurre 1/2 sel'],
   ] as const)('keeps the grade in the %s line "%s"', (language, line, expected) => {
@@ -154,6 +161,8 @@ describe('a doubled ingredient line', () => {
     ['en', '1 herring fillet', '2 herring fillets'],
     ['en', '1 plum or beef tomato', '2 plum or beef tomatoes'],
     ['en', '1 green chile—seeded', '2 green chiles, seeded'],
+    ['en', '1 cup dried beans or one 15-oz can beans', '2 cups dried beans or 2 × 15-oz cans beans'],
+    ['es', '1 cebolla y media', '3 cebollas'],
     ['fr', '1 pâte feuilletée', '2 pâtes feuilletées'],
     ['it', '1 rotolo di pasta sfoglia', '2 rotoli di pasta sfoglia'],
   ] as const)('makes the counted noun of the %s line "%s" agree', (language, line, expected) => {
