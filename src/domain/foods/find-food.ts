@@ -40,6 +40,7 @@ function listQualifiers({ keys, lexicon, language }: Phrase, head: FoodHead, cla
   if (head.detachedRange) remainingKeys.fill(',', head.detachedRange.startIndex, head.detachedRange.endIndex);
   if (head.compoundModifier) remainingKeys[head.startIndex] = head.compoundModifier;
 
+  const participle = getLexicon(language).words.endings?.participle;
   const qualifiers: Qualifier[] = [];
   let endIndex = 0;
   remainingKeys.forEach((wordKey, startIndex) => {
@@ -48,9 +49,8 @@ function listQualifiers({ keys, lexicon, language }: Phrase, head: FoodHead, cla
     const key = entry ? entry.value : wordKey;
     endIndex = entry?.endIndex ?? startIndex + 1;
     if (key === null) return;
-    const form = lexicon.measuredForms.get(key) ?? key;
-    const isInstruction = startIndex >= head.endIndex && getLexicon(language).words.endings?.participle?.test(key);
-    qualifiers.push({ key, form, startIndex, endIndex, isTrailing: isInstruction || startIndex > clauseEndIndex });
+    const isTrailing = startIndex > clauseEndIndex || (startIndex >= head.endIndex && participle?.test(key) === true);
+    qualifiers.push({ key, form: lexicon.measuredForms.get(key) ?? key, startIndex, endIndex, isTrailing });
   });
   return qualifiers;
 }
@@ -88,10 +88,9 @@ function canBeHead({ keys, language }: Phrase, mention: FoodMention, measureKind
 }
 
 function findExampleFood({ keys, language }: Phrase, mentions: FoodMention[], { id }: Food): Food | undefined {
-  const openers = getLexicon(language).getPhrases('exampleOpeners');
-  const openerIndex = keys.findIndex((key) => openers.has(key));
-  const example = mentions.find(({ startIndex }) => openerIndex >= 0 && startIndex > openerIndex);
-  return example && isKindOf(example.food, id) ? example.food : undefined;
+  const example = mentions.find(({ food }, index) => index > 0 && isKindOf(food, id));
+  const isOpener = (key: string): boolean => getLexicon(language).getPhrases('exampleOpeners').has(key);
+  return example && keys.slice(0, example.startIndex).some(isOpener) ? example.food : undefined;
 }
 
 /**
