@@ -6,6 +6,7 @@ declare const IS_REACT_ACT_ENVIRONMENT: boolean | undefined;
 const react = jest.requireActual<{ act: (callback: () => unknown) => unknown }>('react');
 const runInAct = react.act;
 const startTimeout = globalThis.setTimeout;
+const timeouts: NodeJS.Timeout[] = [];
 let pendingActCount = 0;
 
 react.act = async (callback) => {
@@ -23,5 +24,11 @@ globalThis.setTimeout = ((callback: (...parameters: unknown[]) => void, delayMs?
     if (IS_REACT_ACT_ENVIRONMENT && pendingActCount === 0) timeout.refresh();
     else callback(...parameters);
   }, delayMs);
+  timeouts.push(timeout);
   return timeout;
 }) as typeof setTimeout;
+
+// A timeout that is still pending would restart forever, and keep the worker and the file's modules alive.
+afterAll(() => {
+  for (const timeout of timeouts) clearTimeout(timeout);
+});
