@@ -5,7 +5,7 @@ import { screen } from '@testing-library/react-native';
 import { createFixtureDevice } from '@test/frozen-formats/fixture-files';
 import { listPageNumbers, zeroPage } from '@test/storage/damage-database';
 import { createSeededDevice, launchApp } from '@test/support/render-app';
-import { listCardTitles, pressButtons, runAndFlush } from '@test/support/screen-actions';
+import { listCardTitles, openTab, pressButtons, runAndFlush } from '@test/support/screen-actions';
 import { createTransferApp, shareBackup } from '@test/transfer/transfer-app';
 
 const DAMAGED_TITLE = 'Your notebook was damaged';
@@ -38,6 +38,25 @@ it('names the incomplete recipes when the damage shows after the launch', async 
   expect(await screen.findByText('Incomplete recipes')).toBeOnTheScreen();
   expect(screen.getByText('Dal')).toBeOnTheScreen();
   expect(screen.queryByText('Toast')).toBeNull();
+});
+
+it('saves no backup if the damage shows during it', async () => {
+  const { device } = await launchWithDamage('ingredients');
+  await openTab('Settings');
+
+  await pressButtons('Save backup as…', 'Go to my notebook');
+
+  expect(device.sharing.savedFileUris).toEqual([]);
+});
+
+it('saves a backup of the recovered notebook on the next request', async () => {
+  const { device } = await launchWithDamage('ingredients');
+  await openTab('Settings');
+  await pressButtons('Save backup as…', 'Go to my notebook');
+
+  await pressButtons('Save backup as…');
+
+  expect(device.sharing.savedFileUris).toHaveLength(1);
 });
 
 it.each([[[/^Replace/, /^Replace/]], [[/^Merge/]]])('restores a backup with %s', async (buttonNames) => {

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { ExportStore } from '@application/backup/export-store';
 import type { ErrorReporter } from '@application/errors/error-store';
 import type { ImportStore } from '@application/import/import-store';
 import type { NotebookEvents } from '@application/notebook/notebook-events';
@@ -17,6 +18,7 @@ export type RecoveryStore = StoreApi<RecoveryState>;
 interface Dependencies {
   readonly recoveryRepository: RecoveryRepository;
   readonly notebookEvents: NotebookEvents;
+  readonly exportStore: ExportStore;
   readonly importStore: ImportStore;
   readonly reportError: ErrorReporter;
 }
@@ -24,6 +26,7 @@ interface Dependencies {
 export function createRecoveryStore({
   recoveryRepository,
   notebookEvents,
+  exportStore,
   importStore,
   reportError,
 }: Dependencies): RecoveryStore {
@@ -43,6 +46,9 @@ export function createRecoveryStore({
   // A recovery imports the readable rows into a new database, so every store reloads as it does after a restore.
   recoveryRepository.subscribeToRecovery(() => void notebookEvents.publish('notebookImported'));
   notebookEvents.subscribe(['notebookImported'], store.getState().loadReport);
+
+  // An export that met the damage may lack rows, and could be saved over the backup that would restore them.
+  recoveryRepository.subscribeToRecovery(exportStore.getState().cancelExport);
 
   // A restore answers the report that preceded it, but not a report of damage that it met itself.
   let reportBeforeImport: RecoveryReport | null = null;
