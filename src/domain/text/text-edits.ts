@@ -1,4 +1,4 @@
-import type { TextSpan } from './scan-text';
+import type { TextSpan } from './text-span';
 
 /** Replaces the characters from `start` to `end` with `text`. */
 export interface TextEdit extends TextSpan {

@@ -1,5 +1,5 @@
 import { foldText } from './fold-text';
-import type { TextSpan } from './scan-text';
+import type { TextSpan } from './text-span';
 
 export interface Token extends TextSpan {
   /** A `number` is digits with their decimal or grouping marks, or one fraction character such as "½". */

@@ -34,12 +34,13 @@ function sliceNounPhrase(line: TokenLine, index: number): TokenLine {
   return phrase.slice(0, endIndex);
 }
 
-/** Returns the food that is the head of `phrase`. A final one must be countable, unlike that of "2 pâtes brisées". */
-function findHeadFood(phrase: TokenLine): FoodMention | undefined {
+/** Returns the food that is the head of `phrase`. Only the count of the line makes one countable: "2 pâtes brisées". */
+function findHeadFood(phrase: TokenLine, isLineCount: boolean): FoodMention | undefined {
   const isHeadLast = phrase.lexicon.foods.headPosition === 'last';
   const mention = phrase.listFoods().at(isHeadLast ? -1 : 0);
   const isFirst = !isHeadLast && mention?.startIndex === phrase.skip(0, 'unitModifiers');
-  return isFirst || (mention?.food.isCountable && mention.endIndex === phrase.length) ? mention : undefined;
+  const isCounted = mention?.food.isCountable ? isFirst || mention.endIndex === phrase.length : isFirst && isLineCount;
+  return isCounted ? mention : undefined;
 }
 
 /** Inflects a noun that counts pieces of a food: "wedge", "batch". Returns null for any other word. */
@@ -56,7 +57,7 @@ export function findCountedNoun(line: TokenLine, index: number, quantity = 1): T
   const piece = phrase.isWord(firstIndex + 1) ? inflectPieceNoun(phrase, firstIndex, quantity) : null;
   if (piece && !phrase.findFoodAcross(firstIndex + 1) && !phrase.hasAt(firstIndex, 'amountLikeProducts')) return piece;
 
-  const mention = findHeadFood(phrase);
+  const mention = findHeadFood(phrase, index === 0);
   const startIndex = mention?.startIndex ?? phrase.length - 1;
   // "2 x 400 g tomatoes" counts packs.
   const isPacked =

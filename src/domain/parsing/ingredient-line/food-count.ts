@@ -5,7 +5,7 @@ import { isWeightOrVolume } from '@domain/measures/unit';
 import { findCountedNoun, isCountOf } from './counted-noun';
 import { followsApproximation, type JoinedFields } from './joined-fields';
 import { skipSize, skipSizedUnit } from './sizes';
-import { isVerbForm, readWordSpan } from './word-spans';
+import { isAdjective, readWordSpan } from './word-spans';
 import { skipApproximationBackward } from '../tokens/find-amounts';
 import type { AmountSpan } from '../tokens/read-amount';
 
@@ -23,15 +23,16 @@ function countsMainFood({ line, mainUnit }: JoinedFields, count: AmountSpan, cla
     const food = isWeightOrVolume(mainUnit) && line.hasAt(count.endIndex, ')') ? name.findFood()?.food : undefined;
     return food?.aisle === 'produce' && food.isCountable;
   }
-  const [word, key] = [readWordSpan(line, count.endIndex), line.getKey(count.endIndex)];
-  const isAdjective = isVerbForm(word) || word.role === 'qualifier' || line.lexicon.foods.qualifierKeys.get(key);
-  if (isAdjective) return name.length > 1;
-  return line.isWord(count.endIndex) && name.listKeys().map(getSingularWord).includes(getSingularWord(key));
+  if (isAdjective(line, readWordSpan(line, count.endIndex))) return name.length > 1;
+  const noun = getSingularWord(line.getKey(count.endIndex));
+  return line.isWord(count.endIndex) && name.listKeys().map(getSingularWord).includes(noun);
 }
 
 /** What joins or replaces an amount is one, also without its noun: "plus 1 for the pan", "(or 2)", "and juice of 1". */
 function followsLink({ line, mainUnit }: JoinedFields, { notation, startIndex, endIndex }: AmountSpan): boolean {
   if (notation !== 'digits') return line.hasBefore(startIndex, 'additionWords') && line.isWord(endIndex);
+  // "Flour 0 or 1" offers another grade.
+  if (line.isNumber(startIndex - 2)) return false;
   if (line.hasBefore(startIndex, 'conjunctions')) return !isWeightOrVolume(mainUnit) && line.isWord(endIndex);
   return line.hasBefore(line.skipBack(startIndex, 'fruitPartLinks'), 'additionWords', 'alternativeWords', 'fruitParts');
 }

@@ -5,7 +5,7 @@ import type { TokenSpan } from '@domain/text/tokenize';
 import { isCountOf, isSingular, startsProductName } from './counted-noun';
 import { findLengthEndIndex, isAmountByLength, isMultipack, skipMeasures, skipSize } from './sizes';
 import { splitNote } from './split-note';
-import { readWordSpan } from './word-spans';
+import { isAdjective, listWordSpans, readWordSpan } from './word-spans';
 import { type AmountSpan, hasUnit, type MeasureSpan, readAmount } from '../tokens/read-amount';
 import { readCountUnit, readUnit, type UnitMatch } from '../tokens/read-unit';
 import { createTokenLine, type TokenLine } from '../tokens/token-line';
@@ -173,8 +173,10 @@ export function readBareUnit(line: TokenLine): UnitMatch | null {
   if (unit.isStandalone) return line.hasBefore(endIndex, '.') ? null : match;
   if (!isCountUnit(unit)) return unit.kind === 'volume' && spellingIndex > 0 ? match : null;
   const mention = line.listFoods().find((food) => food.endIndex > endIndex);
-  const isPackOfFood = unit.kind === 'container' && mention !== undefined && mention.startIndex >= endIndex;
-  return isPackOfFood || mention?.food.countUnit === unit.key ? match : null;
+  const innerWords = listWordSpans(line.slice(endIndex, mention?.startIndex));
+  if (mention === undefined || !innerWords.every((word) => isAdjective(line, word))) return null;
+  const isPackOfFood = unit.kind === 'container' && mention.startIndex >= endIndex;
+  return isPackOfFood || mention.food.countUnit === unit.key ? match : null;
 }
 
 /** Reads a unit that has no number. "Cup of milk" and "taza y media" get their quantity, and "pinch of salt" keeps none. */

@@ -39,7 +39,10 @@ function isCountAfter(text: TokenLine, { quantity }: AmountSpan): boolean {
 
 /** Reads an amount that only a size and a note may follow: "flour (200 g)", "milk x3", "onions - 2 large, sliced". */
 export function splitAmountAfterName(line: TokenLine): LineAmount | null {
-  const numberIndex = line.tokens.findIndex(({ kind }, index) => kind === 'number' && readAmount(line, index));
+  const firstIndex = line.tokens.findIndex(({ kind }, index) => kind === 'number' && readAmount(line, index));
+  // In "tuna (5 oz), 2 cans" the brackets belong to the name.
+  const laterIndex = line.skip(line.skipBrackets(line.indexOf('(', 0, firstIndex)), ',:-x×');
+  const numberIndex = line.isNumber(laterIndex) ? laterIndex : firstIndex;
   const amount = numberIndex > 0 ? readAmount(line, numberIndex) : null;
   if (amount === null || amount.terms !== null) return null;
 

@@ -26,6 +26,11 @@ export function isVerbForm(word: WordSpan | undefined): boolean {
   return VERB_ROLES.has(word?.role);
 }
 
+export function isAdjective(line: TokenLine, word: WordSpan): boolean {
+  const isFoodQualifier = Boolean(line.lexicon.foods.qualifierKeys.get(line.getKey(word.startIndex)));
+  return isFoodQualifier || word.role === 'qualifier' || isVerbForm(word);
+}
+
 /** "Taco-size" is a size and "finely-chopped" preparation, but "steel-cut" is part of a product. */
 function getUnlistedWordRole(line: TokenLine, startIndex: number, endIndex: number): WordRole {
   if (endIndex > startIndex + 1) {

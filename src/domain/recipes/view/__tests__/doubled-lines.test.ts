@@ -83,6 +83,7 @@ describe('a doubled ingredient line', () => {
 
   it.each([
     ['en', '2 large 300 g potatoes', '4 large 300 g potatoes'],
+    ['en', 'Tuna (5 oz), 2 cans', '4 cans Tuna (5 oz)'],
     ['en', '1-15oz can pinto beans', '2 cans pinto beans (15oz)'],
     ['en', '4 salmon fillets of 150 g', '8 salmon fillets of 150 g'],
     ['de', '500 g Rindfleisch, in Würfeln von 30 g', '1000 g Rindfleisch, in Würfeln von 30 g'],
@@ -136,6 +137,8 @@ describe('a doubled ingredient line', () => {
     ['en', '80/20 ground beef, 1 lb', '80/20 ground beef, 2 lb'],
     ['en', '16/20 prawns, 1 lb', '16/20 prawns, 2 lb'],
     ['en', '200 g T45 flour (or 55)', '400 g T45 flour (or 55)'],
+    ['it', '300 g di farina 0 o 1', '600 g di farina 0 o 1'],
+    ['es', '200 g de queso rallado 4 quesos', '400 g de queso rallado 4 quesos'],
     ['en', '500 g prawns (21-25)', '1000 g prawns (21-25)'],
     ['fr', '50 g de beurre 1/2 sel', '100 g de beurre 1/2 sel'],
   ] as const)('keeps the grade in the %s line "%s"', (language, line, expected) => {
@@ -171,6 +174,7 @@ describe('a doubled ingredient line', () => {
 
   it.each([
     ['en', 'small pack basil', '2 small packs basil'],
+    ['en', 'tin smoked mussels', '2 tins smoked mussels'],
     ['de', 'Dose Mais', '2 Dosen Mais'],
     ['nl', 'teentje knoflook', '2 teentjes knoflook'],
     ['en', 'Can of sweetcorn', '2 cans sweetcorn'],
@@ -190,6 +194,7 @@ describe('a doubled ingredient line', () => {
     'sheet gelatine',
     'tin foil',
     'bottle gourd',
+    'Can be made with honey',
     'ml of milk',
   ])('implies no count in "%s"', (line) => {
     expect(doubleLine(line, 'en')).toBe(line);
