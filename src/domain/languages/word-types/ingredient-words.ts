@@ -31,6 +31,8 @@ interface IngredientPhrases {
   readonly omittedLinks: PhraseList;
   /** Optional plural endings of a unit or a food: "(s)". */
   readonly pluralMarkers: PhraseList;
+  /** After a number that follows its food, these make it a count: "onion – 1 no." */
+  readonly countMarkers: PhraseList;
   /** Adjectives that agree with a counted noun, as "petit/petits". A plural takes the singular of its first pair. */
   readonly adjectivePairs: PhraseList;
   /** Nouns that count pieces of a food but are no unit, because they may belong to its name: "rack/racks". */

@@ -98,7 +98,7 @@ const INGREDIENT_WORDS: IngredientWords = {
   fruitPartLinks: "de, d'",
   instructionLinks: 'en, et, dans',
   exampleOpeners: 'de préférence, par exemple, type',
-  amountLikeProducts: `quatre épices, 4 épices, cinq épices, 5 épices, cinq baies, cinq parfums, quatre fromages,
+  amountLikeProducts: `quatre épices, 4 épices, cinq épices, 5 épices, cinq baies, 5 baies, cinq parfums, quatre fromages,
     quatre quarts, 1/2 sel, ½ sel, demi sel, bouquet garni, bouquets garnis`,
   foodsByLength: 'gingembre, galanga, curcuma, cannelle',
   // The h of "haricot" is aspirated, and that of "huile" mute.

@@ -62,7 +62,7 @@ const MEASURE_WORDS: MeasureWords = {
   multipliers: 'dutzend 12, hundert 100',
   articles: 'ein, eine, einen, einem, einer',
   ordinalSuffixes: 'tel',
-  unitModifiers: `gestr, geh, gestrichener, gestrichene, gestrichenen, gehäufter, gehäufte, gehäuften, kl, kleine, kleiner,
+  unitModifiers: `gestr, geh, gestrichener, gestrichene, gestrichenen, gehäufter, gehäufte, gehäuften, kl, gr, kleine, kleiner,
     kleines, kleinen, große, großer, großes, großen, dünne, dicke, gute, guter, knappe, knapper, weitere`,
   partitives: 'von, vom',
   rangeWords: 'bis',

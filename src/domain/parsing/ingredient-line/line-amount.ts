@@ -1,5 +1,6 @@
 import compact from 'lodash/compact';
 
+import { findCountedNoun } from './counted-noun';
 import { type LineAmount, splitLeadingAmount } from './leading-amount';
 import { isFractionAfterArticle } from './sizes';
 import { endsInFood, splitAmountAfterName } from './trailing-amount';
@@ -67,6 +68,13 @@ function splitInvertedAmount(line: TokenLine): LineAmount | null {
   return splitLeadingAmount(createTokenLine(text, line.lexicon.language));
 }
 
+/** Reads "(2) eggs" and "(2) 14 oz cans". The number of "(2) salt" is that of the line. */
+function splitBracketedCount(line: TokenLine): LineAmount | null {
+  if (!line.hasAt(0, '(') || !line.isNumber(1) || !line.hasAt(2, ')')) return null;
+  if (findCountedNoun(line, 3) === null && readUnit(line, 3) === null) return null;
+  return splitLeadingAmount(createTokenLine(joinWords(line.getText(1, 2), line.getText(3)), line.lexicon.language));
+}
+
 /** Returns whether the first token adds nothing to the amount after it: "• 2", "x3", "a ½ cup", "1 scant ½ cup". */
 function startsWithFiller(line: TokenLine): boolean {
   if (line.getKey(0) === '1' && line.hasAt(1, 'unitModifiers')) {
@@ -84,6 +92,7 @@ export function splitLineAmount(line: TokenLine): LineAmount {
     splitLeadingAmount(start) ??
     splitQualifiedAmount(start) ??
     splitInvertedAmount(line) ??
+    splitBracketedCount(line) ??
     splitFruitCount(line) ??
     splitLabelledAmount(line) ??
     splitAmountAfterName(line);

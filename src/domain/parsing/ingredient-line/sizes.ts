@@ -75,8 +75,10 @@ export function followsCount(line: TokenLine, { startIndex }: TokenSpan): boolea
   const isInBrackets = line.hasBefore(startIndex, '(');
   const index = isInBrackets ? startIndex - 2 : startIndex - 1;
   if (isInBrackets && readUnit(line, index)?.unit.kind === 'container') return true;
-  const isNumberWord = line.lexicon.numbers.get(line.getKey(index))?.value?.isForeign === false;
-  return isNumberWord || line.isNumber(index) || line.isMultiplicationSign(index);
+  const word = line.lexicon.numbers.get(line.getKey(index))?.value;
+  // The brackets of "half (100 g) of the butter" restate the share.
+  const isCountWord = word?.isForeign === false && (word.value >= 1 || !isInBrackets);
+  return isCountWord || line.isNumber(index) || line.isMultiplicationSign(index);
 }
 
 /** "6-ounce fillets" and "400 g tin" use a weight or a volume as an adjective. */

@@ -59,7 +59,7 @@ export function splitAmountAfterName(line: TokenLine): LineAmount | null {
   const hasMultiplier = startIndex < numberIndex || line.isMultiplicationSign(endIndex);
   const rest = line.slice(line.skipMultiplicationSign(endIndex));
   const sizeEndIndex = listWordSpans(rest).find(({ role }) => role !== 'size')?.startIndex ?? rest.length;
-  const note = rest.slice(rest.skip(sizeEndIndex, '.', 'pluralMarkers', ')'));
+  const note = rest.slice(rest.skip(sizeEndIndex, 'countMarkers', '.', 'pluralMarkers', ')'));
   // Brackets that hold more than the amount are a remark.
   const openIndex = line.tokens.findLastIndex(({ key }, index) => key === '(' && index < startIndex);
   const closeIndex = line.skipBrackets(openIndex);

@@ -153,6 +153,16 @@ function appendRemainder(line: TokenLine, first: MeasureSpan): MeasureSpan {
   return { ...first, quantity, terms: [first, remainder], endIndex: remainder.endIndex, end: remainder.end };
 }
 
+/** Extends `lower` over an upper bound that follows its unit: "a tablespoon or two of oil". */
+function appendBareUpperBound(line: TokenLine, lower: MeasureSpan): MeasureSpan {
+  const upper = readSimpleAmount(line, line.skip(lower.endIndex, 'alternativeWords'));
+  if (upper?.unit !== null || upper.quantity !== lower.quantity + 1) return lower;
+  // In "1 tsp or 2 garlic cloves" the second number has a noun of its own.
+  if (upper.endIndex < line.length && !line.hasAt(upper.endIndex, '.,;)', 'partitives', 'phraseBoundaries'))
+    return lower;
+  return { ...lower, quantityMax: upper.quantity, notation: upper.notation, endIndex: upper.endIndex, end: upper.end };
+}
+
 /**
  * Returns the amount that starts at `startIndex`. A sum is one amount, and so is a range whose bounds each have a
  * unit: "750 g-1 kg" is 750–1000 g. A number outside `QUANTITY_LIMITS` is not an amount.
@@ -161,8 +171,10 @@ export function readAmount(line: TokenLine, startIndex: number): AmountSpan | nu
   const first = readSimpleAmount(line, startIndex);
   if (!hasUnit(first)) return first;
   const lower = appendRemainder(line, first);
+  if (lower.quantityMax !== null) return lower;
+  if (line.hasAt(lower.endIndex, 'alternativeWords')) return appendBareUpperBound(line, lower);
   const upperIndex = skipRangeSeparator(line, lower.endIndex);
-  if (lower.quantityMax !== null || upperIndex === lower.endIndex) return lower;
+  if (upperIndex === lower.endIndex) return lower;
 
   const upperTerm = readSimpleAmount(line, upperIndex);
   if (!isCommensurable(lower, upperTerm) || upperTerm.notation === 'article') return lower;

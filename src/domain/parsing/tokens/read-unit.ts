@@ -18,6 +18,8 @@ export interface UnitMatch {
 }
 
 const MAX_MODIFIER_COUNT = 2;
+/** A larger number before "gr." is a weight: "400 gr. Dose". */
+const MAX_SIZED_COUNT = 12;
 const MAX_ABBREVIATION_LENGTH = 5;
 const SENTENCE_START = /^[A-ZÀ-Þ]/;
 
@@ -41,11 +43,17 @@ function skipFinalModifier(line: TokenLine, index: number): number {
   return endIndex === line.length || line.hasAt(endIndex, 'partitives') ? endIndex : index;
 }
 
+/** Returns whether the unit at `index` is the size of another: "thumb-sized piece", and the German "1 gr. Dose". */
+function isSizeWord(line: TokenLine, index: number): boolean {
+  if (!line.hasAt(index, 'unitModifiers') || Number(line.getKey(index - 1)) > MAX_SIZED_COUNT) return false;
+  return isCountUnit(matchPhrase(line.tokens, line.skip(index, 'unitModifiers', '.'), line.lexicon.units)?.value.unit);
+}
+
 /** Returns the unit, with its modifiers, that starts at `startIndex`. */
 export function readUnit(line: TokenLine, startIndex: number): UnitMatch | null {
   let spellingIndex = startIndex;
   let match = matchPhrase(line.tokens, spellingIndex, line.lexicon.units);
-  for (let modifierCount = 0; match === null; modifierCount++) {
+  for (let modifierCount = 0; match === null || isSizeWord(line, spellingIndex); modifierCount++) {
     if (!line.hasAt(spellingIndex, 'unitModifiers') || modifierCount === MAX_MODIFIER_COUNT) return null;
     spellingIndex = line.skip(spellingIndex, 'unitModifiers', '.');
     match = matchPhrase(line.tokens, spellingIndex, line.lexicon.units);

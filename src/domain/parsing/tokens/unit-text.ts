@@ -6,7 +6,7 @@ import { ALL_WORDS } from '@domain/languages/word-lists';
 import { listUnitEntries } from '@domain/languages/word-values';
 import { type DecimalMark, formatQuantityRange } from '@domain/measures/format-quantity';
 import type { Measure, QuantityRange } from '@domain/measures/measure';
-import type { Unit } from '@domain/measures/unit';
+import { isCountUnit, type Unit } from '@domain/measures/unit';
 import { memoizeRecent } from '@domain/text/memoize-recent';
 import { applyTextEdits } from '@domain/text/text-edits';
 
@@ -57,7 +57,9 @@ export function findUnit(unitText: string | null, lexicon?: Lexicon): Unit | nul
 export function inflectUnit(unitText: string, quantity: number, lexicon?: Lexicon): string {
   const match = getFinalUnit(unitText, lexicon);
   if (match === null) return unitText;
-  const { line, spellingIndex, spellingEndIndex, spelling } = match;
+  const { line, unit, spellingIndex, spellingEndIndex, spelling } = match;
+  // The "pound" of "2 × 3-pound" agrees with its own number.
+  if (!isCountUnit(unit) && line.tokens.some(({ kind }) => kind === 'number')) return unitText;
   const edits = line.tokens.flatMap((_, index) => inflectPair(line, index, 'adjectivePairs', quantity) ?? []);
   const form = spelling[getGrammaticalNumber(quantity)];
   const agrees = form === (spelling.isPlural ? spelling.plural : spelling.singular);

@@ -2,6 +2,7 @@ import { APPROXIMATION_SIGN } from '@domain/foods/convert-food-measure';
 import type { RecipeView } from '@domain/languages/detect-locale';
 import type { Language } from '@domain/languages/language';
 import { scaleRange } from '@domain/measures/measure';
+import { isWeightOrVolume } from '@domain/measures/unit';
 import { inflectCountedWords } from '@domain/parsing/ingredient-line/counted-noun';
 import { formatIngredientLine, formatNote } from '@domain/parsing/ingredient-line/format-ingredient';
 import { addImpliedCount } from '@domain/parsing/ingredient-line/implied-count';
@@ -18,6 +19,7 @@ import {
 import { followsApproximation } from '@domain/parsing/ingredient-line/joined-fields';
 import { parseIngredientLine } from '@domain/parsing/ingredient-line/parse-ingredient-line';
 import { skipFruitParts } from '@domain/parsing/ingredient-line/word-spans';
+import { readUnit } from '@domain/parsing/tokens/read-unit';
 import { findUnit, inflectUnit } from '@domain/parsing/tokens/unit-text';
 import { applyTextEdits, type TextEdit } from '@domain/text/text-edits';
 
@@ -58,13 +60,13 @@ function listInnerEdits(
 }
 
 /** A bare number in the note, as in "see page 15", is no amount. A leading length, as in "9 inch crust", may be one. */
-function hasUnreadAmount({ amounts, nameEnd }: IngredientSpans): boolean {
-  return (
-    !amounts.some(({ role }) => isScalable(role)) &&
-    amounts.some(
-      ({ role, spans: [{ start, unit }] }) =>
-        role === 'size' || (role === 'unknown' && start < nameEnd) || (unit?.kind === 'length' && start === 0),
-    )
+function hasUnreadAmount({ line, amounts, nameEnd }: IngredientSpans): boolean {
+  if (amounts.some(({ role }) => isScalable(role))) return false;
+  // "Tsp salt" has lost its number, whereas "gram flour" is a food.
+  if (isWeightOrVolume(readUnit(line, 0)?.unit) && !line.findFoodAcross(1)) return true;
+  return amounts.some(
+    ({ role, spans: [{ start, unit }] }) =>
+      role === 'size' || (role === 'unknown' && start < nameEnd) || (unit?.kind === 'length' && start === 0),
   );
 }
 

@@ -21,6 +21,8 @@ describe('inflectUnit', () => {
     ['heaped teaspoon', 3, 'heaped teaspoons'],
     ['g', 2, 'g'],
     ['thimble', 2, 'thimble'],
+    ['× 6-ounce', 4, '× 6-ounce'],
+    ['× 6-ounce can', 4, '× 6-ounce cans'],
   ])('writes "%s" after %d as "%s"', (unit, quantity, expected) => {
     expect(inflectUnit(unit, quantity)).toBe(expected);
   });

@@ -28,6 +28,7 @@ describe('a doubled ingredient line', () => {
     ['fr', "une douzaine d'huîtres", '24 huîtres'],
     ['fr', "le jus d'un citron", 'le jus de 2 citrons'],
     ['fr', 'quatre épices', 'quatre épices'],
+    ['fr', 'mélange 5 baies', 'mélange 5 baies'],
     ['es', 'un cuarto de litro de leche', '½ litro de leche'],
     ['es', 'un par de huevos', '4 huevos'],
     ['en', '1" ginger', '2" ginger'],
@@ -198,6 +199,44 @@ describe('a doubled ingredient line', () => {
     'ml of milk',
   ])('implies no count in "%s"', (line) => {
     expect(doubleLine(line, 'en')).toBe(line);
+  });
+
+  it.each([
+    ['a teaspoon or two of honey', '2–4 teaspoons honey'],
+    ['1 tbsp or 2 of cream', '2–4 tbsp cream'],
+    ['1 tsp or 2 garlic cloves', '2 tsp or 4 garlic cloves'],
+  ])('reads an upper bound after the unit of "%s" only if it has no noun', (line, expected) => {
+    expect(doubleLine(line, 'en')).toBe(expected);
+  });
+
+  it.each([
+    ['(3) leeks', '6 leeks'],
+    ['(2) 15 oz cans lentils', '4 cans lentils (15 oz)'],
+    ['Shallot – 1 no., sliced', '2 Shallots, sliced'],
+    ['1/2 doz. oysters', '12 oysters'],
+  ])('scales the count of "%s"', (line, expected) => {
+    expect(doubleLine(line, 'en')).toBe(expected);
+  });
+
+  it.each([
+    ['en', 'thumb-sized piece of galangal', '2 thumb-sized pieces galangal'],
+    ['de', '1 gr. Glas Kirschen', '2 gr. Gläser Kirschen'],
+    ['de', '700 gr. Glas Kirschen', '2 Gläser Kirschen (700 gr.)'],
+  ])('separates a size from the unit that is spelt like it in %s: "%s"', (language, line, expected) => {
+    expect(doubleLine(line, language)).toBe(expected);
+  });
+
+  it('keeps the size number of a can', () => {
+    expect(doubleLine('1 #10 can peaches', 'en')).toContain('2 #10 can');
+  });
+
+  it.each([
+    ['tsp cumin', 'not scaled'],
+    ['(2) salt', 'not scaled'],
+    ['gram flour', undefined],
+  ])('gives "%s" the mark %p', (line, expectedMark) => {
+    const view = { language: 'en', region: null, scaleFactor: 2, unitSystem: 'asWritten', unscaledMark: 'not scaled' };
+    expect(getShownIngredient(parseIngredientLine(line, 'en'), view).unscaledMark).toBe(expectedMark);
   });
 
   it('keeps the definition of a unit', () => {
