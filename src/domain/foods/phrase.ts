@@ -43,10 +43,13 @@ export function isPunctuation(key: string | undefined): boolean {
   return key !== undefined && PUNCTUATION.has(key);
 }
 
+/** Also skips the empty keys between two marks, such as those of the measure in "corn (150 g), frozen". */
 export function skipPunctuation({ keys }: Phrase, startIndex: number): number {
-  let index = startIndex;
-  while (isPunctuation(keys[index])) index++;
-  return index;
+  let endIndex = startIndex;
+  for (let index = startIndex; keys[index] === '' || isPunctuation(keys[index]); index++) {
+    if (keys[index] !== '') endIndex = index + 1;
+  }
+  return endIndex;
 }
 
 export function joinKeys({ keys }: Phrase, { startIndex, endIndex }: WordRange): string {

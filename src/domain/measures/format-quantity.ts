@@ -105,7 +105,7 @@ function listBounds({ quantity, quantityMax }: QuantityRange): number[] {
 /** True for "1.15–1.25 kg", whose other bound must not be shown as "1¼". */
 function hasDecimalBound(bounds: readonly number[], unit: Unit | null): boolean {
   const isShortRange = bounds.length > 1 && bounds.every((bound) => hasAtMostDecimals(bound, 3));
-  return isShortRange && unit?.system === 'metric' && bounds.some((bound) => formatQuantity(bound, unit).includes('.'));
+  return isShortRange && bounds.some((bound) => formatQuantity(bound, unit).includes('.'));
 }
 
 /**

@@ -98,6 +98,8 @@ describe('findFood', () => {
     ['en', 'cherries or plum jam', 'cherry'],
     ['en', 'butter or double cream', 'butter'],
     ['en', 'garlic or garlic powder', 'garlic'],
+    ['en', 'strawberry or vanilla yogurt', 'strawberry-yoghurt'],
+    ['en', 'corn or bran flakes', 'cornflakes'],
   ])('completes the first alternative only with a shared head noun: %s "%s"', expectFood);
 
   it.each<FoodCase>([

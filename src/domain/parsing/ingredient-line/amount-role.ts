@@ -36,6 +36,13 @@ function startsName({ line, nameIndex }: JoinedFields, { startIndex }: TokenSpan
   return startIndex === line.skip(nameIndex, '(', 'unitModifiers');
 }
 
+/** Returns true for the brackets of "ginger (5 cm)", and false for those of "ginger, sliced (3 mm)". */
+function followsName({ line }: JoinedFields, group: AmountGroup): boolean {
+  const startIndex = group.startIndex - 1;
+  const isAlone = line.hasAt(startIndex, '(') && line.hasAt(group.endIndex, ')');
+  return isAlone && findClause(line, { ...group, startIndex }).startIndex === 0;
+}
+
 /** The count of the line itself is not among the tokens. */
 function isSizeAfterCount(fields: JoinedFields, group: AmountGroup): boolean {
   return startsName(fields, group) ? fields.hasQuantity && fields.mainUnit === null : followsCount(fields.line, group);
@@ -47,7 +54,8 @@ function isFixed(fields: JoinedFields, group: AmountGroup, clause: WordRange): b
   const { endIndex, unit, notation } = amount;
   if (notation === 'foreignWords' || startsProductName(line, amount)) return true;
   if (findLengthEndIndex(line, amount) !== null) {
-    const restatesLength = fields.mainUnit?.kind === 'length' && startsName(fields, group);
+    const restatesLength =
+      fields.mainUnit?.kind === 'length' && (startsName(fields, group) || followsName(fields, group));
     return fields.hasQuantity ? !restatesLength : !isAmountByLength(line, amount);
   }
   if (notation === 'article' && !(isWeightOrVolume(unit) && followsApproximation(line, amount))) return true;

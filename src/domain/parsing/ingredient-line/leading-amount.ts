@@ -96,7 +96,7 @@ function splitRestatedUnit(rest: TokenLine, range: QuantityRange): LineAmount | 
 /** Reads a line that starts with a size. "2-inch piece" is one piece, "8 1/2-inch slices" eight, and "1-15 oz can" no range. */
 function splitUncountedSize(line: TokenLine): LineAmount | null {
   const { unit, spelling } = readUnit(line, skipSize(line, 0)) ?? {};
-  const isOnePack = unit?.kind === 'container' && /^1-\d+(?![\d/])/.test(line.getText());
+  const isOnePack = unit?.kind === 'container' && /^1[-–]\d+(?![\d/])/.test(line.getText());
   const startsWithCount = spelling?.isPlural || isOnePack || readWordSpan(line, 1).role === 'separator';
   if (!startsWithCount) return splitSizedUnit(line, 0, { quantity: 1, quantityMax: null });
   const count = readAmount(line.slice(0, 1), 0);

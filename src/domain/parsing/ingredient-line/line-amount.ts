@@ -1,8 +1,12 @@
 import compact from 'lodash/compact';
 
+import { isWeightOrVolume } from '@domain/measures/unit';
+
 import { findCountedNoun } from './counted-noun';
+import { formatNote } from './format-ingredient';
 import { type LineAmount, splitLeadingAmount } from './leading-amount';
-import { isFractionAfterArticle } from './sizes';
+import { isFractionAfterArticle, skipSize } from './sizes';
+import { splitNote } from './split-note';
 import { endsInFood, splitAmountAfterName } from './trailing-amount';
 import { listWordSpans, readWordSpan, skipFruitParts } from './word-spans';
 import { hasUnit, readAmount } from '../tokens/read-amount';
@@ -75,6 +79,31 @@ function splitBracketedCount(line: TokenLine): LineAmount | null {
   return splitLeadingAmount(createTokenLine(joinWords(line.getText(1, 2), line.getText(3)), line.lexicon.language));
 }
 
+/** Reads "400 g tin tomatoes x 2" as "2 x 400 g tin tomatoes". */
+function splitMultipliedSize(line: TokenLine): LineAmount | null {
+  const countIndex = line.tokens.findLastIndex(({ kind }) => kind === 'number');
+  if (!line.isMultiplicationSign(countIndex - 1) || !isWeightOrVolume(readAmount(line, 0)?.unit)) return null;
+  const product = line.slice(0, line.skipBack(countIndex - 1, '(,'));
+  const noteIndex = line.skip(countIndex + 1, ')');
+  // In "pastry, cut 4 x 6" the sign joins two sides.
+  if (splitNote(product).note !== null || (noteIndex < line.length && !line.hasAt(noteIndex, '(,'))) return null;
+  if (product.tokens.slice(skipSize(product, 0)).some(({ kind }) => kind === 'number')) return null;
+  const note = formatNote(line.getText(line.skip(noteIndex, ',')));
+  const text = `${line.getText(countIndex, countIndex + 1)} x ${product.getText()}${note}`;
+  return splitLeadingAmount(createTokenLine(text, line.lexicon.language));
+}
+
+/** Reads "1 (15) ounce can", whose bracket closes early, as "1 (15 ounce) can". "Two (2) pounds" repeats its number. */
+function splitBracketedSize(line: TokenLine): LineAmount | null {
+  const size = line.hasAt(1, '(') ? readAmount(line, 2) : null;
+  if (size?.unit !== null || !line.isNumber(0) || !line.hasAt(size.endIndex, ')')) return null;
+  const unitMatch = readUnit(line, line.skip(size.endIndex, ')', '-'));
+  if (unitMatch?.unit.kind !== 'mass' || unitMatch.unit.system !== 'us') return null;
+  const { startIndex, endIndex } = unitMatch;
+  const text = `${line.getText(0, size.endIndex)} ${line.getText(startIndex, endIndex)}) ${line.getText(endIndex)}`;
+  return splitLeadingAmount(createTokenLine(text, line.lexicon.language));
+}
+
 /** Returns whether the first token adds nothing to the amount after it: "• 2", "x3", "a ½ cup", "1 scant ½ cup". */
 function startsWithFiller(line: TokenLine): boolean {
   if (line.getKey(0) === '1' && line.hasAt(1, 'unitModifiers')) {
@@ -89,6 +118,8 @@ function startsWithFiller(line: TokenLine): boolean {
 export function splitLineAmount(line: TokenLine): LineAmount {
   const start = startsWithFiller(line) ? line.slice(1) : line;
   const amount =
+    splitMultipliedSize(start) ??
+    splitBracketedSize(start) ??
     splitLeadingAmount(start) ??
     splitQualifiedAmount(start) ??
     splitInvertedAmount(line) ??

@@ -1,4 +1,5 @@
 import compact from 'lodash/compact';
+import trimEnd from 'lodash/trimEnd';
 
 import { GRADED_FOOD_IDS } from '@domain/foods/catalogue/graded-foods';
 import type { Aisle, Food, FoodMatch } from '@domain/foods/food';
@@ -6,10 +7,12 @@ import { isKindOf, listAncestorIds } from '@domain/foods/food-catalogue';
 import { getProductKey } from '@domain/foods/product';
 import type { Language } from '@domain/languages/language';
 import { toLookupKey } from '@domain/text/lookup-key';
+import { applyTextEdits } from '@domain/text/text-edits';
 
 import { createUnparsedIngredient } from './ingredient';
 import { findIngredientFood } from './ingredient-food';
 import { isVerbForm, listWordSpans, type WordRole, type WordSpan } from './word-spans';
+import { findAmountGroups } from '../tokens/find-amounts';
 import { readSimpleAmount } from '../tokens/read-amount';
 import { readUnit } from '../tokens/read-unit';
 import { createTokenLine, type TokenLine } from '../tokens/token-line';
@@ -86,7 +89,8 @@ function classifyClause(line: TokenLine, words: readonly WordSpan[], name: strin
   const isUnit = readUnit(line, line.skip(0, 'articles', 'vagueAmounts'))?.endIndex === line.length;
   if (!isUnit && words.every(({ role }) => QUALIFIER_ROLES.has(role)))
     return isSynonym(clause, name, language) ? 'suggestion' : 'qualifier';
-  if (words.length > 1) return null;
+  const isListedQualifier = lexicon.foods.qualifierKeys.has(toLookupKey(clause));
+  if (words.length > 1 && !isListedQualifier) return null;
 
   // "Minced" is work to do on garlic, and the product itself on beef.
   const plainProduct = findTextFood(name, language);
@@ -94,7 +98,7 @@ function classifyClause(line: TokenLine, words: readonly WordSpan[], name: strin
   if (product?.food !== plainProduct?.food || product?.state !== plainProduct?.state) return 'qualifier';
   if (words[0]?.role === 'temperature') return SPICY_AISLES.has(product?.food.aisle) ? 'qualifier' : null;
   if (words[0]?.role !== 'participle') return null;
-  return lexicon.foods.qualifierKeys.has(toLookupKey(clause)) ? 'qualifier' : 'suggestion';
+  return isListedQualifier ? 'qualifier' : 'suggestion';
 }
 
 /** Returns whether `clause` is the next item of a list, or the next part of a sentence, that `previous` is in. */
@@ -109,10 +113,20 @@ function continuesClause(clause: Clause, previous: Clause, name: string, languag
   return followsSentence && words.every(({ role }) => role === 'name') && !namesKind(text, name, language);
 }
 
+/** Neither the point of "or one 15-oz. can" nor the brackets of "cut into 1 in (2.5 cm) lengths" end a clause. */
+function splitClauses(note: TokenLine): string[] {
+  const edits = findAmountGroups(note)
+    // After "plus", a clause of its own keeps the added product: "plus 2 tbsp (30 g) shio koji".
+    .filter(({ startIndex, endIndex }) => note.hasBefore(endIndex, '.)') && !note.hasBefore(startIndex, 'sumLinks'))
+    .map(({ start, end, amounts: [first] }) => ({ start, end, text: trimEnd(note.text.slice(start, first.end), '.') }));
+  const parts = applyTextEdits(note.text, edits).split(CLAUSE_BOUNDARY);
+  return compact(parts.map((part) => part.trim()));
+}
+
 /** Returns the clauses of `note` that describe the product `name`, without those on its preparation, amount or use. */
 export function listProductRemarks(name: string, note: string, language: Language): Clause[] {
   const clauses: Clause[] = [];
-  for (const text of compact(note.split(CLAUSE_BOUNDARY).map((part) => part.trim()))) {
+  for (const text of splitClauses(createTokenLine(note, language))) {
     const line = createTokenLine(text, language);
     const words = listWordSpans(line);
     const previous = clauses.at(-1);

@@ -82,6 +82,7 @@ function findProductStart(line: TokenLine, words: readonly WordSpan[], unit: Uni
 function startsRemark(line: TokenLine, words: readonly WordSpan[], index: number): boolean {
   const [previousWord, word, nextWord] = [words[index - 1], words[index], words[index + 1]];
   if (word === undefined || line.hasAt(word.startIndex, 'productEnds')) return true;
+  if (previousWord?.role === 'conjunction' && line.hasAt(word.startIndex, 'approximations')) return true;
   if (line.hasAt(word.startIndex, 'additionWords') && !line.isNumber(word.startIndex - 1)) return true;
   // A point ends a sentence after a food, unlike in "St. Agur".
   if (line.hasAt(word.startIndex, '.')) return line.listFoods().some(({ endIndex }) => endIndex === word.startIndex);
@@ -99,9 +100,9 @@ function startsRemark(line: TokenLine, words: readonly WordSpan[], index: number
 }
 
 function canEndProduct(line: TokenLine, word: WordSpan): boolean {
-  return (
-    !line.hasAt(word.startIndex, 'partitives', 'sizePrefixes') && (isProductWord(word) || word.role === 'qualifier')
-  );
+  const isLink =
+    line.hasAt(word.startIndex, 'partitives', 'sizePrefixes') || line.isMultiplicationSign(word.startIndex);
+  return !isLink && (isProductWord(word) || word.role === 'qualifier');
 }
 
 /** Returns `words` up to the remark after their product, without the words that lead up to it: "yolk (mixed with) 1 tsp". */

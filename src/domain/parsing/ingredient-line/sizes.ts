@@ -39,7 +39,7 @@ export function skipMeasures(line: TokenLine, index: number, firstAmount = readA
     const measureEndIndex = isWeightOrVolume(amount.unit) ? amount.endIndex : findLengthEndIndex(line, amount);
     if (measureEndIndex === null || amount.notation === 'article') break;
     endIndex = measureEndIndex;
-    amount = readAmount(line, line.skip(endIndex, '-/x×+'));
+    amount = readAmount(line, line.skip(endIndex, '-/x×+;:'));
   }
   return endIndex;
 }

@@ -168,11 +168,14 @@ export function splitProducts(fields: IngredientContent, language: Language): In
     segments,
     (segment) => !hasLineAmount && line.hasBefore(segment.startIndex, ';') && namesFood(line, segment),
   );
+  const isPack = !isDistributive && findUnit(ingredient.unit, line.lexicon)?.kind === 'container';
   const groups = clauses.flatMap((clause) => {
     // One amount is for one product, so the commas of "400 g pasta, penne, fusilli" introduce examples.
     const isEnumeration = clause.slice(2).some((segment) => segment.followsConjunction && namesFood(line, segment));
     const isList = (!hasLineAmount || isDistributive || isEnumeration) && isProductList(line, clause);
     return groupSegments(clause, (segment, group) => {
+      // One pack holds one product: "1 box red beans and rice mix".
+      if (isPack && line.hasAt(group[0]?.endIndex ?? 0, 'conjunctions') && !hasAmount(line, segment)) return false;
       // In "1 each red and green peppers" a colour stands for a product.
       const followsColour = isDistributive && group.at(-1)?.words.length === 1 && hasColour(line, group.at(-1));
       return (followsColour && hasColour(line, segment)) || startsProduct(line, group, segment, isList);

@@ -33,7 +33,8 @@ export function readAmountGroup(line: TokenLine, startIndex: number): AmountGrou
   let { endIndex } = first;
   let isInBrackets = false;
   while (first.unit !== null && amounts.length < MAX_GROUP_SIZE) {
-    const linkEndIndex = line.skip(endIndex, isInBrackets ? '([/|=;,' : '([/|=;', 'alternativeWords');
+    const links = isInBrackets || line.hasAt(startIndex - 1, '(') ? '([/|=;:,' : '([/|=;';
+    const linkEndIndex = line.skip(endIndex, links, 'alternativeWords');
     const next = linkEndIndex > endIndex ? readAmount(line, line.skip(linkEndIndex, 'approximations', '.')) : null;
     if (!next?.unit || amounts.some(({ unit }) => unit === next.unit)) break;
     if ((next.unit.kind === 'length') !== (first.unit.kind === 'length')) break;

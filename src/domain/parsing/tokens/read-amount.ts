@@ -1,3 +1,5 @@
+import minBy from 'lodash/minBy';
+
 import { inflectFoodName } from '@domain/foods/inflect-food-name';
 import { isInSystem } from '@domain/measures/convert-measure';
 import { getBaseAmount, getQuantityInUnit, isValidQuantity, type QuantityBounds } from '@domain/measures/measure';
@@ -181,7 +183,9 @@ export function readAmount(line: TokenLine, startIndex: number): AmountSpan | nu
   const upper = appendRemainder(line, upperTerm);
   if (!isWeightOrVolume(lower.unit) && lower.unit !== upper.unit) return lower;
 
-  const { unit, unitMatch } = lower.unit.baseAmount < upper.unit.baseAmount ? lower : upper;
+  // "2 lb 4 oz" is 2¼ lb, whereas no scale shows "2 lb 10 oz" as 2⅝ lb.
+  const terms = [upper, lower].flatMap((bound) => (bound.terms && bound.quantity % 0.25 > 0 ? bound.terms : bound));
+  const { unit, unitMatch } = minBy(terms, (term) => term.unit.baseAmount) ?? upper;
   const quantity = getQuantityInUnit(lower.quantity, lower.unit, unit);
   const quantityMax = getQuantityInUnit(upper.quantityMax ?? upper.quantity, upper.unit, unit);
   if (quantityMax <= quantity || !isValidQuantity(quantityMax)) return lower;

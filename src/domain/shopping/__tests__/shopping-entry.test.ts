@@ -1,8 +1,9 @@
 import { buildIngredient } from '@test/builders/recipe-builders';
 
 import { createRecipeEntries } from '../entries/create-entries';
+import { listRecipeEntries } from '../entries/recipe-contributions';
 import { SHOPPING_LIMITS } from '../shopping-limits';
-import { addRecipeLines, addTexts, editRow, formatRows } from './list-builders';
+import { addRecipeLines, addTexts, buildAddition, editRow, formatRows } from './list-builders';
 
 describe('createRecipeEntries', () => {
   it.each([
@@ -96,7 +97,35 @@ describe('createRecipeEntries', () => {
     ['zest of 1 orange, plus 1 orange cut in half', '2 oranges'],
     ['1 lemon grated zest and juice of', '1 lemon'],
     ['2 tbsp olive oil, plus additional oil for the pan', '2 tbsp olive oil'],
+    ['1 tsp or 2 garlic cloves', '2 cloves garlic'],
+    ['500 g or 4 potatoes', '500 g potatoes'],
+    ['1 cup or so of flour', '1 cup flour'],
+    ['1 cup lentils, or one 14-oz. can lentils', '1 cup lentils (or one 14-oz can lentils)'],
+    ['2 leeks, cut into 2 in (5 cm) lengths', '2 leeks'],
+    ['1 (8 oz) box black beans and rice', '1 × 8 oz box black beans and rice'],
+    ['1 (3 oz) sachet zorb for pork', '1 × 3 oz sachet zorb (for pork)'],
   ])('lists "%s" as "%s"', (line, expected) => {
+    expect(formatRows(addRecipeLines([], [line]))).toEqual([expected]);
+  });
+
+  it.each([
+    ['2 (15-ounce; 425g) cans lentils', '2 × 15-ounce/425g cans lentils'],
+    ['1 jar pesto (about 190 g)', '1 jar pesto (190 g)'],
+    ['2 tins lentils x 400g', '2 tins lentils (400g each)'],
+    ['4 cod fillets, about 5 oz each', '4 cod fillets (5 oz each)'],
+    ['1 leg of lamb (about 2 kg)', '1 leg of lamb (2 kg)'],
+    ['2 ducks (4 kg)', '2 ducks (4 kg total)'],
+  ])('keeps the weight by which "%s" is chosen', (line, expected) => {
+    expect(formatRows(addRecipeLines([], [line]))).toEqual([expected]);
+  });
+
+  it.each([
+    ['3 eggs (55 g each)', '3 eggs'],
+    ['2 pears, about 6 oz each', '2 pears'],
+    ['6 chicken thighs (900 g)', '6 chicken thighs'],
+    ['1 tin lentils (250 g drained)', '1 tin lentils'],
+    ['1 cod fillet (or 4 5-oz portions)', '1 cod fillet'],
+  ])('omits the weight of "%s"', (line, expected) => {
     expect(formatRows(addRecipeLines([], [line]))).toEqual([expected]);
   });
 
@@ -104,6 +133,7 @@ describe('createRecipeEntries', () => {
     ['Herbs: thyme, rosemary', 'thyme; rosemary'],
     ['Vegetables: 2 carrots, 1 leek', '2 carrots; 1 leek'],
     ['herbs, lemon', 'herbs; lemon'],
+    ['1 can tuna and 1 onion', '1 can tuna; 1 onion'],
     ['1 each red and green peppers', '1 red pepper; 1 green pepper'],
     ['1 each onion and carrot', '1 onion; 1 carrot'],
     ['1 tsp cumin, coriander and turmeric each', '1 tsp cumin; 1 tsp coriander; 1 tsp turmeric'],
@@ -158,6 +188,14 @@ describe('createRecipeEntries', () => {
     expect(formatRows(list)).toEqual(['240 g butter']);
   });
 
+  it.each([
+    ['1 cup peas (canned), drained', { name: 'peas', remark: 'canned' }],
+    ['1 cup flour (bread or plain)', { name: 'flour', remark: 'bread or plain' }],
+    ['1 banana or 1 cup yoghurt', { name: 'banana', remark: 'or ≈ 245 g/1 cup yoghurt' }],
+  ])('keeps the product of "%s" apart from its estimated weight', (line, expected) => {
+    expect(listRecipeEntries(buildAddition([line]), 'metric')).toMatchObject([expected]);
+  });
+
   it('scales a pack that has no number', () => {
     const list = addRecipeLines([], ['small pack mint'], 'pie', { scaleFactor: 2 });
     expect(formatRows(list)).toEqual(['2 small packs mint']);
@@ -209,6 +247,7 @@ describe('createRecipeEntries', () => {
     ['100 g penne (dry weight); 100 g penne', '200 g penne (dry weight)'],
     ['1 l water or beef stock; 1 l beef stock', '2 l beef stock'],
     ['1 leg of lamb; 1 leg of lamb', '2 legs of lamb'],
+    ['1 duck (2 kg); 1 duck, about 2 kg', '2 ducks (2 kg; 2 kg)'],
     ['100 g spinach; 200 g bunch spinach', '300 g spinach'],
     ['2 scallion whites; 2 spring onions', '4 spring onions'],
     ['1 kg pork belly or shoulder; 1 kg pork belly', '2 kg pork belly'],
@@ -221,6 +260,8 @@ describe('createRecipeEntries', () => {
     ['2 tbsp coriander, to garnish', '1 tsp ground coriander'],
     ['200 g chicken meat', '1500 g whole chicken'],
     ['500 g chicken', '1 chicken'],
+    ['200 g chickpeas (from a tin)', '200 g chickpeas'],
+    ['2 tbsp cold tea', '2 tbsp tea'],
     ['1 smoked mackerel', '4 smoked mackerel fillets'],
     ['1 l water', '1 l water or stock'],
     ['500 g minced beef (5%)', '500 g minced beef (20%)'],

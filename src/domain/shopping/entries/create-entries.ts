@@ -1,5 +1,8 @@
+import compact from 'lodash/compact';
+
 import { detectLanguage } from '@domain/languages/detect-locale';
 import type { Language } from '@domain/languages/language';
+import { isWeightOrVolume } from '@domain/measures/unit';
 import { findAddedIngredientText } from '@domain/parsing/ingredient-line/added-ingredient';
 import { joinNameAndNote } from '@domain/parsing/ingredient-line/format-ingredient';
 import { addImpliedCount } from '@domain/parsing/ingredient-line/implied-count';
@@ -19,6 +22,7 @@ import { splitTrailingUnit } from '@domain/parsing/ingredient-line/trailing-amou
 import { readWordSpan } from '@domain/parsing/ingredient-line/word-spans';
 import { type AmountSpan, getUnitText, hasUnit, readSimpleAmount } from '@domain/parsing/tokens/read-amount';
 import { createTokenLine, type TokenLine } from '@domain/parsing/tokens/token-line';
+import { findUnit } from '@domain/parsing/tokens/unit-text';
 
 import { isBareCount, type ShoppingAmount, sumAmounts, UNSPECIFIED_AMOUNT } from '../shopping-amount';
 import type { ShoppingEntry } from '../shopping-item';
@@ -26,7 +30,7 @@ import { SHOPPING_LIMITS } from '../shopping-limits';
 import { inflectName } from '../summarize-item';
 import { describeProduct } from './describe-product';
 import { removeOuterBrackets } from './extra-amounts';
-import { moveSizeToUnit } from './pack-size';
+import { findWeightRemark, moveSizeToUnit } from './pack-size';
 
 const LEADING_BRACKETS = /^\(([^()]*)\) /;
 
@@ -92,26 +96,32 @@ function findTextAmount(ingredient: IngredientContent, description: string, lang
   return isLabel || description.includes(line.text.slice(span.start, span.end)) ? null : convertSpan(line, span);
 }
 
-/** Takes the amount to buy out of the name: "2 tbsp juice from 1 lime", "small pack basil", or a typed "garlic cloves". */
+/** Takes the amount to buy out of the name: "2 tbsp juice from 1 lime", "1 cup or 2 onions", "small pack basil". */
 function resolveAmount(fields: IngredientContent, language: Language): IngredientContent {
   const line = createTokenLine(fields.name, language);
   const fruitIndex = findFruitIndex(line);
   if (fruitIndex > 0 && line.isNumber(fruitIndex)) return parseIngredientLine(line.getText(fruitIndex), language);
+  const isRestated = line.hasAt(0, 'alternativeWords') && line.isNumber(1) && findUnit(fields.unit)?.kind === 'volume';
+  const count = isRestated ? parseIngredientLine(line.getText(1), language) : null;
+  if (count?.quantity && !isWeightOrVolume(findUnit(count.unit))) return { ...count, note: count.note ?? fields.note };
+  // A name from the editor may still hold its unit: "garlic cloves".
   return isBareCount(fields) ? { ...fields, ...splitTrailingUnit(line) } : addImpliedCount(fields, language);
 }
 
 function createRecipeEntry(fields: IngredientContent, language: Language, isSplit: boolean): ShoppingEntry {
   const ingredient = resolveAmount(fields, language);
-  const { name: remainingName, amounts } = splitAmounts(moveSizeToUnit(ingredient, language), language);
+  const sizedIngredient = moveSizeToUnit(ingredient, language);
+  const { name: remainingName, amounts } = splitAmounts(sizedIngredient, language);
   const noteAmounts = findNoteAmounts({ ...ingredient, name: remainingName }, language);
-  const { name, remark } = describeProduct(ingredient, language);
+  const { name, remark } = describeProduct({ ...ingredient, note: sizedIngredient.note }, language);
   const textAmount = amounts[0]?.quantity === null ? findTextAmount(ingredient, `${name} ${remark}`, language) : null;
   const totals = sumAmounts([...(textAmount ? [textAmount] : amounts), ...noteAmounts]);
   // The noun of "1 large or 2 small onions" or "1 each red and green peppers" does not agree with the first count.
   const hasSecondCount = noteAmounts.length > 0 || (/ \d/.test(ingredient.name) && !/\d/.test(name));
+  const weightRemark = findWeightRemark(ingredient, [totals[0]?.unit, name, remark].join(' '), language);
   return {
     name: hasSecondCount || (isSplit && isBareCount(ingredient)) ? inflectName(name, totals[0], language) : name,
-    remark,
+    remark: compact([weightRemark, remark]).join(', '),
     amounts: totals,
   };
 }

@@ -33,6 +33,9 @@ const BRACKETS = /\([^()]*\)/g;
 /** Brackets inside a name, and the note that a name from the editor may still hold. */
 const NAME_REMARKS = /\([^()]*\)|,.*/g;
 
+/** The written amount that precedes the note of an estimate: "(1 cup), ". */
+const LEADING_EQUIVALENT = /^\([\d¼-¾⅐-⅞][^ ()%]* \w+\),? /;
+
 /** Returns a length that starts the name or brackets, without which a piece of ginger is no amount: "(2-inch), peeled". */
 function listLengthRemarks({ unit, name, note }: IngredientContent, language: Language): string[] {
   if (splitUnit(unit).knownUnit?.kind === 'length') return [];
@@ -111,7 +114,7 @@ function shortenLine(fields: IngredientContent, language: Language): Description
     remark: remarks.filter((text) => !shownName.includes(text)).join(', '),
   });
 
-  const fullNote = removeOuterBrackets(note);
+  const fullNote = removeOuterBrackets(note.replace(LEADING_EQUIVALENT, ''));
   const expectedKey = getFoodKey(ingredient, language);
   const description = [addRemarks(name), addRemarks(fullName), { name, remark: fullNote }].find(
     (words) => getFoodKey({ ...ingredient, name: words.name, note: words.remark }, language) === expectedKey,

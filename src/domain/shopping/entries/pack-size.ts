@@ -1,13 +1,20 @@
+import takeWhile from 'lodash/takeWhile';
+
 import type { Language } from '@domain/languages/language';
+import { getBaseAmount } from '@domain/measures/measure';
 import { isCountUnit, isWeightOrVolume } from '@domain/measures/unit';
 import type { IngredientContent } from '@domain/parsing/ingredient-line/ingredient';
 import { readIngredientSpans } from '@domain/parsing/ingredient-line/ingredient-spans';
 import { skipMeasures } from '@domain/parsing/ingredient-line/sizes';
-import { readAmount } from '@domain/parsing/tokens/read-amount';
-import { createTokenLine } from '@domain/parsing/tokens/token-line';
+import { hasUnit, type MeasureSpan, readAmount } from '@domain/parsing/tokens/read-amount';
+import { createTokenLine, type TokenLine } from '@domain/parsing/tokens/token-line';
+import { splitPhraseList } from '@domain/text/phrase-index';
 
 import { createSizedUnit, splitUnit } from '../shopping-amount';
 import { SHOPPING_LIMITS } from '../shopping-limits';
+
+/** A piece of meat or fish from this weight on is bought by its weight, and a lighter one by the count. */
+const MIN_WEIGHED_PIECE_GRAMS = 400;
 
 /**
  * Moves the size of one pack or piece into the unit, because it decides what to buy and which amounts can be summed.
@@ -26,7 +33,39 @@ export function moveSizeToUnit(ingredient: IngredientContent, language: Language
   if (field === 'note' && line.isWord(closeIndex)) return ingredient;
   if (!readIngredientSpans(ingredient, language).amounts.some(({ role }) => role === 'size')) return ingredient;
 
-  const unit = createSizedUnit(line.getText(startIndex, endIndex), ingredient.unit);
+  const unit = createSizedUnit(line.getText(startIndex, endIndex).replace(/[;:] ?/g, '/'), ingredient.unit);
   const sizedIngredient = { ...ingredient, unit, [field]: line.getText(line.skip(closeIndex, ')', ',')) };
   return sizedIngredient.name === '' || unit.length > SHOPPING_LIMITS.unitLength ? ingredient : sizedIngredient;
+}
+
+/** Returns false for a kitchen measure, and for that of something else: "2 cups", "240 g drained", "or 4 5-oz portions". */
+function isSaleMeasure(line: TokenLine, { unit, startIndex, endIndex }: MeasureSpan): boolean {
+  if (!isWeightOrVolume(unit) || unit.system === null || unit.key === 'cup' || line.isNumber(startIndex - 1))
+    return false;
+  return !line.isWord(endIndex) || line.hasAt(endIndex, 'sizeSuffixes', 'totals');
+}
+
+/**
+ * Returns the weight by which counted packs or pieces are chosen, unless `shownText` has it: "6 oz each" for "4 salmon
+ * fillets, about 6 oz each", and "2 kg" for "1 leg of lamb (2 kg)". Loose produce and eggs are only counted.
+ */
+export function findWeightRemark(ingredient: IngredientContent, shownText: string, language: Language): string | null {
+  const { knownUnit } = splitUnit(ingredient.unit);
+  if (ingredient.quantity === null || !isCountUnit(knownUnit)) return null;
+  const { line, amounts, getProduct } = readIngredientSpans(ingredient, language);
+  const weight = takeWhile(amounts, ({ role }) => role !== 'alternative' && role !== 'addition')
+    .flatMap(({ role, spans }) => spans.filter(hasUnit).map((span) => ({ ...span, isSize: role === 'size' })))
+    .find((span) => isSaleMeasure(line, span));
+  if (weight === undefined) return null;
+  const text = line.getText(weight.startIndex, weight.endIndex);
+  if (shownText.includes(text)) return null;
+
+  const { aisle, category } = getProduct()?.food ?? {};
+  const isHeavy = getBaseAmount(weight) / ingredient.quantity >= MIN_WEIGHED_PIECE_GRAMS;
+  const isChosenByWeight = weight.isSize
+    ? aisle !== 'produce' && category !== 'egg'
+    : isHeavy && (aisle === 'meat' || aisle === 'fish');
+  if (!isChosenByWeight && knownUnit?.kind !== 'container') return null;
+  const { remarks, totals } = line.lexicon.words;
+  return ingredient.quantity > 1 ? `${text} ${weight.isSize ? remarks.each : splitPhraseList(totals)[0]}` : text;
 }

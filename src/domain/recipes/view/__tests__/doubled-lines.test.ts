@@ -226,6 +226,30 @@ describe('a doubled ingredient line', () => {
     expect(doubleLine(line, language)).toBe(expected);
   });
 
+  it.each([
+    ['400g tin lentils x 2, drained', '4 tins lentils (400g), drained'],
+    ['150g cod fillets (x4)', '8 x 150g cod fillets'],
+    ['2 (15) ounce cans lentils', '4 cans lentils (15 ounce)'],
+    ['1–12 oz jar olives', '2 jars olives (12 oz)'],
+  ])('tells the count from the size in "%s"', (line, expected) => {
+    expect(doubleLine(line, 'en')).toBe(expected);
+  });
+
+  it('reads no count in the sides of a piece', () => {
+    expect(doubleLine('1 lb pastry sheets 4 x 6', 'en')).toBe('2 lb pastry sheets 4 x 6');
+  });
+
+  it.each([
+    ['2 inch ginger (5 cm)', '4 inch ginger (10 cm)'],
+    ['2 inch ginger, sliced (3 mm)', '4 inch ginger, sliced (3 mm)'],
+  ])('scales a second length in "%s" only if it restates the first', (line, expected) => {
+    expect(doubleLine(line, 'en')).toBe(expected);
+  });
+
+  it('scales every share of a count', () => {
+    expect(doubleLine('3 limes, 2 juiced, 1 left whole', 'en')).toBe('6 limes, 4 juiced, 2 left whole');
+  });
+
   it('keeps the size number of a can', () => {
     expect(doubleLine('1 #10 can peaches', 'en')).toContain('2 #10 can');
   });

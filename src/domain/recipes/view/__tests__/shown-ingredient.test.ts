@@ -27,6 +27,18 @@ describe('getShownIngredient', () => {
     expect(showLine('5-6 lb brisket', 'metric')).toBe('2.25–2.7 kg brisket');
   });
 
+  it('writes both bounds of a US range in one notation', () => {
+    expect(showLine('46-48 g ham', 'us')).toBe('1.6–1.75 oz ham');
+  });
+
+  it('shows a range of pounds and ounces without sixteenths of a pound', () => {
+    expect(showLine('1-1.2 kg (2lb 2oz-2lb 10oz) ham', 'asWritten', 0.5)).toBe('0.5–0.6 kg (17–21 oz) ham');
+  });
+
+  it.each(['1 can tuna (6 oz: 170 g)', '1 can tuna (6 oz, 170 g)'])('converts neither size of "%s"', (line) => {
+    expect(showLine(line, 'us')).toBe(line);
+  });
+
   it('weighs a food whose name is interrupted by brackets', () => {
     expect(showLine('1 cup icing (powdered) sugar', 'metric')).toMatch(/^≈ 120 g /);
   });
