@@ -102,6 +102,15 @@ describe('quantities', () => {
     expect(ingredients.flatMap(({ quantityMax }) => quantityMax ?? [])).toEqual([3, 3]);
   });
 
+  it.each(['3/8', '1/6', '1 5/8', '0.005'])('reopens with the quantity "%s" as typed', async (quantityText) => {
+    await openRecipeEditor({ ingredients: [{ unit: 'cup' }] });
+    await typeText('Ingredient 1 quantity', quantityText);
+
+    await pressButtons('Save', 'Recipe menu', 'Edit');
+
+    expect(screen.getByLabelText('Ingredient 1 quantity')).toHaveDisplayValue(quantityText);
+  });
+
   it('reports "1,250" kg as ambiguous once the focus has left the amount', async () => {
     await openNewRecipeEditor();
     await focusField('Ingredient 1 unit');

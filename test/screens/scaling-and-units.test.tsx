@@ -25,6 +25,16 @@ describe('scaling', () => {
     expect(listCheckboxLabels()).toEqual(CAKE.lines);
   });
 
+  it('marks an unread amount as not scaled on Recipe detail and before it is added to the shopping list', async () => {
+    await launchWithRecipes({ title: 'Pie', lines: ['9 inch pie crust'] });
+    await pressButtons('Pie', 'Scale', '2×');
+    expect(listCheckboxLabels()).toEqual(['9 inch pie crust (not scaled)']);
+
+    await pressButtons('Add to shopping list');
+
+    expect(listCheckboxLabels()).toEqual(['9 inch pie crust (not scaled)']);
+  });
+
   it('refuses an available amount that is not one number', async () => {
     await openCake('Scale', 'I have…', '4 eggs');
 
@@ -87,4 +97,17 @@ describe('units', () => {
     await openTab('Shopping');
     expectTexts(/^≈ 2 cups sugar/);
   });
+});
+
+it('prevents a line break inside a mixed number of an ingredient or a step', async () => {
+  await launchWithRecipes({
+    title: 'Buns',
+    lines: ['100 g flour (3 1/2 oz)'],
+    steps: [{ text: 'Add 3 1/2 oz flour.' }],
+  });
+
+  await pressButtons('Buns');
+
+  expect(screen.getByText(/^ \(3\u00a01\/2 oz/, { normalizer: (text) => text })).toBeOnTheScreen();
+  expect(screen.getByText(/^Add 3\u00a01\/2 oz/, { normalizer: (text) => text })).toBeOnTheScreen();
 });

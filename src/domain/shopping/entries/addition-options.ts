@@ -28,13 +28,14 @@ export function listIngredientOptions(
   { recipe, scaleFactor }: RecipeAddition,
   unitSystem: UnitSystem,
   decimalMark: DecimalMark,
+  unscaledMark: string,
 ): AdditionOption[] {
   const view = getRecipeView(recipe, { scaleFactor, unitSystem });
   const options = recipe.ingredientSections.flatMap(({ title, ingredients }) =>
     ingredients.map((ingredient) => ({
       key: ingredient.id,
       sectionTitle: title,
-      parts: formatIngredientParts(getShownIngredient(ingredient, { ...view, decimalMark }), decimalMark),
+      parts: formatIngredientParts(getShownIngredient(ingredient, { ...view, decimalMark, unscaledMark }), decimalMark),
       productKeys: listSourcedEntries({ ingredient, view }).map((entry) => identifyEntry(entry).key),
     })),
   );

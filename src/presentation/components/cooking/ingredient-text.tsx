@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { IngredientParts } from '@domain/parsing/ingredient-line/format-ingredient';
 import { FONT_FAMILIES } from '@presentation/theme/typography';
 
+import { joinMixedNumbers } from './no-break-spaces';
 import { AppText } from '../base/app-text';
 
 interface Props {
@@ -17,8 +18,8 @@ export function IngredientText({ parts: { amount, name, note, mark }, isStruckTh
       {amount !== '' && (
         <AppText color={isStruckThrough ? 'mutedText' : 'primary'} style={styles.amount}>{`${amount} `}</AppText>
       )}
-      {name}
-      {note !== '' && <AppText color="mutedText">{note}</AppText>}
+      {joinMixedNumbers(name)}
+      {note !== '' && <AppText color="mutedText">{joinMixedNumbers(note)}</AppText>}
       {mark !== undefined && (
         <AppText color={isStruckThrough ? 'mutedText' : 'primary'} style={styles.amount}>{` (${mark})`}</AppText>
       )}

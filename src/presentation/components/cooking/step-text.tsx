@@ -6,6 +6,7 @@ import { getStepTextSegments } from '@domain/recipes/view/shown-step';
 import { listWrittenOffers, splitAtTimes } from '@domain/timers/timer-offers';
 import { FONT_FAMILIES, type TextVariant } from '@presentation/theme/typography';
 
+import { insertNoBreakSpaces, joinMixedNumbers } from './no-break-spaces';
 import { useRecipeView } from './use-amount-view';
 import { AppText } from '../base/app-text';
 import { InlineLink } from '../controls/inline-link';
@@ -16,11 +17,6 @@ interface Props {
   readonly step: Step;
   readonly variant: TextVariant;
   readonly style?: StyleProp<TextStyle>;
-}
-
-/** Replaces the space before each unit and after "≈" with a no-break space. */
-function insertNoBreakSpaces(text: string): string {
-  return text.replace(/ (?=[a-z])|(?<=≈) /gi, '\u00a0');
 }
 
 /** The text of a step, with each scaled or converted amount beside the written one. A tap on a time starts it. */
@@ -48,7 +44,7 @@ export function StepText({ recipe, step, variant, style }: Props): ReactNode {
             />
           );
         }
-        if (!isAnnotation) return text;
+        if (!isAnnotation) return joinMixedNumbers(text);
         return (
           <AppText key={index} variant={variant} color="primary" style={[style, styles.annotation]}>
             {insertNoBreakSpaces(text)}

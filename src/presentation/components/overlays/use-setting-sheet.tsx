@@ -25,16 +25,23 @@ function getChoices<Key extends ChoiceKey>(settingKey: Key, strings: Strings): C
   return choicesByKey[settingKey];
 }
 
-/** Returns the label of a setting's value, and a function that opens the sheet that changes it. */
+/** Returns the label of a setting's value, and a function that opens its sheet. `onChosen` may open another sheet. */
 export function useSettingSheet<Key extends ChoiceKey>(
   settingKey: Key,
+  onChosen?: () => void,
 ): { valueLabel: string; openChoices: () => void } {
   const strings = useStrings();
   const { openSheet } = useOverlays();
   const [value, setValue] = useSetting(settingKey);
   const choices = getChoices(settingKey, strings);
+
+  function chooseValue(newValue: Settings[Key]): void {
+    setValue(newValue);
+    onChosen?.();
+  }
+
   return {
     valueLabel: choices.labels[value],
-    openChoices: () => openSheet(<ChoiceSheet {...choices} selectedValue={value} onSelect={setValue} />),
+    openChoices: () => openSheet(<ChoiceSheet {...choices} selectedValue={value} onSelect={chooseValue} />),
   };
 }

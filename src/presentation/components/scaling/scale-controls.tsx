@@ -20,20 +20,20 @@ import { useSettingSheet } from '../overlays/use-setting-sheet';
 
 interface Props {
   readonly recipe: Recipe;
-  /** Replaces the Scale sheet after a factor is chosen in it. By default the sheet closes. */
-  readonly onScaled?: () => void;
+  /** Replaces the Scale or Units sheet after a choice in it. By default the sheet closes. */
+  readonly onChosen?: () => void;
 }
 
 /** The servings stepper with the Scale and unit chips, above the yield and the mark of a scaled recipe. */
-export function ScaleControls({ recipe, onScaled }: Props): ReactNode {
+export function ScaleControls({ recipe, onChosen }: Props): ReactNode {
   const strings = useStrings();
   const [scaleFactor, setScaleFactor] = useScaleFactor(recipe);
   const [unitSystem] = useSetting('unitSystem');
-  const unitSetting = useSettingSheet('unitSystem');
+  const unitSetting = useSettingSheet('unitSystem', onChosen);
   const { openSheet, closeSheet } = useOverlays();
   const yieldText = getShownYieldText(recipe.yieldText, useRecipeView(recipe));
   const yieldLabel = yieldText !== null && (
-    <AppText color="mutedText" style={styles.yield}>
+    <AppText color="mutedText" style={!recipe.hasServingCount && styles.inlineYield}>
       {strings.detail.formatYield(yieldText)}
     </AppText>
   );
@@ -53,7 +53,7 @@ export function ScaleControls({ recipe, onScaled }: Props): ReactNode {
           <Chip
             label={strings.scaling.scale}
             isPrimary={scaleFactor !== 1}
-            onPress={() => openSheet(<ScaleSheet recipe={recipe} onDone={onScaled ?? closeSheet} />)}
+            onPress={() => openSheet(<ScaleSheet recipe={recipe} onDone={onChosen ?? closeSheet} />)}
           />
           <Chip
             label={unitSystem === 'asWritten' ? strings.scaling.units : unitSetting.valueLabel}
@@ -78,5 +78,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   chips: { flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap', gap: SPACING.sm },
-  yield: { flexShrink: 1 },
+  // A fixed basis keeps the chips in their row when scaling lengthens the text.
+  inlineYield: { flexGrow: 1, flexBasis: 120 },
 });

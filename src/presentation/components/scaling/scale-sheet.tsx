@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { isInRange } from '@domain/errors/number-range';
 import { listIngredients, type Recipe } from '@domain/recipes/recipe';
-import { SCALE_FACTOR_RANGE } from '@domain/recipes/view/recipe-scaling';
+import { hasScalableQuantity, SCALE_FACTOR_RANGE } from '@domain/recipes/view/recipe-scaling';
 import { useStrings } from '@presentation/i18n/use-strings';
 import { SPACING } from '@presentation/theme/tokens';
 
@@ -11,9 +11,10 @@ import { ScaleByIngredientSheet } from './scale-by-ingredient-sheet';
 import { ScaleByTinSheet } from './scale-by-tin-sheet';
 import { Chip } from '../controls/chip';
 import { ListRow } from '../controls/list-row';
+import { useRecipeView } from '../cooking/use-amount-view';
 import { useScaleFactor } from '../cooking/use-scale-factor';
 import { FieldError } from '../fields/field-error';
-import { parseSingleQuantity, QUANTITY_INPUT_PROPS } from '../fields/quantity-input';
+import { parseSmallNumber, QUANTITY_INPUT_PROPS } from '../fields/quantity-input';
 import { TextField } from '../fields/text-field';
 import { useFieldText } from '../fields/use-field-text';
 import { RowGroup } from '../layout/row-group';
@@ -30,8 +31,8 @@ function FactorField({ onScale }: { readonly onScale: (scaleFactor: number) => v
   const { text, error, changeText, setError } = useFieldText();
 
   function submitFactor(): void {
-    const { quantity } = parseSingleQuantity(text.replace(MULTIPLICATION_SIGN, ''), '', strings);
-    if (quantity !== null && isInRange(quantity, SCALE_FACTOR_RANGE)) return onScale(quantity);
+    const factor = parseSmallNumber(text.replace(MULTIPLICATION_SIGN, ''), strings.decimalMark);
+    if (factor !== null && isInRange(factor, SCALE_FACTOR_RANGE)) return onScale(factor);
     setError(strings.scaling.formatInvalidFactor(SCALE_FACTOR_RANGE.min, SCALE_FACTOR_RANGE.max));
   }
 
@@ -66,7 +67,8 @@ export function ScaleSheet({ recipe, onDone }: Props): ReactNode {
   const strings = useStrings();
   const { openSheet } = useOverlays();
   const [scaleFactor, setScaleFactor] = useScaleFactor(recipe);
-  const hasQuantities = listIngredients(recipe).some((ingredient) => ingredient.quantity !== null);
+  const recipeView = useRecipeView(recipe);
+  const hasQuantities = listIngredients(recipe).some((ingredient) => hasScalableQuantity(ingredient, recipeView));
 
   function applyScaleFactor(newFactor: number): void {
     setScaleFactor(newFactor);

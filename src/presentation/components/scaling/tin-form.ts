@@ -1,6 +1,7 @@
 import { type DecimalMark, formatQuantity } from '@domain/measures/format-quantity';
 import { isValidTinCount, isValidTinSide, type Tin, type TinShape, type TinUnit } from '@domain/measures/tin';
-import { parseQuantityField } from '@domain/parsing/tokens/parse-quantity';
+
+import { parseSmallNumber, splitTypedUnit } from '../fields/quantity-input';
 
 export interface TinForm {
   readonly shape: TinShape;
@@ -25,12 +26,15 @@ export function convertTinToForm({ shape, unit, width, length, count }: Tin, dec
   };
 }
 
-/** Returns null unless `text` is one number within `TIN_SIDE_RANGES[unit]`. */
+export function hasSizeChanged(form: TinForm, initialForm: TinForm): boolean {
+  return form.widthText !== initialForm.widthText || form.lengthText !== initialForm.lengthText;
+}
+
+/** Returns the length in `unit`, or null unless `text` is one length within `TIN_SIDE_RANGES[unit]`. */
 export function parseTinSide(text: string, unit: TinUnit): number | null {
-  const result = parseQuantityField(text, '');
-  if ('errorCode' in result) return null;
-  const { quantity, quantityMax } = result.range;
-  return quantity !== null && quantityMax === null && isValidTinSide(quantity, unit) ? quantity : null;
+  const { numberText, unitRatio } = splitTypedUnit(text, unit);
+  const typedSide = parseSmallNumber(numberText);
+  return typedSide !== null && isValidTinSide(typedSide * unitRatio, unit) ? typedSide * unitRatio : null;
 }
 
 export function parseTinCount(text: string): number | null {

@@ -79,7 +79,7 @@ export function AddToListSheet({ additions, notice, onAdded }: Props): ReactNode
   const options = useMemo(
     () =>
       onlyAddition
-        ? listIngredientOptions(onlyAddition, unitSystem, strings.decimalMark)
+        ? listIngredientOptions(onlyAddition, unitSystem, strings.decimalMark, strings.detail.notScaled)
         : listProductOptions(additions, unitSystem, profile, strings.shopping),
     [additions, onlyAddition, unitSystem, profile, strings],
   );
