@@ -114,7 +114,7 @@ describe('createRecipeEntries', () => {
     ['2 tins lentils x 400g', '2 tins lentils (400g each)'],
     ['4 cod fillets, about 5 oz each', '4 cod fillets (5 oz each)'],
     ['1 leg of lamb (about 2 kg)', '1 leg of lamb (2 kg)'],
-    ['2 ducks (4 kg)', '2 ducks (4 kg total)'],
+    ['2 ducks (4 kg)', '2 ducks (2 kg each)'],
   ])('keeps the weight by which "%s" is chosen', (line, expected) => {
     expect(formatRows(addRecipeLines([], [line]))).toEqual([expected]);
   });
@@ -247,6 +247,7 @@ describe('createRecipeEntries', () => {
     ['100 g penne (dry weight); 100 g penne', '200 g penne (dry weight)'],
     ['1 l water or beef stock; 1 l beef stock', '2 l beef stock'],
     ['1 leg of lamb; 1 leg of lamb', '2 legs of lamb'],
+    ['2 ducks (4 kg); 1 duck', '3 ducks (2 kg each)'],
     ['1 duck (2 kg); 1 duck, about 2 kg', '2 ducks (2 kg; 2 kg)'],
     ['100 g spinach; 200 g bunch spinach', '300 g spinach'],
     ['2 scallion whites; 2 spring onions', '4 spring onions'],

@@ -1,14 +1,14 @@
 import takeWhile from 'lodash/takeWhile';
 
 import type { Language } from '@domain/languages/language';
-import { getBaseAmount } from '@domain/measures/measure';
+import { getBaseAmount, scaleRange } from '@domain/measures/measure';
 import { isCountUnit, isWeightOrVolume } from '@domain/measures/unit';
 import type { IngredientContent } from '@domain/parsing/ingredient-line/ingredient';
 import { readIngredientSpans } from '@domain/parsing/ingredient-line/ingredient-spans';
 import { skipMeasures } from '@domain/parsing/ingredient-line/sizes';
-import { hasUnit, type MeasureSpan, readAmount } from '@domain/parsing/tokens/read-amount';
+import { getUnitText, hasUnit, type MeasureSpan, readAmount } from '@domain/parsing/tokens/read-amount';
 import { createTokenLine, type TokenLine } from '@domain/parsing/tokens/token-line';
-import { splitPhraseList } from '@domain/text/phrase-index';
+import { formatWrittenAmount } from '@domain/parsing/tokens/unit-text';
 
 import { createSizedUnit, splitUnit } from '../shopping-amount';
 import { SHOPPING_LIMITS } from '../shopping-limits';
@@ -66,6 +66,8 @@ export function findWeightRemark(ingredient: IngredientContent, shownText: strin
     ? aisle !== 'produce' && category !== 'egg'
     : isHeavy && (aisle === 'meat' || aisle === 'fish');
   if (!isChosenByWeight && knownUnit?.kind !== 'container') return null;
-  const { remarks, totals } = line.lexicon.words;
-  return ingredient.quantity > 1 ? `${text} ${weight.isSize ? remarks.each : splitPhraseList(totals)[0]}` : text;
+  if (ingredient.quantity <= 1) return text;
+  // A total would be wrong once another line joins the row.
+  const pieceWeight = { ...scaleRange(weight, 1 / ingredient.quantity), unit: getUnitText(line, weight) };
+  return `${weight.isSize ? text : formatWrittenAmount(pieceWeight)} ${line.lexicon.words.remarks.each}`;
 }
