@@ -46,7 +46,7 @@ export const REGION_MARKERS: Readonly<Record<Region, RegionMarkers>> = {
   },
   au: {
     phrases: `${COMMONWEALTH_PHRASES}, thickened cream, pouring cream, capsicum, capsicums, tasty cheese, fan forced,
-      bicarb soda, silverbeet, copha, eschalot, eschalots`,
+      bicarb soda, silverbeet, copha, eschalot, eschalots, icing sugar mixture, lamington, slice pan`,
     hostSuffixes: ['.au'],
   },
 };

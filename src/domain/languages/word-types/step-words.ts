@@ -62,6 +62,8 @@ interface TemperatureWords {
   readonly angleWords: PhraseList;
   /** "To", "at". */
   readonly settingPrepositions: PhraseList;
+  /** Words that show a small number with a "C" to be no cups: "below 10 C", "a temperature of". */
+  readonly temperatureOpeners?: PhraseList;
   /** "Lower", "increase". */
   readonly changeVerbs: PhraseList;
   /** "By". */
@@ -115,6 +117,8 @@ interface AmountRoleWords {
   readonly distributiveWords: PhraseList;
   /** Those that apply to the whole sentence that they start: "for each". */
   readonly distributiveOpeners: PhraseList;
+  /** Before an amount, these put it on the object of the previous clause: "fill each case and sprinkle with". */
+  readonly toppingPhrases?: PhraseList;
   /** Phrases with a distributive word that divide no amount: "each addition". */
   readonly nonDistributivePhrases: PhraseList;
   /** Those that may refer to the foods after them: "1 tsp each of salt and pepper". */
@@ -130,7 +134,7 @@ interface FoodRoleWords {
   readonly foodVerbs: PhraseList;
   /** Nouns that make a food name their modifier: "flour mixture", "rice cooker". */
   readonly derivedWords: PhraseList;
-  /** Before a food, these show that it is none of the ingredients: "excess flour", "pasta water". */
+  /** Before a food, these show that it is none of the ingredients: "excess flour", "tarte aux pommes". */
   readonly byProductWords: PhraseList;
   /** Shortly before one of `genericWords`, these show that it is not measured: "rinse in cold water". */
   readonly unmeasuredWords: PhraseList;

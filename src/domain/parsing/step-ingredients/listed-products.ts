@@ -96,7 +96,7 @@ function listNouns(line: TokenLine): string[] {
   const { tokens, lexicon } = line;
   const isNoun = (index: number): boolean =>
     readUnit(line, index) === null &&
-    !line.hasAt(index, 'determiners', 'boundaryWords', 'partitives') &&
+    !line.hasAt(index, 'determiners', 'boundaryWords', 'partitives', 'vagueAmounts') &&
     matchPhrase(tokens, index, lexicon.numbers) === null;
   const words = listWordSpans(line).filter((word) => isProductWord(word) && word.endIndex === word.startIndex + 1);
   return listNameWords(words.flatMap(({ startIndex }) => (isNoun(startIndex) ? (tokens[startIndex] ?? []) : [])));

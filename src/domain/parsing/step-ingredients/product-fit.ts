@@ -47,8 +47,9 @@ function listFoodKeys(...foodIds: readonly (string | undefined)[]): string[] {
 function listHeadKeys(name: NameWords, lexicon: Lexicon): string[] {
   const { language, foods } = lexicon;
   const head = foods.hasCompounds ? (name.at(-1) ?? '') : '';
+  // The words of `name` have lost a final "s", even that of "Kürbis".
   const compoundHeads = Array.from(head, (_, index) => head.slice(index + 1)).filter(
-    (key) => !foods.excludedHeads.has(key) && getFoodIndex(language).has(key),
+    (key) => !foods.excludedHeads.has(key) && [key, `${key}s`].some((word) => getFoodIndex(language).has(word)),
   );
   const keys = [...name.map((_, index) => name.slice(index).join('')), ...compoundHeads];
   // In a script without spaces a word is one character, which names no product.

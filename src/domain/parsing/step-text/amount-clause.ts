@@ -12,6 +12,9 @@ import {
 import { readAmountGroup } from '../tokens/find-amounts';
 import type { TokenLine } from '../tokens/token-line';
 
+/** A topping that takes more of the listed amount than this is for all pieces together. */
+const MAX_TOPPING_SHARE = 1 / 4;
+
 /** A comma or an "and" ends a clause only beside a verb: "top each with 1 tbsp jam and 2 tbsp cream" is one clause. */
 function isClauseBoundary(step: TokenLine, index: number): boolean {
   if (!isListSeparator(step, index)) return step.hasAt(index, 'sequenceWords');
@@ -60,10 +63,15 @@ export function isDistributed(step: TokenLine, amount: StepAmount): boolean {
   // The "je" of "je 1 TL Salz und Pfeffer" refers to the foods.
   const isSeasoningList = food?.food?.aisle === 'spices' && isListSeparator(step, phrase.endIndex);
   if (isSeasoningList && step.hasBefore(amount.startIndex, 'foodDistributives')) return false;
-  const sentenceIndex = findSentenceStart(step, amount);
+  const [sentenceIndex, clauseIndex] = [findSentenceStart(step, amount), findClauseStart(step, amount)];
+  // The "each" of "fill each case and sprinkle with 1 tsp sugar" applies to both clauses.
+  const isTopping =
+    food?.isListed === true &&
+    step.includes('toppingPhrases', clauseIndex - 1, amount.startIndex) &&
+    food.listShares(amount).every((share) => share <= MAX_TOPPING_SHARE);
   return (
     step.includes('distributiveOpeners', sentenceIndex, Math.min(sentenceIndex + 2, amount.startIndex)) ||
-    hasDistributiveBetween(step, findClauseStart(step, amount), amount.startIndex) ||
+    hasDistributiveBetween(step, isTopping ? sentenceIndex : clauseIndex, amount.startIndex) ||
     hasDistributiveBetween(step, phrase.startIndex, findAmountClauseEnd(step, amount))
   );
 }

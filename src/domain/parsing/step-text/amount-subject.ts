@@ -81,6 +81,8 @@ function findPrecedingNoun(step: TokenLine, foods: FoodsByIndex, amount: AmountG
     return foods[index - 2] ?? (followsTerm(step, index - 1, 'allMixtureWords') ? 'mixture' : undefined);
   // The unit of "3 cloves" is its food.
   if (!isWeightOrVolume(amount.amounts[0].unit)) return foods[amount.endIndex - 1];
+  // "Add the flour, 1 cup at a time".
+  if (step.hasAt(amount.endIndex, 'distributiveWords')) return foods[step.skipBack(index, ',') - 1];
   return endsNounPhrase(step, amount.endIndex) ? foods[amount.startIndex - 1] : undefined;
 }
 

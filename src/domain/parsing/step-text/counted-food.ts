@@ -17,7 +17,7 @@ const RAW_FOOD_AISLES = new Set<Aisle | undefined>(['produce', 'dairy', 'spices'
 function isCountOfOne(step: TokenLine, amount: StepAmount, food: FoodSpan): boolean {
   const { startIndex, endIndex, unit, notation } = amount.amounts[0];
   const { phrase, isListedAmount } = amount;
-  if (unit !== null) return isListedAmount && notation === 'words';
+  if (unit !== null) return isListedAmount && (notation === 'words' || unit.key !== 'pinch');
   // "Add one egg" and "beat one egg with 50 g sugar".
   if (notation === 'words' && (followsTerm(step, startIndex, 'measuringVerbs') || step.isNumber(phrase.endIndex + 1)))
     return true;

@@ -36,14 +36,15 @@ function splitContainerSize(step: TokenLine, group: AmountGroup): AmountGroup[] 
   ];
 }
 
-/** Reads the unit of "the remaining tablespoon of oil" as one tablespoon. */
+/** Reads the unit of "the remaining tablespoon of oil" as one tablespoon, and "litro y medio" as 1½ litres. */
 function readImpliedAmount(step: TokenLine, startIndex: number): AmountGroup | null {
-  const unitMatch = step.hasAt(startIndex - 1, 'remainderWords') ? readUnit(step, startIndex) : null;
+  const hasHalf = step.hasAt(startIndex + 1, 'halfSuffixes') && readWrittenNumber(step, startIndex - 1) === null;
+  const unitMatch = hasHalf || step.hasAt(startIndex - 1, 'remainderWords') ? readUnit(step, startIndex) : null;
   if (unitMatch === null || unitMatch.spelling.isPlural || !isWeightOrVolume(unitMatch.unit)) return null;
   if (readWrittenNumber(step, startIndex - 2) !== null) return null;
-  const span = step.getSpan(startIndex, unitMatch.endIndex);
-  const one = { quantity: 1, quantityMax: null, notation: 'article', terms: null } as const;
-  return { ...span, amounts: [{ ...span, ...one, unit: unitMatch.unit, unitMatch }] };
+  const span = step.getSpan(startIndex, hasHalf ? step.skip(startIndex + 1, 'halfSuffixes') : unitMatch.endIndex);
+  const number = { quantity: hasHalf ? 1.5 : 1, quantityMax: null, notation: 'article', terms: null } as const;
+  return { ...span, amounts: [{ ...span, ...number, unit: unitMatch.unit, unitMatch }] };
 }
 
 /** Returns the key of the one token between the food of `previous` and `amount`, or an empty string. */

@@ -33,7 +33,9 @@ export function listNameWords(tokens: readonly Token[]): string[] {
 }
 
 function isVerb(step: TokenLine, { startIndex, endIndex }: TokenSpan): boolean {
-  if (endIndex > startIndex + 1 || !step.hasAt(startIndex, 'foodVerbs')) return false;
+  if (endIndex > startIndex + 1) return false;
+  // A verb may look like a compound: "entkernen".
+  if (!step.hasAt(startIndex, 'foodVerbs')) return step.hasAt(startIndex, 'finalVerbs');
   return (
     step.hasAt(endIndex, 'determiners') ||
     startIndex === 0 ||

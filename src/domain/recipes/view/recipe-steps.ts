@@ -3,7 +3,7 @@ import memoize from 'lodash/memoize';
 
 import type { Language } from '@domain/languages/language';
 import { getLexicon, type Lexicon } from '@domain/languages/lexicon';
-import { listProducts } from '@domain/parsing/step-ingredients/listed-products';
+import { type ListedProduct, listProducts } from '@domain/parsing/step-ingredients/listed-products';
 import { indexProducts, type ProductIndex } from '@domain/parsing/step-ingredients/product-fit';
 import {
   filterWithFallback,
@@ -12,7 +12,11 @@ import {
 } from '@domain/parsing/step-ingredients/resolve-foods';
 import { findAmountSpans, type StepAmountSpan } from '@domain/parsing/step-text/find-amounts';
 import { listNameWords } from '@domain/parsing/step-text/find-foods';
-import { findTemperatureSpans, type TemperatureSpan } from '@domain/parsing/step-text/find-temperatures';
+import {
+  findTemperatureSpans,
+  type RecipeScale,
+  type TemperatureSpan,
+} from '@domain/parsing/step-text/find-temperatures';
 import { createTokenLine, type TokenLine } from '@domain/parsing/tokens/token-line';
 import { tokenize } from '@domain/text/tokenize';
 
@@ -49,6 +53,13 @@ function listMatchingTitles(titles: (string | null)[], title: string | null, lex
   return filterWithFallback(candidates, (otherTitle) => listTitleWords(otherTitle, lexicon).length === words.length);
 }
 
+function inferRecipeScale(recipe: RecipeContent, products: readonly ListedProduct[]): RecipeScale {
+  const { region } = getRecipeLocale(recipe);
+  const systems = new Set(products.map(({ unit }) => unit?.system));
+  if (systems.has('metric')) return region === 'uk' || region === 'au' ? 'C' : null;
+  return systems.has('us') && region === 'us' ? 'F' : null;
+}
+
 function createStepReader(recipe: RecipeContent, language: Language): StepReader {
   const { ingredientSections, stepSections } = recipe;
   const lexicon = getLexicon(language);
@@ -61,14 +72,13 @@ function createStepReader(recipe: RecipeContent, language: Language): StepReader
     .flatMap((listedLine, lineIndex) => listProducts({ ...listedLine, lineIndex }, language));
   const productIndex = indexProducts(products, lexicon, stepWords);
   const sectionTitles = ingredientSections.map(({ title }) => title);
-  const systems = new Set(products.map(({ unit }) => unit?.system));
-  const hasOnlyUsUnits = systems.has('us') && !systems.has('metric') && getRecipeLocale(recipe).region === 'us';
+  const recipeScale = inferRecipeScale(recipe, products);
 
   return memoize((step: StepContent) => {
     const line = getStepTokens(step);
     const title = stepSections.find(({ steps }) => steps.includes(step))?.title ?? null;
     const foods = resolveFoodSpans(line, productIndex, listMatchingTitles(sectionTitles, title, lexicon));
-    const temperatures = findTemperatureSpans(line, hasOnlyUsUnits);
+    const temperatures = findTemperatureSpans(line, recipeScale);
     return { line, productIndex, foods, temperatures, amounts: findAmountSpans(line, foods, temperatures) };
   });
 }

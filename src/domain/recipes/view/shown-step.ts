@@ -62,11 +62,12 @@ function formatAmountAnnotation(step: RecipeStep, span: StepAmountSpan, view: Re
 }
 
 function formatTemperatureAnnotation(temperature: TemperatureSpan, { unitSystem }: RecipeView): string {
-  const { degrees, scale, role, isRestated } = temperature;
+  const { degrees, scale, role, isRestated, isMark } = temperature;
   const targetScale = unitSystem === 'metric' ? 'C' : 'F';
-  if (unitSystem === 'asWritten' || scale === targetScale || isRestated) return '';
-  const values = new Set(degrees.map((value) => convertDegrees(value, scale, role)));
-  return `${[...values].join('–')}°${targetScale}`;
+  if (unitSystem === 'asWritten' || (scale === targetScale && !isMark) || isRestated) return '';
+  const values = scale === targetScale ? degrees : new Set(degrees.map((value) => convertDegrees(value, scale, role)));
+  const text = `${[...values].join('–')}°${targetScale}`;
+  return isMark ? `${APPROXIMATION_SIGN} ${text}` : text;
 }
 
 function listAnnotations(step: RecipeStep, view: RecipeView): Annotation[] {

@@ -21,6 +21,7 @@ it.each<[Language, string, Partial<Tin>]>([
   ['es', 'Engrasar un molde de 20 x 30 cm.', { shape: 'rectangular', width: 20, length: 30 }],
   ['it', 'Imburrare una tortiera da 22 cm.', { shape: 'round', width: 22 }],
   ['nl', 'Vet een springvorm van 24 cm in.', { shape: 'round', width: 24 }],
+  ['nl', 'Bekleed een quichevorm van 28 cm.', { shape: 'round', width: 28 }],
 ])('reads the tin in %s of "%s"', (language, text, expectedTin) => {
   expect(findTins(text, language)).toMatchObject([expectedTin]);
 });
@@ -32,4 +33,8 @@ it.each([
   'Grease a 9-inch loaf pan.',
 ])('finds no tin of a known area in "%s"', (text) => {
   expect(findTins(text, 'en')).toEqual([]);
+});
+
+it('finds no tin in the German verb "formen"', () => {
+  expect(findTins('Eine Rolle von 30 cm formen.', 'de')).toEqual([]);
 });

@@ -54,4 +54,33 @@ describe('a doubled step beside its ingredient list', () => {
       expect(annotateText(text, 'asWritten', 2, ['8 eggs'])).toBe(text);
     },
   );
+
+  it.each([
+    ['Jeden Fladen mit Ei bestreichen und mit 1 TL Mohn bestreuen.', ['3 EL Mohn']],
+    ['Mettete il riso in ogni peperone e coprite con 2 fette di formaggio.', ['12 fette di formaggio']],
+  ])('keeps the topping of each piece: "%s"', (text, lines) => {
+    expect(annotateText(text, 'asWritten', 2, lines)).toBe(text);
+  });
+
+  it.each([
+    ['Jede Kartoffel halbieren und mit 2 EL{4 EL} Öl mischen.', ['3 EL Öl']],
+    ['Echa 2 cucharadas{4 cucharadas} de aceite y sella la carne por cada lado.', ['200 ml de aceite']],
+  ])('scales a total in a sentence with a distributive word: "%s"', (expected, lines) => {
+    expect(annotateText(expected, 'asWritten', 2, lines)).toBe(expected);
+  });
+
+  it.each([
+    ['Sfumate con un bicchiere{2 bicchieri} di vino.', ['1 bicchiere di vino']],
+    ['Dann eine Dose{2 Dosen} Mais dazugeben.', ['1 Dose Mais']],
+    ['Añade la cucharada{2 cucharadas} de harina.', ['1 cucharada de harina']],
+    ['Cuece kilo y medio{3 kilos} de patatas con la sal.', ['1,5 kg de patatas']],
+    ['Die Quitten schälen und 600 g{1200 g} abwiegen.', ['1 kg Quitten']],
+  ])('scales an amount whose number or food is implied: "%s"', (expected, lines) => {
+    expect(annotateText(expected, 'asWritten', 2, lines)).toBe(expected);
+  });
+
+  it('weighs a portion as the food before it', () => {
+    const expected = 'Work in the flour, 1 cup{≈ 125 g} at a time.';
+    expect(annotateText(expected, 'metric', 2, ['3 cups flour'])).toBe(expected);
+  });
 });

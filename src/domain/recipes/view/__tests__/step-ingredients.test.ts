@@ -40,8 +40,22 @@ describe('listStepIngredients', () => {
   it.each([
     ['Peel and chop the onion.', ['coriander', 'onion'], ['onion']],
     ['Faire fondre le beurre dans une casserole de cuivre.', ['de farine', 'de beurre'], ['de beurre']],
+    ['Calienta el aceite en una sartén.', ['Unas hebras de azafrán', 'aceite'], ['aceite']],
   ])('matches no ingredient by a function word of "%s"', (text, names, expected) => {
     expect(matchNames(text, names)).toEqual(expected);
+  });
+
+  it.each([
+    ['Sirve la tarta de manzana con la nata.', ['manzanas', 'nata'], ['nata']],
+    ['Servite il risotto ai funghi con il prezzemolo.', ['funghi', 'prezzemolo'], ['prezzemolo']],
+  ])('matches no food in the name of a dish: "%s"', (text, names, expected) => {
+    expect(matchNames(text, names)).toEqual(expected);
+  });
+
+  it('matches the head of a compound that ends in an s', () => {
+    expect(matchNames('Den Kürbis schälen und würfeln.', ['Hokkaidokürbis', 'Kürbiskerne'])).toEqual([
+      'Hokkaidokürbis',
+    ]);
   });
 
   it('lists each ingredient once, in order of mention', () => {
