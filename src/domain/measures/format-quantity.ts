@@ -125,6 +125,14 @@ export function formatQuantityRange(
   return texts.join('–');
 }
 
+/** Writes a fraction finer than quarters as it is typed, "1 3/8", so that one digit can be edited. */
+function expandFineFraction(numberText: string): string {
+  return numberText
+    .replace(/[⅕-⅞]/, (glyph) => ` ${glyph.normalize('NFKC')}`)
+    .replace('⁄', '/')
+    .trimStart();
+}
+
 /** Returns `range` for editing: `parseQuantityField` reads the same numbers back, to six decimals. */
 export function formatQuantityField(
   range: QuantityRange,
@@ -133,7 +141,7 @@ export function formatQuantityField(
 ): string {
   const texts = listBounds(range).map((bound) => {
     const text = formatExactQuantity(bound, unit) ?? formatTypedFraction(bound, unit) ?? String(round(bound, 6));
-    return applyDecimalMark(text.replace('⁄', '/'), unit, decimalMark);
+    return applyDecimalMark(expandFineFraction(text), unit, decimalMark);
   });
   return texts.join('–');
 }

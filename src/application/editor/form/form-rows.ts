@@ -21,13 +21,6 @@ export function createStepRow(id: string): StepRow {
   return { id, text: '', timer: EMPTY_TIMER, photos: [] };
 }
 
-/** Writes fifths, sixths and eighths as they are typed, "3/8", so that one digit can be edited. */
-function expandFineFractions(quantityText: string): string {
-  return quantityText
-    .replace(/(?<=\d)(?=[⅕-⅞])/g, ' ')
-    .replace(/[⅕-⅞]/g, (glyph) => glyph.normalize('NFKC').replace('⁄', '/'));
-}
-
 export function convertIngredientToRow(
   ingredient: IngredientContent,
   id: string,
@@ -36,7 +29,7 @@ export function convertIngredientToRow(
   const { unit, name, note } = ingredient;
   return {
     id,
-    quantity: expandFineFractions(formatQuantityField(ingredient, findUnit(unit), decimalMark)),
+    quantity: formatQuantityField(ingredient, findUnit(unit), decimalMark),
     unit: unit ?? '',
     name,
     note: note ?? '',

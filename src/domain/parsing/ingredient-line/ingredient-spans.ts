@@ -77,13 +77,14 @@ function findMeasuredProduct(fields: JoinedFields, group: AmountGroup, mainProdu
 /** A later amount or clause may have a rate of its own: "400 g pasta (100 g per person)". */
 function isRate({ line, nameIndex, mainUnit }: JoinedFields): boolean {
   if (line.hasAt(0, 'ratioWords') && !line.isJoiningHyphen(1)) return true;
-  for (let index = line.skipBrackets(nameIndex); line.isWord(index) || line.isJoiningHyphen(index); index++) {
-    if (!line.hasAt(index, 'distributiveWords')) continue;
-    // After a count, an amount is the size of each: "4 Schnitzel je 150 g".
-    const base = readUnit(line, index + 1) ?? (isWeightOrVolume(mainUnit) ? readAmount(line, index + 1) : null);
-    return line.hasAt(index + 1, 'servingNouns') || isWeightOrVolume(base?.unit);
-  }
-  return false;
+  let index = line.skipBrackets(nameIndex);
+  while ((line.isWord(index) || line.isJoiningHyphen(index)) && !line.hasAt(index, 'distributiveWords')) index++;
+  const wordIndex = line.skip(index, ',(');
+  if (!line.hasAt(wordIndex, 'distributiveWords')) return false;
+  if (line.hasAt(wordIndex + 1, 'servingNouns')) return true;
+  // After a count or a comma, an amount is the size of each: "4 Schnitzel je 150 g", "1 kg steaks, each 250 g".
+  const base = readUnit(line, index + 1) ?? (isWeightOrVolume(mainUnit) ? readAmount(line, index + 1) : null);
+  return isWeightOrVolume(base?.unit);
 }
 
 /** Returns whether an amount with `role` grows with the recipe. */

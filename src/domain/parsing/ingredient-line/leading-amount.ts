@@ -120,9 +120,9 @@ function addFinalHalf({ quantity, quantityMax }: AmountSpan, rest: TokenLine): L
 /** Reads a number that no unit follows directly: "2 eggs", "3x milk", "2 x 400g tins". */
 function splitCount(line: TokenLine, count: AmountSpan): LineAmount | null {
   const range = { quantity: count.quantity, quantityMax: count.quantityMax };
-  // The point of "1 doz. eggs" belongs to the count, and that of "1. eggs" to a numbered list.
-  const countEndIndex = line.isWord(count.endIndex - 1) ? line.skip(count.endIndex, '.') : count.endIndex;
-  const endIndex = count.unitMatch?.startIndex ?? countEndIndex;
+  // The point of "1. eggs" numbers the line, whereas that of "1 doz. eggs" or "½. cup" belongs to the count.
+  const isLineNumber = line.isNumber(count.endIndex - 1) && Number.isInteger(count.quantity);
+  const endIndex = count.unitMatch?.startIndex ?? (isLineNumber ? count.endIndex : line.skip(count.endIndex, '.'));
   const hasMultiplier = line.isMultiplicationSign(endIndex) && !line.isJoiningHyphen(endIndex + 1);
   // "Un demi-citron" is a count, and "demi-glace" a name.
   const hasLink = hasMultiplier || (count.quantity < 1 && line.hasAt(0, 'articles') && line.isJoiningHyphen(endIndex));

@@ -110,6 +110,7 @@ describe('a doubled ingredient line', () => {
   it.each([
     ['400 g pasta (100 g per person)', '800 g pasta (100 g per person)'],
     ['1 tsp salt as per taste', '2 tsp salt as per taste'],
+    ['1 kg steaks, each 250 g', '2 kg steaks, each 250 g'],
   ])('scales the total of "%s", which is no rate', (line, expected) => {
     expect(doubleLine(line, 'en')).toBe(expected);
   });
@@ -214,6 +215,7 @@ describe('a doubled ingredient line', () => {
     ['(2) 15 oz cans lentils', '4 cans lentils (15 oz)'],
     ['Shallot – 1 no., sliced', '2 Shallots, sliced'],
     ['1/2 doz. oysters', '12 oysters'],
+    ['¼. cup kefir', '½ cup kefir'],
   ])('scales the count of "%s"', (line, expected) => {
     expect(doubleLine(line, 'en')).toBe(expected);
   });
@@ -248,6 +250,10 @@ describe('a doubled ingredient line', () => {
 
   it('scales every share of a count', () => {
     expect(doubleLine('3 limes, 2 juiced, 1 left whole', 'en')).toBe('6 limes, 4 juiced, 2 left whole');
+  });
+
+  it.each(['80 g rice, per person', '80 g rice (per person)'])('keeps the rate in the note of "%s"', (line) => {
+    expect(doubleLine(line, 'en')).toBe(line);
   });
 
   it('keeps the size number of a can', () => {
