@@ -37,7 +37,7 @@ describe('an ingredient line', () => {
     ['2 rolls, a day or two old', '4 rolls, a day or two old'],
     ['2 tbsp oil, plus 1 more for frying', '4 tbsp oil, plus 2 more for frying'],
     ['A 5-quart crock', 'A 5-quart crock'],
-    ['Ginger - 1 inch', '2 inch Ginger'],
+    ['Ginger - 1 inch', '2 inches Ginger'],
     ['1 halbe Gurke', '1 Gurke'],
     ['2 half chickens', '4 half chickens'],
     ['1 Ei(er)', '2 Ei(er)'],

@@ -118,7 +118,7 @@ interface AmountRoleWords {
   /** Those that apply to the whole sentence that they start: "for each". */
   readonly distributiveOpeners: PhraseList;
   /** Before an amount, these put it on the object of the previous clause: "fill each case and sprinkle with". */
-  readonly toppingPhrases?: PhraseList;
+  readonly toppingPhrases: PhraseList;
   /** Phrases with a distributive word that divide no amount: "each addition". */
   readonly nonDistributivePhrases: PhraseList;
   /** Those that may refer to the foods after them: "1 tsp each of salt and pepper". */

@@ -35,7 +35,8 @@ function isCountInWords(step: TokenLine, amount: StepAmount, food: FoodSpan): bo
   if (PACK_UNIT_KEYS.has(unit?.key) && amount.isPartitive && food.isListed) return true;
   if (notation === 'foreignWords') return false;
   if (quantity >= 1) return quantity > 1 || isCountOfOne(step, amount, food);
-  const isAdjective = step.lexicon.foods.headPosition === 'first' && (unit !== null || food.startIndex === endIndex);
+  const isAdjective =
+    step.lexicon.foods.headPosition === 'first' && (unit !== null || food.startIndex === step.skip(endIndex, '-'));
   return isAdjective || step.includes('articles', startIndex, endIndex);
 }
 

@@ -70,9 +70,17 @@ function formatTemperatureAnnotation(temperature: TemperatureSpan, { unitSystem 
   return isMark ? `${APPROXIMATION_SIGN} ${text}` : text;
 }
 
+/** The annotation of "un demi-citron" follows the whole word. */
+function findAnnotationOffset({ line }: RecipeStep, { end, endIndex, food }: StepAmountSpan): number {
+  return line.isJoiningHyphen(endIndex) && food?.startIndex === endIndex + 1 ? food.end : end;
+}
+
 function listAnnotations(step: RecipeStep, view: RecipeView): Annotation[] {
   return [
-    ...step.amounts.map((span) => ({ end: span.end, text: formatAmountAnnotation(step, span, view) })),
+    ...step.amounts.map((span) => ({
+      end: findAnnotationOffset(step, span),
+      text: formatAmountAnnotation(step, span, view),
+    })),
     ...step.temperatures.map((span) => ({ end: span.end, text: formatTemperatureAnnotation(span, view) })),
   ]
     .filter(({ text }) => text !== '')

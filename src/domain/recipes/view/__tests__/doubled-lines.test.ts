@@ -242,8 +242,8 @@ describe('a doubled ingredient line', () => {
   });
 
   it.each([
-    ['2 inch ginger (5 cm)', '4 inch ginger (10 cm)'],
-    ['2 inch ginger, sliced (3 mm)', '4 inch ginger, sliced (3 mm)'],
+    ['2 inch ginger (5 cm)', '4 inches ginger (10 cm)'],
+    ['2 inch ginger, sliced (3 mm)', '4 inches ginger, sliced (3 mm)'],
   ])('scales a second length in "%s" only if it restates the first', (line, expected) => {
     expect(doubleLine(line, 'en')).toBe(expected);
   });

@@ -56,6 +56,8 @@ describe('a doubled step beside its ingredient list', () => {
   );
 
   it.each([
+    ['Fill each tart with jam and sprinkle with 1 tsp almonds.', ['4 tbsp almonds']],
+    ['Remplissez chaque ramequin et saupoudrez de 5 g de sucre.', ['60 g de sucre']],
     ['Jeden Fladen mit Ei bestreichen und mit 1 TL Mohn bestreuen.', ['3 EL Mohn']],
     ['Mettete il riso in ogni peperone e coprite con 2 fette di formaggio.', ['12 fette di formaggio']],
   ])('keeps the topping of each piece: "%s"', (text, lines) => {
@@ -63,6 +65,7 @@ describe('a doubled step beside its ingredient list', () => {
   });
 
   it.each([
+    ['Halve each potato and drizzle with 2 tbsp{4 tbsp} oil.', ['3 tbsp oil']],
     ['Jede Kartoffel halbieren und mit 2 EL{4 EL} Öl mischen.', ['3 EL Öl']],
     ['Echa 2 cucharadas{4 cucharadas} de aceite y sella la carne por cada lado.', ['200 ml de aceite']],
   ])('scales a total in a sentence with a distributive word: "%s"', (expected, lines) => {
@@ -72,6 +75,8 @@ describe('a doubled step beside its ingredient list', () => {
   it.each([
     ['Sfumate con un bicchiere{2 bicchieri} di vino.', ['1 bicchiere di vino']],
     ['Dann eine Dose{2 Dosen} Mais dazugeben.', ['1 Dose Mais']],
+    ['Pressez une demi-orange{1} dans le bol.', ['1 orange']],
+    ['Pound 1 inch{2 inches} ginger.', ['1 inch ginger']],
     ['Añade la cucharada{2 cucharadas} de harina.', ['1 cucharada de harina']],
     ['Cuece kilo y medio{3 kilos} de patatas con la sal.', ['1,5 kg de patatas']],
     ['Die Quitten schälen und 600 g{1200 g} abwiegen.', ['1 kg Quitten']],

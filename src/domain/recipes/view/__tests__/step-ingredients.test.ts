@@ -46,11 +46,20 @@ describe('listStepIngredients', () => {
   });
 
   it.each([
+    ['Servez la tarte aux poires avec le miel.', ['poires', 'miel'], ['miel']],
+    ['Top the mutton biryani with mint.', ['mutton', 'mint'], ['mint']],
     ['Sirve la tarta de manzana con la nata.', ['manzanas', 'nata'], ['nata']],
     ['Servite il risotto ai funghi con il prezzemolo.', ['funghi', 'prezzemolo'], ['prezzemolo']],
   ])('matches no food in the name of a dish: "%s"', (text, names, expected) => {
     expect(matchNames(text, names)).toEqual(expected);
   });
+
+  it.each(['Lift the dumplings out of the water.', 'Spray the loaf with water.', 'Set the dish in a water bath.'])(
+    'matches no listed water in "%s"',
+    (text) => {
+      expect(matchNames(text, ['warm water'])).toEqual([]);
+    },
+  );
 
   it('matches the head of a compound that ends in an s', () => {
     expect(matchNames('Den Kürbis schälen und würfeln.', ['Hokkaidokürbis', 'Kürbiskerne'])).toEqual([

@@ -47,4 +47,18 @@ describe('the temperatures of a step', () => {
       expect(annotateText(expected, 'us')).toBe(expected);
     },
   );
+
+  it.each(['Cook at a temp of 350{180°C}.', 'After ten minutes, reduce to 325{160°C}.'])(
+    'converts a setting whose sentence names no oven: "%s"',
+    (expected) => {
+      expect(annotateText(expected, 'metric')).toBe(expected);
+    },
+  );
+
+  it.each(['Cool to 10 C{50°F}.', 'Ferment at 4 C{39°F} for two days.'])(
+    'reads a small number with a C as degrees after a temperature opener: "%s"',
+    (expected) => {
+      expect(annotateText(expected, 'us')).toBe(expected);
+    },
+  );
 });

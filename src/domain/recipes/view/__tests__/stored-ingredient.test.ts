@@ -29,7 +29,7 @@ describe('getShownIngredient for a row with an amount in its name', () => {
     [200, 'g', 'bacon in one piece', '400 g bacon in one piece'],
     [null, null, 'Rounded ½ teaspoon baking powder', 'Rounded 1 teaspoon baking powder'],
     [null, null, 'fifteen olives', '30 olives'],
-    [null, null, '2 inch ginger', '4 inch ginger'],
+    [null, null, '2 inch ginger', '4 inches ginger'],
     [null, null, '9 inch pie crust', '9 inch pie crust (not scaled)'],
   ])('doubles %s %s "%s"', (quantity, unit, name, expected) => {
     expect(showRow(quantity, unit, name, { scaleFactor: 2 })).toBe(expected);
