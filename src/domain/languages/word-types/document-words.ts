@@ -35,6 +35,12 @@ export interface DocumentWords {
 
   readonly titleLabels: PhraseList;
   readonly subjectLabels: PhraseList;
+  /** What a mail program puts before the subject, such as "Re". */
+  readonly replyPrefixes: PhraseList;
+  /** What stands for a missing value, such as "n/a". */
+  readonly placeholders: PhraseList;
+  /** Words that make the number before them a time of day. */
+  readonly clockWords?: PhraseList;
   readonly servingsLabels: PhraseList;
   readonly yieldLabels: PhraseList;
   readonly prepTimeLabels: PhraseList;
@@ -85,6 +91,8 @@ export interface DocumentWords {
   /** Words with which people talk about a dish, and that instructions lack. */
   readonly narrativeWords: PhraseList;
 
+  /** The people, days and praise of a message's small talk. */
+  readonly smallTalkWords: PhraseList;
   readonly greetings: PhraseList;
   readonly signOffs: PhraseList;
   /** What stands before the ingredients in a sentence, as in "you need 2 eggs and salt". */

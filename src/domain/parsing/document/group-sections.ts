@@ -2,9 +2,7 @@ import uniq from 'lodash/uniq';
 
 import { findHeadedPart } from './lines/part-headings';
 import { endsSentence, removeTrailingColon } from './lines/text-features';
-import { type DocumentLine, isListItem, mergeLines, type TextLine } from './lines/text-line';
-import { isRow } from './roles/analysed-line';
-import { findNestedLines } from './roles/neighbour-evidence';
+import { type DocumentLine, findNestedLines, isListItem, isRow, mergeLines, type TextLine } from './lines/text-line';
 
 export interface Section<Row> {
   readonly title: string | null;

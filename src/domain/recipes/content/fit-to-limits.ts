@@ -5,7 +5,7 @@ import { isInRange } from '@domain/errors/number-range';
 import type { Section } from '@domain/parsing/document/group-sections';
 import { formatIngredientLine } from '@domain/parsing/ingredient-line/format-ingredient';
 import { createUnparsedIngredient, type IngredientContent } from '@domain/parsing/ingredient-line/ingredient';
-import type { RecipeContent, StepContent } from '@domain/recipes/recipe-content';
+import type { RecipeContent } from '@domain/recipes/recipe-content';
 import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 import { convertEmptyToNull, ELLIPSIS, shortenText, truncateAtWord } from '@domain/text/clean-text';
 
@@ -46,10 +46,6 @@ function fitIngredient(ingredient: IngredientContent, labels: RecipeLabels, over
   // An empty name leaves a stray separator before the note.
   const line = formatIngredientLine(ingredient).replace(/^, /, '').replace(' , ', ', ').trim();
   return createUnparsedIngredient(fitLine(line, RECIPE_LIMITS.ingredientNameLength, labels.fullIngredient, overflow));
-}
-
-function fitStep(step: StepContent, labels: RecipeLabels, overflow: Overflow): StepContent {
-  return { ...step, text: fitParagraphs(step.text, RECIPE_LIMITS.stepTextLength, labels.continuedStep, overflow) };
 }
 
 /** Keeps the first `RECIPE_LIMITS.rowCount` rows of `sections`, and appends the others to `overflow`. */
@@ -94,6 +90,8 @@ export function fitToLimits(content: RecipeContent, labels: RecipeLabels): Recip
   const { title, description, source, yieldText } = content;
   const allIngredients = content.ingredientSections.map((section) => ({ ...section, rows: section.ingredients }));
   const allSteps = content.stepSections.map((section) => ({ ...section, rows: section.steps }));
+  const fitStepText = (text: string): string =>
+    fitParagraphs(text, RECIPE_LIMITS.stepTextLength, labels.continuedStep, overflow);
   const fittedContent: RecipeContent = {
     ...content,
     title: fitLine(title, RECIPE_LIMITS.titleLength, labels.fullTitle, overflow),
@@ -105,7 +103,10 @@ export function fitToLimits(content: RecipeContent, labels: RecipeLabels): Recip
       ({ rows, ...section }) => ({ ...section, ingredients: rows.map((row) => fitIngredient(row, labels, overflow)) }),
     ),
     stepSections: fitSections(allSteps, labels.moreSteps, labels, (step) => step.text, overflow).map(
-      ({ rows, ...section }) => ({ ...section, steps: rows.map((row) => fitStep(row, labels, overflow)) }),
+      ({ rows, ...section }) => ({
+        ...section,
+        steps: rows.map((step) => ({ ...step, text: fitStepText(step.text) })),
+      }),
     ),
   };
   return { ...fittedContent, notes: joinNotes([content.notes ?? '', ...overflow]) };

@@ -1,5 +1,6 @@
 import { isInRange, type NumberRange } from '@domain/errors/number-range';
 import { SECONDS_PER_MINUTE } from '@domain/measures/time-units';
+import { isPhrase, listWords } from '@domain/parsing/document/lines/phrases';
 import { parseDurationField, parseWholeDuration } from '@domain/parsing/step-text/parse-duration';
 import { getTotalMinutes } from '@domain/recipes/recipe';
 import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
@@ -28,9 +29,9 @@ interface TimeField {
 const ISO_LIKE_DURATION = /^P[\dYMWDTHS.,]*$/i;
 const UNITLESS_DURATION = /^[\d:.]+$/;
 /** Other apps store a missing time as "0" or "PT0S", whereas "0 min" says that there is nothing to cook. */
-const EXPLICIT_ZERO = /^0 ?min/i;
-/** What other apps write in an empty time field: "PT", "-" or "n/a". */
-const PLACEHOLDER_TIME = /^(?:P[TDHMS]*|-|n\/a)$/i;
+const EXPLICIT_ZERO = /^0 ?[a-z]/i;
+/** What other apps write in an empty time field, besides the `placeholders` of a language. */
+const EMPTY_DURATION = /^(?:P[TDHMS]*|-)$/i;
 
 function isSingleDuration(text: string): boolean {
   return (
@@ -39,9 +40,10 @@ function isSingleDuration(text: string): boolean {
 }
 
 function parseTimeField(rawText: string | undefined, limit: NumberRange, labels: RecipeLabels): TimeField {
-  const text = cleanLine(rawText ?? '');
+  const line = cleanLine(rawText ?? '');
+  const text = EMPTY_DURATION.test(line) || isPhrase(listWords(line), 'placeholders') ? '' : line;
   const seconds = text === '' ? 0 : parseDurationField(text);
-  if (seconds === null) return { minutes: null, formatText: () => text, isComplete: PLACEHOLDER_TIME.test(text) };
+  if (seconds === null) return { minutes: null, formatText: () => text, isComplete: false };
 
   const minutes = Math.ceil(seconds / SECONDS_PER_MINUTE);
   const isWithinLimit = isInRange(minutes, limit);

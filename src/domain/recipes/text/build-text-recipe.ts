@@ -2,11 +2,11 @@ import sortedUniq from 'lodash/sortedUniq';
 
 import { type GroupedLists, groupLines, removePartHeadings } from '@domain/parsing/document/group-sections';
 import { type Field, parseFieldLine } from '@domain/parsing/document/lines/fields';
+import { findMentionedDish } from '@domain/parsing/document/lines/find-mentioned-dish';
 import { isControl } from '@domain/parsing/document/lines/line-wording';
 import { findHeadedPart } from '@domain/parsing/document/lines/part-headings';
 import { removeTrailingColon, trimDecoration } from '@domain/parsing/document/lines/text-features';
 import { createTextLine, type DocumentLine } from '@domain/parsing/document/lines/text-line';
-import { findMentionedDish } from '@domain/parsing/document/roles/find-title';
 import type { RecipeContent } from '@domain/recipes/recipe-content';
 
 import { selectFields } from './select-fields';

@@ -10,5 +10,5 @@ const LINK = /\bhttps?:\/\/\S|\bwww\.\S|^ *[a-z\d.-]{1,100}\.[a-z]{2,10}\/\S* *$
 export function isBareLink(text: string): boolean {
   if (text.length > MAX_LINK_TEXT_LENGTH || !LINK.test(text)) return false;
   const { lines, isRecipe } = readDocument(parseMarkup(text));
-  return !isRecipe && lines.length <= MAX_LINK_LINE_COUNT;
+  return !isRecipe && lines.filter(({ sender }) => sender === undefined).length <= MAX_LINK_LINE_COUNT;
 }

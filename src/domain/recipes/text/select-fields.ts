@@ -1,4 +1,5 @@
 import capitalize from 'lodash/capitalize';
+import dropWhile from 'lodash/dropWhile';
 import partition from 'lodash/partition';
 import uniqBy from 'lodash/uniqBy';
 
@@ -9,8 +10,6 @@ import { isPhrase, listWords } from '@domain/parsing/document/lines/phrases';
 import type { RawFields } from '../content/assemble-recipe-content';
 import { selectTagNames } from '../content/select-tag-names';
 
-/** "Re:", "Fwd:" and their like in other languages. */
-const REPLY_PREFIX = /^(?:(?:re|fwd?|aw|wg|tr|rv): ?)+/i;
 /** A number, a word, and a second word, which is group 2. */
 const WORD_PAIR_AFTER_NUMBER = /(\d ?[^\s\d]{1,12}) ([^\s\d]{1,12})(?= |$)/g;
 
@@ -28,6 +27,12 @@ function formatTime(field: Field | undefined): string | undefined {
   return field?.value.replace(WORD_PAIR_AFTER_NUMBER, (match, term: string, word: string) =>
     listWords(word).some(isTimeUnit) ? term : match,
   );
+}
+
+/** Removes "Re:", "Fwd:" and their like. */
+function formatSubject(field: Field | undefined): string | undefined {
+  const parts = dropWhile(field?.value.split(':'), (part) => isPhrase(listWords(part), 'replyPrefixes'));
+  return parts.join(':').trim() || undefined;
 }
 
 /**
@@ -50,7 +55,7 @@ export function selectFields(
   const yieldField = takeField('servings') ?? takeField('yield');
   const hasOneWaitingTime = unusedFields.filter(({ name }) => name === 'otherTime').length === 1;
   const selectedFields: RawFields = {
-    title: titleText ?? takeField('title')?.value ?? takeField('subject')?.value.replace(REPLY_PREFIX, ''),
+    title: titleText ?? takeField('title')?.value ?? formatSubject(takeField('subject')),
     source: (takeField('source') ?? takeField('author'))?.value,
     yieldText: yieldField && formatYield(yieldField),
     prepTime: formatTime(takeField('prepTime')),

@@ -28,10 +28,8 @@ export function isMetadataLine(line: string): boolean {
 }
 
 function createHeadingPattern({ ingredientsHeading, stepsHeading, notesHeading }: SharedTextLabels): RegExp {
-  return new RegExp(
-    `^ *(?:${[ingredientsHeading, stepsHeading, notesHeading].map(escapeRegExp).join('|')}):? *$`,
-    'gim',
-  );
+  const headings = [ingredientsHeading, stepsHeading, notesHeading].map(escapeRegExp).join('|');
+  return new RegExp(`^ *(?:${headings}):? *$`, 'gim');
 }
 
 /** Indents by one space each line of `description` that would be read as a heading. */

@@ -1,8 +1,8 @@
-import { type Event, EVENT_ID, eventsToAst, FAILSAFE_SCHEMA, type Node, parseEvents, YAMLException } from 'js-yaml';
+import { FAILSAFE_SCHEMA, load, YAMLException } from 'js-yaml';
 import capitalize from 'lodash/capitalize';
+import isPlainObject from 'lodash/isPlainObject';
 
 import { cleanLine } from '@domain/text/clean-text';
-import { applyTextEdits } from '@domain/text/text-edits';
 
 import { findHeadedPart } from '../lines/part-headings';
 import { createTextLine, parseTextLines, type TextLine } from '../lines/text-line';
@@ -10,54 +10,31 @@ import { createTextLine, parseTextLines, type TextLine } from '../lines/text-lin
 const YAML_FENCE = '---';
 const TOML_FENCE = '+++';
 const MAX_FRONT_MATTER_LENGTH = 20_000;
-/** The start of a comment, an alias, an anchor or a tag, whose words would be in no value. */
-const NON_VALUE_INDICATOR = /[#*&!%]/;
+/** The start of a comment, an anchor or a tag, whose words would be in no value. */
+const NON_VALUE_INDICATOR = /[#&!%]/;
 
-/** Returns the text of each item of a YAML node. */
-function listValues(node: Node): string[] {
-  switch (node.kind) {
-    case 'scalar':
-      return [node.value.trim()];
-    case 'sequence':
-      return node.items.map((item) => listValues(item).join(', '));
-    case 'mapping':
-      return node.items.map(({ key, value }) => `${listValues(key).join(', ')}: ${listValues(value).join(', ')}`);
-    case 'alias':
-      return [];
-  }
+/** Returns the text of each item of a YAML value. */
+function listValues(value: unknown): string[] {
+  if (typeof value === 'string') return [value.trim()];
+  if (Array.isArray(value)) return value.map((item) => listValues(item).join(', '));
+  return Object.entries(value ?? {}).map(([key, item]) => `${key}: ${listValues(item).join(', ')}`);
 }
 
-/** Returns `source` without the text of its keys and values. */
-function removeScalars(source: string, events: readonly Event[]): string {
-  const edits = events.flatMap((event) =>
-    event.type === EVENT_ID.SCALAR && event.valueStart < event.valueEnd
-      ? { start: event.valueStart, end: event.valueEnd, text: '' }
-      : [],
-  );
-  return applyTextEdits(source, edits);
-}
-
-/** Returns the root of the only document in `source`, or null if `source` is invalid or has words outside its nodes. */
-function parseRootNode(source: string): Node | null {
+/** Returns the keys and values of `source`, or null if it is not a YAML map or has words outside its values. */
+export function parseYamlEntries(source: string): { label: string; values: string[] }[] | null {
+  if (source.length > MAX_FRONT_MATTER_LENGTH) return null;
   try {
-    const events = parseEvents(source, {});
-    if (NON_VALUE_INDICATOR.test(removeScalars(source, events))) return null;
-    const documents = eventsToAst(events, { source, schema: FAILSAFE_SCHEMA });
-    return documents.length === 1 ? (documents[0]?.contents ?? null) : null;
+    const root = load(source, { schema: FAILSAFE_SCHEMA, maxAliases: 0 });
+    const countIndicators = (text: string): number => text.split(NON_VALUE_INDICATOR).length;
+    if (!isPlainObject(root) || countIndicators(JSON.stringify(root)) < countIndicators(source)) return null;
+    return Object.entries(root as object).map(([key, value]) => ({
+      label: capitalize(key.replace(/[_-]/g, ' ')),
+      values: listValues(value),
+    }));
   } catch (error) {
     if (error instanceof YAMLException) return null;
     throw error;
   }
-}
-
-/** Returns the keys and values of `source`, or null if it is not a YAML map. */
-export function parseYamlEntries(source: string): { label: string; values: string[] }[] | null {
-  const root = source.length > MAX_FRONT_MATTER_LENGTH ? null : parseRootNode(source);
-  if (root?.kind !== 'mapping') return null;
-  return root.items.map(({ key, value }) => ({
-    label: capitalize(listValues(key).join(' ').replace(/[_-]/g, ' ')),
-    values: listValues(value),
-  }));
 }
 
 /**
@@ -73,8 +50,8 @@ export function parseFrontMatter(
   const source = rawLines.slice(1, Math.max(endIndex, 1)).join('\n');
   // Flat TOML differs from YAML only in its separator.
   const entries =
-    source === '' ? null : parseYamlEntries(fence === TOML_FENCE ? source.replace(/^([\w-]+) ?= ?/gm, '$1: ') : source);
-  if (entries === null) return parseBody(rawLines);
+    source && parseYamlEntries(fence === TOML_FENCE ? source.replace(/^([\w-]+) ?= ?/gm, '$1: ') : source);
+  if (!entries) return parseBody(rawLines);
 
   const headerLines: TextLine[] = [];
   const listLines: TextLine[] = [];

@@ -1,6 +1,7 @@
 import capitalize from 'lodash/capitalize';
 import compact from 'lodash/compact';
 
+import { cleanLine } from '@domain/text/clean-text';
 import { splitLines } from '@domain/text/split-lines';
 
 import { parseFrontMatter } from './front-matter';
@@ -8,10 +9,10 @@ import { markVideoChapters, unmarkOutline } from './outlines';
 import { isNumericLabel } from '../lines/fields';
 import { isAmountCell } from '../lines/line-wording';
 import { countWords, startsWithNumber } from '../lines/text-features';
-import { parseTextLine, type TextLine } from '../lines/text-line';
+import { createTextLine, parseTextLine, type TextLine } from '../lines/text-line';
 
 /** The timestamp and sender of a copied message, as in "[18:02, 07/01/2027] Anna: " and "7.1.27, 6:02 pm - Anna: ". */
-const MESSAGE_PREFIX = /^\[?(?=.{0,14}\d:\d\d)\d[\d/.:, apm-]{9,28}(?:\]| -) [^:]{1,40}: /i;
+const MESSAGE_PREFIX = /^\[?(?=.{0,14}\d:\d\d)(?:[\d/.:, -]|[a-z]{1,2}\b(?! \d)){10,28}(?:\]| -) ([^:]{1,40}): /i;
 const MAX_AMOUNT_WORD_COUNT = 3;
 /** An amount that touches a capitalised name, as in "600 gFlour": a browser copies adjacent boxes without a space. */
 const ATTACHED_AMOUNT = /^[\d¼-¾][\d.,/]{0,4} ?(?:[A-Z]{2}|[A-Z]?[a-zà-ÿ]{1,9})?(?=[A-ZÀ-Þ][a-zà-ÿ])/;
@@ -65,9 +66,11 @@ function formatCalloutLabel(_match: string, type: string, title: string): string
 }
 
 function parseBodyLine(rawLine: string): TextLine[] {
-  const content = rawLine.replace(MESSAGE_PREFIX, '');
-  const line = parseTextLine(separateAmount(moveAmountCell(content)));
-  return line === null ? [] : [content === rawLine ? line : { ...line, startsMessage: true }];
+  const [prefix = '', sender] = MESSAGE_PREFIX.exec(rawLine) ?? [];
+  return compact([
+    sender !== undefined && createTextLine(cleanLine(prefix), { role: 'leftOut', sender }),
+    parseTextLine(separateAmount(moveAmountCell(rawLine.slice(prefix.length)))),
+  ]);
 }
 
 /** Returns the non-blank lines of plain text, Markdown or a copied chat, each with its markup. */

@@ -75,9 +75,10 @@ function splitEnumeration(text: string, language: Language, acceptsUnmeasured: b
 /** Splits lines such as "Pancakes: 100 g flour, 2 eggs. Whisk and fry.", unless `lines` hold a list of ingredients. */
 export function splitRunOnLines(lines: readonly TextLine[], language: Language): readonly TextLine[] {
   const itemLines: TextLine[] = [];
-  for (const line of lines) {
+  const openLines = lines.filter(({ role }) => role === undefined);
+  for (const line of openLines) {
     const [head = ''] = line.text.split(/[,(]/, 1);
-    if (startsWithNumber(line.text) || (line !== lines[0] && isItem(head) && mentionsFood(head, language)))
+    if (startsWithNumber(line.text) || (line !== openLines[0] && isItem(head) && mentionsFood(head, language)))
       itemLines.push(line);
     if (itemLines.length > MAX_RUN_ON_LINE_COUNT) return lines;
   }
@@ -91,7 +92,7 @@ export function splitRunOnLines(lines: readonly TextLine[], language: Language):
     const isProse = line.marker === null && line.role === undefined && line.text.length <= MAX_RUN_ON_LENGTH;
     if (isAmongSteps || index < headingIndex || !isProse) return line;
     // A title such as "Leek, potato and bacon soup" also enumerates foods.
-    const canBeTitle = index === 0 && lines.length > 1 && !line.text.includes(':');
+    const canBeTitle = line === openLines[0] && openLines.length > 1 && !line.text.includes(':');
     const acceptsUnmeasured = !canBeTitle && itemLines.every((itemLine) => itemLine === line);
     const splitLines = splitEnumeration(line.text, language, acceptsUnmeasured);
     hasList ||= splitLines !== null;

@@ -1,3 +1,5 @@
+import inRange from 'lodash/inRange';
+
 import type { Language } from '@domain/languages/language';
 import { containsProduct } from '@domain/parsing/ingredient-line/text-queries';
 
@@ -15,10 +17,13 @@ import {
 } from '../lines/text-features';
 import { hasPlainBullet, type TextLine } from '../lines/text-line';
 
-interface Layout {
-  readonly language: Language;
-  /** The length of the longest line of a text that is set in a column, as on a book's page. Otherwise `Infinity`. */
-  readonly columnWidth: number;
+/** The break between `previousLine` and `line`, in a run of lines that starts with `firstLine`. */
+interface LineBreak {
+  readonly firstLine: TextLine;
+  readonly previousLine: TextLine;
+  readonly line: TextLine;
+  /** Whether the first word of `line` had no room on `previousLine`. Null if the text is not set in a column. */
+  readonly isOverflow: boolean | null;
 }
 
 /** The range of line lengths at which editors and mail programs wrap text. */
@@ -51,8 +56,9 @@ function hasSentenceEnd(text: string): boolean {
   return endsSentence(text) || splitSentences(text).length > 1;
 }
 
+/** Returns the length of the longest line if `lines` are set in a column, as on a book's page. Otherwise `Infinity`. */
 function measureColumnWidth(lines: readonly TextLine[]): number {
-  const width = Math.max(...lines.map(({ text }) => text.length));
+  const width = Math.max(...lines.map(({ textWithMarker }) => textWithMarker.length));
   if (width > MAX_COLUMN_WIDTH) return Infinity;
   const continuations = lines.filter(({ text }, index) => {
     const previousText = lines[index - 1]?.text ?? '';
@@ -62,73 +68,69 @@ function measureColumnWidth(lines: readonly TextLine[]): number {
   return continuations.length >= MIN_BROKEN_SENTENCE_COUNT ? width : Infinity;
 }
 
-/** Returns true if the first word of `line` had no room at the end of `previousLine`. */
-function overflowsColumn(line: TextLine, previousLine: TextLine, { columnWidth }: Layout): boolean {
-  const [firstWord = ''] = line.text.split(' ', 1);
-  return previousLine.text.length + firstWord.length >= columnWidth * MIN_FULL_LINE_RATIO;
-}
-
-function continuesIngredient(line: TextLine, previousLine: TextLine, layout: Layout): boolean {
+function continuesIngredient({ previousLine, line, isOverflow }: LineBreak, language: Language): boolean {
   const isBracketed = removeParentheses(line.text) === '';
   if (!(isBracketed || startsWithLowerCase(line.text))) return false;
   const namesSection = startsWithPhrase(getWords(line), 'sectionOpeners') || isPhrase(getWords(line), 'sectionNouns');
   // A page may put "sliced" or "(contains milk)" in a box of its own.
   if (!containsProduct(line.text) && (isBracketed || !namesSection)) return true;
-  if (layout.columnWidth === Infinity) return false;
+  if (isOverflow === null) return false;
   const breakIndex = getWords(previousLine).length;
-  const foods = listFoods([...getWords(previousLine), ...getWords(line)], layout.language);
+  const foods = listFoods([...getWords(previousLine), ...getWords(line)], language);
   const nextFood = foods.find(({ endIndex }) => endIndex > breakIndex);
-  if (nextFood === undefined) return overflowsColumn(line, previousLine, layout);
   // The food's name is divided, or `previousLine` has none of its own.
-  return nextFood.startIndex < breakIndex || nextFood === foods[0];
+  return nextFood === undefined ? isOverflow : nextFood.startIndex < breakIndex || nextFood === foods[0];
 }
 
-function continuesSentence({ text }: TextLine, firstLine: TextLine, layout: Layout): boolean {
-  // From an author who types no capitals, only a full stop shows that a line completes a sentence.
-  if (startsWithLowerCase(firstLine.text))
-    return startsWithLowerCase(text) && endsSentence(text) && !isInstruction(text);
-  if (!startsWithLowerCase(text)) return hasSentenceEnd(text) && !isTitleCase(removeParentheses(firstLine.text));
-  return (
-    hasSentenceEnd(text) ||
-    text.length >= MIN_WRAP_WIDTH ||
-    layout.columnWidth < Infinity ||
-    isInstruction(firstLine.text)
-  );
+/** Returns false for a title or a greeting above a line that has no lower case to show that it continues. */
+function isWithinStep({ firstLine, previousLine, line: { text }, isOverflow }: LineBreak): boolean {
+  if (firstLine.marker === 'number' || previousLine !== firstLine) return true;
+  if (isTitleCase(removeParentheses(firstLine.text))) return false;
+  return hasSentenceEnd(text) || isInstruction(firstLine.text) || (!!isOverflow && text.length >= MIN_WRAP_WIDTH);
 }
 
-function continuesLine(line: TextLine, previousLine: TextLine, firstLine: TextLine, layout: Layout): boolean {
-  const [text, previousText] = [line.text, previousLine.text];
+function continuesSentence(lineBreak: LineBreak, canBeTitle: boolean): boolean {
+  const { firstLine, isOverflow } = lineBreak;
+  const { text } = lineBreak.line;
   const isLowerCase = startsWithLowerCase(text);
-  const isPreviousClosed = previousText.endsWith(':') || endsSentence(previousText);
-  if (isPreviousClosed || line.isEmphasised || line.startsMessage || text.endsWith(':')) return false;
-  if (previousText.lastIndexOf('(') > previousText.lastIndexOf(')') && /^[^(:]+\)/.test(text)) return true;
-  const isMeasured = startsWithNumber(firstLine.text);
-  if (isMeasured && startsWithNumber(text)) return false;
+  // From an author who types no capitals, only a full stop shows that a line completes a sentence.
+  if (startsWithLowerCase(firstLine.text)) return isLowerCase && text.endsWith('.') && !isInstruction(text);
+  if (isLowerCase) return isOverflow || text.length >= MIN_WRAP_WIDTH || (hasSentenceEnd(text) && !text.endsWith('?'));
+  if (CASELESS_CONTINUATION.test(text)) return (isOverflow || hasSentenceEnd(text)) && isWithinStep(lineBreak);
+  return !!isOverflow && !canBeTitle && !isInstruction(text) && isWithinStep(lineBreak);
+}
 
+function continuesLine(lineBreak: LineBreak, language: Language, canBeTitle: boolean): boolean {
+  const { firstLine, previousLine, line, isOverflow } = lineBreak;
+  const [text, previousText] = [line.text, previousLine.text];
+  if (previousText.endsWith(':') || endsSentence(previousText) || line.isEmphasised || text.endsWith(':')) return false;
+  if (previousText.lastIndexOf('(') > previousText.lastIndexOf(')') && /^[^(:]+\)/.test(text)) return true;
+
+  const [isLowerCase, isMeasured] = [startsWithLowerCase(text), startsWithNumber(firstLine.text)];
+  const isFull = isOverflow || inRange(previousText.length, MIN_WRAP_WIDTH, MAX_WRAP_WIDTH);
+  if (startsWithNumber(text) && (isMeasured || !isFull || !isWithinStep(lineBreak))) return false;
   const isNumbered = firstLine.marker === 'number';
   const isItem = isNumbered || hasPlainBullet(firstLine);
-  const isFull =
-    (previousText.length >= MIN_WRAP_WIDTH && previousText.length <= MAX_WRAP_WIDTH) ||
-    overflowsColumn(line, previousLine, layout);
   const endsClause = previousText.endsWith(',') && (isItem || (isFull && !isMeasured));
   if ((isLowerCase || isFull) && (endsClause || hasOpenEnding(previousText)))
     return isLowerCase || !isInstruction(text);
-  if (isItem && isLowerCase && (line.indentWidth > firstLine.indentWidth || (isNumbered && endsSentence(text))))
-    return true;
-  if (isMeasured) return continuesIngredient(line, previousLine, layout);
-  return isFull && (isLowerCase || CASELESS_CONTINUATION.test(text)) && continuesSentence(line, firstLine, layout);
+  const isHanging = isOverflow || line.indentWidth > firstLine.indentWidth || (isNumbered && text.endsWith('.'));
+  if (isItem && isLowerCase && isHanging) return true;
+  return isMeasured ? continuesIngredient(lineBreak, language) : isFull && continuesSentence(lineBreak, canBeTitle);
 }
 
 /** Joins the lines of each hard-wrapped sentence or ingredient. */
 export function joinWrappedLines(lines: readonly TextLine[], language: Language): TextLine[] {
-  const layout = { language, columnWidth: measureColumnWidth(lines) };
+  const fullWidth = measureColumnWidth(lines) * MIN_FULL_LINE_RATIO;
   return joinLines(lines, (firstLine, index) => {
     if (firstLine.marker === 'heading' || firstLine.isEmphasised) return 0;
-    let lineCount = 0;
-    for (let previousLine = firstLine; ; lineCount++) {
+    for (let previousLine = firstLine, lineCount = 0; ; lineCount++) {
       const line = lines[index + lineCount + 1];
-      if (line?.marker !== null || !continuesLine(line, previousLine, firstLine, layout) || !isPlainLine(line))
-        return lineCount;
+      if (line?.marker !== null) return lineCount;
+      const width = previousLine.textWithMarker.length + line.text.search(/ |$/);
+      const isOverflow = fullWidth === Infinity ? null : width >= fullWidth;
+      const lineBreak = { firstLine, previousLine, line, isOverflow };
+      if (!continuesLine(lineBreak, language, index === 0) || !isPlainLine(line)) return lineCount;
       previousLine = line;
     }
   });

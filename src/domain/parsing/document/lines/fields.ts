@@ -1,8 +1,8 @@
 import compact from 'lodash/compact';
 import dropWhile from 'lodash/dropWhile';
+import trim from 'lodash/trim';
 
 import { findDurations } from '@domain/parsing/step-text/find-durations';
-import { parseDurationField } from '@domain/parsing/step-text/parse-duration';
 import type { Token } from '@domain/text/tokenize';
 
 import { getWords, memoizeByLine } from './line-tokens';
@@ -25,11 +25,10 @@ import {
   trimDecoration,
 } from './text-features';
 
-const COUNT_FIELD_NAMES = ['servings', 'yield'] as const;
 const TIME_FIELD_NAMES = ['prepTime', 'cookTime', 'totalTime', 'otherTime'] as const;
 const TEXT_FIELD_NAMES = ['title', 'subject', 'source', 'author', 'tags', 'other'] as const;
-const NUMERIC_FIELD_NAMES = [...COUNT_FIELD_NAMES, ...TIME_FIELD_NAMES];
-const FIELD_NAMES = [...NUMERIC_FIELD_NAMES, ...TEXT_FIELD_NAMES];
+const FIELD_NAMES = ['servings', 'yield', ...TIME_FIELD_NAMES, ...TEXT_FIELD_NAMES] as const;
+const NUMERIC_FIELD_NAMES = FIELD_NAMES.slice(0, -TEXT_FIELD_NAMES.length);
 
 export type FieldName = (typeof FIELD_NAMES)[number];
 
@@ -50,16 +49,14 @@ const MAX_TECHNIQUE_WORD_COUNT = 2;
 const LABEL_SUFFIX = /^\.?( ?[:：=]| [-–—])? ?/;
 /** A bar, a dot or an emoji. */
 const FIELD_SEPARATOR = /[|·•\u2300-\u27bf\u{1f300}-\u{1faff}]\ufe0f?/u;
-const TRAILING_PUNCTUATION = /[ ,;/–—-]{1,3}$/;
 const PIECE_COUNT = /^\S+ \d\d? [^\s.]+$/;
 const URL_LINE = /^(?:https?:\/\/|www\.)\S+$/i;
 const HASHTAG_LINE = /^#[^\s#\d][^\s#]*(?: ?#[^\s#]+)*$/;
 
-const matchLabel = createListMatcher(FIELD_NAMES, (name) => `${name}Labels`);
+const SERVING_LISTS = ['servingNouns', 'servingSizes', 'yieldFillers'] as const;
 
-function isNumericName(name: FieldName): boolean {
-  return NUMERIC_FIELD_NAMES.some((numericName) => numericName === name);
-}
+const isNumber = (word: Token | undefined): boolean => word?.kind === 'number';
+const matchLabel = createListMatcher(FIELD_NAMES, (name) => `${name}Labels`);
 
 /** Returns true for "4", "about 4" and "four". */
 function startsWithCount(value: string): boolean {
@@ -71,15 +68,11 @@ function startsWithCount(value: string): boolean {
 /** Returns true for "4 servings" and "for 4-6 people". */
 function isServingCount(words: readonly Token[]): boolean {
   const isCountWord = (word: Token, index: number): boolean =>
-    word.kind === 'number' ||
-    (words[index - 1]?.kind === 'number' &&
-      (words[index + 1]?.kind === 'number' || isPhrase([word], 'servingSizes'))) ||
+    isNumber(word) ||
     word.text.length === 1 ||
-    isPhrase([word], 'servingNouns') ||
-    isPhrase([word], 'yieldFillers');
-  return (
-    words.some(({ kind }) => kind === 'number') && containsPhrase(words, 'servingNouns') && words.every(isCountWord)
-  );
+    (isNumber(words[index - 1]) && isNumber(words[index + 1])) ||
+    SERVING_LISTS.some((listName) => isPhrase([word], listName));
+  return words.every(isCountWord) && containsPhrase(words, 'servingNouns') && words.some(isNumber);
 }
 
 /** Returns true for "For 12 muffins", and false for "for 12 minutes". */
@@ -93,7 +86,7 @@ function isDuration(value: string): boolean {
   if (duration === undefined || !startsWithCount(value)) return false;
   const suffix = value.slice(duration.end);
   const words = listWords(suffix);
-  const isTimeWord = (word: Token): boolean => word.kind === 'number' || isTimeUnit(word);
+  const isTimeWord = (word: Token): boolean => isNumber(word) || isTimeUnit(word);
   return /^,? ?[(+]/.test(suffix) || startsWithPhrase(words, 'additionWords') || words.every(isTimeWord);
 }
 
@@ -119,10 +112,7 @@ function isValidValue(name: FieldName, words: readonly Token[], hasSeparator: bo
       );
     }
     default:
-      return (
-        isDuration(value) ||
-        (hasSeparator && (words.length > 1 || (countWords(value) === 1 && parseDurationField(value) !== null)))
-      );
+      return isDuration(value) || (hasSeparator && (words.length > 1 || /^P?T?\d\S*$/.test(value)));
   }
 }
 
@@ -172,58 +162,41 @@ function splitBeforeLabels(text: string): string[] {
   for (let index = 0; index < words.length; index++) {
     const label = matchLabel(words, index);
     if (label === null) continue;
-    const textAfterLabel = text.slice(words[label.endIndex - 1]?.end);
-    const hasValue = /^ ?:/.test(textAfterLabel) || (isNumericName(label.value) && startsWithCount(textAfterLabel));
-    if (index > 0 && hasValue && !/^[^(]*\)/.test(textAfterLabel)) offsets.push(words[index]?.start ?? 0);
+    const suffix = text.slice(words[label.endIndex - 1]?.end);
+    const hasValue = /^ ?:/.test(suffix) || (NUMERIC_FIELD_NAMES.includes(label.value) && startsWithCount(suffix));
+    if (index > 0 && hasValue && !/^[^(]*\)/.test(suffix)) offsets.push(words[index]?.start ?? 0);
     index = label.endIndex - 1;
   }
-  return offsets.map((offset, index) =>
-    text
-      .slice(offset, offsets[index + 1])
-      .replace(TRAILING_PUNCTUATION, '')
-      .trim(),
-  );
+  return offsets.map((offset, index) => trim(text.slice(offset, offsets[index + 1]), ' ,;/–—-'));
 }
 
 /** Splits "10 min prep, 20 min cook" and "Prep 10 min and cook 20 min", but not "1 hour and 10 minutes". */
 function splitBetweenTimes(text: string): string[] {
-  if (!/\d\D+\d/.test(text)) return [text];
   const conjunction = listWords(text).findLast((word) => isPhrase([word], 'conjunctions'));
   const listText = conjunction ? `${text.slice(0, conjunction.start)},${text.slice(conjunction.end)}` : text;
   const parts = listText.split(/[ ,]{0,2}, /);
-  const hasLabel = (field: Field | null): boolean =>
-    field !== null && (field.name === 'servings' || field.value !== field.text);
+  const hasLabel = (field: Field | null): boolean => field?.name === 'servings' || field?.value !== field?.text;
   return parts.length > 1 && parts.every((part) => hasLabel(parseField(part))) ? parts : [text];
-}
-
-/** Reads the "Easy" of "Serves 4 | 15 min | Easy". */
-function parseBareValue(text: string, segmentCount: number): Field | null {
-  return segmentCount > 2 && countWords(text) === 1 ? { name: 'other', value: text, text } : null;
 }
 
 /** Returns the fields of a line such as "Serves 4 | Prep: 10 min", or none if any of `text` is ordinary text. */
 export function parseFieldLine(text: string): Field[] {
   const line = /^\(([^()]*)\)$/.exec(text)?.[1] ?? text;
-  const segments =
-    line.length > MAX_FIELD_LIST_LENGTH
-      ? []
-      : line.split(FIELD_SEPARATOR).flatMap(splitBetweenTimes).flatMap(splitBeforeLabels);
-  const fields =
-    segments.length > 1
-      ? compact(segments).map((segment) => parseField(segment) ?? parseBareValue(segment, segments.length))
-      : [null];
+  const parts = line.length > MAX_FIELD_LIST_LENGTH ? [] : line.split(FIELD_SEPARATOR);
+  const segments = compact(parts.flatMap(splitBetweenTimes).flatMap(splitBeforeLabels));
+  // The "Easy" of "Serves 4 | 15 min | Easy" has no label.
+  const parseBareValue = (value: string): Field | null =>
+    segments.length > 2 && countWords(value) === 1 ? { name: 'other', value, text: value } : null;
+  const fields = segments.length > 1 ? segments.map((segment) => parseField(segment) ?? parseBareValue(segment)) : [];
   if (fields.every((field) => field !== null) && fields.some(({ name }) => name !== 'other')) return fields;
-  const field = parseField(trimDecoration(line));
-  return field === null ? [] : [field];
+  return compact([parseField(trimDecoration(line))]);
 }
 
 /** Returns the fields of `line`, which must start with a label, a number or an unlabelled value. */
 export const getFields = memoizeByLine((line): readonly Field[] => {
   const words = getWords(line);
   const startsLikeField =
-    words.slice(0, 2).some(({ kind }) => kind === 'number') ||
-    matchLabel(words) !== null ||
-    findUnlabelledName(line.text, words) !== null;
+    words.slice(0, 2).some(isNumber) || matchLabel(words) !== null || findUnlabelledName(line.text, words) !== null;
   return startsLikeField ? parseFieldLine(line.text) : [];
 });
 
@@ -231,5 +204,5 @@ export const getFields = memoizeByLine((line): readonly Field[] => {
 export function isNumericLabel(text: string): boolean {
   const words = listWords(text);
   const label = matchLabel(words);
-  return label?.endIndex === words.length && isNumericName(label.value);
+  return label?.endIndex === words.length && NUMERIC_FIELD_NAMES.includes(label.value);
 }

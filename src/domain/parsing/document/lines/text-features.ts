@@ -1,13 +1,14 @@
+import { isPhrase, listWords } from './phrases';
+
 const SENTENCE_END = /[.!?…。！][)"'”’*]{0,2}$/;
 const MAX_SENTENCE_END_LENGTH = 3;
 /** The full stop of an abbreviation, as in "2 tbsp. Mayonnaise", ends no sentence. */
 const SENTENCE_BOUNDARY = new RegExp(String.raw` (?<=[\p{L})]{4}[.!?] )(?<!\d \S{4}\. )(?=\p{Lu})`, 'u');
-/** A number other than an ordinal such as "1st". */
-const LEADING_NUMBER = /^[~(]?[.,]?[\d¼-¾⅐-⅞](?!(?:st|nd|rd|th)\b)/;
-
+/** Group 1 is an attached pair of letters, which may make the number an ordinal. */
+const LEADING_NUMBER = /^[~(]?[.,]?[\d¼-¾⅐-⅞]([a-z]{2}\b)?/;
 /** Rules, spaces, symbols and emoji. */
-const DECORATION_PATTERN = '(?:[=~ \\u2300-\\u27bf\\u2b00-\\u2bff\\u{1f1e6}-\\u{1faff}]|\\ufe0f|\\u200d|-){1,24}';
-const OUTER_DECORATION = new RegExp(`^${DECORATION_PATTERN}|${DECORATION_PATTERN}$`, 'gu');
+const DECORATION = String.raw`(?:[-=~ \u2300-\u27bf\u2b00-\u2bff\u{1f1e6}-\u{1faff}]|\ufe0f|\u200d){1,24}`;
+const OUTER_DECORATION = new RegExp(`^${DECORATION}|${DECORATION}$`, 'gu');
 const MIN_CAPITALISED_WORD_LENGTH = 5;
 
 /** Counts the space-separated parts of `text`. */
@@ -15,8 +16,10 @@ export function countWords(text: string): number {
   return text.split(' ').length;
 }
 
+/** Returns false for an ordinal such as "1st". */
 export function startsWithNumber(text: string): boolean {
-  return LEADING_NUMBER.test(text);
+  const match = LEADING_NUMBER.exec(text);
+  return match !== null && (match[1] === undefined || !isPhrase(listWords(match[1]), 'ordinalSuffixes'));
 }
 
 export function startsWithLowerCase(text: string): boolean {

@@ -1,3 +1,5 @@
+import takeWhile from 'lodash/takeWhile';
+
 import type { IngredientContent } from '@domain/parsing/ingredient-line/ingredient';
 import { cleanLine } from '@domain/text/clean-text';
 import { splitLines } from '@domain/text/split-lines';
@@ -36,8 +38,8 @@ export interface TextLine {
   readonly ingredient?: IngredientContent;
   /** Present when the source states the role, as front matter does. */
   readonly role?: LineRole;
-  /** True for the first line of a copied message. */
-  readonly startsMessage?: boolean;
+  /** Present for the timestamp and sender with which a copied message starts. */
+  readonly sender?: string;
   /** True when the whole of a web page's line is a link or a button. */
   readonly isLink?: boolean;
   /** Present for a line of a web page: what the names of the elements around it say that they hold. */
@@ -54,21 +56,17 @@ export interface DocumentLine extends TextLine {
 const HEADING_MARKER = new RegExp(String.raw`^(#{1,6}) |^(#{2,6})(?=[^#])|^(#)(?=(?:\p{Lu}|\p{L}+ )[^#]*$)`, 'u');
 
 /** Dots, arrows, boxes, dingbats and emoji. */
-const SYMBOL_PATTERN = String.raw`[•·°‣⁃∙・\u2190-\u21ff\u2300-\u23ff\u25a0-\u27bf\u2b00-\u2bff\uf0a7\uf0b7\u{1f300}-\u{1faff}]`;
+const SYMBOL_BULLETS = /^(?:(?:[•·°‣⁃∙・←-⇿⌀-⏿■-➿⬀-⯿\uf0a7\uf0b7\u{1f300}-\u{1faff}]|\ufe0f|\u200d) ?){1,8}/u;
 /** A minus sign, as in "-18°C", is no bullet, nor is an asterisk that opens emphasis. */
-const TYPED_BULLET_PATTERN = String.raw`[-–—](?!\d+ ?°)|[*+] |\*(?=[^*]+$)`;
-const TASK_BOX_PATTERN = String.raw`\[[ xX]?\](?!\() ?`;
-const BULLET_MARKER = new RegExp(
-  `^(?:(?:${TYPED_BULLET_PATTERN}|${SYMBOL_PATTERN}|\\ufe0f|\\u200d) ?){0,8}(?:${TASK_BOX_PATTERN})?`,
-  'u',
-);
+const TYPED_BULLETS = /^(?:(?:[-–—](?!\d+ ?°)|[*+] |\*(?=[^*]+$)) ?){1,8}/;
+const TASK_BOX = /^\[[ xX]?\](?!\() ?/;
+const BULLET_SEQUENCE = [SYMBOL_BULLETS, TYPED_BULLETS, SYMBOL_BULLETS, TASK_BOX];
 const PLAIN_BULLET = /^[-–*+•·°▢☐□]/;
 
 /** "1.", "1)", "1.)" or a keycap emoji. A digit after the point makes it a decimal number instead. */
 const NUMBER_MARKER = /^(\d{1,3})(?:\.?\)|\.-|\.(?!\d)|\ufe0f?\u20e3) ?/;
 /** "Step 1:", "Step 1/8" or "Step 1 of 8", with any word. Groups: the word and the number. */
-const LABELLED_NUMBER_MARKER =
-  /^([^\s\d#]{1,12}) ?#?(\d{1,3})(?:(?: ?\/ ?| [a-z]{2,3} )\d\d?(?=$|:| [A-Z][a-z]))?(?:$| ?[.:)–—-] ?| )/;
+const STEP_MARKER = /^([^\s\d#]{1,12}) ?#?(\d{1,3})(?:(?: ?\/ ?| [a-z]{2,3} )\d\d?(?! [a-z]))?(?:$| ?[.:)–—-] ?| )/;
 
 /** "a)", and the letter "o" before a tab or several spaces, which is how word processors copy a hollow bullet. */
 const LETTER_MARKER = /^\s*([a-z]\)(?=\s)|o(?=\t| {2}))/;
@@ -95,7 +93,7 @@ function joinTableCells(line: string): string {
 function matchNumberMarker(text: string): { value: number; length: number } | null {
   const [listMarker, listNumber] = NUMBER_MARKER.exec(text) ?? [];
   if (listMarker !== undefined) return { value: Number(listNumber), length: listMarker.length };
-  const [marker = '', label = '', stepNumber] = LABELLED_NUMBER_MARKER.exec(text) ?? [];
+  const [marker = '', label = '', stepNumber] = STEP_MARKER.exec(text) ?? [];
   if (!isPhrase(listWords(label), 'stepLabels')) return null;
   // "Step 2 and 3 can be done ahead" refers to steps.
   const isReference =
@@ -116,8 +114,10 @@ export function parseTextLine(rawLine: string): TextLine | null {
   }
 
   const letterMarker = LETTER_MARKER.exec(rawLine)?.[1];
-  const bulletMarker = letterMarker ? `${letterMarker} ` : (BULLET_MARKER.exec(line)?.[0] ?? '');
-  const content = line.slice(bulletMarker.length);
+  const content = letterMarker
+    ? line.slice(letterMarker.length + 1)
+    : BULLET_SEQUENCE.reduce((text, bullet) => text.replace(bullet, ''), line);
+  const bulletMarker = line.slice(0, line.length - content.length);
   const plainContent = removeInlineMarkup(content);
   if (plainContent === '' && (content !== '' || !PLAIN_BULLET.test(bulletMarker))) return null;
 
@@ -151,4 +151,21 @@ export function isListItem(line: TextLine | undefined): boolean {
 export function mergeLines(firstLine: TextLine, otherLines: readonly TextLine[], separator: string): TextLine {
   const suffix = otherLines.map(({ textWithMarker }) => separator + textWithMarker).join('');
   return { ...firstLine, text: (firstLine.text + suffix).trim(), textWithMarker: firstLine.textWithMarker + suffix };
+}
+
+/** Returns the lines that are indented under a numbered item, or that stand between its number and the next. */
+export function findNestedLines(lines: readonly TextLine[]): Set<TextLine> {
+  const itemIndexes = lines.flatMap(({ marker }, index) => (marker === 'number' ? index : []));
+  return new Set(
+    itemIndexes.flatMap((itemIndex, index) => {
+      const [item, ...otherLines] = lines.slice(itemIndex, itemIndexes[index + 1]);
+      if (item === undefined || lines[itemIndex + 1 + otherLines.length]?.markerValue === item.markerValue + 1)
+        return otherLines;
+      return takeWhile(otherLines, (line) => line.indentWidth > item.indentWidth);
+    }),
+  );
+}
+
+export function isRow({ role }: { readonly role: LineRole }): boolean {
+  return role === 'ingredient' || role === 'step';
 }
