@@ -10,6 +10,8 @@ export interface MeasureWords {
   /** Numbers that multiply the one before them, in the notation of `numbers`: "dozen 12". */
   readonly multipliers: PhraseList;
 
+  /** Spellings whose point ends no sentence, for a language that capitalises its nouns: "gr". */
+  readonly pointedUnits?: PhraseList;
   /** Indefinite articles, which may stand for 1. */
   readonly articles: PhraseList;
   /** Endings of an ordinal or a fraction in digits: "1st", "1/4th". */

@@ -78,6 +78,8 @@ interface AmountRoleWords {
   /** Vessels and tools other than `tinWords`. */
   readonly equipmentWords: PhraseList;
   readonly tinWords: PhraseList;
+  /** Between a tin and its size, these end no phrase: "with a diameter of". */
+  readonly tinSizeLinks: PhraseList;
   readonly squareWords: PhraseList;
   /** Tins whose area one side does not give: "loaf". */
   readonly oblongWords: PhraseList;

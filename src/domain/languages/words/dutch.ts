@@ -232,6 +232,7 @@ const STEP_WORDS: StepWords = {
     stoofpan, sauspan, snelkookpan, wok, beslagkom, schaaltjes, ramequins`,
   tinWords: `vorm, springvorm, bakvorm, taartvorm, cakevorm, bakblik, ovenschaal, schaal, bakplaat, springvormen,
     bakvormen, taartvormen, quichevorm, boterkoekvorm, vlaaivorm, brownievorm, cakeblik, braadslede, bakring`,
+  tinSizeLinks: 'met een diameter van, met een doorsnede van, met een doorsnee van',
   squareWords: 'vierkant, vierkante',
   oblongWords: 'cakevorm, rechthoekige, ovale, cakeblik, rechthoekig',
   nonSideWords: 'hoog, diep',

@@ -370,6 +370,7 @@ const STEP_WORDS: StepWords = {
     karahi, handi, tawa, tava`,
   tinWords: `tin, tins, pan, pans, dish, dishes, mould, moulds, mold, molds, springform, casserole, pie plate, tray,
     cake ring`,
+  tinSizeLinks: 'with a diameter of',
   squareWords: 'square',
   oblongWords: 'loaf, rectangular, oblong, oval',
   nonSideWords: 'thick, high, tall, from, away, apart, above, below, of, up',

@@ -228,6 +228,7 @@ const STEP_WORDS: StepWords = {
   equipmentWords: `casserole, poêle, cocotte, faitout, marmite, saladier, bol, récipient, ramequin, ramequins, mixeur,
     sauteuse, autocuiseur, wok, cul de poule, verrine, verrines`,
   tinWords: 'moule, moules, plat, cercle, cadre, plaque, tourtière, plats',
+  tinSizeLinks: 'd’un diamètre de, avec un diamètre de',
   squareWords: 'carré, carrés, de côté',
   oblongWords: 'à cake, rectangulaire, ovale',
   nonSideWords: 'de haut, de hauteur, de profondeur',

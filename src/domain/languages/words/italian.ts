@@ -18,6 +18,7 @@ const MEASURE_WORDS: MeasureWords = {
     g: 'grammo/grammi',
     hg: 'hg, etto/etti',
     kg: 'chilo, chilogrammo/chilogrammi',
+    cm: 'centimetro/centimetri',
     l: 'litro/litri',
     tsp: 'cucchiaino/cucchiaini',
     tbsp: 'cucchiaio/cucchiai',
@@ -220,7 +221,9 @@ const STEP_WORDS: StepWords = {
 
   equipmentWords: `pentola, pentolino, padella, casseruola, tegame, ciotola, recipiente, contenitore, frullatore,
     stampini, pirottini, cocotte, planetaria`,
-  tinWords: 'stampo, stampi, teglia, teglie, tortiera, pirofila, tortiere, leccarda, anello',
+  tinWords: `stampo, stampi, teglia, teglie, tortiera, pirofila, tortiere, leccarda, anello, stampo a cerniera,
+    tortiera a cerniera, teglia a cerniera, stampo per torte, stampo per dolci, stampo per crostata`,
+  tinSizeLinks: 'con diametro, con diametro di, con un diametro di, dal diametro di',
   squareWords: 'quadrato, quadrata, di lato',
   oblongWords: 'plumcake, rettangolare, ovale',
   nonSideWords: 'di altezza',

@@ -17,6 +17,7 @@ const MEASURE_WORDS: MeasureWords = {
   units: {
     g: 'gramo/gramos',
     kg: 'kilogramo/kilogramos',
+    cm: 'centímetro/centímetros',
     oz: 'onza/onzas',
     lb: 'libra/libras',
     ml: 'mililitro/mililitros',
@@ -225,6 +226,7 @@ const STEP_WORDS: StepWords = {
   equipmentWords: `olla, cazo, cazuela, cacerola, sartén, bol, cuenco, recipiente, jarra, batidora, capacidad, paellera,
     flanera, flaneras, cuencos, ramequines, perol`,
   tinWords: 'molde, moldes, fuente, bandeja, aro, tartera, refractario, charola, asadera',
+  tinSizeLinks: 'con un diámetro de, con diámetro de',
   squareWords: 'cuadrado, cuadrada, de lado',
   oblongWords: 'rectangular, alargado, ovalado, de cake, plum cake, ovalada',
   nonSideWords: 'de alto, de altura',

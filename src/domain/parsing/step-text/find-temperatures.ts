@@ -32,6 +32,8 @@ const MIN_IMPLIED_DEGREES = 101;
 const FULL_TURN_DEGREES = 360;
 /** Settings that only a Celsius dial has. 200, 225 and 250 are on both dials. */
 const IMPLIED_CELSIUS = new Set([160, 180, 190, 210, 220, 230, 240]);
+/** Cooks who measure in cups bake at "170 degrees" Celsius, and keep food warm at as many degrees Fahrenheit. */
+const MAX_AMBIGUOUS_SETTING = 200;
 /** Below this, a "C" without a degree sign may mean cups. */
 const MIN_UNSIGNED_DEGREES = 20;
 const MAX_DIFFERENCE_DEGREES = 100;
@@ -40,13 +42,13 @@ const MAX_RESTATEMENT_ERROR_CELSIUS = 30;
 /** In characters. */
 const MAX_RESTATEMENT_DISTANCE = 30;
 
-/** Returns whether `written` is the value of an earlier `term`: "heat the oven to 180", "a moderate oven (180)". */
+/** Returns whether `written` is the value of `term`: "heat the oven to 180", "a moderate oven (180)", "auf 180 senken". */
 function isSettingOf(step: TokenLine, written: WrittenDegrees, term: Term): boolean {
   const { startIndex } = written;
   if (step.hasBefore(startIndex, '(:')) return step.hasBefore(startIndex - 1, term);
   return (
     followsTerm(step, startIndex, 'settingPrepositions', 'temperatureOpeners') &&
-    hasEarlierInSentence(step, written, term)
+    (hasEarlierInSentence(step, written, term) || step.hasAt(written.endIndex, term))
   );
 }
 
@@ -55,7 +57,8 @@ function inferScale(step: TokenLine, written: WrittenDegrees, recipeScale: Recip
   const { hasDegreeSign, startIndex, endIndex } = written;
   const degrees = Math.max(...written.degrees);
   const precedesFan = step.hasAt(endIndex, 'fanWords');
-  const hasNoun = !precedesFan && !endsNounPhrase(step, endIndex) && !step.hasAt(endIndex, 'allFinalVerbs');
+  const hasNoun =
+    !precedesFan && !endsNounPhrase(step, endIndex) && !step.hasAt(endIndex, 'allFinalVerbs', 'changeVerbs');
   if (!hasDegreeSign && (degrees < MIN_OVEN_CELSIUS || hasNoun)) return null;
   const isFanSetting = precedesFan || step.hasBefore(step.skipBack(startIndex, ':'), 'fanWords');
   if (isFanSetting && degrees < MIN_IMPLIED_FAHRENHEIT) return 'C';
@@ -71,7 +74,8 @@ function inferScale(step: TokenLine, written: WrittenDegrees, recipeScale: Recip
   if (degrees < MIN_IMPLIED_DEGREES) return null;
   const isReading = hasEarlierInSentence(step, written, 'thermometerWords');
   if (isOven && !isReading && (recipeScale === 'C' || IMPLIED_CELSIUS.has(degrees))) return 'C';
-  return recipeScale === 'F' && hasDegreeSign && (isSetting || isReading) ? 'F' : null;
+  const isFahrenheitSetting = isSetting && degrees > MAX_AMBIGUOUS_SETTING;
+  return recipeScale === 'F' && hasDegreeSign && (isFahrenheitSetting || isReading) ? 'F' : null;
 }
 
 function mayBeCups(step: TokenLine, { hasDegreeSign, degrees, startIndex, endIndex }: WrittenDegrees): boolean {
@@ -88,7 +92,7 @@ function isDifference(step: TokenLine, written: WrittenDegrees): boolean {
     return true;
   return (
     !followsTerm(step, startIndex, 'settingPrepositions') &&
-    followsTerm(step, startIndex, 'differencePrepositions', 'heatWords') &&
+    followsTerm(step, startIndex, 'differencePrepositions', 'heatWords', 'changeVerbs') &&
     hasInSentence(step, written, 'changeVerbs')
   );
 }

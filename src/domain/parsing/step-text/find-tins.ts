@@ -62,7 +62,8 @@ function extendToTinWord(step: TokenLine, size: TokenSpan): TokenSpan | null {
     if (endIndex > index) return step.getSpan(size.startIndex, endIndex);
   }
   const minIndex = size.startIndex - MAX_NOUN_DISTANCE;
-  for (let index = skipApproximationBackward(step, size.startIndex); index >= minIndex; index--) {
+  const linkIndex = step.skipBack(skipApproximationBackward(step, size.startIndex), 'tinSizeLinks');
+  for (let index = linkIndex; index >= minIndex; index--) {
     const startIndex = step.skipBack(index, 'tinWords');
     if (startIndex < index) return step.getSpan(startIndex, step.skip(size.endIndex, ')'));
     if (separatesSizeFromNoun(step, index - 1) || (step.hasBefore(index, ',') && index < size.startIndex - 1)) break;

@@ -17,10 +17,11 @@ export function skipApproximationBackward(line: TokenLine, index: number): numbe
   return startIndex < wordEndIndex ? startIndex : index;
 }
 
-/** Returns whether the token at `index` continues "B12", "omega-3", "#10" or the grade "16/20". The "x" of "2x400g" is no word. */
+/** Returns whether the token at `index` continues "B12", "omega-3", "#10" or "16/20", unlike in "2x400g" and "d'un". */
 function continuesWord(line: TokenLine, index: number): boolean {
   const previousKey = line.getKey(index - 1);
   if (previousKey === '#' || (previousKey === '/' && line.isNumber(index - 2))) return line.isAttached(index);
+  if (previousKey.endsWith("'")) return false;
   const wordIndex = line.isJoiningHyphen(index - 1) ? index - 2 : index - 1;
   return line.isAttached(index) && line.isWord(wordIndex) && !line.isMultiplicationSign(wordIndex);
 }

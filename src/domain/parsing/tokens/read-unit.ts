@@ -31,9 +31,11 @@ function skipAbbreviationPoint(line: TokenLine, index: number, { singular, plura
   const mayEndSentence = !line.isNumber(0) || singular !== plural;
   if (nextToken === undefined) return index;
   if (!mayEndSentence || !SENTENCE_START.test(nextToken.text)) return index + 1;
-  // A spoon is of something, such as "1 tsp. Dijon mustard".
-  const isSpoon = unit.system === null && singular === plural;
-  return isSpoon && !line.hasAt(index + 1, 'verbs', 'adverbs', 'determiners', 'statementWords') ? index + 1 : index;
+  // The capital may be that of a food: "1 tsp. Dijon mustard", "250 gr. Mehl".
+  const mayPrecedeFood = (unit.system === null && singular === plural) || line.hasAt(index - 1, 'pointedUnits');
+  return mayPrecedeFood && !line.hasAt(index + 1, 'verbs', 'adverbs', 'determiners', 'statementWords')
+    ? index + 1
+    : index;
 }
 
 /** Where adjectives follow their noun, so may a modifier: "cucharada rasa de sal". */

@@ -22,6 +22,10 @@ it.each<[Language, string, Partial<Tin>]>([
   ['it', 'Imburrare una tortiera da 22 cm.', { shape: 'round', width: 22 }],
   ['nl', 'Vet een springvorm van 24 cm in.', { shape: 'round', width: 24 }],
   ['nl', 'Bekleed een quichevorm van 28 cm.', { shape: 'round', width: 28 }],
+  ['nl', 'Neem een vorm met een doorsnede van 22 cm.', { shape: 'round', width: 22 }],
+  ['de', 'Eine Tarteform mit 28 cm Durchmesser fetten.', { shape: 'round', width: 28 }],
+  ['es', 'Forrar un molde de 24 centímetros.', { shape: 'round', width: 24, unit: 'cm' }],
+  ['it', 'Foderare uno stampo a cerniera da 20 cm.', { shape: 'round', width: 20 }],
 ])('reads the tin in %s of "%s"', (language, text, expectedTin) => {
   expect(findTins(text, language)).toMatchObject([expectedTin]);
 });

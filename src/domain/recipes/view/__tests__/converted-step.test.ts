@@ -47,6 +47,8 @@ describe('a converted step', () => {
     'Die Temperatur um 20 Grad{36°F} senken und den Kuchen backen.',
     'Préchauffer le four à 180°{350°F} puis le baisser de 20°C{36°F}.',
     'Verwarm de oven voor op 200 graden{400°F} en bak het brood.',
+    'Nach 15 Minuten auf 180{350°F} reduzieren und den Kuchen fertig backen.',
+    'Con ventilador, reduce 20 ºC{36°F} y hornea el bizcocho.',
   ])('converts "%s" to US units', (expected) => {
     expect(annotateText(expected, 'us')).toBe(expected);
   });
@@ -57,6 +59,17 @@ describe('a converted step', () => {
     'Shape into 4-ounce{115 g} patties.',
   ])('doubles and converts "%s"', (expected) => {
     expect(annotateText(expected, 'metric', 2)).toBe(expected);
+  });
+
+  it('keeps an oven setting that cooks with cups use in both scales', () => {
+    const text = 'Bake at 170 degrees.';
+    const recipe = buildRecipe({
+      ingredients: [{ quantity: 1, unit: 'cup', name: 'powdered sugar' }],
+      steps: [{ text }],
+    });
+    const view = getRecipeView(recipe, { scaleFactor: 1, unitSystem: 'metric' });
+
+    expect(getStepTextSegments(recipe, listSteps(recipe)[0], view)).toEqual([{ text, isAnnotation: false }]);
   });
 
   it.each([

@@ -145,6 +145,8 @@ describe('getStepTextSegments', () => {
     'Batir 2{4} huevos con 100 g{200 g} de azúcar y la leche.',
     'Sbattere 2{4} uova con 100 g{200 g} di zucchero.',
     'Klop 2{4} eieren met 100 g{200 g} suiker in een kom.',
+    "Parfumer la crème d'une cuillère à soupe{2 cuillères à soupe} de rhum et la laisser refroidir.",
+    'Dann 250 gr.{500 gr.} Mehl mit dem Zucker mischen.',
     'Loosen it with a tablespoon or two{2–4 tablespoons} of milk.',
     'Rub in the butter, keeping 30 g{60 g} back.',
     'Melt half (50 g{100 g}) of the butter.',
