@@ -27,17 +27,10 @@ interface TimeField {
 }
 
 const ISO_LIKE_DURATION = /^P[\dYMWDTHS.,]*$/i;
-const UNITLESS_DURATION = /^[\d:.]+$/;
 /** Other apps store a missing time as "0" or "PT0S", whereas "0 min" says that there is nothing to cook. */
 const EXPLICIT_ZERO = /^0 ?[a-z]/i;
 /** What other apps write in an empty time field, besides the `placeholders` of a language. */
 const EMPTY_DURATION = /^(?:P[TDHMS]*|-)$/i;
-
-function isSingleDuration(text: string): boolean {
-  return (
-    ISO_LIKE_DURATION.test(text) || UNITLESS_DURATION.test(text) || parseWholeDuration(text.replace(/\.$/, '')) !== null
-  );
-}
 
 function parseTimeField(rawText: string | undefined, limit: NumberRange, labels: RecipeLabels): TimeField {
   const line = cleanLine(rawText ?? '');
@@ -47,10 +40,12 @@ function parseTimeField(rawText: string | undefined, limit: NumberRange, labels:
 
   const minutes = Math.ceil(seconds / SECONDS_PER_MINUTE);
   const isWithinLimit = isInRange(minutes, limit);
+  const isIso = ISO_LIKE_DURATION.test(text);
+  const isSingleDuration = isIso || /^[\d:.]*$/.test(text) || parseWholeDuration(text.replace(/\.$/, '')) !== null;
   return {
     minutes: isWithinLimit && (minutes > 0 || EXPLICIT_ZERO.test(text)) ? minutes : null,
-    formatText: () => (ISO_LIKE_DURATION.test(text) || /^\d+$/.test(text) ? labels.formatDuration(seconds) : text),
-    isComplete: text === '' || (isWithinLimit && seconds % SECONDS_PER_MINUTE === 0 && isSingleDuration(text)),
+    formatText: () => (isIso || /^\d+$/.test(text) ? labels.formatDuration(seconds) : text),
+    isComplete: text === '' || (isWithinLimit && seconds % SECONDS_PER_MINUTE === 0 && isSingleDuration),
   };
 }
 

@@ -32,14 +32,12 @@ function listFields({ text }: DocumentLine): Field[] {
 
 /** Returns the servings of a title such as "Mousse (serves 6)". */
 function listTitleFields(title: string): Field[] {
-  return parseFieldLine(/\(([^()]+)\)$/.exec(title)?.[1] ?? '').filter(
-    ({ name }) => name === 'servings' || name === 'yield',
-  );
+  const [, remark = ''] = /\(([^()]+)\)$/.exec(title) ?? [];
+  return parseFieldLine(remark).filter(({ name }) => name === 'servings' || name === 'yield');
 }
 
 function isButtonOrListHeading(line: DocumentLine): boolean {
-  const part = findHeadedPart(line);
-  return part === 'ingredient' || part === 'step' || isControl(line);
+  return ['ingredient', 'step'].includes(findHeadedPart(line) ?? '') || isControl(line);
 }
 
 /** Adds the left-out lines to the notes of a recipe that the cook may not review. */

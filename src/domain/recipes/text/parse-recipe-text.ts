@@ -47,9 +47,7 @@ export function parseRecipeText(text: string, labels: RecipeLabels): ParsedText 
   const lines = leaveOutExcess(recipeDocument.lines);
 
   const sharedContent = parseSharedText(splitMessageLines(text), labels);
-  if (sharedContent !== null)
-    return { kind: 'recipe', content: sharedContent, tagNames: [], lines, needsReview: false, recipeCount };
-
-  const needsReview = recipeDocument.isWeak || lines.some(({ role }) => role === 'leftOut');
-  return { kind: 'recipe', ...buildTextRecipe(lines, labels), lines, needsReview, recipeCount };
+  const recipe = sharedContent === null ? buildTextRecipe(lines, labels) : { content: sharedContent, tagNames: [] };
+  const needsReview = sharedContent === null && (recipeDocument.isWeak || lines.some(({ role }) => role === 'leftOut'));
+  return { kind: 'recipe', ...recipe, lines, needsReview, recipeCount };
 }

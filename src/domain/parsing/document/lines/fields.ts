@@ -172,6 +172,7 @@ function splitBeforeLabels(text: string): string[] {
 
 /** Splits "10 min prep, 20 min cook" and "Prep 10 min and cook 20 min", but not "1 hour and 10 minutes". */
 function splitBetweenTimes(text: string): string[] {
+  if (!/\d\D+\d/.test(text)) return [text];
   const conjunction = listWords(text).findLast((word) => isPhrase([word], 'conjunctions'));
   const listText = conjunction ? `${text.slice(0, conjunction.start)},${text.slice(conjunction.end)}` : text;
   const parts = listText.split(/[ ,]{0,2}, /);

@@ -10,23 +10,19 @@ const NEAR_DISTANCE = 5;
 const MAX_UNKNOWN_FOOD_RATIO = 0.6;
 const COOKING_EVIDENCE = ['anyFood', 'timing', 'instruction', 'cookingVerb', 'kitchenWord', 'directionWord'] as const;
 
-/** Returns false for a line that leads up to the recipe, as in a chat. */
-function isContent({ insertion, evidence }: PositionedLine): boolean {
-  const { greeting, runningHead, narrative, smallTalk, titleCase, upperCase, fewWords, anyFood, lowerCase } = evidence;
-  const isChat = (narrative || smallTalk) && !titleCase && !upperCase && (!anyFood || (lowerCase && !fewWords));
-  return insertion === null && !greeting && !runningHead && !isChat;
-}
-
-function isName(analysis: PositionedLine): boolean {
-  const { sentence, manyWords, collection, anyFood, titleCase, oneWord } = analysis.evidence;
-  return isContent(analysis) && !(sentence || manyWords || collection) && (anyFood || titleCase || oneWord);
+/** Returns true for what may name a dish, and false for a line that leads up to the recipe, as in a chat. */
+function isName({ insertion, evidence }: PositionedLine): boolean {
+  const { greeting, runningHead, collection, sentence, manyWords, clause } = evidence;
+  if (insertion !== null || greeting || runningHead || collection || sentence || (manyWords && clause)) return false;
+  const { narrative, smallTalk, titleCase, upperCase, lowerCase, oneWord, fewWords, anyFood } = evidence;
+  const isChat = (narrative || smallTalk) && !upperCase && (!anyFood || (lowerCase && !fewWords));
+  return titleCase || (!isChat && (anyFood || oneWord));
 }
 
 /** Returns, for each of `lines`, the evidence in where it stands and in what the other lines say. */
 export function listContextEvidence(lines: readonly PositionedLine[]): ContextEvidence[] {
   const findHeading = (part: Part): number =>
     lines.findIndex(({ headedPart, position }) => headedPart === part && position === part);
-  const firstIndex = lines.findIndex(isContent);
   const nameIndex = lines.findIndex(isName);
   const amountIndex = lines.findIndex(({ insertion, evidence }) => !insertion && evidence.amount && evidence.food);
   const header = amountIndex === -1 ? lines : lines.slice(0, amountIndex);
@@ -60,7 +56,6 @@ export function listContextEvidence(lines: readonly PositionedLine[]): ContextEv
       partCaption: headedPart === null && analysis.offset === 0,
       field: analysis.fields.length > 0,
 
-      firstLine: index === firstIndex,
       firstName: index === nameIndex,
       otherTitle: title !== undefined && title !== line.text,
       subject: hasSubject && index !== nameIndex,
@@ -98,7 +93,7 @@ export function listContextEvidence(lines: readonly PositionedLine[]): ContextEv
     if (isProse(analysis)) proseIndex = index;
     if (isMeasured) measureIndex = index;
     if (evidence.instruction) instructionIndex = index;
-    if (isMeasured || (evidence.onlyFood && index > firstIndex)) stems.forEach((stem) => ingredientStems.add(stem));
+    if (isMeasured || (evidence.onlyFood && index > nameIndex)) stems.forEach((stem) => ingredientStems.add(stem));
     return contextEvidence;
   });
 }

@@ -1,12 +1,9 @@
-import type { FoodMention } from '@domain/foods/food';
 import type { Language } from '@domain/languages/language';
 import { getLexicon } from '@domain/languages/lexicon';
-import { containsProduct } from '@domain/parsing/ingredient-line/text-queries';
 import { readDuration } from '@domain/parsing/step-text/read-duration';
 import { findAmountGroups } from '@domain/parsing/tokens/find-amounts';
 import type { AmountSpan } from '@domain/parsing/tokens/read-amount';
 import { TokenLine } from '@domain/parsing/tokens/token-line';
-import { splitPhraseList } from '@domain/text/phrase-index';
 import { tokenize } from '@domain/text/tokenize';
 
 import type { LineEvidence } from './weights';
@@ -38,6 +35,7 @@ const MAX_FEW_WORD_COUNT = 5;
 const MAX_NAME_WORD_COUNT = 9;
 /** Shorter words in upper case are abbreviations or conjunctions, such as "MSG" and "OR". */
 const MIN_UPPER_CASE_LENGTH = 4;
+const VERB_LISTS = ['cookingVerbs', 'finalVerbs'] as const;
 const HEADING_NUMBER = /^\d\d?\. /;
 /** A time of day, or a leading temperature. */
 const SETTING = /\b\d\d?:\d\d\b|^\d{3} ?(?:°|[cf]\b)/i;
@@ -52,7 +50,9 @@ function findMainAmount(sentence: TokenLine, hasVerb: boolean): AmountSpan | und
   if (!startsWithNumber(sentence.text) && (hasVerb || endsSentence(sentence.text) || sentence.isJoiningHyphen(1)))
     return undefined;
   const amounts = findAmountGroups(sentence).map((group) => group.amounts[0]);
-  return amounts.find(isMeasure) ?? amounts.find(({ start, notation }) => start === 0 && notation !== 'article');
+  // "Chicken in a pot" is a name too.
+  const measure = amounts.find((amount) => isMeasure(amount) && (amount.start === 0 || amount.notation !== 'article'));
+  return measure ?? amounts.find(({ start, notation }) => start === 0 && notation !== 'article');
 }
 
 function isMeasure({ unit }: AmountSpan): boolean {
@@ -66,16 +66,6 @@ function isTiming(sentence: TokenLine, amount: AmountSpan | undefined, hasFood: 
   if (duration?.start === 0 || hasClockTime || SETTING.test(sentence.text)) return true;
   if (hasFood) return duration !== undefined && amount === undefined;
   return duration !== undefined || (OVEN_SETTING.test(sentence.text) && !(amount && isMeasure(amount)));
-}
-
-/** Returns true for "Smush the bananas" and "Kartoffeln pellen", and false for "Cold butter" and "2 Kartoffeln". */
-function hasUnknownVerb(words: TokenLine, food: FoodMention | undefined): boolean {
-  if (food?.startIndex === words.skip(1, 'particles', 'determiners')) return containsProduct(words.getKey(0));
-  const lastWord = words.getText(words.length - 1);
-  const hasVerbEnding = splitPhraseList(words.lexicon.words.finalVerbEndings).some((ending) =>
-    lastWord.endsWith(ending),
-  );
-  return hasVerbEnding && startsWithLowerCase(lastWord) && words.findFood(words.length - 1) === null;
 }
 
 /** Returns the evidence in the wording, the shape and the markup of `line`. */
@@ -100,12 +90,14 @@ export function getLineEvidence(line: TextLine, language: Language): LineEvidenc
 
   // Sentences after an ingredient are advice on buying it.
   const isIngredient = hasAmount || isQualified;
-  const isUndecided = !isIngredient && !isCommand;
   const words = isIngredient ? firstWords : removeSymbols(tokens);
   const wordLine = sentence.withTokens(words);
   const wordCount = words.filter(({ kind }) => kind === 'word').length;
   const narrativeIndex = wordLine.indexOf('narrativeWords');
   const isName = words.length <= MAX_NAME_WORD_COUNT && !startsWithNumber(text);
+  const talkIndex = wordLine.indexOf('smallTalkWords');
+  // "Clafoutis de mamie" names a dish.
+  const isAttribution = isName && talkIndex === words.length - 1 && wordLine.includes('partitives', talkIndex - 2);
   const canNameSection = !hasAmount && !/[,.]|: /.test(text);
   // "Salt for seasoning" is an ingredient, as is a "Dressing" whose contents follow in brackets.
   const endsWithName =
@@ -122,7 +114,6 @@ export function getLineEvidence(line: TextLine, language: Language): LineEvidenc
     anyFood: food !== undefined,
     food: food !== undefined && (isNounPhrase || (!isClause && wordCount <= MAX_FEW_WORD_COUNT)),
     onlyFood: food?.startIndex === 0 && food.endIndex === words.length,
-    finalFood: food?.endIndex === words.length,
     nameless:
       (food === undefined || wordCount <= 2) &&
       (containsPhrase(words, 'nutrientNames') || (!food && isAmountCell(text))),
@@ -130,14 +121,13 @@ export function getLineEvidence(line: TextLine, language: Language): LineEvidenc
     instruction: isCommand && !hasAmount,
     verbAfterAmount: isCommand && hasAmount,
     laterInstruction: !isCommand && otherSentences.some(isInstruction),
-    unknownVerb: isUndecided && hasUnknownVerb(wordLine, food),
-    cookingVerb: isUndecided && (containsPhrase(words, 'cookingVerbs') || containsPhrase(words, 'finalVerbs')),
+    cookingVerb: !isIngredient && !isCommand && VERB_LISTS.some((listName) => containsPhrase(words, listName)),
     kitchenWord: !hasAmount && containsPhrase(words, 'kitchenWords'),
     directionWord: !isCommand && !isQualified && !startsWithNumber(text) && sentence.includes('directionWords'),
     clause: isClause,
     narrative: narrativeIndex !== -1,
     muchNarrative: !isCommand && narrativeIndex !== -1 && wordLine.includes('narrativeWords', narrativeIndex + 1),
-    smallTalk: wordLine.includes('smallTalkWords'),
+    smallTalk: talkIndex !== -1 && !isAttribution,
     greeting: isGreeting(text, words),
     footer: countPhraseWords(words, 'footerOpeners', words[0]?.kind === 'number' ? 1 : 0) > 0,
     controlWord: food === undefined && containsPhrase(words, 'controls'),

@@ -67,7 +67,6 @@ export function createNeighbourAnalyser(
       lastBullet: nextLine?.marker === 'number' && hasPlainBullet(previousLine) && hasPlainBullet(line),
       outsideList: isOutsideList,
       unlistedSentence: isOutsideList && isSentence,
-      loneSentence: isSentence && ![previousLine, nextLine].some((other) => endsSentence(other?.text ?? '')),
       belowSentence: !isSentence && endsSentence(previousLine?.text ?? ''),
       duplicateName: !isSentence && !startsWithNumber(line.text) && (lineCounts[line.text.toLowerCase()] ?? 0) > 1,
       withinStep: nestedLines.has(line),

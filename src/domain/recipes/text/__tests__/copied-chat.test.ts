@@ -35,6 +35,14 @@ it.each(['The kids ate all the oats on Sunday', 'we had them with butter last we
   },
 );
 
+it.each([
+  ['Clafoutis de mamie', '500 g de cerises\n3 œufs\nMélanger le tout.'],
+  ['Pisto de la abuela', '2 calabacines\n1 cebolla\nFríe todo con el aceite.'],
+  ['Ciambellone della nonna', '3 uova\n200 g di farina\nMescola tutto.'],
+])('does not take the title %j for small talk', (title, lists) => {
+  expect(parseRecipe(`${title}\n${lists}`).title).toBe(title);
+});
+
 it.each(['Squeeze of lemon', 'Drizzle of honey'])('reads %j as an ingredient', (ingredient) => {
   expect(parseRecipe(['Flapjacks', ...INGREDIENTS, ingredient, ...STEPS].join('\n')).steps).toEqual(STEPS);
 });
