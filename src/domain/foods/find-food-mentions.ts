@@ -2,7 +2,7 @@ import type { Language } from '@domain/languages/language';
 import { removeSeparators } from '@domain/text/lookup-key';
 
 import type { FoodMention } from './food';
-import { createPhrase, findLongestEntry, type Phrase, skipOptionalEnding } from './phrase';
+import { createPhrase, findLongestEntry, type Phrase, skipPluralMarker } from './phrase';
 import { readCompound } from './split-compound';
 
 const MIN_WORD_PART_LENGTH = 3;
@@ -12,7 +12,7 @@ function isAccidentalJoin({ keys, lexicon }: Phrase, { name, startIndex, endInde
   if (endIndex === startIndex + 1 || removeSeparators(name.singular) !== name.singular) return false;
   return keys
     .slice(startIndex, endIndex)
-    .some((key) => (key !== '' && key.length < MIN_WORD_PART_LENGTH) || lexicon.clauseWords.has(key));
+    .some((key) => (key !== '' && key.length < MIN_WORD_PART_LENGTH) || lexicon.getKeys('nameEndWords').has(key));
 }
 
 function readName(phrase: Phrase, startIndex: number, maxWordCount?: number): FoodMention | null {
@@ -26,13 +26,12 @@ function readName(phrase: Phrase, startIndex: number, maxWordCount?: number): Fo
 function isAdjectival({ words, keys, lexicon }: Phrase, { startIndex, endIndex }: FoodMention): boolean {
   // A hyphen has an empty key.
   const nextKey = keys[keys[endIndex] === '' ? endIndex + 1 : endIndex] ?? '';
-  if (lexicon.modifierSuffixes.has(nextKey)) return true;
-  const hasSuspendedHyphen = words[endIndex] === '-' && (nextKey === ',' || lexicon.conjunctions.has(nextKey));
-  if (hasSuspendedHyphen && lexicon.hasCompounds) return true;
+  if (lexicon.getKeys('modifierSuffixes').has(nextKey)) return true;
+  const hasSuspendedHyphen =
+    words[endIndex] === '-' && (nextKey === ',' || lexicon.getKeys('coordinators').has(nextKey));
+  if (hasSuspendedHyphen && lexicon.words.hasCompounds) return true;
   const previousIndex = keys[startIndex - 1] === '' ? startIndex - 2 : startIndex - 1;
-  return (
-    previousIndex >= 0 && (findLongestEntry(lexicon.qualifierKeys, keys, previousIndex)?.endIndex ?? 0) >= endIndex
-  );
+  return previousIndex >= 0 && (findLongestEntry(lexicon.qualifiers, keys, previousIndex)?.endIndex ?? 0) >= endIndex;
 }
 
 export function scanMentions(phrase: Phrase): FoodMention[] {
@@ -41,7 +40,7 @@ export function scanMentions(phrase: Phrase): FoodMention[] {
   while (index < phrase.keys.length) {
     const mention = phrase.keys[index] === '' ? null : (readName(phrase, index) ?? readCompound(phrase, index));
     if (mention && !isAdjectival(phrase, mention)) {
-      mentions.push({ ...mention, endIndex: skipOptionalEnding(phrase, mention.endIndex) });
+      mentions.push({ ...mention, endIndex: skipPluralMarker(phrase, mention.endIndex) });
     }
     index = mention?.endIndex ?? index + 1;
   }

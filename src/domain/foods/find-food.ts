@@ -1,7 +1,6 @@
 import takeRightWhile from 'lodash/takeRightWhile';
 
 import type { Language } from '@domain/languages/language';
-import { getLexicon } from '@domain/languages/lexicon';
 
 import { scanMentions } from './find-food-mentions';
 import { findHead } from './find-head';
@@ -34,18 +33,18 @@ const CONTRARY_QUALIFIERS: Partial<Record<MeasureKind, readonly string[]>> = {
   spoon: ['fresh', 'leaf', ...CUT_QUALIFIER_KEYS],
 };
 
-function listQualifiers({ keys, lexicon, language }: Phrase, head: FoodHead, clauseEndIndex: number): Qualifier[] {
+function listQualifiers({ keys, lexicon }: Phrase, head: FoodHead, clauseEndIndex: number): Qualifier[] {
   // Punctuation in place of the name keeps a qualifier of several words from spanning it.
   const remainingKeys = keys.slice().fill(',', head.startIndex, head.endIndex);
   if (head.detachedRange) remainingKeys.fill(',', head.detachedRange.startIndex, head.detachedRange.endIndex);
   if (head.compoundModifier) remainingKeys[head.startIndex] = head.compoundModifier;
 
-  const participle = getLexicon(language).words.endings?.participle;
+  const participle = lexicon.words.endings?.participle;
   const qualifiers: Qualifier[] = [];
   let endIndex = 0;
   remainingKeys.forEach((wordKey, startIndex) => {
     if (startIndex < endIndex || wordKey === '' || isPunctuation(wordKey)) return;
-    const entry = findLongestEntry(lexicon.qualifierKeys, remainingKeys, startIndex);
+    const entry = findLongestEntry(lexicon.qualifiers, remainingKeys, startIndex);
     const key = entry ? entry.value : wordKey;
     endIndex = entry?.endIndex ?? startIndex + 1;
     if (key === null) return;
@@ -76,20 +75,20 @@ function listHomonymKinds(qualifiers: readonly Qualifier[], measureKind: Measure
 }
 
 /** Returns false for a food in a comment, for the liquid of "kelp in brine", and for the size of "2 fat leeks". */
-function canBeHead({ keys, language }: Phrase, mention: FoodMention, measureKind?: MeasureKind): boolean {
+function canBeHead({ keys, lexicon }: Phrase, mention: FoodMention, measureKind?: MeasureKind): boolean {
   const { food, startIndex, endIndex } = mention;
-  const { foods, getPhrases } = getLexicon(language);
-  if (endIndex === 1) return measureKind !== 'count' || !getPhrases('unitModifiers').has(keys[0] ?? '');
+  const { getKeys } = lexicon;
+  if (endIndex === 1) return measureKind !== 'count' || !getKeys('unitModifiers').has(keys[0] ?? '');
   const leadingKeys = takeRightWhile(keys.slice(0, startIndex), (key) => !isPunctuation(key));
   const firstKey = leadingKeys[0] ?? '';
-  const isComment = foods.commentWords.has(firstKey) && leadingKeys.length > 1 && leadingKeys.length < startIndex;
-  const followsLink = leadingKeys.some((key) => getPhrases('additionLinks').has(key));
-  return !isComment && !(food.isLiquid && followsLink && !getPhrases('verbs').has(firstKey));
+  const isComment = getKeys('commentWords').has(firstKey) && leadingKeys.length > 1 && leadingKeys.length < startIndex;
+  const followsLink = leadingKeys.some((key) => getKeys('additionLinks').has(key));
+  return !isComment && !(food.isLiquid && followsLink && !getKeys('verbs').has(firstKey));
 }
 
-function findExampleFood({ keys, language }: Phrase, mentions: FoodMention[], { id }: Food): Food | undefined {
+function findExampleFood({ keys, lexicon }: Phrase, mentions: FoodMention[], { id }: Food): Food | undefined {
   const example = mentions.find(({ food }, index) => index > 0 && isKindOf(food, id));
-  const isOpener = (key: string): boolean => getLexicon(language).getPhrases('exampleOpeners').has(key);
+  const isOpener = (key: string): boolean => lexicon.getKeys('exampleOpeners').has(key);
   return example && keys.slice(0, example.startIndex).some(isOpener) ? example.food : undefined;
 }
 

@@ -22,29 +22,31 @@ function findModifiedName(
   headKey: string,
   modifierKey: string,
 ): IndexEntry | undefined {
-  const isFunctionWord = lexicon.linkWords.includes(modifierKey) || lexicon.qualifierKeys.get(modifierKey) === null;
+  const linkWords = lexicon.getKeys('linkWords');
+  const isFunctionWord = linkWords.has(modifierKey) || lexicon.qualifiers.get(modifierKey) === null;
   if (modifierKey === '' || isFunctionWord) return undefined;
-  if (lexicon.headPosition === 'first') {
-    const linkWord = lexicon.linkWords.find((word) => foodIndex.has(headKey + word + modifierKey)) ?? '';
+  if (lexicon.words.headPosition === 'first') {
+    const linkWord = [...linkWords].find((word) => foodIndex.has(headKey + word + modifierKey)) ?? '';
     return foodIndex.get(headKey + linkWord + modifierKey);
   }
   // An adjective after its noun lacks its ending: "Zwiebel, rot".
-  const adjectiveEnding = lexicon.adjectiveEndings?.[0] ?? '';
+  const adjectiveEnding = lexicon.words.adjectiveEndings?.[0] ?? '';
   return foodIndex.get(modifierKey + headKey) ?? foodIndex.get(modifierKey + adjectiveEnding + headKey);
 }
 
 /** Lists the possible ranges of a detached modifier: near the name on the modifiers' side, or the whole next clause. */
 function listModifierRanges(phrase: Phrase, { startIndex, endIndex }: WordRange): WordRange[] {
-  const { headPosition, instructionWords } = phrase.lexicon;
+  const { words, getKeys } = phrase.lexicon;
   const clauseEndIndex = findClauseEnd(phrase, endIndex);
   const ranges =
-    headPosition === 'last'
+    words.headPosition === 'last'
       ? listSubranges(Math.max(0, startIndex - MAX_NAME_WORD_COUNT), startIndex)
       : listSubranges(endIndex, Math.min(clauseEndIndex, endIndex + MAX_NAME_WORD_COUNT));
 
   const nextIndex = skipPunctuation(phrase, clauseEndIndex);
   const nextClause = { startIndex: nextIndex, endIndex: findClauseEnd(phrase, nextIndex) };
-  if (nextIndex > clauseEndIndex && !instructionWords.has(joinKeys(phrase, nextClause))) ranges.push(nextClause);
+  if (nextIndex > clauseEndIndex && !getKeys('instructionWords').has(joinKeys(phrase, nextClause)))
+    ranges.push(nextClause);
   return ranges;
 }
 
@@ -94,7 +96,8 @@ function findGeneralHead(phrase: Phrase, mention: FoodMention, alternative: Food
 
 /** "chicken or vegetable stock" and "chicken, beef or vegetable stock" are chicken stock. */
 function joinSharedHead(phrase: Phrase, mention: FoodMention, mentions: readonly FoodMention[]): FoodHead | null {
-  const isConjunction = (index: number): boolean => phrase.lexicon.conjunctions.has(phrase.keys[index] ?? '');
+  const isConjunction = (index: number): boolean =>
+    phrase.lexicon.getKeys('coordinators').has(phrase.keys[index] ?? '');
   const listEndIndex = skipFoodList(phrase, mention, mentions);
   if (!isConjunction(findClauseEnd(phrase, listEndIndex))) return null;
   const laterMentions = mentions.filter(({ startIndex }) => startIndex >= listEndIndex);
@@ -108,7 +111,7 @@ function joinSharedHead(phrase: Phrase, mention: FoodMention, mentions: readonly
     // In "bacon or bacon bits", the second food repeats the first.
     if (!entry || joinKeys(phrase, alternative).startsWith(joinKeys(phrase, mention))) continue;
     // Only a language of compounds shortens a single word so: "butter or double cream" is not buttercream.
-    if (!phrase.lexicon.hasCompounds && !entry.name.singular.includes(' ')) continue;
+    if (!phrase.lexicon.words.hasCompounds && !entry.name.singular.includes(' ')) continue;
     if (detachedRange.endIndex === alternative.endIndex) return { ...mention, food: entry.food, detachedRange };
     // In "milk or dark chocolate chips", the shared word is itself a modifier.
     if (entry.food !== mention.food) return alternative;
@@ -132,14 +135,14 @@ function findLastInClause(phrase: Phrase, mentions: readonly FoodMention[]): Foo
   if (!firstMention) return undefined;
   const clauseEndIndex = findClauseEnd(phrase, firstMention.endIndex);
   const lastMention = laterMentions.findLast(
-    (mention) => mention.startIndex < clauseEndIndex && !phrase.lexicon.qualifierKeys.has(joinKeys(phrase, mention)),
+    (mention) => mention.startIndex < clauseEndIndex && !phrase.lexicon.qualifiers.has(joinKeys(phrase, mention)),
   );
   return findOverlappingName(phrase, lastMention ?? firstMention);
 }
 
 /** Returns the head noun of the first clause that names a food. */
 export function findHead(phrase: Phrase, mentions: readonly FoodMention[]): FoodHead | null {
-  const isHeadLast = phrase.lexicon.headPosition === 'last';
+  const isHeadLast = phrase.lexicon.words.headPosition === 'last';
   const mention = isHeadLast ? findLastInClause(phrase, mentions) : mentions[0];
   if (!mention) return null;
   const sharedHead = isHeadLast ? joinSharedHead(phrase, mention, mentions) : null;

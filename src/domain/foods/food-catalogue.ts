@@ -1,9 +1,9 @@
 import memoize from 'lodash/memoize';
 import once from 'lodash/once';
 
-import type { FoodLexicon } from '@domain/languages/food-lexicon';
 import { type Language, LANGUAGES } from '@domain/languages/language';
-import { getLexicon } from '@domain/languages/lexicon';
+import type { FoodWords } from '@domain/languages/word-types/food-words';
+import { WORDS_BY_LANGUAGE } from '@domain/languages/words-by-language';
 import { toLookupKey } from '@domain/text/lookup-key';
 
 import { readFoodTable } from './catalogue/food-tables';
@@ -45,13 +45,13 @@ export function isKindOf(food: Food, generalFoodId: string): boolean {
   return listAncestorIds(food).includes(generalFoodId);
 }
 
-function parseName(text: string, lexicon: FoodLexicon): CatalogueName {
+function parseName(text: string, words: FoodWords): CatalogueName {
   const measureOffset = text.indexOf('@');
   if (measureOffset >= 0) {
-    return { ...parseName(text.slice(0, measureOffset), lexicon), requiredMeasureKind: text.slice(measureOffset + 1) };
+    return { ...parseName(text.slice(0, measureOffset), words), requiredMeasureKind: text.slice(measureOffset + 1) };
   }
   const pluralOffset = text.indexOf('/');
-  if (pluralOffset < 0) return { singular: text, plural: pluraliseName(text, lexicon) };
+  if (pluralOffset < 0) return { singular: text, plural: pluraliseName(text, words) };
   const singular = text.slice(0, pluralOffset);
   return { singular, plural: text.endsWith('/=') ? singular : text.slice(pluralOffset + 1) };
 }
@@ -63,8 +63,8 @@ function getColumnIndex(language: Language): number {
 /** Returns the synonyms of a food, the most usual first, or none if `foodId` is unknown. */
 export function getFoodNames(foodId: string, language: Language): CatalogueName[] {
   const column = getRowsById().get(foodId)?.columns[getColumnIndex(language)];
-  const lexicon = getLexicon(language).foods;
-  return column?.split(', ').map((text) => parseName(text, lexicon)) ?? [];
+  const words = WORDS_BY_LANGUAGE[language];
+  return column?.split(', ').map((text) => parseName(text, words)) ?? [];
 }
 
 /** Returns the lookup keys of all names in `language` as one string, without the regular plurals. */

@@ -1,13 +1,13 @@
 import memoize from 'lodash/memoize';
 
 import type { Language } from '@domain/languages/language';
-import { getLexicon } from '@domain/languages/lexicon';
+import { WORDS_BY_LANGUAGE } from '@domain/languages/words-by-language';
 import { foldText } from '@domain/text/fold-text';
 import { toLookupKey } from '@domain/text/lookup-key';
 
 import type { FoodMention } from './food';
 import { getFoodNames, getJoinedNames, listFoods } from './food-catalogue';
-import { declineAdjective } from './pluralise-name';
+import { declineAdjective, listPossibleSingulars } from './pluralise-name';
 
 export type IndexEntry = Pick<FoodMention, 'food' | 'name'>;
 
@@ -28,8 +28,8 @@ export function toHomonymKey(key: string, measureKind: string): string {
 
 /** Returns the forms in ascending priority: "peppers" is the plural of the vegetable rather than of the spice. */
 function listForms(language: Language): Form[] {
-  const lexicon = getLexicon(language).foods;
-  const variantEnding = lexicon.pluralVariantEnding ?? '';
+  const words = WORDS_BY_LANGUAGE[language];
+  const variantEnding = words.pluralVariantEnding ?? '';
   const rarePlurals: Form[] = [];
   const plurals: Form[] = [];
   const singulars: Form[] = [];
@@ -44,10 +44,10 @@ function listForms(language: Language): Form[] {
     });
   });
   const forms = rarePlurals.concat(plurals, singulars);
-  if (lexicon.adjectiveEndings === undefined) return forms;
+  if (words.adjectiveEndings === undefined) return forms;
   const phrases = forms.filter(({ text }) => text.includes(' '));
   return [
-    ...phrases.flatMap((form) => declineAdjective(form.text, lexicon).map((text) => ({ text, entry: form.entry }))),
+    ...phrases.flatMap((form) => declineAdjective(form.text, words).map((text) => ({ text, entry: form.entry }))),
     ...forms,
   ];
 }
@@ -63,14 +63,8 @@ export const getFoodIndex = memoize((language: Language): FoodIndex => {
 /** Returns whether `name` is a food in `language`. It builds the index only if the catalogue has each word of `name`. */
 export function isFoodName(name: string, language: Language): boolean {
   const joinedNames = getJoinedNames(language);
-  const rules = [...getLexicon(language).foods.pluralRules.values()].flat();
   const isKnownWord = (word: string): boolean =>
-    joinedNames.includes(word) ||
-    rules.some(
-      ({ singularEnding, pluralEnding }) =>
-        word.endsWith(foldText(pluralEnding)) &&
-        joinedNames.includes(word.slice(0, word.length - pluralEnding.length) + foldText(singularEnding)),
-    );
+    [word, ...listPossibleSingulars(word, WORDS_BY_LANGUAGE[language])].some((form) => joinedNames.includes(form));
   return (
     foldText(name)
       .split(/[\s'-]/)

@@ -1,6 +1,5 @@
-import type { FoodLexicon } from '@domain/languages/food-lexicon';
 import type { Language } from '@domain/languages/language';
-import { getLexicon } from '@domain/languages/lexicon';
+import { getLexicon, type Lexicon } from '@domain/languages/lexicon';
 import { removeSeparators } from '@domain/text/lookup-key';
 
 import type { WordRange } from './food';
@@ -10,33 +9,32 @@ import { type FoodIndex, getFoodIndex } from './food-index';
 export const MAX_NAME_WORD_COUNT = 7;
 
 /** The tokens of "(s)". */
-const OPTIONAL_ENDING_LENGTH = 3;
+const PLURAL_MARKER_LENGTH = 3;
 
 const PUNCTUATION = new Set(',;:.!?()[]{}*+"®™');
 
 /** A run of words with the tables of its language. */
 export interface Phrase {
   readonly words: readonly string[];
-  /** The lookup key of each word. It is empty for a hyphen, an apostrophe and an optional ending such as "(s)". */
+  /** The lookup key of each word. It is empty for a hyphen, an apostrophe and a plural marker such as "(s)". */
   readonly keys: readonly string[];
-  readonly language: Language;
-  readonly lexicon: FoodLexicon;
+  readonly lexicon: Lexicon;
   readonly foodIndex: FoodIndex;
 }
 
 export function createPhrase(words: readonly string[], language: Language): Phrase {
-  const lexicon = getLexicon(language).foods;
+  const lexicon = getLexicon(language);
   const keys = words.map(removeSeparators);
   for (let index = keys.indexOf('('); index >= 0; index = keys.indexOf('(', index + 1)) {
-    const isOptionalEnding = keys[index + 2] === ')' && lexicon.optionalEndings.has(keys[index + 1] ?? '');
-    if (isOptionalEnding) keys.fill('', index, index + OPTIONAL_ENDING_LENGTH);
+    const endIndex = index + PLURAL_MARKER_LENGTH;
+    if (lexicon.getKeys('pluralMarkers').has(keys.slice(index, endIndex).join(''))) keys.fill('', index, endIndex);
   }
-  return { words, keys, language, lexicon, foodIndex: getFoodIndex(language) };
+  return { words, keys, lexicon, foodIndex: getFoodIndex(language) };
 }
 
 /** Returns the index after the "(s)" that starts at `index`, or `index` if none does. */
-export function skipOptionalEnding({ words, keys }: Phrase, index: number): number {
-  return words[index] === '(' && keys[index] === '' ? index + OPTIONAL_ENDING_LENGTH : index;
+export function skipPluralMarker({ words, keys }: Phrase, index: number): number {
+  return words[index] === '(' && keys[index] === '' ? index + PLURAL_MARKER_LENGTH : index;
 }
 
 export function isPunctuation(key: string | undefined): boolean {
@@ -58,9 +56,11 @@ export function joinKeys({ keys }: Phrase, { startIndex, endIndex }: WordRange):
 
 /** Returns the index of the first punctuation mark, conjunction or clause word from `startIndex`, or the word count. */
 export function findClauseEnd({ keys, lexicon }: Phrase, startIndex: number): number {
+  const coordinators = lexicon.getKeys('coordinators');
+  const nameEndWords = lexicon.getKeys('nameEndWords');
   for (let index = startIndex; index < keys.length; index++) {
     const key = keys[index] ?? '';
-    if (PUNCTUATION.has(key) || lexicon.conjunctions.has(key) || lexicon.clauseWords.has(key)) return index;
+    if (PUNCTUATION.has(key) || coordinators.has(key) || nameEndWords.has(key)) return index;
   }
   return keys.length;
 }

@@ -13,7 +13,7 @@ function findFinalFood(key: string, { foodIndex, lexicon }: Phrase): CompoundEnt
   for (let index = MIN_MODIFIER_LENGTH; index <= key.length - MIN_HEAD_LENGTH; index++) {
     const head = key.slice(index);
     const entry = foodIndex.get(head);
-    if (!entry || lexicon.excludedHeads.has(head)) continue;
+    if (!entry || lexicon.getKeys('excludedHeads').has(head)) continue;
     const compoundModifier = key.slice(0, index);
     const modifierFood = foodIndex.get(compoundModifier)?.food;
     return modifierFood && isKindOf(modifierFood, entry.food.id)
@@ -25,10 +25,10 @@ function findFinalFood(key: string, { foodIndex, lexicon }: Phrase): CompoundEnt
 
 /** "schinkenwurfel" is a portion of "schinken". */
 function findPortionedFood(key: string, { foodIndex, lexicon }: Phrase): CompoundEntry | null {
-  for (const suffix of lexicon.portionSuffixes) {
+  for (const suffix of lexicon.getKeys('portionSuffixes')) {
     if (!key.endsWith(suffix)) continue;
     const stem = key.slice(0, -suffix.length);
-    for (const interfix of lexicon.interfixes) {
+    for (const interfix of ['', ...lexicon.getKeys('interfixes')]) {
       const entry = stem.endsWith(interfix) && foodIndex.get(stem.slice(0, stem.length - interfix.length));
       if (entry) return { ...entry, compoundModifier: suffix };
     }
@@ -39,7 +39,7 @@ function findPortionedFood(key: string, { foodIndex, lexicon }: Phrase): Compoun
 /** Returns the food in a compound word that the catalogue lacks as a whole. */
 export function readCompound(phrase: Phrase, startIndex: number): FoodMention | null {
   const key = phrase.keys[startIndex] ?? '';
-  if (!phrase.lexicon.hasCompounds || key.length > MAX_COMPOUND_LENGTH) return null;
+  if (!phrase.lexicon.words.hasCompounds || key.length > MAX_COMPOUND_LENGTH) return null;
   const entry = findPortionedFood(key, phrase) ?? findFinalFood(key, phrase);
   return entry && { ...entry, startIndex, endIndex: startIndex + 1 };
 }

@@ -1,15 +1,17 @@
 import memoize from 'lodash/memoize';
 import uniq from 'lodash/uniq';
 
+import { toLookupKey } from '@domain/text/lookup-key';
 import { createPhraseIndex, indexPhrases, type PhraseIndex } from '@domain/text/phrase-index';
 
-import { buildFoodLexicon, type FoodLexicon } from './food-lexicon';
 import type { Language } from './language';
 import { ALL_WORDS, listTermPhrases, type Term } from './word-lists';
 import type { WordRoles } from './word-types/ingredient-words';
 import type { LanguageWords } from './word-types/language-words';
 import {
+  listKeyEntries,
   listNumberEntries,
+  listQualifierEntries,
   listTableEntries,
   listUnitEntries,
   type NumberWord,
@@ -21,23 +23,31 @@ import { WORDS_BY_LANGUAGE } from './words-by-language';
 export interface Lexicon {
   readonly language: Language;
   readonly words: LanguageWords;
+  /** Returns the phrases of `term`, to match against tokens. */
   readonly getPhrases: (term: Term) => PhraseIndex;
+  /** Returns the result of `toLookupKey` for each phrase of `term`, to match against a word or a part of one. */
+  readonly getKeys: (term: Term) => ReadonlySet<string>;
   /** `units` and `numbers` include every language, because recipes mix them. The lexicon's own words have priority. */
   readonly units: PhraseIndex<UnitSpelling>;
   readonly numbers: PhraseIndex<NumberWord>;
   readonly roles: PhraseIndex<keyof WordRoles>;
-  readonly foods: FoodLexicon;
+  /** The `QualifierKey` of each lookup key, or null if the phrase is neutral. */
+  readonly qualifiers: ReadonlyMap<string, string | null>;
+  /** The `MeasuredForm` of each lookup key. */
+  readonly measuredForms: ReadonlyMap<string, string>;
 }
 
 function createLexicon(language: Language): Lexicon {
   const words = WORDS_BY_LANGUAGE[language];
   const allWords = uniq([words, ...ALL_WORDS]);
   const phrasesByTerm: Partial<Record<Term, PhraseIndex>> = {};
+  const keysByTerm: Partial<Record<Term, ReadonlySet<string>>> = {};
   const tables: { -readonly [Name in keyof Lexicon]?: Lexicon[Name] } = {};
   return {
     language,
     words,
     getPhrases: (term) => (phrasesByTerm[term] ??= indexPhrases(listTermPhrases(words, term))),
+    getKeys: (term) => (keysByTerm[term] ??= new Set(listTermPhrases(words, term).map(toLookupKey))),
     get units() {
       return (tables.units ??= createPhraseIndex(allWords.flatMap(listUnitEntries)));
     },
@@ -49,8 +59,11 @@ function createLexicon(language: Language): Lexicon {
     get roles() {
       return (tables.roles ??= createPhraseIndex(listTableEntries(words.roles)));
     },
-    get foods() {
-      return (tables.foods ??= buildFoodLexicon(words.foods));
+    get qualifiers() {
+      return (tables.qualifiers ??= new Map(listQualifierEntries(words)));
+    },
+    get measuredForms() {
+      return (tables.measuredForms ??= new Map(listKeyEntries(words.measuredForms)));
     },
   };
 }

@@ -1,22 +1,26 @@
-import { splitPhraseList } from '@domain/text/phrase-index';
+import { type PhraseList, splitPhraseList } from '@domain/text/phrase-index';
 
 import type { LanguageWords } from './word-types/language-words';
 import { PARTIAL_WORDS } from './words/partial';
 import { WORDS_BY_LANGUAGE } from './words-by-language';
 
-type TableName = 'units' | 'timeUnits' | 'timeUnitsAfterDigits' | 'roles' | 'endings' | 'remarks' | 'elision' | 'foods';
-export type ListName = Exclude<keyof LanguageWords, TableName | 'capitalisesNouns'>;
+export type ListName = {
+  [Name in keyof LanguageWords]-?: PhraseList extends LanguageWords[Name] ? Name : never;
+}[keyof LanguageWords];
+
+type Symbols = `${'(' | ')' | ',' | '.' | ':' | ';' | '-' | '+' | '*' | '/' | '%' | '~' | "'"}${string}`;
 
 const LIST_UNIONS = {
   adverbs: ['instructionOpeners', 'otherAdverbs'],
   allFinalVerbs: ['finalVerbs', 'otherFinalVerbs'],
   allMixtureWords: ['mixtureWords', 'liquidWords', 'portionedWords'],
+  coordinators: ['conjunctions', 'alternativeWords', '/'],
   equipmentAndTinWords: ['equipmentWords', 'tinWords'],
   phraseBoundaries: ['boundaryWords', 'sequenceWords'],
   sumLinks: ['additionWords', 'conjunctions'],
   verbs: ['cookingVerbs', 'otherVerbs'],
   waitWords: ['shortWaitWords', 'longWaitWords'],
-} satisfies Record<string, ListName[]>;
+} satisfies Record<string, (ListName | Symbols)[]>;
 
 /** A time field such as "20 Minuten" is too short for language detection, and a heading is often in another language. */
 const MULTILINGUAL_LISTS: readonly ListName[] = [
@@ -30,10 +34,7 @@ const MULTILINGUAL_LISTS: readonly ListName[] = [
 ];
 
 /** What a reader looks for: any phrase of the named list, or any character of a string of symbols such as ",;". */
-export type Term =
-  | ListName
-  | keyof typeof LIST_UNIONS
-  | `${'(' | ')' | ',' | '.' | ':' | ';' | '-' | '+' | '*' | '/' | '%' | '~' | "'"}${string}`;
+export type Term = ListName | keyof typeof LIST_UNIONS | Symbols;
 
 export const ALL_WORDS: readonly Partial<LanguageWords>[] = [...Object.values(WORDS_BY_LANGUAGE), ...PARTIAL_WORDS];
 
@@ -42,11 +43,17 @@ export function listMultilingualPhrases(listName: ListName): string[] {
   return ALL_WORDS.flatMap((words) => splitPhraseList(words[listName]));
 }
 
+function isUnion(term: Term): term is keyof typeof LIST_UNIONS {
+  return term in LIST_UNIONS;
+}
+
+function isSymbols(term: Term): term is Symbols {
+  return /^\W/.test(term);
+}
+
 /** Returns the phrases that `term` stands for in the language of `words`. */
 export function listTermPhrases(words: LanguageWords, term: Term): string[] {
-  if (/^\W/.test(term)) return [...term];
-  const listNames = term in LIST_UNIONS ? LIST_UNIONS[term as keyof typeof LIST_UNIONS] : [term as ListName];
-  return listNames.flatMap((listName) =>
-    MULTILINGUAL_LISTS.includes(listName) ? listMultilingualPhrases(listName) : splitPhraseList(words[listName]),
-  );
+  if (isSymbols(term)) return [...term];
+  if (isUnion(term)) return LIST_UNIONS[term].flatMap((member) => listTermPhrases(words, member));
+  return MULTILINGUAL_LISTS.includes(term) ? listMultilingualPhrases(term) : splitPhraseList(words[term]);
 }

@@ -1,10 +1,12 @@
+import mapValues from 'lodash/mapValues';
 import once from 'lodash/once';
 
 import { SECONDS_PER_UNIT } from '@domain/measures/time-units';
 import { type Unit, UNITS } from '@domain/measures/unit';
+import { toLookupKey } from '@domain/text/lookup-key';
 import { createPhraseIndex, type PhraseIndex, type PhraseList, splitPhraseList } from '@domain/text/phrase-index';
 
-import { ALL_WORDS } from './word-lists';
+import { ALL_WORDS, listTermPhrases } from './word-lists';
 import type { LanguageWords } from './word-types/language-words';
 
 export interface UnitSpelling {
@@ -34,6 +36,20 @@ export function listTableEntries<Key extends string>(table: Partial<Record<Key, 
   return (Object.entries(table) as [Key, PhraseList][]).flatMap(([key, phraseList]) =>
     splitPhraseList(phraseList).map((phrase): Entry<Key> => [phrase, key]),
   );
+}
+
+/** Like `listTableEntries`, with the lookup key of each phrase. */
+export function listKeyEntries(table: Record<string, PhraseList>): Entry<string>[] {
+  return listTableEntries(mapValues(table, toLookupKey));
+}
+
+/** A neutral phrase has the value null. A later entry has priority. */
+export function listQualifierEntries(words: LanguageWords): Entry<string | null>[] {
+  const neutralPhrases = [...splitPhraseList(words.neutralWords), ...listTermPhrases(words, 'coordinators')];
+  return [
+    ...neutralPhrases.map((phrase): Entry<null> => [toLookupKey(phrase), null]),
+    ...listKeyEntries(words.qualifiers),
+  ];
 }
 
 /** The first entry of a spelling applies, so "lb, lb/lbs" turns "1 lbs" into "1 lb" and leaves "2 lb" alone. */

@@ -94,7 +94,7 @@ function buildTerms(group: WordGroup, { language, tags }: SearchContext): Search
     const forms = listMinimalPhrases([...listInflections(text, food?.language ?? language), ...synonyms]);
     const findForm = createWordFinder(forms);
     const matchingTags = tags.filter(({ name }) => name.includes(text) || findForm(name) >= 0);
-    const isCompoundElement = getLexicon(language).foods.hasCompounds && text.length >= MIN_COMPOUND_ELEMENT_LENGTH;
+    const isCompoundElement = getLexicon(language).words.hasCompounds && text.length >= MIN_COMPOUND_ELEMENT_LENGTH;
     return {
       text,
       forms,

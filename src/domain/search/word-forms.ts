@@ -1,8 +1,6 @@
-import memoize from 'lodash/memoize';
-
 import { getFoodNames } from '@domain/foods/food-catalogue';
 import { getFoodIndex } from '@domain/foods/food-index';
-import { pluraliseName } from '@domain/foods/pluralise-name';
+import { listPossibleSingulars, pluraliseName } from '@domain/foods/pluralise-name';
 import { type Language, LANGUAGES } from '@domain/languages/language';
 import { getLexicon } from '@domain/languages/lexicon';
 import { foldText } from '@domain/text/fold-text';
@@ -46,20 +44,13 @@ export function listFoodForms({ foodId, language }: NamedFood): string[] {
     .flatMap(listPossessiveSpellings);
 }
 
-const listFoldedPluralRules = memoize((language: Language) =>
-  [...getLexicon(language).foods.pluralRules.values()].flat().map(({ singularEnding, pluralEnding }) => ({
-    singularEnding: foldText(singularEnding),
-    pluralEnding: foldText(pluralEnding),
-  })),
-);
-
 /** Returns the folded `word`, its regular plural, and each word whose regular plural it is. */
 export function listInflections(word: string, language: Language): string[] {
   if (word.length < MIN_SINGULAR_LENGTH) return [word];
-  const getPlural = (singular: string): string => foldText(pluraliseName(singular, getLexicon(language).foods));
-  const singulars = listFoldedPluralRules(language)
-    .filter(({ pluralEnding }) => word.endsWith(pluralEnding))
-    .map(({ singularEnding, pluralEnding }) => word.slice(0, word.length - pluralEnding.length) + singularEnding)
-    .filter((singular) => singular.length >= MIN_SINGULAR_LENGTH && getPlural(singular) === word);
+  const { words } = getLexicon(language);
+  const getPlural = (singular: string): string => foldText(pluraliseName(singular, words));
+  const singulars = listPossibleSingulars(word, words).filter(
+    (singular) => singular.length >= MIN_SINGULAR_LENGTH && getPlural(singular) === word,
+  );
   return [...new Set([word, getPlural(word), ...singulars])];
 }

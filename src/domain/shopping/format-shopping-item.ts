@@ -30,7 +30,7 @@ function formatExtraAmount({ quantity, unit, isApproximate }: ShoppingAmount, la
 
 /** Restores the link word of "2 gousses d'ail", which a language needs if its head noun comes first. */
 function linkName(name: string, unit: string | null, language: Language | undefined): string {
-  if (language === undefined || getLexicon(language).foods.headPosition === 'last') return name;
+  if (language === undefined || getLexicon(language).words.headPosition === 'last') return name;
   const line = createTokenLine(name, language);
   if (splitUnit(unit).spelling === '' || line.hasAt(0, 'partitives')) return name;
   const { elision, remarks } = line.lexicon.words;

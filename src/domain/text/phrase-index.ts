@@ -1,6 +1,11 @@
+import compact from 'lodash/compact';
+
 import { isJoiningHyphen, type Token, tokenize } from './tokenize';
 
-/** Words or phrases, separated by commas: "to taste, as needed". A bar separates the forms of one: "bake|baked". */
+/**
+ * Words or phrases, separated by commas: "to taste, as needed". "Rot(e|er)" stands for "rote, roter". A bar outside
+ * brackets separates the forms of one phrase: "bake|baked".
+ */
 export type PhraseList = string;
 
 interface PhraseNode<T> {
@@ -17,11 +22,15 @@ export interface PhraseMatch<T> {
   readonly endIndex: number;
 }
 
+const ALTERNATION = /\(([^()|]*\|[^()]*)\)/;
+
+function expandAlternation(phrase: string): string | string[] {
+  const alternatives = ALTERNATION.exec(phrase)?.[1]?.split('|');
+  return alternatives?.flatMap((alternative) => expandAlternation(phrase.replace(ALTERNATION, alternative))) ?? phrase;
+}
+
 export function splitPhraseList(phraseList: PhraseList = ''): string[] {
-  return phraseList
-    .split(',')
-    .map((phrase) => phrase.trim())
-    .filter((phrase) => phrase !== '');
+  return compact(phraseList.split(',').flatMap((phrase) => expandAlternation(phrase.trim())));
 }
 
 function skipInnerPunctuation(tokens: readonly Token[], index: number): number {

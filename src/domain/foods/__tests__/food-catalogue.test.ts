@@ -49,7 +49,7 @@ describe('the food catalogue', () => {
 
   it('implies only qualifier keys of the lexicon', () => {
     const impliedKeys = listFoods().flatMap(({ impliedQualifierKeys = [] }) => impliedQualifierKeys);
-    expect(impliedKeys.filter((key) => !(key in ENGLISH_WORDS.foods.qualifiers))).toEqual([]);
+    expect(impliedKeys.filter((key) => !(key in ENGLISH_WORDS.qualifiers))).toEqual([]);
   });
 
   it('has no food that is a kind of itself', () => {

@@ -47,10 +47,7 @@ type Cut = 'fine' | 'coarse' | 'crushed' | 'chopped' | 'grated' | 'sliced';
 type Fill = 'packed' | 'heaped' | 'rounded' | 'scant';
 type MeasuredForm = Texture | Cut | Fill;
 
-/**
- * The words and word order that surround a food name in one language. Case, accents, spaces and hyphens in a phrase
- * are insignificant, and `rot(e|er)` stands for "rote" and "roter".
- */
+/** The words and word order that surround a food name in one language. */
 export interface FoodWords {
   /** Position of the head noun: last in "chicken stock", first in "bouillon de poulet". */
   readonly headPosition: 'first' | 'last';
@@ -59,9 +56,8 @@ export interface FoodWords {
   readonly measuredForms: Readonly<Partial<Record<MeasuredForm, PhraseList>>>;
   /** Words that never distinguish two products. */
   readonly neutralWords: PhraseList;
-  readonly conjunctions: PhraseList;
   /** Words that end a noun phrase: "for" in "butter for the cake". */
-  readonly clauseWords: PhraseList;
+  readonly nameEndWords: PhraseList;
   /** Participles that begin a food's name but, after a comma, ask for work: "cream, whipped" is bought as cream. */
   readonly instructionWords: PhraseList;
   /** Words after an added amount that stand for the same food: "more" in "plus 20 g more". */
@@ -74,19 +70,16 @@ export interface FoodWords {
   readonly linkWords?: PhraseList;
   /** `singular>plural` word endings. The longest match applies, and an empty singular is the default. */
   readonly pluralEndings: PhraseList;
-  /** Endings that authors put in brackets to cover both numbers: "pomme(s) de terre". */
-  readonly optionalEndings: PhraseList;
   /** Endings of an adjective before its noun, where they vary by case. The first is that of the plural. */
   readonly adjectiveEndings?: readonly string[];
   /** Ending that may follow a plural: the dative "n" of "mit Eiern", or the optional "s" of "shrimps". */
   readonly pluralVariantEnding?: PhraseList;
-  /** Present if the language writes compounds as one word. */
-  readonly compounds?: {
-    /** Final elements that name a portion of the food before them: "würfel" in "Schinkenwürfel". */
-    readonly portionSuffixes: PhraseList;
-    /** Letters that may join two elements. */
-    readonly interfixes: PhraseList;
-    /** Food names that also end unrelated words ("ei" in "dabei"), and so are never split off. */
-    readonly excludedHeads: PhraseList;
-  };
+  /** True if the language writes compounds as one word. */
+  readonly hasCompounds?: boolean;
+  /** Final elements of a compound that name a portion of the food before them: "würfel" in "Schinkenwürfel". */
+  readonly portionSuffixes?: PhraseList;
+  /** Letters that may join two elements of a compound. */
+  readonly interfixes?: PhraseList;
+  /** Food names that also end unrelated words ("ei" in "dabei"), and so are never split off a compound. */
+  readonly excludedHeads?: PhraseList;
 }

@@ -47,7 +47,7 @@ interface IngredientPhrases {
   readonly sizeSuffixes: PhraseList;
   /** After a number, these make the line a ratio: "parts". */
   readonly ratioWords: PhraseList;
-  /** These make an amount that of all pieces: "in total". A shopping row shows the first after a weight. */
+  /** These make an amount that of all pieces, and a duration that of all stages: "in total". */
   readonly totals: PhraseList;
   /** Before the amount of a second food: "mixed with", "dissolved in". */
   readonly additionLinks: PhraseList;

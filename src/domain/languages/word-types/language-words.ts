@@ -8,8 +8,7 @@ import type { TimingWords } from './timing-words';
 
 /** All words of one language. */
 export interface LanguageWords
-  extends MeasureWords, IngredientWords, TimeWords, StepWords, ClauseWords, TimingWords, DocumentWords {
+  extends MeasureWords, IngredientWords, FoodWords, TimeWords, StepWords, ClauseWords, TimingWords, DocumentWords {
   /** The words that its recipes use most, separated by white space. A word may mark several languages. */
   readonly markers: string;
-  readonly foods: FoodWords;
 }

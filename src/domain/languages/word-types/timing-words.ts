@@ -54,8 +54,6 @@ export interface TimingWords {
   /** They also count anywhere after one of these: "let the pastry cool". */
   readonly causativeVerbs: PhraseList;
   readonly overnightWords: PhraseList;
-  /** Beside a duration, these make it include the earlier ones of its sentence: "in total". */
-  readonly totalWords: PhraseList;
   /** Before a duration, these show that it adds no time: "after", "the last", "more than". */
   readonly nonWaitPrefixes: PhraseList;
   /** The same after a duration: "later". */

@@ -76,7 +76,7 @@ const INGREDIENT_WORDS: IngredientWords = {
     connector: 'in, met, zonder, uit, van, ongeveer, plus',
   },
   vagueAmounts: 'beetje, wat, paar, enkele',
-  pluralMarkers: '(s), (en)',
+  pluralMarkers: '(s), (en), (n), (eren)',
   adjectivePairs:
     'kleine/kleine, klein/kleine, grote/grote, groot/grote, hele/hele, heel/hele, verse/verse, vers/verse',
   nounPairs: 'pak/pakken, rol/rollen, vel/vellen, velletje/velletjes, bol/bollen, portie/porties',
@@ -85,7 +85,7 @@ const INGREDIENT_WORDS: IngredientWords = {
   sizePrefixes: 'à, elk, per, stukken van, porties van',
   sizeSuffixes: 'elk, per',
   ratioWords: 'deel, delen',
-  totals: 'totaal',
+  totals: 'totaal, in totaal',
   additionLinks: 'met, in',
   additionVerbs: 'losgeklopt, geklopt, gemengd, aangelengd, opgelost, geweekt, geweld, gemarineerd, gebakken',
   packingVerbs: 'gemarineerd',
@@ -159,22 +159,19 @@ const FOOD_WORDS: FoodWords = {
   },
   neutralWords:
     'een, de, het, van, wat, beetje, zelfgemaakt(|e), kant-en-klaar, kant-en-klare, goede, optioneel, naar keuze',
-  conjunctions: 'of, en',
-  clauseWords: 'voor, om, met, zonder, in, uit, op, naar, plus, zoals, als, à, ter, bijvoorbeeld, bijv',
+  nameEndWords: 'voor, om, met, zonder, in, uit, op, naar, plus, zoals, als, à, ter, bijvoorbeeld, bijv',
   instructionWords: 'gebakken',
   sameFoodWords: 'extra, meer',
-  optionalEndings: 's, n, en, eren',
   pluralEndings: `>en, e>es, el>els, er>ers, en>en, em>ems, a>a's, o>o's, i>i's, u>u's, y>y's, ui>uien, ei>eieren, bei>beien, rei>reien, aat>aten, aan>anen,
     oon>onen, oot>oten, ool>olen, eer>eren, oos>ozen, aas>azen, oen>oenen, bes>bessen, pit>pitten, ijf>ijven,
     uif>uiven, ok>okken, uk>ukken, ol>ollen, bal>ballen, lap>lappen, kip>kippen, vis>vissen, brood>broden, zaad>zaden, blad>bladeren,
     raap>rapen, peen>penen, teen>tenen, filet>filets, on>ons, steak>steaks, jes>jes, vel>vellen, aal>alen, lot>lotten`,
-  compounds: {
-    portionSuffixes: `blokje(|s), plak(|je|jes|ken), reepje(|s), stuk(|je|jes|ken), part(|je|jes|en), schijfje(|s),
-      ring(|en|etjes), blad(|eren), blaadje(|s), takje(|s), stengel(|s), roosje(|s), filet(|s), snippers, schaafsel,
-      bol(|letje|letjes), korrel(|s), vlees, vruchtvlees, loin, moot, moten, helft(|en), vlokken, tje(|s), je(|s)`,
-    interfixes: 's, en, e, n',
-    excludedHeads: 'ei, ui, ijs, gin, rum, ham, sla, ree, spies, kers',
-  },
+  hasCompounds: true,
+  portionSuffixes: `blokje(|s), plak(|je|jes|ken), reepje(|s), stuk(|je|jes|ken), part(|je|jes|en), schijfje(|s),
+    ring(|en|etjes), blad(|eren), blaadje(|s), takje(|s), stengel(|s), roosje(|s), filet(|s), snippers, schaafsel,
+    bol(|letje|letjes), korrel(|s), vlees, vruchtvlees, loin, moot, moten, helft(|en), vlokken, tje(|s), je(|s)`,
+  interfixes: 's, en, e, n',
+  excludedHeads: 'ei, ui, ijs, gin, rum, ham, sla, ree, spies, kers',
 };
 
 const TIME_WORDS: TimeWords = {
@@ -305,7 +302,6 @@ const TIMING_WORDS: TimingWords = {
   forecastWords: 'duurt',
   elapsedOpeners: 'na',
   overnightWords: 'een nacht, een nachtje, hele nacht, de avond ervoor',
-  totalWords: 'in totaal',
   nonWaitPrefixes: 'na, laatste, eerste, langer dan',
   followUpOpeners: 'dan, daarna, vervolgens, voordat, voor het, en laat',
   labourWords: `snijd, snij, snijden, hak, hakken, snipper, schil, schillen, rasp, kneed, kneden, rol, vorm, bak, fruit,
@@ -411,9 +407,9 @@ const DOCUMENT_WORDS: DocumentWords = {
 
 export const DUTCH_WORDS: LanguageWords = {
   markers: MARKERS,
-  foods: FOOD_WORDS,
   ...MEASURE_WORDS,
   ...INGREDIENT_WORDS,
+  ...FOOD_WORDS,
   ...TIME_WORDS,
   ...STEP_WORDS,
   ...CLAUSE_WORDS,

@@ -176,7 +176,7 @@ const INGREDIENT_WORDS: IngredientWords = {
   sizeSuffixes:
     'each, ea, apiece, a piece, a slice, per, size, sized, capacity, portion, portions, at a time, increments',
   ratioWords: 'part, parts',
-  totals: 'total, in all, altogether',
+  totals: 'total, in all, altogether, in total, total of, total cooking time',
   additionLinks: 'with, in',
   additionVerbs: `beaten, whisked, mixed, blended, combined, dissolved, diluted, thinned, slaked, soaked, steeped,
     marinated, tossed, brushed, rubbed, crushed, pounded, seasoned, fried, sautéed, boiled, roasted`,
@@ -295,8 +295,7 @@ const FOOD_WORDS: FoodWords = {
     nice, plump, slender, smaller, just, prewashed, (crack|grind|twist|sprinkle|pinches) of, etc,
     from (a|1) (|small|large) bunch, bunch, handful, portion of,
     n/a, eg, grating, sprinkling, can (use|sub|substitute|be|also|omit|swap)`,
-  conjunctions: 'or, and',
-  clauseWords:
+  nameEndWords:
     'for, with, without, in, into, to, plus, from, such, like, if, as, at, on, about, per, but, that, cut, mixed, made',
   instructionWords:
     'whipped, mashed, crushed, roasted, fried, baked, sliced, flaked, shredded, clarified, strained, sieved, creamed, rolled',
@@ -306,7 +305,6 @@ const FOOD_WORDS: FoodWords = {
     says, optionally, grocery, supermarket, translation, vegans, vegetarians`,
   modifierSuffixes: 'free, flavo(u|)red, style, size(|d), shaped, infused, based, cured, fed, filled, stuffed, coated',
   pluralVariantEnding: 's',
-  optionalEndings: 's, es',
   pluralEndings: `>s, s>s, ss>sses, x>xes, ch>ches, sh>shes, fish>fish, y>ies, ay>ays, ey>eys, oy>oys, tomato>tomatoes,
     potato>potatoes, mango>mangoes, leaf>leaves, loaf>loaves, half>halves, chilli>chillies, chili>chilies`,
 };
@@ -508,7 +506,6 @@ const TIMING_WORDS: TimingWords = {
     is ready, are ready`,
   elapsedOpeners: 'after',
   overnightWords: 'overnight, over night, until the next day, until the next morning, until morning',
-  totalWords: 'total, in total, in all, altogether, total of, total cooking time',
   nonWaitPrefixes: `after, the, the first, the last, the final, last, minus, more than, longer than, once, twice, times,
     preferably, ideally, as long as`,
   followUpOpeners: 'then, before, and let, and leave, and allow, and set aside',
@@ -704,9 +701,9 @@ const DOCUMENT_WORDS: DocumentWords = {
 
 export const ENGLISH_WORDS: LanguageWords = {
   markers: MARKERS,
-  foods: FOOD_WORDS,
   ...MEASURE_WORDS,
   ...INGREDIENT_WORDS,
+  ...FOOD_WORDS,
   ...TIME_WORDS,
   ...STEP_WORDS,
   ...CLAUSE_WORDS,

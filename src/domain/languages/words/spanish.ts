@@ -59,7 +59,7 @@ const MEASURE_WORDS: MeasureWords = {
   partitives: 'de, del',
   rangeWords: 'a',
   alternativeWords: 'o, u',
-  conjunctions: 'y, &',
+  conjunctions: 'y, e, &',
   additionWords: 'más, +',
   approximations: 'aproximadamente, aprox, unos, unas, alrededor de, al menos, ~, ≈',
 };
@@ -88,7 +88,7 @@ const INGREDIENT_WORDS: IngredientWords = {
   sizePrefixes: 'cada, trozos de, porciones de',
   sizeSuffixes: 'cada, por, a la vez',
   ratioWords: 'parte, partes',
-  totals: 'total',
+  totals: 'total, en total',
   additionLinks: 'con, en',
   additionVerbs: `batido, batida, batidos, batidas, mezclado, mezclada, disuelto, disuelta, diluido, diluida, remojado,
     remojada, remojados, remojadas`,
@@ -164,12 +164,10 @@ const FOOD_WORDS: FoodWords = {
   },
   neutralWords: `un(|a|os|as), el, la, los, las, de, del, poco, caser${ENDING}, comprad${ENDING}, buen(|o|a|os|as), calidad,
     recién, opcional`,
-  conjunctions: 'o, u, y, e',
-  clauseWords: 'para, con, más, como, tipo, según, por',
+  nameEndWords: 'para, con, más, como, tipo, según, por',
   instructionWords: `montada, batida, triturad${ENDING}, asad${ENDING}, frit${ENDING}, clarificada`,
   linkWords: 'de, del, en, para, con, sin, al, a',
   sameFoodWords: 'extra, adicional(|es)',
-  optionalEndings: 's, es',
   pluralEndings:
     '>es, a>as, e>es, i>is, o>os, u>us, á>ás, é>és, y>y, s>s, z>ces, ón>ones, ín>ines, án>anes, ún>unes, t>ts, k>ks',
 };
@@ -309,7 +307,6 @@ const TIMING_WORDS: TimingWords = {
   forecastWords: 'puede tardar, tarda, tardará',
   elapsedOpeners: 'después de, tras, pasados, pasadas',
   overnightWords: 'toda la noche, una noche, durante la noche, la noche anterior, la víspera, de un día para otro',
-  totalWords: 'en total',
   nonWaitPrefixes: 'después de, tras, pasados, a los, últimos, primeros, más de',
   followUpOpeners: 'luego, después, antes de, y deja, y dejar',
   labourWords: `cortar, corta, cortamos, picar, pica, picamos, pelar, pela, pelamos, rallar, ralla, amasar, amasa,
@@ -425,9 +422,9 @@ const DOCUMENT_WORDS: DocumentWords = {
 
 export const SPANISH_WORDS: LanguageWords = {
   markers: MARKERS,
-  foods: FOOD_WORDS,
   ...MEASURE_WORDS,
   ...INGREDIENT_WORDS,
+  ...FOOD_WORDS,
   ...TIME_WORDS,
   ...STEP_WORDS,
   ...CLAUSE_WORDS,

@@ -36,7 +36,7 @@ function sliceNounPhrase(line: TokenLine, index: number): TokenLine {
 
 /** Returns the food that is the head of `phrase`. Only the count of the line makes one countable: "2 pâtes brisées". */
 function findHeadFood(phrase: TokenLine, isLineCount: boolean): FoodMention | undefined {
-  const isHeadLast = phrase.lexicon.foods.headPosition === 'last';
+  const isHeadLast = phrase.lexicon.words.headPosition === 'last';
   const mention = phrase.listFoods().at(isHeadLast ? -1 : 0);
   const isFirst = !isHeadLast && mention?.startIndex === phrase.skip(0, 'unitModifiers');
   const isCounted = mention?.food.isCountable ? isFirst || mention.endIndex === phrase.length : isFirst && isLineCount;

@@ -43,7 +43,7 @@ const findMeasuredFood = memoizeRecent(
         if (unit !== null && !isCountUnit(unit)) words.fill('', startIndex, endIndex);
       }
     }
-    const fruitIndex = line.lexicon.foods.headPosition === 'last' ? findFruitIndex(line) : 0;
+    const fruitIndex = line.lexicon.words.headPosition === 'last' ? findFruitIndex(line) : 0;
     const fruit = fruitIndex > 0 ? findFood([...words].fill('', 0, fruitIndex), language, measureKind) : null;
     if (fruit === null) return findFood(words, language, measureKind);
     // "Juice from 2 limes" counts limes, and "1 tbsp juice from a lime" measures lime juice.

@@ -44,7 +44,7 @@ export function listSegments(line: TokenLine, words: readonly WordSpan[]): Segme
 }
 
 function isRemarkWord(line: TokenLine, { role, startIndex }: WordSpan): boolean {
-  if (line.lexicon.foods.commentWords.has(line.getKey(startIndex))) return true;
+  if (line.hasAt(startIndex, 'commentWords')) return true;
   // "Optional milk", "a dash of milk" and "more milk" are products.
   if (role === 'noteStart') return !line.hasAt(startIndex, 'sectionNouns');
   return role === 'connector' && !line.hasAt(startIndex, 'partitives', 'vagueAmounts');

@@ -77,10 +77,10 @@ function measuresOtherFood(line: TokenLine, name: string): boolean {
 }
 
 function classifyClause(line: TokenLine, words: readonly WordSpan[], name: string): Clause['kind'] {
-  const { text: clause, tokens, lexicon } = line;
+  const { text: clause, lexicon } = line;
   const { language } = lexicon;
   if (line.hasAt(0, 'alternativeWords', 'exampleOpeners')) return findTextFood(clause, language) && 'suggestion';
-  if (tokens.some(({ key }) => lexicon.foods.commentWords.has(key))) return null;
+  if (line.includes('commentWords')) return null;
   if (line.includes('%')) return isGrade(line, findTextFood(name, language)?.food) ? 'qualifier' : null;
   if (measuresOtherFood(line, name)) return 'suggestion';
   if (words.length > MAX_QUALIFIER_WORD_COUNT)
@@ -89,7 +89,7 @@ function classifyClause(line: TokenLine, words: readonly WordSpan[], name: strin
   const isUnit = readUnit(line, line.skip(0, 'articles', 'vagueAmounts'))?.endIndex === line.length;
   if (!isUnit && words.every(({ role }) => QUALIFIER_ROLES.has(role)))
     return isSynonym(clause, name, language) ? 'suggestion' : 'qualifier';
-  const isListedQualifier = lexicon.foods.qualifierKeys.has(toLookupKey(clause));
+  const isListedQualifier = lexicon.qualifiers.has(toLookupKey(clause));
   if (words.length > 1 && !isListedQualifier) return null;
 
   // "Minced" is work to do on garlic, and the product itself on beef.
@@ -131,8 +131,7 @@ export function listProductRemarks(name: string, note: string, language: Languag
     const words = listWordSpans(line);
     const previous = clauses.at(-1);
     // "Rinsed, dried" is work at home, whereas "thyme, dried" is the product.
-    if (previous?.words.some(isVerbForm) && line.lexicon.foods.qualifierKeys.get(toLookupKey(text)) === 'dried')
-      continue;
+    if (previous?.words.some(isVerbForm) && line.lexicon.qualifiers.get(toLookupKey(text)) === 'dried') continue;
     const clause = { text, words, kind: classifyClause(line, words, name) };
     const isContinuation =
       previous && note.includes(`${previous.text}, ${text}`) && continuesClause(clause, previous, name, language);

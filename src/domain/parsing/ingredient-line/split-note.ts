@@ -39,7 +39,7 @@ export function isHeading(line: TokenLine, startIndex = 0): boolean {
 
 /** Returns whether the token at `index` joins a head noun to the rest of its name, as in "sauce pour pâtes". */
 function linksFoodName(line: TokenLine, index: number): boolean {
-  if (line.lexicon.foods.headPosition === 'last') return false;
+  if (line.lexicon.words.headPosition === 'last') return false;
   const startIndex = Math.max(0, index - MAX_NAME_WORD_COUNT);
   return line.slice(startIndex, index + MAX_NAME_WORD_COUNT).findFoodAcross(index - startIndex) !== undefined;
 }

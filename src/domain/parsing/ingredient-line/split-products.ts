@@ -22,7 +22,7 @@ const MIXTURE_STATES = new Set<unknown>(['frozen', 'tinned', 'pickled'] satisfie
 const NAME_ROLES = new Set<WordRole>(['name', 'qualifier', 'size', 'brackets']);
 
 function findColour({ tokens, lexicon }: TokenLine): Token | undefined {
-  return tokens.find(({ key }) => COLOUR_KEYS.has(lexicon.foods.qualifierKeys.get(key)));
+  return tokens.find(({ key }) => COLOUR_KEYS.has(lexicon.qualifiers.get(key)));
 }
 
 /** Returns whether the two segments may be one name: "juice, orange", "garlic and onion powder", "cheese and onion crisps". */

@@ -25,7 +25,7 @@ export function endsInFood(line: TokenLine): boolean {
 
 /** Where a food's description follows it, that may stand between the food and its `amount`: "Uova medie 3". */
 function isDescribedFood(name: TokenLine, amount: AmountSpan): boolean {
-  if (name.lexicon.foods.headPosition === 'last') return false;
+  if (name.lexicon.words.headPosition === 'last') return false;
   const [mention] = name.listFoods();
   if (mention?.startIndex !== 0 || (amount.unit === null && !mention.food.isCountable)) return false;
   return !name.hasBefore(name.length, 'labelWords', 'boundaryWords', 'partitives', 'sizePrefixes');
@@ -73,7 +73,7 @@ export function splitAmountAfterName(line: TokenLine): LineAmount | null {
   const amountText = line.getText(numberIndex, endIndex) + (amount.unit ? '' : ' ×');
   const noteText = formatNote(note.getText(note.skip(0, ',;:-')));
   const nameParts = [name.getText(), rest.getText(0, sizeEndIndex)];
-  if (line.lexicon.foods.headPosition === 'last') nameParts.reverse();
+  if (line.lexicon.words.headPosition === 'last') nameParts.reverse();
   const text = `${amountText} ${nameParts.join(' ').trim()}${noteText}`;
   return splitLeadingAmount(createTokenLine(text, line.lexicon.language));
 }

@@ -27,7 +27,7 @@ export function isVerbForm(word: WordSpan | undefined): boolean {
 }
 
 export function isAdjective(line: TokenLine, word: WordSpan): boolean {
-  const isFoodQualifier = Boolean(line.lexicon.foods.qualifierKeys.get(line.getKey(word.startIndex)));
+  const isFoodQualifier = Boolean(line.lexicon.qualifiers.get(line.getKey(word.startIndex)));
   return isFoodQualifier || word.role === 'qualifier' || isVerbForm(word);
 }
 

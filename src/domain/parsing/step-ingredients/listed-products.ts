@@ -52,7 +52,7 @@ const MAX_TOKEN_COUNT = 40;
 const LIST_ROLES = new Set<WordRole>(['name', 'qualifier', 'separator', 'conjunction']);
 
 export function orderHeadLast(words: readonly string[], language: Language): NameWords {
-  return getLexicon(language).foods.headPosition === 'last' ? words : [...words].reverse();
+  return getLexicon(language).words.headPosition === 'last' ? words : [...words].reverse();
 }
 
 function splitName({ singular }: FoodName, language: Language): NameWords {

@@ -7,6 +7,7 @@ import { getFoodIndex } from '@domain/foods/food-index';
 import type { Language } from '@domain/languages/language';
 import type { Lexicon } from '@domain/languages/lexicon';
 import type { Term } from '@domain/languages/word-lists';
+import { removeSeparators } from '@domain/text/lookup-key';
 
 import { type ListedProduct, listSynonyms, type NameWords, orderHeadLast } from './listed-products';
 import type { FoodSpan } from '../step-text/find-foods';
@@ -35,8 +36,8 @@ export interface ProductFit {
  */
 export type ProductIndex = ReadonlyMap<string, readonly ProductFit[]>;
 
-function isTerm(word: string, { getPhrases }: Lexicon, ...terms: Term[]): boolean {
-  return terms.some((term) => getPhrases(term).has(word));
+function isTerm(word: string, { getKeys }: Lexicon, ...terms: Term[]): boolean {
+  return terms.some((term) => getKeys(term).has(removeSeparators(word)));
 }
 
 function listFoodKeys(...foodIds: readonly (string | undefined)[]): string[] {
@@ -45,11 +46,12 @@ function listFoodKeys(...foodIds: readonly (string | undefined)[]): string[] {
 
 /** Returns "extra virgin olive oil", "virgin olive oil", "olive oil" and "oil", and the "öl" of "Olivenöl". */
 function listHeadKeys(name: NameWords, lexicon: Lexicon): string[] {
-  const { language, foods } = lexicon;
-  const head = foods.hasCompounds ? (name.at(-1) ?? '') : '';
+  const { language, words } = lexicon;
+  const head = words.hasCompounds ? (name.at(-1) ?? '') : '';
   // The words of `name` have lost a final "s", even that of "Kürbis".
   const compoundHeads = Array.from(head, (_, index) => head.slice(index + 1)).filter(
-    (key) => !foods.excludedHeads.has(key) && [key, `${key}s`].some((word) => getFoodIndex(language).has(word)),
+    (key) =>
+      !isTerm(key, lexicon, 'excludedHeads') && [key, `${key}s`].some((word) => getFoodIndex(language).has(word)),
   );
   const keys = [...name.map((_, index) => name.slice(index).join('')), ...compoundHeads];
   // In a script without spaces a word is one character, which names no product.

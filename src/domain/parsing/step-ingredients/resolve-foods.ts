@@ -53,8 +53,8 @@ function countSharedWords({ tokens }: TokenLine, { startIndex, endIndex }: FoodS
 
 /** "The sauce" is not the steak sauce, although the catalogue has no closer food for that. */
 function isTooGeneric(step: TokenLine, span: FoodSpan, product: ListedProduct): boolean {
-  const { language, getPhrases } = step.lexicon;
-  if (!getPhrases('genericWords').has(span.words.join('')) || countSharedWords(step, span, product) > 1) return false;
+  const { language, getKeys } = step.lexicon;
+  if (!getKeys('genericWords').has(span.words.join('')) || countSharedWords(step, span, product) > 1) return false;
   return product.nouns.filter((noun) => getFoodIndex(language).has(noun)).length > 1;
 }
 

@@ -65,7 +65,7 @@ function readNounPhrase(step: TokenLine, foods: FoodsByIndex, amountEndIndex: nu
 function findPhraseFood({ lexicon }: TokenLine, foods: FoodsByIndex, phrase: TokenSpan): SubjectNoun {
   let food = foods.slice(phrase.startIndex, phrase.endIndex).find((span) => span && span.role !== 'modifier');
   // "Anchovy kelp stock" is stock.
-  const maxIndex = lexicon.foods.headPosition === 'last' ? phrase.endIndex : 0;
+  const maxIndex = lexicon.words.headPosition === 'last' ? phrase.endIndex : 0;
   while (food && food.endIndex < maxIndex && foods[food.endIndex]?.food) food = foods[food.endIndex];
   return food?.food?.aisle === 'household' ? undefined : food;
 }

@@ -36,7 +36,7 @@ function isCountInWords(step: TokenLine, amount: StepAmount, food: FoodSpan): bo
   if (notation === 'foreignWords') return false;
   if (quantity >= 1) return quantity > 1 || isCountOfOne(step, amount, food);
   const isAdjective =
-    step.lexicon.foods.headPosition === 'first' && (unit !== null || food.startIndex === step.skip(endIndex, '-'));
+    step.lexicon.words.headPosition === 'first' && (unit !== null || food.startIndex === step.skip(endIndex, '-'));
   return isAdjective || step.includes('articles', startIndex, endIndex);
 }
 

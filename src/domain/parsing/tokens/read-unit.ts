@@ -40,7 +40,7 @@ function skipAbbreviationPoint(line: TokenLine, index: number, { singular, plura
 
 /** Where adjectives follow their noun, so may a modifier: "cucharada rasa de sal". */
 function skipFinalModifier(line: TokenLine, index: number): number {
-  if (line.lexicon.words.foods.headPosition === 'last') return index;
+  if (line.lexicon.words.headPosition === 'last') return index;
   const endIndex = line.skip(index, 'unitModifiers');
   return endIndex === line.length || line.hasAt(endIndex, 'partitives') ? endIndex : index;
 }

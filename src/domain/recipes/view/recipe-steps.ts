@@ -18,7 +18,6 @@ import {
   type TemperatureSpan,
 } from '@domain/parsing/step-text/find-temperatures';
 import { createTokenLine, type TokenLine } from '@domain/parsing/tokens/token-line';
-import { tokenize } from '@domain/text/tokenize';
 
 import type { RecipeContent, StepContent } from '../recipe-content';
 import { getRecipeLocale } from './recipe-view';
@@ -37,9 +36,11 @@ type StepReader = (step: StepContent) => RecipeStep;
 const readersByRecipe = new WeakMap<RecipeContent, (language: Language) => StepReader>();
 
 /** "For the sauce" and "Making the sauce" have the same words. */
-function listTitleWords(title: string | null, { getPhrases }: Lexicon): string[] {
-  const fillers = [getPhrases('titleFillers'), getPhrases('determiners'), getPhrases('boundaryWords')];
-  return listNameWords(tokenize(title ?? '').filter(({ key }) => !fillers.some((words) => words.has(key))));
+function listTitleWords(title: string | null, { language }: Lexicon): string[] {
+  const line = createTokenLine(title ?? '', language);
+  return listNameWords(
+    line.tokens.filter((_, index) => !line.hasAt(index, 'titleFillers', 'determiners', 'boundaryWords')),
+  );
 }
 
 /** Returns the `titles` with the words of `title`, or else those that contain them or are contained in them. */

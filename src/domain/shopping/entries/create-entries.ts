@@ -82,7 +82,7 @@ function findNoteAmounts(ingredient: IngredientContent, language: Language): Sho
     !line.isWord(startIndex) ||
     role === 'noteStart' ||
     (addition.unit === null && endIndex === line.length && (role === 'foodPart' || role === 'qualifier')) ||
-    line.lexicon.foods.sameFoodWords.has(line.getKey(startIndex));
+    line.hasAt(startIndex, 'sameFoodWords');
   return isSameProduct ? [convertSpan(line, addition)] : [];
 }
 

@@ -70,8 +70,7 @@ function readStatedActivities(sentence: TokenLine, durations: readonly DurationS
     const clause = sentence.slice(durations[index - 1]?.endIndex ?? 0, findClauseEnd(sentence, duration));
     const seconds = duration.seconds * (duration.isPerSide ? 2 : 1);
     const activity = { kind: getActivityKind(clause, duration), seconds, isStated: true };
-    const isTotal =
-      sentence.hasAt(duration.endIndex, 'totalWords') || followsTerm(sentence, duration.startIndex, 'totalWords');
+    const isTotal = sentence.hasAt(duration.endIndex, 'totals') || followsTerm(sentence, duration.startIndex, 'totals');
     if (isTotal) activities = [activity];
     else if (!isAlternativeDuration(sentence, durations, index)) activities.push(activity);
   });
