@@ -1,10 +1,11 @@
 import compact from 'lodash/compact';
 
+import { foldText } from './fold-text';
 import { isJoiningHyphen, type Token, tokenize } from './tokenize';
 
 /**
  * Words or phrases, separated by commas: "to taste, as needed". "Rot(e|er)" stands for "rote, roter". A bar outside
- * brackets separates the forms of one phrase: "bake|baked".
+ * brackets separates the forms of one phrase: "bake|baked". "*form" stands for any word that ends in "form".
  */
 export type PhraseList = string;
 
@@ -23,6 +24,7 @@ export interface PhraseMatch<T> {
 }
 
 const ALTERNATION = /\(([^()|]*\|[^()]*)\)/;
+const COMPOUND_MARK = /^\*(?=.)/;
 
 function expandAlternation(phrase: string): string | string[] {
   const alternatives = ALTERNATION.exec(phrase)?.[1]?.split('|');
@@ -54,10 +56,26 @@ export function createPhraseIndex<T>(entries: readonly (readonly [phrase: string
   return index;
 }
 
+/** An index in which a key that ends in one of `headKeys` has the entry of that head. */
+class CompoundIndex extends Map<string, PhraseNode<string>> {
+  constructor(
+    index: PhraseIndex,
+    private readonly headKeys: readonly string[],
+  ) {
+    super(index);
+  }
+
+  override get(key: string): PhraseNode<string> | undefined {
+    return super.get(key) ?? super.get(this.headKeys.find((headKey) => key.endsWith(headKey)) ?? key);
+  }
+}
+
 /** Indexes each form of each of `phrases`, with the first form as its value. */
 export function indexPhrases(phrases: readonly string[]): PhraseIndex {
-  const formLists = phrases.map((phrase) => phrase.split('|'));
-  return createPhraseIndex(formLists.flatMap((forms) => forms.map((form) => [form, forms[0] ?? form] as const)));
+  const formLists = phrases.map((phrase) => phrase.replace(COMPOUND_MARK, '').split('|'));
+  const index = createPhraseIndex(formLists.flatMap((forms) => forms.map((form) => [form, forms[0] ?? form] as const)));
+  const headKeys = phrases.filter((phrase) => COMPOUND_MARK.test(phrase)).map((head) => foldText(head.slice(1)));
+  return headKeys.length === 0 ? index : new CompoundIndex(index, headKeys);
 }
 
 export function createPhraseSet(phraseList: PhraseList): PhraseIndex {

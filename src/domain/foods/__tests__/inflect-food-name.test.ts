@@ -24,6 +24,10 @@ describe('inflectFoodName', () => {
     expect(inflectFoodName(plural, matchFood(plural, language), 'singular')).toBe(singular);
   });
 
+  it('converts both nouns of "jaunes d’œufs" to the singular', () => {
+    expect(inflectFoodName('jaunes d’œufs', matchFood('jaunes d’œufs', 'fr'), 'singular')).toBe('jaune d’œuf');
+  });
+
   it.each<[Language, string]>([
     ['en', 'eggs'],
     ['de', 'Zwiebel(n)'],

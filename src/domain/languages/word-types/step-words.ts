@@ -58,6 +58,8 @@ interface TemperatureWords {
   /** "Temperature", "heat". */
   readonly heatWords: PhraseList;
   readonly thermometerWords: PhraseList;
+  /** In a sentence without `ovenWords`, these make a high temperature a reading: "caramel". */
+  readonly sugarWorkWords: PhraseList;
   /** Words in whose sentence degrees without a scale are an angle. */
   readonly angleWords: PhraseList;
   /** "To", "at". */
@@ -77,6 +79,7 @@ interface TemperatureWords {
 interface AmountRoleWords {
   /** Vessels and tools other than `tinWords`. */
   readonly equipmentWords: PhraseList;
+  /** A tin may end in the preposition of its kind, which then does not separate it from its size: "molde para". */
   readonly tinWords: PhraseList;
   /** Between a tin and its size, these end no phrase: "with a diameter of". */
   readonly tinSizeLinks: PhraseList;

@@ -56,11 +56,15 @@ function isAmountPerPiece(step: TokenLine, foods: FoodsByIndex, amount: StepAmou
   const { food, phrase } = amount;
   if (amount.isListedAmount || quantity * (unit?.baseAmount ?? 1) > MAX_PORTION_BASE_AMOUNT) return false;
   if (followsTerm(step, amount.startIndex, 'shareWords')) return false;
-  const contextIndexes = range(findSentenceStart(step, amount), findAmountClauseEnd(step, amount));
+  const clauseEndIndex = findAmountClauseEnd(step, amount);
+  // A German or Dutch verb may end the clause: "mit zwei Teelöffeln Nocken formen".
+  const isPortioned =
+    hasEarlierInSentence(step, amount, 'portioningVerbs') ||
+    step.hasBefore(step.skipBack(clauseEndIndex, '.;'), 'portioningVerbs');
   return (
     step.includes('portionedWords', phrase.startIndex, phrase.endIndex) ||
-    (food === null && hasEarlierInSentence(step, amount, 'portioningVerbs')) ||
-    contextIndexes.some((index) => isSinglePiece(step, foods, index))
+    (food === null && isPortioned) ||
+    range(findSentenceStart(step, amount), clauseEndIndex).some((index) => isSinglePiece(step, foods, index))
   );
 }
 

@@ -23,7 +23,7 @@ export interface TemperatureSpan extends Temperature {
 export type RecipeScale = TemperatureScale | null;
 
 const MIN_OVEN_CELSIUS = 90;
-/** Sugar work ends below this temperature, so a higher one is an oven's even where the sentence names none. */
+/** Except in sugar work, a temperature from this one up is an oven's even where the sentence names none. */
 const MAX_THERMOMETER_CELSIUS = 160;
 /** No domestic oven reaches this many degrees Celsius. */
 const MIN_IMPLIED_FAHRENHEIT = 300;
@@ -87,7 +87,8 @@ function mayBeCups(step: TokenLine, { hasDegreeSign, degrees, startIndex, endInd
 function isDifference(step: TokenLine, written: WrittenDegrees): boolean {
   const { degrees, startIndex, endIndex } = written;
   if (Math.max(...degrees) > MAX_DIFFERENCE_DEGREES) return false;
-  if (step.hasAt(endIndex, 'comparatives')) return true;
+  // The "más" of "40 °C más o menos" is no comparative.
+  if (step.hasAt(endIndex, 'comparatives') && !step.hasAt(endIndex, 'amountHedges')) return true;
   if (followsTerm(step, startIndex, 'differenceOpeners') && endsNounPhrase(step, endIndex) && !mayBeCups(step, written))
     return true;
   return (
@@ -102,8 +103,9 @@ function getTemperatureRole(step: TokenLine, written: WrittenDegrees, scale: Tem
   if (hasEarlierInSentence(step, written, 'thermometerWords')) return 'reading';
   const isAdjusted =
     hasEarlierInSentence(step, written, 'changeVerbs') && hasEarlierInSentence(step, written, 'heatWords');
-  const minOvenCelsius =
-    isAdjusted || hasInSentence(step, written, 'ovenWords') ? MIN_OVEN_CELSIUS : MAX_THERMOMETER_CELSIUS;
+  const isOven = isAdjusted || hasInSentence(step, written, 'ovenWords');
+  if (!isOven && hasInSentence(step, written, 'sugarWorkWords')) return 'reading';
+  const minOvenCelsius = isOven ? MIN_OVEN_CELSIUS : MAX_THERMOMETER_CELSIUS;
   return convertToCelsius(Math.max(...written.degrees), scale) >= minOvenCelsius ? 'ovenSetting' : 'reading';
 }
 

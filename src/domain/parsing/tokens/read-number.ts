@@ -21,6 +21,8 @@ const THOUSANDS = /^[1-9]\d{0,2}(?:,\d{3}|\.\d\d0)$/;
 const THOUSANDS_GROUP = /^0\d\d$/;
 /** A mixed number that has lost its space, as "11/2" for "1 1/2". Groups: the whole number and the fraction. */
 const UNSPACED_MIXED_NUMBER = /^([1-9]\d?)(1\/[2348]|2\/3|3\/[48]|[57]\/8)$/;
+/** A stress accent makes an article a number: the Dutch "één". */
+const STRESS_ACCENT = /é/i;
 /** Bounds the work on text such as "dozen dozen dozen". */
 const MAX_NUMBER_WORD_COUNT = 4;
 
@@ -73,7 +75,8 @@ function readNumberWord({ tokens, lexicon }: TokenLine, index: number): NumberMa
   const match = matchPhrase(tokens, index, lexicon.numbers);
   if (match === null) return null;
   const { value, kind, isForeign } = match.value;
-  const notation = isForeign ? 'foreignWords' : kind === 'article' ? 'article' : 'words';
+  const isArticle = kind === 'article' && !STRESS_ACCENT.test(tokens[index]?.text ?? '');
+  const notation = isForeign ? 'foreignWords' : isArticle ? 'article' : 'words';
   return { value, notation, endIndex: match.endIndex };
 }
 

@@ -26,6 +26,10 @@ it.each<[Language, string, Partial<Tin>]>([
   ['de', 'Eine Tarteform mit 28 cm Durchmesser fetten.', { shape: 'round', width: 28 }],
   ['es', 'Forrar un molde de 24 centímetros.', { shape: 'round', width: 24, unit: 'cm' }],
   ['it', 'Foderare uno stampo a cerniera da 20 cm.', { shape: 'round', width: 20 }],
+  ['de', 'Eine Keramikform (24 cm) fetten.', { shape: 'round', width: 24 }],
+  ['nl', 'Vet een slofvorm van 10 x 30 cm in.', { shape: 'rectangular', width: 10, length: 30 }],
+  ['fr', 'Beurrer un moule en silicone de 22 cm.', { shape: 'round', width: 22 }],
+  ['es', 'Forrar un molde para tarta de 26 cm.', { shape: 'round', width: 26 }],
 ])('reads the tin in %s of "%s"', (language, text, expectedTin) => {
   expect(findTins(text, language)).toMatchObject([expectedTin]);
 });
@@ -41,4 +45,14 @@ it.each([
 
 it('finds no tin in the German verb "formen"', () => {
   expect(findTins('Eine Rolle von 30 cm formen.', 'de')).toEqual([]);
+});
+
+it.each<[Language, string]>([
+  ['de', 'Eine 25 cm lange Silikonform fetten.'],
+  ['fr', 'Beurrer un moule à pain de 25 cm.'],
+  ['es', 'Engrasar un molde para pan de 25 cm.'],
+  ['it', 'Imburrare uno stampo per plumcake da 25 cm.'],
+  ['nl', 'Vet een broodvorm van 25 cm in.'],
+])('finds no tin of a known area in %s of "%s"', (language, text) => {
+  expect(findTins(text, language)).toEqual([]);
 });
