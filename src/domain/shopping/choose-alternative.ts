@@ -1,25 +1,17 @@
-import compact from 'lodash/compact';
-import range from 'lodash/range';
-import sortBy from 'lodash/sortBy';
-
 import { STAPLE_FOOD_IDS } from '@domain/foods/catalogue/staples';
 import { getProductKey } from '@domain/foods/product';
 import type { Language } from '@domain/languages/language';
-import { findTextFood } from '@domain/parsing/ingredient-line/product-remarks';
+import { findTextFood } from '@domain/parsing/ingredient-line/ingredient-food';
 import { createTokenLine, type TokenLine } from '@domain/parsing/tokens/token-line';
 
 /** Returns no text if `line` offers no choice. A comma separates alternatives only after a food. */
 function splitAlternatives(line: TokenLine): string[] {
-  const wordIndexes = range(line.length).filter((index) =>
-    line.hasAt(index, '/') ? line.isWord(index - 1) : line.hasAt(index, 'alternativeWords'),
-  );
-  if (wordIndexes.length === 0) return [];
-  const commaIndexes = line
-    .listFoods()
-    .map(({ endIndex }) => endIndex)
-    .filter((index) => line.hasAt(index, ','));
-  const endIndexes = sortBy([...wordIndexes, ...commaIndexes]);
-  return compact([-1, ...endIndexes].map((index, position) => line.getText(index + 1, endIndexes[position])));
+  const isLink = (index: number): boolean =>
+    line.hasAt(index, '/') ? line.isWord(index - 1) : line.hasAt(index, 'alternativeWords');
+  if (!line.tokens.some((_, index) => isLink(index))) return [];
+  return line
+    .split((index) => isLink(index) || (line.hasAt(index, ',') && line.hasFoodBefore(index)))
+    .map((alternative) => alternative.getText());
 }
 
 /**

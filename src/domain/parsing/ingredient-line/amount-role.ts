@@ -7,7 +7,8 @@ import type { TokenSpan } from '@domain/text/tokenize';
 
 import { startsProductName } from './counted-noun';
 import { isFoodCount } from './food-count';
-import { findClause, followsApproximation, type JoinedFields } from './joined-fields';
+import { followsApproximation, type JoinedFields } from './joined-fields';
+import { findClause } from './line-clauses';
 import { findLengthEndIndex, followsCount, isAmountByLength, isAttributive, isMultipack } from './sizes';
 import { type AmountGroup, skipApproximationBackward } from '../tokens/find-amounts';
 import { hasUnit, type MeasureSpan } from '../tokens/read-amount';

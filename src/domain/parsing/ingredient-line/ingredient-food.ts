@@ -8,7 +8,7 @@ import { toLookupKey } from '@domain/text/lookup-key';
 import { memoizeRecent } from '@domain/text/memoize-recent';
 
 import { formatNote } from './format-ingredient';
-import type { IngredientContent } from './ingredient';
+import { createUnparsedIngredient, type IngredientContent } from './ingredient';
 import { skipFruitParts } from './word-spans';
 import { findAmountGroups } from '../tokens/find-amounts';
 import { createTokenLine, type TokenLine } from '../tokens/token-line';
@@ -64,4 +64,8 @@ export function findIngredientFood(ingredient: IngredientContent, language: Lang
   const match = getFinalUnit(unit, getLexicon(language));
   const measure = MEASURE_UNITS.find(([, unitKeys]) => match && unitKeys.includes(match.unit.key));
   return findMeasuredFood(`${match?.modifiers ?? ''} ${text}`.trimStart(), language, measure?.[0]);
+}
+
+export function findTextFood(text: string, language: Language): FoodMatch | null {
+  return findIngredientFood(createUnparsedIngredient(text), language);
 }

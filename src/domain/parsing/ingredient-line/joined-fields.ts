@@ -1,7 +1,7 @@
-import type { FoodMatch, WordRange } from '@domain/foods/food';
+import type { FoodMatch } from '@domain/foods/food';
 import type { Unit } from '@domain/measures/unit';
 
-import { type AmountGroup, skipApproximationBackward } from '../tokens/find-amounts';
+import { skipApproximationBackward } from '../tokens/find-amounts';
 import type { AmountSpan } from '../tokens/read-amount';
 import type { TokenLine } from '../tokens/token-line';
 
@@ -13,20 +13,6 @@ export interface JoinedFields {
   readonly hasQuantity: boolean;
   readonly mainUnit: Unit | null;
   readonly getProduct: () => FoodMatch | null;
-}
-
-const MAX_CLAUSE_TOKEN_COUNT = 12;
-
-/** Returns the tokens around `group`, as far as the nearest bracket, separator or "and tossed". */
-export function findClause(line: TokenLine, group: AmountGroup): WordRange {
-  const isInClause = (index: number): boolean =>
-    line.getKey(index) !== '' &&
-    !line.hasAt(index, line.isAttached(index) ? '()[];,' : '()[];,-') &&
-    !(line.hasAt(index, 'conjunctions') && line.hasAt(index + 1, 'additionVerbs'));
-  let { startIndex, endIndex } = group;
-  while (isInClause(startIndex - 1) && group.startIndex - startIndex < MAX_CLAUSE_TOKEN_COUNT) startIndex--;
-  while (isInClause(endIndex) && endIndex - group.endIndex < MAX_CLAUSE_TOKEN_COUNT) endIndex++;
-  return { startIndex, endIndex };
 }
 
 export function followsApproximation(line: TokenLine, { startIndex }: AmountSpan): boolean {

@@ -7,7 +7,7 @@ import { formatNote } from './format-ingredient';
 import { type LineAmount, splitLeadingAmount } from './leading-amount';
 import { isFractionAfterArticle, skipSize } from './sizes';
 import { splitNote } from './split-note';
-import { endsInFood, splitAmountAfterName } from './trailing-amount';
+import { splitAmountAfterName } from './trailing-amount';
 import { listWordSpans, readWordSpan, skipFruitParts } from './word-spans';
 import { hasUnit, readAmount } from '../tokens/read-amount';
 import { readUnit } from '../tokens/read-unit';
@@ -55,7 +55,7 @@ function splitLabelledAmount(line: TokenLine): LineAmount | null {
   if (endIndex <= startIndex || line.hasAt(endIndex, '(') || label.tokens.some(({ kind }) => kind === 'number'))
     return null;
   // In "Flour: 200 g, sifted" the text before the colon is the product.
-  if (readWordSpan(label, 0).role !== 'noteStart' && endsInFood(label)) return null;
+  if (readWordSpan(label, 0).role !== 'noteStart' && label.hasFoodBefore(label.length)) return null;
   const rest = line.slice(endIndex + 1);
   const amount = splitLeadingAmount(rest) ?? splitQualifiedAmount(rest);
   if (!amount?.quantity || !listWordSpans(amount.rest).some(({ role }) => role === 'name')) return null;

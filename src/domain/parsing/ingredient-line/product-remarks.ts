@@ -1,18 +1,13 @@
-import compact from 'lodash/compact';
-import trimEnd from 'lodash/trimEnd';
-
 import { GRADED_FOOD_IDS } from '@domain/foods/catalogue/graded-foods';
-import type { Aisle, Food, FoodMatch } from '@domain/foods/food';
+import type { Aisle, Food } from '@domain/foods/food';
 import { isKindOf, listAncestorIds } from '@domain/foods/food-catalogue';
 import { getProductKey } from '@domain/foods/product';
 import type { Language } from '@domain/languages/language';
 import { toLookupKey } from '@domain/text/lookup-key';
-import { applyTextEdits } from '@domain/text/text-edits';
 
-import { createUnparsedIngredient } from './ingredient';
-import { findIngredientFood } from './ingredient-food';
+import { findTextFood } from './ingredient-food';
+import { listClauses } from './line-clauses';
 import { isVerbForm, listWordSpans, type WordRole, type WordSpan } from './word-spans';
-import { findAmountGroups } from '../tokens/find-amounts';
 import { readSimpleAmount } from '../tokens/read-amount';
 import { readUnit } from '../tokens/read-unit';
 import { createTokenLine, type TokenLine } from '../tokens/token-line';
@@ -24,8 +19,6 @@ interface Clause {
   readonly kind: 'qualifier' | 'suggestion' | null;
 }
 
-/** The point after a single letter, as in "e.g.", is none. */
-const CLAUSE_BOUNDARY = /[;:()[\]*]|(?:,|(?<!(?:^|[ .(;])[a-z])\.)(?!\d)| [-–—] /i;
 const QUALIFIER_ROLES = new Set<WordRole>(['name', 'qualifier', 'processing', 'conjunction']);
 /** A longer clause is a sentence about the dish. */
 const MAX_QUALIFIER_WORD_COUNT = 3;
@@ -33,10 +26,6 @@ const MAX_QUALIFIER_WORD_COUNT = 3;
 const MAX_LIQUID_GRADE_PERCENT = 55;
 /** In these aisles, and for an unknown food, "hot" is a variety. */
 const SPICY_AISLES = new Set<Aisle | undefined>(['spices', 'condiments', undefined]);
-
-export function findTextFood(text: string, language: Language): FoodMatch | null {
-  return findIngredientFood(createUnparsedIngredient(text), language);
-}
 
 /** "Scallions" is a synonym of "spring onions", and so is the "all-purpose" after "plain flour". */
 function isSynonym(clause: string, name: string, language: Language): boolean {
@@ -77,7 +66,8 @@ function measuresOtherFood(line: TokenLine, name: string): boolean {
 }
 
 function classifyClause(line: TokenLine, words: readonly WordSpan[], name: string): Clause['kind'] {
-  const { text: clause, lexicon } = line;
+  const clause = line.getText();
+  const { lexicon } = line;
   const { language } = lexicon;
   if (line.hasAt(0, 'alternativeWords', 'exampleOpeners')) return findTextFood(clause, language) && 'suggestion';
   if (line.includes('commentWords')) return null;
@@ -113,21 +103,11 @@ function continuesClause(clause: Clause, previous: Clause, name: string, languag
   return followsSentence && words.every(({ role }) => role === 'name') && !namesKind(text, name, language);
 }
 
-/** Neither the point of "or one 15-oz. can" nor the brackets of "cut into 1 in (2.5 cm) lengths" end a clause. */
-function splitClauses(note: TokenLine): string[] {
-  const edits = findAmountGroups(note)
-    // After "plus", a clause of its own keeps the added product: "plus 2 tbsp (30 g) shio koji".
-    .filter(({ startIndex, endIndex }) => note.hasBefore(endIndex, '.)') && !note.hasBefore(startIndex, 'sumLinks'))
-    .map(({ start, end, amounts: [first] }) => ({ start, end, text: trimEnd(note.text.slice(start, first.end), '.') }));
-  const parts = applyTextEdits(note.text, edits).split(CLAUSE_BOUNDARY);
-  return compact(parts.map((part) => part.trim()));
-}
-
 /** Returns the clauses of `note` that describe the product `name`, without those on its preparation, amount or use. */
 export function listProductRemarks(name: string, note: string, language: Language): Clause[] {
   const clauses: Clause[] = [];
-  for (const text of splitClauses(createTokenLine(note, language))) {
-    const line = createTokenLine(text, language);
+  for (const line of listClauses(createTokenLine(note, language))) {
+    const text = line.getText();
     const words = listWordSpans(line);
     const previous = clauses.at(-1);
     // "Rinsed, dried" is work at home, whereas "thyme, dried" is the product.

@@ -23,11 +23,8 @@ import { findUnit } from '../tokens/unit-text';
 const OUTER_PUNCTUATION = /^[ ,;:.–—-]+|[ ,;:.]$/g;
 const LINK_ROLES = new Set<WordRole | undefined>(['connector', 'conjunction', 'symbol']);
 
-function removeBracketsAndFootnoteMarks(line: TokenLine): TokenLine {
-  const tokens = listWordSpans(line).flatMap(({ role, startIndex, endIndex }) =>
-    role === 'brackets' ? [] : line.tokens.slice(startIndex, endIndex),
-  );
-  return line.withTokens(tokens.filter(({ key }) => key !== '*'));
+function removeFootnoteMarks(line: TokenLine): TokenLine {
+  return line.withTokens(line.tokens.filter(({ key }) => key !== '*'));
 }
 
 /** Removes a label, a second amount, a size or a vague amount, with its unit: "plus 1 tbsp", "a few sprigs of". */
@@ -85,7 +82,7 @@ function startsRemark(line: TokenLine, words: readonly WordSpan[], index: number
   if (previousWord?.role === 'conjunction' && line.hasAt(word.startIndex, 'approximations')) return true;
   if (line.hasAt(word.startIndex, 'additionWords') && !line.isNumber(word.startIndex - 1)) return true;
   // A point ends a sentence after a food, unlike in "St. Agur".
-  if (line.hasAt(word.startIndex, '.')) return line.listFoods().some(({ endIndex }) => endIndex === word.startIndex);
+  if (line.hasAt(word.startIndex, '.')) return line.hasFoodBefore(word.startIndex);
   if (word.role === 'number') {
     const nextKey = line.getKey(word.endIndex);
     const isLinked =
@@ -122,7 +119,7 @@ export function getShoppingName(ingredient: IngredientContent, knownLanguage?: L
   if (ingredient.name.length > MAX_INGREDIENT_LINE_LENGTH) return ingredient.name;
   const language = knownLanguage ?? detectLanguage([ingredient.unit, ingredient.name, ingredient.note].join(' '));
   // A name that was typed into the editor may still hold its note.
-  const name = removeBracketsAndFootnoteMarks(splitNote(createTokenLine(ingredient.name, language)).name);
+  const name = removeFootnoteMarks(splitNote(createTokenLine(ingredient.name, language)).name.removeBrackets());
   const linkEndIndex = ingredient.unit === null ? 0 : name.skip(0, 'partitives');
   const line = removeLeadingAmount(name.slice(Math.max(linkEndIndex, skipFruitParts(name))));
   // "2 x 400g chopped tomatoes" implies a container.
@@ -130,7 +127,6 @@ export function getShoppingName(ingredient: IngredientContent, knownLanguage?: L
 
   const words = listWordSpans(line);
   const productWords = removeTrailingRemark(line, words.slice(findProductStart(line, words, unit)));
-  const productTokens = line.tokens.slice(productWords[0]?.startIndex, productWords.at(-1)?.endIndex);
-  const product = productTokens.map(({ text, isAttached }) => (isAttached ? text : ` ${text}`)).join('');
+  const product = line.slice(productWords[0]?.startIndex ?? 0, productWords.at(-1)?.endIndex).joinTokens();
   return product.replace(OUTER_PUNCTUATION, '') || ingredient.name;
 }

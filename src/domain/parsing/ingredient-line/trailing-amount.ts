@@ -19,10 +19,6 @@ const NOTE_ROLES = new Set<WordRole>(['noteStart', 'separator', 'brackets', 'pre
 /** Units that may follow any food: "thyme sprigs". */
 const TRAILING_UNIT_KEYS = new Set<UnitKey>(['sprig', 'slice', 'rasher']);
 
-export function endsInFood(line: TokenLine): boolean {
-  return line.listFoods().at(-1)?.endIndex === line.length;
-}
-
 /** Where a food's description follows it, that may stand between the food and its `amount`: "Uova medie 3". */
 function isDescribedFood(name: TokenLine, amount: AmountSpan): boolean {
   if (name.lexicon.words.headPosition === 'last') return false;
@@ -34,7 +30,10 @@ function isDescribedFood(name: TokenLine, amount: AmountSpan): boolean {
 /** A bare number may belong to the name, as in "omega 3" and "nappies size 4". */
 function isCountAfter(text: TokenLine, { quantity }: AmountSpan): boolean {
   const { name } = splitNote(text);
-  return quantity <= MAX_BARE_COUNT && (endsInFood(name) || findCountedNoun(name, 0)?.end === name.tokens.at(-1)?.end);
+  return (
+    quantity <= MAX_BARE_COUNT &&
+    (name.hasFoodBefore(name.length) || findCountedNoun(name, 0)?.end === name.tokens.at(-1)?.end)
+  );
 }
 
 /** Reads an amount that only a size and a note may follow: "flour (200 g)", "milk x3", "onions - 2 large, sliced". */

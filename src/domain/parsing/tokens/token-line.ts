@@ -1,3 +1,5 @@
+import range from 'lodash/range';
+
 import { findFood } from '@domain/foods/find-food';
 import { findFoodMentions } from '@domain/foods/find-food-mentions';
 import type { FoodMatch, FoodMention } from '@domain/foods/food';
@@ -19,6 +21,7 @@ const MAX_PHRASE_TOKEN_COUNT = 4;
  */
 export class TokenLine {
   readonly length: number;
+  private foods: readonly FoodMention[] | undefined;
 
   constructor(
     readonly text: string,
@@ -39,6 +42,11 @@ export class TokenLine {
   /** Returns the text that the tokens from `startIndex` up to `endIndex` cover. */
   getText(startIndex = 0, endIndex = this.length): string {
     return startIndex < endIndex ? this.text.slice(this.tokens[startIndex]?.start, this.tokens[endIndex - 1]?.end) : '';
+  }
+
+  /** Like `getText` for the whole line, without the text of tokens that were removed from it. */
+  joinTokens(): string {
+    return this.tokens.map(({ text, isAttached }, index) => (isAttached || index === 0 ? text : ` ${text}`)).join('');
   }
 
   getSpan(startIndex: number, endIndex: number): TokenSpan {
@@ -84,6 +92,24 @@ export class TokenLine {
 
   withTokens(tokens: readonly Token[]): TokenLine {
     return new TokenLine(this.text, tokens, this.lexicon);
+  }
+
+  /** Returns the non-empty runs of tokens between those for which `isSeparator` holds. */
+  split(isSeparator: (index: number) => boolean): TokenLine[] {
+    const indexes = range(this.length).filter(isSeparator);
+    return [-1, ...indexes]
+      .map((index, runIndex) => this.slice(index + 1, indexes[runIndex]))
+      .filter(({ length }) => length > 0);
+  }
+
+  /** Returns the line without its brackets and their content. The "(s)" of "lime(s)" stays. */
+  removeBrackets(): TokenLine {
+    let endIndex = 0;
+    const tokens = this.tokens.filter((_, index) => {
+      if (index >= endIndex && !this.hasAt(index, 'pluralMarkers')) endIndex = this.skipBrackets(index);
+      return index >= endIndex;
+    });
+    return this.withTokens(tokens);
   }
 
   /** Returns the index after `terms`, which follow each other from `index` on. Each may be missing. */
@@ -154,8 +180,13 @@ export class TokenLine {
     return spans;
   }
 
-  listFoods(): FoodMention[] {
-    return findFoodMentions(this.listKeys(), this.lexicon.language);
+  listFoods(): readonly FoodMention[] {
+    return (this.foods ??= findFoodMentions(this.listKeys(), this.lexicon.language));
+  }
+
+  /** Returns whether the name of a food ends before `index`. */
+  hasFoodBefore(index: number): boolean {
+    return this.listFoods().some(({ endIndex }) => endIndex === index);
   }
 
   /** Returns the food whose name starts before `index` and continues there. */

@@ -11,10 +11,9 @@ import {
   createUnparsedIngredient,
   type IngredientContent,
 } from '@domain/parsing/ingredient-line/ingredient';
-import { findFruitIndex } from '@domain/parsing/ingredient-line/ingredient-food';
+import { findFruitIndex, findTextFood } from '@domain/parsing/ingredient-line/ingredient-food';
 import { readIngredientSpans } from '@domain/parsing/ingredient-line/ingredient-spans';
 import { parseIngredientLine } from '@domain/parsing/ingredient-line/parse-ingredient-line';
-import { findTextFood } from '@domain/parsing/ingredient-line/product-remarks';
 import { isHeading } from '@domain/parsing/ingredient-line/split-note';
 import { splitProducts } from '@domain/parsing/ingredient-line/split-products';
 import { containsProduct } from '@domain/parsing/ingredient-line/text-queries';

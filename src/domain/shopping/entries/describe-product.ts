@@ -5,17 +5,15 @@ import { getProductKey, SIZES } from '@domain/foods/product';
 import type { Language } from '@domain/languages/language';
 import { formatNote, joinNameAndNote } from '@domain/parsing/ingredient-line/format-ingredient';
 import type { IngredientContent } from '@domain/parsing/ingredient-line/ingredient';
-import { findIngredientFood } from '@domain/parsing/ingredient-line/ingredient-food';
-import { findTextFood, listProductRemarks } from '@domain/parsing/ingredient-line/product-remarks';
+import { findIngredientFood, findTextFood } from '@domain/parsing/ingredient-line/ingredient-food';
+import { listProductRemarks } from '@domain/parsing/ingredient-line/product-remarks';
 import { getShoppingName } from '@domain/parsing/ingredient-line/shopping-name';
 import { findLengthEndIndex } from '@domain/parsing/ingredient-line/sizes';
 import { splitNote } from '@domain/parsing/ingredient-line/split-note';
 import { containsProduct } from '@domain/parsing/ingredient-line/text-queries';
-import { endsInFood } from '@domain/parsing/ingredient-line/trailing-amount';
 import { listWordSpans, type WordRole } from '@domain/parsing/ingredient-line/word-spans';
 import { readAmount } from '@domain/parsing/tokens/read-amount';
 import { createTokenLine } from '@domain/parsing/tokens/token-line';
-import { cleanLine } from '@domain/text/clean-text';
 import { memoizeRecent } from '@domain/text/memoize-recent';
 
 import { splitUnit } from '../shopping-amount';
@@ -29,7 +27,6 @@ const COOKED_FOOD_AISLES: readonly Aisle[] = ['meat', 'fish', 'grains'];
 
 const CLAUSE_ROLES = new Set<WordRole>(['connector', 'conjunction', 'noteStart', 'separator', 'number']);
 
-const BRACKETS = /\([^()]*\)/g;
 /** Brackets inside a name, and the note that a name from the editor may still hold. */
 const NAME_REMARKS = /\([^()]*\)|,.*/g;
 
@@ -72,7 +69,9 @@ function joinAdjective({ name, remark }: Description, note: string, language: La
   const foodText = parts.name.getText();
   const words = listWordSpans(parts.name);
   const isDescribedFood =
-    words.length > 1 && words.every(({ role }) => !CLAUSE_ROLES.has(role)) && endsInFood(parts.name);
+    words.length > 1 &&
+    words.every(({ role }) => !CLAUSE_ROLES.has(role)) &&
+    parts.name.hasFoodBefore(parts.name.length);
   return isDescribedFood && note.startsWith(foodText)
     ? { name: `${name}, ${foodText}`, remark: removeOuterBrackets(parts.note ?? '') }
     : { name, remark };
@@ -98,7 +97,7 @@ function restoreGrade(name: string, fullName: string, language: Language): strin
 
 function shortenLine(fields: IngredientContent, language: Language): Description {
   const ingredient = completeName(fields, language);
-  const fullName = cleanLine(ingredient.name.replace(BRACKETS, '')) || ingredient.name;
+  const fullName = createTokenLine(ingredient.name, language).removeBrackets().joinTokens() || ingredient.name;
   const name = restoreGrade(getShoppingName(ingredient, language), fullName, language);
   const note = ingredient.note ?? '';
   if (name === ingredient.name + formatNote(note)) return { name, remark: '' };

@@ -49,12 +49,8 @@ export function skipCondition(sentence: TokenLine): number {
 
 /** Returns `sentence` without its brackets, and without an opening condition or label such as "To roast:". */
 export function getMainClause(sentence: TokenLine): TokenLine {
-  let nextIndex = Math.max(skipCondition(sentence), sentence.indexOf(':', 0, MAX_LABEL_TOKEN_COUNT) + 1);
-  const mainTokens = sentence.tokens.filter((_token, index) => {
-    if (index >= nextIndex) nextIndex = sentence.skipBrackets(index);
-    return index >= nextIndex;
-  });
-  return sentence.withTokens(mainTokens);
+  const startIndex = Math.max(skipCondition(sentence), sentence.indexOf(':', 0, MAX_LABEL_TOKEN_COUNT) + 1);
+  return sentence.slice(startIndex).removeBrackets();
 }
 
 /** Returns the index in `sentence` of the first `term` that is an instruction of its main clause. */
