@@ -58,8 +58,8 @@ interface TemperatureWords {
   /** "Temperature", "heat". */
   readonly heatWords: PhraseList;
   readonly thermometerWords: PhraseList;
-  /** In a sentence without `ovenWords`, these make a high temperature a reading: "caramel". */
-  readonly sugarWorkWords: PhraseList;
+  /** In a sentence without `ovenWords`, these make a high temperature a reading: "caramel", "reaches". */
+  readonly readingWords: PhraseList;
   /** Words in whose sentence degrees without a scale are an angle. */
   readonly angleWords: PhraseList;
   /** "To", "at". */

@@ -352,7 +352,7 @@ const STEP_WORDS: StepWords = {
   heatWords: 'temperature, temp, heat, heated, oven',
   thermometerWords: `internal, thermometer, register, registers, registering, reads, syrup, caramel, candy, probe,
     core temperature`,
-  sugarWorkWords: 'syrup, caramel, toffee, carameli(s|z)e(|s), sugar (to|reaches)',
+  readingWords: 'syrup, caramel, toffee, carameli(s|z)e(|s), sugar to, reach(|es)',
   angleWords: 'rotate, rotating, angle',
   settingPrepositions: 'to, at',
   temperatureOpeners: 'at, below, above, temp of, temperature of, cool to, cooled to, cools to, chill to, chilled to',

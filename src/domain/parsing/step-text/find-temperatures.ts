@@ -59,7 +59,7 @@ function inferScale(step: TokenLine, written: WrittenDegrees, recipeScale: Recip
   const precedesFan = step.hasAt(endIndex, 'fanWords');
   const hasNoun =
     !precedesFan && !endsNounPhrase(step, endIndex) && !step.hasAt(endIndex, 'allFinalVerbs', 'changeVerbs');
-  if (!hasDegreeSign && (degrees < MIN_OVEN_CELSIUS || hasNoun)) return null;
+  if (!hasDegreeSign && (degrees < MIN_OVEN_CELSIUS || hasNoun || step.hasAt(endIndex, '%'))) return null;
   const isFanSetting = precedesFan || step.hasBefore(step.skipBack(startIndex, ':'), 'fanWords');
   if (isFanSetting && degrees < MIN_IMPLIED_FAHRENHEIT) return 'C';
 
@@ -104,7 +104,7 @@ function getTemperatureRole(step: TokenLine, written: WrittenDegrees, scale: Tem
   const isAdjusted =
     hasEarlierInSentence(step, written, 'changeVerbs') && hasEarlierInSentence(step, written, 'heatWords');
   const isOven = isAdjusted || hasInSentence(step, written, 'ovenWords');
-  if (!isOven && hasInSentence(step, written, 'sugarWorkWords')) return 'reading';
+  if (!isOven && hasInSentence(step, written, 'readingWords')) return 'reading';
   const minOvenCelsius = isOven ? MIN_OVEN_CELSIUS : MAX_THERMOMETER_CELSIUS;
   return convertToCelsius(Math.max(...written.degrees), scale) >= minOvenCelsius ? 'ovenSetting' : 'reading';
 }

@@ -63,6 +63,8 @@ export function readUnit(line: TokenLine, startIndex: number): UnitMatch | null 
 
   const { value: spelling, endIndex } = match;
   const { unit } = spelling;
+  // Outside English, "in" is a preposition: "die übrigen 2 in Scheiben".
+  if (unit.key === 'inch' && line.lexicon.language !== 'en' && line.hasAt(spellingIndex, 'boundaryWords')) return null;
   // "T-bone" and "cup-shaped" are words. "1-inch-thick" and "75ml-110ml" have units.
   const startsCompound = line.isJoiningHyphen(endIndex) && line.isWord(endIndex + 1);
   if (startsCompound && unit.kind !== 'length' && !line.isJoiningHyphen(startIndex - 1)) return null;

@@ -17,9 +17,17 @@ describe('a doubled step in another language than English', () => {
     ['Beurrer le moule avec les 25 g{50 g} qui restent.', ['75 g de beurre']],
     ['Die Form mit den verbleibenden 25 g{50 g} fetten.', ['75 g Butter']],
     ['Ungete la teglia con gli ultimi 25 g{50 g}.', ['75 g di burro']],
+    ['Zwei{4} Birnen reiben und die übrigen 2{4} in Spalten schneiden.', ['4 Birnen']],
   ])('scales a remainder without its food: "%s"', (expected, lines) => {
     expect(annotateText(expected, 'asWritten', 2, lines)).toBe(expected);
   });
+
+  it.each(['Saca el pan del horno y riega con 20 ml{40 ml} más.', 'Bagnate con 50 ml{100 ml} e cuocete il riso.'])(
+    'scales an unnamed liquid after a measuring verb: "%s"',
+    (expected) => {
+      expect(annotateText(expected, 'asWritten', 2)).toBe(expected);
+    },
+  );
 
   it('scales the Dutch number "één", and keeps the article "een"', () => {
     const expected = 'Voeg één{2} ei toe. Voeg een ei toe.';
@@ -48,6 +56,7 @@ describe('a temperature in US units', () => {
     'Den Zucker bei 165 °C{329°F} karamellisieren.',
     'Cuire le sucre à 165 °C{329°F}.',
     'Calienta el azúcar hasta 165 °C{329°F}.',
+    'Cuece el azúcar con el agua hasta que alcance 170 °C{338°F}.',
     'Boil the sugar to 165 °C{329°F}.',
   ])('is exact in sugar work: "%s"', (expected) => {
     expect(annotateText(expected, 'us')).toBe(expected);
@@ -59,6 +68,13 @@ describe('a temperature in US units', () => {
   ])('is an oven setting where caramel or syrup is baked: "%s"', (expected) => {
     expect(annotateText(expected, 'us')).toBe(expected);
   });
+
+  it.each(['Cocinar en el microondas a 100 % de potencia.', 'Verwarm de melk in de magnetron op 100%.'])(
+    'is not read from a percentage: "%s"',
+    (text) => {
+      expect(annotateText(text, 'us')).toBe(text);
+    },
+  );
 
   it('is no difference before "más o menos"', () => {
     const expected = 'Templa la leche a 40 °C{104°F} más o menos.';
