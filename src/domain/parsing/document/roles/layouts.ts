@@ -5,7 +5,7 @@ type ListState = `${'ingredient' | 'step'}${'Heading' | '' | 'Gap'}`;
 /** Where a line stands. `start` precedes the title, `header` the lists, and a gap interrupts a list. */
 export type State = 'start' | 'title' | 'header' | ListState | 'between' | 'end';
 
-/** The weight of going from the state of one line to that of the next. A transition that is not listed is impossible. */
+/** The weight of going from the state of one line to that of the next. An unlisted transition is impossible. */
 export type Layout = Readonly<Partial<Record<State, Readonly<Partial<Record<State, number>>>>>>;
 
 /** A note holds little else, so its lists may alternate freely. */

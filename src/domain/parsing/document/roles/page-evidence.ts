@@ -25,8 +25,8 @@ function getNameKey({ line, words, evidence }: AnalysedLine): string {
 }
 
 /**
- * Returns the lines that repeat an earlier one. A `copy` repeats a list from its start, as for other servings or another
- * screen size. A row counts as new once the other list has grown, so that a recipe card is no copy of the article above it.
+ * Returns the lines that repeat an earlier one. A `copy` repeats a list from its start, as for other servings. A row
+ * counts as new once the other list has grown, so that a recipe card is no copy of the article above it.
  */
 function findRepeats(lines: readonly AnalysedLine[]): Map<AnalysedLine, 'copy' | 'line'> {
   const keys = lines.map(getNameKey);
