@@ -1,13 +1,12 @@
 import takeWhile from 'lodash/takeWhile';
 
-import type { Language } from '@domain/languages/language';
 import { getBaseAmount, scaleRange } from '@domain/measures/measure';
 import { isCountUnit, isWeightOrVolume } from '@domain/measures/unit';
 import type { IngredientContent } from '@domain/parsing/ingredient-line/ingredient';
-import { readIngredientSpans } from '@domain/parsing/ingredient-line/ingredient-spans';
+import type { IngredientSpans } from '@domain/parsing/ingredient-line/ingredient-spans';
 import { skipMeasures } from '@domain/parsing/ingredient-line/sizes';
-import { getUnitText, hasUnit, type MeasureSpan, readAmount } from '@domain/parsing/tokens/read-amount';
-import { createTokenLine, type TokenLine } from '@domain/parsing/tokens/token-line';
+import { getUnitText, hasUnit, type MeasureSpan } from '@domain/parsing/tokens/read-amount';
+import type { TokenLine } from '@domain/parsing/tokens/token-line';
 import { formatWrittenAmount } from '@domain/parsing/tokens/unit-text';
 
 import { createSizedUnit, splitUnit } from '../shopping-amount';
@@ -20,21 +19,30 @@ const MIN_WEIGHED_PIECE_GRAMS = 400;
  * Moves the size of one pack or piece into the unit, because it decides what to buy and which amounts can be summed.
  * It starts the name of a bare count ("x 150 g steaks"), and otherwise the note ("(400 g), drained").
  */
-export function moveSizeToUnit(ingredient: IngredientContent, language: Language): IngredientContent {
+export function moveSizeToUnit(
+  ingredient: IngredientContent,
+  { line, amounts, nameEnd }: IngredientSpans,
+): IngredientContent {
   if (ingredient.quantity === null || !isCountUnit(splitUnit(ingredient.unit).knownUnit)) return ingredient;
   const field = ingredient.unit === null ? 'name' : 'note';
-  const line = createTokenLine(ingredient[field] ?? '', language);
-  const startIndex = line.skip(line.skipMultiplicationSign(0), '(');
-  if (!isWeightOrVolume(readAmount(line, startIndex)?.unit)) return ingredient;
+  const fieldIndex = field === 'name' ? 0 : line.tokens.findIndex(({ start }) => start >= nameEnd);
+  const startIndex = line.skip(line.skipMultiplicationSign(line.skip(fieldIndex, ',')), '(');
+  const size = amounts.find(({ role, spans }) => role === 'size' && spans[0].startIndex === startIndex);
+  if (!isWeightOrVolume(size?.spans[0].unit)) return ingredient;
+
   const endIndex = skipMeasures(line, startIndex);
   const closeIndex = line.getKey(endIndex) === line.lexicon.words.remarks.each ? endIndex + 1 : endIndex;
   if (endIndex === startIndex || line.hasBefore(startIndex, '(') !== line.hasAt(closeIndex, ')')) return ingredient;
   // In "2 tbsp liquid reserved" the amount belongs to the words after it.
   if (field === 'note' && line.isWord(closeIndex)) return ingredient;
-  if (!readIngredientSpans(ingredient, language).amounts.some(({ role }) => role === 'size')) return ingredient;
 
   const unit = createSizedUnit(line.getText(startIndex, endIndex).replace(/[;:] ?/g, '/'), ingredient.unit);
-  const sizedIngredient = { ...ingredient, unit, [field]: line.getText(line.skip(closeIndex, ')', ',')) };
+  const restStart = line.tokens[line.skip(closeIndex, ')', ',')]?.start ?? line.text.length;
+  const sizedIngredient = {
+    ...ingredient,
+    unit,
+    [field]: line.text.slice(restStart, field === 'name' ? nameEnd : undefined),
+  };
   return sizedIngredient.name === '' || unit.length > SHOPPING_LIMITS.unitLength ? ingredient : sizedIngredient;
 }
 
@@ -49,10 +57,14 @@ function isSaleMeasure(line: TokenLine, { unit, startIndex, endIndex }: MeasureS
  * Returns the weight by which counted packs or pieces are chosen, unless `shownText` has it: "6 oz each" for "4 salmon
  * fillets, about 6 oz each", and "2 kg" for "1 leg of lamb (2 kg)". Loose produce and eggs are only counted.
  */
-export function findWeightRemark(ingredient: IngredientContent, shownText: string, language: Language): string | null {
+export function findWeightRemark(
+  ingredient: IngredientContent,
+  spans: IngredientSpans,
+  shownText: string,
+): string | null {
   const { knownUnit } = splitUnit(ingredient.unit);
   if (ingredient.quantity === null || !isCountUnit(knownUnit)) return null;
-  const { line, amounts, getProduct } = readIngredientSpans(ingredient, language);
+  const { line, amounts, getProduct } = spans;
   const weight = takeWhile(amounts, ({ role }) => role !== 'alternative' && role !== 'addition')
     .flatMap(({ role, spans }) => spans.filter(hasUnit).map((span) => ({ ...span, isSize: role === 'size' })))
     .find((span) => isSaleMeasure(line, span));
