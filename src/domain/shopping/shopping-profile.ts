@@ -7,6 +7,7 @@ import { STAPLE_FOOD_IDS } from '@domain/foods/catalogue/staples';
 import { type Aisle, AISLES } from '@domain/foods/food';
 import { getFoodNames } from '@domain/foods/food-catalogue';
 import type { Language } from '@domain/languages/language';
+import { memoizeWeak } from '@domain/text/memoize-weak';
 
 import type { ProductIdentity } from './identify-product';
 import { getItemKey } from './item-key';
@@ -49,13 +50,12 @@ export const DEFAULT_SHOPPING_PROFILE: ShoppingProfile = {
 export const MAX_RECENT_NAME_COUNT = 300;
 export const MAX_ADDED_MEAL_COUNT = 5_000;
 
-const choiceIndexes = new WeakMap<readonly ProductChoice[], ReadonlyMap<string, ProductChoice>>();
+const indexChoices = memoizeWeak(
+  (choices: readonly ProductChoice[]) => new Map(choices.map((choice) => [choice.productKey, choice])),
+);
 
 function findChoice({ productChoices }: ShoppingProfile, productKey: string): ProductChoice | undefined {
-  const index =
-    choiceIndexes.get(productChoices) ?? new Map(productChoices.map((choice) => [choice.productKey, choice]));
-  choiceIndexes.set(productChoices, index);
-  return index.get(productKey);
+  return indexChoices(productChoices).get(productKey);
 }
 
 export function isStaple(profile: ShoppingProfile, productKey: string): boolean {

@@ -9,12 +9,13 @@ import { inflectCountedWords } from '@domain/parsing/ingredient-line/counted-nou
 import { getLeadingMeasures } from '@domain/parsing/ingredient-line/text-queries';
 import { getGrammaticalNumber } from '@domain/parsing/tokens/inflect-words';
 import { createTokenLine } from '@domain/parsing/tokens/token-line';
+import { memoizeWeak } from '@domain/text/memoize-weak';
 import { applyTextEdits } from '@domain/text/text-edits';
 
 import { type IdentifiableEntry, identifyContributions, identifyEntry, type ProductIdentity } from './identify-product';
 import { getItemKey } from './item-key';
 import { isBareCount, type ShoppingAmount, splitUnit, sumAmounts } from './shopping-amount';
-import type { Contribution, ShoppingEntry, ShoppingItem } from './shopping-item';
+import type { ShoppingEntry, ShoppingItem } from './shopping-item';
 import { roundUpPieceCount, weighAmounts } from './weigh-amounts';
 
 export interface ShownEntry extends ShoppingEntry {
@@ -39,9 +40,6 @@ export interface ItemSummary extends ShownEntry {
 }
 
 const REMARK_SEPARATOR = '; ';
-
-/** A tick keeps an item's contributions, and so its summary. */
-const summariesByContributions = new WeakMap<readonly Contribution[], ItemSummary>();
 
 /** Returns `name` in the number that agrees with `amount`, if that is a count and the catalogue has the noun. */
 export function inflectName(name: string, amount: ShoppingAmount | undefined, language: Language): string {
@@ -134,10 +132,11 @@ export function summarizeContributions(allContributions: readonly IdentifiableEn
   return { ...sumEntries(applyCountUnit(entries, identity), identity.language), identity, parts, includesParts };
 }
 
+/** A tick keeps an item's contributions, and so its summary. */
+const getCachedSummary = memoizeWeak(summarizeContributions);
+
 export function summarizeItem(item: ShoppingItem): ItemSummary {
-  const summary = summariesByContributions.get(item.contributions) ?? summarizeContributions(item.contributions);
-  summariesByContributions.set(item.contributions, summary);
-  return summary;
+  return getCachedSummary(item.contributions);
 }
 
 export function getItemProductKey(item: ShoppingItem): string {

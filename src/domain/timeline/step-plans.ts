@@ -13,6 +13,7 @@ import { getTotalMinutes, listSteps, type Recipe, type Step } from '@domain/reci
 import { RECIPE_LIMITS } from '@domain/recipes/recipe-limits';
 import { getRecipeLocale } from '@domain/recipes/view/recipe-view';
 import { memoizeRecent } from '@domain/text/memoize-recent';
+import { memoizeWeak } from '@domain/text/memoize-weak';
 
 import { findAlternativeSteps } from './alternative-steps';
 import type { TaskTiming } from './scheduling/schedule-types';
@@ -46,8 +47,6 @@ const COMPARED_SECONDS = { min: SECONDS_PER_MINUTE, max: 30 * SECONDS_PER_MINUTE
 const SHARE_FACTORS = { min: 0.5, max: 3, maxForOpenWait: 8 };
 /** Bounds what `SHARE_FACTORS.max` adds to a step. */
 const GROWTH_SECONDS = { min: 4 * SECONDS_PER_MINUTE, max: 8 * SECONDS_PER_MINUTE };
-
-const plansByRecipe = new WeakMap<Recipe, readonly StepPlan[]>();
 
 /** Cached by text, because each change of a length reloads the recipe. */
 const readStepText = memoizeRecent(
@@ -159,9 +158,5 @@ function buildStepPlans(recipe: Recipe): StepPlan[] {
   });
 }
 
-/** Returns the length and the demands of each step of `recipe`, in order. Each recipe object is read once. */
-export function listStepPlans(recipe: Recipe): readonly StepPlan[] {
-  const plans = plansByRecipe.get(recipe) ?? buildStepPlans(recipe);
-  plansByRecipe.set(recipe, plans);
-  return plans;
-}
+/** Returns the length and the demands of each step of a recipe, in order. Each recipe object is read once. */
+export const listStepPlans = memoizeWeak<Recipe, readonly StepPlan[]>(buildStepPlans);

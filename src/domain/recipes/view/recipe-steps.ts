@@ -18,6 +18,7 @@ import {
   type TemperatureSpan,
 } from '@domain/parsing/step-text/find-temperatures';
 import { createTokenLine, type TokenLine } from '@domain/parsing/tokens/token-line';
+import { memoizeWeak } from '@domain/text/memoize-weak';
 
 import type { RecipeContent, StepContent } from '../recipe-content';
 import { getRecipeLocale } from './recipe-view';
@@ -32,8 +33,6 @@ export interface RecipeStep {
 }
 
 type StepReader = (step: StepContent) => RecipeStep;
-
-const readersByRecipe = new WeakMap<RecipeContent, (language: Language) => StepReader>();
 
 /** "For the sauce" and "Making the sauce" have the same words. */
 function listTitleWords(title: string | null, { language }: Lexicon): string[] {
@@ -84,14 +83,15 @@ function createStepReader(recipe: RecipeContent, language: Language): StepReader
   });
 }
 
+const getReaderFactory = memoizeWeak((recipe: RecipeContent) =>
+  memoize((language: Language) => createStepReader(recipe, language)),
+);
+
 /** Returns the spans of `step`, one of the steps of `recipe`. They depend on no view, so each step is parsed once. */
 export function readRecipeStep(
   recipe: RecipeContent,
   step: StepContent,
   language: Language = getRecipeLocale(recipe).language,
 ): RecipeStep {
-  const getReader =
-    readersByRecipe.get(recipe) ?? memoize((readerLanguage: Language) => createStepReader(recipe, readerLanguage));
-  readersByRecipe.set(recipe, getReader);
-  return getReader(language)(step);
+  return getReaderFactory(recipe)(language)(step);
 }

@@ -3,17 +3,18 @@ import dropWhile from 'lodash/dropWhile';
 import trim from 'lodash/trim';
 
 import { findDurations } from '@domain/parsing/step-text/find-durations';
+import { memoizeWeak } from '@domain/text/memoize-weak';
 import type { Token } from '@domain/text/tokenize';
 
-import { getWords, memoizeByLine } from './line-tokens';
+import { getWords } from './line-tokens';
 import { isInstruction, isTimeUnit, readLeadingAmount } from './line-wording';
 import {
   containsPhrase,
+  countPhraseWords,
   createListMatcher,
   endsWithWord,
   isPhrase,
   listWords,
-  countPhraseWords,
   startsWithPhrase,
 } from './phrases';
 import {
@@ -24,6 +25,7 @@ import {
   startsWithNumber,
   trimDecoration,
 } from './text-features';
+import type { TextLine } from './text-line';
 
 const TIME_FIELD_NAMES = ['prepTime', 'cookTime', 'totalTime', 'otherTime'] as const;
 const TEXT_FIELD_NAMES = ['title', 'subject', 'source', 'author', 'tags', 'other'] as const;
@@ -194,7 +196,7 @@ export function parseFieldLine(text: string): Field[] {
 }
 
 /** Returns the fields of `line`, which must start with a label, a number or an unlabelled value. */
-export const getFields = memoizeByLine((line): readonly Field[] => {
+export const getFields = memoizeWeak((line: TextLine): readonly Field[] => {
   const words = getWords(line);
   const startsLikeField =
     words.slice(0, 2).some(isNumber) || matchLabel(words) !== null || findUnlabelledName(line.text, words) !== null;
