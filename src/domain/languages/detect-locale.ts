@@ -1,7 +1,5 @@
 import once from 'lodash/once';
 
-import type { AmountView } from '@domain/measures/amount-view';
-import type { DecimalMark } from '@domain/measures/format-quantity';
 import type { Region } from '@domain/measures/unit';
 import { foldText } from '@domain/text/fold-text';
 import { createPhraseSet, matchPhrase } from '@domain/text/phrase-index';
@@ -16,16 +14,6 @@ export interface RecipeLocale {
   readonly language: Language;
   /** Null without evidence. */
   readonly region: Region | null;
-}
-
-/** All that decides how a recipe's text is shown. */
-export interface RecipeView extends AmountView, RecipeLocale {
-  /** Of the amounts that the view writes into text. Defaults to a point. */
-  readonly decimalMark?: DecimalMark;
-  /** The cook's words for "not scaled". Without them, no line is marked. */
-  readonly unscaledMark?: string;
-  /** Formats servings that a recipe cannot store, such as "1½ servings". A range, such as "4-6", has no `count`. */
-  readonly formatServings?: (countText: string, count?: number) => string;
 }
 
 /** The start of a text decides, so that the time does not grow with its length. */

@@ -1,6 +1,6 @@
-import type { RecipeView } from '@domain/languages/detect-locale';
 import type { Language } from '@domain/languages/language';
 import type { IngredientContent } from '@domain/parsing/ingredient-line/ingredient';
+import type { RecipeView } from '@domain/recipes/view/recipe-view';
 
 import type { ShoppingAmount } from './shopping-amount';
 

@@ -1,16 +1,11 @@
 import compact from 'lodash/compact';
 
-import { isWeightOrVolume } from '@domain/measures/unit';
-
-import { findCountedNoun } from './counted-noun';
-import { formatNote } from './format-ingredient';
+import { moveCountBeforeSize, moveUnitAfterNumber, moveUnitIntoBrackets, removeCountBrackets } from './amount-order';
 import { type LineAmount, splitLeadingAmount } from './leading-amount';
-import { isFractionAfterArticle, skipSize } from './sizes';
-import { splitNote } from './split-note';
-import { splitAmountAfterName } from './trailing-amount';
+import { isFractionAfterArticle } from './sizes';
+import { moveAmountBeforeName } from './trailing-amount';
 import { listWordSpans, readWordSpan, skipFruitParts } from './word-spans';
-import { hasUnit, readAmount } from '../tokens/read-amount';
-import { readUnit } from '../tokens/read-unit';
+import { readAmount } from '../tokens/read-amount';
 import { createTokenLine, type TokenLine } from '../tokens/token-line';
 import { findUnit } from '../tokens/unit-text';
 
@@ -62,48 +57,6 @@ function splitLabelledAmount(line: TokenLine): LineAmount | null {
   return { ...amount, notePrefix: joinWords(amount.notePrefix, `(${label.getText()})`) };
 }
 
-/** Reads "gr. 200 di farina", which has its unit first. */
-function splitInvertedAmount(line: TokenLine): LineAmount | null {
-  const unitMatch = readUnit(line, 0);
-  const number = unitMatch?.unit.system === 'metric' ? readAmount(line, unitMatch.endIndex) : null;
-  if (number === null || hasUnit(number)) return null;
-  const { startIndex, endIndex } = number;
-  const text = joinWords(line.getText(startIndex, endIndex), line.getText(0, startIndex), line.getText(endIndex));
-  return splitLeadingAmount(createTokenLine(text, line.lexicon.language));
-}
-
-/** Reads "(2) eggs" and "(2) 14 oz cans". The number of "(2) salt" is that of the line. */
-function splitBracketedCount(line: TokenLine): LineAmount | null {
-  if (!line.hasAt(0, '(') || !line.isNumber(1) || !line.hasAt(2, ')')) return null;
-  if (findCountedNoun(line, 3) === null && readUnit(line, 3) === null) return null;
-  return splitLeadingAmount(createTokenLine(joinWords(line.getText(1, 2), line.getText(3)), line.lexicon.language));
-}
-
-/** Reads "400 g tin tomatoes x 2" as "2 x 400 g tin tomatoes". */
-function splitMultipliedSize(line: TokenLine): LineAmount | null {
-  const countIndex = line.tokens.findLastIndex(({ kind }) => kind === 'number');
-  if (!line.isMultiplicationSign(countIndex - 1) || !isWeightOrVolume(readAmount(line, 0)?.unit)) return null;
-  const product = line.slice(0, line.skipBack(countIndex - 1, '(,'));
-  const noteIndex = line.skip(countIndex + 1, ')');
-  // In "pastry, cut 4 x 6" the sign joins two sides.
-  if (splitNote(product).note !== null || (noteIndex < line.length && !line.hasAt(noteIndex, '(,'))) return null;
-  if (product.tokens.slice(skipSize(product, 0)).some(({ kind }) => kind === 'number')) return null;
-  const note = formatNote(line.getText(line.skip(noteIndex, ',')));
-  const text = `${line.getText(countIndex, countIndex + 1)} x ${product.getText()}${note}`;
-  return splitLeadingAmount(createTokenLine(text, line.lexicon.language));
-}
-
-/** Reads "1 (15) ounce can", whose bracket closes early, as "1 (15 ounce) can". "Two (2) pounds" repeats its number. */
-function splitBracketedSize(line: TokenLine): LineAmount | null {
-  const size = line.hasAt(1, '(') ? readAmount(line, 2) : null;
-  if (size?.unit !== null || !line.isNumber(0) || !line.hasAt(size.endIndex, ')')) return null;
-  const unitMatch = readUnit(line, line.skip(size.endIndex, ')', '-'));
-  if (unitMatch?.unit.kind !== 'mass' || unitMatch.unit.system !== 'us') return null;
-  const { startIndex, endIndex } = unitMatch;
-  const text = `${line.getText(0, size.endIndex)} ${line.getText(startIndex, endIndex)}) ${line.getText(endIndex)}`;
-  return splitLeadingAmount(createTokenLine(text, line.lexicon.language));
-}
-
 /** Returns whether the first token adds nothing to the amount after it: "• 2", "x3", "a ½ cup", "1 scant ½ cup". */
 function startsWithFiller(line: TokenLine): boolean {
   if (line.getKey(0) === '1' && line.hasAt(1, 'unitModifiers')) {
@@ -114,18 +67,24 @@ function startsWithFiller(line: TokenLine): boolean {
   return isBullet || (line.isMultiplicationSign(0) && line.isNumber(1)) || isFractionAfterArticle(line, 1);
 }
 
+/** `rewrite` returns the text of `line` in the usual order, with its amount first, or null if it does not apply. */
+function splitRewrittenLine(line: TokenLine, rewrite: (line: TokenLine) => string | null): LineAmount | null {
+  const text = rewrite(line);
+  return text === null ? null : splitLeadingAmount(createTokenLine(text, line.lexicon.language));
+}
+
 /** Takes the amount out of `line`, whether it starts the line, ends it, or follows a label or "juice of". */
 export function splitLineAmount(line: TokenLine): LineAmount {
   const start = startsWithFiller(line) ? line.slice(1) : line;
   const amount =
-    splitMultipliedSize(start) ??
-    splitBracketedSize(start) ??
+    splitRewrittenLine(start, moveCountBeforeSize) ??
+    splitRewrittenLine(start, moveUnitIntoBrackets) ??
     splitLeadingAmount(start) ??
     splitQualifiedAmount(start) ??
-    splitInvertedAmount(line) ??
-    splitBracketedCount(line) ??
+    splitRewrittenLine(line, moveUnitAfterNumber) ??
+    splitRewrittenLine(line, removeCountBrackets) ??
     splitFruitCount(line) ??
     splitLabelledAmount(line) ??
-    splitAmountAfterName(line);
+    splitRewrittenLine(line, moveAmountBeforeName);
   return amount ?? { quantity: null, quantityMax: null, unit: null, rest: line };
 }

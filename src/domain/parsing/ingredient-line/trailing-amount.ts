@@ -5,12 +5,11 @@ import type { UnitKey } from '@domain/measures/unit';
 import { findCountedNoun } from './counted-noun';
 import { MAX_BARE_COUNT } from './food-count';
 import { formatNote } from './format-ingredient';
-import { type LineAmount, splitLeadingAmount } from './leading-amount';
 import { splitNote } from './split-note';
 import { listWordSpans, readWordSpan, type WordRole } from './word-spans';
 import { type AmountSpan, readAmount } from '../tokens/read-amount';
 import { readCountUnit, readUnit } from '../tokens/read-unit';
-import { createTokenLine, type TokenLine } from '../tokens/token-line';
+import type { TokenLine } from '../tokens/token-line';
 
 /** More words before a final amount are a sentence, whose order must stay. */
 const MAX_NAME_WORD_COUNT = 7;
@@ -36,8 +35,8 @@ function isCountAfter(text: TokenLine, { quantity }: AmountSpan): boolean {
   );
 }
 
-/** Reads an amount that only a size and a note may follow: "flour (200 g)", "milk x3", "onions - 2 large, sliced". */
-export function splitAmountAfterName(line: TokenLine): LineAmount | null {
+/** Moves an amount that only a size and a note may follow: "flour (200 g)", "milk x3", "onions - 2 large, sliced". */
+export function moveAmountBeforeName(line: TokenLine): string | null {
   const firstIndex = line.tokens.findIndex(({ kind }, index) => kind === 'number' && readAmount(line, index));
   // In "tuna (5 oz), 2 cans" the brackets belong to the name.
   const laterIndex = line.skip(line.skipBrackets(line.indexOf('(', 0, firstIndex)), ',:-x×');
@@ -73,8 +72,7 @@ export function splitAmountAfterName(line: TokenLine): LineAmount | null {
   const noteText = formatNote(note.getText(note.skip(0, ',;:-')));
   const nameParts = [name.getText(), rest.getText(0, sizeEndIndex)];
   if (line.lexicon.words.headPosition === 'last') nameParts.reverse();
-  const text = `${amountText} ${nameParts.join(' ').trim()}${noteText}`;
-  return splitLeadingAmount(createTokenLine(text, line.lexicon.language));
+  return `${amountText} ${nameParts.join(' ').trim()}${noteText}`;
 }
 
 /** Splits "large garlic cloves" into the unit "large cloves" and the name "garlic". Returns null for other names. */

@@ -1,6 +1,5 @@
 import round from 'lodash/round';
 
-import { findFood } from '@domain/foods/find-food';
 import type { Food, FoodMatch, FoodName } from '@domain/foods/food';
 import { getFoodNames } from '@domain/foods/food-catalogue';
 import type { Language } from '@domain/languages/language';
@@ -106,7 +105,7 @@ export function listProducts(listedLine: ListedLine, language: Language): Listed
   const { ingredient } = listedLine;
   const productLines = splitAlternatives(readProductLine(ingredient, language));
   const unit = findUnit(ingredient.unit, getLexicon(language));
-  const matches = productLines.map((line) => findFood(line.listKeys(), language));
+  const matches = productLines.map((line) => line.findFood());
   // Without a match, the brackets or the note may name the food: "Haferflocken (oats)".
   const firstMatchIndex = Math.max(0, matches.findIndex(Boolean));
 

@@ -1,5 +1,4 @@
 import { convertFoodMeasure, isConvertible } from '@domain/foods/convert-food-measure';
-import type { RecipeView } from '@domain/languages/detect-locale';
 import { isInSystem } from '@domain/measures/convert-measure';
 import { areEquivalent, type QuantityBounds, scaleMeasure, scaleRange } from '@domain/measures/measure';
 import { normalizeSum } from '@domain/measures/normalize-sum';
@@ -8,6 +7,8 @@ import { type IngredientAmount, isScalable } from '@domain/parsing/ingredient-li
 import { type AmountSpan, getUnitText, hasUnit, type MeasureSpan } from '@domain/parsing/tokens/read-amount';
 import type { TokenLine } from '@domain/parsing/tokens/token-line';
 import { formatWrittenAmount } from '@domain/parsing/tokens/unit-text';
+
+import type { RecipeView } from './recipe-view';
 
 /** An amount as it is shown. */
 export interface ShownAmount extends QuantityBounds {

@@ -1,13 +1,13 @@
 import clamp from 'lodash/clamp';
 import round from 'lodash/round';
 
-import type { RecipeView } from '@domain/languages/detect-locale';
 import type { Unit } from '@domain/measures/unit';
 import type { IngredientContent } from '@domain/parsing/ingredient-line/ingredient';
 import { findUnit } from '@domain/parsing/tokens/unit-text';
 
 import type { RecipeContent } from '../recipe-content';
 import { RECIPE_LIMITS } from '../recipe-limits';
+import type { RecipeView } from './recipe-view';
 import { getRemainderQuantity } from './remainder-quantity';
 import { getShownIngredient } from './shown-ingredient';
 

@@ -1,11 +1,21 @@
-import { detectLocale, type RecipeLocale, type RecipeView } from '@domain/languages/detect-locale';
+import { detectLocale, type RecipeLocale } from '@domain/languages/detect-locale';
 import type { AmountView } from '@domain/measures/amount-view';
+import type { DecimalMark } from '@domain/measures/format-quantity';
+import { memoizeWeak } from '@domain/text/memoize-weak';
 
 import type { RecipeContent } from '../recipe-content';
 
-type RecipeText = Pick<RecipeContent, 'source' | 'ingredientSections' | 'stepSections'>;
+/** All that decides how a recipe's text is shown. */
+export interface RecipeView extends AmountView, RecipeLocale {
+  /** Of the amounts that the view writes into text. Defaults to a point. */
+  readonly decimalMark?: DecimalMark;
+  /** The cook's words for "not scaled". Without them, no line is marked. */
+  readonly unscaledMark?: string;
+  /** Formats servings that a recipe cannot store, such as "1½ servings". A range, such as "4-6", has no `count`. */
+  readonly formatServings?: (countText: string, count?: number) => string;
+}
 
-const localesByRecipe = new WeakMap<RecipeText, RecipeLocale>();
+type RecipeText = Pick<RecipeContent, 'source' | 'ingredientSections' | 'stepSections'>;
 
 function joinRecipeText({ ingredientSections, stepSections }: RecipeText): string {
   return [
@@ -16,11 +26,7 @@ function joinRecipeText({ ingredientSections, stepSections }: RecipeText): strin
   ].join('\n');
 }
 
-export function getRecipeLocale(recipe: RecipeText): RecipeLocale {
-  const locale = localesByRecipe.get(recipe) ?? detectLocale(joinRecipeText(recipe), recipe.source);
-  localesByRecipe.set(recipe, locale);
-  return locale;
-}
+export const getRecipeLocale = memoizeWeak((recipe: RecipeText) => detectLocale(joinRecipeText(recipe), recipe.source));
 
 /** Adds the language and region of `recipe` to `amountView`. Screens, shared text and print all start from here. */
 export function getRecipeView(recipe: RecipeText, { scaleFactor, unitSystem }: AmountView): RecipeView {

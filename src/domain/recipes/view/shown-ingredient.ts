@@ -1,5 +1,4 @@
 import { APPROXIMATION_SIGN } from '@domain/foods/convert-food-measure';
-import type { RecipeView } from '@domain/languages/detect-locale';
 import type { Language } from '@domain/languages/language';
 import { scaleRange } from '@domain/measures/measure';
 import { isWeightOrVolume } from '@domain/measures/unit';
@@ -24,6 +23,7 @@ import { findUnit, inflectUnit } from '@domain/parsing/tokens/unit-text';
 import { applyTextEdits, type TextEdit } from '@domain/text/text-edits';
 
 import { type AmountRewrite, formatRemainder, formatShownAmount, listAmountRewrites } from './amount-rewrites';
+import type { RecipeView } from './recipe-view';
 
 /** The spans do not depend on the scale or the unit system, so a change of either does not read the text again. */
 const spansByIngredient = new WeakMap<IngredientContent, IngredientSpans>();

@@ -1,11 +1,11 @@
 import { isInRange } from '@domain/errors/number-range';
-import type { RecipeView } from '@domain/languages/detect-locale';
 import { formatQuantity } from '@domain/measures/format-quantity';
 
 import { removeYieldLabel } from '../content/parse-yield';
 import { createServingFields, type RecipeContent, type RecipeYield, type StepContent } from '../recipe-content';
 import { RECIPE_LIMITS } from '../recipe-limits';
 import { getShownServings } from './recipe-scaling';
+import type { RecipeView } from './recipe-view';
 import { getShownIngredient } from './shown-ingredient';
 import { getStepTextSegments } from './shown-step';
 

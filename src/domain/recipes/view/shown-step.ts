@@ -1,7 +1,6 @@
 import { APPROXIMATION_SIGN } from '@domain/foods/convert-food-measure';
 import { CUP_VARIANTS, type Product } from '@domain/foods/food';
 import { parseFood } from '@domain/foods/parse-food';
-import type { RecipeView } from '@domain/languages/detect-locale';
 import { convertDegrees } from '@domain/measures/temperature';
 import { FIT_RANKS } from '@domain/parsing/step-ingredients/product-fit';
 import type { StepAmountSpan } from '@domain/parsing/step-text/find-amounts';
@@ -11,6 +10,7 @@ import { MAX_CONTEXT_TOKEN_COUNT } from '@domain/parsing/step-text/span-context'
 import type { RecipeContent, StepContent } from '../recipe-content';
 import { findTargetForm, formatShownAmount, scaleSpan } from './amount-rewrites';
 import { readRecipeStep, type RecipeStep } from './recipe-steps';
+import type { RecipeView } from './recipe-view';
 
 export interface StepTextSegment {
   readonly text: string;

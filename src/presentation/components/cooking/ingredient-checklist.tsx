@@ -1,9 +1,9 @@
 import { Fragment, type ReactNode } from 'react';
 
-import type { RecipeView } from '@domain/languages/detect-locale';
 import { formatIngredientParts, joinIngredientParts } from '@domain/parsing/ingredient-line/format-ingredient';
 import type { Ingredient } from '@domain/parsing/ingredient-line/ingredient';
 import type { Recipe } from '@domain/recipes/recipe';
+import type { RecipeView } from '@domain/recipes/view/recipe-view';
 import { getShownIngredient } from '@domain/recipes/view/shown-ingredient';
 import { useServices } from '@presentation/hooks/use-services';
 

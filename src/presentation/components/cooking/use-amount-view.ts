@@ -1,10 +1,9 @@
 import { useStore } from 'zustand';
 
 import type { CookingProgress } from '@domain/cooking/cooking-progress';
-import type { RecipeView } from '@domain/languages/detect-locale';
 import type { AmountView } from '@domain/measures/amount-view';
 import type { Recipe } from '@domain/recipes/recipe';
-import { getRecipeView } from '@domain/recipes/view/recipe-view';
+import { getRecipeView, type RecipeView } from '@domain/recipes/view/recipe-view';
 import { useServices } from '@presentation/hooks/use-services';
 import { useSetting } from '@presentation/hooks/use-setting';
 import { useStrings } from '@presentation/i18n/use-strings';

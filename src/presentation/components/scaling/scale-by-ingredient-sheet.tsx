@@ -1,11 +1,11 @@
 import { Fragment, type ReactNode } from 'react';
 
 import { isInRange } from '@domain/errors/number-range';
-import type { RecipeView } from '@domain/languages/detect-locale';
 import { formatIngredientLine } from '@domain/parsing/ingredient-line/format-ingredient';
 import type { Ingredient } from '@domain/parsing/ingredient-line/ingredient';
 import type { Recipe } from '@domain/recipes/recipe';
 import { getIngredientScaleFactor, hasScalableQuantity, SCALE_FACTOR_RANGE } from '@domain/recipes/view/recipe-scaling';
+import type { RecipeView } from '@domain/recipes/view/recipe-view';
 import { getShownIngredient } from '@domain/recipes/view/shown-ingredient';
 import { useStrings } from '@presentation/i18n/use-strings';
 

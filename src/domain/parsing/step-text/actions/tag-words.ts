@@ -23,8 +23,6 @@ export interface TaggedWord extends TokenSpan {
   readonly tag: WordTag;
 }
 
-const EM_DASH = '—';
-
 /** Of two lists that match equally many tokens, the first applies. */
 const TAGGED_TERMS = [
   ['particle', 'particles'],
@@ -76,7 +74,7 @@ function matchWord(step: TokenLine, index: number): PhraseMatch<WordTag> {
   if (word.value === 'adverb') return { value: 'adverb', endIndex: step.skip(endIndex, '.') };
   // The apostrophe of "confectioners' sugar" is no punctuation.
   if (step.isAttached(endIndex)) endIndex = step.skip(endIndex, "'");
-  while (step.isJoiningHyphen(endIndex) && step.tokens[endIndex]?.text !== EM_DASH) endIndex += 2;
+  while (step.isJoiningHyphen(endIndex)) endIndex += 2;
   // A compound is a verb if it starts with one, as "faites-les" does. "All-purpose" is no determiner.
   return { value: endIndex === word.endIndex || word.value === 'verb' ? word.value : 'content', endIndex };
 }

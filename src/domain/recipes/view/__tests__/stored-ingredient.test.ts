@@ -1,6 +1,6 @@
-import type { RecipeView } from '@domain/languages/detect-locale';
 import { formatIngredientLine } from '@domain/parsing/ingredient-line/format-ingredient';
 
+import type { RecipeView } from '../recipe-view';
 import { getShownIngredient } from '../shown-ingredient';
 
 const VIEW: RecipeView = {
