@@ -6,6 +6,9 @@ import type { IngredientContent } from './ingredient';
 import { findIngredientFood } from './ingredient-food';
 import { listClauses } from './line-clauses';
 
+/** The result is read as a line of its own, which may add a food in turn. This bound keeps that linear. */
+const MAX_CLAUSE_TOKEN_COUNT = 60;
+
 function isTinned(ingredient: IngredientContent, language: Language): boolean {
   const product = findIngredientFood(ingredient, language);
   return product !== null && getAisle(product) === 'tins';
@@ -21,7 +24,7 @@ export function findAddedIngredientText(ingredient: IngredientContent, language:
     const minIndex = clauseIndex === 0 ? 1 : 0;
     const verbIndex = clause.indexOf('additionVerbs', minIndex);
     const linkIndex = clause.indexOf('additionLinks');
-    if (verbIndex === -1 || linkIndex < minIndex) continue;
+    if (verbIndex === -1 || linkIndex < minIndex || clause.length > MAX_CLAUSE_TOKEN_COUNT) continue;
     if (clause.hasAt(verbIndex, 'packingVerbs') && isTinned(ingredient, language)) return '';
     const endIndex = verbIndex > linkIndex ? verbIndex : clause.length;
     const lastLinkIndex = clause.tokens.findLastIndex((_, index) => clause.hasAt(index, 'additionLinks'));

@@ -1,3 +1,6 @@
+import keyBy from 'lodash/keyBy';
+import range from 'lodash/range';
+
 import type { FoodMention, WordRange } from '@domain/foods/food';
 
 import { isVerbForm, readWordSpan, type WordSpan } from './word-spans';
@@ -26,20 +29,21 @@ function isFoodPart(line: TokenLine, { food, startIndex, endIndex }: FoodMention
 export function listSegments(line: TokenLine, words: readonly WordSpan[]): Segment[] {
   const mentions = line.listFoods();
   const spans = [...mentions, ...line.scanSpans(readAmount)];
+  const innerIndexes = new Set(spans.flatMap(({ startIndex, endIndex }) => range(startIndex + 1, endIndex - 1, 1)));
   const runs = [{ words: [] as WordSpan[], followsConjunction: false }];
   for (const word of words) {
-    const isInSpan = spans.some(({ startIndex, endIndex }) => startIndex < word.startIndex && word.endIndex < endIndex);
-    if (isInSpan || !isSegmentBoundary(line, word)) runs.at(-1)?.words.push(word);
+    if (innerIndexes.has(word.startIndex) || !isSegmentBoundary(line, word)) runs.at(-1)?.words.push(word);
     else runs.push({ words: [], followsConjunction: word.role !== 'separator' });
   }
   const wholeFoods = mentions.filter((mention) => !isFoodPart(line, mention));
+  const foodsByIndex = keyBy(wholeFoods, 'startIndex');
   return runs
     .filter((run) => run.words.length > 0)
     .map((run) => ({
       ...run,
       startIndex: run.words[0]?.startIndex ?? 0,
       endIndex: run.words.at(-1)?.endIndex ?? 0,
-      mentions: wholeFoods.filter((mention) => run.words.some((word) => word.startIndex === mention.startIndex)),
+      mentions: run.words.flatMap(({ startIndex }) => foodsByIndex[startIndex] ?? []),
     }));
 }
 

@@ -134,8 +134,8 @@ function hasNoun(name: TokenLine): boolean {
 
 /** Gives a name without a noun that of the next one: "50 g dark and 50 g milk chocolate", "1 red pepper and 1 green". */
 function completeName(name: TokenLine, index: number, names: readonly TokenLine[]): string {
-  const model = [...names.slice(index), ...names].find(hasNoun);
-  if (model === undefined || hasNoun(name)) return name.text;
+  const model = hasNoun(name) ? undefined : [...names.slice(index), ...names].find(hasNoun);
+  if (model === undefined) return name.text;
   // The first name of "1 tbsp (about) plus 1 tsp mirin" has no adjective either.
   const hasAdjectives = model.length > 1 && name.skipBrackets(0) < name.length;
   const adjective = findColour(model) ?? model.getSpan(0, readWordSpan(model, 0).endIndex);
