@@ -39,8 +39,8 @@ export interface DocumentWords {
   readonly replyPrefixes: PhraseList;
   /** What stands for a missing value, such as "n/a". */
   readonly placeholders: PhraseList;
-  /** Words that make the number before them a time of day. */
-  readonly clockWords?: PhraseList;
+  /** What follows a time on the 12-hour clock. */
+  readonly clockSuffixes?: PhraseList;
   readonly servingsLabels: PhraseList;
   readonly yieldLabels: PhraseList;
   readonly prepTimeLabels: PhraseList;
@@ -82,6 +82,8 @@ export interface DocumentWords {
   readonly kitchenWords: PhraseList;
   /** The words of order and direction that even a step without a verb has: "Onions first, then the spices". */
   readonly directionWords: PhraseList;
+  /** Where or when a food is added in a step without a verb, such as "in a" and "on top". */
+  readonly locationPhrases: PhraseList;
   /** Definite articles and conjunctions, which sentences have and ingredients lack. */
   readonly clauseWords: PhraseList;
   /** Words that cannot end a sentence or an ingredient. */

@@ -14,11 +14,15 @@ import { isScaleControl } from './lines/line-wording';
 import { getMatchRatio, removeParentheses, startsWithNumber } from './lines/text-features';
 import { assertLineCount } from './lines/text-limits';
 import { type DocumentLine, isRow, type TextLine } from './lines/text-line';
-import { getRowKey } from './roles/analyse-lines';
-import { type AssignedLine, assignRoles } from './roles/assign-roles';
-import { getLineEvidence } from './roles/line-evidence';
+import { assignPageRoles } from './page/assign-page-roles';
+import { hasMissedRows } from './page/has-missed-rows';
+import { isWholePage } from './page/is-whole-page';
+import { analyseLines } from './roles/analyse-lines';
+import { type AssignedLine, type Evidence, hasEvidence } from './roles/analysed-line';
+import { assignNoteRoles } from './roles/assign-note-roles';
+import { getTextStyle, listLineEvidence } from './roles/line-evidence';
 import { createNeighbourAnalyser } from './roles/neighbour-evidence';
-import { scoreLine } from './roles/sequence-model';
+import { scoreLine } from './roles/scores';
 
 export interface RecipeDocument {
   /** Every word of the input, in order. A wrapped sentence is one line, and a list within a line is several. */
@@ -33,22 +37,16 @@ const MAX_DOUBTFUL_ROW_RATIO = 0.2;
 const MIN_PLAUSIBLE_INGREDIENT_RATIO = 0.25;
 const MIN_MEASURE_COUNT = 2;
 const MAX_HEADING_LENGTH = 100;
-/** How far outside the lists a missed row is looked for, in lines. An article further away paraphrases the recipe. */
-const MAX_ROW_DISTANCE = 8;
-const MIN_MISSED_ROW_COUNT = 2;
-
-function hasStepWording({ evidence }: AssignedLine): boolean {
-  return evidence.instruction || evidence.laterInstruction || evidence.timing;
-}
 
 /** Any document may have a list and commands, so a recipe needs foods, measures or a heading above its ingredients. */
 function isRecipe(lines: readonly AssignedLine[]): boolean {
   const ingredients = lines.filter(({ role }) => role === 'ingredient');
   if (ingredients.length > 0 && lines.some(({ headedPart }) => headedPart === 'ingredient')) return true;
-  const isMeasured = ({ evidence }: AssignedLine): boolean => evidence.measure || evidence.knownIngredient;
-  const plausibleRatio = getMatchRatio(ingredients, (row) => row.evidence.food || isMeasured(row));
-  const measureCount = ingredients.filter(isMeasured).length;
-  const hasSteps = lines.some((row) => row.role === 'step' && (hasStepWording(row) || row.position === 'step'));
+  const plausibleRatio = getMatchRatio(ingredients, (line) => hasEvidence(line, 'food', 'measure', 'knownIngredient'));
+  const measureCount = ingredients.filter((line) => hasEvidence(line, 'measure', 'knownIngredient')).length;
+  const hasSteps = lines.some(
+    (line) => line.role === 'step' && hasEvidence(line, 'instruction', 'laterInstruction', 'timing', 'underSteps'),
+  );
   return (
     plausibleRatio >= MIN_PLAUSIBLE_INGREDIENT_RATIO &&
     (hasSteps || measureCount >= MIN_MEASURE_COUNT || (measureCount > 0 && ingredients.length > MIN_MEASURE_COUNT))
@@ -56,24 +54,8 @@ function isRecipe(lines: readonly AssignedLine[]): boolean {
 }
 
 /** Returns true for an ingredient or a step that owes its role to its neighbours. */
-function isAmbiguous({ role, scores }: AssignedLine): boolean {
-  const { ingredient = 0, step = 0 } = scores ?? {};
+function isAmbiguous({ role, scores: { ingredient, step } }: AssignedLine): boolean {
   return role === 'step' ? step <= Math.max(0, ingredient) : ingredient <= Math.max(0, step);
-}
-
-/** Returns true if left-out lines beside the lists read as ingredients or steps that the lists lack. */
-function hasMissedRows(lines: readonly AssignedLine[]): boolean {
-  const hasRowWording = ({
-    line,
-    evidence: { measure, food, instruction, sentence, narrative },
-  }: AssignedLine): boolean => (measure && food && line.region !== 'aside') || (instruction && sentence && !narrative);
-  const rowKeys = new Set(lines.filter(isRow).map(getRowKey));
-  const missedRows = lines
-    .slice(Math.max(lines.findIndex(isRow) - MAX_ROW_DISTANCE, 0), lines.findLastIndex(isRow) + 1 + MAX_ROW_DISTANCE)
-    .filter(
-      (row) => row.role === 'leftOut' && row.insertion === null && hasRowWording(row) && !rowKeys.has(getRowKey(row)),
-    );
-  return missedRows.length >= MIN_MISSED_ROW_COUNT;
 }
 
 function splitWithinRegion(line: TextLine, language: Language): TextLine[] {
@@ -90,7 +72,9 @@ export function classifyLines(sourceLines: readonly TextLine[]): AssignedLine[] 
   const rowLines = joinLoneMarkers(joinCells(markStepNumbers(itemLines), language));
   const lines = splitRunOnLines(joinWrappedLines(rowLines, language), language);
   assertLineCount(lines.length);
-  return assignRoles(lines, language);
+  const analysedLines = analyseLines(lines, language);
+  // Without a list, nothing shows which lines of a page could be left out.
+  return (isWholePage(analysedLines) && assignPageRoles(analysedLines)) || assignNoteRoles(analysedLines, language);
 }
 
 /**
@@ -133,12 +117,19 @@ export function readList(
   const rowLines = rowRole === 'step' ? markStepNumbers(sourceLines) : joinCells(sourceLines, language);
   const lines = joinWrappedLines(joinLoneMarkers(rowLines), language);
   // Many lists have no line that can be a heading.
-  const getNeighbourAnalyser = once(() => createNeighbourAnalyser(lines, true));
+  const getStyle = once(() => getTextStyle(lines, language));
+  const getNeighbourAnalyser = once(() => createNeighbourAnalyser(lines, false));
   return lines.map((line, index) => {
     if (line.role !== undefined || line.marker === 'heading' || isScaleControl(line))
       return { ...line, role: line.role ?? 'heading' };
     if (line === lines.at(-1) || !canBeHeading(line)) return { ...line, role: rowRole };
-    const scores = scoreLine([getLineEvidence(line, language), getNeighbourAnalyser()(line, index)], 'note');
-    return { ...line, role: scores[`${rowRole}Heading`] > scores[rowRole] ? 'heading' : rowRole };
+    const evidence: Evidence[] = [
+      'inList',
+      ...listLineEvidence(line, getStyle()),
+      ...getNeighbourAnalyser()(line, index),
+    ];
+    const scores = scoreLine(evidence);
+    const isHeading = scores[`${rowRole}Heading`] > scores[rowRole];
+    return { ...line, role: isHeading ? 'heading' : rowRole };
   });
 }

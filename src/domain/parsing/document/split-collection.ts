@@ -6,12 +6,13 @@ import { splitLines } from '@domain/text/split-lines';
 import { parseMarkup } from './layout/parse-markup';
 import { getFields } from './lines/fields';
 import { getWords } from './lines/line-tokens';
-import { findHeadedPart, matchPartHeading, type Part } from './lines/part-headings';
+import { findHeadedPart, matchPartHeading } from './lines/part-headings';
 import { containsPhrase, endsWithWord, isPhrase, listWords, startsWithPhrase } from './lines/phrases';
 import { assertLineCount } from './lines/text-limits';
 import type { TextLine } from './lines/text-line';
 import { buildDocument, classifyLines, type RecipeDocument } from './read-document';
-import type { AssignedLine } from './roles/assign-roles';
+import { type AssignedLine, hasEvidence } from './roles/analysed-line';
+import { canBeTitle } from './roles/find-title';
 
 /** A run of lines that may be one recipe. It is classified once, on first use. */
 export interface Chunk {
@@ -40,20 +41,22 @@ function splitAt(lines: readonly TextLine[], startIndexes: readonly number[]): C
   return [0, ...startIndexes].map((startIndex, index) => createChunk(lines.slice(startIndex, startIndexes[index])));
 }
 
-function hasHeading({ getAssignedLines }: Chunk, part: Part): boolean {
-  return getAssignedLines().some(({ headedPart }) => headedPart === part);
+function hasHeading({ getAssignedLines }: Chunk, name: 'ingredientsHeading' | 'stepsHeading'): boolean {
+  return getAssignedLines().some((line) => hasEvidence(line, name));
 }
 
 function startsRecipe(chunk: Chunk): boolean {
   const { lines, isRecipe } = chunk.getDocument();
   const hasTitle = lines[0]?.role === 'field' || lines.some(({ role }) => role === 'title');
-  return hasTitle && (isRecipe || hasHeading(chunk, 'step'));
+  return hasTitle && (isRecipe || hasHeading(chunk, 'stepsHeading'));
 }
 
 function isWholeRecipe(chunk: Chunk): boolean {
   const { lines, isRecipe } = chunk.getDocument();
   return (
-    isRecipe && startsRecipe(chunk) && (hasHeading(chunk, 'ingredient') || lines.some(({ role }) => role === 'step'))
+    isRecipe &&
+    startsRecipe(chunk) &&
+    (hasHeading(chunk, 'ingredientsHeading') || lines.some(({ role }) => role === 'step'))
   );
 }
 
@@ -116,28 +119,21 @@ function splitAtHeadings(lines: readonly TextLine[]): Chunk[] {
 }
 
 /** "Lemon sauce" may be part of the recipe above it, unlike "Leek soup". */
-function canBeComponent({ words, evidence }: AssignedLine): boolean {
-  const isDish = words.length > 1 && endsWithWord(words, 'dishNouns');
-  return evidence.sectionPhrase || evidence.sectionNoun || evidence.colon || (evidence.componentNoun && !isDish);
+function canBeComponent(line: AssignedLine): boolean {
+  const isDish = line.words.length > 1 && endsWithWord(line.words, 'dishNouns');
+  return hasEvidence(line, 'sectionPhrase', 'sectionNoun', 'colon') || (hasEvidence(line, 'componentNoun') && !isDish);
 }
 
 /** Returns the index in `lines`, which lead from a step to an ingredient, of a name that is not a component's, or -1. */
 function findNextTitle(lines: readonly AssignedLine[]): number {
   const hasOwnHeader = lines.some(({ headedPart, insertion }) => headedPart === 'ingredient' || insertion === 'field');
-  const isTitle = (analysis: AssignedLine): boolean => {
-    const { line, words, fields, insertion, headedPart, evidence } = analysis;
-    if (fields.length > 0) return fields.some(({ name }) => name === 'title');
-    if (
-      insertion !== null ||
-      headedPart !== null ||
-      line.marker === 'heading' ||
-      startsWithPhrase(words, 'purposeWords')
-    )
-      return false;
-    if (evidence.sentence || evidence.manyWords || evidence.number || evidence.bullet || evidence.measure) return false;
+  const isTitle = (line: AssignedLine): boolean => {
+    if (line.fields.some(({ name }) => name === 'title')) return true;
+    if (line.insertion !== null || line.line.marker === 'heading') return false;
+    if (!canBeTitle(line) || hasEvidence(line, 'sentence', 'manyWords')) return false;
     return hasOwnHeader
-      ? !isPhrase(words, 'sectionNouns')
-      : !(canBeComponent(analysis) || evidence.clause || evidence.timing);
+      ? !isPhrase(line.words, 'sectionNouns')
+      : !canBeComponent(line) && !hasEvidence(line, 'clause', 'timing');
   };
   const headingIndex = lines.findIndex(({ headedPart }) => headedPart === 'ingredient');
   return lines.slice(0, headingIndex === -1 ? undefined : headingIndex).findLastIndex(isTitle);

@@ -4,7 +4,10 @@ import { countWords, endsSentence } from '../lines/text-features';
 import { parseTextLine, type TextLine } from '../lines/text-line';
 
 /** "2", "2/8", "2 Add", "2 - add", "2: add" or "(2) add": a step number only in a sequence, since it may be a quantity. */
-const AMBIGUOUS_NUMBER = /^\(?(\d{1,3})(?:$| ?\/ ?\d\d?$|\) | ?[-–—:/] ?(?=[^\s\d])| ?(?=[A-ZÀ-ÞΑ-ΩА-Я][^.\d]))/;
+const AMBIGUOUS_NUMBER = new RegExp(
+  String.raw`^\(?(\d{1,3})(?:$| ?/ ?\d\d?$|\) | ?[-–—:/] ?(?=\p{L})| ?(?=\p{Lu}[\p{L} ]))`,
+  'u',
+);
 const MIN_SENTENCE_WORD_COUNT = 4;
 
 /** Turns a heading that is only a step number, such as "### Step 2", into a number. */

@@ -6,7 +6,7 @@ import { containsProduct } from '@domain/parsing/ingredient-line/text-queries';
 import { isPlainLine, joinLines } from './join-lines';
 import { getWords } from '../lines/line-tokens';
 import { isInstruction, listFoods } from '../lines/line-wording';
-import { endsWithWord, isPhrase, listWords, startsWithPhrase } from '../lines/phrases';
+import { containsPhrase, endsWithWord, isPhrase, listWords, startsWithPhrase } from '../lines/phrases';
 import {
   endsSentence,
   isTitleCase,
@@ -89,15 +89,23 @@ function isWithinStep({ firstLine, previousLine, line: { text }, isOverflow }: L
   return hasSentenceEnd(text) || isInstruction(firstLine.text) || (!!isOverflow && text.length >= MIN_WRAP_WIDTH);
 }
 
+/** Returns true for a question, and for an unpunctuated line such as "we had it twice" or "see you on sunday". */
+function isSmallTalk(line: TextLine): boolean {
+  if (hasSentenceEnd(line.text)) return line.text.endsWith('?');
+  return startsWithPhrase(getWords(line), 'narrativeWords') || containsPhrase(getWords(line), 'smallTalkWords');
+}
+
 function continuesSentence(lineBreak: LineBreak, canBeTitle: boolean): boolean {
   const { firstLine, isOverflow } = lineBreak;
   const { text } = lineBreak.line;
   const isLowerCase = startsWithLowerCase(text);
   // From an author who types no capitals, only a full stop shows that a line completes a sentence.
-  if (startsWithLowerCase(firstLine.text)) return isLowerCase && text.endsWith('.') && !isInstruction(text);
-  if (isLowerCase) return isOverflow || text.length >= MIN_WRAP_WIDTH || (hasSentenceEnd(text) && !text.endsWith('?'));
-  if (CASELESS_CONTINUATION.test(text)) return (isOverflow || hasSentenceEnd(text)) && isWithinStep(lineBreak);
-  return !!isOverflow && !canBeTitle && !isInstruction(text) && isWithinStep(lineBreak);
+  if (startsWithLowerCase(firstLine.text)) return isLowerCase && endsSentence(text) && !isInstruction(text);
+  if (isLowerCase)
+    return hasSentenceEnd(text) || text.length >= MIN_WRAP_WIDTH || (isOverflow ?? isInstruction(firstLine.text));
+  const isCaseless = CASELESS_CONTINUATION.test(text);
+  if (!isOverflow) return isCaseless && hasSentenceEnd(text) && !isTitleCase(removeParentheses(firstLine.text));
+  return (isCaseless || !(canBeTitle || isInstruction(text))) && isWithinStep(lineBreak);
 }
 
 function continuesLine(lineBreak: LineBreak, language: Language, canBeTitle: boolean): boolean {
@@ -107,14 +115,15 @@ function continuesLine(lineBreak: LineBreak, language: Language, canBeTitle: boo
   if (previousText.lastIndexOf('(') > previousText.lastIndexOf(')') && /^[^(:]+\)/.test(text)) return true;
 
   const [isLowerCase, isMeasured] = [startsWithLowerCase(text), startsWithNumber(firstLine.text)];
-  const isFull = isOverflow || inRange(previousText.length, MIN_WRAP_WIDTH, MAX_WRAP_WIDTH);
-  if (startsWithNumber(text) && (isMeasured || !isFull || !isWithinStep(lineBreak))) return false;
+  const isFull = isOverflow || inRange(previousText.length, MIN_WRAP_WIDTH, MAX_WRAP_WIDTH + 1);
+  if (startsWithNumber(text) && (isMeasured || (canBeTitle && !isWithinStep(lineBreak)))) return false;
   const isNumbered = firstLine.marker === 'number';
   const isItem = isNumbered || hasPlainBullet(firstLine);
   const endsClause = previousText.endsWith(',') && (isItem || (isFull && !isMeasured));
   if ((isLowerCase || isFull) && (endsClause || hasOpenEnding(previousText)))
     return isLowerCase || !isInstruction(text);
-  const isHanging = isOverflow || line.indentWidth > firstLine.indentWidth || (isNumbered && text.endsWith('.'));
+  if (!isOverflow && isSmallTalk(line) && isInstruction(firstLine.text)) return false;
+  const isHanging = isOverflow || line.indentWidth > firstLine.indentWidth || (isNumbered && endsSentence(text));
   if (isItem && isLowerCase && isHanging) return true;
   return isMeasured ? continuesIngredient(lineBreak, language) : isFull && continuesSentence(lineBreak, canBeTitle);
 }

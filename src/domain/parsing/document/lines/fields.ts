@@ -1,8 +1,8 @@
 import compact from 'lodash/compact';
 import dropWhile from 'lodash/dropWhile';
-import trim from 'lodash/trim';
 
 import { findDurations } from '@domain/parsing/step-text/find-durations';
+import { parseDurationField } from '@domain/parsing/step-text/parse-duration';
 import { memoizeWeak } from '@domain/text/memoize-weak';
 import type { Token } from '@domain/text/tokenize';
 
@@ -51,11 +51,10 @@ const MAX_TECHNIQUE_WORD_COUNT = 2;
 const LABEL_SUFFIX = /^\.?( ?[:：=]| [-–—])? ?/;
 /** A bar, a dot or an emoji. */
 const FIELD_SEPARATOR = /[|·•\u2300-\u27bf\u{1f300}-\u{1faff}]\ufe0f?/u;
+const TRAILING_PUNCTUATION = /[ ,;/–—-]{1,3}$/;
 const PIECE_COUNT = /^\S+ \d\d? [^\s.]+$/;
 const URL_LINE = /^(?:https?:\/\/|www\.)\S+$/i;
 const HASHTAG_LINE = /^#[^\s#\d][^\s#]*(?: ?#[^\s#]+)*$/;
-
-const SERVING_LISTS = ['servingNouns', 'servingSizes', 'yieldFillers'] as const;
 
 const isNumber = (word: Token | undefined): boolean => word?.kind === 'number';
 const matchLabel = createListMatcher(FIELD_NAMES, (name) => `${name}Labels`);
@@ -72,8 +71,9 @@ function isServingCount(words: readonly Token[]): boolean {
   const isCountWord = (word: Token, index: number): boolean =>
     isNumber(word) ||
     word.text.length === 1 ||
-    (isNumber(words[index - 1]) && isNumber(words[index + 1])) ||
-    SERVING_LISTS.some((listName) => isPhrase([word], listName));
+    (isNumber(words[index - 1]) && (isNumber(words[index + 1]) || isPhrase([word], 'servingSizes'))) ||
+    isPhrase([word], 'servingNouns') ||
+    isPhrase([word], 'yieldFillers');
   return words.every(isCountWord) && containsPhrase(words, 'servingNouns') && words.some(isNumber);
 }
 
@@ -114,7 +114,10 @@ function isValidValue(name: FieldName, words: readonly Token[], hasSeparator: bo
       );
     }
     default:
-      return isDuration(value) || (hasSeparator && (words.length > 1 || /^P?T?\d\S*$/.test(value)));
+      return (
+        isDuration(value) ||
+        (hasSeparator && (words.length > 1 || (countWords(value) === 1 && parseDurationField(value) !== null)))
+      );
   }
 }
 
@@ -169,7 +172,12 @@ function splitBeforeLabels(text: string): string[] {
     if (index > 0 && hasValue && !/^[^(]*\)/.test(suffix)) offsets.push(words[index]?.start ?? 0);
     index = label.endIndex - 1;
   }
-  return offsets.map((offset, index) => trim(text.slice(offset, offsets[index + 1]), ' ,;/–—-'));
+  return offsets.map((offset, index) =>
+    text
+      .slice(offset, offsets[index + 1])
+      .replace(TRAILING_PUNCTUATION, '')
+      .trim(),
+  );
 }
 
 /** Splits "10 min prep, 20 min cook" and "Prep 10 min and cook 20 min", but not "1 hour and 10 minutes". */
@@ -186,11 +194,12 @@ function splitBetweenTimes(text: string): string[] {
 export function parseFieldLine(text: string): Field[] {
   const line = /^\(([^()]*)\)$/.exec(text)?.[1] ?? text;
   const parts = line.length > MAX_FIELD_LIST_LENGTH ? [] : line.split(FIELD_SEPARATOR);
-  const segments = compact(parts.flatMap(splitBetweenTimes).flatMap(splitBeforeLabels));
+  const segments = parts.flatMap(splitBetweenTimes).flatMap(splitBeforeLabels);
   // The "Easy" of "Serves 4 | 15 min | Easy" has no label.
   const parseBareValue = (value: string): Field | null =>
     segments.length > 2 && countWords(value) === 1 ? { name: 'other', value, text: value } : null;
-  const fields = segments.length > 1 ? segments.map((segment) => parseField(segment) ?? parseBareValue(segment)) : [];
+  const fields =
+    segments.length > 1 ? compact(segments).map((segment) => parseField(segment) ?? parseBareValue(segment)) : [];
   if (fields.every((field) => field !== null) && fields.some(({ name }) => name !== 'other')) return fields;
   return compact([parseField(trimDecoration(line))]);
 }

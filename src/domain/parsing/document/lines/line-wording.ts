@@ -8,7 +8,7 @@ import { matchPhrase } from '@domain/text/phrase-index';
 import type { Token } from '@domain/text/tokenize';
 
 import { getWords, MAX_SAMPLE_LENGTH } from './line-tokens';
-import { containsPhrase, countPhraseWords, listWords, startsWithPhrase } from './phrases';
+import { containsPhrase, countPhraseWords, isPhrase, listWords, startsWithPhrase } from './phrases';
 import { isTitleCase, removeParentheses, splitSentences, startsWithNumber } from './text-features';
 import type { TextLine } from './text-line';
 
@@ -47,6 +47,12 @@ export function isAmountCell(text: string): boolean {
 
 export function isTimeUnit(word: Token): boolean {
   return matchPhrase([word], 0, getTimeUnits()) !== null;
+}
+
+/** Returns true if `pattern` matches `text`, and its group 1 is absent or one of the `clockSuffixes`. */
+export function matchesClockPattern(text: string, pattern: RegExp): boolean {
+  const match = pattern.exec(text);
+  return match !== null && (match[1] === undefined || isPhrase(listWords(match[1]), 'clockSuffixes'));
 }
 
 /** Returns true for a `sentence` such as "Finely chop the onion" or "Alles verrühren". */

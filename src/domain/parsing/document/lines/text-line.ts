@@ -56,17 +56,21 @@ export interface DocumentLine extends TextLine {
 const HEADING_MARKER = new RegExp(String.raw`^(#{1,6}) |^(#{2,6})(?=[^#])|^(#)(?=(?:\p{Lu}|\p{L}+ )[^#]*$)`, 'u');
 
 /** Dots, arrows, boxes, dingbats and emoji. */
-const SYMBOL_BULLETS = /^(?:(?:[•·°‣⁃∙・←-⇿⌀-⏿■-➿⬀-⯿\uf0a7\uf0b7\u{1f300}-\u{1faff}]|\ufe0f|\u200d) ?){1,8}/u;
+const SYMBOL_PATTERN = String.raw`[•·°‣⁃∙・\u2190-\u21ff\u2300-\u23ff\u25a0-\u27bf\u2b00-\u2bff\uf0a7\uf0b7\u{1f300}-\u{1faff}]`;
 /** A minus sign, as in "-18°C", is no bullet, nor is an asterisk that opens emphasis. */
-const TYPED_BULLETS = /^(?:(?:[-–—](?!\d+ ?°)|[*+] |\*(?=[^*]+$)) ?){1,8}/;
-const TASK_BOX = /^\[[ xX]?\](?!\() ?/;
-const BULLET_SEQUENCE = [SYMBOL_BULLETS, TYPED_BULLETS, SYMBOL_BULLETS, TASK_BOX];
+const TYPED_BULLET_PATTERN = String.raw`[-–—](?!\d+ ?°)|[*+] |\*(?=[^*]+$)`;
+const TASK_BOX_PATTERN = String.raw`\[[ xX]?\](?!\() ?`;
+const BULLET_MARKER = new RegExp(
+  `^(?:(?:${TYPED_BULLET_PATTERN}|${SYMBOL_PATTERN}|\\ufe0f|\\u200d) ?){0,8}(?:${TASK_BOX_PATTERN})?`,
+  'u',
+);
 const PLAIN_BULLET = /^[-–*+•·°▢☐□]/;
 
 /** "1.", "1)", "1.)" or a keycap emoji. A digit after the point makes it a decimal number instead. */
 const NUMBER_MARKER = /^(\d{1,3})(?:\.?\)|\.-|\.(?!\d)|\ufe0f?\u20e3) ?/;
 /** "Step 1:", "Step 1/8" or "Step 1 of 8", with any word. Groups: the word and the number. */
-const STEP_MARKER = /^([^\s\d#]{1,12}) ?#?(\d{1,3})(?:(?: ?\/ ?| [a-z]{2,3} )\d\d?(?! [a-z]))?(?:$| ?[.:)–—-] ?| )/;
+const STEP_MARKER =
+  /^([^\s\d#]{1,12}) ?#?(\d{1,3})(?:(?: ?\/ ?| [a-z]{2,3} )\d\d?(?=$|:| [A-Z][a-z]))?(?:$| ?[.:)–—-] ?| )/;
 
 /** "a)", and the letter "o" before a tab or several spaces, which is how word processors copy a hollow bullet. */
 const LETTER_MARKER = /^\s*([a-z]\)(?=\s)|o(?=\t| {2}))/;
@@ -114,10 +118,8 @@ export function parseTextLine(rawLine: string): TextLine | null {
   }
 
   const letterMarker = LETTER_MARKER.exec(rawLine)?.[1];
-  const content = letterMarker
-    ? line.slice(letterMarker.length + 1)
-    : BULLET_SEQUENCE.reduce((text, bullet) => text.replace(bullet, ''), line);
-  const bulletMarker = line.slice(0, line.length - content.length);
+  const bulletMarker = letterMarker ? `${letterMarker} ` : (BULLET_MARKER.exec(line)?.[0] ?? '');
+  const content = line.slice(bulletMarker.length);
   const plainContent = removeInlineMarkup(content);
   if (plainContent === '' && (content !== '' || !PLAIN_BULLET.test(bulletMarker))) return null;
 

@@ -1,66 +1,91 @@
-import { type AnalysedLine, isProse } from './analyse-lines';
-import { matchPartHeading, type Part } from '../lines/part-headings';
-import { startsWithPhrase } from '../lines/phrases';
+import {
+  type AnalysedLine,
+  type Evidence,
+  hasEvidence,
+  isCommandSentence,
+  isMeasuredFood,
+  listEvidence,
+  type Position,
+} from './analysed-line';
+import type { TextLine } from '../lines/text-line';
 
-/** The part whose heading a line stands under. `end` follows a sign that the steps are over. */
-type Position = Part | 'start' | 'end';
+export const POSITION_EVIDENCE: Partial<Record<Position, Evidence>> = {
+  ingredient: 'underIngredients',
+  step: 'underSteps',
+  note: 'underNotes',
+  tip: 'underNotes',
+  aside: 'underAside',
+  end: 'afterEnd',
+};
 
-export interface PositionedLine extends AnalysedLine {
-  readonly position: Position;
-  /** The number of lines since the heading of `position`. */
-  readonly offset: number;
+/** Returns true for what follows the last numbered step, and for a heading that is not below that of the steps. */
+function endsSteps(
+  analysis: AnalysedLine,
+  previousLine: AnalysedLine | undefined,
+  heading: TextLine | undefined,
+): boolean {
+  const { marker, markerValue } = analysis.line;
+  if (marker === 'heading') return heading?.marker === 'heading' && markerValue <= heading.markerValue;
+  const isAfterNumbers = hasEvidence(previousLine, 'number', 'withinStep') && hasEvidence(previousLine, 'sentence');
+  return isAfterNumbers && marker === null && !hasEvidence(analysis, 'withinStep', 'instruction');
 }
 
-/** How far below a page's heading its content starts and ends, in lines. */
-const MAX_CONTENT_DISTANCE = 10;
-const MAX_PART_LENGTH = 45;
-
-/** Also accepts "How to make leek soup" and "Leek soup ingredients". A heading above no content is a menu item. */
-function findPagePart(
-  { words, headedPart, insertion, evidence }: AnalysedLine,
-  index: number,
-  lines: readonly AnalysedLine[],
-): Part | null {
-  // Of the tabs "Ingredients" and "Nutrition", the first is open.
-  const previousPart = lines[index - 1]?.headedPart;
-  if (previousPart === 'ingredient' || previousPart === 'step') return null;
-  const isCaption = insertion === null && !evidence.sentence && !evidence.measure;
-  const namedPart = isCaption ? (matchPartHeading(words) ?? matchPartHeading(words.slice(-1)))?.value : null;
-  // "Mix the dry ingredients" is the caption of a step.
-  if (namedPart === 'ingredient' && (evidence.instruction || startsWithPhrase(words, 'stepLabels'))) return null;
-  // "Sign up for baking tips" ends a list, but heads none of the recipe's notes.
-  const part = headedPart ?? (namedPart === 'note' || namedPart === 'tip' ? 'aside' : namedPart);
-  const isContent = (next: AnalysedLine): boolean => isProse(next) || /\d/.test(next.line.text);
-  return part && lines.slice(index + 1, index + MAX_CONTENT_DISTANCE).some(isContent) ? part : null;
+/** Returns true for a line such as "Video" above the first step, or "Sign up" between two. */
+function interruptsSteps(lines: readonly AnalysedLine[], index: number): boolean {
+  const nextLines = lines.slice(index + 1, index + 3);
+  if (lines[index - 1]?.headedPart === 'step') return nextLines.some((next) => hasEvidence(next, 'instruction'));
+  return [lines[index - 1], lines[index + 1]].every(
+    (line) => isCommandSentence(line) && !hasEvidence(line, 'footer', 'narrative'),
+  );
 }
 
-export function assignPositions(lines: readonly AnalysedLine[], isPage: boolean): PositionedLine[] {
+export function assignPositions(lines: readonly AnalysedLine[]): AnalysedLine[] {
   let position: Position = 'start';
-  let headingIndex = -1;
+  let heading: TextLine | undefined;
   let stepNumber = NaN;
   return lines.map((analysis, index) => {
-    const { line, insertion, evidence } = analysis;
-    const { marker, markerValue, region } = line;
-    const part = isPage ? findPagePart(analysis, index, lines) : analysis.headedPart;
-    const heading = lines[headingIndex]?.line;
-    const isSibling =
-      position === 'step' && marker === 'heading' && heading?.marker === marker && markerValue <= heading.markerValue;
-    const isEnd =
-      (insertion === 'signOff' || evidence.footer || (isPage && evidence.question)) &&
-      !lines[index + 1]?.evidence.instruction;
-    if (part !== null) {
-      [position, headingIndex] = [part, index];
-    } else if (marker === 'number' && position !== 'ingredient') {
+    const { line, headedPart, insertion } = analysis;
+    const isFooter = hasEvidence(analysis, 'footer') && !interruptsSteps(lines, index);
+    const isEnd = insertion === 'signOff' || (isFooter && (insertion === null || position !== 'start'));
+    const canHaveSteps = position === 'step' || position === 'start';
+    if (headedPart !== null) {
+      if (headedPart !== position || line.marker === 'heading') heading = line;
+      position = headedPart;
+    } else if (line.marker === 'number' && position !== 'ingredient') {
       // The next step number resumes the steps after any interruption.
-      if (position === 'end' || (position !== 'start' && markerValue === stepNumber + 1)) position = 'step';
-      stepNumber = position === 'step' || position === 'start' ? markerValue : NaN;
-    } else if (position === 'end' && evidence.amount && evidence.food) {
+      if (position === 'end' || (position !== 'start' && line.markerValue === stepNumber + 1)) position = 'step';
+      stepNumber = position === 'step' || position === 'start' ? line.markerValue : NaN;
+    } else if (position === 'end' && isMeasuredFood(analysis)) {
       position = 'start';
-    } else if (isSibling || (isEnd && position !== 'ingredient')) {
+    } else if (isEnd ? position !== 'ingredient' : canHaveSteps && endsSteps(analysis, lines[index - 1], heading)) {
       position = 'end';
     }
-    const offset = index - headingIndex;
-    const headedPosition = isPage && offset > MAX_PART_LENGTH ? 'start' : position;
-    return { ...analysis, offset, position: region === 'note' || region === 'aside' ? region : headedPosition };
+    return { ...analysis, position };
+  });
+}
+
+/** Returns, for each line, the evidence in where it stands among the headings. */
+export function listPositionEvidence(lines: readonly AnalysedLine[]): Evidence[][] {
+  const positions = lines.map(({ position }) => position);
+  // An article may discuss the ingredients under the same heading as the list that follows it.
+  const amountIndex = lines.findIndex(
+    (line, index) => positions[index] === 'ingredient' && !hasEvidence(line, 'sentence', 'ingredientsHeading'),
+  );
+  const firstIndex = positions.indexOf('ingredient');
+  const listIndex = lines.findLastIndex(({ headedPart }, index) => headedPart === 'ingredient' && index < amountIndex);
+  const ingredientsIndex = lines.slice(firstIndex, Math.max(firstIndex, listIndex)).some(isMeasuredFood)
+    ? firstIndex
+    : Math.max(firstIndex, listIndex);
+  const stepsIndex = positions.indexOf('step');
+  return positions.map((position, index): Evidence[] => {
+    if (index < ingredientsIndex && position !== 'step')
+      return position === 'ingredient' ? ['otherHeading'] : ['aboveHeadings'];
+    const nextLine = lines[index + 1];
+    return listEvidence({
+      aboveStepsHeading: index < stepsIndex && position !== 'aside',
+      aboveReferences:
+        (nextLine?.insertion === 'reference' || nextLine?.line.role === 'note') &&
+        !hasEvidence(lines[index], 'food', 'measure', 'count', 'bullet', 'instruction', 'timing', 'sentence'),
+    }).concat(POSITION_EVIDENCE[position] ?? []);
   });
 }

@@ -1,14 +1,10 @@
 import memoize from 'lodash/memoize';
 
 import type { LanguageWords } from '@domain/languages/word-types/language-words';
-import { readAmount } from '@domain/parsing/tokens/read-amount';
 import type { TokenLine } from '@domain/parsing/tokens/token-line';
 import { foldText } from '@domain/text/fold-text';
 import { type PhraseList, splitPhraseList } from '@domain/text/phrase-index';
-import type { Token } from '@domain/text/tokenize';
 
-import { isImperative } from './line-wording';
-import { startsWithPhrase } from './phrases';
 import { startsWithLowerCase } from './text-features';
 
 const MIN_STEM_LENGTH = 3;
@@ -31,24 +27,28 @@ const getPrefixedVerbs = memoize((words: LanguageWords): ReadonlySet<string> => 
   return new Set(listKeys(words.finalVerbPrefixes).flatMap((prefix) => verbs.map((verb) => prefix + verb)));
 });
 
+/** Returns true for "Mit der Gabel zerdrücken". Without an article, the word may be a participle: "Käse gerieben". */
+function endsLikeVerb(sentence: TokenLine): boolean {
+  const lastWord = sentence.tokens.findLast(({ kind }) => kind === 'word')?.text ?? '';
+  return (
+    listKeys(sentence.lexicon.words.finalVerbEndings).some((ending) => lastWord.endsWith(ending)) &&
+    startsWithLowerCase(lastWord) &&
+    sentence.includes('clauseWords') &&
+    !sentence.includes(',') &&
+    !sentence.includes('narrativeWords')
+  );
+}
+
 /** Returns true for a verb that derives from a listed one: "J'ajoute du sel", "Pelas las patatas", "Kurz mitbraten". */
-function hasDerivedVerb(sentence: TokenLine): boolean {
+export function hasDerivedVerb(sentence: TokenLine): boolean {
   const { words } = sentence.lexicon;
   const verbIndex = sentence.skip(0, 'verbPronouns');
   // Without a pronoun before it or an object after it, the word may be a noun.
   if (getInflectedVerbs(words).has(sentence.getKey(verbIndex)))
     return verbIndex > 0 || sentence.hasAt(1, 'clauseWords', 'particles') || sentence.isNumber(1);
   const prefixedVerbs = getPrefixedVerbs(words);
-  return sentence.tokens.some(({ key, text }) => prefixedVerbs.has(key) && startsWithLowerCase(text));
-}
-
-/** Acts as `isImperative`, but also knows the derived verbs of the language of `sentence`. */
-export function hasCommand(sentence: TokenLine, words: readonly Token[]): boolean {
-  const startsWithVerb = sentence.hasAt(0, 'cookingVerbs');
-  // Where verbs have no endings, as in "Squeeze of lemon", only the next word shows a noun.
-  if (startsWithVerb && !sentence.lexicon.words.verbEndings && sentence.hasAt(1, 'partitives')) return false;
-  // The Dutch number "halve" is an English verb, and the English food "fruit" a Dutch one.
-  const isForeignVerb = !startsWithVerb && startsWithPhrase(words, 'cookingVerbs');
-  const isHomonym = isForeignVerb && (readAmount(sentence, 0)?.notation === 'words' || !!sentence.findFood(0, 1));
-  return isImperative(sentence.text, isHomonym ? words.slice(1) : words) || hasDerivedVerb(sentence);
+  return (
+    endsLikeVerb(sentence) ||
+    sentence.tokens.some(({ key, text }) => prefixedVerbs.has(key) && startsWithLowerCase(text))
+  );
 }
