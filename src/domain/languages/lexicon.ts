@@ -25,7 +25,7 @@ export interface Lexicon {
   readonly words: LanguageWords;
   /** Returns the phrases of `term`, to match against tokens. */
   readonly getPhrases: (term: Term) => PhraseIndex;
-  /** Returns the result of `toLookupKey` for each phrase of `term`, to match against a word or a part of one. */
+  /** Returns the lookup keys of `term`, to match against a word or a part of one. Its lists must have no "*form". */
   readonly getKeys: (term: Term) => ReadonlySet<string>;
   /** `units` and `numbers` include every language, because recipes mix them. The lexicon's own words have priority. */
   readonly units: PhraseIndex<UnitSpelling>;

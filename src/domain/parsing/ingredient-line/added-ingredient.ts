@@ -19,7 +19,9 @@ function isTinned(ingredient: IngredientContent, language: Language): boolean {
  * "1 egg, beaten with 1 tbsp milk". The verb may also end the clause: "mit 1 EL Milch verquirlt".
  */
 export function findAddedIngredientText(ingredient: IngredientContent, language: Language): string {
-  for (const [clauseIndex, clause] of listClauses(joinNameAndNote(ingredient, language)).entries()) {
+  const line = joinNameAndNote(ingredient, language);
+  if (!line.includes('additionVerbs')) return '';
+  for (const [clauseIndex, clause] of listClauses(line).entries()) {
     // A verb that starts the name describes the product: "mixed beans in chilli sauce".
     const minIndex = clauseIndex === 0 ? 1 : 0;
     const verbIndex = clause.indexOf('additionVerbs', minIndex);

@@ -17,6 +17,7 @@ function getListText(line: TokenLine, endIndex: number): string {
  */
 export function moveDistributiveAfterAmount(ingredient: IngredientContent, language: Language): IngredientContent {
   const line = joinNameAndNote(ingredient, language);
+  if (!line.includes('sizeSuffixes')) return ingredient;
   const [amount] = line.scanSpans(readAmount);
   if (amount === undefined) {
     const { each } = line.lexicon.words.remarks;
