@@ -24,6 +24,10 @@ interface LineBreak {
   readonly line: TextLine;
   /** Whether the first word of `line` had no room on `previousLine`. Null if the text is not set in a column. */
   readonly isOverflow: boolean | null;
+  /** True if `firstLine` is the first line of the text. */
+  readonly canBeTitle: boolean;
+  /** True if `line` is among the last `MAX_CLOSING_LINE_COUNT` lines of the text. */
+  readonly canBeClosing: boolean;
 }
 
 /** The range of line lengths at which editors and mail programs wrap text. */
@@ -34,6 +38,7 @@ const MAX_COLUMN_WIDTH = 80;
 const MIN_FULL_LINE_RATIO = 0.85;
 const MIN_BROKEN_SENTENCE_COUNT = 2;
 const MAX_ENDING_LENGTH = 30;
+const MAX_CLOSING_LINE_COUNT = 2;
 
 /** A number, or brackets other than those that open a sentence, as in "(Optional) Add an egg". */
 const CASELESS_CONTINUATION = new RegExp(String.raw`^\d|^\((?![^()]*\) \p{Lu})`, 'u');
@@ -83,20 +88,30 @@ function continuesIngredient({ previousLine, line, isOverflow }: LineBreak, lang
 }
 
 /** Returns false for a title or a greeting above a line that has no lower case to show that it continues. */
-function isWithinStep({ firstLine, previousLine, line: { text }, isOverflow }: LineBreak): boolean {
+function isWithinStep({ firstLine, previousLine, line: { text }, isOverflow, canBeTitle }: LineBreak): boolean {
   if (firstLine.marker === 'number' || previousLine !== firstLine) return true;
   if (isTitleCase(removeParentheses(firstLine.text))) return false;
-  return hasSentenceEnd(text) || isInstruction(firstLine.text) || (!!isOverflow && text.length >= MIN_WRAP_WIDTH);
+  return (
+    hasSentenceEnd(text) ||
+    isInstruction(firstLine.text) ||
+    (!!isOverflow && !canBeTitle && text.length >= MIN_WRAP_WIDTH)
+  );
 }
 
-/** Returns true for a question, and for an unpunctuated line such as "we had it twice" or "see you on sunday". */
-function isSmallTalk(line: TextLine): boolean {
+/** After a full line, a final verb may complete the sentence above it, so only a leading verb starts a step. */
+function startsStep({ line, isOverflow }: LineBreak): boolean {
+  return isOverflow ? startsWithPhrase(getWords(line), 'cookingVerbs') : isInstruction(line.text);
+}
+
+/** Returns true for a closing question below a step, or a closing line such as "we had it twice". */
+function startsSmallTalk({ firstLine, line, isOverflow, canBeClosing }: LineBreak): boolean {
+  if (!canBeClosing || isOverflow || !isInstruction(firstLine.text)) return false;
   if (hasSentenceEnd(line.text)) return line.text.endsWith('?');
   return startsWithPhrase(getWords(line), 'narrativeWords') || containsPhrase(getWords(line), 'smallTalkWords');
 }
 
-function continuesSentence(lineBreak: LineBreak, canBeTitle: boolean): boolean {
-  const { firstLine, isOverflow } = lineBreak;
+function continuesSentence(lineBreak: LineBreak): boolean {
+  const { firstLine, isOverflow, canBeTitle } = lineBreak;
   const { text } = lineBreak.line;
   const isLowerCase = startsWithLowerCase(text);
   // From an author who types no capitals, only a full stop shows that a line completes a sentence.
@@ -108,24 +123,25 @@ function continuesSentence(lineBreak: LineBreak, canBeTitle: boolean): boolean {
   return (isCaseless || !(canBeTitle || isInstruction(text))) && isWithinStep(lineBreak);
 }
 
-function continuesLine(lineBreak: LineBreak, language: Language, canBeTitle: boolean): boolean {
-  const { firstLine, previousLine, line, isOverflow } = lineBreak;
+function continuesLine(lineBreak: LineBreak, language: Language): boolean {
+  const { firstLine, previousLine, line, isOverflow, canBeTitle } = lineBreak;
   const [text, previousText] = [line.text, previousLine.text];
   if (previousText.endsWith(':') || endsSentence(previousText) || line.isEmphasised || text.endsWith(':')) return false;
-  if (previousText.lastIndexOf('(') > previousText.lastIndexOf(')') && /^[^(:]+\)/.test(text)) return true;
+  if (previousText.lastIndexOf('(') > previousText.lastIndexOf(')') && (isOverflow || /^[^(:]+\)/.test(text)))
+    return true;
 
   const [isLowerCase, isMeasured] = [startsWithLowerCase(text), startsWithNumber(firstLine.text)];
   const isFull = isOverflow || inRange(previousText.length, MIN_WRAP_WIDTH, MAX_WRAP_WIDTH + 1);
   if (startsWithNumber(text) && (isMeasured || (canBeTitle && !isWithinStep(lineBreak)))) return false;
   const isNumbered = firstLine.marker === 'number';
   const isItem = isNumbered || hasPlainBullet(firstLine);
-  const endsClause = previousText.endsWith(',') && (isItem || (isFull && !isMeasured));
+  const endsClause = previousText.endsWith(',') && (isItem || isOverflow || (isFull && !isMeasured));
   if ((isLowerCase || isFull) && (endsClause || hasOpenEnding(previousText)))
-    return isLowerCase || !isInstruction(text);
-  if (!isOverflow && isSmallTalk(line) && isInstruction(firstLine.text)) return false;
+    return isLowerCase || !startsStep(lineBreak);
+  if (startsSmallTalk(lineBreak)) return false;
   const isHanging = isOverflow || line.indentWidth > firstLine.indentWidth || (isNumbered && endsSentence(text));
   if (isItem && isLowerCase && isHanging) return true;
-  return isMeasured ? continuesIngredient(lineBreak, language) : isFull && continuesSentence(lineBreak, canBeTitle);
+  return isMeasured ? continuesIngredient(lineBreak, language) : isFull && continuesSentence(lineBreak);
 }
 
 /** Joins the lines of each hard-wrapped sentence or ingredient. */
@@ -138,8 +154,9 @@ export function joinWrappedLines(lines: readonly TextLine[], language: Language)
       if (line?.marker !== null) return lineCount;
       const width = previousLine.textWithMarker.length + line.text.search(/ |$/);
       const isOverflow = fullWidth === Infinity ? null : width >= fullWidth;
-      const lineBreak = { firstLine, previousLine, line, isOverflow };
-      if (!continuesLine(lineBreak, language, index === 0) || !isPlainLine(line)) return lineCount;
+      const canBeClosing = index + lineCount + 1 >= lines.length - MAX_CLOSING_LINE_COUNT;
+      const lineBreak = { firstLine, previousLine, line, isOverflow, canBeTitle: index === 0, canBeClosing };
+      if (!continuesLine(lineBreak, language) || !isPlainLine(line)) return lineCount;
       previousLine = line;
     }
   });

@@ -3,10 +3,19 @@ import takeWhile from 'lodash/takeWhile';
 import { type AnalysedLine, hasEvidence } from './analysed-line';
 import { isGreeting } from '../lines/line-wording';
 import { containsPhrase, isPhrase, startsWithPhrase } from '../lines/phrases';
-import { isTitleCase, startsWithLowerCase, startsWithNumber, trimDecoration } from '../lines/text-features';
+import {
+  countWords,
+  isTitleCase,
+  removeParentheses,
+  startsWithLowerCase,
+  startsWithNumber,
+  trimDecoration,
+} from '../lines/text-features';
 
 const MAX_TITLE_LENGTH = 300;
 const MAX_DISH_WORD_COUNT = 5;
+/** A longer line needs a food or title case to be a dish's name rather than a sentence. */
+const MAX_NAME_WORD_COUNT = 2;
 /** One word with a dot, a slash or an underscore in it, or a page number beside capitals. */
 const NON_TITLE = /^\w+(?:[./]\S+|_\S*)$|^\d{2,3} [A-ZÀ-Þ &]+$|^[A-ZÀ-Þ &]+ \d{2,3}$/;
 
@@ -58,16 +67,20 @@ function isDoubtfulTitle(analysis: AnalysedLine): boolean {
   const text = trimDecoration(line.text);
   const isLong = !hasEvidence(analysis, 'fewWords');
   if (isLong ? startsWithLowerCase(text) || /[.!:]$/.test(text) : NON_TITLE.test(text)) return true;
-  const isSentence = !isTitleCase(text) && (isLong || hasEvidence(analysis, 'narrative', 'clause'));
+  const isSentence =
+    !isTitleCase(text) &&
+    (countWords(removeParentheses(text).trim()) > MAX_NAME_WORD_COUNT || hasEvidence(analysis, 'narrative', 'clause'));
   const isChat = isSentence || /[!?]|, [a-zà-ÿ]/.test(text) || startsWithPhrase(words, 'greetings');
   const isOtherName = containsPhrase(words, 'collectionNouns') || isPhrase(words, 'chapterNouns');
   return (isChat || (isOtherName && words.length <= MAX_DISH_WORD_COUNT)) && !hasEvidence(analysis, 'food');
 }
 
 function isDishName(analysis: AnalysedLine): boolean {
+  const { text, marker } = analysis.line;
+  const canBeIngredient = startsWithLowerCase(text) && (marker !== null || hasEvidence(analysis, 'onlyFood'));
   return (
     canBeTitle(analysis) &&
-    !startsWithLowerCase(analysis.line.text) &&
+    !canBeIngredient &&
     !hasEvidence(analysis, 'measure', 'qualifier', 'sectionNoun', 'colon', 'manyWords')
   );
 }

@@ -8,7 +8,7 @@ function hasRowWording(analysis: AnalysedLine): boolean {
   );
 }
 
-/** Marks the lines of a chat that were not sent by the recipe's author, who is the sender of the first measured food. */
+/** Marks the lines of a chat whose sender differs from that of the first measured food. */
 export function markReplies(lines: readonly AnalysedLine[]): AnalysedLine[] {
   let sender: string | undefined;
   const senders = lines.map(({ line }) => (sender = line.sender ?? sender));

@@ -63,9 +63,9 @@ const EVIDENCE_SCORES = {
   withinStep: [-6, -10, 0, 6],
   // Topic, in notes only
   listedFood: [-4, -4, 2, 2],
-  location: [-2, -5, 0, 2],
+  location: [-2, -5, 1, 1],
   verbAsNoun: [0, 6, -7, -8],
-  smallTalk: [0, -4, -4, -4],
+  smallTalk: [0, -4, -4, -3],
   offTopic: [0, 0, -2, -4],
   finalEmoji: [0, -3, 0, -4],
   // Position

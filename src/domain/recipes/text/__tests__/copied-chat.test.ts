@@ -28,6 +28,23 @@ it("moves another sender's message between the steps to the notes", () => {
   });
 });
 
+it('keeps a step that another sender adds', () => {
+  const text = `[12/03/2027, 19:12] Mum: ${NOTE}\n[12/03/2027, 19:13] Dad: Bake for 20 minutes`;
+
+  expect(parseRecipe(text).steps).toEqual([...STEPS, 'Bake for 20 minutes']);
+});
+
+it('keeps every reply of a long chat in the notes', () => {
+  const replies = ['ok', 'great', 'on it', 'yes', 'nearly there', 'done', 'wow', 'night', 'bye'];
+  const messages = replies.map((reply) => `[12/03/2027, 19:13] Sam: ${reply}`);
+
+  expect(parseRecipe([`[12/03/2027, 19:12] Mum: ${NOTE}`, ...messages].join('\n')).notes).toBe(replies.join('\n'));
+});
+
+it.each(['Oat flapjacks', 'oat flapjacks'])('takes %j below an opening without a food as the title', (title) => {
+  expect(parseRecipe(['Better late than never', title, ...INGREDIENTS, ...STEPS].join('\n')).title).toBe(title);
+});
+
 it.each(['The kids ate all the oats on Sunday', 'we had them with butter last week', 'how is the new oven?'])(
   'moves the small talk %j to the notes',
   (notes) => {

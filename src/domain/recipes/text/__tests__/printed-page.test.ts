@@ -8,6 +8,10 @@ it.each([
   ['2 litres good chicken\nstock', ['2 litres good chicken stock']],
   ['750 ml caldo de verduras o de\npollo', ['750 ml caldo de verduras o de pollo']],
   ['1 kg beef (from the\nShoulder)', ['1 kg beef (from the Shoulder)']],
+  [
+    '300 g root vegetables, such as carrots,\nparsnips or swede',
+    ['300 g root vegetables, such as carrots, parsnips or swede'],
+  ],
   ['400 g gnocchi\n(contains wheat)', ['400 g gnocchi (contains wheat)']],
   ['200 g red lentils, rinsed well and drained\nsalt', ['200 g red lentils, rinsed well and drained', 'salt']],
 ])('reads the ingredients of the column %j', (text, expectedIngredients) => {
@@ -32,6 +36,18 @@ it('finds the numbers of wrapped steps that end in their verbs', () => {
     'Das Fleisch mit dem Essig und den Zwiebeln marinieren.',
     'Die Sauce mit den Rosinen und dem Zucker abschmecken.',
   ]);
+});
+
+it('joins a capitalised noun to the article that ends a full line', () => {
+  const wrappedSteps = [
+    'Das Fleisch mit dem Essig, dem Wein und\nden Zwiebeln marinieren.',
+    'Die Sauce mit den Rosinen, dem Salz und\ndem Zucker abschmecken.',
+    'Den Braten aus dem Topf nehmen und die\nSauce einkochen lassen.',
+  ];
+
+  expect(parseRecipe(`Sauerbraten\n1 kg Rindfleisch\n250 ml Essig\n${wrappedSteps.join('\n')}`).steps).toEqual(
+    wrappedSteps.map((step) => step.replace('\n', ' ')),
+  );
 });
 
 it('does not join the first ingredient to a long title', () => {
