@@ -84,6 +84,7 @@ function isRate({ line, nameIndex, mainUnit }: JoinedFields): boolean {
   if (!line.hasAt(wordIndex, 'distributiveWords')) return false;
   if (line.hasAt(wordIndex + 1, 'servingNouns')) return true;
   // After a count or a comma, an amount is the size of each: "4 Schnitzel je 150 g", "1 kg steaks, each 250 g".
+  if (wordIndex > index) return false;
   const base = readUnit(line, index + 1) ?? (isWeightOrVolume(mainUnit) ? readAmount(line, index + 1) : null);
   return isWeightOrVolume(base?.unit);
 }

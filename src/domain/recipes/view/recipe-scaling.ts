@@ -1,14 +1,15 @@
 import clamp from 'lodash/clamp';
 import round from 'lodash/round';
 
+import type { Language } from '@domain/languages/language';
 import type { Unit } from '@domain/measures/unit';
 import type { IngredientContent } from '@domain/parsing/ingredient-line/ingredient';
+import { readIngredientSpans } from '@domain/parsing/ingredient-line/ingredient-spans';
 import { findUnit } from '@domain/parsing/tokens/unit-text';
 
 import type { RecipeContent } from '../recipe-content';
 import { RECIPE_LIMITS } from '../recipe-limits';
 import type { RecipeView } from './recipe-view';
-import { getRemainderQuantity } from './remainder-quantity';
 import { getShownIngredient } from './shown-ingredient';
 
 /** Covers every factor that the servings stepper can reach. */
@@ -49,6 +50,12 @@ export function getIngredientScaleFactor(
   // A converted amount is rounded. If `unscaled` was rounded down, `scaled` can exceed `availableQuantity`.
   const excessRatio = (scaled.quantity * scaled.unit.baseAmount) / (availableQuantity * unscaled.unit.baseAmount);
   return scaleFactor / Math.max(1, round(excessRatio, 6));
+}
+
+/** Returns the part of the main amount that starts the name, in `ingredient.unit`: 0.75 for "1 lb 12 oz", else 0. */
+function getRemainderQuantity(ingredient: IngredientContent, language: Language): number {
+  const span = readIngredientSpans(ingredient, language).amounts[0]?.spans[0];
+  return span?.start === 0 && span.terms !== null ? span.quantity - span.terms[0].quantity : 0;
 }
 
 function getShownAmount(ingredient: IngredientContent, view: RecipeView): { quantity: number; unit: Unit | null } {
